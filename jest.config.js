@@ -1,0 +1,53 @@
+// These packages ship only ES modules or untranspiled React Native code.
+const NEEDS_TRANSFORM = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  '@maplibre',
+  '@reduxjs',
+  '@exodus',
+  '@tmcw',
+  '@turf',
+  'clipper2-ts',
+  'd3-',
+  'flatbush',
+  'flatqueue',
+  'immer',
+  'internmap',
+  'polyclip-ts',
+  'polylabel',
+  'react-redux',
+  'robust-predicates',
+  'tinyqueue',
+  'uuid',
+];
+
+const common = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/server/dist/', '<rootDir>/.cache/'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${NEEDS_TRANSFORM.join('|')})`,
+    '/node_modules/@react-native/babel-preset/',
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+  ],
+};
+
+const phone = (platform) => ({
+  ...common,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  resolver: 'react-native-worklets/jest/resolver',
+  testMatch: ['<rootDir>/test/phone/**/*.test.{ts,tsx}'],
+  setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
+});
+
+module.exports = {
+  passWithNoTests: false,
+  testTimeout: 60_000,
+  projects: [
+    { ...common, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
+    phone('ios'),
+    phone('android'),
+  ],
+};

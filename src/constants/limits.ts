@@ -1,0 +1,8 @@
+export const LIMITS = {
+  nameLength: 60,
+  undoSteps: 100,
+  fileBytes: 50 * 1024 * 1024,
+  importedVertices: 200_000,
+  /** In the unit that the length is typed in. */
+  typedLength: 1e9,
+} as const;

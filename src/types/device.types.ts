@@ -1,0 +1,27 @@
+import type { Signal } from './signal.types';
+import type { DecimalMark } from './units.types';
+
+/** The settings that `app.config.ts` bakes into a build. One that is not set is empty. */
+export interface AppExtra {
+  apiUrl: string;
+  tilesUrl: string;
+  tileKeys: { ios: string; android: string; web: string };
+  androidCertSha1: string;
+  /** The bundle id, the Android package and the link scheme. */
+  appId: string;
+}
+
+export type Shortcut = 'undo' | 'redo' | 'confirm' | 'delete' | 'cancel';
+
+export interface Device {
+  extra: AppExtra;
+  decimalMark: DecimalMark;
+  online: Signal<boolean>;
+  newId(): string;
+  now(): Date;
+  hapticTick(): void;
+  /** Null in a browser, which has no link to its settings. */
+  openSystemSettings: (() => Promise<void>) | null;
+  /** Only where there is a keyboard. Returns the way to stop listening. */
+  onShortcut?(listener: (shortcut: Shortcut) => void): () => void;
+}

@@ -1,0 +1,76 @@
+import type { Project } from './drawing.types';
+import type { Point, Position, Surface, Viewport } from './geometry.types';
+import type { Notation } from './units.types';
+
+export type ToolId =
+  | 'line'
+  | 'constrained'
+  | 'curve'
+  | 'select'
+  | 'rectangle'
+  | 'ellipse'
+  | 'freehand'
+  | 'ruler'
+  | 'outline';
+
+/** A part of the focused layer. */
+export type Selection = { kind: 'vertex' | 'segment'; index: number } | { kind: 'shape' };
+
+/** Where the user is working. It is neither saved nor undone. */
+export interface Focus {
+  layerId: string;
+  selection: Selection | null;
+  /** Points that a tool holds between touches, such as the one that a curve will pass through. */
+  anchors: Position[];
+}
+
+export interface Workpiece {
+  project: Project;
+  focus: Focus;
+}
+
+export interface EditKit {
+  surface: Surface;
+  newId(): string;
+}
+
+/** A pure edit. What it leaves alone must keep its identity. */
+export type Edit = (work: Workpiece, kit: EditKit) => Workpiece;
+
+export interface ToolKit extends EditKit {
+  viewport: Viewport;
+  notation: Notation;
+  snapStepDeg: number;
+  snapToShapes: boolean;
+}
+
+/** What the drawing would be if the finger lifted now. */
+export interface Draft {
+  work: Workpiece;
+  /** Where the point lands on screen, for the loupe. Without it, the loupe stays hidden. */
+  cursor?: Point;
+  /** Names what the point has snapped to. A new name gives a haptic tick. */
+  snappedTo?: string;
+  /** Segments of the focused layer to draw dashed. */
+  previewSegments?: number[];
+  /** Live text, such as an angle and a length, shown in place of the hint. */
+  readout?: string;
+  /** Why the touch does nothing. Shown on release. */
+  refusal?: string;
+  /** The picture point that Auto outline starts from on release. */
+  outlineSeed?: Point;
+}
+
+/** One finger's touch, in screen points. It changes nothing until its release is committed. */
+export interface Stroke {
+  /** A drag pans the view instead, and only a tap reaches `release`. */
+  pans?: boolean;
+  move(point: Point): Draft;
+  release(point: Point): Draft;
+}
+
+export interface Tool {
+  /** One line that says what the tool wants next. */
+  hint(work: Workpiece): string;
+  press(point: Point, work: Workpiece, kit: ToolKit): Stroke;
+}

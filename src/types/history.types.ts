@@ -1,0 +1,33 @@
+export type ChangePath = (string | number)[];
+
+export interface ValueChange {
+  path: ChangePath;
+  before: unknown;
+  after: unknown;
+}
+
+export interface ListChange {
+  path: ChangePath;
+  index: number;
+  removed: unknown[];
+  inserted: unknown[];
+}
+
+/** One reversible difference between two versions of a project. Plain JSON. */
+export type Change = ValueChange | ListChange;
+
+export interface UndoStep {
+  /** A step never changes once it has an id. */
+  id: string;
+  changes: Change[];
+  /** The layers to return to on undo and on redo. */
+  layerBefore: string;
+  layerAfter: string;
+}
+
+export interface UndoStack {
+  /** Oldest first. */
+  past: UndoStep[];
+  /** The next step to redo is last. */
+  future: UndoStep[];
+}

@@ -1,0 +1,4 @@
+export interface Material {
+  id: string;
+  name: string;
+}

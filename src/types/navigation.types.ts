@@ -1,0 +1,10 @@
+export type Routes = {
+  /** Welcome, or Projects once signed in. */
+  Home: undefined;
+  NewProject: undefined;
+  MapSearch: { name: string };
+  SetScale: undefined;
+  Canvas: undefined;
+  Results: undefined;
+  Settings: undefined;
+};

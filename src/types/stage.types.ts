@@ -1,0 +1,34 @@
+import type { Camera, Point, Size, Viewport } from './geometry.types';
+import type { Signal } from './signal.types';
+
+/** A stage's camera. */
+export interface StageView {
+  /** Follows the fingers on every frame. */
+  live: Signal<Viewport>;
+  /** Catches up with `live` now and then during a gesture, and at its end. */
+  settled: Signal<Viewport>;
+  /** One frame of a gesture. */
+  track(camera: Camera): void;
+  jumpTo(camera: Camera): void;
+  resize(size: Size): void;
+}
+
+/** A backdrop fills its frame with the ground. The loupe holds a second one. */
+export interface BackdropProps {
+  /** What this frame shows. Subscribe to it: rendering on each change would be too slow. */
+  live: Signal<Viewport>;
+  /** The stage's own settled view, in the loupe too. */
+  settled: Signal<Viewport>;
+  inLoupe: boolean;
+}
+
+/** What one finger does on a stage, in screen points. */
+export interface StageTouch {
+  /** A drag pans the view instead, and only a tap reaches `release`. */
+  pans?: boolean;
+  /** Returns the point for the loupe to show, if any. */
+  move(point: Point): Point | undefined;
+  release(point: Point): void;
+  /** A second finger came down, or the system took the touch. */
+  cancel(): void;
+}

@@ -1,0 +1,22 @@
+export type MetricLengthUnit = 'nm' | 'µm' | 'mm' | 'cm' | 'm' | 'km';
+export type ImperialLengthUnit = 'in' | 'ft' | 'yd' | 'mi';
+export type LengthUnit = MetricLengthUnit | ImperialLengthUnit;
+
+export type MetricUnit = MetricLengthUnit | 'ha';
+export type ImperialUnit = ImperialLengthUnit | 'acres';
+export type DisplayUnit = MetricUnit | ImperialUnit;
+
+export type DecimalMark = '.' | ',';
+
+export interface UnitPair {
+  metric: MetricUnit;
+  imperial: ImperialUnit;
+}
+
+/** How figures are written for this user and project. */
+export interface Notation extends UnitPair {
+  decimalMark: DecimalMark;
+}
+
+/** `reason` is a sentence that is fit to show to the user. */
+export type Parsed<Value> = { ok: true; value: Value } | { ok: false; reason: string };
