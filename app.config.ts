@@ -1,4 +1,3 @@
-import type { ExpoConfig } from 'expo/config';
 import { withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';
 
 import type { AppExtra } from './src/types/device.types';

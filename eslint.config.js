@@ -21,7 +21,10 @@ const zones = [
     from: inSrc(['app', 'components', 'hooks', 'store']),
     message: 'Services and shared definitions know nothing of the interface or the store.',
   },
-  { target: ['./src', './index.ts', './index.web.ts'], from: ['./server', './dev', './test', './bench'] },
+  {
+    target: ['./src', './index.ts', './index.web.ts'],
+    from: ['./server', './dev', './test', './bench'],
+  },
   { target: './server/src', from: ['./src', './dev', './test', './bench'] },
 ];
 
@@ -66,5 +69,7 @@ module.exports = defineConfig([
       ],
     },
   },
+  // Playwright reads a fixture's needs from its first parameter, even an empty one.
+  { files: ['test/browser/**'], rules: { 'no-empty-pattern': 'off' } },
   { files: ['*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
 ]);

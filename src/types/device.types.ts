@@ -1,3 +1,4 @@
+import type { Point } from './geometry.types';
 import type { Signal } from './signal.types';
 import type { DecimalMark } from './units.types';
 
@@ -24,4 +25,6 @@ export interface Device {
   openSystemSettings: (() => Promise<void>) | null;
   /** Only where there is a keyboard. Returns the way to stop listening. */
   onShortcut?(listener: (shortcut: Shortcut) => void): () => void;
+  /** Only where there is a mouse. Reports the wheel over a view as a zoom about a point in it. */
+  onWheel?(view: unknown, listener: (point: Point, zoom: number) => void): void;
 }

@@ -1,14 +1,21 @@
 import type { Camera, Point, Size, Viewport } from './geometry.types';
 import type { Signal } from './signal.types';
 
-/** A stage's camera. */
+/** One step of a pan or a pinch: the ground under `from` goes to `to`, and grows by `zoom`. */
+export interface CameraMove {
+  from: Point;
+  to: Point;
+  zoom: number;
+}
+
+/** A stage's camera. Its viewports place things on screen; measure with `surfaceOf` instead. */
 export interface StageView {
   /** Follows the fingers on every frame. */
   live: Signal<Viewport>;
   /** Catches up with `live` now and then during a gesture, and at its end. */
   settled: Signal<Viewport>;
-  /** One frame of a gesture. */
-  track(camera: Camera): void;
+  move(move: CameraMove): void;
+  settle(): void;
   jumpTo(camera: Camera): void;
   resize(size: Size): void;
 }

@@ -14,7 +14,9 @@ export function createImageSurface(metersPerPixel: number | null): Surface {
     distance,
     advance(from: Point, towards: Point, length) {
       const whole = distance(from, towards);
-      return whole === 0 ? bare(from) : add(from, multiply(subtract(towards, from), length / whole));
+      return whole === 0
+        ? bare(from)
+        : add(from, multiply(subtract(towards, from), length / whole));
     },
   };
 }

@@ -1,0 +1,26 @@
+import { startApp } from '@/app/startApp';
+import { createBrowserAccountServices } from '@/services/account/browserAccountServices';
+import { createBrowserBasemapServices } from '@/services/basemap/browserBasemapServices';
+import { createBrowserDevice } from '@/services/device/browserDevice';
+import { createBrowserExchangeServices } from '@/services/exchange/browserExchangeServices';
+import { createBrowserFileServices } from '@/services/files/browserFileServices';
+import { createBrowserPictureServices } from '@/services/pictures/browserPictureServices';
+import { createBrowserPixelServices } from '@/services/pixels/browserPixelServices';
+import { createBrowserStorageServices } from '@/services/storage/browserStorageServices';
+import type { BaseServices } from '@/types/services.types';
+
+const base: BaseServices = {
+  device: createBrowserDevice(),
+  hiddenViews: [],
+  ...createBrowserFileServices(),
+};
+
+startApp({
+  ...base,
+  ...createBrowserAccountServices(base),
+  ...createBrowserStorageServices(base),
+  ...createBrowserPictureServices(base),
+  ...createBrowserPixelServices(base),
+  ...createBrowserBasemapServices(base),
+  ...createBrowserExchangeServices(base),
+});

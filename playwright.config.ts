@@ -1,0 +1,14 @@
+import { defineConfig } from '@playwright/test';
+
+import { ORIGINS, PHONE } from './test/browser/support/hosts';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: { ...PHONE, baseURL: ORIGINS.app, actionTimeout: 20_000, screenshot: 'only-on-failure' },
+});

@@ -1,0 +1,10 @@
+import React from 'react';
+
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectUser } from '@/store/session/sessionSlice';
+
+import { ProjectsScreen } from './ProjectsScreen';
+import { WelcomeScreen } from './WelcomeScreen';
+
+export const HomeScreen: React.FC = () =>
+  useAppSelector(selectUser) ? <ProjectsScreen /> : <WelcomeScreen />;

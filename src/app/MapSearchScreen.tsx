@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const MapSearchScreen: React.FC = () => null; // SLOT

@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const NewProjectScreen: React.FC = () => null; // SLOT

@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const ResultsScreen: React.FC = () => null; // SLOT

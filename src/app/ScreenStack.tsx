@@ -1,0 +1,55 @@
+import { DarkTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { hide as hideSplash } from 'expo-splash-screen';
+import React from 'react';
+
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { projectClosed } from '@/store/editor/editorSlice';
+import { palette } from '@/theme';
+import type { Routes } from '@/types/navigation.types';
+
+import { CanvasScreen } from './CanvasScreen';
+import { HomeScreen } from './HomeScreen';
+import { MapSearchScreen } from './MapSearchScreen';
+import { NewProjectScreen } from './NewProjectScreen';
+import { OpenWork } from './OpenWork';
+import { ResultsScreen } from './ResultsScreen';
+import { SetScaleScreen } from './SetScaleScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+const Stack = createNativeStackNavigator<Routes>();
+
+const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.navy } };
+
+export const ScreenStack: React.FC = () => {
+  const dispatch = useAppDispatch();
+
+  const handleStateChange = (state: NavigationState | undefined): void => {
+    const showsProject = state?.routes.some(({ name }) => name === 'Canvas' || name === 'SetScale');
+    if (!showsProject) dispatch(projectClosed());
+  };
+
+  return (
+    <NavigationContainer
+      theme={THEME}
+      documentTitle={{ enabled: false }}
+      onReady={hideSplash}
+      onStateChange={handleStateChange}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Home" component={HomeScreen} />
+        <Stack.Screen name="NewProject" component={NewProjectScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        {/* From iOS 26 a swipe anywhere goes back, which would take every rightward stroke. */}
+        <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
+          <Stack.Screen name="MapSearch" component={MapSearchScreen} />
+          <Stack.Group screenLayout={({ children }) => <OpenWork>{children}</OpenWork>}>
+            <Stack.Screen name="SetScale" component={SetScaleScreen} />
+            <Stack.Screen name="Canvas" component={CanvasScreen} />
+            <Stack.Screen name="Results" component={ResultsScreen} />
+          </Stack.Group>
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

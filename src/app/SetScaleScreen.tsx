@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const SetScaleScreen: React.FC = () => null; // SLOT

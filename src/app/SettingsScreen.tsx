@@ -1,0 +1,17 @@
+import React from 'react';
+
+import { AccountCards } from '@/components/account/AccountCards';
+import { BackupCard } from '@/components/backup/BackupCard';
+import { DrawingCard } from '@/components/settings/DrawingCard';
+import { UnitsCard } from '@/components/settings/UnitsCard';
+import { Page } from '@/components/shared/Page';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+export const SettingsScreen: React.FC = () => (
+  <Page title="Settings" onBack={useAppNavigation().goBack}>
+    <UnitsCard />
+    <DrawingCard />
+    <BackupCard />
+    <AccountCards />
+  </Page>
+);

@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const AccountCards: React.FC = () => null; // SLOT

@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const SignInButton: React.FC = () => null; // SLOT

@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const BackupCard: React.FC = () => null; // SLOT

@@ -1,0 +1,70 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/shared/IconButton';
+import { useCanvas } from '@/contexts/CanvasContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { redo, undo } from '@/store/editor/editProject';
+import { selectCanRedo, selectCanUndo } from '@/store/editor/editorSelectors';
+import { preferencesChanged, selectPreferences } from '@/store/preferences/preferencesSlice';
+import { palette } from '@/theme';
+
+import { MoreMenu } from './MoreMenu';
+
+export const ActionBar = React.memo(function ActionBar() {
+  const dispatch = useAppDispatch();
+  const navigation = useAppNavigation();
+  const { fitToScreen } = useCanvas();
+  const canUndo = useAppSelector(selectCanUndo);
+  const canRedo = useAppSelector(selectCanRedo);
+  const { magnifier } = useAppSelector(selectPreferences);
+  const color = palette.navy;
+
+  return (
+    <View style={styles.bar}>
+      <IconButton label="Back" icon="arrow-back" color={color} onPress={navigation.goBack} />
+      <IconButton
+        label="Undo"
+        icon="undo"
+        color={color}
+        disabled={!canUndo}
+        onPress={() => dispatch(undo())}
+      />
+      <IconButton
+        label="Redo"
+        icon="redo"
+        color={color}
+        disabled={!canRedo}
+        onPress={() => dispatch(redo())}
+      />
+      <IconButton
+        label="Magnifier"
+        icon="search"
+        color={color}
+        active={magnifier}
+        onPress={() => dispatch(preferencesChanged({ magnifier: !magnifier }))}
+      />
+      <IconButton label="Fit to screen" icon="fit-screen" color={color} onPress={fitToScreen} />
+      <IconButton
+        label="Results"
+        icon="list-alt"
+        color={color}
+        onPress={() => navigation.navigate('Results')}
+      />
+      <MoreMenu />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.hairline,
+    backgroundColor: palette.paper,
+  },
+});

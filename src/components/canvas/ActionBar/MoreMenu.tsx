@@ -1,0 +1,63 @@
+import React, { useState } from 'react';
+
+import { ExportDialog } from '@/components/exchange/ExportDialog';
+import { ImportDialog } from '@/components/exchange/ImportDialog';
+import { SiblingDialog } from '@/components/pictures/SiblingDialog';
+import { SnappingToggle } from '@/components/settings/SnappingToggle';
+import { Dialog } from '@/components/shared/Dialog';
+import { IconButton } from '@/components/shared/IconButton';
+import { MenuRow } from '@/components/shared/MenuRow';
+import { useWork } from '@/contexts/WorkContext';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { palette } from '@/theme';
+
+type Opened = 'menu' | 'import' | 'export' | 'sibling' | null;
+
+export const MoreMenu: React.FC = () => {
+  const navigation = useAppNavigation();
+  const { project } = useWork();
+  const [opened, setOpened] = useState<Opened>(null);
+  const handleClose = (): void => setOpened(null);
+
+  const handleVisit = (screen: 'SetScale' | 'Settings'): void => {
+    handleClose();
+    navigation.navigate(screen);
+  };
+
+  return (
+    <>
+      <IconButton
+        label="More"
+        icon="more-vert"
+        color={palette.navy}
+        onPress={() => setOpened('menu')}
+      />
+      {opened === 'menu' && (
+        <Dialog title={project.name} closeLabel="Done" closesOnScrim onClose={handleClose}>
+          {project.source === 'image' ? (
+            <>
+              <MenuRow
+                label="Set Scale"
+                icon="straighten"
+                onPress={() => handleVisit('SetScale')}
+              />
+              <MenuRow
+                label={project.image.mime === 'pdf' ? 'Next page' : 'Next image'}
+                icon="library-add"
+                onPress={() => setOpened('sibling')}
+              />
+            </>
+          ) : (
+            <MenuRow label="Import" icon="file-open" onPress={() => setOpened('import')} />
+          )}
+          <MenuRow label="Export" icon="ios-share" onPress={() => setOpened('export')} />
+          <MenuRow label="Settings" icon="settings" onPress={() => handleVisit('Settings')} />
+          <SnappingToggle />
+        </Dialog>
+      )}
+      {opened === 'sibling' && <SiblingDialog onClose={handleClose} />}
+      {opened === 'import' && <ImportDialog onClose={handleClose} />}
+      {opened === 'export' && <ExportDialog onClose={handleClose} />}
+    </>
+  );
+};

@@ -1,0 +1,47 @@
+import React from 'react';
+
+import { MapNotices } from '@/components/map/MapNotices';
+import { ProjectMap } from '@/components/map/ProjectMap';
+import { OutlineControls } from '@/components/outline/OutlineControls';
+import { PositionCapture } from '@/components/position/PositionCapture';
+import { PictureBackdrop } from '@/components/stage/PictureBackdrop';
+import { Rail } from '@/components/stage/Rail';
+import { Stage } from '@/components/stage/Stage';
+import { useCanvas } from '@/contexts/CanvasContext';
+import { useWork } from '@/contexts/WorkContext';
+import { useToolTouch } from '@/hooks/canvas/useToolTouch';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectPreferences } from '@/store/preferences/preferencesSlice';
+
+import { Drawing } from './Drawing/Drawing';
+import { SelectionActions } from './SelectionActions/SelectionActions';
+import { SelectionEditor } from './SelectionEditor/SelectionEditor';
+import { ToolHint } from './ToolHint';
+import { ToolRail } from './ToolRail/ToolRail';
+
+const drawing = <Drawing />;
+
+export const CanvasStage: React.FC = () => {
+  const { view } = useCanvas();
+  const onMap = useWork().project.source === 'map';
+  const { magnifier } = useAppSelector(selectPreferences);
+  const handlePress = useToolTouch();
+  return (
+    <Stage
+      view={view}
+      Backdrop={onMap ? ProjectMap : PictureBackdrop}
+      drawing={drawing}
+      magnifier={magnifier}
+      onPress={handlePress}
+    >
+      <ToolHint />
+      {onMap ? <MapNotices view={view} /> : <OutlineControls />}
+      <Rail side="right">
+        {onMap && <PositionCapture />}
+        <SelectionActions />
+      </Rail>
+      <ToolRail />
+      <SelectionEditor />
+    </Stage>
+  );
+};

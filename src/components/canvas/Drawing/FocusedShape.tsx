@@ -1,0 +1,45 @@
+import React, { useId } from 'react';
+import { Path } from 'react-native-svg';
+
+import { Dots } from '@/components/stage/Dots';
+import { Line } from '@/components/stage/Line';
+import { usePointSize } from '@/contexts/MagnificationContext';
+import { outlineRuns } from '@/core/stage/outlineRuns';
+import type { Layer } from '@/types/drawing.types';
+import type { Viewport } from '@/types/geometry.types';
+
+import { fillOf } from './fillOf';
+import { Hatch } from './Hatch';
+
+interface FocusedShapeProps {
+  layer: Layer;
+  viewport: Viewport;
+  isFilled: boolean;
+}
+
+export const FocusedShape = React.memo<FocusedShapeProps>(function FocusedShape({
+  layer,
+  viewport,
+  isFilled,
+}) {
+  const hatchId = useId();
+  const point = usePointSize();
+  const runs = outlineRuns(layer, viewport);
+  return (
+    <>
+      {layer.role === 'cutout' && <Hatch id={hatchId} unit={point} />}
+      {isFilled && layer.closed && (
+        <Path
+          d={`${runs[0].start}${runs.map(({ commands }) => commands).join('')}Z`}
+          {...fillOf(layer, hatchId)}
+        />
+      )}
+      {runs.map(({ start, commands }, index) => (
+        <Line key={index} path={start + commands} color={layer.color} />
+      ))}
+      {runs.map(({ dots }, index) => (
+        <Dots key={index} path={dots} color={layer.color} />
+      ))}
+    </>
+  );
+});

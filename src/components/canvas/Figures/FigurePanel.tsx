@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const FigurePanel: React.FC = () => null; // SLOT

@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const LayerStrip: React.FC = () => null; // SLOT

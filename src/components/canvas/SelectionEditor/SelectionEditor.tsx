@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const SelectionEditor: React.FC = () => null; // SLOT

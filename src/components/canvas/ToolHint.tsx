@@ -1,0 +1,15 @@
+import React from 'react';
+
+import { StageHint } from '@/components/stage/StageHint';
+import { useCanvas } from '@/contexts/CanvasContext';
+import { useWork } from '@/contexts/WorkContext';
+import { TOOLS } from '@/core/editing/toolTable';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { useSignalPart } from '@/hooks/useSignal';
+import { selectTool } from '@/store/editor/editorSelectors';
+
+export const ToolHint: React.FC = () => {
+  const readout = useSignalPart(useCanvas().draft, (draft) => draft?.readout);
+  const hint = TOOLS[useAppSelector(selectTool)].tool.hint(useWork());
+  return <StageHint text={readout ?? hint} />;
+};

@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const ToolRail: React.FC = () => null; // SLOT

@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const ImportDialog: React.FC<{ onClose: () => void }> = () => null; // SLOT

@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const OutlineControls: React.FC = () => null; // SLOT

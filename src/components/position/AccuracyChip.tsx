@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const AccuracyChip: React.FC = () => null; // SLOT

@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const PositionCapture: React.FC = () => null; // SLOT

@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const LeaveGuard: React.FC = () => null; // SLOT

@@ -1,0 +1,3 @@
+import React from 'react';
+
+export const SaveIndicator: React.FC = () => null; // SLOT

@@ -1,0 +1,86 @@
+import React, { useState } from 'react';
+import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+
+import { fonts, metrics, palette } from '@/theme';
+
+import { AppText } from './AppText';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  /** Shown under the field, in place of the note. */
+  error?: string | null;
+  note?: string | null;
+  /** A unit or a button inside the field's right end. */
+  trailing?: React.ReactNode;
+}
+
+export const TextField: React.FC<TextFieldProps> = ({
+  label,
+  error,
+  note,
+  trailing,
+  style,
+  ...rest
+}) => {
+  const [isFocused, setFocused] = useState(false);
+  return (
+    <View style={styles.field}>
+      <AppText variant="secondary" aria-hidden>
+        {label}
+      </AppText>
+      <View style={[styles.box, isFocused && styles.focused, Boolean(error) && styles.invalid]}>
+        <TextInput
+          aria-label={label}
+          aria-invalid={Boolean(error)}
+          autoCorrect={false}
+          disableFullscreenUI
+          placeholderTextColor={palette.sky}
+          selectionColor={palette.selection}
+          {...rest}
+          onFocus={(event) => {
+            setFocused(true);
+            rest.onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            rest.onBlur?.(event);
+          }}
+          style={[styles.input, style]}
+        />
+        {trailing}
+      </View>
+      {error ? (
+        <AppText variant="secondary" color={palette.errorOnNavy} role="alert">
+          {error}
+        </AppText>
+      ) : (
+        Boolean(note) && <AppText variant="secondary">{note}</AppText>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { width: '100%', maxWidth: metrics.formWidth, alignSelf: 'center', gap: 4 },
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderRadius: metrics.radius,
+    borderWidth: 1,
+    borderColor: palette.outline,
+    backgroundColor: palette.deepNavy,
+  },
+  focused: { borderColor: palette.action },
+  invalid: { borderColor: palette.errorOnNavy },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: metrics.controlHeight - 2,
+    paddingHorizontal: metrics.gap,
+    color: palette.white,
+    fontFamily: fonts.regular,
+    fontSize: 16,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+});

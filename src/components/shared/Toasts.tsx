@@ -1,0 +1,43 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+
+import { effects, metrics, palette } from '@/theme';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const renderToast = ({ type, text1 }: ToastConfigParams<unknown>): React.ReactNode =>
+  text1 ? (
+    <View role="alert" style={[styles.toast, type === 'error' && styles.error]}>
+      <Icon name={type === 'error' ? 'warning' : 'info'} color={palette.navy} />
+      <AppText variant="strong" color={palette.navy} style={styles.words}>
+        {text1}
+      </AppText>
+    </View>
+  ) : null;
+
+const CONFIG: ToastConfig = { info: renderToast, error: renderToast };
+
+/** Where `notify` shows its messages: at the bottom, clear of the stage and every way back. */
+export const Toasts: React.FC = () => {
+  const { bottom } = useSafeAreaInsets();
+  return <Toast config={CONFIG} type="info" position="bottom" bottomOffset={bottom + 8} />;
+};
+
+const styles = StyleSheet.create({
+  toast: {
+    width: '94%',
+    maxWidth: metrics.formWidth,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: metrics.gap,
+    padding: metrics.gap,
+    borderRadius: metrics.radius,
+    backgroundColor: palette.sky,
+    ...effects.floating,
+  },
+  error: { backgroundColor: palette.action },
+  words: { flex: 1 },
+});

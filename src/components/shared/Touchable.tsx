@@ -1,0 +1,22 @@
+import React from 'react';
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+
+import { effects } from '@/theme';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  /** The accessible name. */
+  label: string;
+  onPress: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Anything that can be tapped: it has a name, and shows when it is pressed or disabled. */
+export const Touchable: React.FC<TouchableProps> = ({ label, onPress, style, ...rest }) => (
+  <Pressable
+    role="button"
+    aria-label={label}
+    onPress={() => onPress()}
+    style={({ pressed }) => [style, pressed && effects.pressed, rest.disabled && effects.disabled]}
+    {...rest}
+  />
+);

@@ -1,0 +1,71 @@
+import { useIsFocused } from '@react-navigation/native';
+import React, { useCallback } from 'react';
+import { Image, PixelRatio, StyleSheet } from 'react-native';
+
+import { PageDetail } from '@/components/pictures/PageDetail';
+import { useWork } from '@/contexts/WorkContext';
+import { placementOfPlane } from '@/core/stage/camera';
+import { useFileUri } from '@/hooks/useFileUri';
+import { palette } from '@/theme';
+import type { Viewport } from '@/types/geometry.types';
+import type { ImageSource } from '@/types/pictures.types';
+import type { BackdropProps } from '@/types/stage.types';
+
+import { PlacedView } from './PlacedView';
+
+/** Layout rounds to whole pixels, which a tiny picture would magnify into a visible error. */
+const SMALLEST_LAYOUT = 512;
+
+const Picture = React.memo<BackdropProps & { image: ImageSource }>(function Picture({
+  image,
+  live,
+  settled,
+  inLoupe,
+}) {
+  const uri = useFileUri(image.localUri);
+  const isInFront = useIsFocused();
+  const { widthPx, heightPx } = image;
+  // Laid out at one picture pixel per device pixel, so that no platform resamples it twice.
+  const pointsPerPixel =
+    Math.ceil(SMALLEST_LAYOUT / Math.max(widthPx, heightPx)) / PixelRatio.get();
+  const size = { width: widthPx * pointsPerPixel, height: heightPx * pointsPerPixel };
+
+  const place = useCallback(
+    (viewport: Viewport) => ({
+      ...placementOfPlane(viewport),
+      scale: viewport.camera.scale / pointsPerPixel,
+    }),
+    [pointsPerPixel],
+  );
+
+  return (
+    <PlacedView
+      follow={live}
+      place={place}
+      testID={uri && isInFront && !inLoupe ? 'backdrop' : undefined}
+      style={[styles.sheet, size]}
+    >
+      {uri !== null && (
+        <Image
+          source={{ uri }}
+          resizeMode="stretch"
+          resizeMethod="none"
+          fadeDuration={0}
+          style={size}
+        />
+      )}
+      {image.pdfUri !== null && (
+        <PageDetail image={image} settled={settled} pointsPerPixel={pointsPerPixel} />
+      )}
+    </PlacedView>
+  );
+});
+
+export const PictureBackdrop: React.FC<BackdropProps> = (props) => {
+  const { project } = useWork();
+  return project.source === 'image' && <Picture {...props} image={project.image} />;
+};
+
+const styles = StyleSheet.create({
+  sheet: { backgroundColor: palette.white },
+});

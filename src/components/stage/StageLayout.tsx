@@ -1,0 +1,35 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ScreenFrame } from '@/components/shared/ScreenFrame';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+
+const SIDE_WIDTH = 320;
+
+interface StageLayoutProps {
+  above: React.ReactNode;
+  stage: React.ReactNode;
+  below: React.ReactNode;
+}
+
+/** Panels above and below a stage, or in landscape beside it. Turning the phone remounts nothing. */
+export const StageLayout: React.FC<StageLayoutProps> = ({ above, stage, below }) => {
+  const isLandscape = useIsLandscape();
+  return (
+    <ScreenFrame>
+      <View style={styles.fill}>
+        <View style={isLandscape && styles.side}>{above}</View>
+        <View style={isLandscape ? styles.stageBeside : styles.stageBetween}>{stage}</View>
+        <View style={isLandscape ? [styles.side, styles.fill] : styles.below}>{below}</View>
+      </View>
+    </ScreenFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  side: { width: SIDE_WIDTH, alignSelf: 'flex-end' },
+  stageBetween: { flex: 1, minHeight: '25%' },
+  stageBeside: { position: 'absolute', top: 0, bottom: 0, left: 0, right: SIDE_WIDTH },
+  below: { flexShrink: 1 },
+});

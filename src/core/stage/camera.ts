@@ -1,0 +1,90 @@
+import { WORLD_SIZE } from '@/core/surfaces/mercator';
+import type { Box, Camera, Size, Surface, Viewport } from '@/types/geometry.types';
+import type { CameraMove } from '@/types/stage.types';
+
+/** Where a camera may go: its centre stays in `bounds`, on the plane. */
+export interface CameraLimits {
+  bounds: Box;
+  minScale: number;
+  maxScale: number;
+}
+
+export const MAP_LIMITS: CameraLimits = {
+  bounds: { minX: -Infinity, maxX: Infinity, minY: 0, maxY: WORLD_SIZE },
+  minScale: 2 ** 1,
+  maxScale: 2 ** 22,
+};
+
+export function pictureLimits({ width, height }: Size): CameraLimits {
+  const longEdge = Math.max(width, height);
+  return {
+    bounds: { minX: 0, minY: 0, maxX: width, maxY: height },
+    minScale: 100 / longEdge,
+    maxScale: Math.max(32, 2000 / longEdge),
+  };
+}
+
+const clamp = (value: number, low: number, high: number): number =>
+  Math.max(low, Math.min(high, value));
+
+export function withinLimits(surface: Surface, camera: Camera, limits: CameraLimits): Camera {
+  const { x, y } = surface.toPlane(camera.center);
+  const { minX, minY, maxX, maxY } = limits.bounds;
+  return {
+    center: surface.fromPlane({ x: clamp(x, minX, maxX), y: clamp(y, minY, maxY) }),
+    scale: clamp(camera.scale, limits.minScale, limits.maxScale),
+  };
+}
+
+/** What the hint and the rails cover of a stage. */
+const COVERED = { left: 58, right: 12, top: 40, bottom: 40 } as const;
+
+/** The camera that shows all of a plane box, clear of the hint and the tools. */
+export function cameraAround(surface: Surface, box: Box, size: Size): Camera {
+  const { left, right, top, bottom } = COVERED;
+  const scale = Math.min(
+    Math.max(size.width - left - right, size.width / 2, 1) / (box.maxX - box.minX),
+    Math.max(size.height - top - bottom, size.height / 2, 1) / (box.maxY - box.minY),
+  );
+  const center = surface.fromPlane({
+    x: (box.minX + box.maxX + (right - left) / scale) / 2,
+    y: (box.minY + box.maxY + (bottom - top) / scale) / 2,
+  });
+  return { center, scale };
+}
+
+export function cameraAfter(viewport: Viewport, move: CameraMove, limits: CameraLimits): Camera {
+  const { surface, camera, origin, size } = viewport;
+  const scale = clamp(camera.scale * move.zoom, limits.minScale, limits.maxScale);
+  const center = surface.fromPlane({
+    x: origin.x + move.from.x / camera.scale + (size.width / 2 - move.to.x) / scale,
+    y: origin.y + move.from.y / camera.scale + (size.height / 2 - move.to.y) / scale,
+  });
+  return { center, scale };
+}
+
+/** A scaling about the top left corner, followed by a shift. */
+export interface Placement {
+  x: number;
+  y: number;
+  scale: number;
+}
+
+/** What carries a drawing made for one viewport to where another viewport shows it. */
+export function placementBetween(drawnFor: Viewport, shown: Viewport): Placement {
+  return {
+    x: (drawnFor.origin.x - shown.origin.x) * shown.camera.scale,
+    y: (drawnFor.origin.y - shown.origin.y) * shown.camera.scale,
+    scale: shown.camera.scale / drawnFor.camera.scale,
+  };
+}
+
+/** What carries the plane itself to the screen. */
+export const placementOfPlane = ({ origin, camera: { scale } }: Viewport): Placement => ({
+  x: -origin.x * scale,
+  y: -origin.y * scale,
+  scale,
+});
+
+export const svgTransform = ({ x, y, scale }: Placement): string =>
+  `matrix(${scale} 0 0 ${scale} ${x} ${y})`;

@@ -1,0 +1,54 @@
+import { boxAround } from '@/core/geometry/boxes';
+import { traceLayer } from '@/core/geometry/sampling';
+import { mapSurfaceAround } from '@/core/surfaces/surfaceOf';
+import type { Layer, MapSource, Project } from '@/types/drawing.types';
+import type { Camera, LatLng, Size } from '@/types/geometry.types';
+import type { StoredPicture } from '@/types/pictures.types';
+import type { StageView } from '@/types/stage.types';
+
+import { cameraAround } from './camera';
+import { createMapView, createPictureView, wholePicture } from './createStageView';
+
+/** Close enough for a flower bed, and what a single point is shown at. */
+const CLOSEST_FIT = 2 ** 20;
+
+export const sizeOfPicture = ({ widthPx, heightPx }: StoredPicture): Size => ({
+  width: widthPx,
+  height: heightPx,
+});
+
+export const cameraOfMap = ({ centerLat, centerLng, zoom }: MapSource): Camera => ({
+  center: { lat: centerLat, lng: centerLng },
+  scale: 2 ** zoom,
+});
+
+export function mapViewOf({
+  center,
+  scale,
+}: Camera): Pick<MapSource, 'centerLat' | 'centerLng' | 'zoom'> {
+  const { lat, lng } = center as LatLng;
+  return { centerLat: lat, centerLng: lng, zoom: Math.log2(scale) };
+}
+
+export const createProjectView = (project: Project): StageView =>
+  project.source === 'image'
+    ? createPictureView(sizeOfPicture(project.image))
+    : createMapView(cameraOfMap(project.map));
+
+/** The camera that shows these map layers, or null if they hold no vertex. */
+export function cameraAroundLayers(layers: readonly Layer[], size: Size): Camera | null {
+  const drawn = layers.filter(({ vertices }) => vertices.length > 0);
+  if (drawn.length === 0) return null;
+  const surface = mapSurfaceAround((drawn[0].vertices[0] as LatLng).lng);
+  const box = boxAround(drawn.flatMap((layer) => traceLayer(surface, layer)).map(surface.toPlane));
+  const { center, scale } = cameraAround(surface, box, size);
+  return { center, scale: Math.min(scale, CLOSEST_FIT) };
+}
+
+export const cameraFitting = (project: Project, size: Size): Camera | null =>
+  project.source === 'image'
+    ? wholePicture(sizeOfPicture(project.image), size)
+    : cameraAroundLayers(
+        project.layers.filter(({ visible }) => visible),
+        size,
+      );

@@ -1,0 +1,46 @@
+import { useEffect, useMemo } from 'react';
+
+import type { CanvasSession } from '@/contexts/CanvasContext';
+import { createSignal } from '@/core/signal';
+import { cameraFitting, mapViewOf } from '@/core/stage/projectView';
+import { useProjectView } from '@/hooks/stage/useProjectView';
+import { useAppStore } from '@/hooks/useAppStore';
+import { selectOpenProject } from '@/store/editor/editorSelectors';
+import { mapViewMoved } from '@/store/editor/editorSlice';
+import type { Draft } from '@/types/editing.types';
+
+const REMEMBER_VIEW_AFTER_MS = 250;
+
+export function useCanvasSession(): CanvasSession {
+  const store = useAppStore();
+  const view = useProjectView();
+
+  // A map project reopens at its last view.
+  useEffect(() => {
+    if (view.live.get().surface.kind !== 'map') return;
+    let timer: ReturnType<typeof setTimeout>;
+    const remember = (): void =>
+      void store.dispatch(mapViewMoved(mapViewOf(view.live.get().camera)));
+    const stop = view.live.subscribe(() => {
+      clearTimeout(timer);
+      timer = setTimeout(remember, REMEMBER_VIEW_AFTER_MS);
+    });
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, [store, view]);
+
+  return useMemo(
+    () => ({
+      view,
+      draft: createSignal<Draft | null>(null),
+      fitToScreen() {
+        const project = selectOpenProject(store.getState());
+        const camera = project && cameraFitting(project, view.live.get().size);
+        if (camera) view.jumpTo(camera);
+      },
+    }),
+    [store, view],
+  );
+}

@@ -1,0 +1,23 @@
+import { createSignal } from '@/core/signal';
+import type { Device } from '@/types/device.types';
+
+import { commonDevice } from './commonDevice';
+import { onShortcut } from './keyboardShortcuts';
+import { onWheel } from './mouseWheel';
+
+const TICK_MS = 8;
+
+export function createBrowserDevice(): Device {
+  const online = createSignal(navigator.onLine);
+  window.addEventListener('online', () => online.set(true));
+  window.addEventListener('offline', () => online.set(false));
+
+  return {
+    ...commonDevice(),
+    online,
+    hapticTick: () => void navigator.vibrate?.(TICK_MS),
+    openSystemSettings: null,
+    onShortcut,
+    onWheel,
+  };
+}

@@ -1,0 +1,42 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, FileMode } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+import type { FileServices, PickedFile } from '@/types/files.types';
+
+import { createPhoneFileStore, freshCacheFolder } from './phoneFileStore';
+
+export function pickedOnPhone(uri: string, name: string): PickedFile {
+  const file = new File(uri);
+  return {
+    uri,
+    name,
+    size: file.size,
+    async read(limit) {
+      if (limit === undefined || limit >= file.size) return file.bytes();
+      const handle = file.open(FileMode.ReadOnly);
+      try {
+        return handle.readBytes(limit);
+      } finally {
+        handle.close();
+      }
+    },
+    discard: () => file.delete(),
+  };
+}
+
+export function createPhoneFileServices(): FileServices {
+  const outbox = freshCacheFolder('outbox');
+  return {
+    files: createPhoneFileStore(),
+    async pickDocument(mimeTypes) {
+      const { assets } = await getDocumentAsync({ type: mimeTypes });
+      return assets && pickedOnPhone(assets[0].uri, assets[0].name);
+    },
+    async shareFile({ name, mimeType, bytes }) {
+      const file = new File(outbox, name);
+      file.write(bytes);
+      await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    },
+  };
+}
