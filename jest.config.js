@@ -9,6 +9,7 @@ const NEEDS_TRANSFORM = [
   '@exodus',
   '@tmcw',
   '@turf',
+  'birpc',
   'clipper2-ts',
   'd3-',
   'flatbush',
@@ -26,6 +27,7 @@ const NEEDS_TRANSFORM = [
 const common = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dist/', '<rootDir>/server/dist/', '<rootDir>/.cache/'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
     `/node_modules/(?!${NEEDS_TRANSFORM.join('|')})`,
     '/node_modules/@react-native/babel-preset/',
@@ -46,7 +48,12 @@ module.exports = {
   passWithNoTests: false,
   testTimeout: 60_000,
   projects: [
-    { ...common, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
+    {
+      ...common,
+      displayName: 'unit',
+      transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+      testMatch: ['<rootDir>/test/unit/**/*.test.ts'],
+    },
     phone('ios'),
     phone('android'),
   ],
