@@ -31,7 +31,7 @@ const zones = [
 const PURE_CORE = 'core is pure: take time, ids and platform calls as arguments.';
 
 module.exports = defineConfig([
-  globalIgnores(['**/dist/', '.cache/', '.expo/', 'android/', 'ios/', 'test-results/']),
+  globalIgnores(['**/dist/', '.cache/', 'public/', '.expo/', 'android/', 'ios/', 'test-results/']),
   expo,
   {
     settings: { 'import/resolver': { typescript: { project: 'tsconfig.json' } } },

@@ -25,6 +25,6 @@ export interface Device {
   openSystemSettings: (() => Promise<void>) | null;
   /** Only where there is a keyboard. Returns the way to stop listening. */
   onShortcut?(listener: (shortcut: Shortcut) => void): () => void;
-  /** Only where there is a mouse. Reports the wheel over a view as a zoom about a point in it. */
-  onWheel?(view: unknown, listener: (point: Point, zoom: number) => void): void;
+  /** Takes a view's gestures over from the browser, and reports its wheel as a zoom. */
+  claimGestures?(view: unknown, onZoom: (point: Point, zoom: number) => void): void;
 }

@@ -24,10 +24,9 @@ function isFarApart(a: Viewport, b: Viewport): boolean {
  * the live camera, and the inner one changes in the same commit as the drawing. Both are measured
  * from a fixed datum, so neither ever has to wait for the other.
  */
-export const Overlay: React.FC<React.PropsWithChildren<{ view: StageView }>> = ({
-  view,
-  children,
-}) => {
+export const Overlay: React.FC<
+  React.PropsWithChildren<{ view: Pick<StageView, 'live' | 'settled'> }>
+> = ({ view, children }) => {
   const settled = useSignal(view.settled);
   const [datum, setDatum] = useState(settled);
   if (isFarApart(datum, settled)) setDatum(settled);

@@ -7,12 +7,15 @@ export interface CameraLimits {
   bounds: Box;
   minScale: number;
   maxScale: number;
+  /** The frame itself stays between the top and the bottom, as a phone's map insists. */
+  fillsFrame: boolean;
 }
 
 export const MAP_LIMITS: CameraLimits = {
   bounds: { minX: -Infinity, maxX: Infinity, minY: 0, maxY: WORLD_SIZE },
-  minScale: 2 ** 1,
+  minScale: 2 ** 1.5,
   maxScale: 2 ** 22,
+  fillsFrame: true,
 };
 
 export function pictureLimits({ width, height }: Size): CameraLimits {
@@ -21,18 +24,26 @@ export function pictureLimits({ width, height }: Size): CameraLimits {
     bounds: { minX: 0, minY: 0, maxX: width, maxY: height },
     minScale: 100 / longEdge,
     maxScale: Math.max(32, 2000 / longEdge),
+    fillsFrame: false,
   };
 }
 
 const clamp = (value: number, low: number, high: number): number =>
   Math.max(low, Math.min(high, value));
 
-export function withinLimits(surface: Surface, camera: Camera, limits: CameraLimits): Camera {
+export function withinLimits(
+  surface: Surface,
+  camera: Camera,
+  size: Size,
+  limits: CameraLimits,
+): Camera {
   const { x, y } = surface.toPlane(camera.center);
   const { minX, minY, maxX, maxY } = limits.bounds;
+  const scale = clamp(camera.scale, limits.minScale, limits.maxScale);
+  const inset = limits.fillsFrame ? size.height / 2 / scale : 0;
   return {
-    center: surface.fromPlane({ x: clamp(x, minX, maxX), y: clamp(y, minY, maxY) }),
-    scale: clamp(camera.scale, limits.minScale, limits.maxScale),
+    center: surface.fromPlane({ x: clamp(x, minX, maxX), y: clamp(y, minY + inset, maxY - inset) }),
+    scale,
   };
 }
 

@@ -35,7 +35,7 @@ function createStageView(limits: CameraLimits, opening: (size: Size) => Camera):
   const viewportOf = (camera: Camera, size: Size): Viewport => {
     const { center } = camera;
     const surface = 'lng' in center ? mapSurfaceAround(center.lng) : PICTURE_PLANE;
-    return createViewport(surface, withinLimits(surface, camera, limits), size);
+    return createViewport(surface, withinLimits(surface, camera, size, limits), size);
   };
   const live = createSignal(viewportOf(opening(NO_SIZE), NO_SIZE));
   const settled = createSignal(live.get());

@@ -6,7 +6,7 @@ import type { Viewport } from '@/types/geometry.types';
 
 const SEGMENTS_PER_RUN = 64;
 /** Vertices closer than this on screen would only thicken the line, so they get no dot. */
-const DOT_SPACING = 12;
+export const DOT_SPACING = 12;
 const SHORTEST_LABELLED = 44;
 
 /** A stretch of a layer's outline in screen points. */

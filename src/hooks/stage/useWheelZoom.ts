@@ -8,17 +8,17 @@ const SETTLE_AFTER_MS = 120;
 
 /** A ref for the view over which a mouse wheel zooms. */
 export function useWheelZoom(view: StageView): RefCallback<View> {
-  const { onWheel } = useServices().device;
+  const { claimGestures } = useServices().device;
   return useCallback(
     (target) => {
       let timer: ReturnType<typeof setTimeout>;
       if (!target) return;
-      onWheel?.(target, (point, zoom) => {
+      claimGestures?.(target, (point, zoom) => {
         view.move({ from: point, to: point, zoom });
         clearTimeout(timer);
         timer = setTimeout(view.settle, SETTLE_AFTER_MS);
       });
     },
-    [onWheel, view],
+    [claimGestures, view],
   );
 }

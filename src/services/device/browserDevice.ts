@@ -1,9 +1,9 @@
 import { createSignal } from '@/core/signal';
 import type { Device } from '@/types/device.types';
 
+import { claimGestures } from './claimGestures';
 import { commonDevice } from './commonDevice';
 import { onShortcut } from './keyboardShortcuts';
-import { onWheel } from './mouseWheel';
 
 const TICK_MS = 8;
 
@@ -18,6 +18,6 @@ export function createBrowserDevice(): Device {
     hapticTick: () => void navigator.vibrate?.(TICK_MS),
     openSystemSettings: null,
     onShortcut,
-    onWheel,
+    claimGestures,
   };
 }

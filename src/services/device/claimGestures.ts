@@ -1,0 +1,16 @@
+import type { Point } from '@/types/geometry.types';
+
+const PIXELS_PER_DOUBLING = 300;
+/** A trackpad's pinch arrives as much smaller turns of the wheel, with Ctrl held. */
+const PINCH_GAIN = 4;
+
+export function claimGestures(view: unknown, onZoom: (point: Point, zoom: number) => void): void {
+  const element = view as HTMLElement;
+  // Chromium takes a quick stroke for a fling, and then swallows the next tap to stop it.
+  element.addEventListener('touchstart', (event) => event.cancelable && event.preventDefault());
+  element.onwheel = (event) => {
+    event.preventDefault();
+    const turn = event.deltaY * (event.ctrlKey ? PINCH_GAIN : 1);
+    onZoom({ x: event.offsetX, y: event.offsetY }, 2 ** (-turn / PIXELS_PER_DOUBLING));
+  };
+}
