@@ -1,13 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { User } from '@/types/account.types';
+import type { Lapse, User } from '@/types/account.types';
 
 export interface SessionState {
-  /** Null for a trial user. */
+  /** Null for a trial user. A lapse leaves it alone, so work stays open and is still saved. */
   user: User | null;
+  lapse: Lapse | null;
+  /** The screens start afresh whenever this grows. */
+  signOutCount: number;
 }
 
-const initialState: SessionState = { user: null };
+const initialState: SessionState = { user: null, lapse: null, signOutCount: 0 };
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -15,11 +18,19 @@ export const sessionSlice = createSlice({
   reducers: {
     signedIn(state, { payload }: PayloadAction<User>) {
       state.user = payload;
+      state.lapse = null;
     },
-    signedOut: () => initialState,
+    signedOut: (state) => ({ ...initialState, signOutCount: state.signOutCount + 1 }),
+    sessionLapsed(state, { payload }: PayloadAction<Lapse>) {
+      if (state.user) state.lapse = payload;
+    },
   },
-  selectors: { selectUser: (state): User | null => state.user },
+  selectors: {
+    selectUser: (state): User | null => state.user,
+    selectLapse: (state): Lapse | null => state.lapse,
+    selectSignOutCount: (state): number => state.signOutCount,
+  },
 });
 
-export const { signedIn, signedOut } = sessionSlice.actions;
-export const { selectUser } = sessionSlice.selectors;
+export const { signedIn, signedOut, sessionLapsed } = sessionSlice.actions;
+export const { selectUser, selectLapse, selectSignOutCount } = sessionSlice.selectors;

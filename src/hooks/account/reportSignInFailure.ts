@@ -1,0 +1,16 @@
+import { failureKindOf } from '@/core/account/BackendFailure';
+import { notify } from '@/hooks/notify';
+import type { FailureKind } from '@/types/account.types';
+
+const MESSAGES: Partial<Record<FailureKind, string>> = {
+  slow: 'Sign-in is taking too long. Check your connection and retry.',
+  unreachable: "Couldn't reach the sign-in service. Check your connection and try again.",
+  unavailable: "Sign-in isn't available right now. Try again in a few minutes.",
+  blocked: 'Your browser blocked the sign-in window. Allow pop-ups for Ambit and try again.',
+};
+
+export function reportSignInFailure(error: unknown): void {
+  const kind = failureKindOf(error);
+  if (kind === 'cancelled') return;
+  notify((kind && MESSAGES[kind]) ?? "Couldn't finish signing in. Try again.", 'error');
+}
