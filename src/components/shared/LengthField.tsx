@@ -1,0 +1,94 @@
+import React, { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { echoLength } from '@/core/parsing/echoLength';
+import { readLength } from '@/core/parsing/parseLength';
+import { lengthUnitOf } from '@/core/units/convert';
+import { metrics } from '@/theme';
+import type { DisplayUnit } from '@/types/units.types';
+
+import { AppText } from './AppText';
+import { TextField, type TextFieldProps } from './TextField';
+import { Tile } from './Tile';
+
+/** Each opens on digits and also has ' " / and letters, which a decimal pad lacks. */
+const KEYPAD = Platform.select({
+  android: 'visible-password',
+  default: 'numbers-and-punctuation',
+} as const);
+
+interface LengthFieldProps extends Omit<TextFieldProps, 'label'> {
+  label?: string;
+  value: string;
+  /** The unit of a number that is typed without one. */
+  unit: DisplayUnit;
+  onChangeText: (text: string) => void;
+}
+
+/** Echoes the length that it understood, or says what is wrong. `error` adds the caller's rules. */
+export const LengthField: React.FC<LengthFieldProps> = ({
+  label = 'Length',
+  unit,
+  error,
+  note,
+  trailing,
+  onChangeText,
+  ...rest
+}) => {
+  const { decimalMark } = useServices().device;
+  const [isTouched, setTouched] = useState(false);
+  const read = readLength(rest.value, unit, decimalMark);
+  const complaint = !read.ok && (isTouched || rest.value !== '') ? read : null;
+
+  return (
+    <View style={styles.field}>
+      <TextField
+        label={label}
+        keyboardType={KEYPAD}
+        autoCapitalize="none"
+        autoComplete="off"
+        returnKeyType="done"
+        selectTextOnFocus
+        {...rest}
+        error={complaint?.reason ?? error}
+        note={note ?? (read.ok ? echoLength(read.value, unit, decimalMark) : null)}
+        trailing={
+          <>
+            <AppText variant="secondary" style={styles.unit}>
+              {read.ok ? read.value.unit : lengthUnitOf(unit)}
+            </AppText>
+            {trailing}
+          </>
+        }
+        onChangeText={(text) => {
+          setTouched(true);
+          onChangeText(text);
+        }}
+        onSubmitEditing={(event) => {
+          setTouched(true);
+          rest.onSubmitEditing?.(event);
+        }}
+      />
+      {complaint?.choices && (
+        <View style={styles.choices}>
+          {complaint.choices.map((choice) => (
+            <Tile
+              key={choice.label}
+              label={choice.label}
+              onPress={() => onChangeText(choice.text)}
+              style={styles.choice}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  field: { width: '100%', maxWidth: metrics.formWidth, alignSelf: 'center', gap: 4 },
+  unit: { paddingRight: metrics.gap },
+  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  choice: { flexGrow: 1 },
+});
