@@ -1,4 +1,6 @@
 const { createHash } = require('node:crypto');
+const { cpSync } = require('node:fs');
+const { join } = require('node:path');
 const { getConfig } = require('expo/config');
 const { getDefaultConfig } = require('expo/metro-config');
 
@@ -7,5 +9,15 @@ const config = getDefaultConfig(__dirname);
 // The web bundle inlines the app config, so a changed setting must not reuse cached output.
 const { extra } = getConfig(__dirname, { skipPlugins: true }).exp;
 config.cacheVersion = createHash('sha256').update(JSON.stringify(extra)).digest('hex');
+
+// Libraries load these by URL, so they are served as they are instead of being bundled.
+const SERVED = {
+  'maplibre-gl-worker.mjs': 'maplibre-gl/dist/maplibre-gl-worker.mjs',
+};
+for (const [name, source] of Object.entries(SERVED)) {
+  cpSync(join(__dirname, 'node_modules', source), join(__dirname, 'public/vendor', name), {
+    recursive: true,
+  });
+}
 
 module.exports = config;
