@@ -1,3 +1,4 @@
+import type { PickedFile } from './files.types';
 import type { Size } from './geometry.types';
 import type { Straightening } from './pixels.types';
 
@@ -22,4 +23,16 @@ export interface ImageSource extends StoredPicture {
   straightening: Straightening | null;
 }
 
-export type PictureServices = object;
+export type PictureOrigin = 'files' | 'photos' | 'camera';
+
+/** What a picture's header says. Its size is as stored, before any EXIF rotation. */
+export interface PictureHeader extends Size {
+  mime: 'png' | 'jpeg' | 'gif';
+}
+
+export interface PictureServices {
+  /** Resolves to null if the user cancels, and rejects with a `PictureFault` if access is denied. */
+  pickPhoto(origin: 'photos' | 'camera'): Promise<PickedFile | null>;
+  /** Stores a still, upright copy without metadata, reduced to the working size. */
+  makeWorkingCopy(uri: string, header: PictureHeader): Promise<StoredPicture>;
+}

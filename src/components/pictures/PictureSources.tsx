@@ -1,0 +1,46 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Tile } from '@/components/shared/Tile';
+import { metrics } from '@/theme';
+import type { PictureOrigin } from '@/types/pictures.types';
+
+import { SourceCard } from './SourceCard';
+
+const SHORTCUTS = [
+  { origin: 'photos', label: 'Photos', icon: 'photo-library' },
+  { origin: 'camera', label: 'Camera', icon: 'photo-camera' },
+] as const;
+
+interface PictureSourcesProps {
+  disabled?: boolean;
+  onPick: (origin: PictureOrigin) => void;
+}
+
+export const PictureSources: React.FC<PictureSourcesProps> = ({ disabled, onPick }) => (
+  <>
+    <SourceCard
+      label="Image"
+      icon="image"
+      detail="A PNG, JPG, GIF or PDF file"
+      disabled={disabled}
+      onPress={() => onPick('files')}
+    />
+    <View style={styles.row}>
+      {SHORTCUTS.map(({ origin, ...tile }) => (
+        <Tile
+          key={origin}
+          {...tile}
+          disabled={disabled}
+          onPress={() => onPick(origin)}
+          style={styles.tile}
+        />
+      ))}
+    </View>
+  </>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: metrics.gap },
+  tile: { flex: 1, minHeight: metrics.controlHeight },
+});

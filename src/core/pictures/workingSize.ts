@@ -1,0 +1,19 @@
+import type { Size } from '@/types/geometry.types';
+import type { PictureHeader } from '@/types/pictures.types';
+
+/** The largest texture that every phone's graphics chip can hold. */
+export const WORKING_EDGE = 4096;
+export const JPEG_QUALITY = 0.95;
+
+export const reductionOf = ({ width, height }: Size): number =>
+  Math.max(1, width / WORKING_EDGE, height / WORKING_EDGE);
+
+/** A size times a factor, in whole pixels. */
+export const scaledSize = ({ width, height }: Size, factor: number): Size => ({
+  width: Math.max(1, Math.round(width * factor)),
+  height: Math.max(1, Math.round(height * factor)),
+});
+
+/** What came in lossless stays so: JPEG would blur line art and a micrograph's edges. */
+export const workingFormat = ({ mime }: PictureHeader): 'jpeg' | 'png' =>
+  mime === 'jpeg' ? 'jpeg' : 'png';

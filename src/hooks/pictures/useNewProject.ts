@@ -1,0 +1,33 @@
+import { useState } from 'react';
+
+import { parseName } from '@/core/parsing/parseName';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useBeginProject } from '@/hooks/useBeginProject';
+
+import { usePictureImport, type PictureImport } from './usePictureImport';
+
+interface NewProject {
+  typedName: string;
+  nameError: string | null;
+  pictureImport: PictureImport;
+  handleName: (text: string) => void;
+  handleMap: () => void;
+}
+
+export function useNewProject(): NewProject {
+  const navigation = useAppNavigation();
+  const beginProject = useBeginProject();
+  const [typedName, setTypedName] = useState('Untitled');
+  const parsed = parseName(typedName);
+  const name = parsed.ok ? parsed.value : typedName;
+
+  return {
+    typedName,
+    nameError: parsed.ok ? null : parsed.reason,
+    pictureImport: usePictureImport((image) =>
+      beginProject(name, { source: 'image', image, scale: null }),
+    ),
+    handleName: setTypedName,
+    handleMap: () => navigation.navigate('MapSearch', { name }),
+  };
+}

@@ -1,0 +1,31 @@
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+  type ImagePickerResult,
+} from 'expo-image-picker';
+
+import { PictureFault } from '@/core/pictures/PictureFault';
+import { pickedOnPhone } from '@/services/files/phoneFileServices';
+import type { PickedFile } from '@/types/files.types';
+
+async function takePhoto(): Promise<ImagePickerResult> {
+  const { granted } = await requestCameraPermissionsAsync();
+  if (granted) return launchCameraAsync();
+  throw new PictureFault(
+    'denied',
+    'Ambit needs the camera to photograph what you want to measure. Allow it in system settings.',
+  );
+}
+
+// The system's photo picker needs no permission. "Compatible" has iOS convert a RAW photo.
+const choosePhoto = (): Promise<ImagePickerResult> =>
+  launchImageLibraryAsync({
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
+  });
+
+export async function pickPhonePhoto(origin: 'photos' | 'camera'): Promise<PickedFile | null> {
+  const { assets } = await (origin === 'camera' ? takePhoto() : choosePhoto());
+  return assets && pickedOnPhone(assets[0].uri, assets[0].fileName ?? '');
+}
