@@ -75,7 +75,7 @@ export function readAngle(text: string): Angle | null {
 /** What may part two angles, the surest first. The last is for "51.5N0.12W". */
 const SEPARATORS = [/[;/|]/g, / ?, | ,/g, / /g, /,/g, /(?<=[NSEW])(?=\d)|(?<=[\d°'"])(?=[NSEW])/g];
 
-const countNumbers = (text: string): number => text.split(/[\d.,]*\d/).length;
+const countNumbers = (text: string): number => text.split(/[\d.,]*\d(?:E[+-]?\d+)?/).length;
 
 /** Keeps a row number or a height from being taken for degrees or decimals: "1 51.5N 0.1W". */
 function areSpeltAlike(first: string, second: string): boolean {
