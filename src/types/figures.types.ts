@@ -1,4 +1,6 @@
+import type { Layer } from './drawing.types';
 import type { Position } from './geometry.types';
+import type { Material, MaterialQuantity } from './materials.types';
 
 /** Metres and square metres, or pixels for an image that has no scale. */
 export interface LayerFigures {
@@ -8,7 +10,7 @@ export interface LayerFigures {
   net: number;
   /** For an open layer, its length so far. */
   perimeter: number;
-  /** Where the outline crosses or touches itself. */
+  /** Where a closed outline crosses or touches itself. */
   crossings: Position[];
 }
 
@@ -18,4 +20,44 @@ export interface ProjectFigures {
   total: number;
   /** The ground really covered, where overlaps or crossings make it differ from the total. */
   covers: number | null;
+}
+
+export interface LayerResult extends LayerFigures {
+  layer: Layer;
+  /** True for a closed, visible area layer: one that is part of the totals. */
+  isCounted: boolean;
+  material: Material | null;
+  /** 4π × gross area ÷ perimeter², which is 1 for a circle. Null for an open layer. */
+  circularity: number | null;
+  /** The distance between the outline's two farthest points. Null for an open layer. */
+  greatestWidth: number | null;
+  /** The net area on the WGS84 ellipsoid. Null on an image and for an open layer. */
+  wgs84: number | null;
+}
+
+/** Sums over the counted layers. */
+export interface Totals {
+  net: number;
+  gross: number;
+  perimeter: number;
+  covers: number | null;
+  wgs84: number | null;
+}
+
+/** Of the counted layers' net areas. */
+export interface Statistics {
+  count: number;
+  mean: number | null;
+  /** The sample standard deviation, which needs two layers. */
+  standardDeviation: number | null;
+}
+
+export interface Results {
+  /** Without a scale, every figure but the circularity is in pixels and must not be shown. */
+  hasScale: boolean;
+  /** Every layer that has a vertex, bottom layer first. */
+  rows: LayerResult[];
+  totals: Totals;
+  statistics: Statistics;
+  materials: MaterialQuantity[];
 }

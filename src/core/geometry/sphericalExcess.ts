@@ -1,0 +1,66 @@
+import type { LatLng } from '@/types/geometry.types';
+
+import { EARTH_RADIUS, RADIANS_PER_DEGREE } from './sphere';
+
+export const EARTH_AREA = 4 * Math.PI * EARTH_RADIUS ** 2;
+
+/** Edge `i` of a ring runs from point `i` to the next. */
+export interface EdgeSizes {
+  lengths: Float64Array;
+  /** Each edge's signed share of the ring's area. */
+  shares: Float64Array;
+}
+
+/** 1 for north and -1 for south. Triangles to the nearer pole are smaller, and lose fewer digits. */
+export const nearerPole = (ring: readonly LatLng[]): number => (ring[0].lat < 0 ? -1 : 1);
+
+/**
+ * Fills in the edges from `first` up to `end`: each one's haversine length, and the spherical
+ * excess of its triangle with the pole. The two formulas share their half-angle tangents.
+ */
+export function sizeArcs(
+  ring: readonly LatLng[],
+  first: number,
+  end: number,
+  { lengths, shares }: EdgeSizes,
+): void {
+  if (first >= end) return;
+  const { asin, atan2, sin, sqrt, tan } = Math;
+  const half = RADIANS_PER_DEGREE / 2;
+  const diameter = 2 * EARTH_RADIUS;
+  const pole = nearerPole(ring);
+  const areaPerHalfExcess = pole * diameter * EARTH_RADIUS;
+  const last = ring.length - 1;
+
+  let from = ring[first];
+  let fromPolar = tan((90 - pole * from.lat) * half);
+  let fromCosine = (2 * fromPolar) / (1 + fromPolar * fromPolar);
+  for (let edge = first; edge < end; edge++) {
+    const to = ring[edge === last ? 0 : edge + 1];
+    const toPolar = tan((90 - pole * to.lat) * half);
+    const toCosine = (2 * toPolar) / (1 + toPolar * toPolar);
+
+    // Across the 180th meridian, each side's distance to it is exact where their difference is not.
+    let eastward = to.lng - from.lng;
+    if (eastward > 180) eastward = to.lng - 180 - (from.lng + 180);
+    else if (eastward < -180) eastward = to.lng + 180 - (from.lng - 180);
+    const turn = tan(eastward * half);
+    const turnSquared = turn * turn;
+
+    const polar = fromPolar * toPolar;
+    shares[edge] =
+      areaPerHalfExcess * atan2(2 * turn * polar, 1 + turnSquared + polar * (1 - turnSquared));
+
+    const north = sin((to.lat - from.lat) * half);
+    const haversine = north * north + (fromCosine * toCosine * turnSquared) / (1 + turnSquared);
+    lengths[edge] = diameter * asin(haversine < 1 ? sqrt(haversine) : 1);
+
+    from = to;
+    fromPolar = toPolar;
+    fromCosine = toCosine;
+  }
+}
+
+/** A ring parts the sphere in two. This is the signed area of the smaller part. */
+export const smallerSide = (sumOfShares: number): number =>
+  sumOfShares - EARTH_AREA * Math.round(sumOfShares / EARTH_AREA);
