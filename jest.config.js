@@ -12,6 +12,7 @@ const NEEDS_TRANSFORM = [
   'birpc',
   'clipper2-ts',
   'd3-',
+  'ensure-string',
   'flatbush',
   'flatqueue',
   'immer',

@@ -1,10 +1,9 @@
-import { DarkTheme, NavigationContainer, type NavigationState } from '@react-navigation/native';
+import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
 import React from 'react';
 
-import { useAppDispatch } from '@/hooks/useAppStore';
-import { projectClosed } from '@/store/editor/editorSlice';
+import { useScreenFlow } from '@/hooks/useScreenFlow';
 import { palette } from '@/theme';
 import type { Routes } from '@/types/navigation.types';
 
@@ -22,15 +21,12 @@ const Stack = createNativeStackNavigator<Routes>();
 const THEME = { ...DarkTheme, colors: { ...DarkTheme.colors, background: palette.navy } };
 
 export const ScreenStack: React.FC = () => {
-  const dispatch = useAppDispatch();
-
-  const handleStateChange = (state: NavigationState | undefined): void => {
-    const showsProject = state?.routes.some(({ name }) => name === 'Canvas' || name === 'SetScale');
-    if (!showsProject) dispatch(projectClosed());
-  };
+  const { navigation, initialState, handleStateChange } = useScreenFlow();
 
   return (
     <NavigationContainer
+      ref={navigation}
+      initialState={initialState}
       theme={THEME}
       documentTitle={{ enabled: false }}
       onReady={hideSplash}

@@ -25,6 +25,8 @@ export interface Device {
   openSystemSettings: (() => Promise<void>) | null;
   /** Only where there is a keyboard. Returns the way to stop listening. */
   onShortcut?(listener: (shortcut: Shortcut) => void): () => void;
+  /** `goBack` says whether the app had a screen to go back to. Returns the way to stop listening. */
+  onBrowserBack?(goBack: () => boolean): () => void;
   /** Takes a view's gestures over from the browser, and reports its wheel as a zoom. */
   claimGestures?(view: unknown, onZoom: (point: Point, zoom: number) => void): void;
 }

@@ -1,6 +1,7 @@
 import { createSignal } from '@/core/signal';
 import type { Device } from '@/types/device.types';
 
+import { onBrowserBack } from './browserBack';
 import { claimGestures } from './claimGestures';
 import { commonDevice } from './commonDevice';
 import { onShortcut } from './keyboardShortcuts';
@@ -18,6 +19,7 @@ export function createBrowserDevice(): Device {
     hapticTick: () => void navigator.vibrate?.(TICK_MS),
     openSystemSettings: null,
     onShortcut,
+    onBrowserBack,
     claimGestures,
   };
 }
