@@ -1,8 +1,86 @@
+import type { CallOptions } from './bridge.types';
+import type { Scale } from './drawing.types';
+import type { Point, Size } from './geometry.types';
 import type { StoredPicture } from './pictures.types';
+
+/** Opaque RGBA pixels, row by row. The pixel (x, y) covers x to x + 1 and y to y + 1. */
+export interface Raster extends Size {
+  data: Uint8ClampedArray;
+}
+
+/** A perspective mapping as a 3 × 3 matrix, row by row. */
+export type Homography = readonly number[];
 
 export interface Straightening {
   /** The working picture as it was before its perspective was corrected. */
   original: StoredPicture;
+  originalScale: Scale | null;
+  /** Takes a point of the original to the straightened picture. */
+  fromOriginal: Homography;
 }
 
-export type PixelServices = object;
+export interface Warp extends Size {
+  /** The original's name in the file store. */
+  localUri: string;
+  fromOriginal: Homography;
+}
+
+export interface OutlineRequest {
+  localUri: string;
+  seed: Point;
+  /** From 0, where only bold edges stop the outline, to 100, where faint ones do. */
+  sensitivity: number;
+}
+
+export type OutlineFailure = 'leak' | 'tiny';
+
+export type Outline = { ok: true; corners: Point[] } | { ok: false; failure: OutlineFailure };
+
+/** Filled by the even-odd rule, and stroked with round joins. */
+export interface PathMark {
+  kind: 'path';
+  d: string;
+  fill?: string;
+  fillOpacity?: number;
+  stroke?: string;
+  strokeWidth?: number;
+  dash?: number[];
+  /** A path that the mark is confined to. */
+  clip?: string;
+}
+
+export interface Words {
+  text: string;
+  color: string;
+  bold?: boolean;
+}
+
+/** `y` is the baseline. Text that is wider than `maxWidth` is squeezed. */
+export interface TextMark extends Words, Point {
+  kind: 'text';
+  size: number;
+  align?: 'left' | 'center' | 'right';
+  halo?: string;
+  maxWidth?: number;
+}
+
+export type Mark = PathMark | TextMark;
+
+/** Marks over a picture on white, all in the sheet's pixels. */
+export interface Sheet extends Size {
+  picture: (Point & Size & { localUri: string }) | null;
+  marks: Mark[];
+  format: 'png' | 'jpeg';
+}
+
+export interface PaintedWords extends Size {
+  /** Transparent around the letters. */
+  png: Uint8Array;
+  baseline: number;
+}
+
+/** All of it runs in a worker or a web view, off the interface's thread. */
+export interface PixelServices {
+  paintSheet(sheet: Sheet, options?: CallOptions): Promise<Uint8Array>;
+  paintWords(lines: Words[], size: number): Promise<PaintedWords[]>;
+}

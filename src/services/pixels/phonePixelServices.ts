@@ -1,4 +1,9 @@
+import { createWebViewCaller } from '@/services/bridge/webViewCaller';
 import type { PixelServices } from '@/types/pixels.types';
 import type { BaseServices } from '@/types/services.types';
 
-export const createPhonePixelServices = (_base: BaseServices): PixelServices => ({}); // SLOT
+import PixelHost from './PixelHost';
+import { pixelServicesOver } from './pixelServices';
+
+export const createPhonePixelServices = (base: BaseServices): PixelServices =>
+  pixelServicesOver(createWebViewCaller(base, PixelHost));

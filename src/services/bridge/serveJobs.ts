@@ -1,0 +1,42 @@
+import { createBirpc } from 'birpc';
+
+import type { AppSide, Channel, HostSide, Job, JobTable } from '@/types/bridge.types';
+
+import { nextTask } from './nextTask';
+
+/** Answers the app's calls, inside a worker or a web view. */
+export function serveJobs(jobs: JobTable, channel: Channel): void {
+  const running = new Map<number, AbortController>();
+
+  const jobFor = (id: number, signal: AbortSignal): Job => ({
+    signal,
+    report: (fraction) => void app.report.asEvent(id, fraction),
+    async checkpoint() {
+      await nextTask();
+      if (signal.aborted) throw new Error('Cancelled');
+    },
+    async readFile(name) {
+      const bytes = await app.readFile(name);
+      if (!bytes) throw new Error(`The stored file ${name} could not be read`);
+      return bytes;
+    },
+  });
+
+  const host: HostSide = {
+    async run(id, name, input) {
+      const controller = new AbortController();
+      running.set(id, controller);
+      try {
+        return { output: await jobs[name](input as never, jobFor(id, controller.signal)) };
+      } catch (thrown) {
+        const error = thrown instanceof Error ? thrown : new Error(String(thrown));
+        return { error: { name: error.name, message: error.message } };
+      } finally {
+        running.delete(id);
+      }
+    },
+    cancel: (id) => running.get(id)?.abort(),
+  };
+
+  const app = createBirpc<AppSide, HostSide>(host, { ...channel, timeout: -1 });
+}
