@@ -1,29 +1,40 @@
-import { joinVertices, vertexAt } from '@/core/drawing/layers';
-import { focusedLayer, withLayer } from '@/core/drawing/workpiece';
-import type { Draft, Tool, ToolId } from '@/types/editing.types';
-import type { Point } from '@/types/geometry.types';
+import type { Tool, ToolId } from '@/types/editing.types';
 
-// SLOT
-const tool: Tool = {
-  hint: () => 'Tap to place a corner',
-  press(_, work, kit) {
-    const layer = focusedLayer(work);
-    const move = (cursor: Point): Draft => {
-      const vertex = vertexAt(kit.viewport.toWorld(cursor), kit.newId());
-      const added = layer.vertices.slice(-1).map((last) => joinVertices(last, vertex));
-      const next = {
-        ...layer,
-        vertices: [...layer.vertices, vertex],
-        segments: [...layer.segments, ...added],
-      };
-      return {
-        work: withLayer(work, next),
-        cursor,
-        previewSegments: added.map(() => layer.segments.length),
-      };
-    };
-    return { move, release: move };
+import { constrainedTool } from './tools/constrainedTool';
+import { curveTool } from './tools/curveTool';
+import { ellipseTool } from './tools/ellipseTool';
+import { freehandTool } from './tools/freehandTool';
+import { lineTool } from './tools/lineTool';
+import { outlineTool } from './tools/outlineTool';
+import { rectangleTool } from './tools/rectangleTool';
+import { rulerTool } from './tools/rulerTool';
+import { selectTool } from './tools/selectTool';
+
+interface ToolRow {
+  tool: Tool;
+  label: string;
+  /** A MaterialIcons name. */
+  icon: string;
+  /** On the rail itself, behind "More tools", or there for pictures alone. */
+  group: 'rail' | 'more' | 'picture';
+}
+
+export const TOOLS = {
+  line: { tool: lineTool, label: 'Line', icon: 'timeline', group: 'rail' },
+  constrained: {
+    tool: constrainedTool,
+    label: 'Constrained line',
+    icon: 'square-foot',
+    group: 'rail',
   },
-};
+  curve: { tool: curveTool, label: 'Curve', icon: 'looks', group: 'rail' },
+  select: { tool: selectTool, label: 'Select/Move', icon: 'open-with', group: 'rail' },
+  rectangle: { tool: rectangleTool, label: 'Rectangle', icon: 'crop-square', group: 'more' },
+  ellipse: { tool: ellipseTool, label: 'Ellipse', icon: 'panorama-fish-eye', group: 'more' },
+  freehand: { tool: freehandTool, label: 'Freehand', icon: 'gesture', group: 'more' },
+  ruler: { tool: rulerTool, label: 'Ruler', icon: 'straighten', group: 'more' },
+  outline: { tool: outlineTool, label: 'Auto outline', icon: 'auto-fix-high', group: 'picture' },
+} as const satisfies Record<ToolId, ToolRow>;
 
-export const TOOLS = { line: { tool } } as Record<ToolId, { tool: Tool }>;
+export const toolsIn = (...groups: ToolRow['group'][]): ToolId[] =>
+  (Object.keys(TOOLS) as ToolId[]).filter((id) => groups.includes(TOOLS[id].group));

@@ -1,3 +1,29 @@
 import React from 'react';
 
-export const SelectionActions: React.FC = () => null; // SLOT
+import type { IconName } from '@/components/shared/Icon';
+import { RailButton } from '@/components/shared/IconButton';
+import type { OfferedAction } from '@/core/editing/actions';
+import { useSelectionActions } from '@/hooks/editing/useSelectionActions';
+
+const ICONS: Record<OfferedAction['label'], IconName> = {
+  Close: 'check',
+  'Delete vertex': 'delete-outline',
+  'Insert vertex': 'add-circle-outline',
+  Bend: 'looks',
+  Straighten: 'horizontal-rule',
+  'Type sides': 'aspect-ratio',
+  'Type diameter': 'aspect-ratio',
+};
+
+export const SelectionActions: React.FC = () => {
+  const { actions, handleEdit } = useSelectionActions();
+  return actions.map(({ label, edit }) => (
+    <RailButton
+      key={label}
+      label={label}
+      icon={ICONS[label]}
+      main={label === 'Close'}
+      onPress={() => handleEdit(edit)}
+    />
+  ));
+};

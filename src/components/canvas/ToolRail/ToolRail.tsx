@@ -1,3 +1,43 @@
 import React from 'react';
 
-export const ToolRail: React.FC = () => null; // SLOT
+import { RailButton } from '@/components/shared/IconButton';
+import { Rail } from '@/components/stage/Rail';
+import { TOOLS, toolsIn } from '@/core/editing/toolTable';
+import { useToolChoice } from '@/hooks/editing/useToolChoice';
+
+import { ToolFlyout } from './ToolFlyout';
+
+export const ToolRail = React.memo(function ToolRail() {
+  const { tool, moreTools, isFlyoutOpen, handleChoose, handleToggleFlyout } = useToolChoice();
+  const isOnRail = TOOLS[tool].group === 'rail';
+  return (
+    <>
+      {isFlyoutOpen && (
+        <ToolFlyout
+          tools={moreTools}
+          current={tool}
+          onChoose={handleChoose}
+          onClose={handleToggleFlyout}
+        />
+      )}
+      <Rail side="left">
+        {toolsIn('rail').map((id) => (
+          <RailButton
+            key={id}
+            label={TOOLS[id].label}
+            icon={TOOLS[id].icon}
+            active={id === tool}
+            onPress={() => handleChoose(id)}
+          />
+        ))}
+        <RailButton
+          label="More tools"
+          icon={isOnRail ? 'more-horiz' : TOOLS[tool].icon}
+          active={!isOnRail}
+          aria-expanded={isFlyoutOpen}
+          onPress={handleToggleFlyout}
+        />
+      </Rail>
+    </>
+  );
+});

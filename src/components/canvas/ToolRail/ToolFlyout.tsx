@@ -1,0 +1,69 @@
+import React from 'react';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { Icon } from '@/components/shared/Icon';
+import { Touchable } from '@/components/shared/Touchable';
+import { TOOLS } from '@/core/editing/toolTable';
+import { effects, metrics, palette } from '@/theme';
+import type { ToolId } from '@/types/editing.types';
+
+interface ToolFlyoutProps {
+  tools: ToolId[];
+  current: ToolId;
+  onChoose: (tool: ToolId) => void;
+  onClose: () => void;
+}
+
+/** A touch beside the list closes it and draws nothing. */
+export const ToolFlyout: React.FC<ToolFlyoutProps> = ({ tools, current, onChoose, onClose }) => (
+  <>
+    <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+    <View style={styles.place}>
+      <ScrollView role="group" aria-label="More tools" style={styles.list}>
+        {tools.map((id) => (
+          <Touchable
+            key={id}
+            label={TOOLS[id].label}
+            aria-pressed={id === current}
+            accessibilityState={{ selected: id === current }}
+            onPress={() => onChoose(id)}
+            style={[styles.row, id === current && styles.current]}
+          >
+            <Icon name={TOOLS[id].icon} color={palette.deepNavy} />
+            <AppText color={palette.deepNavy}>{TOOLS[id].label}</AppText>
+          </Touchable>
+        ))}
+      </ScrollView>
+    </View>
+  </>
+);
+
+const styles = StyleSheet.create({
+  // Ends level with the rail's last button, or with the stage where that is shorter.
+  place: {
+    position: 'absolute',
+    zIndex: 1,
+    left: 56,
+    height: 290,
+    maxHeight: '100%',
+    paddingVertical: 6,
+    justifyContent: 'flex-end',
+    pointerEvents: 'box-none',
+  },
+  list: {
+    flexGrow: 0,
+    borderRadius: metrics.radius,
+    backgroundColor: palette.white,
+    ...effects.floating,
+  },
+  row: {
+    minHeight: metrics.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 10,
+    paddingRight: metrics.padding,
+  },
+  current: { backgroundColor: palette.selection },
+});

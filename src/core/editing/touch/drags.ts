@@ -1,0 +1,96 @@
+import { focusedLayer } from '@/core/drawing/workpiece';
+import { segmentEnds, segmentMiddle } from '@/core/geometry/sampling';
+import { add, distanceBetween } from '@/core/geometry/vectors';
+import type { Layer } from '@/types/drawing.types';
+import type { Draft, ToolKit, Workpiece } from '@/types/editing.types';
+import type { Point } from '@/types/geometry.types';
+
+import { moveVertex } from '../edits';
+import { workingOn } from '../focus';
+import { leastBy } from '../shapes/lists';
+import { pickUp } from '../shapes/pickUp';
+import { bent } from '../shapes/segments';
+import { segmentsAt } from '../shapes/vertices';
+import { createSnap } from './snap';
+import { SAME_POINT } from './tracer';
+
+/** Past this many corners, only the one nearest to the finger snaps when a shape is moved. */
+const MOST_SNAPPING_CORNERS = 16;
+
+/** The drawing once what was grabbed has moved by `shift` screen points, as the finger has. */
+export type Drag = (shift: Point) => Draft;
+
+export function dragVertex(work: Workpiece, kit: ToolKit, index: number): Drag {
+  const layer = focusedLayer(work);
+  const vertex = layer.vertices[index];
+  const from = kit.viewport.toScreen(vertex);
+  const neighbours = segmentsAt(layer, index)
+    .flatMap((at) => segmentEnds(layer, at))
+    .filter((end) => end !== vertex);
+  const snap = createSnap(work, kit);
+
+  return (shift) => {
+    const { position, snappedTo } = snap(add(from, shift), neighbours);
+    const cursor = kit.viewport.toScreen(position);
+    const twin = neighbours.find(
+      (neighbour) =>
+        distanceBetween(kit.viewport.toScreen(neighbour), cursor) <=
+        Math.min(SAME_POINT, distanceBetween(kit.viewport.toScreen(neighbour), from) / 4),
+    );
+    return {
+      work: moveVertex(index, twin ?? position)(work, kit),
+      cursor,
+      snappedTo: twin?.id ?? snappedTo,
+    };
+  };
+}
+
+/** Drags a segment by its middle. Back on the straight way between its ends, it is a line again. */
+export function dragHandle(work: Workpiece, kit: ToolKit, index: number): Drag {
+  const { surface, viewport } = kit;
+  const layer = focusedLayer(work);
+  const straight = layer.segments[index].control ? bent(surface, layer, index) : layer;
+  const [from, rest] = [layer, straight].map((each) =>
+    viewport.toScreen(segmentMiddle(surface, each, index)),
+  );
+  const snap = createSnap(work, kit);
+  const showing = (next: Layer): Workpiece => workingOn(work, next, work.focus.selection);
+
+  return (shift) => {
+    const handle = add(from, shift);
+    if (distanceBetween(handle, rest) <= SAME_POINT) {
+      return { work: showing(straight), cursor: rest, snappedTo: 'straight' };
+    }
+    const { position, snappedTo } = snap(handle, segmentEnds(layer, index));
+    const cursor = viewport.toScreen(position);
+    return { work: showing(bent(surface, layer, index, position)), cursor, snappedTo };
+  };
+}
+
+export function dragShape(work: Workpiece, kit: ToolKit, start: Point): Drag {
+  const { surface, viewport } = kit;
+  const layer = focusedLayer(work);
+  const snap = createSnap(work, kit);
+  const all = layer.vertices.map((vertex) => ({ vertex, from: viewport.toScreen(vertex) }));
+  const nearest = leastBy(all, ({ from }) => distanceBetween(from, start)) ?? all[0];
+  const corners = (all.length > MOST_SNAPPING_CORNERS ? [nearest] : [nearest, ...all]).map(
+    ({ vertex, from }) => ({ from, putDown: pickUp(surface, layer, vertex) }),
+  );
+
+  return (shift) => {
+    const landings = corners.map(({ from, putDown }) => {
+      const free = add(from, shift);
+      const landing = snap(free);
+      return {
+        ...landing,
+        putDown,
+        gap: distanceBetween(free, viewport.toScreen(landing.position)),
+      };
+    });
+    const snapped = landings.filter(({ snappedTo }) => snappedTo);
+    const onVertices = snapped.filter(({ edge }) => !edge);
+    const { position, putDown, snappedTo } =
+      leastBy(onVertices.length > 0 ? onVertices : snapped, ({ gap }) => gap) ?? landings[0];
+    return { work: workingOn(work, putDown(position), work.focus.selection), snappedTo };
+  };
+}

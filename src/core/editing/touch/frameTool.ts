@@ -1,0 +1,116 @@
+import { shapeThrough, type Shape } from '@/core/drawing/layers';
+import { focusedLayer } from '@/core/drawing/workpiece';
+import { distanceBetween, subtract } from '@/core/geometry/vectors';
+import type { Draft, Stroke, Tool, ToolKit, Workpiece } from '@/types/editing.types';
+import type { Point, Position } from '@/types/geometry.types';
+
+import { holding, readyToEnclose, workingOn } from '../focus';
+import { directionTo, joinAlong, splitAlong } from '../shapes/directions';
+import { betweenShapes } from './betweenShapes';
+import { liveLength } from './readout';
+import { createSnap, type Landing } from './snap';
+import { DRAG_SPAN, SAME_POINT } from './tracer';
+
+export interface Framed {
+  shape: Shape;
+  /** The two lengths to show while it is drawn. */
+  measures: number[];
+  snappedTo?: string;
+}
+
+/** A shape that one drag draws upright, and three taps draw at any angle. */
+interface Framing {
+  /** For no, one and two taps so far. */
+  hints: [string, string, string];
+  /** Whether the corners of a drag are on the shape, and so worth snapping. */
+  snapsCorners: boolean;
+  upright(from: Position, to: Position, kit: ToolKit): Framed;
+  /** On the plane, `depth` leads squarely from the line through `a` and `b` to the third tap. */
+  turned(taps: [a: Position, b: Position, third: Position], depth: Point, kit: ToolKit): Framed;
+}
+
+/** A touch either finishes the shape or leaves points to hold. */
+type Outcome = { landing: Landing } & ({ framed: Framed } | { anchors: Position[] });
+
+function frameStroke(framing: Framing, start: Point, work: Workpiece, kit: ToolKit): Stroke {
+  const { surface, viewport } = kit;
+  const ready = readyToEnclose(work, kit);
+  const snap = createSnap(ready, kit);
+  const snapCorner = createSnap(ready, {
+    ...kit,
+    snapToShapes: kit.snapToShapes && framing.snapsCorners,
+  });
+  const held = work.focus.anchors;
+  const offset = (from: Position, to: Position): Point =>
+    subtract(surface.toPlane(to), surface.toPlane(from));
+  const isSlight = (span: number): boolean => Math.abs(span) * viewport.camera.scale <= SAME_POINT;
+
+  function dragged(finger: Point): Outcome {
+    const from = snapCorner(start, [viewport.toWorld(finger)]).position;
+    const snapped = snapCorner(finger, [from]);
+    // A narrow strip along a wall must not be flattened onto it.
+    const landing = [snapped, { position: viewport.toWorld(finger) }].find(({ position }) => {
+      const { x, y } = offset(from, position);
+      return !isSlight(x) && !isSlight(y);
+    });
+    return landing
+      ? { landing, framed: framing.upright(from, landing.position, kit) }
+      : { landing: snapped, anchors: [from, snapped.position] };
+  }
+
+  function deepened([a, b]: Position[], finger: Point): Outcome {
+    const axis = directionTo(surface.toPlane(a), surface.toPlane(b));
+    const depthOf = ({ position }: Landing): number => splitAlong(axis, offset(a, position)).y;
+    const free = { position: viewport.toWorld(finger) };
+    const landing = [snap(finger, held), free].find((each) => !isSlight(depthOf(each)));
+    if (!landing) return { landing: free, anchors: held };
+    const depth = joinAlong(axis, { x: 0, y: depthOf(landing) });
+    return { landing, framed: framing.turned([a, b, landing.position], depth, kit) };
+  }
+
+  function outcomeAt(finger: Point): Outcome {
+    if (held.length === 2) return deepened(held, finger);
+    if (held.length === 0 && distanceBetween(start, finger) > DRAG_SPAN) return dragged(finger);
+    const landing = snap(finger, held);
+    const isRepeat = held.some((anchor) =>
+      [landing, snap(finger)].some(({ position }) =>
+        isSlight(distanceBetween(surface.toPlane(anchor), surface.toPlane(position))),
+      ),
+    );
+    return { landing, anchors: isRepeat ? held : [...held, landing.position] };
+  }
+
+  function preview(outcome: Outcome): Draft {
+    const { position, snappedTo } = outcome.landing;
+    const framed = 'framed' in outcome ? outcome.framed : openFrame(outcome.anchors, kit);
+    const lengths = framed.measures.map((length) => liveLength(length, work, kit));
+    return {
+      work: workingOn(ready, { ...focusedLayer(ready), ...framed.shape }),
+      cursor: viewport.toScreen(position),
+      snappedTo: framed.snappedTo ?? snappedTo,
+      previewSegments: [...framed.shape.segments.keys()],
+      readout: lengths.join(' × ') || undefined,
+    };
+  }
+
+  return {
+    move: (finger) => preview(outcomeAt(finger)),
+    release(finger) {
+      const outcome = outcomeAt(finger);
+      if ('framed' in outcome) return preview(outcome);
+      // Held points are drawn with the focused layer, so that one must show.
+      return { work: holding(focusedLayer(work).visible ? work : ready, outcome.anchors) };
+    },
+  };
+}
+
+const openFrame = (anchors: Position[], { surface, newId }: ToolKit): Framed => ({
+  shape: shapeThrough(anchors, false, newId),
+  measures: anchors.slice(1).map((end) => surface.distance(anchors[0], end)),
+});
+
+export const createFrameTool = (framing: Framing): Tool =>
+  betweenShapes({
+    hint: ({ focus }) => framing.hints[focus.anchors.length],
+    press: (start, work, kit) => frameStroke(framing, start, work, kit),
+  });

@@ -1,0 +1,90 @@
+import { boxesMeet, boxHolds } from '@/core/geometry/boxes';
+import { add, distanceBetween, multiply } from '@/core/geometry/vectors';
+import type { Layer } from '@/types/drawing.types';
+import type { Point, Position, Viewport } from '@/types/geometry.types';
+
+import { outlineOf } from './outline';
+
+export interface Hit {
+  layer: Layer;
+  /** Of the vertex or the segment. */
+  index: number;
+  /** Screen points from the finger. */
+  gap: number;
+}
+
+export interface EdgeHit extends Hit {
+  /** The straight piece that was hit, which for a curve is one of many. */
+  piece: [Position, Position];
+  /** How far along the piece, from 0 to 1. */
+  part: number;
+}
+
+export interface Nearest {
+  vertex: Hit | null;
+  edge: EdgeHit | null;
+}
+
+const onPlane = ({ origin, camera }: Viewport, finger: Point): Point =>
+  add(origin, multiply(finger, 1 / camera.scale));
+
+/** The nearest vertex and the nearest edge within `reach` screen points. Upper layers win a tie. */
+export function nearestIn(
+  layers: readonly Layer[],
+  viewport: Viewport,
+  finger: Point,
+  reach: number,
+): Nearest {
+  const { scale } = viewport.camera;
+  const at = onPlane(viewport, finger);
+  const around = reach / scale;
+  const near = {
+    minX: at.x - around,
+    minY: at.y - around,
+    maxX: at.x + around,
+    maxY: at.y + around,
+  };
+  const found: Nearest = { vertex: null, edge: null };
+
+  for (const layer of layers) {
+    const { box, stretches, points, positions, owners } = outlineOf(viewport.surface, layer);
+    if (!boxesMeet(box, near)) continue;
+    for (const stretch of stretches) {
+      if (!boxesMeet(stretch.box, near)) continue;
+      for (let step = stretch.first; step <= stretch.last; step++) {
+        const index = owners[step];
+        const from = points[step];
+        if (step === 0 || index !== owners[step - 1]) {
+          const gap = distanceBetween(from, at) * scale;
+          if (gap <= (found.vertex?.gap ?? reach)) found.vertex = { layer, index, gap };
+        }
+        if (step === stretch.last) break;
+        const dx = points[step + 1].x - from.x;
+        const dy = points[step + 1].y - from.y;
+        const foot = ((at.x - from.x) * dx + (at.y - from.y) * dy) / (dx * dx + dy * dy);
+        const part = foot > 0 ? Math.min(foot, 1) : 0;
+        const gap = distanceBetween({ x: from.x + dx * part, y: from.y + dy * part }, at) * scale;
+        if (gap <= (found.edge?.gap ?? reach)) {
+          found.edge = { layer, index, gap, part, piece: [positions[step], positions[step + 1]] };
+        }
+      }
+    }
+  }
+  return found;
+}
+
+/** Whether the finger is on a layer's fill: where the outline winds around it. */
+export function isOnFill(layer: Layer, viewport: Viewport, finger: Point): boolean {
+  const { box, points } = outlineOf(viewport.surface, layer);
+  const at = onPlane(viewport, finger);
+  if (!layer.closed || !boxHolds(box, at)) return false;
+  let winding = 0;
+  for (let step = 1; step < points.length; step++) {
+    const from = points[step - 1];
+    const to = points[step];
+    if (from.y <= at.y === to.y <= at.y) continue;
+    const x = from.x + ((at.y - from.y) / (to.y - from.y)) * (to.x - from.x);
+    if (x > at.x) winding += to.y > from.y ? 1 : -1;
+  }
+  return winding !== 0;
+}

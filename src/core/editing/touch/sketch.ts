@@ -1,0 +1,53 @@
+import simplify from 'simplify-js';
+
+import { boxAround } from '@/core/geometry/boxes';
+import { add, distanceBetween, multiply, subtract } from '@/core/geometry/vectors';
+import type { Point } from '@/types/geometry.types';
+
+import { stepsToLine } from '../shapes/directions';
+import { leastBy } from '../shapes/lists';
+
+/** Cutting corners loses area, so the tolerance in screen points shrinks with the sketch. */
+const TOLERANCE = { perSpan: 1 / 400, least: 0.2, most: 1 } as const;
+/** The part of a loop, at each end, that can be an overshoot. */
+const OVERSHOOT = 0.25;
+const MOST_OVERSHOT_POINTS = 200;
+
+export function simplified(points: Point[]): Point[] {
+  const { minX, minY, maxX, maxY } = boxAround(points);
+  const tolerance = Math.sqrt((maxX - minX) * (maxY - minY)) * TOLERANCE.perSpan;
+  return simplify(points, Math.max(TOLERANCE.least, Math.min(TOLERANCE.most, tolerance)), true);
+}
+
+const overshootOf = (points: Point[]): number =>
+  Math.min(MOST_OVERSHOT_POINTS, Math.ceil(points.length * OVERSHOOT));
+
+/** Ends a stroke just before it comes nearest to `home`, or gives null if that is beyond `reach`. */
+export function endedAt(points: Point[], home: Point, reach: number): Point[] | null {
+  const tail = points.slice(-overshootOf(points));
+  const nearest = leastBy(tail, (point) => distanceBetween(point, home));
+  if (!nearest || distanceBetween(nearest, home) > reach) return null;
+  return nearest === points.at(-1) && distanceBetween(nearest, home) > TOLERANCE.most
+    ? points
+    : points.slice(0, points.lastIndexOf(nearest));
+}
+
+/** The loop that a stroke makes where its end runs across its start, without the two loose ends. */
+export function loopIn(points: Point[]): Point[] | null {
+  const overshoot = overshootOf(points);
+  for (let head = 0; head < overshoot; head++) {
+    const [a, b] = [points[head], points[head + 1]];
+    const step = subtract(b, a);
+    for (let tail = Math.max(head + 3, points.length - overshoot); tail < points.length; tail++) {
+      const c = points[tail - 1];
+      const d = points[tail];
+      const onHead = stepsToLine(a, step, c, d);
+      if (!(onHead >= 0 && onHead < 1)) continue;
+      const onTail = stepsToLine(c, subtract(d, c), a, b);
+      if (onTail > 0 && onTail <= 1) {
+        return [add(a, multiply(step, onHead)), ...points.slice(head + 1, tail)];
+      }
+    }
+  }
+  return null;
+}
