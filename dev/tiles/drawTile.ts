@@ -6,7 +6,7 @@ import { BLOCK, blockAt, PLOTS, type Plot } from './neighbourhood';
 
 const SIDE = 256;
 /** A block that is narrower than this on its tile is not worth drawing. */
-const SMALLEST_BLOCK = 24;
+const SMALLEST_BLOCK = 48;
 const NUDGE_DEGREES = 1e-9;
 const LAWNS = ['#4F7A45', '#5B8650', '#476F41'];
 

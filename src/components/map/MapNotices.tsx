@@ -1,4 +1,82 @@
 import React from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { Icon } from '@/components/shared/Icon';
+import { useServices } from '@/contexts/ServicesContext';
+import { useSignal, useSignalPart } from '@/hooks/useSignal';
+import { palette } from '@/theme';
+import type { ImageryProblem } from '@/types/basemap.types';
 import type { StageView } from '@/types/stage.types';
 
-export const MapNotices: React.FC<{ view: StageView }> = () => null; // SLOT
+const NOTICES = {
+  offline: 'Map unavailable offline',
+  unkeyed: 'No imagery: this app has no map key',
+  refused: 'No imagery: the map key was refused',
+  limited: 'Map usage limit reached. Retrying…',
+  unreachable: "Can't reach the map. Retrying…",
+} as const satisfies Record<ImageryProblem, string>;
+
+const Strip: React.FC<{ view: StageView }> = ({ view }) => {
+  const { imagery, problem } = useSignal(useServices().imageryOf(view.settled));
+  return (
+    <View style={styles.strip}>
+      {problem && (
+        <View role="alert" style={styles.notice}>
+          <Icon
+            name={problem === 'offline' ? 'cloud-off' : 'warning'}
+            color={palette.navy}
+            size={16}
+          />
+          <AppText variant="caption" color={palette.navy} style={styles.words}>
+            {NOTICES[problem]}
+          </AppText>
+        </View>
+      )}
+      {imagery && (
+        <View style={styles.credits}>
+          <AppText variant="caption" color={palette.white} style={styles.credit}>
+            {imagery.provider}
+          </AppText>
+          <AppText variant="caption" color={palette.white} style={[styles.credit, styles.words]}>
+            {imagery.credit}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+};
+
+/** Along the bottom of a stage: why there is no imagery, and whose the imagery is. */
+export const MapNotices: React.FC<{ view: StageView }> = ({ view }) => {
+  const isMeasured = useSignalPart(view.settled, ({ size }) => size.width > 0);
+  return isMeasured && <Strip view={view} />;
+};
+
+const styles = StyleSheet.create({
+  strip: { position: 'absolute', left: 10, right: 6, bottom: 5, gap: 4, pointerEvents: 'none' },
+  notice: {
+    maxWidth: '100%',
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: 13,
+    backgroundColor: palette.warning,
+  },
+  credits: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    justifyContent: 'space-between',
+    gap: 10,
+  },
+  credit: {
+    overflow: 'hidden',
+    paddingHorizontal: 4,
+    borderRadius: 4,
+    backgroundColor: palette.overStage,
+  },
+  words: { flexShrink: 1 },
+});

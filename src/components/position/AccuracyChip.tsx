@@ -1,3 +1,13 @@
 import React from 'react';
 
-export const AccuracyChip: React.FC = () => null; // SLOT
+import { ValueChip } from '@/components/shared/ValueChip';
+import { useServices } from '@/contexts/ServicesContext';
+import { describeAccuracy } from '@/core/position/judgeFix';
+import { useSignal } from '@/hooks/useSignal';
+
+export const AccuracyChip = React.memo(function AccuracyChip() {
+  const { locator, device } = useServices();
+  const { isOn, fix } = useSignal(locator);
+  const values = fix ? describeAccuracy(fix, device.decimalMark) : ['No fix'];
+  return isOn && <ValueChip testID="gps-accuracy" caption="GPS" values={values} />;
+});

@@ -1,4 +1,13 @@
+import { createLocator } from '@/core/position/createLocator';
 import type { BasemapServices } from '@/types/basemap.types';
 import type { BaseServices } from '@/types/services.types';
 
-export const createBrowserBasemapServices = (_base: BaseServices): BasemapServices => ({}); // SLOT
+import { BrowserSceneView } from './browserMap/BrowserSceneView';
+import { createGoogleImagery } from './google/googleImagery';
+import { watchBrowserLocation } from './location/watchBrowserLocation';
+
+export const createBrowserBasemapServices = ({ device }: BaseServices): BasemapServices => ({
+  SceneView: BrowserSceneView,
+  imageryOf: createGoogleImagery(device, { key: device.extra.tileKeys.web }),
+  locator: createLocator(watchBrowserLocation),
+});

@@ -1,0 +1,47 @@
+import { palette, shapeStyle } from '@/theme';
+import type { SceneLayer } from '@/types/basemap.types';
+
+import { HATCH } from './baseStyle';
+
+export const outlineLayers = (source: string): SceneLayer[] => [
+  {
+    id: `${source}-tint`,
+    source,
+    type: 'fill',
+    filter: ['==', ['get', 'filling'], 'tint'],
+    // The outline covers a fill's edge, so smoothing that would be a wasted pass.
+    paint: {
+      'fill-color': ['get', 'color'],
+      'fill-opacity': shapeStyle.fillOpacity,
+      'fill-antialias': false,
+    },
+  },
+  {
+    id: `${source}-hatch`,
+    source,
+    type: 'fill',
+    filter: ['==', ['get', 'filling'], 'hatch'],
+    paint: { 'fill-pattern': HATCH.id, 'fill-antialias': false },
+  },
+  {
+    id: `${source}-outline`,
+    source,
+    type: 'line',
+    filter: ['has', 'filling'],
+    layout: { 'line-join': 'round', 'line-cap': 'round' },
+    paint: { 'line-color': ['get', 'color'], 'line-width': shapeStyle.lineWidth },
+  },
+];
+
+export const vertexLayer = (source: string): SceneLayer => ({
+  id: `${source}-vertices`,
+  source,
+  type: 'circle',
+  filter: ['all', ['has', 'fromZoom'], ['<=', ['get', 'fromZoom'], ['zoom']]],
+  paint: {
+    'circle-color': ['get', 'color'],
+    'circle-radius': shapeStyle.vertexRadius,
+    'circle-stroke-color': palette.white,
+    'circle-stroke-width': shapeStyle.vertexRing,
+  },
+});

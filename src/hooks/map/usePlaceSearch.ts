@@ -1,0 +1,68 @@
+import { useRef, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { failureKindOf } from '@/core/account/BackendFailure';
+import { parseCoordinates } from '@/core/parsing/parseCoordinates';
+import type { FailureKind, GeocodedPlace } from '@/types/account.types';
+import type { FoundPlace } from '@/types/basemap.types';
+
+type SearchOutcome =
+  | { status: 'idle' | 'searching' }
+  | { status: 'answered'; places: GeocodedPlace[] }
+  | { status: 'failed'; kind: FailureKind | null };
+
+export interface PlaceSearch {
+  text: string;
+  outcome: SearchOutcome;
+  handleType: (text: string) => void;
+  handleSearch: () => void;
+  handleChoose: (place: GeocodedPlace) => void;
+  handleDismiss: () => void;
+}
+
+const IDLE: SearchOutcome = { status: 'idle' };
+
+export function usePlaceSearch(onFound: (place: FoundPlace) => void): PlaceSearch {
+  const { geocode } = useServices();
+  const [text, setText] = useState('');
+  const [outcome, setOutcome] = useState(IDLE);
+  const latestSearch = useRef(0);
+  const query = text.trim();
+
+  function handleDismiss(): void {
+    latestSearch.current++;
+    setOutcome(IDLE);
+  }
+
+  async function handleSearch(): Promise<void> {
+    if (query === '') return;
+    Keyboard.dismiss();
+    handleDismiss();
+    const coordinates = parseCoordinates(query);
+    if (coordinates.ok) return onFound({ ...coordinates.value, query, formattedAddress: null });
+
+    const thisSearch = latestSearch.current;
+    setOutcome({ status: 'searching' });
+    const answer = await geocode(query).then(
+      (places): SearchOutcome => ({ status: 'answered', places }),
+      (error: unknown): SearchOutcome => ({ status: 'failed', kind: failureKindOf(error) }),
+    );
+    if (thisSearch === latestSearch.current) setOutcome(answer);
+  }
+
+  return {
+    text,
+    outcome,
+    handleSearch,
+    handleDismiss,
+    handleType(typed) {
+      setText(typed);
+      handleDismiss();
+    },
+    handleChoose({ lat, lng, formattedAddress }) {
+      handleDismiss();
+      onFound({ lat, lng, query, formattedAddress });
+    },
+  };
+}

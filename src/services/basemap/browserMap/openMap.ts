@@ -1,0 +1,71 @@
+import type { GeoJSONSource, Map } from 'maplibre-gl';
+
+import { BASE_STYLE, ceilingOf, CLOSEST_ZOOM, HATCH } from '@/core/basemap/baseStyle';
+import type { ScenePart, SceneViewProps } from '@/types/basemap.types';
+
+import { followViewport } from './followViewport';
+import type { MapKit } from './loadMapKit';
+
+/** The loupe moves on every frame of a drag, so it mostly slides a larger map that stays still. */
+const LOUPE_MARGIN = 192;
+
+export type ShowScene = (scene: readonly ScenePart[]) => void;
+
+interface MapOptions extends Omit<SceneViewProps, 'scene' | 'fallback'> {
+  onReady: (showScene: ShowScene) => void;
+  onLost: () => void;
+}
+
+function changeScene(map: Map, before: readonly ScenePart[], after: readonly ScenePart[]): void {
+  for (const { id, layers } of before) {
+    if (after.some((part) => part.id === id)) continue;
+    layers.forEach((layer) => map.removeLayer(layer.id));
+    map.removeSource(id);
+  }
+  for (const { id, tier, source, layers } of after) {
+    const shown = before.find((part) => part.id === id);
+    if (!shown) {
+      map.addSource(id, source);
+      layers.forEach((layer) => map.addLayer(layer, ceilingOf(tier)));
+    } else if (source.type === 'geojson' && source !== shown.source) {
+      void map.getSource<GeoJSONSource>(id)?.setData(source.data);
+    }
+  }
+}
+
+/** Throws where there is no WebGL. Returns the way to close the map. */
+export function openMap(
+  { Map, hatch }: MapKit,
+  container: HTMLElement,
+  options: MapOptions,
+): () => void {
+  const { live, inLoupe, onReady, onLost, onTileFailure } = options;
+  const map = new Map({
+    container,
+    style: BASE_STYLE,
+    interactive: false,
+    attributionControl: false,
+    trackResize: false,
+    fadeDuration: 0,
+    maxZoom: CLOSEST_ZOOM,
+    // The stage owns the camera. A map that corrected it would disagree with the finger.
+    transformConstrain: (center, zoom) => ({ center, zoom }),
+  });
+  const stopFollowing = followViewport(map, live, inLoupe ? LOUPE_MARGIN : 0);
+  let shown: readonly ScenePart[] = [];
+
+  map.on('error', (event) => 'tile' in event && onTileFailure());
+  map.on('webglcontextlost', onLost);
+  map.on('load', () => {
+    map.addImage(HATCH.id, hatch, { pixelRatio: hatch.width / HATCH.points });
+    onReady((scene) => {
+      changeScene(map, shown, scene);
+      shown = scene;
+    });
+  });
+
+  return () => {
+    stopFollowing();
+    map.remove();
+  };
+}
