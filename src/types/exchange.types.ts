@@ -1,1 +1,31 @@
+import type { Layer } from './drawing.types';
+import type { LatLng } from './geometry.types';
+
+/** A layer as a file describes it, before it has ids. */
+export interface FoundShape extends Pick<Layer, 'role' | 'closed'> {
+  /** Empty where the file gives none. */
+  name: string;
+  corners: LatLng[];
+  /** `controls[i]` bends the segment that starts at corner `i`. */
+  controls?: (LatLng | undefined)[];
+  /** The one shape that this cut-out comes off. */
+  cutFrom?: FoundShape;
+  color?: string;
+  visible?: boolean;
+}
+
+export interface Findings {
+  shapes: FoundShape[];
+  /** What was left out, each as a phrase for the preview. */
+  skipped: string[];
+}
+
+export interface Question<Answer = unknown> {
+  text: string;
+  options: { label: string; detail?: string; answer: Answer }[];
+}
+
+/** Puts a question to the user, where a reader would otherwise have to guess. */
+export type Ask = <Answer>(question: Question<Answer>) => Promise<Answer>;
+
 export type ExchangeServices = object;

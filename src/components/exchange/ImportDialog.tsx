@@ -1,3 +1,42 @@
 import React from 'react';
 
-export const ImportDialog: React.FC<{ onClose: () => void }> = () => null; // SLOT
+import { Dialog } from '@/components/shared/Dialog';
+import { Notice } from '@/components/shared/Notice';
+import { useCanvas } from '@/contexts/CanvasContext';
+import { useWork } from '@/contexts/WorkContext';
+import { CLOSE_SHAPE_FIRST, focusedLayer, isUnfinished } from '@/core/drawing/workpiece';
+import { addImportedLayers } from '@/core/exchange/importedLayers';
+import { cameraAroundLayers } from '@/core/stage/projectView';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { useNotation } from '@/hooks/useNotation';
+import { editProject } from '@/store/editor/editProject';
+import type { Layer } from '@/types/drawing.types';
+
+import { ImportFlow } from './ImportFlow';
+
+/** Adds boundaries to the map project on the Canvas. */
+export const ImportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => {
+  const dispatch = useAppDispatch();
+  const work = useWork();
+  const notation = useNotation();
+  const { view } = useCanvas();
+
+  const handleImport = (layers: Layer[]): void => {
+    const camera = cameraAroundLayers(layers, view.live.get().size);
+    if (camera) view.jumpTo(camera);
+    dispatch(editProject(addImportedLayers(layers)));
+  };
+
+  return isUnfinished(focusedLayer(work)) ? (
+    <Dialog title="Import" closeLabel="OK" closesOnScrim onClose={onClose}>
+      <Notice title={CLOSE_SHAPE_FIRST} detail="Imported boundaries become new layers." />
+    </Dialog>
+  ) : (
+    <ImportFlow
+      existing={work.project.layers}
+      notation={notation}
+      onImport={handleImport}
+      onClose={onClose}
+    />
+  );
+};

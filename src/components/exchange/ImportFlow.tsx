@@ -1,0 +1,72 @@
+import React, { useState } from 'react';
+
+import { AppText } from '@/components/shared/AppText';
+import { Dialog } from '@/components/shared/Dialog';
+import { MenuRow } from '@/components/shared/MenuRow';
+import { Progress } from '@/components/shared/Progress';
+import { useBoundaryImport } from '@/hooks/exchange/useBoundaryImport';
+import type { Layer } from '@/types/drawing.types';
+import type { Notation } from '@/types/units.types';
+
+import { ImportPreview } from './ImportPreview';
+import { ImportSources } from './ImportSources';
+
+interface ImportFlowProps {
+  existing: readonly Layer[];
+  notation: Notation;
+  onImport: (layers: Layer[]) => void;
+  onClose: () => void;
+}
+
+/** One dialog that leads from a source, through any questions, to a preview. */
+export const ImportFlow: React.FC<ImportFlowProps> = ({
+  existing,
+  notation,
+  onImport,
+  onClose,
+}) => {
+  const [text, setText] = useState('');
+  const { step, handleReadText, handlePickFile, handleBack } = useBoundaryImport(existing);
+
+  const handleAdd = (layers: Layer[]): void => {
+    onClose();
+    onImport(layers);
+  };
+
+  const actions = [];
+  if (step.kind === 'choosing') {
+    actions.push({ label: 'Preview', disabled: !text.trim(), onPress: () => handleReadText(text) });
+  } else if (step.kind === 'found') {
+    actions.push({ label: 'Add to map', onPress: () => handleAdd(step.layers) });
+  }
+  const canGoBack = step.kind === 'asking' || step.kind === 'found';
+
+  return (
+    <Dialog
+      title="Import"
+      actions={actions}
+      closeLabel={canGoBack ? 'Back' : 'Cancel'}
+      onClose={canGoBack ? handleBack : onClose}
+    >
+      {step.kind === 'choosing' && (
+        <ImportSources {...step} text={text} onChangeText={setText} onPickFile={handlePickFile} />
+      )}
+      {step.kind === 'reading' && <Progress label="Reading…" />}
+      {step.kind === 'asking' && (
+        <>
+          <AppText role="alert">{step.question.text}</AppText>
+          {step.question.options.map(({ label, detail }, index) => (
+            <MenuRow
+              key={label}
+              label={label}
+              detail={detail}
+              icon="radio-button-unchecked"
+              onPress={() => step.onAnswer(index)}
+            />
+          ))}
+        </>
+      )}
+      {step.kind === 'found' && <ImportPreview {...step} notation={notation} />}
+    </Dialog>
+  );
+};

@@ -1,0 +1,65 @@
+import { createLayer, shapeThrough } from '@/core/drawing/layers';
+import { focusOn, withLayers } from '@/core/drawing/workpiece';
+import { fitName } from '@/core/parsing/parseName';
+import { cameraAroundLayers, mapViewOf } from '@/core/stage/projectView';
+import type { Layer, MapGround } from '@/types/drawing.types';
+import type { Edit } from '@/types/editing.types';
+import type { FoundShape } from '@/types/exchange.types';
+import type { Size } from '@/types/geometry.types';
+
+const STEMS = { area: 'Layer', cutout: 'Cut-out', ruler: 'Ruler' } as const;
+
+/** The layers that stay when others are imported: empty ones make way. */
+function layersInUse(layers: readonly Layer[]): Layer[] {
+  const cutFrom = new Set(layers.map(({ cutFromId }) => cutFromId));
+  return layers.filter(({ id, vertices }) => vertices.length > 0 || cutFrom.has(id));
+}
+
+/** Layers for the shapes, with names and colours that follow on from `existing`. */
+export function layersFor(
+  shapes: readonly FoundShape[],
+  existing: readonly Layer[],
+  newId: () => string,
+): Layer[] {
+  const kept = layersInUse(existing);
+  // Each layer is made from the last of its kind. All its siblings would take quadratic time.
+  const lastUnnamed = new Map<Layer['role'], Layer[]>();
+  let previous = kept;
+  const layers = shapes.map(({ name, role, corners, closed, controls, color, visible = true }) => {
+    const id = newId();
+    const blank = createLayer(id, name ? [] : (lastUnnamed.get(role) ?? kept), STEMS[role]);
+    const layer = {
+      ...blank,
+      ...shapeThrough(corners, closed, newId, controls),
+      name: name ? fitName(name).trim() : blank.name,
+      color: color ?? createLayer(id, previous).color,
+      role,
+      visible,
+    };
+    previous = [layer];
+    if (!name) lastUnnamed.set(role, previous);
+    return layer;
+  });
+  const ids = new Map(shapes.map((shape, index) => [shape, layers[index].id]));
+  return layers.map((layer, index) => {
+    const { cutFrom } = shapes[index];
+    return cutFrom ? { ...layer, cutFromId: ids.get(cutFrom) ?? null } : layer;
+  });
+}
+
+export const addImportedLayers =
+  (layers: readonly Layer[]): Edit =>
+  (work) => ({
+    ...withLayers(work, [...layersInUse(work.project.layers), ...layers]),
+    focus: focusOn(
+      (layers.find(({ role, visible }) => role === 'area' && visible) ?? layers[0]).id,
+    ),
+  });
+
+const WHOLE_WORLD = { center: { lat: 0, lng: 0 }, scale: 2 };
+
+/** A map that shows the layers on a stage of this size. */
+export function groundUnder(layers: readonly Layer[], stage: Size): MapGround {
+  const view = mapViewOf(cameraAroundLayers(layers, stage) ?? WHOLE_WORLD);
+  return { source: 'map', map: { ...view, query: '', formattedAddress: null } };
+}

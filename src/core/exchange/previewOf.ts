@@ -1,0 +1,51 @@
+import { createProject } from '@/core/drawing/createProject';
+import { measureProject } from '@/core/measure/measureProject';
+import { formatArea, formatLength } from '@/core/units/format';
+import type { Layer } from '@/types/drawing.types';
+import type { Notation } from '@/types/units.types';
+
+import { groundUnder } from './importedLayers';
+import { counted } from './wording';
+
+const MOST_LINES = 5;
+const ROLE_NAMES = { area: 'area', cutout: 'cut-out', ruler: 'ruler' } as const;
+
+export interface Preview {
+  found: string;
+  total: string | null;
+  rows: { layer: Layer; figure: string }[];
+  more: string | null;
+  crosses: boolean;
+  skipped: string;
+}
+
+const restOf = ({ length }: readonly unknown[]): string | null =>
+  length > MOST_LINES ? `and ${counted(length - MOST_LINES, 'more', 'more')}` : null;
+
+/** What an import would add, in words. */
+export function previewOf(layers: Layer[], skipped: string[], notation: Notation): Preview {
+  const { metric, imperial, decimalMark } = notation;
+  const ground = groundUnder(layers, { width: 1000, height: 1000 });
+  const blank = createProject(ground, { name: '', ownerId: null, createdAt: '' }, () => '');
+  const figures = measureProject({ ...blank, layers });
+
+  const counts = Object.entries(ROLE_NAMES).flatMap(([role, name]) => {
+    const count = layers.filter((layer) => layer.role === role).length;
+    return count > 0 ? counted(count, name) : [];
+  });
+  const totals = [metric, imperial].map((unit) => formatArea(figures.total, unit, decimalMark));
+  return {
+    found: `Found ${counts.join(', ')}`,
+    total: layers.some(({ closed }) => closed) ? `Total ${totals.join(' · ')}` : null,
+    rows: layers.slice(0, MOST_LINES).map((layer) => {
+      const { net = 0, gross = 0, perimeter = 0 } = figures.layers.get(layer.id) ?? {};
+      if (!layer.closed) return { layer, figure: formatLength(perimeter, metric, decimalMark) };
+      const isCutout = layer.role === 'cutout';
+      const area = formatArea(isCutout ? gross : net, metric, decimalMark);
+      return { layer, figure: isCutout ? `${area} cut` : area };
+    }),
+    more: restOf(layers),
+    crosses: [...figures.layers.values()].some(({ crossings }) => crossings.length > 0),
+    skipped: [...skipped.slice(0, MOST_LINES), restOf(skipped) ?? ''].join('\n').trim(),
+  };
+}

@@ -1,0 +1,21 @@
+import { LIMITS } from '@/constants/limits';
+import { formatNumber } from '@/core/units/format';
+
+/** Ends an import. Its message names the cause and is fit to show. */
+export class Refusal extends Error {}
+
+export const TOO_LARGE = `It is larger than ${LIMITS.fileBytes / 2 ** 20} MB`;
+
+export const PROJECTED =
+  'Ambit needs degrees, not projected coordinates. Save the file in WGS 84 (EPSG:4326).';
+
+export function limitVertices(count: number): void {
+  if (count <= LIMITS.importedVertices) return;
+  const most = formatNumber(LIMITS.importedVertices, '.');
+  throw new Refusal(`It has more than ${most} vertices. Simplify it or split it up.`);
+}
+
+const QUOTED_LENGTH = 40;
+
+export const quote = (text: string): string =>
+  `“${text.trim().slice(0, QUOTED_LENGTH)}${text.trim().length > QUOTED_LENGTH ? '…' : ''}”`;

@@ -1,0 +1,118 @@
+import { readAngle, readAnglePair, type Angle } from '@/core/parsing/readAngles';
+
+import {
+  DELIMITERS,
+  isSummary,
+  splitRows,
+  unreadableLine,
+  type CornerRows,
+  type TextRow,
+} from './cornerRows';
+import { PROJECTED, Refusal } from './Refusal';
+
+/** The header is looked for in this much of the text. */
+const OPENING_LENGTH = 20_000;
+
+const HEADINGS = {
+  lat: /\b(lat|latitude?|latitudine|breite|breitengrad|breedtegraad)\b/,
+  lng: /\b(lon|lng|long|longitude?|longitudine|länge|längengrad|lengtegraad)\b/,
+  x: /\bx(coord)?\b/,
+  y: /\by(coord)?\b/,
+  both: /^(gps )?(coordinates?|coords?|location|position|gps|latlo?ng?)$/,
+  grid: /\b(easting|northing|rechtswert|hochwert)\b/,
+};
+
+/** "decimalLatitude", "GPS_LAT" and "Lat (°)" as plain words. */
+const wordsOf = (heading: string): string =>
+  heading
+    .normalize('NFKC')
+    .replace(/([a-z])([A-Z])/g, '$1 $2')
+    .toLowerCase()
+    .replace(/[^a-zä]+/g, ' ')
+    .trim();
+
+interface Header extends TextRow, Pick<CornerRows, 'order' | 'isOrderDisputed'> {
+  /** The two columns of angles from left to right, or the one that holds both. */
+  columns: number[];
+}
+
+function headerIn(row: TextRow): Header | null {
+  const words = row.cells.map((cell) => (/\d[.,°]\d/.test(cell) ? '' : wordsOf(cell)));
+  // Of "Lat" and "Lat error", the shorter is the coordinate.
+  const columnOf = (pattern: RegExp, unless?: RegExp): number => {
+    const matches = words.filter((word) => pattern.test(word) && !unless?.test(word));
+    return words.indexOf(matches.sort((a, b) => a.split(' ').length - b.split(' ').length)[0]);
+  };
+  const [lat, lng] = [columnOf(HEADINGS.lat, HEADINGS.lng), columnOf(HEADINGS.lng, HEADINGS.lat)];
+  if (lat >= 0 && lng >= 0) {
+    const columns = lat < lng ? [lat, lng] : [lng, lat];
+    return { ...row, columns, order: lat < lng ? 'lat' : 'lng', isOrderDisputed: false };
+  }
+  const [x, y] = [columnOf(HEADINGS.x, HEADINGS.y), columnOf(HEADINGS.y, HEADINGS.x)];
+  if (x >= 0 && y >= 0) {
+    return { ...row, columns: x < y ? [x, y] : [y, x], order: null, isOrderDisputed: true };
+  }
+  const named = words.findIndex((word) => HEADINGS.lat.test(word) && HEADINGS.lng.test(word));
+  if (named >= 0) {
+    const isLatFirst = words[named].search(HEADINGS.lat) < words[named].search(HEADINGS.lng);
+    return { ...row, columns: [named], order: isLatFirst ? 'lat' : 'lng', isOrderDisputed: false };
+  }
+  const both = columnOf(HEADINGS.both);
+  return both >= 0 ? { ...row, columns: [both], order: null, isOrderDisputed: false } : null;
+}
+
+function pairIn(cells: readonly string[], [first, second]: number[]): [Angle, Angle] | null {
+  if (second === undefined) return readAnglePair(cells[first] ?? '');
+  const left = readAngle(cells[first] ?? '');
+  const right = readAngle(cells[second] ?? '');
+  return left && right && [left, right];
+}
+
+/** The last header above the first corner, so that a title which names the axes does no harm. */
+function findHeader(opening: string, delimiter: string): Header | null {
+  let header: Header | null = null;
+  for (const row of splitRows(opening, delimiter)) {
+    if (header && pairIn(row.cells, header.columns)) return header;
+    header = headerIn(row) ?? header;
+  }
+  return null;
+}
+
+function rowsUnder(header: Header, rows: readonly TextRow[], delimiter: string): CornerRows {
+  const { columns, order, isOrderDisputed } = header;
+  const others = header.cells.flatMap((_, column) => (columns.includes(column) ? [] : column));
+  const headings = others.map((column) => header.cells[column]);
+  const table: CornerRows = { rows: [], headings, order, isOrderDisputed, notes: [] };
+
+  for (const { line, cells } of rows) {
+    if (line <= header.line) continue;
+    const pair = pairIn(cells, columns);
+    if (pair && cells.slice(header.cells.length).some(Boolean)) {
+      throw new Refusal(
+        `Line ${line} has more columns than the header. Put quotes around values that hold “${delimiter}”.`,
+      );
+    }
+    if (pair && !isSummary(cells)) {
+      table.rows.push({ line, pair, tags: others.map((column) => cells[column] ?? '') });
+      continue;
+    }
+    const text = cells.join(delimiter);
+    const hasFigures = columns.some((column) => /[\d#]/.test(cells[column] ?? ''));
+    const isNote = isSummary(cells) || !hasFigures || text === header.cells.join(delimiter);
+    if (!isNote) throw unreadableLine(line, text);
+    table.notes.push({ line, text });
+  }
+  return table;
+}
+
+/** The corners under a header that names their columns, or null where there is no such header. */
+export function readTable(text: string): CornerRows | null {
+  const opening = text.slice(0, OPENING_LENGTH);
+  const [best] = DELIMITERS.flatMap((delimiter) => {
+    const header = findHeader(opening, delimiter);
+    return header ? { header, delimiter } : [];
+  }).sort((a, b) => b.header.columns.length - a.header.columns.length);
+  if (best) return rowsUnder(best.header, splitRows(text, best.delimiter), best.delimiter);
+  if (HEADINGS.grid.test(wordsOf(opening))) throw new Refusal(PROJECTED);
+  return null;
+}

@@ -1,0 +1,16 @@
+import { formatNumber } from '@/core/units/format';
+
+const ALL_DIGITS = 15;
+
+export const counted = (count: number, one: string, several = `${one}s`): string =>
+  `${formatNumber(count, '.', ALL_DIGITS)} ${count === 1 ? one : several}`;
+
+const HALF_CHARACTER = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\uD800-\uDFFF\uFFFE\uFFFF]/g;
+
+/** A name on one line, without the control codes that XML and DXF cannot hold. */
+export const printable = (name: string): string =>
+  name
+    .replace(/[\u0000-\u001F\u007F-\u009F\u2028\u2029]+/g, ' ')
+    .replace(HALF_CHARACTER, '$1')
+    .normalize('NFC')
+    .trim();
