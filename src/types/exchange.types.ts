@@ -28,4 +28,12 @@ export interface Question<Answer = unknown> {
 /** Puts a question to the user, where a reader would otherwise have to guess. */
 export type Ask = <Answer>(question: Question<Answer>) => Promise<Answer>;
 
-export type ExchangeServices = object;
+/** TrueType files. */
+export interface ReportFonts {
+  regular: Uint8Array;
+  bold: Uint8Array;
+}
+
+export interface ExchangeServices {
+  readReportFonts(): Promise<ReportFonts>;
+}

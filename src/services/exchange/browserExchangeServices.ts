@@ -1,4 +1,11 @@
 import type { ExchangeServices } from '@/types/exchange.types';
 import type { BaseServices } from '@/types/services.types';
 
-export const createBrowserExchangeServices = (_base: BaseServices): ExchangeServices => ({}); // SLOT
+import { readReportFonts } from './readReportFonts';
+
+const download = async (uri: string): Promise<Uint8Array> =>
+  new Uint8Array(await (await fetch(uri)).arrayBuffer());
+
+export const createBrowserExchangeServices = (_base: BaseServices): ExchangeServices => ({
+  readReportFonts: () => readReportFonts(download),
+});

@@ -1,5 +1,6 @@
 import { DEGREE_LIMITS, placeOf, statedOrder } from '@/core/parsing/parseCoordinates';
 import type { Axis } from '@/core/parsing/readAngles';
+import { writeCompassPlace } from '@/core/parsing/writePlace';
 import type { Ask, Findings } from '@/types/exchange.types';
 import type { LatLng } from '@/types/geometry.types';
 
@@ -17,16 +18,13 @@ const isOnGlobe = (place: LatLng | null): place is LatLng =>
   Math.abs(place.lat) <= DEGREE_LIMITS.lat &&
   Math.abs(place.lng) <= DEGREE_LIMITS.lng;
 
-const describePlace = ({ lat, lng }: LatLng): string =>
-  `${Math.abs(lat).toFixed(4)}° ${lat < 0 ? 'S' : 'N'}, ${Math.abs(lng).toFixed(4)}° ${lng < 0 ? 'W' : 'E'}`;
-
 async function settleOrder(list: CornerRows, isTyped: boolean, ask: Ask): Promise<Axis> {
   const open = list.order ? [] : list.rows.filter(({ pair }) => !statedOrder(pair));
   // Most rows decide, so that one slip is reported as such and does not turn the list round.
   const options = (['lat', 'lng'] as const).flatMap((order) => {
     const places = open.map(({ pair }) => placeOf(pair, order)).filter(isOnGlobe);
     if (places.length <= open.length / 2) return [];
-    const detail = `Starts at ${describePlace(places[0])}`;
+    const detail = `Starts at ${writeCompassPlace(places[0])}`;
     return { label: ORDER_LABELS[order], detail, answer: order };
   });
   if (options.length === 0) return list.order ?? 'lat';
