@@ -10,9 +10,14 @@ const config = getDefaultConfig(__dirname);
 const { extra } = getConfig(__dirname, { skipPlugins: true }).exp;
 config.cacheVersion = createHash('sha256').update(JSON.stringify(extra)).digest('hex');
 
+// pdf.js's image decoders, standard fonts and character maps.
+config.resolver.assetExts.push('wasm', 'pfb', 'bcmap');
+
 // Libraries load these by URL, so they are served as they are instead of being bundled.
 const SERVED = {
   'maplibre-gl-worker.mjs': 'maplibre-gl/dist/maplibre-gl-worker.mjs',
+  'pdf.worker.mjs': 'pdfjs-dist/legacy/build/pdf.worker.min.mjs',
+  'pdf.renderer.mjs': 'pdfjs-dist/legacy/build/pdf.renderer.min.mjs',
 };
 for (const [name, source] of Object.entries(SERVED)) {
   cpSync(join(__dirname, 'node_modules', source), join(__dirname, 'public/vendor', name), {

@@ -1,5 +1,5 @@
 import type { PickedFile } from './files.types';
-import type { Size } from './geometry.types';
+import type { Box, Size } from './geometry.types';
 import type { Straightening } from './pixels.types';
 
 export interface StoredPicture {
@@ -30,7 +30,46 @@ export interface PictureHeader extends Size {
   mime: 'png' | 'jpeg' | 'gif';
 }
 
-export interface PictureServices {
+/** A page, or a part of it, at another size than its 2048 px raster. */
+export interface PageCrop {
+  /** Pixels per pixel of the raster. */
+  zoom: number;
+  /** In the raster's pixels. The whole page without it. */
+  box?: Box;
+}
+
+export interface PageRaster extends StoredPicture {
+  pageSize: Size;
+}
+
+/** A `uri` is a name in the file store. Every call rejects while the PDF lacks its password. */
+export interface PdfServices {
+  /** Resolves to the number of pages. The right password holds until the app closes. */
+  openPdf(uri: string, options?: { password?: string; signal?: AbortSignal }): Promise<number>;
+  /** Stores the page as a picture, 2048 px on its long edge unless it is cropped. */
+  rasterisePdf(
+    uri: string,
+    page: number,
+    options?: { crop?: PageCrop; signal?: AbortSignal },
+  ): Promise<PageRaster>;
+  /** The lines of the page that a picture was made from, in reading order. */
+  readPageText(image: ImageSource): Promise<string[]>;
+}
+
+export interface PageQuestion {
+  pdfUri: string;
+  pageCount: number;
+  suggested: number;
+  onAnswer: (page: number) => void;
+}
+
+/** What an import is doing, or what it waits to be told. */
+export type ImportStep =
+  | { kind: 'working'; label: string }
+  | { kind: 'password'; pdfUri: string; onAnswer: (pageCount: number) => void }
+  | ({ kind: 'page' } & PageQuestion);
+
+export interface PictureServices extends PdfServices {
   /** Resolves to null if the user cancels, and rejects with a `PictureFault` if access is denied. */
   pickPhoto(origin: 'photos' | 'camera'): Promise<PickedFile | null>;
   /** Stores a still, upright copy without metadata, reduced to the working size. */

@@ -1,7 +1,47 @@
 import React from 'react';
 
+import { ActionButton } from '@/components/shared/ActionButton';
+import { Dialog } from '@/components/shared/Dialog';
 import { Notice } from '@/components/shared/Notice';
+import { Progress } from '@/components/shared/Progress';
+import { useServices } from '@/contexts/ServicesContext';
 import type { PictureImport } from '@/hooks/pictures/usePictureImport';
 
-export const ImportSteps: React.FC<{ flow: PictureImport }> = ({ flow: { fault } }) =>
-  fault && <Notice title={fault.title} detail={fault.message} />;
+import { PageDialog } from './PageDialog';
+import { PasswordDialog } from './PasswordDialog';
+
+/** An import's progress and questions as dialogs, and its fault as a card in place. */
+export const ImportSteps: React.FC<{ flow: PictureImport }> = ({ flow }) => {
+  const { step, fault, handleCancel } = flow;
+  const { openSystemSettings } = useServices().device;
+
+  switch (step?.kind) {
+    case 'working':
+      return (
+        <Dialog title="Opening file" onClose={handleCancel}>
+          <Progress label={step.label} />
+        </Dialog>
+      );
+    case 'password':
+      return (
+        <PasswordDialog
+          pdfUri={step.pdfUri}
+          reason="Enter its password to open it."
+          onUnlocked={step.onAnswer}
+          onClose={handleCancel}
+        />
+      );
+    case 'page':
+      return <PageDialog {...step} onClose={handleCancel} />;
+    default:
+      return (
+        fault && (
+          <Notice title={fault.title} detail={fault.message}>
+            {fault.kind === 'denied' && openSystemSettings && (
+              <ActionButton label="Open system settings" onPress={openSystemSettings} />
+            )}
+          </Notice>
+        )
+      );
+  }
+};

@@ -1,7 +1,8 @@
 const TITLES = {
   unusable: "This file can't be used",
-  corrupt: "Couldn't open file",
+  unopened: "Couldn't open file",
   denied: 'Permission needed',
+  onePage: 'This PDF has only one page',
 } as const;
 
 /** Why a picture was not imported. The message names the cause and is fit to show. */
@@ -17,7 +18,24 @@ export class PictureFault extends Error {
 }
 
 export const damagedFile = (): PictureFault =>
-  new PictureFault('corrupt', 'It may be damaged or incomplete. Try another copy of it.');
+  new PictureFault('unopened', 'It may be damaged or incomplete. Try another copy of it.');
 
 export const faultOf = (error: unknown): PictureFault =>
   error instanceof PictureFault ? error : damagedFile();
+
+/** For a write to the file store that failed. */
+export function refuseForRoom(): never {
+  throw new PictureFault('unopened', 'Ambit could not store a copy. Free some space and retry.');
+}
+
+/** For a picker that failed. Each system words a refusal differently, but all name a permission. */
+export function refuseForAccess(error: unknown): never {
+  if (error instanceof PictureFault) throw error;
+  throw /permission/i.test(String(error))
+    ? new PictureFault('denied', 'Ambit needs access to the photo or file to measure on it.')
+    : new PictureFault('unopened', 'The device did not hand it over. Try again.');
+}
+
+/** Goes by pdf.js's name for the error, since its class does not cross from a web view. */
+export const needsPassword = (error: unknown): boolean =>
+  error instanceof Error && error.name === 'PasswordException';

@@ -7,7 +7,7 @@ import type { PictureHeader, PictureOrigin } from '@/types/pictures.types';
 import { damagedFile, PictureFault } from './PictureFault';
 
 /** A small file can claim billions of pixels, so the header is checked before any decoding. */
-const MAX_MEGAPIXELS = 200;
+const MAX_MEGAPIXELS = 120;
 const HEADER_BYTES = 256 * 1024;
 /** Readers accept a PDF whose signature follows other bytes, as mail and scanners leave it. */
 const PDF_SIGNATURE_REACH = 1024;

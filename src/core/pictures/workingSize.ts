@@ -3,6 +3,8 @@ import type { PictureHeader } from '@/types/pictures.types';
 
 /** The largest texture that every phone's graphics chip can hold. */
 export const WORKING_EDGE = 4096;
+/** The long edge of a PDF page's raster, which a project's coordinates refer to. */
+export const RASTER_EDGE = 2048;
 export const JPEG_QUALITY = 0.95;
 
 export const reductionOf = ({ width, height }: Size): number =>

@@ -1,13 +1,17 @@
-import { launchCameraAsync, launchImageLibraryAsync, CameraType } from 'expo-image-picker';
+import { CameraType, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { workingFormat } from '@/core/pictures/workingSize';
 import { pickedInBrowser } from '@/services/files/browserFileServices';
+import { createBrowserPdfCaller } from '@/services/pdf/browserPdfCaller';
+import { createPdfServices } from '@/services/pdf/pdfServices';
 import type { PictureServices } from '@/types/pictures.types';
 import type { BaseServices } from '@/types/services.types';
 
 import { drawWorkingCopy } from './drawWorkingCopy';
+import { storePicture } from './storePicture';
 
-export const createBrowserPictureServices = ({ files, device }: BaseServices): PictureServices => ({
+export const createBrowserPictureServices = (base: BaseServices): PictureServices => ({
+  ...createPdfServices(base, createBrowserPdfCaller(base.files)),
   async pickPhoto(origin) {
     const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
     const [asset] = (await launch({ cameraType: CameraType.back })).assets ?? [];
@@ -15,9 +19,6 @@ export const createBrowserPictureServices = ({ files, device }: BaseServices): P
   },
   async makeWorkingCopy(uri, header) {
     const format = workingFormat(header);
-    const { width, height, blob } = await drawWorkingCopy(await (await fetch(uri)).blob(), format);
-    const localUri = `${device.newId()}.${format}`;
-    await files.write(localUri, new Uint8Array(await blob.arrayBuffer()));
-    return { localUri, widthPx: width, heightPx: height };
+    return storePicture(base, format, await drawWorkingCopy(uri, format));
   },
 });

@@ -3,10 +3,10 @@ import type { Size } from '@/types/geometry.types';
 
 /** The browser's decoder applies EXIF rotation, converts the colours and takes a GIF's first frame. */
 export async function drawWorkingCopy(
-  picked: Blob,
+  uri: string,
   format: 'jpeg' | 'png',
-): Promise<Size & { blob: Blob }> {
-  const bitmap = await createImageBitmap(picked);
+): Promise<Size & { bytes: Uint8Array }> {
+  const bitmap = await createImageBitmap(await (await fetch(uri)).blob());
   try {
     const factor = 1 / reductionOf(bitmap);
     const { width, height } = scaledSize(bitmap, factor);
@@ -19,7 +19,7 @@ export async function drawWorkingCopy(
     // Filling the rounded size instead would give the two axes different scales.
     pen.drawImage(bitmap, 0, 0, bitmap.width * factor, bitmap.height * factor);
     const blob = await canvas.convertToBlob({ type: `image/${format}`, quality: JPEG_QUALITY });
-    return { width, height, blob };
+    return { width, height, bytes: new Uint8Array(await blob.arrayBuffer()) };
   } finally {
     bitmap.close();
   }

@@ -1,23 +1,28 @@
 import { File } from 'expo-file-system';
-import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 
-import { JPEG_QUALITY, reductionOf, scaledSize, workingFormat } from '@/core/pictures/workingSize';
+import { workingFormat } from '@/core/pictures/workingSize';
+import { freshCacheFolder } from '@/services/files/phoneFileStore';
+import { createPdfServices } from '@/services/pdf/pdfServices';
+import { createPhonePdfCaller } from '@/services/pdf/phonePdfCaller';
 import type { PictureServices } from '@/types/pictures.types';
 import type { BaseServices } from '@/types/services.types';
 
 import { pickPhonePhoto } from './pickPhonePhoto';
+import { saveWorkingCopy } from './saveWorkingCopy';
+import { storePicture } from './storePicture';
 
-export const createPhonePictureServices = ({ files, device }: BaseServices): PictureServices => ({
-  pickPhoto: pickPhonePhoto,
-  async makeWorkingCopy(uri, header) {
-    const format = workingFormat(header) === 'jpeg' ? SaveFormat.JPEG : SaveFormat.PNG;
-    const context = ImageManipulator.manipulate(uri);
-    const upright = await context.renderAsync();
-    const copy = await context.resize(scaledSize(upright, 1 / reductionOf(header))).renderAsync();
-    const saved = await copy.saveAsync({ format, compress: JPEG_QUALITY });
-    const localUri = `${device.newId()}.${format}`;
-    await files.adopt(localUri, saved.uri);
-    new File(saved.uri).delete();
-    return { localUri, widthPx: saved.width, heightPx: saved.height };
-  },
-});
+/** Where Expo's modules put their copies. One stays there if the app is killed during an import. */
+const MODULE_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
+
+export function createPhonePictureServices(base: BaseServices): PictureServices {
+  MODULE_FOLDERS.forEach(freshCacheFolder);
+  return {
+    ...createPdfServices(base, createPhonePdfCaller(base)),
+    pickPhoto: pickPhonePhoto,
+    async makeWorkingCopy(uri, header) {
+      const format = workingFormat(header);
+      const saved = await saveWorkingCopy(uri, format);
+      return storePicture(base, format, saved).finally(() => new File(saved.uri).delete());
+    },
+  };
+}

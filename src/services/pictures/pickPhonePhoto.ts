@@ -15,7 +15,7 @@ async function takePhoto(): Promise<ImagePickerResult> {
   if (granted) return launchCameraAsync();
   throw new PictureFault(
     'denied',
-    'Ambit needs the camera to photograph what you want to measure. Allow it in system settings.',
+    'Ambit needs the camera to photograph what you want to measure.',
   );
 }
 

@@ -1,0 +1,76 @@
+/** A piece of a page's text. It starts at `x`, `y` on its baseline, with y down. */
+export interface TextRun {
+  text: string;
+  x: number;
+  y: number;
+  /** Which way it runs, in radians. */
+  angle: number;
+  width: number;
+  height: number;
+}
+
+/** In heights of the text. */
+const SAME_BASELINE = 0.4;
+const WORD_GAP = 0.15;
+const COLUMN_GAP = 2.5;
+
+interface PlacedRun extends TextRun {
+  degrees: number;
+  along: number;
+  across: number;
+}
+
+function placed(run: TextRun): PlacedRun {
+  const [cos, sin] = [Math.cos(run.angle), Math.sin(run.angle)];
+  return {
+    ...run,
+    degrees: (Math.round((run.angle * 180) / Math.PI) + 360) % 360,
+    along: run.x * cos + run.y * sin,
+    across: run.y * cos - run.x * sin,
+  };
+}
+
+type Pairing<Result> = (before: PlacedRun, run: PlacedRun) => Result;
+
+function splitWhere(runs: PlacedRun[], isBreak: Pairing<boolean>): PlacedRun[][] {
+  const groups: PlacedRun[][] = [];
+  runs.forEach((run, index) => {
+    if (index === 0 || isBreak(runs[index - 1], run)) groups.push([]);
+    groups[groups.length - 1].push(run);
+  });
+  return groups;
+}
+
+const startsBaseline: Pairing<boolean> = (before, run) =>
+  run.degrees !== before.degrees ||
+  run.across - before.across > SAME_BASELINE * Math.min(before.height, run.height);
+
+const gapBetween: Pairing<number> = (before, run) =>
+  (run.along - before.along - before.width) / Math.max(before.height, run.height);
+
+const byBaseline = (runs: PlacedRun[]): PlacedRun[][] =>
+  splitWhere(
+    runs.sort((a, b) => a.degrees - b.degrees || a.across - b.across),
+    startsBaseline,
+  );
+
+const byColumn = (runs: PlacedRun[]): PlacedRun[][] =>
+  splitWhere(
+    runs.sort((a, b) => a.along - b.along),
+    (before, run) => gapBetween(before, run) > COLUMN_GAP,
+  );
+
+const wordsOf = (line: PlacedRun[]): string =>
+  line
+    .map((run, at) => (at > 0 && gapBetween(line[at - 1], run) > WORD_GAP ? ' ' : '') + run.text)
+    .join('');
+
+/** Joins runs by where they stand, since drawing programs write them in any order. */
+export const textLines = (runs: readonly TextRun[]): string[] =>
+  byBaseline(runs.filter(({ text }) => text.trim() !== '').map(placed))
+    .flatMap(byColumn)
+    // On a busy sheet, labels far to the side chain neighbouring baselines into one band.
+    .flatMap(byBaseline)
+    .flatMap(byColumn)
+    .sort(([a], [b]) => Math.round(a.y) - Math.round(b.y) || a.x - b.x)
+    .map(wordsOf);

@@ -1,0 +1,36 @@
+import { useEffect, useState } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+
+const PREVIEW = { zoom: 0.5 };
+
+interface PagePreview {
+  page: number;
+  /** Null if the page could not be drawn. */
+  uri: string | null;
+}
+
+/** A small picture of a page, or null while it is being drawn. */
+export function usePagePreview(pdfUri: string, page: number): PagePreview | null {
+  const { files, rasterisePdf } = useServices();
+  const [preview, setPreview] = useState<PagePreview | null>(null);
+
+  useEffect(() => {
+    const job = new AbortController();
+    const drawing = rasterisePdf(pdfUri, page, { crop: PREVIEW, signal: job.signal });
+    const showing = drawing
+      .then(({ localUri }) => files.locate(localUri))
+      .catch(() => null)
+      .then((uri) => job.signal.aborted || setPreview({ page, uri }));
+    return () => {
+      job.abort();
+      setPreview(null);
+      void Promise.all([drawing, showing]).then(
+        ([{ localUri }]) => files.release(localUri),
+        () => null,
+      );
+    };
+  }, [files, rasterisePdf, pdfUri, page]);
+
+  return preview?.page === page ? preview : null;
+}

@@ -1,0 +1,17 @@
+'use dom';
+
+// A page loaded from a file cannot start a worker, so pdf.js parses on this web view's own thread.
+import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
+
+import { useJobHost, type WebViewHostProps } from '@/services/bridge/useJobHost';
+
+import { pdfJobs } from './pdfJobs';
+
+// pdf.js draws a slice per frame, and a web view that is out of sight may be given no frames.
+window.requestAnimationFrame = (draw) => window.setTimeout(() => draw(performance.now()));
+window.cancelAnimationFrame = (timer) => window.clearTimeout(timer ?? undefined);
+
+export default function PdfHost(props: WebViewHostProps): null {
+  useJobHost(props, pdfJobs);
+  return null;
+}
