@@ -37,7 +37,7 @@ export const PageDialog: React.FC<PageQuestion & { onClose: () => void }> = ({
   return (
     <Dialog
       title="Choose a page"
-      actions={[{ label: 'Use this page', disabled: !parsed.ok, onPress: handleUse }]}
+      actions={[{ label: 'Use page', disabled: !parsed.ok, onPress: handleUse }]}
       onClose={onClose}
     >
       <View style={[styles.parts, isLandscape && styles.sideBySide]}>

@@ -22,7 +22,7 @@ export const PictureSources: React.FC<PictureSourcesProps> = ({ disabled, onPick
     <SourceCard
       label="Image"
       icon="image"
-      detail="A PNG, JPG, GIF or PDF file"
+      detail="PNG, JPG, GIF or PDF"
       disabled={disabled}
       onPress={() => onPick('files')}
     />
