@@ -1,6 +1,7 @@
 import React from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
+import { ImportButton } from '@/components/exchange/ImportButton';
 import { ImportSteps } from '@/components/pictures/ImportSteps';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
@@ -23,11 +24,28 @@ export const SearchActions: React.FC<{ flow: MapSearch }> = ({ flow }) => (
   <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.actions}>
     <ImportSteps flow={flow.pictureImport} />
     <Centre view={flow.view} />
-    <ActionButton label="Use this view" onPress={flow.handleUseView} />
+    <View style={styles.buttons}>
+      <ImportButton name={flow.projectName} style={styles.button} />
+      <ActionButton
+        label="Use this view"
+        onPress={flow.handleUseView}
+        style={[styles.button, styles.main]}
+      />
+    </View>
   </ScrollView>
 );
 
 const styles = StyleSheet.create({
   actions: { flexGrow: 1, justifyContent: 'flex-end', gap: 8, padding: metrics.gap, paddingTop: 8 },
+  buttons: {
+    width: '100%',
+    maxWidth: metrics.formWidth,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 8,
+  },
+  button: { width: 'auto', flexGrow: 1 },
+  main: { flexGrow: 4 },
   centre: { textAlign: 'center' },
 });

@@ -1,3 +1,21 @@
 import React from 'react';
 
-export const PositionCapture: React.FC = () => null; // SLOT
+import { RailButton } from '@/components/shared/IconButton';
+import { useServices } from '@/contexts/ServicesContext';
+import { usePositionCapture } from '@/hooks/map/usePositionCapture';
+import { useSignalPart } from '@/hooks/useSignal';
+
+import { FixDialog } from './FixDialog';
+
+export const PositionCapture: React.FC = () => {
+  const { locator } = useServices();
+  const isOn = useSignalPart(locator, (whereabouts) => whereabouts.isOn);
+  const { isHeldUp, handleAsk, handleTake, handleCancel } = usePositionCapture();
+  return (
+    <>
+      <RailButton label="Add my position" icon="add-location-alt" onPress={handleAsk} />
+      {isOn && <RailButton label="Stop GPS" icon="location-disabled" onPress={locator.stop} />}
+      {isHeldUp && <FixDialog onTake={handleTake} onClose={handleCancel} />}
+    </>
+  );
+};
