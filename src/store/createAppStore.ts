@@ -8,15 +8,25 @@ import {
 } from '@reduxjs/toolkit';
 import { setAutoFreeze } from 'immer';
 
+import type { Preferences } from '@/types/preferences.types';
 import type { Services } from '@/types/services.types';
 
-import { editorSlice } from './editor/editorSlice';
-import { preferencesSlice } from './preferences/preferencesSlice';
-import { sessionSlice } from './session/sessionSlice';
+import { editorSlice, type EditorState } from './editor/editorSlice';
+import { librarySlice, type LibraryState } from './library/librarySlice';
+import { persistPreferences } from './persistence/persistPreferences';
+import { persistProjects } from './persistence/persistProjects';
+import { saveChanges } from './persistence/saveChanges';
+import { newsPosted, type SavingState } from './persistence/savingState';
+import { sessionSlice, type SessionState } from './session/sessionSlice';
 
-const reducer = combineSlices(editorSlice, preferencesSlice, sessionSlice);
+export interface RootState {
+  editor: EditorState;
+  library: LibraryState;
+  preferences: Preferences;
+  saving: SavingState;
+  session: SessionState;
+}
 
-export type RootState = ReturnType<typeof reducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
 export type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, UnknownAction>;
@@ -24,9 +34,15 @@ export type AppThunk<Result = void> = ThunkAction<Result, RootState, Services, U
 // Freezing, like the two checks below, would walk every vertex of a large project on each edit.
 setAutoFreeze(false);
 
+/** The store reads and writes nothing until `startPersistence` is called. */
 export function createAppStore(services: Services): AppStore {
-  return configureStore({
-    reducer,
+  const store: AppStore = configureStore({
+    reducer: combineSlices(editorSlice, librarySlice, sessionSlice, {
+      preferences: persistPreferences(services, () =>
+        store.dispatch(newsPosted("Couldn't save your settings. They last until Ambit is closed.")),
+      ),
+      saving: persistProjects(() => store.dispatch(saveChanges())),
+    }),
     middleware: (defaults) =>
       defaults({
         thunk: { extraArgument: services },
@@ -34,4 +50,5 @@ export function createAppStore(services: Services): AppStore {
         serializableCheck: false,
       }),
   });
+  return store;
 }

@@ -1,1 +1,97 @@
-export type StorageServices = object;
+import type { Layer, MapSource, Project, Scale } from './drawing.types';
+import type { UndoStack } from './history.types';
+import type { ImageSource } from './pictures.types';
+
+/** Text by key: AsyncStorage on a phone, and IndexedDB in a browser. */
+export interface KeyValueStore {
+  /** Null for a key that holds nothing. */
+  read(keys: string[]): Promise<(string | null)[]>;
+  /** Each value is written whole or not at all. */
+  write(entries: [key: string, value: string][]): Promise<void>;
+  remove(keys: string[]): Promise<void>;
+  keysUnder(prefix: string): Promise<string[]>;
+  /** Runs jobs one at a time, in the order asked, across every tab. Jobs must not nest. */
+  inTurn<Result>(job: () => Promise<Result>): Promise<Result>;
+}
+
+/** Each call returns the way to stop listening. */
+export interface Lifecycle {
+  onForegroundChange(listener: (isInForeground: boolean) => void): () => void;
+  /** Errors that nothing caught, such as one in a touch handler. */
+  onUncaughtError(listener: (error: Error) => void): () => void;
+  /** Only in a browser: asks before the page is closed or reloaded while `isAtRisk` holds. */
+  guardExit?(isAtRisk: () => boolean): () => void;
+}
+
+export interface StorageServices {
+  storage: KeyValueStore;
+  lifecycle: Lifecycle;
+  /** Tells this launch's writes from those of another tab. */
+  launchId: string;
+}
+
+/** What is saved together. */
+export interface ProjectWork {
+  project: Project;
+  history: UndoStack;
+}
+
+export type ProjectPlace = Pick<Project, 'id' | 'ownerId'>;
+
+/** What the list shows of a project without reading it. */
+export interface ProjectSummary extends Pick<
+  Project,
+  'id' | 'ownerId' | 'name' | 'source' | 'updatedAt' | 'metricUnit' | 'imperialUnit'
+> {
+  scale: Pick<Scale, 'unit'> | null;
+  /** Square metres, or null where there is no figure, as for an image without a scale. */
+  total: number | null;
+}
+
+export type ReadFault = 'failed' | 'damaged' | 'newer';
+
+export interface UnreadProject {
+  id: string;
+  fault: ReadFault;
+}
+
+/** Written last, so a project is whatever its manifest names. Every version keeps these fields. */
+export interface Manifest {
+  version: number;
+  /** The id of the chunk that holds the project's records. */
+  root: string;
+  /** The launch that wrote it. */
+  writer: string;
+  files: string[];
+  summary: ProjectSummary;
+}
+
+/** A stored run of a list's items. It never changes once it has an id. */
+export interface Chunk {
+  id: string;
+  items: unknown[];
+  /** The chunks that hold these items' own long lists. */
+  nested: Chunk[];
+  /** Roughly, in characters. */
+  size: number;
+}
+
+/** What storage held for a project when this launch last read or wrote it. */
+export interface Receipt {
+  work: ProjectWork;
+  root: Chunk;
+}
+
+type OfProject<Fields> = Fields & { projectId: string };
+
+export type LayerRecord = OfProject<Layer> & { order: number };
+
+/** A project as it is stored and backed up. */
+export interface ProjectRecords {
+  project: Omit<Project, 'layers'> & { layerIds: string[] };
+  imageSource: OfProject<ImageSource> | null;
+  mapSource: OfProject<MapSource> | null;
+  scale: OfProject<Scale> | null;
+  layers: LayerRecord[];
+  undo: UndoStack;
+}

@@ -1,3 +1,38 @@
 import React from 'react';
 
-export const RecoveryBoundary: React.FC<React.PropsWithChildren> = ({ children }) => children; // SLOT
+import { ServicesContext } from '@/contexts/ServicesContext';
+import type { Services } from '@/types/services.types';
+
+import { RecoveryPage } from './RecoveryPage';
+
+interface BoundaryState {
+  /** What was thrown, as text. */
+  fault: string | null;
+}
+
+/** The store lives above this boundary, so the work in it outlasts whatever breaks below. */
+export class RecoveryBoundary extends React.Component<React.PropsWithChildren, BoundaryState> {
+  static override contextType = ServicesContext;
+  override state: BoundaryState = { fault: null };
+  private stopListening?: () => void;
+
+  static getDerivedStateFromError(error: unknown): BoundaryState {
+    return { fault: String(error) };
+  }
+
+  override componentDidMount(): void {
+    this.stopListening = (this.context as Services).lifecycle.onUncaughtError((error) =>
+      this.setState(RecoveryBoundary.getDerivedStateFromError(error)),
+    );
+  }
+
+  override componentWillUnmount(): void {
+    this.stopListening?.();
+  }
+
+  override render(): React.ReactNode {
+    const { fault } = this.state;
+    if (fault === null) return this.props.children;
+    return <RecoveryPage fault={fault} onResume={() => this.setState({ fault: null })} />;
+  }
+}

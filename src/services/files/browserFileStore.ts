@@ -24,7 +24,10 @@ export function createBrowserFileStore(): FileStore {
     adopt: async (name, uri) => void scratch.set(name, await (await fetch(uri)).blob()),
     read: async (name) => new Uint8Array(await (await find(name)).arrayBuffer()),
     async locate(name) {
-      const url = urls.get(name) ?? URL.createObjectURL(await find(name));
+      const blob = await find(name);
+      // Held while it is shown, so that it can be kept again if another tab deletes it.
+      scratch.set(name, blob);
+      const url = urls.get(name) ?? URL.createObjectURL(blob);
       urls.set(name, url);
       return url;
     },

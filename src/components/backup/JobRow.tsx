@@ -1,0 +1,36 @@
+import React from 'react';
+
+import { AppText } from '@/components/shared/AppText';
+import type { IconName } from '@/components/shared/Icon';
+import { MenuRow } from '@/components/shared/MenuRow';
+import { Progress } from '@/components/shared/Progress';
+import type { BackupJob } from '@/hooks/backup/useBackupJobs';
+import { palette } from '@/theme';
+
+interface JobRowProps {
+  job: BackupJob;
+  label: string;
+  detail: string;
+  busyLabel: string;
+  icon: IconName;
+}
+
+/** Reports in place, since a phone hides toasts behind an open dialog. */
+export const JobRow: React.FC<JobRowProps> = ({ job, busyLabel, ...row }) => (
+  <>
+    {job.progress ? (
+      <Progress label={busyLabel} {...job.progress} />
+    ) : (
+      <MenuRow {...row} onPress={job.handleStart} />
+    )}
+    {job.outcome && (
+      <AppText
+        variant="secondary"
+        role="alert"
+        color={job.outcome.isError ? palette.errorOnNavy : palette.successOnNavy}
+      >
+        {job.outcome.message}
+      </AppText>
+    )}
+  </>
+);

@@ -1,0 +1,89 @@
+import React from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { cardStyles } from '@/components/shared/Card';
+import { Icon } from '@/components/shared/Icon';
+import { IconButton } from '@/components/shared/IconButton';
+import { Touchable } from '@/components/shared/Touchable';
+import { useProjectFacts } from '@/hooks/projects/useProjectFacts';
+import { metrics, palette } from '@/theme';
+import type { ProjectSummary } from '@/types/storage.types';
+
+import { SwipeToDelete } from './SwipeToDelete';
+
+const MARK_COLORS = { 'Not saved': palette.errorOnNavy, 'Last opened': palette.action };
+
+interface ProjectCardProps {
+  project: ProjectSummary;
+  busy: boolean;
+  onOpen: () => void;
+  onMore: () => void;
+  onDelete: () => void;
+}
+
+export const ProjectCard: React.FC<ProjectCardProps> = ({
+  project,
+  busy,
+  onOpen,
+  onMore,
+  onDelete,
+}) => {
+  const { name, source } = project;
+  const { area, updated, mark } = useProjectFacts(project);
+  const label = [name, `${source} project`, area, updated, mark].filter(Boolean).join(', ');
+  return (
+    <SwipeToDelete onDelete={onDelete}>
+      <View style={[cardStyles.card, styles.card]}>
+        <Touchable label={label} disabled={busy} onPress={onOpen} style={styles.opener}>
+          <View style={styles.source}>
+            {busy ? (
+              <ActivityIndicator color={palette.action} aria-hidden />
+            ) : (
+              <Icon name={source} color={palette.sky} />
+            )}
+          </View>
+          <View style={styles.words}>
+            <AppText variant="strong" numberOfLines={2}>
+              {name}
+            </AppText>
+            <AppText variant="secondary" color={palette.white}>
+              {area}
+            </AppText>
+            <View style={styles.footnotes}>
+              <AppText variant="caption">{updated}</AppText>
+              {mark && (
+                <AppText variant="caption" color={MARK_COLORS[mark]}>
+                  {mark}
+                </AppText>
+              )}
+            </View>
+          </View>
+        </Touchable>
+        <IconButton label={`More for ${name}`} icon="more-vert" disabled={busy} onPress={onMore} />
+      </View>
+    </SwipeToDelete>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },
+  opener: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: metrics.gap,
+    paddingVertical: metrics.gap,
+    paddingLeft: metrics.gap,
+  },
+  source: {
+    width: metrics.target,
+    height: metrics.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: metrics.radius,
+    backgroundColor: palette.deepNavy,
+  },
+  words: { flex: 1, gap: 2 },
+  footnotes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: metrics.gap },
+});

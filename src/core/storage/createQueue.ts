@@ -1,0 +1,11 @@
+import type { KeyValueStore } from '@/types/storage.types';
+
+/** Runs jobs one after another. One that fails does not stop the next. */
+export function createQueue(): KeyValueStore['inTurn'] {
+  let last: Promise<unknown> = Promise.resolve();
+  return (job) => {
+    const result = last.then(job);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}

@@ -1,0 +1,22 @@
+import type { ProjectPlace } from '@/types/storage.types';
+
+export const KEY_PREFIX = 'ambit:';
+export const MANIFESTS = `${KEY_PREFIX}project:`;
+export const CHUNKS = `${KEY_PREFIX}chunk:`;
+/** Marks a kept file that may belong to no project, so that it is found again after a crash. */
+export const LOOSE_FILES = `${KEY_PREFIX}loose:`;
+
+const ownerPart = (ownerId: string | null): string =>
+  ownerId === null ? 'trial:' : `${encodeURIComponent(ownerId)}:`;
+
+export const manifestsOf = (ownerId: string | null): string => MANIFESTS + ownerPart(ownerId);
+
+export const manifestKey = ({ ownerId, id }: ProjectPlace): string => manifestsOf(ownerId) + id;
+
+export const chunksOf = ({ ownerId, id }: ProjectPlace): string =>
+  `${CHUNKS}${ownerPart(ownerId)}${id}:`;
+
+export const manifestKeyOfChunk = (key: string): string =>
+  MANIFESTS + key.slice(CHUNKS.length, key.lastIndexOf(':'));
+
+export const idOfManifestKey = (key: string): string => key.slice(key.lastIndexOf(':') + 1);

@@ -1,0 +1,72 @@
+import { array, boolean, number, object, string } from 'yup';
+
+import { IMPERIAL_UNITS, LENGTH_UNITS, METRIC_UNITS } from '@/constants/units';
+
+const LARGEST = 1e50;
+
+const text = string().defined();
+const amount = number().required().min(-LARGEST).max(LARGEST);
+const positive = amount.positive();
+const moment = text.test((value) => !Number.isNaN(Date.parse(value)));
+const point = object({ x: amount, y: amount }).required();
+const picture = object({ localUri: text, widthPx: positive, heightPx: positive }).required();
+
+const material = object({ id: text, name: text }).required();
+
+export const projectSchema = object({
+  // It becomes part of a storage key, and a key of plain objects.
+  id: text.matches(/^[\w-]{1,64}$/).test((id) => !(id in Object.prototype)),
+  ownerId: text.nullable(),
+  name: text,
+  source: text.oneOf(['image', 'map']),
+  createdAt: moment,
+  updatedAt: moment,
+  materials: array(material).required(),
+  metricUnit: text.oneOf(METRIC_UNITS).nullable(),
+  imperialUnit: text.oneOf(IMPERIAL_UNITS).nullable(),
+})
+  .required()
+  .strict();
+
+export const imageSchema = picture
+  .shape({
+    mime: text.oneOf(['png', 'jpeg', 'gif', 'pdf']),
+    pdfPage: positive.integer().nullable(),
+    pdfUri: text.nullable(),
+    pageSize: object({ width: positive, height: positive }).defined().nullable(),
+    reduction: positive,
+    straightening: object({ original: picture }).defined().nullable(),
+  })
+  .strict();
+
+export const mapSchema = object({
+  centerLat: amount.min(-90).max(90),
+  centerLng: amount,
+  zoom: amount.min(-64).max(64),
+  query: text,
+  formattedAddress: text.nullable(),
+})
+  .required()
+  .strict();
+
+export const scaleSchema = object({
+  method: text.oneOf(['line', 'printed', 'pixel', 'straighten']),
+  p1: point,
+  p2: point,
+  knownLength: positive,
+  unit: text.oneOf(LENGTH_UNITS),
+  metersPerPixel: positive,
+})
+  .defined()
+  .nullable()
+  .strict();
+
+/** A missing preference takes its default. */
+export const preferencesSchema = object({
+  metricUnit: string().oneOf(METRIC_UNITS),
+  imperialUnit: string().oneOf(IMPERIAL_UNITS),
+  snapStepDeg: number().oneOf([15, 30, 45]),
+  lastProjectId: string().nullable(),
+  snapToShapes: boolean(),
+  magnifier: boolean(),
+}).strict();

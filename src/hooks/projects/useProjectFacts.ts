@@ -1,0 +1,44 @@
+import { useServices } from '@/contexts/ServicesContext';
+import { formatArea } from '@/core/units/format';
+import { unitsOf } from '@/core/units/projectUnits';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectPreferences } from '@/store/preferences/preferencesSlice';
+import { selectHasFailedSave } from '@/store/persistence/savingSelectors';
+import type { ProjectSummary } from '@/types/storage.types';
+
+interface ProjectFacts {
+  area: string;
+  updated: string;
+  mark: 'Not saved' | 'Last opened' | null;
+}
+
+// Made once, when first needed: making one takes far longer than using it.
+let dateFormat: Intl.DateTimeFormat | undefined;
+
+function formatDate(moment: string): string {
+  dateFormat ??= new Intl.DateTimeFormat(undefined, {
+    year: 'numeric',
+    month: 'short',
+    day: 'numeric',
+  });
+  return dateFormat.format(new Date(moment));
+}
+
+/** The words on a project's card. */
+export function useProjectFacts(project: ProjectSummary): ProjectFacts {
+  const { id, source, scale, total, updatedAt } = project;
+  const { decimalMark } = useServices().device;
+  const preferences = useAppSelector(selectPreferences);
+  const hasFailedSave = useAppSelector((state) => selectHasFailedSave(state, id));
+  const { metric, imperial } = unitsOf(project, preferences);
+  const noArea = source === 'image' && !scale ? 'Set scale to see area' : 'Open to see area';
+  const lastOpened = preferences.lastProjectId === id ? 'Last opened' : null;
+  return {
+    area:
+      total === null
+        ? noArea
+        : [metric, imperial].map((unit) => formatArea(total, unit, decimalMark)).join(' · '),
+    updated: formatDate(updatedAt),
+    mark: hasFailedSave ? 'Not saved' : lastOpened,
+  };
+}

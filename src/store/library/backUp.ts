@@ -1,0 +1,69 @@
+import sanitize from 'sanitize-filename';
+
+import type { AppThunk } from '@/store/createAppStore';
+import { selectOpenProject } from '@/store/editor/editorSelectors';
+import { loadWork } from '@/store/persistence/loadWork';
+import type { Project } from '@/types/drawing.types';
+import type { ProjectSummary } from '@/types/storage.types';
+
+import { selectLibrary } from './librarySlice';
+import { allPlacesOf } from './projectActions';
+
+/** The open project, all of the account's, or one from the list. */
+export type BackupScope = 'open' | 'all' | ProjectSummary;
+
+export interface BackupReport {
+  projectCount: number;
+  fileCount: number;
+  unreadCount: number;
+  withoutPictureCount: number;
+}
+
+interface Contents {
+  title: string;
+  readers: (() => Promise<Project>)[];
+}
+
+const contentsOf =
+  (scope: BackupScope): AppThunk<Promise<Contents>> =>
+  async (dispatch, getState) => {
+    if (scope === 'open') {
+      const open = selectOpenProject(getState());
+      return { title: open?.name ?? '', readers: open ? [async () => open] : [] };
+    }
+    const { ownerId } = selectLibrary(getState());
+    const places = scope === 'all' ? await dispatch(allPlacesOf(ownerId)) : [scope];
+    return {
+      title: scope === 'all' ? 'Ambit' : scope.name,
+      readers: places.map((place) => async () => (await dispatch(loadWork(place))).work.project),
+    };
+  };
+
+/** A project that cannot be read is counted and left out, so that the others still get out. */
+export const backUp =
+  (scope: BackupScope, onProgress?: (fraction: number) => void): AppThunk<Promise<BackupReport>> =>
+  async (dispatch, _, { device, files, shareFile }) => {
+    const { createBackupWriter } = await import('@/core/backup');
+    const { title, readers } = await dispatch(contentsOf(scope));
+    const stem = `${sanitize(title)} backup ${device.now().toISOString().slice(0, 10)}`.trim();
+    const report = { projectCount: 0, fileCount: 0, unreadCount: 0, withoutPictureCount: 0 };
+    let writer: ReturnType<typeof createBackupWriter> | null = null;
+
+    for (const [at, read] of readers.entries()) {
+      const project = await read().catch(() => null);
+      if (project) {
+        writer ??= createBackupWriter(files.read);
+        report.projectCount++;
+        if (!(await writer.add(project))) report.withoutPictureCount++;
+      } else report.unreadCount++;
+      onProgress?.((at + 1) / readers.length);
+
+      const isLast = at === readers.length - 1;
+      if (!writer || !(isLast || writer.isFull())) continue;
+      report.fileCount++;
+      const name = isLast && report.fileCount === 1 ? stem : `${stem} part ${report.fileCount}`;
+      await shareFile({ name: `${name}.zip`, mimeType: 'application/zip', bytes: writer.finish() });
+      writer = null;
+    }
+    return report;
+  };

@@ -1,0 +1,46 @@
+import { readManifest, readProject } from '@/core/storage/readProject';
+import type { AppThunk } from '@/store/createAppStore';
+import { selectOpenProject } from '@/store/editor/editorSelectors';
+import { projectOpened } from '@/store/editor/editorSlice';
+import type { ProjectPlace, ProjectWork, Receipt } from '@/types/storage.types';
+
+import { workRead } from './savingState';
+
+interface Loaded {
+  work: ProjectWork;
+  /** Null where the work came from memory. */
+  receipt: Receipt | null;
+}
+
+/** A project as the user last saw it: with its unsaved changes, if it has any. */
+export const loadWork =
+  (place: ProjectPlace): AppThunk<Promise<Loaded>> =>
+  async (_, getState, { storage }) => {
+    const unsaved = getState().saving.unsaved[place.id];
+    if (unsaved?.project.ownerId === place.ownerId) return { work: unsaved, receipt: null };
+    const receipt = await readProject(storage, place);
+    return { work: receipt.work, receipt };
+  };
+
+export const showStored =
+  (receipt: Receipt): AppThunk =>
+  (dispatch) => {
+    dispatch(workRead(receipt));
+    dispatch(projectOpened(receipt.work));
+  };
+
+/** Shows what another tab has saved of the open project, unless it has changed here too. */
+export const catchUpOpenProject =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { storage }) => {
+    const project = selectOpenProject(getState());
+    const known = project && getState().saving.receipts[project.id];
+    if (!project || known?.work.project !== project) return;
+    try {
+      if ((await readManifest(storage, project)).root === known.root.id) return;
+      const receipt = await readProject(storage, project);
+      if (selectOpenProject(getState()) === project) dispatch(showStored(receipt));
+    } catch {
+      // This tab keeps what it has. Its next edit is saved without overwriting anything.
+    }
+  };

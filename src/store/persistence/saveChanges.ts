@@ -1,0 +1,68 @@
+import { fitName } from '@/core/parsing/parseName';
+import { removeProject } from '@/core/storage/removeProject';
+import { summarise } from '@/core/storage/summarise';
+import { writeProject } from '@/core/storage/writeProject';
+import type { AppThunk } from '@/store/createAppStore';
+import { selectOpenProject } from '@/store/editor/editorSelectors';
+import { projectOpened } from '@/store/editor/editorSlice';
+import { projectListed } from '@/store/library/librarySlice';
+
+import { selectHasFailedSaves, selectUnsavedIds } from './savingSelectors';
+import { newsPosted, saveFailed, workChanged, workDropped, workSaved } from './savingState';
+
+const NOT_SAVED = "Couldn't save. This device may be full: free some space, then retry.";
+
+/** Another tab has saved this project since, so the work here goes on as a project of its own. */
+const saveAsCopy =
+  (id: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { device }) => {
+    const work = getState().saving.unsaved[id];
+    if (!work) return;
+    const name = fitName(work.project.name, ' copy');
+    const copy = { ...work, project: { ...work.project, id: device.newId(), name } };
+    dispatch(workChanged(copy));
+    if (selectOpenProject(getState())?.id === id) dispatch(projectOpened(copy));
+    dispatch(workDropped(id));
+    dispatch(newsPosted(`Another tab changed this project. Your work here goes on as “${name}”.`));
+    await dispatch(saveProject(copy.project.id));
+  };
+
+const saveProject =
+  (id: string): AppThunk<Promise<void>> =>
+  async (dispatch, getState, services) => {
+    const { unsaved, receipts } = getState().saving;
+    const work = unsaved[id];
+    if (!work) return;
+    try {
+      const saved = await writeProject(services, work, receipts[id] ?? null);
+      if (!saved) return await dispatch(saveAsCopy(id));
+      const earlier = receipts[id]?.work.project;
+      if (earlier && earlier.ownerId !== work.project.ownerId) {
+        await removeProject(services.storage, earlier);
+      }
+      dispatch(workSaved(saved));
+    } catch {
+      if (!getState().saving.failed[id]) dispatch(newsPosted(NOT_SAVED));
+      dispatch(saveFailed(id));
+    }
+    dispatch(projectListed(summarise(work.project)));
+  };
+
+/** Saves everything that is unsaved, earlier failures too. The outcome is in the state. */
+export const saveChanges =
+  (): AppThunk<Promise<void>> =>
+  async (dispatch, getState, { storage }) => {
+    if (selectUnsavedIds(getState()).length === 0) return;
+    try {
+      await storage.inTurn(async () => {
+        for (const id of selectUnsavedIds(getState())) await dispatch(saveProject(id));
+      });
+    } catch {
+      selectUnsavedIds(getState()).forEach((id) => dispatch(saveFailed(id)));
+    }
+  };
+
+export const retrySaves = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
+  await dispatch(saveChanges());
+  if (selectHasFailedSaves(getState())) dispatch(newsPosted(NOT_SAVED));
+};

@@ -1,0 +1,37 @@
+import { filesOf } from '@/core/storage/fileNames';
+import type { RootState } from '@/store/createAppStore';
+import type { ProjectWork } from '@/types/storage.types';
+
+export type SaveStatus = 'trial' | 'saving' | 'saved' | 'failed';
+
+export const selectOpenWork = ({ editor: { project, history } }: RootState): ProjectWork | null =>
+  project && { project, history };
+
+/** The newest version of a project that was handed to storage or read from it. */
+export const selectTrackedWork = ({ saving }: RootState, id: string): ProjectWork | undefined =>
+  saving.unsaved[id] ?? saving.receipts[id]?.work;
+
+export const selectUnsavedIds = ({ saving }: RootState): string[] => Object.keys(saving.unsaved);
+
+export const selectHasFailedSave = ({ saving }: RootState, id: string): boolean =>
+  saving.failed[id] === true;
+
+/** Among the signed-in account's projects. */
+export const selectHasFailedSaves = ({ saving, session }: RootState): boolean =>
+  Object.keys(saving.failed).some((id) => saving.unsaved[id]?.project.ownerId === session.user?.id);
+
+export const selectStorageNews = ({ saving }: RootState): string | null => saving.news;
+
+/** Of the open project. */
+export function selectSaveStatus({ editor: { project }, saving }: RootState): SaveStatus {
+  if (!project) return 'saved';
+  if (project.ownerId === null) return 'trial';
+  if (saving.failed[project.id]) return 'failed';
+  return saving.unsaved[project.id] ? 'saving' : 'saved';
+}
+
+/** Whether work in memory needs a file, which no manifest may name yet. */
+export const selectNeedsFile = (state: RootState, name: string): boolean =>
+  [selectOpenWork(state), ...Object.values(state.saving.unsaved)].some(
+    (work) => work && filesOf(work).includes(name),
+  );
