@@ -26,7 +26,7 @@ function drawOutline(layer: Layer): Feature<LineString | Polygon> {
   const filling = layer.role === 'cutout' ? 'hatch' : 'tint';
   return {
     type: 'Feature',
-    properties: { color: layer.color, filling: encloses ? filling : 'none' },
+    properties: { color: layer.color, look: encloses ? filling : 'line' },
     geometry: encloses
       ? { type: 'Polygon', coordinates: [line] }
       : { type: 'LineString', coordinates: line },
@@ -57,7 +57,7 @@ export function vertexFeatures(layer: Layer): Feature<MultiPoint>[] {
   });
   return [...groups].map(([fromZoom, coordinates]) => ({
     type: 'Feature',
-    properties: { color: layer.color, fromZoom },
+    properties: { color: layer.color, look: 'dot', fromZoom },
     geometry: { type: 'MultiPoint', coordinates },
   }));
 }

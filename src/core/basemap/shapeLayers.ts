@@ -3,12 +3,13 @@ import type { SceneLayer } from '@/types/basemap.types';
 
 import { HATCH } from './baseStyle';
 
+// iOS turns each filter into an NSPredicate and back, so filters keep to plain comparisons.
 export const outlineLayers = (source: string): SceneLayer[] => [
   {
     id: `${source}-tint`,
     source,
     type: 'fill',
-    filter: ['==', ['get', 'filling'], 'tint'],
+    filter: ['==', ['get', 'look'], 'tint'],
     // The outline covers a fill's edge, so smoothing that would be a wasted pass.
     paint: {
       'fill-color': ['get', 'color'],
@@ -20,14 +21,14 @@ export const outlineLayers = (source: string): SceneLayer[] => [
     id: `${source}-hatch`,
     source,
     type: 'fill',
-    filter: ['==', ['get', 'filling'], 'hatch'],
+    filter: ['==', ['get', 'look'], 'hatch'],
     paint: { 'fill-pattern': HATCH.id, 'fill-antialias': false },
   },
   {
     id: `${source}-outline`,
     source,
     type: 'line',
-    filter: ['has', 'filling'],
+    filter: ['!=', ['get', 'look'], 'dot'],
     layout: { 'line-join': 'round', 'line-cap': 'round' },
     paint: { 'line-color': ['get', 'color'], 'line-width': shapeStyle.lineWidth },
   },
@@ -37,7 +38,7 @@ export const vertexLayer = (source: string): SceneLayer => ({
   id: `${source}-vertices`,
   source,
   type: 'circle',
-  filter: ['all', ['has', 'fromZoom'], ['<=', ['get', 'fromZoom'], ['zoom']]],
+  filter: ['all', ['==', ['get', 'look'], 'dot'], ['<=', ['get', 'fromZoom'], ['zoom']]],
   paint: {
     'circle-color': ['get', 'color'],
     'circle-radius': shapeStyle.vertexRadius,

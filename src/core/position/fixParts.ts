@@ -12,7 +12,7 @@ const LAYERS: SceneLayer[] = [
     id: `${ID}-dot`,
     source: ID,
     type: 'circle',
-    filter: ['has', 'dot'],
+    filter: ['==', ['get', 'look'], 'dot'],
     // Smaller than a vertex, so that a corner recorded on this spot shows around it.
     paint: {
       'circle-color': palette.selection,
@@ -45,7 +45,7 @@ export function fixParts(fix: Fix | null): ScenePart[] {
     },
     {
       type: 'Feature',
-      properties: { dot: true },
+      properties: { look: 'dot' },
       geometry: { type: 'Point', coordinates: [fix.lng, fix.lat] },
     },
   ]);
