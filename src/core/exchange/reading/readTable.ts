@@ -8,7 +8,7 @@ import {
   type CornerRows,
   type TextRow,
 } from './cornerRows';
-import { PROJECTED, Refusal } from './Refusal';
+import { PROJECTED, quote, Refusal } from './Refusal';
 
 /** The header is looked for in this much of the text. */
 const OPENING_LENGTH = 20_000;
@@ -18,7 +18,9 @@ const HEADINGS = {
   lng: /\b(lon|lng|long|longitude?|longitudine|länge|längengrad|lengtegraad)\b/,
   x: /\bx(coord)?\b/,
   y: /\by(coord)?\b/,
-  both: /^(gps )?(coordinates?|coords?|location|position|gps|latlo?ng?)$/,
+  both: /^(gps )?(coordinates?|coords?|gps|latlo?ng?)$/,
+  place: /^(gps )?(location|position)$/,
+  aside: /\b(err|error|accuracy|sigma|sd|std|rms|ref|dir|hemisphere)\b/,
   grid: /\b(easting|northing|rechtswert|hochwert)\b/,
 };
 
@@ -32,39 +34,53 @@ const wordsOf = (heading: string): string =>
     .trim();
 
 interface Header extends TextRow, Pick<CornerRows, 'order' | 'isOrderDisputed'> {
-  /** The two columns of angles from left to right, or the one that holds both. */
+  /** The columns of angles from left to right, or the one that holds both. */
   columns: number[];
 }
 
 function headerIn(row: TextRow): Header | null {
   const words = row.cells.map((cell) => (/\d[.,°]\d/.test(cell) ? '' : wordsOf(cell)));
-  // Of "Lat" and "Lat error", the shorter is the coordinate.
-  const columnOf = (pattern: RegExp, unless?: RegExp): number => {
-    const matches = words.filter((word) => pattern.test(word) && !unless?.test(word));
-    return words.indexOf(matches.sort((a, b) => a.split(' ').length - b.split(' ').length)[0]);
+  const columnsOf = (pattern: RegExp, unless?: RegExp): number[] => {
+    const found = words.flatMap((heading, column) =>
+      pattern.test(heading) && !unless?.test(heading) && !HEADINGS.aside.test(heading)
+        ? column
+        : [],
+    );
+    const bare = found.filter((column) => !words[column].includes(' '));
+    return bare.length > 0 ? bare : found;
   };
-  const [lat, lng] = [columnOf(HEADINGS.lat, HEADINGS.lng), columnOf(HEADINGS.lng, HEADINGS.lat)];
-  if (lat >= 0 && lng >= 0) {
-    const columns = lat < lng ? [lat, lng] : [lng, lat];
-    return { ...row, columns, order: lat < lng ? 'lat' : 'lng', isOrderDisputed: false };
+
+  for (const [first, second] of [
+    [HEADINGS.lat, HEADINGS.lng],
+    [HEADINGS.x, HEADINGS.y],
+  ]) {
+    const [firsts, seconds] = [columnsOf(first, second), columnsOf(second, first)];
+    if (firsts.length === 0 || seconds.length === 0) continue;
+    const columns = [...firsts, ...seconds].sort((a, b) => a - b);
+    const isOrderDisputed = first === HEADINGS.x;
+    const order = firsts[0] < seconds[0] ? 'lat' : 'lng';
+    return { ...row, columns, order: isOrderDisputed ? null : order, isOrderDisputed };
   }
-  const [x, y] = [columnOf(HEADINGS.x, HEADINGS.y), columnOf(HEADINGS.y, HEADINGS.x)];
-  if (x >= 0 && y >= 0) {
-    return { ...row, columns: x < y ? [x, y] : [y, x], order: null, isOrderDisputed: true };
-  }
+
   const named = words.findIndex((word) => HEADINGS.lat.test(word) && HEADINGS.lng.test(word));
   if (named >= 0) {
     const isLatFirst = words[named].search(HEADINGS.lat) < words[named].search(HEADINGS.lng);
     return { ...row, columns: [named], order: isLatFirst ? 'lat' : 'lng', isOrderDisputed: false };
   }
-  const both = columnOf(HEADINGS.both);
-  return both >= 0 ? { ...row, columns: [both], order: null, isOrderDisputed: false } : null;
+  const [both] = [...columnsOf(HEADINGS.both), ...columnsOf(HEADINGS.place)];
+  return both === undefined
+    ? null
+    : { ...row, columns: [both], order: null, isOrderDisputed: false };
 }
+
+const HEMISPHERES = /^([NS][EW]|[EW][NS])$/i;
 
 function pairIn(cells: readonly string[], [first, second]: number[]): [Angle, Angle] | null {
   if (second === undefined) return readAnglePair(cells[first] ?? '');
-  const left = readAngle(cells[first] ?? '');
-  const right = readAngle(cells[second] ?? '');
+  // GPS loggers put the hemisphere in the next column.
+  const span = HEMISPHERES.test(cells[first + 1] + cells[second + 1]) ? 2 : 1;
+  const left = readAngle(cells.slice(first, first + span).join(''));
+  const right = readAngle(cells.slice(second, second + span).join(''));
   return left && right && [left, right];
 }
 
@@ -80,6 +96,10 @@ function findHeader(opening: string, delimiter: string): Header | null {
 
 function rowsUnder(header: Header, rows: readonly TextRow[], delimiter: string): CornerRows {
   const { columns, order, isOrderDisputed } = header;
+  if (columns.length > 2) {
+    const rivals = columns.map((column) => quote(header.cells[column])).join(', ');
+    throw new Refusal(`Keep one column for each coordinate. This has ${rivals}.`);
+  }
   const others = header.cells.flatMap((_, column) => (columns.includes(column) ? [] : column));
   const headings = others.map((column) => header.cells[column]);
   const table: CornerRows = { rows: [], headings, order, isOrderDisputed, notes: [] };

@@ -1,0 +1,179 @@
+import fc from 'fast-check';
+import { zipSync } from 'fflate';
+
+import { addImportedLayers, layersFor } from '@/core/exchange/importedLayers';
+import { measureProject } from '@/core/measure/measureProject';
+import { focusOn } from '@/core/drawing/workpiece';
+import { surfaceOf } from '@/core/surfaces/surfaceOf';
+
+import { countingIds } from '../../support/baseServices';
+import { ENCODINGS, imported, reading } from '../../support/boundaries';
+import { layerOf, mapProject, places } from '../../support/projects';
+
+const box = (west, south, east, north) => [
+  [west, south],
+  [east, south],
+  [east, north],
+  [west, north],
+  [west, south],
+];
+/** 8,742.8365 m² by GeographicLib. */
+const FIELD = box(-93, 45, -92.999, 45.001);
+const HOLE = box(-92.99975, 45.00025, -92.99925, 45.00075);
+const CORNERS = FIELD.slice(0, -1).map(([lng, lat]) => [lat, lng]);
+
+const feature = (type, coordinates, properties = {}) => ({
+  type: 'Feature',
+  properties,
+  geometry: { type, coordinates },
+});
+const geoJson = (...features) => JSON.stringify({ type: 'FeatureCollection', features });
+const ring = (side, corners, gap = ',') =>
+  `<${side}BoundaryIs><LinearRing><coordinates>
+    ${corners.map((corner) => [...corner, 0].join(gap)).join('\n')}
+  </coordinates></LinearRing></${side}BoundaryIs>`;
+const kml = (rings, name = 'Field', rest = '') =>
+  `<?xml version="1.0" encoding="UTF-8"?>\r\n<kml xmlns="http://www.opengis.net/kml/2.2"><Folder>
+  <Placemark><name>${name}</name><Polygon>${rings}</Polygon></Placemark>${rest}</Folder></kml>`;
+const gpxPoints = (tag, corners) =>
+  corners.map(([lng, lat]) => `<${tag} lat="${lat}" lon="${lng}"/>`).join('\n');
+const gpx = (body) => `<gpx version="1.1" xmlns="http://www.topografix.com/GPX/1/1">${body}</gpx>`;
+
+describe.each(Object.entries(ENCODINGS))('saved as %s', (_, encode) => {
+  const name = 'Pré Müller';
+  test.each(
+    Object.entries({
+      GeoJSON: encode(geoJson(feature('Polygon', [FIELD], { name }))),
+      KML: encode(kml(ring('outer', FIELD), name)),
+      KMZ: zipSync({
+        'a.png': new Uint8Array(9),
+        'doc.kml': encode(kml(ring('outer', FIELD), name)),
+      }),
+      GPX: encode(gpx(`<rte><name>${name}</name>${gpxPoints('rtept', FIELD)}</rte>`)),
+      CSV: encode(['name;lng;lat', ...FIELD.map((at) => [name, ...at].join(';'))].join('\r\n')),
+    }),
+  )('%s keeps its name and corners', async (_format, bytes) => {
+    const { names, corners, project } = await imported(bytes);
+    expect({ names, corners }).toEqual({ names: [name], corners: [CORNERS] });
+    expect(measureProject(project).total).toBeCloseTo(8742.8365, 3);
+  });
+});
+
+test("a multi-polygon's hole comes off its own polygon, not off the island in it", async () => {
+  const { layers, project } = await imported(
+    geoJson(feature('MultiPolygon', [[FIELD, HOLE], [HOLE]], { FIELD_NAME: 'Farm' })),
+  );
+  expect(layers).toMatchObject([
+    { name: 'Farm 1', role: 'area' },
+    { name: 'Farm 1 hole', role: 'cutout', cutFromId: layers[0].id },
+    { name: 'Farm 2', role: 'area' },
+  ]);
+  expect(measureProject(project).total).toBeCloseTo(8742.8365, 3);
+});
+
+test('what cannot be measured is listed as skipped', async () => {
+  const { layers, skipped } = await imported(
+    geoJson(
+      feature('Polygon', [FIELD]),
+      feature('Point', [1, 2]),
+      { type: 'Feature', geometry: null },
+      feature('Polygon', [FIELD.slice(0, 2), HOLE]),
+      feature('Polygon', [box(0, 86, 1, 87)]),
+    ),
+  );
+  expect(layers).toHaveLength(1);
+  expect(skipped).toEqual([
+    '1 separate point',
+    '1 item with no outline',
+    '1 shape with fewer than 3 corners',
+    '1 shape past 85° of latitude, where the map ends',
+  ]);
+});
+
+test('KML is read with spaced commas, prefixes, the hole first and an overlay', async () => {
+  const overlay = `<GroundOverlay><LatLonBox><north>2</north><south>1</south><east>2</east>
+    <west>1</west></LatLonBox></GroundOverlay>`;
+  const text = kml(ring('inner', HOLE) + ring('outer', FIELD, ', '), 'A &amp; B', overlay);
+  const { corners, names, skipped } = await imported(text.replace(/<(\/?)(?=\w)/g, '<$1kml:'));
+  expect(names).toEqual(['A & B', 'A & B hole']);
+  expect(corners[0]).toEqual(CORNERS);
+  expect(skipped).toEqual(['1 item with no outline']);
+});
+
+test('a walked track or waypoints become an area only if the user says so', async () => {
+  const segments = [FIELD.slice(0, 2), FIELD.slice(2, 4)].map(
+    (part) => `<trkseg>${gpxPoints('trkpt', part)}</trkseg>`,
+  );
+  const track = gpx(`<trk>${segments.join('')}</trk>`);
+  expect(await imported(track, 'Area')).toMatchObject({
+    corners: [CORNERS],
+    layers: [{ closed: true, role: 'area' }],
+  });
+  expect((await imported(track, 'Length')).layers).toMatchObject([
+    { name: 'Ruler 1', closed: false, role: 'ruler' },
+  ]);
+  const pegs = gpx(gpxPoints('wpt', FIELD.slice(0, 4)).replace(/\.(?=\d{3})/g, ','));
+  expect((await imported(pegs, 'Join the points')).corners).toEqual([CORNERS]);
+  await expect(imported(pegs, 'Skip the points')).rejects.toThrow(/only 4 separate points/);
+});
+
+const crs = { type: 'name', properties: { name: 'urn:ogc:def:crs:EPSG::27700' } };
+
+test.each([
+  [geoJson(feature('Polygon', [box(530000, 180000, 530100, 180100)])), /projected/],
+  [JSON.stringify({ ...feature('Polygon', [box(0, 0, 50, 50)]), crs }), /27700.*projected/],
+  [geoJson(feature('Polygon', [CORNERS])), /longitude first/],
+  [geoJson(feature('Polygon', [[...FIELD, [1, null]]])), /\[1,null\]/],
+  [geoJson(feature('Circle', [1, 2])), /“Circle” is no GeoJSON type/],
+  [geoJson(feature('Polygon', [FIELD])).slice(0, -9), /isn't valid JSON/],
+  [kml(ring('outer', [...FIELD, ['x', 45]])), /“x,45,0” after line 3/],
+  [kml(ring('outer', FIELD)).slice(0, -40), /cut short/],
+  [gpx(`<rte>${gpxPoints('rtept', [...FIELD, [1, '']])}</rte>`), /line 6 has no valid lat/],
+  ['<svg/>', /neither KML nor GPX/],
+  [zipSync({ 'field.shp': new Uint8Array(9) }), /holds no KML/],
+  [zipSync({ 'doc.kml': Buffer.from(kml(ring('outer', FIELD))) }).slice(0, 99), /damaged/],
+])('a faulty file is refused with its cause (%#)', async (source, reason) => {
+  await expect(imported(source)).rejects.toThrow(reason);
+});
+
+test('200,000 vertices are taken, and one more is refused', async () => {
+  const polygon = (count) => {
+    const corners = Array.from({ length: count }, (_, at) => [at / 1e6, (at % 2) / 1e6]);
+    return geoJson(feature('Polygon', [[...corners, corners[0]]]));
+  };
+  expect((await reading(polygon(200_000))).result.ok).toBe(true);
+  await expect(imported(polygon(200_001))).rejects.toThrow(/more than 200,000 vertices/);
+  await expect(imported(gpx('<wpt/>'.repeat(200_001)))).rejects.toThrow(/more than 200,000/);
+});
+
+test('a KMZ that unpacks to more than 50 MB is refused', async () => {
+  const archive = zipSync({ 'doc.kml': new Uint8Array(51 * 2 ** 20) }, { level: 1 });
+  await expect(imported(archive)).rejects.toThrow(/larger than 50 MB when unpacked/);
+});
+
+test('imported layers follow the drawn ones, and an empty layer makes way', () => {
+  const corners = places(...CORNERS);
+  const project = mapProject([layerOf(corners), layerOf([], { name: 'Layer 2', closed: false })]);
+  const shape = { name: '', corners, role: 'area', closed: true } as const;
+  const newId = countingIds();
+  const layers = layersFor([shape, { ...shape }], project.layers, newId);
+  const kit = { newId, surface: surfaceOf(project) };
+  const after = addImportedLayers(layers)({ project, focus: focusOn(project.layers[1].id) }, kit);
+  expect(after.project.layers.map(({ name }) => name)).toEqual(['Layer 1', 'Layer 2', 'Layer 3']);
+  expect(new Set(after.project.layers.map(({ color }) => color)).size).toBe(3);
+  expect(after.focus.layerId).toBe(layers[0].id);
+});
+
+test('no JSON gives a corner that is not a number', async () => {
+  const type = fc.constantFrom('Polygon', 'MultiPolygon', 'LineString', 'MultiPoint');
+  const position = fc.array(fc.oneof(fc.integer({ min: -99, max: 99 }), fc.jsonValue()));
+  const coordinates = fc.oneof(fc.jsonValue(), fc.array(position), fc.array(fc.array(position)));
+  await fc.assert(
+    fc.asyncProperty(type, coordinates, fc.json(), async (kind, value, ambit) => {
+      const { result } = await reading(geoJson(feature(kind, value, { ambit })));
+      const corners = result.ok ? result.value.shapes.flatMap((shape) => shape.corners) : [];
+      return corners.every(({ lat, lng }) => Number.isFinite(lat + lng));
+    }),
+    { seed: 7, numRuns: 300 },
+  );
+});
