@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { failureKindOf } from '@/core/account/BackendFailure';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { holdTrial, releaseTrial } from '@/store/persistence/heldTrial';
 import { switchUser } from '@/store/session/switchUser';
 
 import { reportSignInFailure } from './reportSignInFailure';
@@ -21,6 +22,7 @@ export function useSignIn(onSlow?: () => void): SignIn {
 
   const handleSignIn = async (): Promise<boolean> => {
     setIsSigningIn(true);
+    dispatch(holdTrial());
     try {
       const { user } = await accounts.signIn();
       dispatch(switchUser(user));
@@ -30,6 +32,7 @@ export function useSignIn(onSlow?: () => void): SignIn {
       else reportSignInFailure(error);
       return false;
     } finally {
+      dispatch(releaseTrial());
       setIsSigningIn(false);
     }
   };
