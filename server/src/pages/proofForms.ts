@@ -1,0 +1,46 @@
+import { CODE_MINUTES } from '../accounts/mailedCodes.js';
+import { html, type Markup } from './html.js';
+
+export interface FormState {
+  action: string;
+  email?: string;
+  code?: string;
+  problem?: string;
+  isResent?: boolean;
+}
+
+function field(name: string, label: string, attributes: Markup, problem?: string): Markup {
+  const flags = problem && html`aria-invalid="true" aria-describedby="problem"`;
+  return html`<label for="${name}">${label}</label>
+    <input id="${name}" name="${name}" required autofocus ${attributes} ${flags} />
+    ${problem && html`<p id="problem" role="alert">${problem}</p>`}`;
+}
+
+export function addressForm({ action, email, problem }: FormState, intro: Markup): Markup {
+  const attributes = html`type="email" autocomplete="email" value="${email}"`;
+  return html`${intro}
+    <form method="post" action="${action}" novalidate>
+      ${field('email', 'E-mail address', attributes, problem)}
+      <button class="main">Send code</button>
+    </form>`;
+}
+
+export function codeForm(state: FormState, confirmButton: Markup): Markup {
+  const { action, email, code, problem, isResent } = state;
+  const attributes = html`inputmode="numeric" autocomplete="one-time-code" value="${code}"`;
+  const recipient = html`<input type="hidden" name="email" value="${email}" />`;
+  return html`<p role="status">
+      We sent a ${isResent ? 'new' : '6-digit'} code to <strong>${email}</strong>.
+      ${isResent ? 'Earlier codes no longer work.' : `It works for ${CODE_MINUTES} minutes.`}
+    </p>
+    <form method="post" action="${action}" novalidate>
+      <input type="hidden" name="step" value="confirm" />
+      ${recipient} ${field('code', 'Code', attributes, problem)} ${confirmButton}
+    </form>
+    <p class="quiet">Nothing there? Look in your spam folder, or:</p>
+    <form method="post" action="${action}" class="pair">
+      ${recipient}
+      <button name="step" value="resend">Resend code</button>
+      <button name="step" value="change">Change address</button>
+    </form>`;
+}
