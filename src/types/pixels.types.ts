@@ -32,7 +32,7 @@ export interface OutlineRequest {
   sensitivity: number;
 }
 
-export type OutlineFailure = 'leak' | 'tiny';
+export type OutlineFailure = 'leak' | 'tiny' | 'outside';
 
 export type Outline = { ok: true; corners: Point[] } | { ok: false; failure: OutlineFailure };
 
@@ -81,6 +81,11 @@ export interface PaintedWords extends Size {
 
 /** All of it runs in a worker or a web view, off the interface's thread. */
 export interface PixelServices {
+  /** Decodes a picture ahead of the first `findOutline` on it. */
+  prepareOutlines(localUri: string): Promise<void>;
+  findOutline(request: OutlineRequest, options?: CallOptions): Promise<Outline>;
+  /** The straightened picture as a JPEG. */
+  warpPicture(warp: Warp, options?: CallOptions): Promise<Uint8Array>;
   paintSheet(sheet: Sheet, options?: CallOptions): Promise<Uint8Array>;
   paintWords(lines: Words[], size: number): Promise<PaintedWords[]>;
 }

@@ -1,3 +1,9 @@
 import React from 'react';
 
-export const OutlineControls: React.FC = () => null; // SLOT
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectTool } from '@/store/editor/editorSelectors';
+
+import { OutlinePanel } from './OutlinePanel';
+
+export const OutlineControls: React.FC = () =>
+  useAppSelector(selectTool) === 'outline' && <OutlinePanel />;

@@ -1,3 +1,12 @@
+import { useEffect } from 'react';
+
 import type { Point } from '@/types/geometry.types';
 
-export const useAutoOutline = (): ((seed: Point) => void) => () => undefined; // SLOT
+import { useOutliner } from './useOutliner';
+
+/** Turns a tapped picture point into the next layer. Leaving the Canvas drops what still waits. */
+export function useAutoOutline(): (seed: Point) => void {
+  const { outlineAt, cancel } = useOutliner();
+  useEffect(() => cancel, [cancel]);
+  return outlineAt;
+}

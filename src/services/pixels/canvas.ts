@@ -1,10 +1,9 @@
+import { JPEG_QUALITY } from '@/core/pictures/workingSize';
 import type { Job } from '@/types/bridge.types';
 import type { Size } from '@/types/geometry.types';
 import type { Raster, Sheet } from '@/types/pixels.types';
 
 export type Brush = OffscreenCanvasRenderingContext2D;
-
-const JPEG_QUALITY = 0.95;
 
 export function clearCanvas({ width, height }: Size): Brush {
   // Every canvas here is read back, which is slow from one that lives on the GPU.

@@ -4,6 +4,9 @@ import type { PixelServices } from '@/types/pixels.types';
 import type { PixelJobs } from './pixelJobs';
 
 export const pixelServicesOver = (call: Caller<PixelJobs>): PixelServices => ({
+  prepareOutlines: (localUri) => call('prepareOutlines', localUri),
+  findOutline: (request, options) => call('outlinePicture', request, options),
+  warpPicture: (warp, options) => call('warpPicture', warp, options),
   paintSheet: (sheet, options) => call('paintSheet', sheet, options),
   paintWords: (lines, size) => call('paintWords', { lines, size }),
 });

@@ -1,0 +1,19 @@
+import type { Caller, JobTable } from '@/types/bridge.types';
+import type { FileStore } from '@/types/files.types';
+
+import { createCaller } from './createCaller';
+import { workerChannel } from './workerChannel';
+
+/** Calls the jobs of a Web Worker that uses `serveJobs`. It is started at the first call. */
+export const createWorkerCaller = <Jobs extends JobTable>(
+  files: FileStore,
+  startWorker: () => Worker,
+): Caller<Jobs> =>
+  createCaller(files, (onLost) => {
+    const worker = startWorker();
+    worker.addEventListener('error', () => {
+      worker.terminate();
+      onLost();
+    });
+    return workerChannel(worker);
+  });
