@@ -10,7 +10,9 @@ export interface LayerFigures {
   net: number;
   /** For an open layer, its length so far. */
   perimeter: number;
-  /** Where a closed outline crosses or touches itself. */
+  /** True if a closed outline crosses or touches itself. */
+  crossesItself: boolean;
+  /** Where it does. Empty for a scribble that has too many to list. */
   crossings: Position[];
 }
 
@@ -60,4 +62,10 @@ export interface Results {
   totals: Totals;
   statistics: Statistics;
   materials: MaterialQuantity[];
+}
+
+/** A figure as it is shown: one line for each unit system. */
+export interface Figure {
+  caption: string;
+  values: string[];
 }

@@ -1,15 +1,9 @@
 import type { LatLng } from '@/types/geometry.types';
+import type { EdgeSizes } from '@/types/measure.types';
 
 import { EARTH_RADIUS, RADIANS_PER_DEGREE } from './sphere';
 
-export const EARTH_AREA = 4 * Math.PI * EARTH_RADIUS ** 2;
-
-/** Edge `i` of a ring runs from point `i` to the next. */
-export interface EdgeSizes {
-  lengths: Float64Array;
-  /** Each edge's signed share of the ring's area. */
-  shares: Float64Array;
-}
+const EARTH_AREA = 4 * Math.PI * EARTH_RADIUS ** 2;
 
 /** 1 for north and -1 for south. Triangles to the nearer pole are smaller, and lose fewer digits. */
 export const nearerPole = (ring: readonly LatLng[]): number => (ring[0].lat < 0 ? -1 : 1);
