@@ -16,6 +16,7 @@ export interface OfferedAction {
     | 'Insert vertex'
     | 'Bend'
     | 'Straighten'
+    | 'Deselect'
     | (typeof SIZE_LABELS)[keyof typeof SIZE_LABELS];
   edit: Edit;
 }
@@ -43,7 +44,7 @@ export function actionsFor(work: Workpiece): OfferedAction[] {
     const kind = sizableOf(surfaceOf(work.project), layer)?.kind;
     if (kind) actions.push({ label: SIZE_LABELS[kind], edit: selectShape });
   }
-  return actions;
+  return selection ? [...actions, { label: 'Deselect', edit: letGo }] : actions;
 }
 
 /** What the Delete key does: removes the selected vertex or shape, or else an open layer's last. */

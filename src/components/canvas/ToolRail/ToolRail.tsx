@@ -3,12 +3,14 @@ import React from 'react';
 import { RailButton } from '@/components/shared/IconButton';
 import { Rail } from '@/components/stage/Rail';
 import { TOOLS, toolsIn } from '@/core/editing/toolTable';
+import { useIsCramped } from '@/hooks/editing/useIsCramped';
 import { useToolChoice } from '@/hooks/editing/useToolChoice';
 
 import { ToolFlyout } from './ToolFlyout';
 
 export const ToolRail = React.memo(function ToolRail() {
   const { tool, moreTools, isFlyoutOpen, handleChoose, handleToggleFlyout } = useToolChoice();
+  if (useIsCramped()) return null;
   const isOnRail = TOOLS[tool].group === 'rail';
   return (
     <>

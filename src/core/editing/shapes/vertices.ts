@@ -1,5 +1,6 @@
 import { joinVertices, vertexAt } from '@/core/drawing/layers';
 import { segmentEnds, segmentMiddle } from '@/core/geometry/sampling';
+import { distanceBetween } from '@/core/geometry/vectors';
 import type { Layer } from '@/types/drawing.types';
 import type { Position, Surface } from '@/types/geometry.types';
 
@@ -7,8 +8,11 @@ import { spliced } from './lists';
 import { withTrueLocks } from './locks';
 import { controlFor } from './segments';
 
+/** Pixels on a picture and metres on a map. Places this near differ by rounding alone. */
+const SAME_PLACE = 1e-7;
+
 export const isSamePlace = (surface: Surface, a: Position, b: Position): boolean =>
-  surface.distance(a, b) === 0;
+  ('x' in a && 'x' in b ? distanceBetween(a, b) : surface.distance(a, b)) < SAME_PLACE;
 
 export const isCollapsed = (surface: Surface, layer: Layer, index: number): boolean =>
   isSamePlace(surface, ...segmentEnds(layer, index));

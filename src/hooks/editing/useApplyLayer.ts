@@ -1,0 +1,20 @@
+import { Keyboard } from 'react-native';
+
+import { workingOn } from '@/core/editing/focus';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { editProject } from '@/store/editor/editProject';
+import type { Layer } from '@/types/drawing.types';
+import type { Parsed } from '@/types/units.types';
+
+import type { LengthEntry } from './useLengthEntry';
+
+/** Commits the layer that typed lengths gave, or shows under the first of them why there is none. */
+export function useApplyLayer(): (result: Parsed<Layer>, entries: LengthEntry[]) => void {
+  const dispatch = useAppDispatch();
+  return (result, entries) => {
+    if (!result.ok) return entries[0].refuse(result.reason);
+    dispatch(editProject((work) => workingOn(work, result.value, work.focus.selection)));
+    entries.forEach((entry) => entry.reset());
+    Keyboard.dismiss();
+  };
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+
+import { useWork } from '@/contexts/WorkContext';
+import { parseLength } from '@/core/parsing/parseLength';
+import { metresPer } from '@/core/units/convert';
+import { leadingUnit } from '@/core/units/projectUnits';
+import { useNotation } from '@/hooks/useNotation';
+import type { DisplayUnit, Parsed } from '@/types/units.types';
+
+const FIGURES = { measured: 4, typed: 8 } as const;
+
+export interface LengthEntry {
+  field: {
+    value: string;
+    unit: DisplayUnit;
+    error: string | null;
+    onChangeText(text: string): void;
+  };
+  /** Until something is typed this is the true length, not the rounded one that is shown. */
+  metres: Parsed<number>;
+  refuse(reason: string): void;
+  reset(): void;
+}
+
+/** A length field that shows the drawing's own length until the user types another. */
+export function useLengthEntry(
+  current: number,
+  origin: keyof typeof FIGURES = 'measured',
+): LengthEntry {
+  const notation = useNotation();
+  const unit = leadingUnit(useWork().project, notation);
+  const [typed, setTyped] = useState<{ text: string; error: string | null } | null>(null);
+  // Without thousands marks, which would be questioned when read back.
+  const shown = String(Number((current / metresPer(unit)).toPrecision(FIGURES[origin])));
+  const value = typed?.text ?? shown.replace('.', notation.decimalMark);
+
+  return {
+    field: {
+      value,
+      unit,
+      error: typed?.error ?? null,
+      onChangeText: (text) => setTyped({ text, error: null }),
+    },
+    metres: typed ? parseLength(value, unit, notation.decimalMark) : { ok: true, value: current },
+    refuse: (error) => setTyped({ text: value, error }),
+    reset: () => setTyped(null),
+  };
+}

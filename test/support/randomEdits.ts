@@ -1,0 +1,134 @@
+import fc from 'fast-check';
+
+import {
+  addLayer,
+  allowsNextLayer,
+  deleteLayer,
+  duplicateLayer,
+  restyleLayer,
+  turnToLayer,
+} from '@/core/drawing/layerEdits';
+import { focusedLayer } from '@/core/drawing/workpiece';
+import { actionsFor, deleteSelected, letGo } from '@/core/editing/actions';
+import { appendVertex, closeLayer, withScale } from '@/core/editing/edits';
+import { workingOn } from '@/core/editing/focus';
+import { withTypedLength } from '@/core/editing/shapes/typedLength';
+import { sizableOf } from '@/core/editing/shapes/typedSize';
+import { segmentLength, segmentMiddle } from '@/core/geometry/sampling';
+import { scaleFromLine } from '@/core/scale/scaleFromLine';
+import type { Layer } from '@/types/drawing.types';
+import type { Edit, ToolId, ToolKit } from '@/types/editing.types';
+import type { Point } from '@/types/geometry.types';
+
+import { points } from './projects';
+import { STAGE, toolKit, touch } from './touches';
+
+const nth = <Item>(items: Item[], count: number): Item | undefined => items[count % items.length];
+
+/** Where a finger goes: anywhere, on a coarse grid so that points coincide, or on the layer. */
+type Spot = (layer: Layer, kit: ToolKit) => Point;
+
+const spots = fc
+  .tuple(fc.nat(4), fc.nat(STAGE.width), fc.nat(STAGE.height))
+  .map(([kind, x, y]): Spot => (layer, { surface, viewport }) => {
+    const { vertices, segments } = layer;
+    if (kind === 0) return { x, y };
+    if (kind === 1 && vertices.length > 0) return viewport.toScreen(nth(vertices, x)!);
+    if (kind === 2 && segments.length > 0) {
+      return viewport.toScreen(segmentMiddle(surface, layer, x % segments.length));
+    }
+    return { x: x - (x % 80), y: y - (y % 80) };
+  });
+
+/** A few touches with one tool, so that those that need several can finish. */
+const touches = (tools: ToolId[], mostTouches: number, mostSpots: number) =>
+  fc
+    .tuple(
+      fc.constantFrom(...tools),
+      fc.array(fc.array(spots, { minLength: 1, maxLength: mostSpots }), {
+        minLength: 1,
+        maxLength: mostTouches,
+      }),
+      fc.boolean(),
+    )
+    .map(([tool, paths, snapToShapes]): Edit => (start, { newId }) => {
+      const kit = toolKit(start.project, newId, { snapToShapes });
+      return paths.reduce(
+        (work, path) => {
+          const fingers = path.map((spot) => spot(focusedLayer(work), kit));
+          return touch(tool, fingers, work, kit).work;
+        },
+        letGo(start, kit),
+      );
+    });
+
+const railActions = fc
+  .tuple(fc.constantFrom('vertex', 'segment'), fc.nat(), fc.nat())
+  .map(([kind, part, choice]): Edit => (work, kit) => {
+    const layer = focusedLayer(work);
+    const count = (kind === 'vertex' ? layer.vertices : layer.segments).length;
+    if (count === 0) return work;
+    const selected = workingOn(work, layer, { kind, index: part % count });
+    return nth(actionsFor(selected), choice)!.edit(selected, kit);
+  });
+
+const factors = fc.integer({ min: 1, max: 8 }).map((quarters) => quarters / 4);
+
+const typedMeasures = fc
+  .tuple(fc.nat(), factors, fc.boolean(), fc.boolean())
+  .map(([part, factor, keepsSquare, isWhole]): Edit => (work, { surface }) => {
+    const layer = focusedLayer(work);
+    if (layer.segments.length === 0 || !surface.hasScale) return work;
+    const index = part % layer.segments.length;
+    const metres = segmentLength(surface, layer, index) * factor;
+    const shape = isWhole && sizableOf(surface, layer);
+    const result = shape
+      ? shape.resized({ width: shape.height, height: shape.width * factor })
+      : withTypedLength(surface, layer, index, metres, keepsSquare);
+    return result.ok ? workingOn(work, result.value) : work;
+  });
+
+const layerChanges = fc
+  .tuple(
+    fc.nat(),
+    fc.constantFrom<(layer: Layer) => Edit>(
+      ({ id }) => turnToLayer(id),
+      ({ id }) => deleteLayer(id),
+      ({ id }) => duplicateLayer(id),
+      ({ id, visible }) => restyleLayer(id, { visible: !visible }),
+      ({ id, vertices }) => restyleLayer(id, { name: `Bed ${vertices.length}`, color: '#12B76A' }),
+      ({ id, role }) => restyleLayer(id, { role: role === 'area' ? 'cutout' : role }),
+    ),
+  )
+  .map(
+    ([which, change]): Edit =>
+      (work, kit) =>
+        change(nth(work.project.layers, which)!)(work, kit),
+  );
+
+const appended = spots.map((spot): Edit => (work, { newId }) => {
+  const kit = toolKit(work.project, newId);
+  return appendVertex(kit.viewport.toWorld(spot(focusedLayer(work), kit)))(work, kit);
+});
+
+const nextLayer: Edit = (work, kit) =>
+  allowsNextLayer(focusedLayer(work)) ? addLayer(work, kit) : work;
+
+/** Any edit of a drawing, through the real tools. Each suits any project, and may change nothing. */
+export const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
+  { weight: 4, arbitrary: touches(['line', 'constrained', 'curve'], 4, 2) },
+  { weight: 3, arbitrary: touches(['rectangle', 'ellipse', 'ruler'], 3, 2) },
+  { weight: 1, arbitrary: touches(['freehand'], 1, 10) },
+  { weight: 4, arbitrary: touches(['select'], 3, 2) },
+  { weight: 3, arbitrary: railActions },
+  { weight: 3, arbitrary: typedMeasures },
+  { weight: 3, arbitrary: layerChanges },
+  { weight: 4, arbitrary: fc.constant(closeLayer) },
+  fc.constantFrom(nextLayer, deleteSelected),
+  appended,
+  factors.map((metres) => withScale(scaleFromLine('line', points([0, 0], [100, 0]), metres, 'm'))),
+);
+
+/** The same seed gives the same edits. */
+export const randomEdits = (seed: number, count: number) =>
+  fc.sample(anyEdit, { seed, numRuns: count, unbiased: true });
