@@ -1,5 +1,6 @@
 import { startApp } from '@/app/startApp';
 import { createBrowserAccountServices } from '@/services/account/browserAccountServices';
+import { handOverSignIn } from '@/services/account/signInWindow';
 import { createBrowserBasemapServices } from '@/services/basemap/browserBasemapServices';
 import { createBrowserDevice } from '@/services/device/browserDevice';
 import { createBrowserExchangeServices } from '@/services/exchange/browserExchangeServices';
@@ -9,18 +10,21 @@ import { createBrowserPixelServices } from '@/services/pixels/browserPixelServic
 import { createBrowserStorageServices } from '@/services/storage/browserStorageServices';
 import type { BaseServices } from '@/types/services.types';
 
-const base: BaseServices = {
-  device: createBrowserDevice(),
-  hiddenViews: [],
-  ...createBrowserFileServices(),
-};
+// The sign-in window must not start a second app on the same storage.
+void handOverSignIn().then(() => {
+  const base: BaseServices = {
+    device: createBrowserDevice(),
+    hiddenViews: [],
+    ...createBrowserFileServices(),
+  };
 
-startApp({
-  ...base,
-  ...createBrowserAccountServices(base),
-  ...createBrowserStorageServices(base),
-  ...createBrowserPictureServices(base),
-  ...createBrowserPixelServices(base),
-  ...createBrowserBasemapServices(base),
-  ...createBrowserExchangeServices(base),
+  startApp({
+    ...base,
+    ...createBrowserAccountServices(base),
+    ...createBrowserStorageServices(base),
+    ...createBrowserPictureServices(base),
+    ...createBrowserPixelServices(base),
+    ...createBrowserBasemapServices(base),
+    ...createBrowserExchangeServices(base),
+  });
 });

@@ -15,6 +15,7 @@ const NEEDS_TRANSFORM = [
   'ensure-string',
   'flatbush',
   'flatqueue',
+  'image-dimensions',
   'immer',
   'internmap',
   'polyclip-ts',

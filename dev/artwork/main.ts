@@ -3,10 +3,14 @@ import sharp from 'sharp';
 
 import { brandMark } from './brandMark';
 import { floorPlan } from './floorPlan';
+import { hatchTile } from './hatchTile';
 
 const PICTURES = {
   'brand/icon.png': brandMark('#023047'),
   'brand/mark.png': brandMark(),
+  'map/hatch.png': hatchTile(1),
+  'map/hatch@2x.png': hatchTile(2),
+  'map/hatch@3x.png': hatchTile(3),
   'sample-plan.png': floorPlan(),
 };
 

@@ -1,20 +1,27 @@
 import React, { useState } from 'react';
 
 import { Dialog } from '@/components/shared/Dialog';
+import { MenuRow } from '@/components/shared/MenuRow';
 import { TextField } from '@/components/shared/TextField';
 import { parseName } from '@/core/parsing/parseName';
 
 interface RenameDialogProps extends React.PropsWithChildren {
   title: string;
   name: string;
+  /** The children hold fields, so `onRename` must hear of a save that leaves the name alone. */
+  hasOtherFields?: boolean;
   onRename: (name: string) => void;
+  /** Offers "Duplicate", which saves first. */
+  onDuplicate?: () => void;
   onClose: () => void;
 }
 
 export const RenameDialog: React.FC<RenameDialogProps> = ({
   title,
   name,
+  hasOtherFields = false,
   onRename,
+  onDuplicate,
   onClose,
   children,
 }) => {
@@ -23,8 +30,13 @@ export const RenameDialog: React.FC<RenameDialogProps> = ({
 
   const handleSave = (): void => {
     if (!parsed.ok) return;
-    if (parsed.value !== name) onRename(parsed.value);
+    if (hasOtherFields || parsed.value !== name) onRename(parsed.value);
     onClose();
+  };
+
+  const handleDuplicate = (): void => {
+    handleSave();
+    onDuplicate?.();
   };
 
   return (
@@ -43,6 +55,14 @@ export const RenameDialog: React.FC<RenameDialogProps> = ({
         onSubmitEditing={handleSave}
       />
       {children}
+      {onDuplicate && (
+        <MenuRow
+          label="Duplicate"
+          icon="content-copy"
+          disabled={!parsed.ok}
+          onPress={handleDuplicate}
+        />
+      )}
     </Dialog>
   );
 };

@@ -10,12 +10,13 @@ import { Touchable, type TouchableProps } from './Touchable';
 interface TileProps extends TouchableProps {
   icon?: IconName;
   selected?: boolean;
+  small?: boolean;
 }
 
-export const Tile: React.FC<TileProps> = ({ icon, selected, style, ...rest }) => (
+export const Tile: React.FC<TileProps> = ({ icon, selected, small, style, ...rest }) => (
   <Touchable {...rest} style={[styles.tile, selected && styles.selected, style]}>
     {icon && <Icon name={icon} />}
-    <AppText variant={selected ? 'strong' : 'body'} style={styles.label}>
+    <AppText variant={small ? 'caption' : 'body'} color={palette.white} style={styles.label}>
       {rest.label}
     </AppText>
   </Touchable>

@@ -8,15 +8,18 @@ interface TileChoiceProps<Option> {
   label: string;
   options: readonly Option[];
   value: Option | null;
+  /** As wide as their words, in one row of equal tiles, or in rows of five. */
+  layout?: 'flow' | 'row' | 'fives';
   nameOf?: (option: Option) => string;
   onChange: (option: Option) => void;
 }
 
-/** One choice among a few, as outlined tiles that wrap. */
+/** One choice among a few, as outlined tiles. */
 export function TileChoice<Option>({
   label,
   options,
   value,
+  layout = 'flow',
   nameOf = String,
   onChange,
 }: TileChoiceProps<Option>): React.ReactElement {
@@ -29,7 +32,9 @@ export function TileChoice<Option>({
           aria-checked={option === value}
           label={nameOf(option)}
           selected={option === value}
+          small={layout === 'row'}
           onPress={() => onChange(option)}
+          style={styles[layout]}
         />
       ))}
     </View>
@@ -37,5 +42,8 @@ export function TileChoice<Option>({
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  flow: {},
+  row: { flex: 1, paddingHorizontal: 0 },
+  fives: { flexGrow: 1, flexBasis: '17%', paddingHorizontal: 0 },
 });

@@ -55,7 +55,12 @@ const Picture = React.memo<BackdropProps & { image: ImageSource }>(function Pict
         />
       )}
       {image.pdfUri !== null && (
-        <PageDetail image={image} settled={settled} pointsPerPixel={pointsPerPixel} />
+        <PageDetail
+          image={image}
+          settled={settled}
+          inLoupe={inLoupe}
+          pointsPerPixel={pointsPerPixel}
+        />
       )}
     </PlacedView>
   );

@@ -17,6 +17,10 @@ export function labelSpot(layer: Layer, index: number, viewport: Viewport): Labe
   const { width, height } = viewport.size;
   if (!boxHolds({ minX: 0, minY: 0, maxX: width, maxY: height }, middle)) return null;
   const [from, to] = segmentEnds(layer, index).map(viewport.toScreen);
+  return spotAlong(from, middle, to);
+}
+
+export function spotAlong(from: Point, middle: Point, to: Point): LabelSpot {
   const heading = (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI;
   // From −100° to 80°, so that a side that is almost upright always reads from bottom to top.
   return { ...middle, angle: ((heading + 460) % 180) - 100, room: distanceBetween(from, to) };

@@ -1,0 +1,71 @@
+import React, { useEffect, useRef } from 'react';
+import { FlatList } from 'react-native';
+
+import { useWork } from '@/contexts/WorkContext';
+import { describeLayer } from '@/core/drawing/describeLayer';
+import { focusedLayer } from '@/core/drawing/workpiece';
+import { surfaceOf } from '@/core/surfaces/surfaceOf';
+import { leadingUnit } from '@/core/units/projectUnits';
+import type { LayerActions } from '@/hooks/canvas/useLayerActions';
+import { useFigures } from '@/hooks/figures/useFigures';
+import { useNotation } from '@/hooks/useNotation';
+import type { Layer } from '@/types/drawing.types';
+
+import { CHIP_PITCH, LayerChip } from './LayerChip';
+
+interface LayerChipsProps {
+  isColumn: boolean;
+  actions: LayerActions;
+  onEditing: (isEditing: boolean) => void;
+}
+
+/** Only the chips in view are rendered, so any number of layers costs the same. */
+export const LayerChips: React.FC<LayerChipsProps> = ({ isColumn, actions, onEditing }) => {
+  const work = useWork();
+  const figures = useFigures();
+  const notation = useNotation();
+  const list = useRef<FlatList<Layer>>(null);
+
+  const { project } = work;
+  const { hasScale } = surfaceOf(project);
+  const unit = leadingUnit(project, notation);
+  const focusedAt = project.layers.indexOf(focusedLayer(work));
+  const pitch = isColumn ? CHIP_PITCH.down : CHIP_PITCH.across;
+  const focusedExtra = isColumn ? 0 : CHIP_PITCH.focusedExtra;
+
+  const showFocused = (): void =>
+    list.current?.scrollToIndex({ index: focusedAt, viewPosition: 0.5, animated: false });
+  useEffect(showFocused, [focusedAt]);
+
+  return (
+    <FlatList
+      ref={list}
+      horizontal={!isColumn}
+      showsHorizontalScrollIndicator={false}
+      data={project.layers}
+      initialNumToRender={4}
+      windowSize={5}
+      onContentSizeChange={showFocused}
+      getItemLayout={(_, index) => ({
+        index,
+        length: pitch + (index === focusedAt ? focusedExtra : 0),
+        offset: pitch * index + (index > focusedAt ? focusedExtra : 0),
+      })}
+      renderItem={({ item, index }) => (
+        <LayerChip
+          layer={item}
+          figure={describeLayer(
+            item,
+            hasScale ? figures.layers.get(item.id) : undefined,
+            unit,
+            notation.decimalMark,
+          )}
+          isFocused={index === focusedAt}
+          isColumn={isColumn}
+          actions={actions}
+          onEditing={onEditing}
+        />
+      )}
+    />
+  );
+};

@@ -1,0 +1,100 @@
+import React, { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { ActionButton } from '@/components/shared/ActionButton';
+import { AppText } from '@/components/shared/AppText';
+import { Dialog } from '@/components/shared/Dialog';
+import { LengthField } from '@/components/shared/LengthField';
+import { Progress } from '@/components/shared/Progress';
+import { TileChoice } from '@/components/shared/TileChoice';
+import { TYPED_SIDES, type KnownRectangle } from '@/hooks/scale/useKnownRectangle';
+import type { ScaleSheet } from '@/hooks/scale/useScaleSheet';
+import { useStraighten } from '@/hooks/straighten/useStraighten';
+import { palette } from '@/theme';
+
+import { UnitChoice } from './UnitChoice';
+
+const KINDS = ['A4', 'Letter', 'Bank card', TYPED_SIDES] as const;
+
+export const StraightenForm: React.FC<{ sheet: ScaleSheet; rectangle: KnownRectangle }> = ({
+  sheet,
+  rectangle,
+}) => {
+  const photo = useStraighten();
+  const [hasTried, setTried] = useState(false);
+  const { marks, unit } = sheet.entry;
+  const { sides, isSwapped, handleChange } = rectangle;
+  const arranged = rectangle.arrange(marks);
+  const problem =
+    !arranged.ok && (hasTried || (marks.length === 4 && sides.ok)) ? arranged.reason : photo.error;
+
+  async function handleDone(): Promise<void> {
+    if (photo.isStraightened && marks.length === 0) return sheet.handleLeave();
+    setTried(true);
+    if (!arranged.ok || !sides.ok) return;
+    if (await photo.straighten(marks, sides.value, sides.value.unit, isSwapped))
+      sheet.handleLeave();
+  }
+
+  return (
+    <>
+      <TileChoice
+        label="Rectangle"
+        layout="row"
+        options={KINDS}
+        value={rectangle.kind}
+        onChange={(kind) => handleChange({ kind })}
+      />
+      {rectangle.kind === TYPED_SIDES && (
+        <>
+          <View style={styles.pair}>
+            <View style={styles.half}>
+              <LengthField
+                label="Width"
+                value={rectangle.width}
+                unit={unit}
+                onChangeText={(width) => handleChange({ width })}
+              />
+            </View>
+            <View style={styles.half}>
+              <LengthField
+                label="Height"
+                value={rectangle.height}
+                unit={unit}
+                onChangeText={(height) => handleChange({ height })}
+              />
+            </View>
+          </View>
+          <UnitChoice sheet={sheet} />
+        </>
+      )}
+      <AppText variant="secondary" role="status" color={problem ? palette.errorOnNavy : undefined}>
+        {problem ??
+          'The rectangle must lie flat on the surface that you measure. A larger one is more exact.'}
+      </AppText>
+      <View style={styles.pair}>
+        <ActionButton
+          label="Swap sides"
+          look="outlined"
+          disabled={marks.length < 4}
+          onPress={() => handleChange({ isSwapped: !isSwapped })}
+          style={styles.half}
+        />
+        <ActionButton label="Done" onPress={handleDone} style={styles.half} />
+      </View>
+      {photo.isStraightened && (
+        <ActionButton label="Restore original photo" look="plain" onPress={photo.restoreOriginal} />
+      )}
+      {photo.progress !== null && (
+        <Dialog title="Straighten photo" onClose={photo.cancel}>
+          <Progress label="Correcting the perspective" fraction={photo.progress} />
+        </Dialog>
+      )}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  pair: { flexDirection: 'row', gap: 8 },
+  half: { flex: 1 },
+});

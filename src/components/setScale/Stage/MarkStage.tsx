@@ -1,0 +1,92 @@
+import React, { useState } from 'react';
+
+import { RailButton } from '@/components/shared/IconButton';
+import { PictureBackdrop } from '@/components/stage/PictureBackdrop';
+import { Rail } from '@/components/stage/Rail';
+import { Stage } from '@/components/stage/Stage';
+import { StageHint } from '@/components/stage/StageHint';
+import { cornersTool, lineTool, type MarkTool } from '@/core/scale/marks';
+import { createSignal } from '@/core/signal';
+import { wholePicture } from '@/core/stage/createStageView';
+import { sizeOfPicture } from '@/core/stage/projectView';
+import type { KnownRectangle } from '@/hooks/scale/useKnownRectangle';
+import type { ScaleSheet } from '@/hooks/scale/useScaleSheet';
+import { useProjectView } from '@/hooks/stage/useProjectView';
+import type { Point } from '@/types/geometry.types';
+import type { ScaleWay } from '@/types/scale.types';
+import type { StageTouch } from '@/types/stage.types';
+
+import { Marks } from './Marks';
+
+const OTHER_END = 'Tap the other end';
+const ADJUST_ENDS = 'Pinch to zoom, and drag each end into place';
+
+/** `hints[n]` is shown once there are `n` marks. */
+const MARKING: Partial<Record<ScaleWay, { tool: MarkTool; hints: string[] }>> = {
+  line: { tool: lineTool, hints: ['Drag across a distance that you know', OTHER_END, ADJUST_ENDS] },
+  check: { tool: lineTool, hints: ['Drag across a second known distance', OTHER_END, ADJUST_ENDS] },
+  straighten: {
+    tool: cornersTool,
+    hints: [
+      'Tap the four corners of the rectangle',
+      'Tap three more corners',
+      'Tap two more corners',
+      'Tap the last corner',
+      'Pinch to zoom, and drag each corner into place',
+    ],
+  },
+};
+
+export const MarkStage: React.FC<{ sheet: ScaleSheet; rectangle: KnownRectangle }> = ({
+  sheet,
+  rectangle,
+}) => {
+  const view = useProjectView();
+  const [draft] = useState(() => createSignal<Point[] | null>(null));
+  const marking = MARKING[sheet.way];
+  const { marks } = sheet.entry;
+
+  const handlePress = (start: Point): StageTouch | null => {
+    const stroke = marking?.tool(marks, start, view.live.get());
+    if (!stroke) return null;
+    return {
+      move(finger) {
+        const next = stroke(finger);
+        draft.set(next.marks);
+        return view.live.get().toScreen(next.held);
+      },
+      release(finger) {
+        sheet.handleEntry({ marks: stroke(finger).marks });
+        draft.set(null);
+      },
+      cancel: () => draft.set(null),
+    };
+  };
+
+  const handleFit = (): void =>
+    view.jumpTo(wholePicture(sizeOfPicture(sheet.image), view.live.get().size));
+
+  return (
+    <Stage
+      view={view}
+      Backdrop={PictureBackdrop}
+      drawing={<Marks marks={marks} draft={draft} settled={view.settled} rectangle={rectangle} />}
+      magnifier
+      onPress={handlePress}
+    >
+      {marking && <StageHint text={marking.hints[marks.length]} />}
+      <Rail side="left">
+        <RailButton label="Fit to screen" icon="fit-screen" onPress={handleFit} />
+      </Rail>
+      <Rail side="right">
+        {marks.length > 0 && (
+          <RailButton
+            label="Clear marks"
+            icon="close"
+            onPress={() => sheet.handleEntry({ marks: [] })}
+          />
+        )}
+      </Rail>
+    </Stage>
+  );
+};

@@ -1,0 +1,20 @@
+import { formatArea, formatLength } from '@/core/units/format';
+import type { Layer } from '@/types/drawing.types';
+import type { LayerFigures } from '@/types/figures.types';
+import type { DecimalMark, DisplayUnit } from '@/types/units.types';
+
+/** The few words under a layer's name. Without a scale there are no figures. */
+export function describeLayer(
+  layer: Layer,
+  figures: LayerFigures | undefined,
+  unit: DisplayUnit,
+  decimalMark: DecimalMark,
+): string {
+  if (layer.vertices.length === 0) return 'Empty';
+  if (!layer.closed && layer.role !== 'ruler') return 'Drawing';
+  if (!figures) return 'No scale';
+  if (layer.role === 'ruler') return formatLength(figures.perimeter, unit, decimalMark);
+  return layer.role === 'cutout'
+    ? `−${formatArea(figures.gross, unit, decimalMark)}`
+    : formatArea(figures.net, unit, decimalMark);
+}

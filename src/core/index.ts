@@ -1,0 +1,3 @@
+export { measureOnSphere } from './measure/measureOnSphere';
+export { parseCoordinates } from './parsing/parseCoordinates';
+export { parseLength } from './parsing/parseLength';

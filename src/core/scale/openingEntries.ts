@@ -1,0 +1,47 @@
+import { lengthUnitOf } from '@/core/units/convert';
+import { leadingUnit } from '@/core/units/projectUnits';
+import type { ImageProject, Scale } from '@/types/drawing.types';
+import type { ImageSource } from '@/types/pictures.types';
+import type { ScaleEntry, ScaleWay } from '@/types/scale.types';
+import type { DecimalMark, Notation } from '@/types/units.types';
+
+import { paperPerPixel } from './proposeScale';
+
+/** The tabs that make sense for a picture, with the spec's line first. */
+export function waysFor({ pageSize, straightening }: ImageSource): ScaleWay[] {
+  if (pageSize) return ['line', 'printed', 'check'];
+  return straightening ? ['line', 'straighten', 'check'] : ['line', 'pixel', 'straighten', 'check'];
+}
+
+function entryOf(scale: Scale, image: ImageSource, decimalMark: DecimalMark): ScaleEntry {
+  const { method, p1, p2, unit, knownLength, metersPerPixel } = scale;
+  const write = (value: number): string =>
+    String(Number(value.toFixed(6))).replace('.', decimalMark);
+  const paper = paperPerPixel(image);
+  return {
+    marks: method === 'line' ? [p1, p2] : [],
+    text: method === 'printed' && paper ? `1:${write(metersPerPixel / paper)}` : write(knownLength),
+    unit,
+  };
+}
+
+/** Every tab starts empty, except the one that set the present scale. */
+export function openingEntries(
+  project: ImageProject,
+  notation: Notation,
+): Record<ScaleWay, ScaleEntry> {
+  const { scale, image } = project;
+  const empty: ScaleEntry = {
+    marks: [],
+    text: '',
+    unit: lengthUnitOf(leadingUnit(project, notation)),
+  };
+  return {
+    line: empty,
+    printed: empty,
+    straighten: empty,
+    check: { ...empty, unit: scale?.unit ?? empty.unit },
+    pixel: { ...empty, unit: 'µm' },
+    ...(scale && { [scale.method]: entryOf(scale, image, notation.decimalMark) }),
+  };
+}

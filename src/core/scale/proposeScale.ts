@@ -1,0 +1,62 @@
+import { distanceBetween } from '@/core/geometry/vectors';
+import { readLength } from '@/core/parsing/parseLength';
+import type { Scale, ScaleMethod } from '@/types/drawing.types';
+import type { Point } from '@/types/geometry.types';
+import type { ImageSource } from '@/types/pictures.types';
+import type { ScaleEntry } from '@/types/scale.types';
+import type { DecimalMark, Parsed } from '@/types/units.types';
+
+import { parsePrintedScale } from './parsePrintedScale';
+import { scaleFromLine } from './scaleFromLine';
+
+const MOST_DECIMALS = 6;
+
+type Proposer = (entry: ScaleEntry, image: ImageSource, decimalMark: DecimalMark) => Parsed<Scale>;
+
+const across = (pixels: number): Point[] => [
+  { x: 0, y: 0 },
+  { x: pixels, y: 0 },
+];
+
+/** Metres of printed page per pixel. The long edge is exact, where the short one is rounded. */
+export const paperPerPixel = ({ pageSize, widthPx, heightPx }: ImageSource): number | null =>
+  pageSize && Math.max(pageSize.width, pageSize.height) / Math.max(widthPx, heightPx);
+
+const line: Proposer = ({ marks, text, unit }, _, decimalMark) => {
+  if (marks.length < 2) return { ok: false, reason: 'Drag across a known distance on the picture' };
+  if (distanceBetween(marks[0], marks[1]) === 0)
+    return { ok: false, reason: 'Move the two ends apart' };
+  const read = readLength(text, unit, decimalMark);
+  if (!read.ok) return read;
+  if (read.value.decimals > MOST_DECIMALS) {
+    return { ok: false, reason: `Use at most ${MOST_DECIMALS} decimals, or a smaller unit` };
+  }
+  return { ok: true, value: scaleFromLine('line', marks, read.value.metres, read.value.unit) };
+};
+
+/** The size is that of a pixel of the picked file, which import may have reduced. */
+const pixel: Proposer = ({ text, unit }, { reduction }, decimalMark) => {
+  const read = readLength(text, unit, decimalMark);
+  if (!read.ok) return read;
+  return {
+    ok: true,
+    value: scaleFromLine('pixel', across(1 / reduction), read.value.metres, read.value.unit),
+  };
+};
+
+const printed: Proposer = ({ text, unit }, image, decimalMark) => {
+  const read = parsePrintedScale(text, decimalMark);
+  const paper = paperPerPixel(image);
+  if (!read.ok) return read;
+  if (paper === null) return { ok: false, reason: 'Only a PDF knows its printed size' };
+  const metres = paper * image.widthPx * read.value.ratio;
+  return {
+    ok: true,
+    value: scaleFromLine('printed', across(image.widthPx), metres, read.value.unit ?? unit),
+  };
+};
+
+/** Straightening makes its scale together with its picture, so it has none to propose. */
+const straighten: Proposer = () => ({ ok: false, reason: 'Straighten the photo first' });
+
+export const PROPOSE_SCALE: Record<ScaleMethod, Proposer> = { line, pixel, printed, straighten };

@@ -1,0 +1,49 @@
+import { useMemo } from 'react';
+
+import {
+  addLayer,
+  allowsNextLayer,
+  deleteLayer,
+  duplicateLayer,
+  restyleLayer,
+  turnToLayer,
+  type LayerTraits,
+} from '@/core/drawing/layerEdits';
+import { CLOSE_SHAPE_FIRST, focusedLayer } from '@/core/drawing/workpiece';
+import { notify } from '@/hooks/notify';
+import { useAppStore } from '@/hooks/useAppStore';
+import { editProject } from '@/store/editor/editProject';
+import { selectTool, selectWorkpiece } from '@/store/editor/editorSelectors';
+import { toolChosen } from '@/store/editor/editorSlice';
+
+export interface LayerActions {
+  handleAdd: () => void;
+  handleTurnTo: (id: string) => void;
+  handleRestyle: (id: string, traits: Partial<LayerTraits>) => void;
+  handleDuplicate: (id: string) => void;
+  handleDelete: (id: string) => void;
+}
+
+export function useLayerActions(): LayerActions {
+  const { dispatch, getState } = useAppStore();
+  return useMemo(
+    () => ({
+      handleAdd() {
+        const work = selectWorkpiece(getState());
+        if (!work || !allowsNextLayer(focusedLayer(work)))
+          return notify(CLOSE_SHAPE_FIRST, 'error');
+        // An empty layer has nothing to select.
+        if (selectTool(getState()) === 'select') dispatch(toolChosen('line'));
+        dispatch(editProject(addLayer));
+      },
+      handleTurnTo: (id) => dispatch(editProject(turnToLayer(id))),
+      handleRestyle: (id, traits) => dispatch(editProject(restyleLayer(id, traits))),
+      handleDuplicate(id) {
+        dispatch(toolChosen('select'));
+        dispatch(editProject(duplicateLayer(id)));
+      },
+      handleDelete: (id) => dispatch(editProject(deleteLayer(id))),
+    }),
+    [dispatch, getState],
+  );
+}
