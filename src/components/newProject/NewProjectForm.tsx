@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { ImportSteps } from '@/components/pictures/ImportSteps';
 import { PictureSources } from '@/components/pictures/PictureSources';
-import { SourceCard } from '@/components/pictures/SourceCard';
+import { ChoiceCard } from '@/components/pictures/ChoiceCard';
 import { AppText } from '@/components/shared/AppText';
 import { TextField } from '@/components/shared/TextField';
 import { useNewProject } from '@/hooks/pictures/useNewProject';
@@ -29,7 +29,7 @@ export const NewProjectForm: React.FC = () => {
       <AppText variant="secondary" style={styles.lead}>
         Measure a lawn, a lot or a field
       </AppText>
-      <SourceCard
+      <ChoiceCard
         label="Map"
         icon="satellite-alt"
         detail="Satellite view, already to scale"

@@ -5,13 +5,13 @@ import { Dialog } from '@/components/shared/Dialog';
 import { Notice } from '@/components/shared/Notice';
 import { Progress } from '@/components/shared/Progress';
 import { useServices } from '@/contexts/ServicesContext';
-import type { PictureImport } from '@/hooks/pictures/usePictureImport';
+import type { ImportFlow } from '@/hooks/pictures/useImportFlow';
 
 import { PageDialog } from './PageDialog';
 import { PasswordDialog } from './PasswordDialog';
 
 /** An import's progress and questions as dialogs, and its fault as a card in place. */
-export const ImportSteps: React.FC<{ flow: PictureImport }> = ({ flow }) => {
+export const ImportSteps: React.FC<{ flow: ImportFlow }> = ({ flow }) => {
   const { step, fault, handleCancel } = flow;
   const { openSystemSettings } = useServices().device;
 

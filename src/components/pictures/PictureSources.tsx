@@ -5,7 +5,7 @@ import { Tile } from '@/components/shared/Tile';
 import { metrics } from '@/theme';
 import type { PictureOrigin } from '@/types/pictures.types';
 
-import { SourceCard } from './SourceCard';
+import { ChoiceCard } from './ChoiceCard';
 
 const SHORTCUTS = [
   { origin: 'photos', label: 'Photos', icon: 'photo-library' },
@@ -19,7 +19,7 @@ interface PictureSourcesProps {
 
 export const PictureSources: React.FC<PictureSourcesProps> = ({ disabled, onPick }) => (
   <>
-    <SourceCard
+    <ChoiceCard
       label="Image"
       icon="image"
       detail="PNG, JPG, GIF or PDF"

@@ -10,6 +10,8 @@ export interface ImportSession {
   made: string[];
 }
 
+export type ImportWork<Result> = (session: ImportSession) => Promise<Result | null>;
+
 /** Shows a step and waits for its answer. Rejects if the import is cancelled first. */
 export const ask = <Answer>(
   { signal, show }: ImportSession,
@@ -25,7 +27,7 @@ export const ask = <Answer>(
 /** Resolves to null if the user cancels. Only an import that succeeds leaves files behind. */
 export async function runImport<Result>(
   start: Omit<ImportSession, 'made'>,
-  work: (session: ImportSession) => Promise<Result | null>,
+  work: ImportWork<Result>,
 ): Promise<Result | null> {
   const made: string[] = [];
   try {

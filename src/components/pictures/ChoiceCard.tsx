@@ -7,12 +7,12 @@ import { Icon, type IconName } from '@/components/shared/Icon';
 import { Touchable, type TouchableProps } from '@/components/shared/Touchable';
 import { metrics, palette } from '@/theme';
 
-interface SourceCardProps extends TouchableProps {
+interface ChoiceCardProps extends TouchableProps {
   icon: IconName;
   detail: string;
 }
 
-export const SourceCard: React.FC<SourceCardProps> = ({ icon, detail, ...rest }) => (
+export const ChoiceCard: React.FC<ChoiceCardProps> = ({ icon, detail, ...rest }) => (
   <Touchable {...rest} accessibilityHint={detail} style={[cardStyles.card, styles.card]}>
     <View style={styles.badge}>
       <Icon name={icon} color={palette.navy} />

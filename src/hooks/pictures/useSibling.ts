@@ -1,0 +1,71 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { carryScale, type Sheet } from '@/core/pictures/carryScale';
+import { importNextPage } from '@/core/pictures/importPdf';
+import { importPicture } from '@/core/pictures/importPicture';
+import type { ImportWork } from '@/core/pictures/importSession';
+import { siblingName } from '@/core/pictures/siblingName';
+import { useBeginProject } from '@/hooks/useBeginProject';
+import type { ImageGround, ImageProject } from '@/types/drawing.types';
+import type { ImageSource, PictureOrigin } from '@/types/pictures.types';
+
+import { useImportFlow, type ImportFlow } from './useImportFlow';
+
+interface Sibling {
+  flow: ImportFlow;
+  /** The new picture with this project's scale, while the user decides whether to keep that. */
+  offer: ImageGround | null;
+  handlePick: (origin: PictureOrigin) => void;
+  handleBegin: (ground: ImageGround) => void;
+  handleClose: () => void;
+}
+
+/** Starts a project on the next page or picture. A PDF goes to its page chooser at once. */
+export function useSibling({ name, image, scale }: ImageProject, onClose: () => void): Sibling {
+  const { files, readPageText } = useServices();
+  const beginProject = useBeginProject();
+  const [offer, setOffer] = useState<ImageGround | null>(null);
+
+  function handleBegin(ground: ImageGround): void {
+    const { pdfUri, pdfPage } = ground.image;
+    beginProject(siblingName(name, pdfUri === image.pdfUri ? pdfPage : null), ground);
+  }
+
+  function handleClose(): void {
+    const unused = offer ? [offer.image.localUri, offer.image.pdfUri] : [];
+    unused.forEach((file) => file && file !== image.pdfUri && files.release(file));
+    onClose();
+  }
+
+  const { handleStart, ...flow } = useImportFlow<ImageGround>((ground) =>
+    ground.scale ? setOffer(ground) : handleBegin(ground),
+  );
+
+  const sheetOf = async (picture: ImageSource): Promise<Sheet> => ({
+    image: picture,
+    lines: scale ? await readPageText(picture).catch(() => []) : [],
+  });
+
+  const importWith = (work: ImportWork<ImageSource>): void =>
+    handleStart(async (session) => {
+      const next = await work(session);
+      if (!next) return null;
+      const carried = carryScale(scale, await sheetOf(image), await sheetOf(next));
+      return { source: 'image', image: next, scale: carried };
+    });
+
+  const offerPages = useEffectEvent(() => {
+    const { pdfUri, pdfPage } = image;
+    if (pdfUri && pdfPage) importWith((session) => importNextPage(session, pdfUri, pdfPage));
+  });
+  useEffect(() => offerPages(), []);
+
+  return {
+    flow: { ...flow, handleCancel: onClose },
+    offer,
+    handlePick: (origin) => importWith((session) => importPicture(session, origin)),
+    handleBegin,
+    handleClose,
+  };
+}
