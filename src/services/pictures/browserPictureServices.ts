@@ -1,24 +1,31 @@
 import { CameraType, launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
 
 import { workingFormat } from '@/core/pictures/workingSize';
+import { createWorkerCaller } from '@/services/bridge/workerCaller';
 import { pickedInBrowser } from '@/services/files/browserFileServices';
 import { createBrowserPdfCaller } from '@/services/pdf/browserPdfCaller';
 import { createPdfServices } from '@/services/pdf/pdfServices';
 import type { PictureServices } from '@/types/pictures.types';
 import type { BaseServices } from '@/types/services.types';
 
-import { drawWorkingCopy } from './drawWorkingCopy';
+import type { PictureJobs } from './pictureWorker';
 import { storePicture } from './storePicture';
 
-export const createBrowserPictureServices = (base: BaseServices): PictureServices => ({
-  ...createPdfServices(base, createBrowserPdfCaller(base.files)),
-  async pickPhoto(origin) {
-    const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const [asset] = (await launch({ cameraType: CameraType.back })).assets ?? [];
-    return asset?.file ? pickedInBrowser(asset.uri, asset.file) : null;
-  },
-  async makeWorkingCopy(uri, header) {
-    const format = workingFormat(header);
-    return storePicture(base, format, await drawWorkingCopy(uri, format));
-  },
-});
+export function createBrowserPictureServices(base: BaseServices): PictureServices {
+  const call = createWorkerCaller<PictureJobs>(
+    base.files,
+    () => new Worker(new URL('./pictureWorker', window.location.href)),
+  );
+  return {
+    ...createPdfServices(base, createBrowserPdfCaller(base.files)),
+    async pickPhoto(origin) {
+      const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+      const [asset] = (await launch({ cameraType: CameraType.back })).assets ?? [];
+      return asset?.file ? pickedInBrowser(asset.uri, asset.file) : null;
+    },
+    async makeWorkingCopy(uri, header) {
+      const format = workingFormat(header);
+      return storePicture(base, format, await call('drawWorkingCopy', { uri, format }));
+    },
+  };
+}

@@ -7,7 +7,7 @@ const SAVE_FORMATS = { jpeg: SaveFormat.JPEG, png: SaveFormat.PNG } as const;
 /** The phone's decoder applies EXIF rotation and takes a GIF's first frame. */
 export async function saveWorkingCopy(uri: string, format: 'jpeg' | 'png'): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(uri);
-  // The collector does not see how large native bitmaps are, so they are let go by hand.
+  // A full-size bitmap is too large to wait for the garbage collector.
   const held: { release(): void }[] = [context];
   try {
     const upright = await context.renderAsync();

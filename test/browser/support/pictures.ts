@@ -1,4 +1,5 @@
 import { degrees, PDFDocument, PDFName, PDFNumber, rgb, type PDFPage } from '@cantoo/pdf-lib';
+import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 export const upload = (name: string, mimeType: string, buffer: Buffer) => ({
@@ -48,4 +49,16 @@ export async function pdfUpload(sheets: Sheet[] = [{}], userPassword?: string) {
   }
   if (userPassword) pdf.encrypt({ userPassword });
   return upload('plan.pdf', 'application/pdf', Buffer.from(await pdf.save()));
+}
+
+/** The working copy that the stage shows, read back by an independent decoder. */
+export async function shownPicture(page: Page) {
+  const picture = page.getByTestId('backdrop').locator('img').first();
+  const bytes = await picture.evaluate(
+    async ({ src }: HTMLImageElement) => new Uint8Array(await (await fetch(src)).arrayBuffer()),
+  );
+  const { format, width, height, exif } = await sharp(bytes).metadata();
+  const rgb = await sharp(bytes).removeAlpha().raw().toBuffer();
+  const isDark = (x: number, y: number) => rgb[(y * width + x) * 3] < 128;
+  return { format, width, height, exif, rgb, isDark };
 }
