@@ -18,7 +18,6 @@ const NEEDS_TRANSFORM = [
   'image-dimensions',
   'immer',
   'internmap',
-  'polyclip-ts',
   'polylabel',
   'react-redux',
   'robust-predicates',

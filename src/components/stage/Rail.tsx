@@ -1,6 +1,9 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
+/** The top clears the hint, and the bottom clears a map's credits. */
+export const RAIL = { top: 40, bottom: 36, gap: 6 } as const;
+
 interface RailProps extends React.PropsWithChildren {
   /** Tools hang from the top left. Actions stack up from the bottom right, under the thumb. */
   side: 'left' | 'right';
@@ -11,14 +14,11 @@ export const Rail: React.FC<RailProps> = ({ side, children }) => (
 );
 
 const styles = StyleSheet.create({
-  // The top clears the hint, and the bottom clears a map's credits.
   rail: {
     position: 'absolute',
-    top: 40,
-    bottom: 36,
-    left: 6,
-    right: 6,
-    gap: 6,
+    ...RAIL,
+    left: RAIL.gap,
+    right: RAIL.gap,
     pointerEvents: 'box-none',
   },
   left: { flexWrap: 'wrap', alignContent: 'flex-start', alignItems: 'flex-start' },

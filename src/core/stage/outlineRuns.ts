@@ -1,21 +1,27 @@
 import { dotsPath, segmentCommands, writePoint, type Pen } from '@/core/drawing/svgPath';
 import { boxHolds } from '@/core/geometry/boxes';
+import { segmentMiddle } from '@/core/geometry/sampling';
 import { distanceBetween } from '@/core/geometry/vectors';
 import type { Layer, Segment, Vertex } from '@/types/drawing.types';
 import type { Viewport } from '@/types/geometry.types';
+
+import { spotAlong, type LabelSpot } from './segmentLabel';
 
 const SEGMENTS_PER_RUN = 64;
 /** Vertices closer than this on screen would only thicken the line, so they get no dot. */
 export const DOT_SPACING = 12;
 const SHORTEST_LABELLED = 44;
 
+export interface RoomySegment extends LabelSpot {
+  index: number;
+}
+
 /** A stretch of a layer's outline in screen points. */
 export interface OutlineRun {
   start: string;
   commands: string;
   dots: string;
-  /** The segments that are long enough on screen for a length or a handle. */
-  roomy: number[];
+  roomy: RoomySegment[];
 }
 
 interface Remembered {
@@ -52,7 +58,14 @@ function drawRun(layer: Layer, viewport: Viewport, first: number, end: number): 
       .map((_, at) => segmentCommands(viewport.surface, layer, first + at, pen))
       .join(''),
     dots: dotsPath(points.filter((point, at) => hasRoom(at) && boxHolds(screen, point))),
-    roomy: spans.flatMap((span, at) => (span >= SHORTEST_LABELLED ? first + at : [])),
+    roomy: spans.flatMap((span, at) => {
+      if (span < SHORTEST_LABELLED) return [];
+      const index = first + at;
+      const middle = viewport.toScreen(segmentMiddle(viewport.surface, layer, index));
+      return boxHolds(screen, middle)
+        ? { index, ...spotAlong(points[at], middle, points[at + 1]) }
+        : [];
+    }),
   };
   return { first, vertices, segments, run };
 }
@@ -81,3 +94,7 @@ export function outlineRuns(layer: Layer, viewport: Viewport): OutlineRun[] {
   }
   return runs;
 }
+
+/** The segments in view that are long enough on screen for a length or a handle. */
+export const roomySegments = (layer: Layer, viewport: Viewport): RoomySegment[] =>
+  outlineRuns(layer, viewport).flatMap(({ roomy }) => roomy);

@@ -3,8 +3,8 @@ import React from 'react';
 import { LengthTag } from '@/components/stage/LengthTag';
 import { useWork } from '@/contexts/WorkContext';
 import { segmentLength } from '@/core/geometry/sampling';
-import { outlineRuns } from '@/core/stage/outlineRuns';
-import { labelSpot } from '@/core/stage/segmentLabel';
+import { roomySegments } from '@/core/stage/outlineRuns';
+import { spreadOut } from '@/core/stage/segmentLabel';
 import { surfaceOf } from '@/core/surfaces/surfaceOf';
 import { formatLength } from '@/core/units/format';
 import { leadingUnit } from '@/core/units/projectUnits';
@@ -22,19 +22,12 @@ export const SegmentLengths: React.FC<{ layer: Layer; viewport: Viewport }> = ({
   if (!surface.hasScale) return null;
   const unit = leadingUnit(project, notation);
 
-  return outlineRuns(layer, viewport)
-    .flatMap(({ roomy }) => roomy)
-    .map((index) => {
-      const spot = labelSpot(layer, index, viewport);
-      return (
-        spot && (
-          <LengthTag
-            key={index}
-            {...spot}
-            text={formatLength(segmentLength(surface, layer, index), unit, notation.decimalMark)}
-            isLocked={layer.segments[index].lockedLength !== null}
-          />
-        )
-      );
-    });
+  return spreadOut(roomySegments(layer, viewport)).map(({ index, ...spot }) => (
+    <LengthTag
+      key={index}
+      {...spot}
+      text={formatLength(segmentLength(surface, layer, index), unit, notation.decimalMark)}
+      isLocked={layer.segments[index].lockedLength !== null}
+    />
+  ));
 };

@@ -69,8 +69,7 @@ export const StraightenForm: React.FC<{ sheet: ScaleSheet; rectangle: KnownRecta
         </>
       )}
       <AppText variant="secondary" role="status" color={problem ? palette.errorOnNavy : undefined}>
-        {problem ??
-          'The rectangle must lie flat on the surface that you measure. A larger one is more exact.'}
+        {problem ?? 'The rectangle must lie flat on the surface that you measure.'}
       </AppText>
       <View style={styles.pair}>
         <ActionButton
