@@ -1,5 +1,7 @@
-import type { Layer } from './drawing.types';
+import type { Layer, Project } from './drawing.types';
 import type { LatLng } from './geometry.types';
+import type { PixelServices } from './pixels.types';
+import type { Notation } from './units.types';
 
 /** A layer as a file describes it, before it has ids. */
 export interface FoundShape extends Pick<Layer, 'role' | 'closed'> {
@@ -37,3 +39,13 @@ export interface ReportFonts {
 export interface ExchangeServices {
   readReportFonts(): Promise<ReportFonts>;
 }
+
+export interface ExportJob
+  extends ExchangeServices, Pick<PixelServices, 'paintSheet' | 'paintWords'> {
+  project: Project;
+  notation: Notation;
+  madeAt: Date;
+}
+
+/** Text is saved as UTF-8. */
+export type Writer = (job: ExportJob) => string | Promise<Uint8Array>;

@@ -5,6 +5,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { Notice } from '@/components/shared/Notice';
 import { previewOf } from '@/core/exchange/previewOf';
+import { CROSSING_WARNING } from '@/core/results/wording';
 import type { Layer } from '@/types/drawing.types';
 import type { Notation } from '@/types/units.types';
 
@@ -36,7 +37,7 @@ export const ImportPreview: React.FC<ImportPreviewProps> = ({ layers, skipped, n
       </Card>
       {preview.crosses && (
         <Notice
-          title="Shape crosses itself; area may be wrong"
+          title={CROSSING_WARNING}
           detail="List the corners in the order that you would walk them."
         />
       )}

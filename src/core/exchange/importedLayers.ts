@@ -9,8 +9,8 @@ import type { Size } from '@/types/geometry.types';
 
 const STEMS = { area: 'Layer', cutout: 'Cut-out', ruler: 'Ruler' } as const;
 
-/** The layers that stay when others are imported: empty ones make way. */
-function layersInUse(layers: readonly Layer[]): Layer[] {
+/** Without the empty ones, unless a cut-out is tied to them. */
+export function layersInUse(layers: readonly Layer[]): Layer[] {
   const cutFrom = new Set(layers.map(({ cutFromId }) => cutFromId));
   return layers.filter(({ id, vertices }) => vertices.length > 0 || cutFrom.has(id));
 }

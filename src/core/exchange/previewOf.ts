@@ -1,14 +1,14 @@
 import { createProject } from '@/core/drawing/createProject';
 import { measureProject } from '@/core/measure/measureProject';
+import { areaFigure, inOneLine } from '@/core/results/wording';
 import { formatArea, formatLength } from '@/core/units/format';
 import type { Layer } from '@/types/drawing.types';
 import type { Notation } from '@/types/units.types';
 
 import { groundUnder } from './importedLayers';
-import { counted } from './wording';
+import { counted, kindOf } from './wording';
 
 const MOST_LINES = 5;
-const ROLE_NAMES = { area: 'area', cutout: 'cut-out', ruler: 'ruler' } as const;
 
 export interface Preview {
   found: string;
@@ -24,19 +24,19 @@ const restOf = ({ length }: readonly unknown[]): string | null =>
 
 /** What an import would add, in words. */
 export function previewOf(layers: Layer[], skipped: string[], notation: Notation): Preview {
-  const { metric, imperial, decimalMark } = notation;
+  const { metric, decimalMark } = notation;
   const ground = groundUnder(layers, { width: 1000, height: 1000 });
   const blank = createProject(ground, { name: '', ownerId: null, createdAt: '' }, () => '');
   const figures = measureProject({ ...blank, layers });
 
-  const counts = Object.entries(ROLE_NAMES).flatMap(([role, name]) => {
-    const count = layers.filter((layer) => layer.role === role).length;
-    return count > 0 ? counted(count, name) : [];
-  });
-  const totals = [metric, imperial].map((unit) => formatArea(figures.total, unit, decimalMark));
+  const kinds = layers.map((layer) => kindOf(layer).toLowerCase());
+  const counts = [...new Set(kinds)].map((kind) =>
+    counted(kinds.filter((each) => each === kind).length, kind),
+  );
+  const total = inOneLine(areaFigure('Total', figures.total, notation));
   return {
     found: `Found ${counts.join(', ')}`,
-    total: layers.some(({ closed }) => closed) ? `Total ${totals.join(' · ')}` : null,
+    total: layers.some(({ closed }) => closed) ? total : null,
     rows: layers.slice(0, MOST_LINES).map((layer) => {
       const { net = 0, gross = 0, perimeter = 0 } = figures.layers.get(layer.id) ?? {};
       if (!layer.closed) return { layer, figure: formatLength(perimeter, metric, decimalMark) };
@@ -45,7 +45,7 @@ export function previewOf(layers: Layer[], skipped: string[], notation: Notation
       return { layer, figure: isCutout ? `${area} cut` : area };
     }),
     more: restOf(layers),
-    crosses: [...figures.layers.values()].some(({ crossings }) => crossings.length > 0),
+    crosses: [...figures.layers.values()].some(({ crossesItself }) => crossesItself),
     skipped: [...skipped.slice(0, MOST_LINES), restOf(skipped) ?? ''].join('\n').trim(),
   };
 }

@@ -1,4 +1,5 @@
 import { formatNumber } from '@/core/units/format';
+import type { Layer } from '@/types/drawing.types';
 
 const ALL_DIGITS = 15;
 
@@ -14,3 +15,8 @@ export const printable = (name: string): string =>
     .replace(HALF_CHARACTER, '$1')
     .normalize('NFC')
     .trim();
+
+const ROLE_NAMES = { area: 'Area', cutout: 'Cut-out', ruler: 'Ruler' } as const;
+
+export const kindOf = ({ role, closed }: Layer): string =>
+  closed || role === 'ruler' ? ROLE_NAMES[role] : 'Open shape';

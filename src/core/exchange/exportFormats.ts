@@ -1,0 +1,75 @@
+import sanitize from 'sanitize-filename';
+
+import type { ExportJob, Writer } from '@/types/exchange.types';
+import type { OutgoingFile } from '@/types/files.types';
+
+interface ExportFormat {
+  label: string;
+  detail: string;
+  mimeType: string;
+  needsMap?: boolean;
+  loadWriter(): Promise<Writer>;
+}
+
+/** By file extension. Each writer and its libraries load when first used. */
+const FORMATS = {
+  pdf: {
+    label: 'PDF report',
+    detail: 'Drawing, totals and materials',
+    mimeType: 'application/pdf',
+    loadWriter: async () => (await import('./writing/writePdf')).writePdf,
+  },
+  csv: {
+    label: 'CSV',
+    detail: 'Every figure, for spreadsheets',
+    mimeType: 'text/csv',
+    loadWriter: async () => (await import('./writing/writeCsv')).writeCsv,
+  },
+  png: {
+    label: 'PNG',
+    detail: 'The marked-up picture',
+    mimeType: 'image/png',
+    loadWriter: async () => (await import('./writing/writePng')).writePng,
+  },
+  svg: {
+    label: 'SVG',
+    detail: 'Shapes at true scale',
+    mimeType: 'image/svg+xml',
+    loadWriter: async () => (await import('./writing/writeSvg')).writeSvg,
+  },
+  dxf: {
+    label: 'DXF',
+    detail: 'True scale, for CAD',
+    mimeType: 'image/vnd.dxf',
+    loadWriter: async () => (await import('./writing/writeDxf')).writeDxf,
+  },
+  geojson: {
+    label: 'GeoJSON',
+    detail: 'For GIS and farm software',
+    mimeType: 'application/geo+json',
+    needsMap: true,
+    loadWriter: async () => (await import('./writing/writeGeoJson')).writeGeoJson,
+  },
+  kml: {
+    label: 'KML',
+    detail: 'For Google Earth',
+    mimeType: 'application/vnd.google-earth.kml+xml',
+    needsMap: true,
+    loadWriter: async () => (await import('./writing/writeKml')).writeKml,
+  },
+} satisfies Record<string, ExportFormat>;
+
+export type Extension = keyof typeof FORMATS;
+
+export const EXPORT_FORMATS: Record<Extension, ExportFormat> = FORMATS;
+
+/** A name that every file system takes, and that no share sheet reads as part of a URI. */
+export const fileNameFor = (name: string, extension: string): string =>
+  `${sanitize(name.replace(/[#%]|^[.\s]+/g, ' ').trim(), { replacement: '-' }) || 'Ambit'}.${extension}`;
+
+export async function exportFile(extension: Extension, job: ExportJob): Promise<OutgoingFile> {
+  const { mimeType, loadWriter } = EXPORT_FORMATS[extension];
+  const content = await (await loadWriter())(job);
+  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
+  return { name: fileNameFor(job.project.name, extension), mimeType, bytes };
+}

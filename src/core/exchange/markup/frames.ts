@@ -1,0 +1,27 @@
+import type { Box, Point, Size } from '@/types/geometry.types';
+
+export const sizeOf = (box: Box): Size => ({
+  width: box.maxX - box.minX,
+  height: box.maxY - box.minY,
+});
+
+export const longSide = (box: Box): number => Math.max(box.maxX - box.minX, box.maxY - box.minY);
+
+export const centreOf = (box: Box): Point => ({
+  x: (box.minX + box.maxX) / 2,
+  y: (box.minY + box.maxY) / 2,
+});
+
+export const boxAt = ({ x, y }: Point, { width, height }: Size): Box => ({
+  minX: x,
+  minY: y,
+  maxX: x + width,
+  maxY: y + height,
+});
+
+export const padded = (box: Box, by: number): Box => ({
+  minX: box.minX - by,
+  minY: box.minY - by,
+  maxX: box.maxX + by,
+  maxY: box.maxY + by,
+});

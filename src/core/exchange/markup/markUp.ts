@@ -1,0 +1,112 @@
+import { boxAround } from '@/core/geometry/boxes';
+import { boxAroundBoth, boxInBoth } from '@/core/geometry/boxIndex';
+import { sizeOfPicture } from '@/core/stage/projectView';
+import { palette, shapeStyle } from '@/theme';
+import type { Box, Point } from '@/types/geometry.types';
+import type { Mark, PathMark, Sheet } from '@/types/pixels.types';
+import type { Notation } from '@/types/units.types';
+
+import { printable } from '../wording';
+import { boxAt, longSide, padded, sizeOf } from './frames';
+import { labelMarks } from './labelMarks';
+import { linePath, pathThrough } from './marks';
+import type { Plan, PlanShape } from './planOf';
+import { scaleBars } from './scaleBars';
+
+/** Where and how large a plan is drawn on a sheet. */
+export interface Easel {
+  /** The drawing's part of the sheet. The scale bars go under it. */
+  area: Box;
+  /** Sheet units per plan unit. */
+  scale: number;
+  /** Sheet units per point, which lines and text are sized in. */
+  point: number;
+  toSheet(point: Point): Point;
+}
+
+/** A drawing that stands alone is lettered as if its long side were this many points. */
+export const DRAWING_POINTS = 600;
+
+export function easelFor(frame: Box, scale: number, corner: Point = { x: 0, y: 0 }): Easel {
+  const { width, height } = sizeOf(frame);
+  return {
+    area: boxAt(corner, { width: width * scale, height: height * scale }),
+    scale,
+    point: (longSide(frame) * scale) / DRAWING_POINTS,
+    toSheet: ({ x, y }) => ({
+      x: corner.x + (x - frame.minX) * scale,
+      y: corner.y + (y - frame.minY) * scale,
+    }),
+  };
+}
+
+export const frameOfShapes = ({ box }: Plan, margin = 0.1): Box =>
+  padded(box, longSide(box) * margin);
+
+/** The shapes, and as much of the picture as lies within `reach` times their size of them. */
+export function frameWithPicture(plan: Plan, reach = Infinity): Box {
+  if (plan.project.source === 'map') return frameOfShapes(plan);
+  const picture = boxAt({ x: 0, y: 0 }, sizeOfPicture(plan.project.image));
+  if (plan.shapes.length === 0) return picture;
+  return boxInBoth(boxAroundBoth(picture, plan.box), frameOfShapes(plan, reach));
+}
+
+/** Map imagery is never exported. */
+export function pictureOn({ toSheet, scale }: Easel, { project }: Plan): Sheet['picture'] {
+  if (project.source === 'map') return null;
+  const { localUri, widthPx, heightPx } = project.image;
+  return { localUri, ...toSheet({ x: 0, y: 0 }), width: widthPx * scale, height: heightPx * scale };
+}
+
+/** A layer's outline carries its name. */
+export type DrawingMark = Mark & { title?: string };
+
+// In points.
+const OUTLINE_WIDTH = 1.4;
+const HATCH_GAP = 7;
+
+function hatchPath({ minX, minY, maxX, maxY }: Box, gap: number): string {
+  const rise = maxY - minY;
+  return Array.from({ length: Math.ceil((maxX - minX + rise) / gap) }, (_, index) => {
+    const x = minX + (index + 0.5) * gap;
+    return linePath({ x, y: minY }, { x: x - rise, y: maxY });
+  }).join('');
+}
+
+function shapeMarks({ row: { layer }, points }: PlanShape, easel: Easel, steps: number) {
+  const placed = points.map(easel.toSheet);
+  const d = pathThrough(placed, layer.closed, steps);
+  const outline: PathMark & DrawingMark = {
+    kind: 'path',
+    d,
+    title: printable(layer.name),
+    stroke: layer.color,
+    strokeWidth: OUTLINE_WIDTH * easel.point,
+  };
+  if (!layer.closed) return [outline];
+  if (layer.role !== 'cutout') {
+    return [{ ...outline, fill: layer.color, fillOpacity: shapeStyle.fillOpacity }];
+  }
+  const hatch: PathMark = {
+    kind: 'path',
+    d: hatchPath(boxAround(placed), HATCH_GAP * easel.point),
+    clip: d,
+    stroke: palette.navy,
+    strokeWidth: 0.4 * easel.point,
+  };
+  return [{ ...outline, fill: palette.white, fillOpacity: 0.5 }, hatch];
+}
+
+const PAINTING_ORDER = ['area', 'cutout', 'ruler'] as const;
+
+/** The marked-up drawing that PDF, PNG and SVG all render. Outlines keep `steps` to a unit. */
+export function markUp(plan: Plan, easel: Easel, notation: Notation, steps = 10): DrawingMark[] {
+  const shapes = PAINTING_ORDER.flatMap((role) =>
+    plan.shapes.filter(({ row }) => row.layer.role === role),
+  );
+  return [
+    ...shapes.flatMap((shape) => shapeMarks(shape, easel, steps)),
+    ...labelMarks(plan, easel, notation),
+    ...scaleBars(plan, easel, notation),
+  ];
+}

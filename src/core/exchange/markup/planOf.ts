@@ -1,0 +1,101 @@
+import polylabel from 'polylabel';
+
+import { boxAround } from '@/core/geometry/boxes';
+import { boxAroundBoth } from '@/core/geometry/boxIndex';
+import { traceLayer } from '@/core/geometry/sampling';
+import { midpoint } from '@/core/geometry/vectors';
+import { netOutlines } from '@/core/measure/netOutlines';
+import { resultsOf } from '@/core/results/resultsOf';
+import { mapSurfaceAround, surfaceOf } from '@/core/surfaces/surfaceOf';
+import type { Project } from '@/types/drawing.types';
+import type { LayerResult } from '@/types/figures.types';
+import type { Box, LatLng, Point, Position } from '@/types/geometry.types';
+
+import { equalAreaAround } from './equalArea';
+import { centreOf, longSide, padded } from './frames';
+
+export interface PlanShape {
+  /** The layer's row in the report and the CSV, from 1. */
+  number: number;
+  row: LayerResult;
+  points: Point[];
+  box: Box;
+  /** Where a label belongs: deep inside what is left of an area, or midway along a line. */
+  anchor: Point;
+}
+
+/** The visible layers laid flat with y down: in pixels on a picture, and in metres on a map. */
+export interface Plan {
+  project: Project;
+  shapes: PlanShape[];
+  /** Around the shapes, and never empty. */
+  box: Box;
+  /** Null without a scale. */
+  metresPerUnit: number | null;
+  flatten(position: Position): Point;
+}
+
+/** Enough of a ring to place a label by. */
+const MOST_LABEL_POINTS = 200;
+const LABEL_PRECISION = 0.02;
+
+function thinned(ring: readonly Position[], flatten: Plan['flatten']): Point[] {
+  const stride = Math.ceil(ring.length / MOST_LABEL_POINTS);
+  return ring.filter((_, index) => index % stride === 0).map(flatten);
+}
+
+function deepestPoint(
+  polygons: readonly Position[][][],
+  flatten: Plan['flatten'],
+  box: Box,
+): Point {
+  const poles = polygons.map((rings) =>
+    polylabel(
+      rings.map((ring) => thinned(ring, flatten).map(({ x, y }): [number, number] => [x, y])),
+      longSide(box) * LABEL_PRECISION,
+    ),
+  );
+  const [x, y] = poles.reduce((best, pole) => (pole.distance > best.distance ? pole : best));
+  return { x, y };
+}
+
+function flattenerFor(project: Project, outlines: readonly Position[][]): Plan['flatten'] {
+  if (project.source === 'image' || outlines.length === 0) return surfaceOf(project).toPlane;
+  const { toPlane, fromPlane } = mapSurfaceAround((outlines[0][0] as LatLng).lng);
+  const box = boxAround(outlines.flatMap((outline) => thinned(outline, toPlane)));
+  const flatten = equalAreaAround(fromPlane(centreOf(box)) as LatLng);
+  return (position) => flatten(position as LatLng);
+}
+
+const NO_SHAPES = { minX: 0, minY: 0, maxX: 100, maxY: 50 };
+
+export function planOf(project: Project): Plan {
+  const surface = surfaceOf(project);
+  const remainders = netOutlines(project);
+  const shown = resultsOf(project)
+    .rows.map((row, index) => ({ row, number: index + 1 }))
+    .filter(({ row }) => row.layer.visible);
+  const outlines = shown.map(({ row }) => traceLayer(surface, row.layer));
+  const flatten = flattenerFor(project, outlines);
+
+  const shapes = shown.map(({ row, number }, index) => {
+    const points = outlines[index].map(flatten);
+    const box = boxAround(points);
+    const left = remainders.get(row.layer.id);
+    const middle = (points.length - 1) / 2;
+    const anchor = row.layer.closed
+      ? deepestPoint(left?.length ? left : [[outlines[index]]], flatten, box)
+      : midpoint(points[Math.floor(middle)], points[Math.ceil(middle)]);
+    return { number, row, points, box, anchor };
+  });
+
+  const box =
+    shapes.length > 0 ? shapes.map((shape) => shape.box).reduce(boxAroundBoth) : NO_SHAPES;
+  return {
+    project,
+    shapes,
+    box: longSide(box) > 0 ? box : padded(box, 1),
+    metresPerUnit: project.source === 'map' ? 1 : (project.scale?.metersPerPixel ?? null),
+    flatten,
+  };
+}

@@ -1,0 +1,11 @@
+import type { ExportJob } from '@/types/exchange.types';
+
+import { printable } from '../wording';
+import { featuresOf } from './featuresOf';
+
+export const writeGeoJson = ({ project }: ExportJob): string =>
+  JSON.stringify({
+    type: 'FeatureCollection',
+    name: printable(project.name),
+    features: featuresOf(project),
+  });

@@ -1,0 +1,29 @@
+import type { ExportJob } from '@/types/exchange.types';
+
+import { longSide } from '../markup/frames';
+import { easelFor, frameWithPicture, markUp, pictureOn } from '../markup/markUp';
+import { planOf } from '../markup/planOf';
+import { LEGEND_HEIGHT } from '../markup/scaleBars';
+
+/** A small picture is enlarged so that its labels are sharp. */
+const FEWEST_PIXELS = 1400;
+/** A square of this side and its scale bars stay within the 16.7 megapixels of an iOS canvas. */
+const MOST_PIXELS = 3960;
+const MAP_PIXELS = 2048;
+
+export function writePng({ project, notation, paintSheet }: ExportJob): Promise<Uint8Array> {
+  const plan = planOf(project);
+  const frame = frameWithPicture(plan);
+  const pixels =
+    project.source === 'map'
+      ? MAP_PIXELS
+      : Math.min(MOST_PIXELS, Math.max(FEWEST_PIXELS, longSide(frame)));
+  const easel = easelFor(frame, pixels / longSide(frame));
+  return paintSheet({
+    width: Math.max(1, Math.round(easel.area.maxX)),
+    height: Math.round(easel.area.maxY + LEGEND_HEIGHT * easel.point),
+    picture: pictureOn(easel, plan),
+    marks: markUp(plan, easel, notation),
+    format: 'png',
+  });
+}
