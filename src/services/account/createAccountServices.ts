@@ -70,6 +70,8 @@ export function createAccountServices(device: Device, platform: AccountPlatform)
     async openPage(page) {
       if (!apiUrl) throw new BackendFailure('unreachable');
       await openBrowserAsync(api.addressOf(`/${page}`), BROWSER_LOOK);
+      // On iOS the app never left the foreground, so nothing else would notice a deletion.
+      if (page === 'account') void accounts.validate();
     },
   };
 

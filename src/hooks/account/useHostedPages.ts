@@ -1,0 +1,11 @@
+import { useServices } from '@/contexts/ServicesContext';
+import { notify } from '@/hooks/notify';
+import type { HostedPage } from '@/types/account.types';
+
+export function useHostedPages(): { handleOpen(page: HostedPage): Promise<void> } {
+  const { accounts } = useServices();
+  return {
+    handleOpen: (page) =>
+      accounts.openPage(page).catch(() => notify("Couldn't open the page. Try again.", 'error')),
+  };
+}
