@@ -1,0 +1,44 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
+
+import type { Env } from './env';
+import { LOOPBACK } from './part';
+
+const POLL_MS = 250;
+
+interface ExpoServer {
+  /** Resolves to false if Expo ends first. */
+  whenReady(): Promise<boolean>;
+  exitCode: Promise<number>;
+  stop(): void;
+}
+
+export function startExpo(env: Env, appUrl: string, host: string): ExpoServer {
+  const hasNoDisplay = process.platform === 'linux' && !env.DISPLAY && !env.WAYLAND_DISPLAY;
+  const flags = ['--port', new URL(appUrl).port, host === LOOPBACK ? '--localhost' : '--lan'];
+  const child = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', ...flags], {
+    stdio: 'inherit',
+    env: {
+      NODE_ENV: 'development',
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_DOTENV: '1',
+      REACT_NATIVE_PACKAGER_HOSTNAME: host,
+      ...(hasNoDisplay && { EXPO_UNSTABLE_HEADLESS: '1' }),
+      ...env,
+    },
+  });
+
+  return {
+    async whenReady() {
+      while (child.exitCode === null && child.signalCode === null) {
+        if (await fetch(`${appUrl}/status`).catch(() => null)) return true;
+        await setTimeout(POLL_MS);
+      }
+      return false;
+    },
+    exitCode: once(child, 'exit').then(([code]) => code ?? 0),
+    stop: () => child.kill(),
+  };
+}

@@ -1,0 +1,18 @@
+import { MailDev } from 'maildev';
+
+import { freePort, LOOPBACK, type Part } from './part';
+
+const USUAL_INBOX_PORT = 1080;
+
+/** It stays on loopback even for a phone's sake, since whoever reads the inbox can sign in. */
+export async function startMailCatcher(): Promise<Part> {
+  const web = await freePort(USUAL_INBOX_PORT);
+  const maildev = new MailDev({ smtp: 0, ip: LOOPBACK, web, webIp: LOOPBACK, silent: true });
+  const { smtp } = await maildev.start();
+  smtp.on('new', ({ subject }) => console.log(`Mail: ${subject}`));
+  return {
+    settings: { SMTP_URL: `smtp://${LOOPBACK}:${smtp.getAddress().port}?ignoreTLS=true` },
+    report: { Inbox: `http://${LOOPBACK}:${web} (sign-in codes arrive here, for any address)` },
+    stop: () => maildev.stop(),
+  };
+}
