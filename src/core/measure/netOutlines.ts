@@ -13,7 +13,7 @@ import { intersect, regionIn } from './regions';
 type Polygon = Position[][];
 
 /** Clipping turns outer rings one way and holes the other. Each hole lies in the smallest around it. */
-function polygonsOf(space: Space, { rings }: Region): Polygon[] {
+export function polygonsOf(space: Space, { rings }: Region): Polygon[] {
   const outers = rings
     .filter(({ signedArea }) => signedArea > 0)
     .sort((a, b) => a.signedArea - b.signedArea);
