@@ -13,6 +13,7 @@ import { useCanvasSession } from '@/hooks/canvas/useCanvasSession';
 export const CanvasScreen: React.FC = () => (
   <CanvasContext value={useCanvasSession()}>
     <StageLayout
+      typesOnStage
       above={
         <>
           <TitleStrip />
