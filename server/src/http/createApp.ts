@@ -1,5 +1,7 @@
 import formBody from '@fastify/formbody';
 import { fastify, LogController, type FastifyInstance, type FastifyReply } from 'fastify';
+import { once } from 'node:events';
+import type { ServerResponse } from 'node:http';
 
 import { hostedPages } from '../pages/hostedPages.js';
 import { Refusal } from '../Refusal.js';
@@ -15,10 +17,23 @@ function sendError(error: unknown, _: unknown, reply: FastifyReply): void {
   reply.send({ error: code, error_description: message });
 }
 
+/** Closing waits for requests, not for connections, which a client may keep open for minutes. */
+function finishRequestsOnClose(app: FastifyInstance): void {
+  const unfinished = new Set<ServerResponse>();
+  app.server.on('request', (_, response: ServerResponse) => {
+    unfinished.add(response);
+    response.on('close', () => unfinished.delete(response));
+  });
+  app.addHook('preClose', async () => {
+    await Promise.allSettled([...unfinished].map((response) => once(response, 'close')));
+  });
+}
+
 export function createApp(context: Context): FastifyInstance {
   const app = fastify({
     bodyLimit: BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    forceCloseConnections: true,
     trustProxy: context.settings.TRUSTED_PROXIES,
     frameworkErrors: sendError,
     // Fastify's own lines carry the query string, and a database error's fields quote its values.
@@ -29,6 +44,7 @@ export function createApp(context: Context): FastifyInstance {
     },
   });
 
+  finishRequestsOnClose(app);
   app.addHook('onRequest', (_, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();
