@@ -8,6 +8,8 @@ export function claimGestures(view: unknown, onZoom: (point: Point, zoom: number
   const element = view as HTMLElement;
   // Chromium takes a quick stroke for a fling, and then swallows the next tap to stop it.
   element.addEventListener('touchstart', (event) => event.cancelable && event.preventDefault());
+  // Otherwise the button that was pressed last would still take Enter.
+  element.onpointerdown = () => (document.activeElement as HTMLElement | null)?.blur();
   element.onwheel = (event) => {
     event.preventDefault();
     const turn = event.deltaY * (event.ctrlKey ? PINCH_GAIN : 1);

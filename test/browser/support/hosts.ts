@@ -5,6 +5,8 @@ import type { AddressInfo } from 'node:net';
 import sirv from 'sirv';
 import which from 'which';
 
+import { readEnv } from '../../../dev/env';
+
 /** The test build knows only these names. Each browser maps them to its own loopback ports. */
 export const ORIGINS = {
   app: 'http://app.ambit.localhost',
@@ -49,7 +51,7 @@ export const serveApp = (port: number): Promise<Server> =>
 function findChromium(): string {
   const names = ['chromium', 'chromium-browser', 'google-chrome'];
   const path =
-    process.env.CHROMIUM_PATH ||
+    readEnv().CHROMIUM_PATH ||
     names.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
   if (!path) throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   return path;
