@@ -58,7 +58,7 @@ export interface ImageryFeed extends Signal<ImageryState> {
 }
 
 /** Bottom first. */
-export type SceneTier = 'imagery' | 'resting' | 'focused' | 'position';
+export type SceneTier = 'imagery' | 'position' | 'resting' | 'focused';
 
 export type SceneLayer =
   | RasterLayerSpecification

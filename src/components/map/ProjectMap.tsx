@@ -3,6 +3,7 @@ import React, { useMemo, useState } from 'react';
 import { useWork } from '@/contexts/WorkContext';
 import { createShapeDescriber } from '@/core/basemap/shapeParts';
 import { focusedLayer } from '@/core/drawing/workpiece';
+import { surfaceOf } from '@/core/surfaces/surfaceOf';
 import { useDraftedLayerId } from '@/hooks/canvas/useDraftedLayerId';
 import type { BackdropProps } from '@/types/stage.types';
 
@@ -15,10 +16,11 @@ export const ProjectMap: React.FC<BackdropProps> = (backdrop) => {
   const [describe] = useState(createShapeDescriber);
 
   const { layers } = work.project;
+  const surface = surfaceOf(work.project);
   const focusedId = draftedId ?? focusedLayer(work).id;
   const isDrafted = draftedId !== null;
   const shapes = useMemo(() => ({ layers, focusedId, isDrafted }), [layers, focusedId, isDrafted]);
-  const parts = useMemo(() => describe(shapes), [describe, shapes]);
+  const parts = useMemo(() => describe(surface, shapes), [describe, surface, shapes]);
 
   return (
     <SatelliteMap

@@ -3,7 +3,7 @@ import type { Feature } from 'geojson';
 import { palette } from '@/theme';
 import type { ScenePart, SceneTier } from '@/types/basemap.types';
 
-const TIERS: SceneTier[] = ['imagery', 'resting', 'focused', 'position'];
+const TIERS: SceneTier[] = ['imagery', 'position', 'resting', 'focused'];
 
 /** The stage's closest zoom, and room for the loupe's 3× beyond it. */
 export const CLOSEST_ZOOM = 24;

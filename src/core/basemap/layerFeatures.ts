@@ -1,51 +1,56 @@
-import type { Feature, LineString, MultiPoint, Polygon, Position } from 'geojson';
+import type { Feature, MultiPoint, Position } from 'geojson';
 
 import { traceLayer } from '@/core/geometry/sampling';
 import { longitudeNear } from '@/core/geometry/sphere';
 import { distanceBetween } from '@/core/geometry/vectors';
+import { polygonsOf } from '@/core/measure/netOutlines';
+import { outlineOf, spaceOf } from '@/core/measure/outline';
+import { remember } from '@/core/measure/remember';
 import { DOT_SPACING } from '@/core/stage/outlineRuns';
-import { mapSurfaceAround } from '@/core/surfaces/surfaceOf';
 import type { Layer } from '@/types/drawing.types';
 import type { LatLng, Surface } from '@/types/geometry.types';
 
-const outlines = new WeakMap<Layer, Feature<LineString | Polygon>>();
-
-const surfaceUnder = (layer: Layer): Surface => mapSurfaceAround((layer.vertices[0] as LatLng).lng);
+const described = new WeakMap<Layer, Feature[]>();
 
 /** Longitudes run on past ±180°, or MapLibre would draw an edge the long way round. */
-function unbroken(places: LatLng[]): Position[] {
-  let lng = places[0].lng;
-  return places.map((place) => [(lng = longitudeNear(place.lng, lng)), place.lat]);
+function lineThrough(places: LatLng[], closed: boolean): Position[] {
+  let { lng } = places[0];
+  return (closed ? [...places, places[0]] : places).map((place) => {
+    lng = longitudeNear(place.lng, lng);
+    return [lng, place.lat];
+  });
 }
 
-function drawOutline(layer: Layer): Feature<LineString | Polygon> {
-  const places = traceLayer(surfaceUnder(layer), layer) as LatLng[];
-  const line = unbroken(layer.closed ? [...places, places[0]] : places);
-  // A ring around a pole ends a whole turn from its start, and encloses nothing on a flat map.
-  const encloses = layer.closed && line[0][0] === line[line.length - 1][0];
-  const filling = layer.role === 'cutout' ? 'hatch' : 'tint';
-  return {
+function describeOutline(surface: Surface, layer: Layer): Feature[] {
+  const feature = (look: string, geometry: Feature['geometry']): Feature => ({
     type: 'Feature',
-    properties: { color: layer.color, look: encloses ? filling : 'line' },
-    geometry: encloses
-      ? { type: 'Polygon', coordinates: [line] }
-      : { type: 'LineString', coordinates: line },
-  };
+    properties: { color: layer.color, look },
+    geometry,
+  });
+  const line = lineThrough(traceLayer(surface, layer) as LatLng[], layer.closed);
+  const unfilled = feature('line', { type: 'LineString', coordinates: line });
+  // A ring around a pole ends a whole turn from its start, and encloses nothing on a flat map.
+  if (!layer.closed || line[0][0] !== line[line.length - 1][0]) return [unfilled];
+
+  const { region, crossings } = outlineOf(surface, layer);
+  if (!region) return [unfilled];
+  const filling = layer.role === 'cutout' ? 'hatch' : 'tint';
+  if (crossings.length === 0) return [feature(filling, { type: 'Polygon', coordinates: [line] })];
+  // MapLibre fills a ring that crosses itself wrongly, and drops one whose lobes cancel out.
+  const coordinates = polygonsOf(spaceOf(surface), region).map((rings) =>
+    rings.map((ring) => lineThrough(ring as LatLng[], true)),
+  );
+  return [unfilled, feature(filling, { type: 'MultiPolygon', coordinates })];
 }
 
 /** For a layer with at least one segment. */
-export function outlineFeature(layer: Layer): Feature<LineString | Polygon> {
-  const feature = outlines.get(layer) ?? drawOutline(layer);
-  outlines.set(layer, feature);
-  return feature;
-}
+export const outlineFeatures = (surface: Surface, layer: Layer): Feature[] =>
+  remember(described, layer, () => describeOutline(surface, layer));
 
 /** A layer's vertices, grouped by the zoom from which each has room for its dot. */
-export function vertexFeatures(layer: Layer): Feature<MultiPoint>[] {
-  const points = layer.vertices.map(surfaceUnder(layer).toPlane);
-  const spans = layer.segments.map((_, at) =>
-    distanceBetween(points[at], points[(at + 1) % points.length]),
-  );
+export function vertexFeatures(surface: Surface, layer: Layer): Feature<MultiPoint>[] {
+  const points = layer.vertices.map(surface.toPlane);
+  const spans = layer.segments.map((_, at) => distanceBetween(points[at], points[(at + 1) % points.length]));
   const groups = new Map<number, Position[]>();
   (layer.vertices as LatLng[]).forEach(({ lat, lng }, at) => {
     const before = spans[(at + points.length - 1) % points.length];

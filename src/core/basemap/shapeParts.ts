@@ -1,8 +1,9 @@
 import type { ScenePart } from '@/types/basemap.types';
 import type { Layer } from '@/types/drawing.types';
+import type { Surface } from '@/types/geometry.types';
 
 import { fineSource } from './baseStyle';
-import { outlineFeature, vertexFeatures } from './layerFeatures';
+import { outlineFeatures, vertexFeatures } from './layerFeatures';
 import { outlineLayers, vertexLayer } from './shapeLayers';
 
 /** A change resends one batch, and each batch costs a little on every frame. */
@@ -24,17 +25,17 @@ function inBatches(layers: readonly Layer[]): Layer[][] {
   return batches;
 }
 
-const restingPart = (id: string, layers: Layer[]): ScenePart => ({
+const restingPart = (id: string, surface: Surface, layers: Layer[]): ScenePart => ({
   id,
   tier: 'resting',
-  source: fineSource(layers.map(outlineFeature)),
+  source: fineSource(layers.flatMap((layer) => outlineFeatures(surface, layer))),
   layers: outlineLayers(id),
 });
 
-const focusedPart = (id: string, layers: Layer[]): ScenePart => ({
+const focusedPart = (id: string, surface: Surface, layers: Layer[]): ScenePart => ({
   id,
   tier: 'focused',
-  source: fineSource(layers.flatMap((layer) => [outlineFeature(layer), ...vertexFeatures(layer)])),
+  source: fineSource(layers.flatMap((layer) => [...outlineFeatures(surface, layer), ...vertexFeatures(surface, layer)])),
   layers: [...outlineLayers(id), vertexLayer(id)],
 });
 
@@ -47,10 +48,10 @@ export interface ShapesOnMap {
 }
 
 /** Describes shapes to a map. A part whose layers are unchanged comes back as the same object. */
-export function createShapeDescriber(): (shapes: ShapesOnMap) => ScenePart[] {
+export function createShapeDescriber(): (surface: Surface, shapes: ShapesOnMap) => ScenePart[] {
   let known = new Map<string, { members: Layer[]; part: ScenePart }>();
 
-  return ({ layers, focusedId, isDrafted }) => {
+  return (surface, { layers, focusedId, isDrafted }) => {
     const earlier = known;
     known = new Map();
 
@@ -60,7 +61,7 @@ export function createShapeDescriber(): (shapes: ShapesOnMap) => ScenePart[] {
       const isSame =
         before?.members.length === members.length &&
         members.every((layer, at) => layer === before.members[at]);
-      const part = isSame ? before.part : describe(id, members);
+      const part = isSame ? before.part : describe(id, surface, members);
       known.set(id, { members, part });
       return part;
     }

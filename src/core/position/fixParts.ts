@@ -13,12 +13,12 @@ const LAYERS: SceneLayer[] = [
     source: ID,
     type: 'circle',
     filter: ['==', ['get', 'look'], 'dot'],
-    // Smaller than a vertex, so that a corner recorded on this spot shows around it.
+    // Larger than a vertex, so that it shows around a corner recorded on this spot.
     paint: {
       'circle-color': palette.selection,
-      'circle-radius': 3,
+      'circle-radius': 11,
       'circle-stroke-color': palette.white,
-      'circle-stroke-width': 1.5,
+      'circle-stroke-width': 2,
     },
   },
 ];
