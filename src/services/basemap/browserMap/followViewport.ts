@@ -1,29 +1,36 @@
 import type { Map } from 'maplibre-gl';
 
 import { poseOf } from '@/core/basemap/mapArea';
-import { placementBetween } from '@/core/stage/camera';
-import { createViewport } from '@/core/surfaces/viewport';
-import type { Viewport } from '@/types/geometry.types';
-import type { Signal } from '@/types/signal.types';
+import { placementBetween, type Placement } from '@/core/stage/camera';
+import type { Size, Viewport } from '@/types/geometry.types';
+import type { BackdropProps } from '@/types/stage.types';
 
-const widened = ({ surface, camera, size }: Viewport, margin: number): Viewport =>
-  createViewport(surface, camera, {
-    width: size.width + 2 * margin,
-    height: size.height + 2 * margin,
-  });
+/** Points drawn beyond each side of the frame. The ground moves three times as fast in the loupe. */
+const STAGE_MARGIN = 96;
+const LOUPE_MARGIN = 192;
+
+function stillCovers({ x, y, scale }: Placement, { width, height }: Size, margin: number): boolean {
+  const spans = (shift: number, length: number): boolean =>
+    shift <= margin * scale && shift + (length + margin) * scale >= length;
+  return spans(x, width) && spans(y, height);
+}
 
 /**
- * Keeps a map on what `live` shows. The map is drawn `margin` points wider on each side, and slides
- * without drawing for as long as that covers the frame. Returns the way to stop.
+ * Keeps a map on what `live` shows. Drawing on every frame would take most of a slow phone's time,
+ * so a slightly larger picture slides until it runs out or the view settles. Returns the way to stop.
  */
-export function followViewport(map: Map, live: Signal<Viewport>, margin: number): () => void {
+export function followViewport(map: Map, { live, settled, inLoupe }: BackdropProps): () => void {
   const { style } = map.getContainer();
+  const margin = inLoupe ? LOUPE_MARGIN : STAGE_MARGIN;
+  style.margin = `${-margin}px`;
+  style.transformOrigin = `${margin}px ${margin}px`;
   let drawn: Viewport | undefined;
 
-  function draw(shown: Viewport): void {
+  function draw(): void {
+    const shown = live.get();
     if (shown.size !== drawn?.size) {
-      const { width, height } = widened(shown, margin).size;
-      Object.assign(style, { width: `${width}px`, height: `${height}px`, margin: `${-margin}px` });
+      style.width = `${shown.size.width + 2 * margin}px`;
+      style.height = `${shown.size.height + 2 * margin}px`;
       map.resize();
     }
     drawn = shown;
@@ -31,14 +38,16 @@ export function followViewport(map: Map, live: Signal<Viewport>, margin: number)
     map.jumpTo(poseOf(shown));
   }
 
-  function follow(): void {
+  function slide(): void {
     const shown = live.get();
-    if (shown.size !== drawn?.size) return draw(shown);
-    const { x, y, scale } = placementBetween(drawn, shown);
-    if (scale !== 1 || Math.max(Math.abs(x), Math.abs(y)) > margin) return draw(shown);
-    style.transform = `translate(${x}px, ${y}px)`;
+    if (shown.size !== drawn?.size) return draw();
+    const placement = placementBetween(drawn, shown);
+    const { x, y, scale } = placement;
+    if (!stillCovers(placement, shown.size, margin) || (inLoupe && scale !== 1)) return draw();
+    style.transform = `translate(${x}px, ${y}px) scale(${scale})`;
   }
 
-  follow();
-  return live.subscribe(follow);
+  draw();
+  const stops = [live.subscribe(slide), ...(inLoupe ? [] : [settled.subscribe(draw)])];
+  return () => stops.forEach((stop) => stop());
 }

@@ -6,9 +6,6 @@ import type { ScenePart, SceneViewProps } from '@/types/basemap.types';
 import { followViewport } from './followViewport';
 import type { MapKit } from './loadMapKit';
 
-/** The loupe moves on every frame of a drag, so it mostly slides a larger map that stays still. */
-const LOUPE_MARGIN = 192;
-
 export type ShowScene = (scene: readonly ScenePart[]) => void;
 
 interface MapOptions extends Omit<SceneViewProps, 'scene' | 'fallback'> {
@@ -39,7 +36,7 @@ export function openMap(
   container: HTMLElement,
   options: MapOptions,
 ): () => void {
-  const { live, inLoupe, onReady, onLost, onTileFailure } = options;
+  const { onReady, onLost, onTileFailure } = options;
   const map = new Map({
     container,
     style: BASE_STYLE,
@@ -51,7 +48,7 @@ export function openMap(
     // The stage owns the camera. A map that corrected it would disagree with the finger.
     transformConstrain: (center, zoom) => ({ center, zoom }),
   });
-  const stopFollowing = followViewport(map, live, inLoupe ? LOUPE_MARGIN : 0);
+  const stopFollowing = followViewport(map, options);
   let shown: readonly ScenePart[] = [];
 
   map.on('error', (event) => 'tile' in event && onTileFailure());
