@@ -50,7 +50,9 @@ export const outlineFeatures = (surface: Surface, layer: Layer): Feature[] =>
 /** A layer's vertices, grouped by the zoom from which each has room for its dot. */
 export function vertexFeatures(surface: Surface, layer: Layer): Feature<MultiPoint>[] {
   const points = layer.vertices.map(surface.toPlane);
-  const spans = layer.segments.map((_, at) => distanceBetween(points[at], points[(at + 1) % points.length]));
+  const spans = layer.segments.map((_, at) =>
+    distanceBetween(points[at], points[(at + 1) % points.length]),
+  );
   const groups = new Map<number, Position[]>();
   (layer.vertices as LatLng[]).forEach(({ lat, lng }, at) => {
     const before = spans[(at + points.length - 1) % points.length];

@@ -35,7 +35,12 @@ const restingPart = (id: string, surface: Surface, layers: Layer[]): ScenePart =
 const focusedPart = (id: string, surface: Surface, layers: Layer[]): ScenePart => ({
   id,
   tier: 'focused',
-  source: fineSource(layers.flatMap((layer) => [...outlineFeatures(surface, layer), ...vertexFeatures(surface, layer)])),
+  source: fineSource(
+    layers.flatMap((layer) => [
+      ...outlineFeatures(surface, layer),
+      ...vertexFeatures(surface, layer),
+    ]),
+  ),
   layers: [...outlineLayers(id), vertexLayer(id)],
 });
 

@@ -6,6 +6,9 @@ import type { ScenePart, SceneViewProps } from '@/types/basemap.types';
 import { followViewport } from './followViewport';
 import type { MapKit } from './loadMapKit';
 
+/** Pixels per point in the sharpest tiles. A denser canvas would only cost time. */
+const TILE_DENSITY = 2;
+
 export type ShowScene = (scene: readonly ScenePart[]) => void;
 
 interface MapOptions extends Omit<SceneViewProps, 'scene' | 'fallback'> {
@@ -44,6 +47,7 @@ export function openMap(
     attributionControl: false,
     trackResize: false,
     fadeDuration: 0,
+    pixelRatio: Math.min(devicePixelRatio, TILE_DENSITY),
     maxZoom: CLOSEST_ZOOM,
     // The stage owns the camera. A map that corrected it would disagree with the finger.
     transformConstrain: (center, zoom) => ({ center, zoom }),
