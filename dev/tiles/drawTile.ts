@@ -57,5 +57,5 @@ function drawGround(z: number, x: number, y: number): string {
 export function drawTile([z, x, y]: number[], pixels: number): Promise<Buffer> {
   const frame = `width="${pixels}" height="${pixels}" viewBox="0 0 ${SIDE} ${SIDE}"`;
   const svg = `<svg xmlns="http://www.w3.org/2000/svg" ${frame}>${drawGround(z, x, y)}</svg>`;
-  return sharp(Buffer.from(svg)).jpeg({ quality: 90 }).toBuffer();
+  return sharp(Buffer.from(svg)).jpeg({ quality: 90, chromaSubsampling: '4:4:4' }).toBuffer();
 }

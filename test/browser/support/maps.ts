@@ -1,3 +1,5 @@
+import sharp from 'sharp';
+
 import { startTileServer, type TileServer } from '../../support/tileServer';
 import { test as base } from './fixtures';
 import type { Person, XY } from './Person';
@@ -52,4 +54,10 @@ export async function openMapAt(person: Person, coordinates: string) {
 export async function startMapTrial(person: Person, coordinates: string) {
   await person.press('Start trial');
   return openMapAt(person, coordinates);
+}
+
+/** The red, green and blue that the screen shows at a page point. */
+export async function colourAt({ page }: Person, [x, y]: XY) {
+  const shot = await page.screenshot({ clip: { x, y, width: 1, height: 1 } });
+  return [...(await sharp(shot).raw().toBuffer()).subarray(0, 3)];
 }

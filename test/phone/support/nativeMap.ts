@@ -1,4 +1,4 @@
-import { TurboModuleRegistry } from 'react-native';
+import { Image, TurboModuleRegistry } from 'react-native';
 
 const subscription = () => ({ remove() {} });
 
@@ -13,3 +13,6 @@ export const nativeMap = {
 const { getEnforcing } = TurboModuleRegistry;
 TurboModuleRegistry.getEnforcing = (name) =>
   name.startsWith('MLRN') ? (nativeMap[name] ?? {}) : getEnforcing(name);
+
+// The preset's stand-in returns nothing, and the library reads the result.
+Image.resolveAssetSource.mockReturnValue({ uri: 'asset', scale: 1 });
