@@ -1,7 +1,7 @@
-import sanitize from 'sanitize-filename';
-
 import type { ExportJob, Writer } from '@/types/exchange.types';
 import type { OutgoingFile } from '@/types/files.types';
+
+import { fileStemOf } from './wording';
 
 interface ExportFormat {
   label: string;
@@ -23,7 +23,7 @@ const FORMATS = {
     label: 'CSV',
     detail: 'Every figure, for spreadsheets',
     mimeType: 'text/csv',
-    loadWriter: async () => (await import('./writing/writeCsv')).writeCsv,
+    loadWriter: async () => (await import('./textFormats')).writeCsv,
   },
   png: {
     label: 'PNG',
@@ -35,7 +35,7 @@ const FORMATS = {
     label: 'SVG',
     detail: 'Shapes at true scale',
     mimeType: 'image/svg+xml',
-    loadWriter: async () => (await import('./writing/writeSvg')).writeSvg,
+    loadWriter: async () => (await import('./textFormats')).writeSvg,
   },
   dxf: {
     label: 'DXF',
@@ -48,14 +48,14 @@ const FORMATS = {
     detail: 'For GIS and farm software',
     mimeType: 'application/geo+json',
     needsMap: true,
-    loadWriter: async () => (await import('./writing/writeGeoJson')).writeGeoJson,
+    loadWriter: async () => (await import('./textFormats')).writeGeoJson,
   },
   kml: {
     label: 'KML',
     detail: 'For Google Earth',
     mimeType: 'application/vnd.google-earth.kml+xml',
     needsMap: true,
-    loadWriter: async () => (await import('./writing/writeKml')).writeKml,
+    loadWriter: async () => (await import('./textFormats')).writeKml,
   },
 } satisfies Record<string, ExportFormat>;
 
@@ -63,13 +63,9 @@ export type Extension = keyof typeof FORMATS;
 
 export const EXPORT_FORMATS: Record<Extension, ExportFormat> = FORMATS;
 
-/** A name that every file system takes, and that no share sheet reads as part of a URI. */
-export const fileNameFor = (name: string, extension: string): string =>
-  `${sanitize(name.replace(/[#%]|^[.\s]+/g, ' ').trim(), { replacement: '-' }) || 'Ambit'}.${extension}`;
-
 export async function exportFile(extension: Extension, job: ExportJob): Promise<OutgoingFile> {
   const { mimeType, loadWriter } = EXPORT_FORMATS[extension];
   const content = await (await loadWriter())(job);
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return { name: fileNameFor(job.project.name, extension), mimeType, bytes };
+  return { name: `${fileStemOf(job.project.name)}.${extension}`, mimeType, bytes };
 }

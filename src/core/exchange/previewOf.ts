@@ -1,7 +1,7 @@
 import { createProject } from '@/core/drawing/createProject';
+import { describeLayer } from '@/core/drawing/describeLayer';
 import { measureProject } from '@/core/measure/measureProject';
 import { areaFigure, inOneLine } from '@/core/results/wording';
-import { formatArea, formatLength } from '@/core/units/format';
 import type { Layer } from '@/types/drawing.types';
 import type { Notation } from '@/types/units.types';
 
@@ -37,13 +37,10 @@ export function previewOf(layers: Layer[], skipped: string[], notation: Notation
   return {
     found: `Found ${counts.join(', ')}`,
     total: layers.some(({ closed }) => closed) ? total : null,
-    rows: layers.slice(0, MOST_LINES).map((layer) => {
-      const { net = 0, gross = 0, perimeter = 0 } = figures.layers.get(layer.id) ?? {};
-      if (!layer.closed) return { layer, figure: formatLength(perimeter, metric, decimalMark) };
-      const isCutout = layer.role === 'cutout';
-      const area = formatArea(isCutout ? gross : net, metric, decimalMark);
-      return { layer, figure: isCutout ? `${area} cut` : area };
-    }),
+    rows: layers.slice(0, MOST_LINES).map((layer) => ({
+      layer,
+      figure: describeLayer(layer, figures.layers.get(layer.id), metric, decimalMark),
+    })),
     more: restOf(layers),
     crosses: [...figures.layers.values()].some(({ crossesItself }) => crossesItself),
     skipped: [...skipped.slice(0, MOST_LINES), restOf(skipped) ?? ''].join('\n').trim(),

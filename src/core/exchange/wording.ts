@@ -1,3 +1,5 @@
+import sanitize from 'sanitize-filename';
+
 import { formatNumber } from '@/core/units/format';
 import type { Layer } from '@/types/drawing.types';
 
@@ -15,6 +17,13 @@ export const printable = (name: string): string =>
     .replace(HALF_CHARACTER, '$1')
     .normalize('NFC')
     .trim();
+
+/** A leading dot hides a file, and Android refuses these three marks in a file's URI. */
+const UNSHAREABLE = /^\.+|[[\]^]/g;
+
+export const fileStemOf = (name: string): string =>
+  sanitize(printable(name).replace(UNSHAREABLE, ''), { replacement: '-' }).replace(/^-$/, '') ||
+  'Ambit';
 
 const ROLE_NAMES = { area: 'Area', cutout: 'Cut-out', ruler: 'Ruler' } as const;
 

@@ -44,7 +44,7 @@ export function useBoundaryImport(existing: readonly Layer[]): BoundaryImport {
 
   async function read(source: string | Uint8Array, refuse: (reason: string) => void) {
     await showProgress();
-    const { readBoundaries } = await import('@/core/exchange/reading/readBoundaries');
+    const { readBoundaries } = await import('@/core/exchange/textFormats');
     const found = await readBoundaries(source, ask);
     if (!found.ok) return refuse(found.reason);
     const { shapes, skipped } = found.value;

@@ -1,7 +1,10 @@
+import { polygonContains } from 'd3-polygon';
+
+import { describeLayer } from '@/core/drawing/describeLayer';
 import { segmentEnds, segmentLength, segmentMiddle } from '@/core/geometry/sampling';
 import { distanceBetween } from '@/core/geometry/vectors';
 import { surfaceOf } from '@/core/surfaces/surfaceOf';
-import { formatArea, formatLength } from '@/core/units/format';
+import { formatLength } from '@/core/units/format';
 import { leadingUnit } from '@/core/units/projectUnits';
 import { palette } from '@/theme';
 import type { Box, Point } from '@/types/geometry.types';
@@ -70,6 +73,14 @@ function createLabeller({ area, point }: Easel) {
   return { marks, place };
 }
 
+/** Places above and below a shape's anchor that are still inside it. */
+function otherSpots({ anchor, box, points }: PlanShape): Point[] {
+  const ring = points.map(({ x, y }): [number, number] => [x, y]);
+  return [-0.2, 0.2, -0.3, 0.3]
+    .map((part) => ({ x: anchor.x, y: anchor.y + part * sizeOf(box).height }))
+    .filter(({ x, y }) => polygonContains(ring, [x, y]));
+}
+
 /** Each shape gets as much as there is room for: its name and figure, its name, or its number. */
 export function labelMarks(plan: Plan, easel: Easel, notation: Notation): TextMark[] {
   const { project, shapes, flatten } = plan;
@@ -79,21 +90,23 @@ export function labelMarks(plan: Plan, easel: Easel, notation: Notation): TextMa
   const unit = leadingUnit(project, notation);
   const lengthOf = (metres: number): string => formatLength(metres, unit, notation.decimalMark);
 
-  function wordsFor({ row: { layer, net, gross, perimeter }, box }: PlanShape) {
+  function wordsFor({ row, box }: PlanShape) {
     const { width, height } = sizeOf(box);
-    const name = wrapText(printable(layer.name), NAME_SIZE, WIDEST_LABEL);
-    const figure = layer.closed
-      ? formatArea(layer.role === 'cutout' ? gross : net, unit, notation.decimalMark)
-      : lengthOf(perimeter);
+    const name = wrapText(printable(row.layer.name), NAME_SIZE, WIDEST_LABEL);
+    const figure = describeLayer(row.layer, row, unit, notation.decimalMark);
     const room = { width: width * scale, height: height * scale };
     return { name, full: surface.hasScale ? [...name, figure] : name, room };
   }
 
   const isSparse = shapes.length <= FEW;
-  const cramped = shapes.filter((shape) => {
+  // Small shapes choose first: a large one has other spots.
+  const bySize = [...shapes].sort((a, b) => a.row.gross - b.row.gross);
+  const cramped = bySize.filter((shape) => {
     const { full, room } = wordsFor(shape);
     const isFree = isSparse && !shape.row.layer.closed;
-    return !place(full, NAME_SIZE, toSheet(shape.anchor), isFree ? undefined : room);
+    const placeAt = (spot: Point): boolean =>
+      place(full, NAME_SIZE, toSheet(spot), isFree ? undefined : room);
+    return !placeAt(shape.anchor) && !(isSparse && otherSpots(shape).some(placeAt));
   });
 
   for (const shape of cramped) {

@@ -67,8 +67,10 @@ const HATCH_GAP = 7;
 
 function hatchPath({ minX, minY, maxX, maxY }: Box, gap: number): string {
   const rise = maxY - minY;
+  // On one grid for the whole sheet, so that the lines of overlapping cut-outs coincide.
+  const first = Math.ceil((minX + minY) / gap) * gap - minY;
   return Array.from({ length: Math.ceil((maxX - minX + rise) / gap) }, (_, index) => {
-    const x = minX + (index + 0.5) * gap;
+    const x = first + index * gap;
     return linePath({ x, y: minY }, { x: x - rise, y: maxY });
   }).join('');
 }

@@ -102,7 +102,8 @@ export async function createTypesetter(
   const isForeign = ({ text }: Words): boolean =>
     [...text].some((letter) => !known.has(letter) && !/[⁻⁰⁵-⁹]/.test(letter));
   const foreign = [...new Map(marks.filter(isForeign).map((mark) => [keyOf(mark), mark])).values()];
-  const pictures = foreign.length > 0 ? await paintWords(foreign, PAINTED_SIZE) : [];
+  const lines = foreign.map((mark) => ({ text: mark.text, color: mark.color, bold: mark.bold }));
+  const pictures = lines.length > 0 ? await paintWords(lines, PAINTED_SIZE) : [];
 
   const letterings = new Map<string, Lettering>();
   for (const [index, { png, ...pixels }] of pictures.entries()) {

@@ -4,13 +4,14 @@ import { resultsOf } from '@/core/results/resultsOf';
 import { areaFigure, inOneLine, lengthFigure, NEEDS_SCALE } from '@/core/results/wording';
 import { leadingUnit } from '@/core/units/projectUnits';
 import { palette } from '@/theme';
+import type { Ground, Project } from '@/types/drawing.types';
 import type { ExportJob } from '@/types/exchange.types';
 import type { Figure, Results } from '@/types/figures.types';
 import type { Box, Size } from '@/types/geometry.types';
 import type { Mark, Sheet } from '@/types/pixels.types';
 import type { Notation } from '@/types/units.types';
 
-import { boxAt, longSide, sizeOf } from '../markup/frames';
+import { longSide, sizeOf } from '../markup/frames';
 import { wrapText } from '../markup/marks';
 import { easelFor, frameWithPicture, markUp, pictureOn } from '../markup/markUp';
 import { planOf } from '../markup/planOf';
@@ -37,16 +38,24 @@ const LETTER = { width: 612, height: 792 };
 const GAP = 10;
 /** The drawing shrinks this far to keep the tables on its page. */
 const LOWEST_DRAWING = 300;
+const LOWEST_TABLE = 160;
 
 /** How far around the shapes the picture is shown, as a part of their size. */
 const PICTURE_REACH = 0.35;
 /** About 300 dots to the inch. */
 const BACKDROP_PIXELS = 2100;
 
+/** A map project keeps the last place that was looked at, which may be far from its shapes. */
+function siteOf(project: Project): Ground {
+  const corner = project.layers.find(({ vertices }) => vertices.length > 0)?.vertices[0];
+  if (project.source === 'image' || !corner || !('lat' in corner)) return project;
+  return { source: 'map', map: { ...project.map, centerLat: corner.lat, centerLng: corner.lng } };
+}
+
 function addBanner(flow: PageFlow, { project, notation, madeAt }: ExportJob): void {
   const { width } = flow;
   const title = wrapText(project.name, TEXT_SIZES.title, width);
-  const ground = describeGround(project, notation.decimalMark).join(' · ');
+  const ground = describeGround(siteOf(project), notation.decimalMark).join(' · ');
   const details = wrapText(ground, TEXT_SIZES.body, width);
   const height = 56 + (2 * title.length + details.length) * LINE;
   flow.box(-MARGIN, 0, { width: flow.paper.width, height }, { fill: palette.navy });
@@ -100,15 +109,15 @@ function addChips(flow: PageFlow, figures: readonly Figure[]): void {
 
 function addDrawing(flow: PageFlow, height: number, { project, notation }: ExportJob) {
   const plan = planOf(project);
-  const frame = frameWithPicture(plan, PICTURE_REACH);
-  const whole = sizeOf(frame);
+  const wanted = frameWithPicture(plan, PICTURE_REACH);
+  const whole = sizeOf(wanted);
   const scale = Math.min(flow.width / whole.width, (height - LEGEND_HEIGHT) / whole.height);
-  const corner = { x: MARGIN + (flow.width - whole.width * scale) / 2, y: flow.top };
-  const easel = easelFor(frame, scale, corner);
+  const slack = (flow.width / scale - whole.width) / 2;
+  const frame = { ...wanted, minX: wanted.minX - slack, maxX: wanted.maxX + slack };
+  const easel = { ...easelFor(frame, scale, { x: MARGIN, y: flow.top }), point: 1 };
+  for (const mark of markUp(plan, easel, notation)) flow.add(mark);
 
-  const size = { width: flow.width, height: whole.height * scale };
-  const area = boxAt({ x: MARGIN, y: flow.top }, size);
-  for (const mark of markUp(plan, { ...easel, area, point: 1 }, notation)) flow.add(mark);
+  const size = sizeOf(easel.area);
   const border = { stroke: palette.stage, strokeWidth: 0.75 };
   flow.box(0, 0, size, border);
   flow.box(0, size.height, { ...size, height: LEGEND_HEIGHT }, border);
@@ -166,6 +175,7 @@ export function layOutReport(job: ExportJob): Report {
   addFigures(rehearsal, results, notation);
   const spare = flow.room - rehearsal.top - 1;
   const backdrop = addDrawing(flow, spare >= LOWEST_DRAWING ? spare : flow.room, job);
+  flow.turnFor(Math.min(rehearsal.top, LOWEST_TABLE));
   addFigures(flow, results, notation);
   addFooters(flow, project.name);
   return { paper, pages: flow.pages, backdrop };

@@ -1,0 +1,26 @@
+import { createPhoneExchangeServices } from '@/services/exchange/phoneExchangeServices';
+
+import { baseServices } from '../support/baseServices';
+import { ENCODINGS, imported } from '../support/boundaries';
+
+jest.mock('expo-asset', () => ({
+  Asset: { loadAsync: async (ids) => ids.map((_, at) => ({ localUri: `file:///font-${at}.ttf` })) },
+}));
+jest.mock('expo-file-system', () => ({
+  File: jest.fn((uri) => ({ bytes: async () => `bytes of ${uri}` })),
+}));
+
+const services = createPhoneExchangeServices(baseServices());
+
+test.each(Object.entries(ENCODINGS))('a phone reads a table saved as %s', async (_, encode) => {
+  const name = 'Zoë’s plot – 5 €';
+  const rows = ['51,5;0', '51,6;0', '51,6;0,1'].map((place) => `${name};${place}`);
+  expect((await imported(encode(['name;lat;lng', ...rows].join('\r\n')))).names).toEqual([name]);
+});
+
+test("the report's fonts are read from the app's own files", async () => {
+  expect(await services.readReportFonts()).toEqual({
+    regular: 'bytes of file:///font-0.ttf',
+    bold: 'bytes of file:///font-1.ttf',
+  });
+});
