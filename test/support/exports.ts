@@ -2,11 +2,25 @@ import { parseXml, XmlElement } from '@rgrove/parse-xml';
 import { readFile } from 'node:fs/promises';
 import sharp from 'sharp';
 
-import { exportFile, type Extension } from '@/core/exchange/exportFormats';
+import type { Extension } from '@/core/exchange/exportFormats';
+import { writeCsv, writeGeoJson, writeKml, writeSvg } from '@/core/exchange/textFormats';
+import { writeDxf } from '@/core/exchange/writing/writeDxf';
+import { writePdf } from '@/core/exchange/writing/writePdf';
+import { writePng } from '@/core/exchange/writing/writePng';
 import type { Project } from '@/types/drawing.types';
 import type { ExportJob } from '@/types/exchange.types';
 
 export const AWKWARD_NAMES = ['=1+1', '<b>"A" & \'B\'</b>, C; ]]>', 'Pré Κήπος Сад', '庭 حديقة 🐟'];
+
+const WRITERS = {
+  pdf: writePdf,
+  csv: writeCsv,
+  png: writePng,
+  svg: writeSvg,
+  dxf: writeDxf,
+  geojson: writeGeoJson,
+  kml: writeKml,
+};
 
 const font = (weight: string) =>
   readFile(require.resolve(`@expo-google-fonts/roboto-slab/${weight}/RobotoSlab_${weight}.ttf`));
@@ -18,7 +32,7 @@ const bytesOf = async (buffer: Promise<Buffer>) => new Uint8Array(await buffer);
 
 /** Exports with the real fonts. Blank pictures stand in for what a canvas would paint. */
 export const exported = (extension: Extension, project: Project, rest: Partial<ExportJob> = {}) =>
-  exportFile(extension, {
+  WRITERS[extension]({
     project,
     notation: { metric: 'm', imperial: 'ft', decimalMark: '.' },
     madeAt: new Date(2027, 2, 14, 12),
@@ -39,7 +53,7 @@ export const exported = (extension: Extension, project: Project, rest: Partial<E
   });
 
 export const exportedText = async (...job: Parameters<typeof exported>) =>
-  Buffer.from((await exported(...job)).bytes).toString();
+  Buffer.from(await exported(...job)).toString();
 
 /** Every element of this name, found by a strict XML parser that the app does not use. */
 export function elementsIn(xml: string | XmlElement, name: string): XmlElement[] {

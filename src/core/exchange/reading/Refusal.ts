@@ -15,6 +15,12 @@ export function limitVertices(count: number): void {
   throw new Refusal(`It has more than ${most} vertices. Simplify it or split it up.`);
 }
 
+/** Room for headings, and for each shape's repeated first corner. */
+const ENTRIES_PER_VERTEX = 1.5;
+
+/** Stops early at a count of rows or elements that cannot come within the vertex limit. */
+export const limitListed = (count: number): void => limitVertices(count / ENTRIES_PER_VERTEX);
+
 const QUOTED_LENGTH = 40;
 
 export const quote = (text: string): string =>

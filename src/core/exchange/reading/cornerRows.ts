@@ -2,7 +2,7 @@ import { parse } from 'papaparse';
 
 import type { Angle, Axis } from '@/core/parsing/readAngles';
 
-import { limitVertices, quote, Refusal } from './Refusal';
+import { limitListed, quote, Refusal } from './Refusal';
 
 export interface CornerRow {
   line: number;
@@ -34,11 +34,6 @@ export const UNNAMED = '\n';
 
 export const DELIMITERS = ['\t', ';', '|', ',', ' '];
 
-/** Room for titles, headers and each shape's repeated first corner, above the vertex limit. */
-const ROWS_PER_VERTEX = 2;
-
-export const limitRows = (count: number): void => limitVertices(count / ROWS_PER_VERTEX);
-
 /** The rows that hold anything, with their cells trimmed. */
 export function splitRows(text: string, delimiter: string): TextRow[] {
   const rows: TextRow[] = [];
@@ -49,7 +44,7 @@ export function splitRows(text: string, delimiter: string): TextRow[] {
     step({ data }) {
       const cells = (delimiter === ' ' ? data.filter(Boolean) : data).map((cell) => cell.trim());
       line++;
-      if (cells.some(Boolean)) limitRows(rows.push({ line, cells }));
+      if (cells.some(Boolean)) limitListed(rows.push({ line, cells }));
       for (const cell of data) if (cell.includes('\n')) line += cell.split('\n').length - 1;
     },
   });

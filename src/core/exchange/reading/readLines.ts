@@ -5,12 +5,11 @@ import {
   DELIMITERS,
   isSummary,
   splitRows,
-  limitRows,
   UNNAMED,
   unreadableLine,
   type CornerRows,
 } from './cornerRows';
-import { Refusal } from './Refusal';
+import { limitListed, Refusal } from './Refusal';
 
 type Pair = [Angle, Angle];
 
@@ -43,7 +42,7 @@ function cornersOn(text: string): { pairs: Pair[]; label: string } | null {
   for (const separator of BETWEEN_CORNERS) {
     const parts = text.split(separator).filter((part) => part.trim() !== '');
     if (parts.length < 2 || !readAnglePair(parts[0])) continue;
-    limitRows(parts.length);
+    limitListed(parts.length);
     const pairs = parts.map(readAnglePair);
     if (pairs.every((each) => each !== null)) return { pairs, label: '' };
   }
@@ -75,12 +74,12 @@ function readFreely(text: string, countsGaps: boolean): CornerRows | Refusal {
     if (!corners && isMeantAsCorner(trimmed)) return unreadableLine(line, trimmed);
     if (!corners || isSummary([corners.label])) {
       section = trimmed.replace(/:$/, '');
-      limitRows(list.notes.push({ line, text: section }));
+      limitListed(list.notes.push({ line, text: section }));
       continue;
     }
     const tags = [corners.label, section, `${UNNAMED}${gaps}`];
     for (const pair of corners.pairs) list.rows.push({ line, pair, tags });
-    limitRows(list.rows.length);
+    limitListed(list.rows.length);
   }
   return list;
 }

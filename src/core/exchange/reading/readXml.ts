@@ -3,7 +3,7 @@ import type { Feature, Geometry } from 'geojson';
 
 import { readGpx } from './readGpx';
 import { readKml } from './readKml';
-import { limitVertices, quote, Refusal } from './Refusal';
+import { limitListed, quote, Refusal } from './Refusal';
 
 /** Each of these elements holds at least one vertex. */
 const PLACED_ELEMENT = /<(?:trkpt|rtept|wpt|coordinates|gx:coord)\b/g;
@@ -21,7 +21,7 @@ function parseXml(text: string): Document {
 export function readXml(text: string): Feature<Geometry | null>[] {
   // togeojson knows elements by their bare names, and some tools write <kml:Placemark>.
   const bare = text.replace(/(<\/?)(?:kml|gpx|ns\d+):/g, '$1');
-  limitVertices(bare.match(PLACED_ELEMENT)?.length ?? 0);
+  limitListed(bare.match(PLACED_ELEMENT)?.length ?? 0);
   const document = parseXml(bare);
   const root = document.documentElement?.tagName ?? '';
   if (root === 'gpx') return readGpx(document);

@@ -1,0 +1,10 @@
+// Hermes has no Buffer. Seeing Node's, the decoder would take Expo's UTF-8-only one for Node's too.
+jest.mock('@exodus/bytes/encoding-lite.js', () => {
+  const nodeBuffer = Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  try {
+    return jest.requireActual('@exodus/bytes/encoding-lite.js');
+  } finally {
+    globalThis.Buffer = nodeBuffer;
+  }
+});
