@@ -4,8 +4,10 @@ import { traceLayer } from '@/core/geometry/sampling';
 import { longitudeNear } from '@/core/geometry/sphere';
 import { distanceBetween } from '@/core/geometry/vectors';
 import { polygonsOf } from '@/core/measure/netOutlines';
-import { outlineOf, spaceOf } from '@/core/measure/outline';
+import { outlineOf } from '@/core/measure/outline';
+import { fillRing } from '@/core/measure/regions';
 import { remember } from '@/core/measure/remember';
+import { SPHERE_SPACE } from '@/core/measure/sphereSpace';
 import { DOT_SPACING } from '@/core/stage/outlineRuns';
 import type { Layer } from '@/types/drawing.types';
 import type { LatLng, Surface } from '@/types/geometry.types';
@@ -32,12 +34,13 @@ function describeOutline(surface: Surface, layer: Layer): Feature[] {
   // A ring around a pole ends a whole turn from its start, and encloses nothing on a flat map.
   if (!layer.closed || line[0][0] !== line[line.length - 1][0]) return [unfilled];
 
-  const { region, crossings } = outlineOf(surface, layer);
-  if (!region) return [unfilled];
+  const { region, crossings, checked } = outlineOf(surface, layer);
+  if (!region || !checked) return [unfilled];
   const filling = layer.role === 'cutout' ? 'hatch' : 'tint';
   if (crossings.length === 0) return [feature(filling, { type: 'Polygon', coordinates: [line] })];
   // MapLibre fills a ring that crosses itself wrongly, and drops one whose lobes cancel out.
-  const coordinates = polygonsOf(spaceOf(surface), region).map((rings) =>
+  const lobes = fillRing(SPHERE_SPACE, checked.ring);
+  const coordinates = (lobes ? polygonsOf(SPHERE_SPACE, lobes) : []).map((rings) =>
     rings.map((ring) => lineThrough(ring as LatLng[], true)),
   );
   return [unfilled, feature(filling, { type: 'MultiPolygon', coordinates })];

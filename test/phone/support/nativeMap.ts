@@ -15,4 +15,4 @@ TurboModuleRegistry.getEnforcing = (name) =>
   name.startsWith('MLRN') ? (nativeMap[name] ?? {}) : getEnforcing(name);
 
 // The preset's stand-in returns nothing, and the library reads the result.
-Image.resolveAssetSource.mockReturnValue({ uri: 'asset', scale: 1 });
+Image.resolveAssetSource = () => ({ uri: 'asset', scale: 1 });
