@@ -33,6 +33,14 @@ const isSegment = (segment: Segment, isPosition: PositionCheck): boolean =>
     ? segment.kind === 'curve' && isPosition(segment.control)
     : segment.kind === 'line');
 
+// Each save is checked, and an edit leaves most lists as they were.
+const soundLists = new WeakSet<unknown[]>();
+
+function isListOf<Item>(list: Item[], isItem: (item: Item) => boolean): boolean {
+  if (!soundLists.has(list) && list.every(isItem)) soundLists.add(list);
+  return soundLists.has(list);
+}
+
 function isLayer(layer: LayerRecord, isPosition: PositionCheck): boolean {
   const { vertices, segments, closed } = layer;
   return (
@@ -43,8 +51,8 @@ function isLayer(layer: LayerRecord, isPosition: PositionCheck): boolean {
     [layer.cutFromId, layer.materialId].every(isLink) &&
     (!closed || vertices.length >= 3) &&
     segments.length === (closed ? vertices.length : Math.max(0, vertices.length - 1)) &&
-    vertices.every((vertex) => isText(vertex.id) && isPosition(vertex)) &&
-    segments.every((segment) => isSegment(segment, isPosition))
+    isListOf(vertices, (vertex) => isText(vertex.id) && isPosition(vertex)) &&
+    isListOf(segments, (segment) => isSegment(segment, isPosition))
   );
 }
 

@@ -112,10 +112,6 @@ export function packChunks(value: object, stored: Chunk | null, newId: () => str
         ? packList(part, tally)
         : packFields(part as Record<string, unknown>, tally);
     }
-    // JSON would write null for it, and so replace a good project with one that cannot be read.
-    if (typeof part === 'number' && !Number.isFinite(part)) {
-      throw new RangeError(`${part} cannot be stored`);
-    }
     tally.size += typeof part === 'string' ? part.length + PUNCTUATION_SIZE : NUMBER_SIZE;
     return part;
   }

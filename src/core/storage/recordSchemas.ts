@@ -1,6 +1,7 @@
 import { array, boolean, number, object, string } from 'yup';
 
 import { IMPERIAL_UNITS, LENGTH_UNITS, METRIC_UNITS } from '@/constants/units';
+import { QUANTITY_UNITS } from '@/core/materials/quantityUnits';
 
 const LARGEST = 1e50;
 
@@ -11,7 +12,15 @@ const moment = text.test((value) => !Number.isNaN(Date.parse(value)));
 const point = object({ x: amount, y: amount }).required();
 const picture = object({ localUri: text, widthPx: positive, heightPx: positive }).required();
 
-const material = object({ id: text, name: text }).required();
+const material = object({
+  id: text,
+  name: text,
+  wastePercent: amount.min(0),
+  depth: positive.nullable(),
+  unit: text.oneOf(Object.keys(QUANTITY_UNITS)),
+  packSize: positive.nullable(),
+  price: amount.min(0).nullable(),
+}).required();
 
 export const projectSchema = object({
   // It becomes part of a storage key, and a key of plain objects.
@@ -28,6 +37,24 @@ export const projectSchema = object({
   .required()
   .strict();
 
+export const scaleSchema = object({
+  method: text.oneOf(['line', 'printed', 'pixel', 'straighten']),
+  p1: point,
+  p2: point,
+  knownLength: positive,
+  unit: text.oneOf(LENGTH_UNITS),
+  metersPerPixel: positive,
+})
+  .defined()
+  .nullable()
+  .strict();
+
+const straightening = object({
+  original: picture,
+  originalScale: scaleSchema,
+  fromOriginal: array(amount).required().length(9),
+});
+
 export const imageSchema = picture
   .shape({
     mime: text.oneOf(['png', 'jpeg', 'gif', 'pdf']),
@@ -35,7 +62,7 @@ export const imageSchema = picture
     pdfUri: text.nullable(),
     pageSize: object({ width: positive, height: positive }).defined().nullable(),
     reduction: positive,
-    straightening: object({ original: picture }).defined().nullable(),
+    straightening: straightening.defined().nullable(),
   })
   .strict();
 
@@ -47,18 +74,6 @@ export const mapSchema = object({
   formattedAddress: text.nullable(),
 })
   .required()
-  .strict();
-
-export const scaleSchema = object({
-  method: text.oneOf(['line', 'printed', 'pixel', 'straighten']),
-  p1: point,
-  p2: point,
-  knownLength: positive,
-  unit: text.oneOf(LENGTH_UNITS),
-  metersPerPixel: positive,
-})
-  .defined()
-  .nullable()
   .strict();
 
 /** A missing preference takes its default. */

@@ -22,6 +22,7 @@ function layerOfRecord(record: LayerRecord): Layer {
   return layer;
 }
 
+/** Throws for work that could not be read back, which must never replace a good save. */
 export function toRecords({ project, history }: ProjectWork): ProjectRecords {
   const { layers, image, map, scale, ...head } = {
     image: null,
@@ -30,14 +31,14 @@ export function toRecords({ project, history }: ProjectWork): ProjectRecords {
     ...project,
   };
   const projectId = project.id;
-  return {
+  return checkRecords({
     project: { ...head, layerIds: layers.map(({ id }) => id) },
     imageSource: image && { projectId, ...image },
     mapSource: map && { projectId, ...map },
     scale: scale && { projectId, ...scale },
     layers: layers.map((layer, order) => recordOfLayer(layer, projectId, order)),
     undo: history,
-  };
+  } satisfies ProjectRecords);
 }
 
 function unlinked(record: { projectId: string } | null): object | null {

@@ -1,5 +1,6 @@
 import sanitize from 'sanitize-filename';
 
+import { createBackupWriter, type BackupWriter } from '@/core/backup/createBackupWriter';
 import type { AppThunk } from '@/store/createAppStore';
 import { selectOpenProject } from '@/store/editor/editorSelectors';
 import { loadWork } from '@/store/persistence/loadWork';
@@ -43,11 +44,10 @@ const contentsOf =
 export const backUp =
   (scope: BackupScope, onProgress?: (fraction: number) => void): AppThunk<Promise<BackupReport>> =>
   async (dispatch, _, { device, files, shareFile }) => {
-    const { createBackupWriter } = await import('@/core/backup');
     const { title, readers } = await dispatch(contentsOf(scope));
     const stem = `${sanitize(title)} backup ${device.now().toISOString().slice(0, 10)}`.trim();
     const report = { projectCount: 0, fileCount: 0, unreadCount: 0, withoutPictureCount: 0 };
-    let writer: ReturnType<typeof createBackupWriter> | null = null;
+    let writer: BackupWriter | null = null;
 
     for (const [at, read] of readers.entries()) {
       const project = await read().catch(() => null);

@@ -1,4 +1,4 @@
-import type { Backup } from '@/core/backup/readBackup';
+import { readBackup, type Backup } from '@/core/backup/readBackup';
 import { fitName } from '@/core/parsing/parseName';
 import { filesOf, renameFiles } from '@/core/storage/fileNames';
 import { idOfManifestKey, manifestKey, MANIFESTS } from '@/core/storage/keys';
@@ -79,7 +79,6 @@ const addProjects =
 export const restoreBackup =
   (file: PickedFile, ownerId: string): AppThunk<Promise<Parsed<RestoreReport>>> =>
   async (dispatch) => {
-    const { readBackup } = await import('@/core/backup');
     const backup = await readBackup(file);
     if (!backup.ok) return backup;
 

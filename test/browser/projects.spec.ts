@@ -1,0 +1,97 @@
+import { expect, test } from './support/backend';
+import { openMapAt } from './support/maps';
+import { shownPicture, upload } from './support/pictures';
+import { drawRoom, expectSaved, projectCards, storedKeys } from './support/saved';
+import { TRIAL_PX } from './support/trial';
+
+test.beforeEach(async ({ person, backend }) => {
+  await backend.signIn(person);
+  await drawRoom(person);
+  await expectSaved(person.page);
+});
+
+test('a project, its picture and its undo stack outlast a reload and a sign-out', async ({
+  person,
+  page,
+  backend,
+}) => {
+  await page.reload();
+  await expect(projectCards(person)).toContainText(/Untitled2 m² · 21.53 ft².*Last opened/);
+  await person.press('Menu', 'Sign out');
+  await backend.signIn(person, 'bob@ambit.test');
+  await expect(page.getByText('No projects yet')).toBeVisible();
+  await person.press('Menu', 'Sign out');
+  await backend.signIn(person);
+
+  await projectCards(person).tap();
+  await expect(page.getByTestId('total-area')).toContainText('2 m²');
+  expect((await shownPicture(page)).width).toBe(TRIAL_PX);
+  await person.press('Undo');
+  await expect(person.button('Close')).toBeVisible();
+  await person.press('Redo');
+  await expect(page.getByTestId('total-area')).toContainText('2 m²');
+});
+
+test('check 11: swiping a project away and confirming leaves "No projects yet"', async ({
+  person,
+  page,
+}) => {
+  await person.press('Back');
+  const swipe = async () => {
+    await projectCards(person).tap({ trial: true });
+    const { y, height } = (await projectCards(person).boundingBox())!;
+    await person.slide([[300, y + height / 2]], [[100, y + height / 2]], { steps: 10 });
+  };
+  await swipe();
+  await person.press('Cancel');
+  expect(await storedKeys(page)).toHaveLength(3);
+  await swipe();
+  await person.press('Delete');
+  await expect(page.getByText('No projects yet')).toBeVisible();
+  await expect.poll(() => storedKeys(page)).toEqual([]);
+});
+
+test('projects are renamed, duplicated, searched and deleted from the list', async ({
+  person,
+  page,
+}) => {
+  await person.press('Back', 'More for Untitled', 'Rename');
+  await person.type('Name', 'Küche');
+  await person.press('Save', 'New project');
+  await openMapAt(person, '51.5, -0.12');
+  await person.press('Back', 'More for Küche', 'Duplicate');
+  await expect(projectCards(person)).toHaveText([
+    /Küche copy/,
+    /Untitled.*Last opened/,
+    /Küche2 m²/,
+  ]);
+
+  await person.type('Search by name', 'KUCHE');
+  await person.press('More for Küche', 'Delete', 'Delete');
+  await expect(projectCards(person)).toHaveText([/Küche copy/]);
+  await projectCards(person).tap();
+  expect((await shownPicture(page)).width).toBe(TRIAL_PX);
+});
+
+test('a backup brings a deleted project back, and a damaged one changes nothing', async ({
+  person,
+  page,
+}) => {
+  const downloading = page.waitForEvent('download');
+  await person.press('Back', 'Menu', 'Settings', 'Back up all projects');
+  const download = await downloading;
+  expect(download.suggestedFilename()).toMatch(/^Ambit backup [\d-]{10}\.zip$/);
+  const zip = Buffer.concat(await (await download.createReadStream()).toArray());
+  await person.press('Back', 'More for Untitled', 'Delete', 'Delete', 'Menu', 'Settings');
+
+  await person.pick('Restore a backup', upload('a.zip', 'application/zip', zip.subarray(0, -99)));
+  await expect(page.getByText(/This backup is damaged/)).toBeVisible();
+  expect(await storedKeys(page)).toEqual([]);
+  await person.pick('Restore a backup', upload('a.zip', 'application/zip', zip));
+  await expect(page.getByText('Restored 1 project.')).toBeVisible();
+
+  await person.press('Back');
+  await projectCards(person).tap();
+  await expect(page.getByTestId('total-area')).toContainText('2 m²');
+  expect((await shownPicture(page)).width).toBe(TRIAL_PX);
+});
