@@ -16,6 +16,9 @@ export function createBrowserPictureServices(base: BaseServices): PictureService
     base.files,
     () => new Worker(new URL('./pictureWorker', window.location.href)),
   );
+  // Fetched now, so that a picture still imports after the connection drops.
+  call('wake', undefined).catch(() => null);
+
   return {
     ...createPdfServices(base, createBrowserPdfCaller(base.files)),
     async pickPhoto(origin) {

@@ -25,7 +25,7 @@ async function drawWorkingCopy({ uri, format }: Picked): Promise<Size & { bytes:
   }
 }
 
-const jobs = { drawWorkingCopy };
+const jobs = { drawWorkingCopy, wake: async () => null };
 
 export type PictureJobs = typeof jobs;
 
