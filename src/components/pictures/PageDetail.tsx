@@ -38,7 +38,7 @@ interface PageDetailProps {
   image: ImageSource;
   settled: Signal<Viewport>;
   pointsPerPixel: number;
-  inLoupe?: boolean;
+  inLoupe: boolean;
 }
 
 /** Lies over a PDF page's raster and keeps the part in view sharp. */
@@ -49,22 +49,19 @@ export const PageDetail: React.FC<PageDetailProps> = ({
   inLoupe,
 }) => {
   const { patches, isLocked, handleUnlocked } = usePageDetail(image, settled);
-  const [hasAsked, setAsked] = useState(false);
+  const [isDeclined, setDeclined] = useState(false);
   return (
     <>
       {patches.map((patch) => (
         <Patch key={patch.localUri} patch={patch} pointsPerPixel={pointsPerPixel} />
       ))}
-      {isLocked && !hasAsked && !inLoupe && image.pdfUri !== null && (
+      {isLocked && !isDeclined && !inLoupe && image.pdfUri !== null && (
         <PasswordDialog
           pdfUri={image.pdfUri}
           reason="Enter its password to keep the page sharp when you zoom."
           closeLabel="Not now"
-          onUnlocked={() => {
-            setAsked(true);
-            handleUnlocked();
-          }}
-          onClose={() => setAsked(true)}
+          onUnlocked={handleUnlocked}
+          onClose={() => setDeclined(true)}
         />
       )}
     </>

@@ -18,7 +18,8 @@ export interface DetailState {
 }
 
 export interface PageDetailSource extends Signal<DetailState> {
-  refresh(): void;
+  /** Draws again once the PDF has been given its password. */
+  resume(): void;
 }
 
 const NO_DETAIL: DetailState = { patches: [], isLocked: false };
@@ -64,11 +65,14 @@ export function createPageDetail(
 
   function refresh(): void {
     stop();
-    timer = setTimeout(draw, STILL_MS);
+    if (!state.get().isLocked) timer = setTimeout(draw, STILL_MS);
   }
 
   return {
-    refresh,
+    resume() {
+      publish(NO_DETAIL);
+      refresh();
+    },
     get: state.get,
     subscribe(listener) {
       const unsubscribe = state.subscribe(listener);

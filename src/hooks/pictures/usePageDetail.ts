@@ -16,5 +16,5 @@ export function usePageDetail(
   settled: Signal<Viewport>,
 ): DetailState & { handleUnlocked: () => void } {
   const detail = sharedDetail(useServices(), image, settled);
-  return { ...useSignal(detail), handleUnlocked: detail.refresh };
+  return { ...useSignal(detail), handleUnlocked: detail.resume };
 }

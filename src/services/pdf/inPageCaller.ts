@@ -6,14 +6,17 @@ import type { FileStore } from '@/types/files.types';
 import { withPdfData } from './pdfData';
 import { pdfJobs, type PdfJobs } from './pdfJobs';
 
-// Both parsing and drawing stay off the main thread. `metro.config.js` puts the files here.
-GlobalWorkerOptions.workerSrc = '/vendor/pdf.worker.mjs';
+// Drawing stays off the main thread too, so a finger is never held up by a redraw.
 GlobalWorkerOptions.rendererSrc = '/vendor/pdf.renderer.mjs';
 
 const download = async (uri: string): Promise<Uint8Array> =>
   new Uint8Array(await (await fetch(uri)).arrayBuffer());
 
-export const inPageCaller =
-  (files: FileStore): Caller<PdfJobs> =>
-  (name, input, { signal = new AbortController().signal } = {}) =>
-    pdfJobs[name](input as never, { signal, readFile: withPdfData(files.read, download) }) as never;
+export function inPageCaller(
+  files: FileStore,
+  startParser: () => Promise<Worker>,
+): Caller<PdfJobs> {
+  const readFile = withPdfData(files.read, download);
+  return (name, input, { signal = new AbortController().signal } = {}) =>
+    pdfJobs[name](input as never, { signal, readFile, startParser }) as never;
+}

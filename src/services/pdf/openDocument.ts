@@ -8,7 +8,10 @@ import {
 
 import type { Job } from '@/types/bridge.types';
 
-export type PdfJob = Pick<Job, 'signal' | 'readFile'>;
+export interface PdfJob extends Pick<Job, 'signal' | 'readFile'> {
+  /** Gives each document a worker of its own, where there are workers. */
+  startParser?: () => Promise<Worker>;
+}
 
 export interface PdfAccess {
   uri: string;
@@ -22,14 +25,17 @@ export interface PageAccess extends PdfAccess {
 interface OpenDocument extends PdfAccess {
   document: Promise<PDFDocumentProxy>;
   lastPage?: PDFPageProxy;
+  idleTimer?: ReturnType<typeof setTimeout>;
   close(): void;
 }
 
+/** The one on the stage, and one that is being imported over it. */
+const MOST_OPEN = 2;
 const IDLE_MS = 3 * 60_000;
 const CLOSING_MS = 1000;
 const DATA_FOLDERS = { cMapUrl: 'cmaps', standardFontDataUrl: 'standard_fonts', wasmUrl: 'wasm' };
 
-function load({ uri, password }: PdfAccess, { readFile }: PdfJob): OpenDocument {
+function load({ uri, password }: PdfAccess, { readFile, startParser }: PdfJob): OpenDocument {
   // Without its decoders, pdf.js draws a scanned page blank and reports nothing.
   class BinaryDataFactory {
     fetch(wanted: { kind: keyof typeof DATA_FOLDERS; filename: string }): Promise<Uint8Array> {
@@ -37,40 +43,54 @@ function load({ uri, password }: PdfAccess, { readFile }: PdfJob): OpenDocument 
     }
   }
   const verbosity = VerbosityLevel.ERRORS;
-  const worker = PDFWorker.create({ verbosity });
-  const loading = readFile(uri).then((data) =>
-    getDocument({ data, password, worker, verbosity, BinaryDataFactory, useWorkerFetch: false }),
-  );
+  const starting = Promise.resolve(startParser?.());
+  const loading = Promise.all([readFile(uri), starting]).then(([data, port]) => {
+    const worker = PDFWorker.create({ port, verbosity });
+    return getDocument({
+      data,
+      password,
+      worker,
+      verbosity,
+      BinaryDataFactory,
+      useWorkerFetch: false,
+    });
+  });
   return {
     uri,
     password,
     document: loading.then((task) => task.promise),
     close() {
-      void Promise.allSettled([loading.then((task) => task.destroy())]);
-      // A worker that is stuck in a bad file never answers, so its answer is not waited for.
-      setTimeout(() => worker.destroy(), CLOSING_MS);
+      loading.then((task) => task.destroy()).catch(() => null);
+      // A parser that is stuck in a bad file never answers, so its answer is not waited for.
+      setTimeout(
+        () => starting.then((parser) => parser?.terminate()).catch(() => null),
+        CLOSING_MS,
+      );
     },
   };
 }
 
-let current: OpenDocument | undefined;
-let idleTimer: ReturnType<typeof setTimeout> | undefined;
+/** The one used longest ago is first. */
+const documents = new Set<OpenDocument>();
 
-function closeCurrent(): void {
-  current?.close();
-  current = undefined;
+function forget(opened: OpenDocument): void {
+  clearTimeout(opened.idleTimer);
+  if (documents.delete(opened)) opened.close();
 }
 
-/** The last document stays open for a while, because each zoom draws its page again. */
+/** A document stays open for a while, because each zoom draws its page again. */
 export function openDocument(access: PdfAccess, job: PdfJob): OpenDocument {
-  clearTimeout(idleTimer);
-  idleTimer = setTimeout(closeCurrent, IDLE_MS);
-  if (current?.uri === access.uri && current.password === access.password) return current;
+  const opened =
+    [...documents].find(
+      ({ uri, password }) => uri === access.uri && password === access.password,
+    ) ?? load(access, job);
+  documents.delete(opened);
+  [...documents.add(opened)].slice(0, -MOST_OPEN).forEach(forget);
 
-  closeCurrent();
-  const opened = load(access, job);
-  opened.document.catch(() => current === opened && closeCurrent());
-  return (current = opened);
+  clearTimeout(opened.idleTimer);
+  opened.idleTimer = setTimeout(() => forget(opened), IDLE_MS);
+  opened.document.catch(() => forget(opened));
+  return opened;
 }
 
 export async function openPage(access: PageAccess, job: PdfJob): Promise<PDFPageProxy> {
