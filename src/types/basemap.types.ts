@@ -36,7 +36,8 @@ export interface Imagery {
   credit: string;
 }
 
-export type ImageryProblem = 'offline' | 'unkeyed' | 'refused' | 'limited' | 'unreachable';
+export type ImageryProblem =
+  'offline' | 'unkeyed' | 'refused' | 'limited' | 'unreachable' | 'undrawable';
 
 /** A provider of satellite tiles. Both calls reject with an `ImageryFailure`. */
 export interface TileSource {
@@ -52,10 +53,14 @@ export interface ImageryState {
   problem: ImageryProblem | null;
 }
 
-/** The imagery for one view, kept current for as long as anything subscribes. */
-export interface ImageryFeed extends Signal<ImageryState> {
+/** What only the map itself can know about the imagery. */
+export interface MapReports {
   reportTileFailure(): void;
+  reportGraphics(areWorking: boolean): void;
 }
+
+/** The imagery for one view, kept current for as long as anything subscribes. */
+export type ImageryFeed = Signal<ImageryState> & MapReports;
 
 /** Bottom first. */
 export type SceneTier = 'imagery' | 'position' | 'resting' | 'focused';
@@ -80,7 +85,7 @@ export interface SceneViewProps extends BackdropProps {
   scene: readonly ScenePart[];
   /** Shown for as long as the map itself cannot draw. */
   fallback?: React.ReactNode;
-  onTileFailure: () => void;
+  reports: MapReports;
 }
 
 export type FoundPlace = LatLng & Pick<MapSource, 'query' | 'formattedAddress'>;

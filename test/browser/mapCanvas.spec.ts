@@ -127,6 +127,15 @@ test('a refused key has its own notice, and drawing still works', async ({
   expect(tiles.calls('2dtiles')).toEqual([]);
 });
 
+test('without WebGL, a notice says so and shapes are still drawn', async ({ person, page }) => {
+  await page.evaluate(() => void (HTMLCanvasElement.prototype.getContext = () => null));
+  const toPage = await startMapTrial(person, MIDDLE);
+  await expect(page.getByText('No imagery: this browser lacks WebGL')).toBeVisible();
+  await person.tapScreen(...[...PLOT, PLOT[0]].map(toPage));
+  await expect(page.getByTestId('plain-shapes')).toBeVisible();
+  await expectColour(person, toPage(PLOT[1]), ORANGE);
+});
+
 test('after a rate limit and a lapsed token, the imagery returns by itself', async ({
   person,
   page,

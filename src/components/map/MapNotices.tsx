@@ -5,7 +5,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { useServices } from '@/contexts/ServicesContext';
 import { useSignal, useSignalPart } from '@/hooks/useSignal';
-import { palette } from '@/theme';
+import { metrics, palette } from '@/theme';
 import type { ImageryProblem } from '@/types/basemap.types';
 import type { StageView } from '@/types/stage.types';
 
@@ -15,12 +15,13 @@ const NOTICES = {
   refused: 'No imagery: the map key was refused',
   limited: 'Map usage limit reached. Retrying…',
   unreachable: "Can't reach the map. Retrying…",
+  undrawable: 'No imagery: this browser lacks WebGL',
 } as const satisfies Record<ImageryProblem, string>;
 
 const Strip: React.FC<{ view: StageView }> = ({ view }) => {
   const { imagery, problem } = useSignal(useServices().imageryOf(view.settled));
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, imagery && styles.besideRail]}>
       {problem && (
         <View role="alert" style={styles.notice}>
           <Icon
@@ -55,6 +56,8 @@ export const MapNotices: React.FC<{ view: StageView }> = ({ view }) => {
 
 const styles = StyleSheet.create({
   strip: { position: 'absolute', left: 10, right: 6, bottom: 5, gap: 4, pointerEvents: 'none' },
+  // A long credit grows upwards, and nothing may cover it.
+  besideRail: { right: metrics.target + 10 },
   notice: {
     maxWidth: '100%',
     alignSelf: 'center',
@@ -66,12 +69,7 @@ const styles = StyleSheet.create({
     borderRadius: 13,
     backgroundColor: palette.warning,
   },
-  credits: {
-    flexDirection: 'row',
-    alignItems: 'flex-end',
-    justifyContent: 'space-between',
-    gap: 10,
-  },
+  credits: { flexDirection: 'row', flexWrap: 'wrap-reverse', columnGap: 10, rowGap: 1 },
   credit: {
     overflow: 'hidden',
     paddingHorizontal: 4,

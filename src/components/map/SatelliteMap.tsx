@@ -27,11 +27,5 @@ export const SatelliteMap: React.FC<SatelliteMapProps> = ({ shapes = [], ...rest
   const imagery = useMemo(() => imageryParts(state, levelLimit), [state, levelLimit]);
   const marker = useMemo(() => fixParts(fix), [fix]);
 
-  return (
-    <SceneView
-      {...rest}
-      scene={[...imagery, ...shapes, ...marker]}
-      onTileFailure={feed.reportTileFailure}
-    />
-  );
+  return <SceneView {...rest} scene={[...imagery, ...shapes, ...marker]} reports={feed} />;
 };

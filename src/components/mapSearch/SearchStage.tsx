@@ -26,9 +26,21 @@ const Pin: React.FC<{ view: StageView; at: LatLng }> = ({ view, at }) => (
 );
 
 export const SearchStage: React.FC<{ flow: MapSearch }> = ({ flow }) => {
-  const { view, place, myLocation } = flow;
+  const { view, place, myLocation, search } = flow;
+
+  // A touch on the map puts the findings away, and then pans it.
+  const handlePress = (): null => {
+    if (search.outcome.status !== 'searching') search.handleDismiss();
+    return null;
+  };
+
   return (
-    <Stage view={view} Backdrop={SatelliteMap} drawing={place && <Pin view={view} at={place} />}>
+    <Stage
+      view={view}
+      Backdrop={SatelliteMap}
+      onPress={handlePress}
+      drawing={place && <Pin view={view} at={place} />}
+    >
       <MapNotices view={view} />
       <Rail side="right">
         <RailButton label="My location" icon="my-location" onPress={myLocation.handleAsk} />

@@ -59,7 +59,7 @@ export const PhoneSceneView: React.FC<SceneViewProps> = ({
   scene,
   live,
   inLoupe,
-  onTileFailure,
+  reports: { reportTileFailure },
 }) => {
   const camera = useRef<CameraRef>(null);
   const [opening] = useState(() => poseOf(live.get()));
@@ -75,9 +75,9 @@ export const PhoneSceneView: React.FC<SceneViewProps> = ({
 
   useEffect(() => {
     if (inLoupe) return;
-    tileFailureListeners.add(onTileFailure);
-    return () => void tileFailureListeners.delete(onTileFailure);
-  }, [inLoupe, onTileFailure]);
+    tileFailureListeners.add(reportTileFailure);
+    return () => void tileFailureListeners.delete(reportTileFailure);
+  }, [inLoupe, reportTileFailure]);
 
   return (
     <Map

@@ -28,6 +28,7 @@ function createFeed(
   let failures = 0;
   let reloads = 0;
   let hasGaps = false;
+  let hasGraphics = true;
   let subscribers = 0;
   let stops: (() => void)[] = [];
 
@@ -44,6 +45,7 @@ function createFeed(
   async function look(): Promise<void> {
     dropLooks();
     if (!online.get()) return state.set(withProblem(state.get(), 'offline'));
+    if (!hasGraphics) return state.set(withProblem(state.get(), 'undrawable'));
     const thisLook = latestLook;
     const area = areaShownBy(view.get());
     try {
@@ -87,6 +89,11 @@ function createFeed(
         stopListening();
         if (--subscribers === 0) stops.forEach((stop) => stop());
       };
+    },
+    reportGraphics(areWorking) {
+      if (areWorking === hasGraphics) return;
+      hasGraphics = areWorking;
+      lookAfresh();
     },
     reportTileFailure() {
       if (isBackingOff() || reloads >= MOST_RELOADS_PER_VIEW) return;

@@ -2,7 +2,7 @@ import React, { useEffect, useLayoutEffect, useRef, useState } from 'react';
 
 import type { SceneViewProps } from '@/types/basemap.types';
 
-import { loadMapKit } from './loadMapKit';
+import { loadMapKit, type MapKit } from './loadMapKit';
 import { openMap, type ShowScene } from './openMap';
 
 const RETRY_MS = 3000;
@@ -24,7 +24,7 @@ export const BrowserSceneView: React.FC<SceneViewProps> = ({
   live,
   settled,
   inLoupe,
-  onTileFailure,
+  reports,
 }) => {
   const container = useRef<HTMLDivElement>(null);
   const showScene = useRef<ShowScene>(null);
@@ -46,20 +46,25 @@ export const BrowserSceneView: React.FC<SceneViewProps> = ({
       setTimeout(() => isCurrent && setAttempt(attempt + 1), RETRY_MS);
     }
 
-    loadMapKit()
-      .then((kit) => {
-        if (!isCurrent || !container.current) return;
-        const events = { onTileFailure, onReady: handleChange, onLost: handleLost };
+    function handleLoaded(kit: MapKit): void {
+      if (!isCurrent || !container.current) return;
+      const events = { reports, onReady: handleChange, onLost: handleLost };
+      try {
         closeMap = openMap(kit, container.current, { live, settled, inLoupe, ...events });
-      })
-      .catch(handleLost);
+      } catch {
+        handleLost();
+      }
+      if (!inLoupe) reports.reportGraphics(closeMap !== undefined);
+    }
+
+    loadMapKit().then(handleLoaded, handleLost);
 
     return () => {
       isCurrent = false;
       handleChange(null);
       closeMap?.();
     };
-  }, [attempt, live, settled, inLoupe, onTileFailure]);
+  }, [attempt, live, settled, inLoupe, reports]);
 
   useLayoutEffect(() => {
     if (isOpen) showScene.current?.(scene);

@@ -39,7 +39,7 @@ export function openMap(
   container: HTMLElement,
   options: MapOptions,
 ): () => void {
-  const { onReady, onLost, onTileFailure } = options;
+  const { onReady, onLost, reports } = options;
   const map = new Map({
     container,
     style: BASE_STYLE,
@@ -55,7 +55,7 @@ export function openMap(
   const stopFollowing = followViewport(map, options);
   let shown: readonly ScenePart[] = [];
 
-  map.on('error', (event) => 'tile' in event && onTileFailure());
+  map.on('error', (event) => 'tile' in event && reports.reportTileFailure());
   map.on('webglcontextlost', onLost);
   map.on('load', () => {
     map.addImage(HATCH.id, hatch, { pixelRatio: hatch.width / HATCH.points });
