@@ -80,13 +80,13 @@ function createFeed(
   return {
     get: state.get,
     subscribe(listener) {
-      const stopListening = state.subscribe(listener);
+      const unsubscribe = state.subscribe(listener);
       if (subscribers++ === 0) {
         stops = [view.subscribe(handleMove), online.subscribe(lookAfresh), dropLooks];
         lookAfresh();
       }
       return () => {
-        stopListening();
+        unsubscribe();
         if (--subscribers === 0) stops.forEach((stop) => stop());
       };
     },
