@@ -38,9 +38,10 @@ input, button {
   border: 1px solid rgb(255 255 255 / 45%); border-radius: 8px; background: none;
 }
 input, .card { background: rgb(255 255 255 / 10%); }
-input[aria-invalid='true'] { border-color: ${INK.error}; }
 #code { font-size: 1.5rem; letter-spacing: 0.3em; text-align: center; }
 :focus-visible { outline: 2px solid ${INK.sky}; outline-offset: 2px; }
+input:focus-visible { outline-offset: -2px; }
+input[aria-invalid='true'] { border-color: ${INK.error}; outline-color: ${INK.error}; }
 button { cursor: pointer; }
 button:active { opacity: 0.7; }
 .main { color: ${INK.navy}; background: ${INK.action}; border: none; }

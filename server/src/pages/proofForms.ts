@@ -37,7 +37,7 @@ export function codeForm(state: FormState, confirmButton: Markup): Markup {
       <input type="hidden" name="step" value="confirm" />
       ${recipient} ${field('code', 'Code', attributes, problem)} ${confirmButton}
     </form>
-    <p class="quiet">Nothing there? Look in your spam folder, or:</p>
+    <p class="quiet">Nothing there? Check your spam folder.</p>
     <form method="post" action="${action}" class="pair">
       ${recipient}
       <button name="step" value="resend">Resend code</button>

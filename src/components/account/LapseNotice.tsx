@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BackupRow } from '@/components/backup/BackupRow';
+import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { ActionButton, type ActionButtonProps } from '@/components/shared/ActionButton';
 import { Notice } from '@/components/shared/Notice';
 import { useSignIn } from '@/hooks/account/useSignIn';
@@ -21,6 +22,7 @@ export const LapseNotice: React.FC<LapseNoticeProps> = ({ lapse, user }) => {
   const { isSigningIn, handleSignIn } = useSignIn();
   const { handleSignOutAndErase } = useSignOut();
   const [isPutOff, setIsPutOff] = useState(false);
+  const [isConfirming, setIsConfirming] = useState(false);
   if (isPutOff) return null;
 
   const notices: Record<Lapse, { title: string; detail: string; action: ActionButtonProps }> = {
@@ -35,7 +37,7 @@ export const LapseNotice: React.FC<LapseNoticeProps> = ({ lapse, user }) => {
       action: {
         label: 'Remove projects',
         look: 'danger',
-        onPress: () => handleSignOutAndErase(user.id),
+        onPress: () => setIsConfirming(true),
       },
     },
   };
@@ -55,6 +57,15 @@ export const LapseNotice: React.FC<LapseNoticeProps> = ({ lapse, user }) => {
           <ActionButton {...action} style={styles.action} />
         </View>
       </Notice>
+      {isConfirming && (
+        <ConfirmDialog
+          title="Remove this account's projects?"
+          message="This also signs you out. Only a backup can bring them back."
+          confirmLabel="Remove"
+          onConfirm={() => handleSignOutAndErase(user.id)}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
     </ScrollView>
   );
 };

@@ -1,8 +1,11 @@
 import React, { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/shared/ActionButton';
-import { Notice } from '@/components/shared/Notice';
+import { AppText } from '@/components/shared/AppText';
+import { SLOW_SIGN_IN } from '@/hooks/account/reportSignInFailure';
 import { useSignIn } from '@/hooks/account/useSignIn';
+import { palette } from '@/theme';
 
 export const SignInButton: React.FC = () => {
   const [wasSlow, setWasSlow] = useState(false);
@@ -13,11 +16,16 @@ export const SignInButton: React.FC = () => {
     void handleSignIn();
   };
 
-  return wasSlow ? (
-    <Notice title="Sign-in is taking too long" detail="Check your connection and try again.">
-      <ActionButton label="Retry" look="outlined" onPress={handlePress} />
-    </Notice>
-  ) : (
-    <ActionButton label="Sign in" look="outlined" busy={isSigningIn} onPress={handlePress} />
+  return (
+    <>
+      <ActionButton label="Sign in" look="outlined" busy={isSigningIn} onPress={handlePress} />
+      {wasSlow && (
+        <AppText role="alert" variant="secondary" color={palette.errorOnNavy} style={styles.retry}>
+          {SLOW_SIGN_IN}
+        </AppText>
+      )}
+    </>
   );
 };
+
+const styles = StyleSheet.create({ retry: { textAlign: 'center' } });

@@ -11,6 +11,8 @@ export const isBackFromSignIn = (): boolean => new URLSearchParams(location.sear
 
 /** A browser opens a window only during a tap, which is over by the time the server has answered. */
 export function reserveWindow(name: string): ReservedWindow {
+  // PKCE and locks exist only on https and localhost.
+  if (!isSecureContext) throw new BackendFailure('unavailable');
   const popup = window.open('', name, 'width=480,height=680');
   if (!popup) throw new BackendFailure('blocked');
   popup.document.documentElement.style.background = palette.navy;
@@ -35,6 +37,8 @@ export function reserveWindow(name: string): ReservedWindow {
  */
 export async function handOverSignIn(): Promise<void> {
   if (!isBackFromSignIn()) return;
+  const { held = [] } = await navigator.locks.query();
+  if (!held.some(({ name }) => name === LOCK)) return;
   maybeCompleteAuthSession();
   await navigator.locks.request(LOCK, () => {});
 }
