@@ -1,5 +1,6 @@
 import { boxesMeet, boxHolds } from '@/core/geometry/boxes';
-import { add, distanceBetween, multiply } from '@/core/geometry/vectors';
+import { add, distanceBetween, multiply, subtract } from '@/core/geometry/vectors';
+import { windingAtOrigin } from '@/core/geometry/winding';
 import type { Layer } from '@/types/drawing.types';
 import type { Point, Position, Viewport } from '@/types/geometry.types';
 
@@ -47,18 +48,19 @@ export function nearestIn(
   const found: Nearest = { vertex: null, edge: null };
 
   for (const layer of layers) {
-    const { box, stretches, points, positions, owners } = outlineOf(viewport.surface, layer);
+    const { box, stretches } = outlineOf(viewport.surface, layer);
     if (!boxesMeet(box, near)) continue;
     for (const stretch of stretches) {
       if (!boxesMeet(stretch.box, near)) continue;
-      for (let step = stretch.first; step <= stretch.last; step++) {
+      const { points, positions, owners } = stretch;
+      for (let step = 0; step < points.length; step++) {
         const index = owners[step];
         const from = points[step];
         if (step === 0 || index !== owners[step - 1]) {
           const gap = distanceBetween(from, at) * scale;
           if (gap <= (found.vertex?.gap ?? reach)) found.vertex = { layer, index, gap };
         }
-        if (step === stretch.last) break;
+        if (step === points.length - 1) break;
         const dx = points[step + 1].x - from.x;
         const dy = points[step + 1].y - from.y;
         const foot = ((at.x - from.x) * dx + (at.y - from.y) * dy) / (dx * dx + dy * dy);
@@ -75,16 +77,12 @@ export function nearestIn(
 
 /** Whether the finger is on a layer's fill: where the outline winds around it. */
 export function isOnFill(layer: Layer, viewport: Viewport, finger: Point): boolean {
-  const { box, points } = outlineOf(viewport.surface, layer);
+  const { box, stretches } = outlineOf(viewport.surface, layer);
   const at = onPlane(viewport, finger);
   if (!layer.closed || !boxHolds(box, at)) return false;
-  let winding = 0;
-  for (let step = 1; step < points.length; step++) {
-    const from = points[step - 1];
-    const to = points[step];
-    if (from.y <= at.y === to.y <= at.y) continue;
-    const x = from.x + ((at.y - from.y) / (to.y - from.y)) * (to.x - from.x);
-    if (x > at.x) winding += to.y > from.y ? 1 : -1;
-  }
-  return winding !== 0;
+  // A stretch that the finger is outside of winds around it just as its chord does.
+  const ring = stretches.flatMap(({ points, box: own }) =>
+    boxHolds(own, at) ? points : points[0],
+  );
+  return windingAtOrigin([ring.map((point) => subtract(point, at))], 0) !== 0;
 }
