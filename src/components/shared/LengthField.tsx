@@ -6,6 +6,7 @@ import { echoLength } from '@/core/parsing/echoLength';
 import { readLength } from '@/core/parsing/parseLength';
 import { lengthUnitOf } from '@/core/units/convert';
 import { metrics } from '@/theme';
+import type { Meaning } from '@/types/typing.types';
 import type { DisplayUnit } from '@/types/units.types';
 
 import { AppText } from './AppText';
@@ -18,11 +19,27 @@ const KEYPAD = Platform.select({
   default: 'numbers-and-punctuation',
 } as const);
 
+interface MeaningChoicesProps {
+  choices: Meaning[];
+  onChoose: (text: string) => void;
+}
+
+/** The answers to a question such as "1200 or 1.2?". */
+export const MeaningChoices: React.FC<MeaningChoicesProps> = ({ choices, onChoose }) => (
+  <View style={styles.choices}>
+    {choices.map(({ label, text }) => (
+      <Tile key={label} label={label} onPress={() => onChoose(text)} style={styles.choice} />
+    ))}
+  </View>
+);
+
 interface LengthFieldProps extends Omit<TextFieldProps, 'label'> {
   label?: string;
   value: string;
   /** The unit of a number that is typed without one. */
   unit: DisplayUnit;
+  /** May be left empty. */
+  optional?: boolean;
   onChangeText: (text: string) => void;
 }
 
@@ -30,6 +47,7 @@ interface LengthFieldProps extends Omit<TextFieldProps, 'label'> {
 export const LengthField: React.FC<LengthFieldProps> = ({
   label = 'Length',
   unit,
+  optional = false,
   error,
   note,
   trailing,
@@ -39,7 +57,8 @@ export const LengthField: React.FC<LengthFieldProps> = ({
   const { decimalMark } = useServices().device;
   const [isTouched, setTouched] = useState(false);
   const read = readLength(rest.value, unit, decimalMark);
-  const complaint = !read.ok && (isTouched || rest.value !== '') ? read : null;
+  const isDue = rest.value.trim() !== '' || (isTouched && !optional);
+  const complaint = !read.ok && isDue ? read : null;
 
   return (
     <View style={styles.field}>
@@ -70,18 +89,7 @@ export const LengthField: React.FC<LengthFieldProps> = ({
           rest.onSubmitEditing?.(event);
         }}
       />
-      {complaint?.choices && (
-        <View style={styles.choices}>
-          {complaint.choices.map((choice) => (
-            <Tile
-              key={choice.label}
-              label={choice.label}
-              onPress={() => onChangeText(choice.text)}
-              style={styles.choice}
-            />
-          ))}
-        </View>
-      )}
+      {complaint?.choices && <MeaningChoices choices={complaint.choices} onChoose={onChangeText} />}
     </View>
   );
 };

@@ -2,9 +2,14 @@ import { focusedLayer } from '@/core/drawing/workpiece';
 import { boxAround } from '@/core/geometry/boxes';
 import { traceSegment } from '@/core/geometry/sampling';
 import type { Workpiece } from '@/types/editing.types';
-import type { Box, Surface, Viewport } from '@/types/geometry.types';
+import type { Box, Point, Size, Surface, Viewport } from '@/types/geometry.types';
 
 import { outlineOf } from './touch/outline';
+
+/** Screen points that the selection keeps from the panel. */
+const CLEARANCE = 12;
+/** A strip of stage beside the panel is worth using from this width on. */
+const USEFUL_WIDTH = 140;
 
 function selectionBox(work: Workpiece, surface: Surface): Box {
   const layer = focusedLayer(work);
@@ -15,26 +20,34 @@ function selectionBox(work: Workpiece, surface: Surface): Box {
   return boxAround(places.map(surface.toPlane));
 }
 
-/** How far down the stage the middle of what shows of the selection lies. */
-export function selectionLevel(
-  work: Workpiece,
-  { surface, origin, camera, size }: Viewport,
-): number {
-  const { minY, maxY } = selectionBox(work, surface);
-  const [top, bottom] = [minY, maxY].map((y) =>
-    Math.max(0, Math.min(size.height, (y - origin.y) * camera.scale)),
-  );
-  return (top + bottom) / 2;
+/** The middle, on screen, of what shows of the selection. */
+export function selectionSpot(work: Workpiece, { surface, origin, camera, size }: Viewport): Point {
+  const { minX, minY, maxX, maxY } = selectionBox(work, surface);
+  const shown = (offset: number, most: number): number =>
+    Math.max(0, Math.min(most, offset * camera.scale));
+  return {
+    x: (shown(minX - origin.x, size.width) + shown(maxX - origin.x, size.width)) / 2,
+    y: (shown(minY - origin.y, size.height) + shown(maxY - origin.y, size.height)) / 2,
+  };
 }
 
-export type PanelSide = 'top' | 'bottom';
+/** The end of one of the stage's axes at which a panel is farther from a spot. */
+export const endAwayFrom = (spot: number, extent: number): 'flex-start' | 'flex-end' =>
+  spot > extent / 2 ? 'flex-start' : 'flex-end';
 
-export const sideAwayFrom = (level: number, stageHeight: number): PanelSide =>
-  level > stageHeight / 2 ? 'top' : 'bottom';
+function shiftOnAxis(spot: number, extent: number, taken: number): number {
+  const free = Math.max(0, extent - taken - CLEARANCE);
+  // The hint covers the top of the stage, so above a panel the spot moves no more than it must.
+  if (endAwayFrom(spot, extent) === 'flex-end') return Math.min(0, free - spot);
+  return spot >= extent - free && spot <= extent ? 0 : extent - free / 2 - spot;
+}
 
-/** How far down the ground must slide to show beside a panel that takes `taken` points of a stage. */
-export function shiftToReveal(level: number, stageHeight: number, taken: number): number {
-  const free = Math.max(0, stageHeight - taken);
-  const middle = sideAwayFrom(level, stageHeight) === 'top' ? stageHeight - free / 2 : free / 2;
-  return Math.abs(level - middle) <= free / 2 ? 0 : middle - level;
+/** How far the ground must slide for a spot to show, with a panel in the opposite corner. */
+export function shiftToReveal(spot: Point, stage: Size, corner: Size): Point {
+  const y = shiftOnAxis(spot.y, stage.height, corner.height);
+  if (y === 0 || stage.width - corner.width < USEFUL_WIDTH) return { x: 0, y };
+  return {
+    x: shiftOnAxis(spot.x, stage.width, corner.width),
+    y: shiftOnAxis(spot.y, stage.height, 0),
+  };
 }

@@ -7,7 +7,7 @@ import { leadingUnit } from '@/core/units/projectUnits';
 import { useNotation } from '@/hooks/useNotation';
 import type { DisplayUnit, Parsed } from '@/types/units.types';
 
-const FIGURES = { measured: 4, typed: 8 } as const;
+const FIGURES = { rounded: 4, exact: 5 } as const;
 
 export interface LengthEntry {
   field: {
@@ -16,22 +16,21 @@ export interface LengthEntry {
     error: string | null;
     onChangeText(text: string): void;
   };
-  /** Until something is typed this is the true length, not the rounded one that is shown. */
   metres: Parsed<number>;
   refuse(reason: string): void;
   reset(): void;
 }
 
-/** A length field that shows the drawing's own length until the user types another. */
-export function useLengthEntry(
-  current: number,
-  origin: keyof typeof FIGURES = 'measured',
-): LengthEntry {
+/**
+ * A length field that shows the drawing's own length until the user types another. Left alone, it
+ * gives that length either `exact`, or `rounded` as it is shown.
+ */
+export function useLengthEntry(current: number, untouched: keyof typeof FIGURES): LengthEntry {
   const notation = useNotation();
   const unit = leadingUnit(useWork().project, notation);
   const [typed, setTyped] = useState<{ text: string; error: string | null } | null>(null);
   // Without thousands marks, which would be questioned when read back.
-  const shown = String(Number((current / metresPer(unit)).toPrecision(FIGURES[origin])));
+  const shown = String(Number((current / metresPer(unit)).toPrecision(FIGURES[untouched])));
   const value = typed?.text ?? shown.replace('.', notation.decimalMark);
 
   return {
@@ -41,7 +40,10 @@ export function useLengthEntry(
       error: typed?.error ?? null,
       onChangeText: (text) => setTyped({ text, error: null }),
     },
-    metres: typed ? parseLength(value, unit, notation.decimalMark) : { ok: true, value: current },
+    metres:
+      typed || untouched === 'rounded'
+        ? parseLength(value, unit, notation.decimalMark)
+        : { ok: true, value: current },
     refuse: (error) => setTyped({ text: value, error }),
     reset: () => setTyped(null),
   };

@@ -1,47 +1,48 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import type { LayoutChangeEvent, ViewStyle } from 'react-native';
 
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useWork } from '@/contexts/WorkContext';
-import {
-  selectionLevel,
-  shiftToReveal,
-  sideAwayFrom,
-  type PanelSide,
-} from '@/core/editing/panelPlace';
-import { useSignalPart } from '@/hooks/useSignal';
+import { endAwayFrom, selectionSpot, shiftToReveal } from '@/core/editing/panelPlace';
+import { ORIGIN } from '@/core/editing/shapes/directions';
+import { useSignal } from '@/hooks/useSignal';
+import type { Size } from '@/types/geometry.types';
 
 interface PanelPlace {
-  side: PanelSide;
-  stageHeight: number;
+  corner: ViewStyle;
   handleLayout: (event: LayoutChangeEvent) => void;
 }
 
 /** Keeps a panel off the selection, and the selection in view when a keyboard shrinks the stage. */
-export function usePanelPlace(margin: number): PanelPlace {
+export function usePanelPlace({ left, top }: { left: number; top: number }): PanelPlace {
   const work = useWork();
   const { view } = useCanvas();
-  const [panelHeight, setPanelHeight] = useState(0);
-  const stageHeight = useSignalPart(view.settled, ({ size }) => size.height);
-  const side = useSignalPart(view.settled, (viewport) =>
-    sideAwayFrom(selectionLevel(work, viewport), viewport.size.height),
-  );
+  const viewport = useSignal(view.settled);
+  const { width, height } = viewport.size;
+  const [panel, setPanel] = useState<Size | null>(null);
 
-  const heightBefore = useRef(stageHeight);
-  const reveal = useEffectEvent((height: number, taken: number) => {
-    const now = view.live.get();
-    const seen = { ...now, size: { ...now.size, height: Math.max(height, heightBefore.current) } };
-    heightBefore.current = height;
-    const shift = shiftToReveal(selectionLevel(work, seen), height, taken);
-    if (shift === 0) return;
-    view.move({ from: { x: 0, y: 0 }, to: { x: 0, y: shift }, zoom: 1 });
+  const heightBefore = useRef(height);
+  const reveal = useEffectEvent((stage: Size, taken: Size) => {
+    const seen = { ...stage, height: Math.max(stage.height, heightBefore.current) };
+    heightBefore.current = stage.height;
+    const shift = shiftToReveal(
+      selectionSpot(work, { ...view.live.get(), size: seen }),
+      stage,
+      taken,
+    );
+    if (shift.x === 0 && shift.y === 0) return;
+    view.move({ from: ORIGIN, to: shift, zoom: 1 });
     view.settle();
   });
-  useEffect(() => reveal(stageHeight, panelHeight + margin), [stageHeight, panelHeight, margin]);
+  useEffect(() => {
+    if (panel) reveal({ width, height }, { width: left + panel.width, height: top + panel.height });
+  }, [width, height, left, top, panel]);
 
+  const { x, y } = selectionSpot(work, viewport);
   return {
-    side,
-    stageHeight,
-    handleLayout: ({ nativeEvent }) => setPanelHeight(nativeEvent.layout.height),
+    corner: { alignItems: endAwayFrom(x, width), justifyContent: endAwayFrom(y, height) },
+    // Only a new size counts: the panel also moves as the user pans, and must not push back.
+    handleLayout: ({ nativeEvent: { layout } }) =>
+      setPanel(layout.width === panel?.width && layout.height === panel.height ? panel : layout),
   };
 }

@@ -1,9 +1,11 @@
 import { focusedLayer } from '@/core/drawing/workpiece';
 import { actionsFor } from '@/core/editing/actions';
+import { workingOn } from '@/core/editing/focus';
 import { segmentLength } from '@/core/geometry/sampling';
 import { measureProject } from '@/core/measure/measureProject';
-import type { Project } from '@/types/drawing.types';
+import type { Layer, Project } from '@/types/drawing.types';
 import type { Draft, Edit, ToolId, ToolKit, Workpiece } from '@/types/editing.types';
+import type { Parsed } from '@/types/units.types';
 
 import { countingIds } from '../../support/baseServices';
 import { modelFaults } from '../../support/modelFaults';
@@ -53,11 +55,12 @@ export class Desk {
     return this.layer.segments.map((_, at) => segmentLength(this.kit.surface, this.layer, at));
   }
 
-  /** To a tenth of a point. */
+  /** As "x,y x,y", to a tenth of a point. */
   get corners() {
     return this.layer.vertices
       .map(this.kit.viewport.toScreen)
-      .map(({ x, y }) => [x, y].map((value) => Math.round(value * 10) / 10 + 0));
+      .map(({ x, y }) => [x, y].map((value) => Math.round(value * 10) / 10).join())
+      .join(' ');
   }
 
   apply(edit: Edit) {
@@ -74,6 +77,12 @@ export class Desk {
   tap(tool: ToolId, ...spots: number[][]) {
     for (const spot of spots) this.drag(tool, spot);
     return this;
+  }
+
+  /** Takes the layer that a typed measure gave. */
+  accept(result: Parsed<Layer>) {
+    if (!result.ok) throw new Error(result.reason);
+    return this.apply((work) => workingOn(work, result.value));
   }
 
   press(label: string) {

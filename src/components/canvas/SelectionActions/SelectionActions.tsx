@@ -1,32 +1,31 @@
 import React from 'react';
 
+import { useRoomBetweenRails } from '@/components/canvas/SelectionEditor/useRoomBetweenRails';
 import type { IconName } from '@/components/shared/Icon';
 import { RailButton } from '@/components/shared/IconButton';
 import type { OfferedAction } from '@/core/editing/actions';
-import { useIsCramped } from '@/hooks/editing/useIsCramped';
 import { useSelectionActions } from '@/hooks/editing/useSelectionActions';
 
-const ICONS: Record<OfferedAction['label'], IconName> = {
-  Close: 'check',
+import { CloseButton } from './CloseButton';
+
+const ICONS: Record<Exclude<OfferedAction['label'], 'Close'>, IconName> = {
   'Delete vertex': 'delete-outline',
   'Insert vertex': 'add-circle-outline',
   Bend: 'looks',
   Straighten: 'horizontal-rule',
-  Deselect: 'deselect',
+  Deselect: 'close',
   'Type sides': 'aspect-ratio',
   'Type diameter': 'aspect-ratio',
 };
 
 export const SelectionActions: React.FC = () => {
   const { actions, handleEdit } = useSelectionActions();
-  if (useIsCramped()) return null;
-  return actions.map(({ label, edit }) => (
-    <RailButton
-      key={label}
-      label={label}
-      icon={ICONS[label]}
-      main={label === 'Close'}
-      onPress={() => handleEdit(edit)}
-    />
-  ));
+  if (useRoomBetweenRails().isCramped) return null;
+  return actions.map(({ label, edit }) =>
+    label === 'Close' ? (
+      <CloseButton key={label} onPress={() => handleEdit(edit)} />
+    ) : (
+      <RailButton key={label} label={label} icon={ICONS[label]} onPress={() => handleEdit(edit)} />
+    ),
+  );
 };

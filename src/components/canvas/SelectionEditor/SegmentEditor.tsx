@@ -24,7 +24,7 @@ export const SegmentEditor: React.FC<SegmentEditorProps> = ({ surface, layer, in
   const isLocked = layer.segments[index].lockedLength !== null;
   const length = useLengthEntry(
     segmentLength(surface, layer, index),
-    isLocked ? 'typed' : 'measured',
+    isLocked ? 'exact' : 'rounded',
   );
   const [keepsSquare, setKeepsSquare] = useState(!isOppositeLocked(layer, index));
   const apply = useApplyLayer();

@@ -9,8 +9,8 @@ import { useLengthEntry } from '@/hooks/editing/useLengthEntry';
 import { FieldRow } from './FieldRow';
 
 export const SizeEditor: React.FC<{ shape: Sizable }> = ({ shape }) => {
-  const width = useLengthEntry(shape.width);
-  const height = useLengthEntry(shape.height);
+  const width = useLengthEntry(shape.width, 'exact');
+  const height = useLengthEntry(shape.height, 'exact');
   const isEllipse = shape.kind === 'ellipse';
   const [isCircle, setCircle] = useState(isEllipse && isSameLength(shape.height, shape.width));
   const apply = useApplyLayer();

@@ -1,38 +1,20 @@
 import React from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { toolsIn } from '@/core/editing/toolTable';
 import { useDraftedLayerId } from '@/hooks/canvas/useDraftedLayerId';
-import { useIsCramped } from '@/hooks/editing/useIsCramped';
 import { usePanelPlace } from '@/hooks/editing/usePanelPlace';
 import { effects, metrics, palette } from '@/theme';
 
-const GAP = 6;
-const RAIL = { top: 40, bottom: 36, pitch: metrics.target + GAP } as const;
-const TOOL_BUTTONS = toolsIn('rail').length + 1;
+import { useRoomBetweenRails } from './useRoomBetweenRails';
 
-function besideRails(stageHeight: number): Record<'top' | 'bottom' | 'left' | 'right', number> {
-  const { top, bottom, pitch } = RAIL;
-  const columns = Math.ceil(TOOL_BUTTONS / Math.floor((stageHeight - top - bottom + GAP) / pitch));
-  return { top, bottom, left: GAP + columns * pitch, right: GAP + pitch };
-}
-
-/** A navy panel between the rails, at the end of the stage that is away from the selection. */
+/** A navy panel between the rails, in the corner that is farthest from the selection. */
 export const StagePanel: React.FC<React.PropsWithChildren> = ({ children }) => {
-  const isCramped = useIsCramped();
+  const { insets } = useRoomBetweenRails();
+  const { corner, handleLayout } = usePanelPlace(insets);
   const isDragging = useDraftedLayerId() !== null;
-  const { side, stageHeight, handleLayout } = usePanelPlace(isCramped ? GAP : RAIL.top);
   return (
-    <View
-      style={[
-        styles.place,
-        styles[side],
-        isCramped ? styles.cramped : besideRails(stageHeight),
-        isDragging && styles.outOfTheWay,
-      ]}
-    >
+    <View style={[styles.place, insets, corner, isDragging && styles.outOfTheWay]}>
       <ScrollView
-        testID="selection-editor"
         keyboardShouldPersistTaps="always"
         style={styles.panel}
         contentContainerStyle={styles.content}
@@ -45,18 +27,15 @@ export const StagePanel: React.FC<React.PropsWithChildren> = ({ children }) => {
 };
 
 const styles = StyleSheet.create({
-  place: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
-  top: { justifyContent: 'flex-start' },
-  bottom: { justifyContent: 'flex-end' },
-  cramped: { inset: GAP },
+  place: { position: 'absolute', pointerEvents: 'box-none' },
   outOfTheWay: { opacity: 0 },
   panel: {
     width: '100%',
-    maxWidth: metrics.formWidth,
+    maxWidth: 310,
     flexGrow: 0,
     borderRadius: metrics.radius,
     backgroundColor: palette.navy,
     ...effects.floating,
   },
-  content: { paddingHorizontal: 10, paddingVertical: GAP },
+  content: { paddingHorizontal: 8, paddingVertical: 6 },
 });

@@ -1,9 +1,11 @@
 import React from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 
+import { TOOL_RAIL_END } from '@/components/canvas/SelectionEditor/useRoomBetweenRails';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
+import { RAIL } from '@/components/stage/Rail';
 import { TOOLS } from '@/core/editing/toolTable';
 import { effects, metrics, palette } from '@/theme';
 import type { ToolId } from '@/types/editing.types';
@@ -44,10 +46,10 @@ const styles = StyleSheet.create({
   place: {
     position: 'absolute',
     zIndex: 1,
-    left: 56,
-    height: 290,
+    left: metrics.target + 2 * RAIL.gap,
+    height: TOOL_RAIL_END,
     maxHeight: '100%',
-    paddingVertical: 6,
+    paddingVertical: RAIL.gap,
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },

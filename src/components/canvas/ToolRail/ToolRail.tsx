@@ -1,16 +1,16 @@
 import React from 'react';
 
+import { useRoomBetweenRails } from '@/components/canvas/SelectionEditor/useRoomBetweenRails';
 import { RailButton } from '@/components/shared/IconButton';
 import { Rail } from '@/components/stage/Rail';
 import { TOOLS, toolsIn } from '@/core/editing/toolTable';
-import { useIsCramped } from '@/hooks/editing/useIsCramped';
 import { useToolChoice } from '@/hooks/editing/useToolChoice';
 
 import { ToolFlyout } from './ToolFlyout';
 
 export const ToolRail = React.memo(function ToolRail() {
   const { tool, moreTools, isFlyoutOpen, handleChoose, handleToggleFlyout } = useToolChoice();
-  if (useIsCramped()) return null;
+  if (useRoomBetweenRails().isCramped) return null;
   const isOnRail = TOOLS[tool].group === 'rail';
   return (
     <>

@@ -1,5 +1,5 @@
 import { vertexAt } from '@/core/drawing/layers';
-import { segmentMiddle } from '@/core/geometry/sampling';
+import { segmentLength, segmentMiddle } from '@/core/geometry/sampling';
 import type { Layer } from '@/types/drawing.types';
 import type { Position, Surface } from '@/types/geometry.types';
 
@@ -8,18 +8,29 @@ import { withTrueLocks } from './locks';
 import { controlFor } from './segments';
 import { isSamePlace } from './vertices';
 
+const MOST_WARP = 0.002;
+
 /**
  * Picks a whole shape up by `grip`, and returns the way to put it down. On a map it slides over the
- * globe: sliding it over the screen would change its area with the latitude.
+ * globe: sliding it over the screen would change its area with the latitude. That gives null where
+ * the map cannot hold its curves, which is at a pole or half a world from the project.
  */
-export function pickUp(surface: Surface, layer: Layer, grip: Position): (to: Position) => Layer {
+export function pickUp(
+  surface: Surface,
+  layer: Layer,
+  grip: Position,
+): (to: Position) => Layer | null {
   const { lift } = chartAt(surface, grip);
   const corners = layer.vertices.map(lift);
   const indices = [...layer.segments.keys()];
   const locked = indices.filter((at) => layer.segments[at].lockedLength !== null);
   const curves = indices
     .filter((at) => layer.segments[at].control)
-    .map((at) => ({ at, middle: lift(segmentMiddle(surface, layer, at)) }));
+    .map((at) => ({
+      at,
+      middle: lift(segmentMiddle(surface, layer, at)),
+      length: segmentLength(surface, layer, at),
+    }));
 
   return (to) => {
     if (isSamePlace(surface, grip, to)) return layer;
@@ -33,6 +44,12 @@ export function pickUp(surface: Surface, layer: Layer, grip: Position): (to: Pos
       const control = controlFor(surface, vertices[at], put(middle), end);
       segments[at] = { ...segments[at], control };
     }
-    return withTrueLocks(surface, { ...layer, vertices, segments }, locked);
+    const moved = { ...layer, vertices, segments };
+    const isWarped =
+      surface.kind === 'map' &&
+      curves.some(
+        ({ at, length }) => Math.abs(segmentLength(surface, moved, at) / length - 1) > MOST_WARP,
+      );
+    return isWarped ? null : withTrueLocks(surface, moved, locked);
   };
 }

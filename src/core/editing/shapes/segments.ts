@@ -1,3 +1,5 @@
+import { polygonArea } from 'd3-polygon';
+
 import { joinVertices, vertexAt } from '@/core/drawing/layers';
 import { controlThrough } from '@/core/geometry/bezier';
 import { segmentEnds, segmentMiddle } from '@/core/geometry/sampling';
@@ -5,6 +7,7 @@ import { add, midpoint, multiply, subtract } from '@/core/geometry/vectors';
 import type { Layer } from '@/types/drawing.types';
 import type { Position, Surface } from '@/types/geometry.types';
 
+import { chartAt } from './chart';
 import { quarterTurn } from './directions';
 import { spliced } from './lists';
 
@@ -25,14 +28,10 @@ export function bent(surface: Surface, layer: Layer, index: number, through?: Po
   return { ...layer, segments: spliced(layer.segments, index, 1, segment) };
 }
 
-function runsClockwise(surface: Surface, layer: Layer): boolean {
-  const points = layer.vertices.map(surface.toPlane);
-  const swept = points.reduce((sum, { x, y }, at) => {
-    const next = points[(at + 1) % points.length];
-    return sum + (x - next.x) * (y + next.y - 2 * points[0].y);
-  }, 0);
-  return swept >= 0;
-}
+const runsClockwise = (surface: Surface, layer: Layer): boolean =>
+  polygonArea(
+    layer.vertices.map(chartAt(surface, layer.vertices[0]).lift).map(({ x, y }) => [x, y]),
+  ) <= 0;
 
 /** Bends a straight segment away from the shape's inside. */
 export function bowed(surface: Surface, layer: Layer, index: number): Layer {

@@ -13,7 +13,7 @@ import { bent } from './segments';
 import { isCollapsed, withVerticesAt } from './vertices';
 
 const SQUARE_WITHIN = Math.sin(3 * RADIANS_PER_DEGREE);
-/** One is exact on a picture. A map's scale varies along a curve, so there the length is closed in on. */
+/** One round is exact on a picture. On a map, whose scale varies along a curve, it takes more. */
 const CURVE_ROUNDS = 40;
 
 /** A segment and the two after it, as far as the layer has them. */

@@ -10,8 +10,8 @@ import { REACH } from '../touch/pick';
 import { endedAt, loopIn, simplified } from '../touch/sketch';
 import { DRAG_SPAN } from '../touch/tracer';
 
-/** A resting finger trembles by less than this many screen points. */
-const LEAST_STEP = 2;
+/** In screen points. Finer steps would record the finger's tremor, and lengthen the perimeter. */
+const LEAST_STEP = 4;
 /** A stroke was meant as a loop if its ends are no farther apart than this part of its length. */
 const LOOP_GAP = 0.35;
 
@@ -26,7 +26,10 @@ function sketched(layer: Layer, points: Point[], travel: number, kit: ToolKit): 
       endedAt(points, home, Math.min(REACH, widestGap)) ??
       (isLoop ? points : null));
 
-  const path = simplified(ring ?? points).reduce(
+  const corners = ring
+    ? simplified([...ring, first ? home : ring[0]]).slice(0, -1)
+    : simplified(points);
+  const path = corners.reduce(
     (drawn, point) => extended(kit, drawn, kit.viewport.toWorld(point)),
     layer,
   );

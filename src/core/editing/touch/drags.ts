@@ -76,6 +76,7 @@ export function dragShape(work: Workpiece, kit: ToolKit, start: Point): Drag {
   const corners = (all.length > MOST_SNAPPING_CORNERS ? [nearest] : [nearest, ...all]).map(
     ({ vertex, from }) => ({ from, putDown: pickUp(surface, layer, vertex) }),
   );
+  let placed = layer;
 
   return (shift) => {
     const landings = corners.map(({ from, putDown }) => {
@@ -91,6 +92,7 @@ export function dragShape(work: Workpiece, kit: ToolKit, start: Point): Drag {
     const onVertices = snapped.filter(({ edge }) => !edge);
     const { position, putDown, snappedTo } =
       leastBy(onVertices.length > 0 ? onVertices : snapped, ({ gap }) => gap) ?? landings[0];
-    return { work: workingOn(work, putDown(position), work.focus.selection), snappedTo };
+    placed = putDown(position) ?? placed;
+    return { work: workingOn(work, placed, work.focus.selection), snappedTo };
   };
 }

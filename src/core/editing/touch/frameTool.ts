@@ -88,7 +88,7 @@ function frameStroke(framing: Framing, start: Point, work: Workpiece, kit: ToolK
       work: workingOn(ready, { ...focusedLayer(ready), ...framed.shape }),
       cursor: viewport.toScreen(position),
       snappedTo: framed.snappedTo ?? snappedTo,
-      previewSegments: [...framed.shape.segments.keys()],
+      previewSegments: framed.shape.segments.flatMap(({ control }, at) => (control ? [] : at)),
       readout: lengths.join(' × ') || undefined,
     };
   }
