@@ -1,3 +1,5 @@
+import type { Feature, Geometry } from 'geojson';
+
 import type { Layer, Project } from './drawing.types';
 import type { LatLng } from './geometry.types';
 import type { PixelServices } from './pixels.types';
@@ -29,6 +31,16 @@ export interface Question<Answer = unknown> {
 
 /** Puts a question to the user, where a reader would otherwise have to guess. */
 export type Ask = <Answer>(question: Question<Answer>) => Promise<Answer>;
+
+/** KML and GPX are read into this form too. */
+export type MapFeature = Feature<Geometry | null>;
+
+/** Gathers features from elements as they go by. Names come without their prefixes. */
+export interface XmlReader {
+  features: MapFeature[];
+  open(name: string, attributes: Record<string, string>, line: number): void;
+  close(name: string, text: string, parents: readonly string[], line: number): void;
+}
 
 /** TrueType files. */
 export interface ReportFonts {

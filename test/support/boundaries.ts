@@ -30,7 +30,7 @@ export async function imported(source: string | Uint8Array, ...labels: string[])
   return { project, layers: project.layers, corners, names, skipped: result.value.skipped };
 }
 
-const WINDOWS_1252_EXTRAS = { '€': 0x80, '’': 0x92, '–': 0x96 };
+const WINDOWS_1252_EXTRAS: Record<string, number> = { '€': 0x80, '’': 0x92, '–': 0x96 };
 
 /** A text's bytes as Windows programs save them. */
 export const ENCODINGS: Record<string, (text: string) => Buffer> = {

@@ -1,4 +1,4 @@
-import type { Feature, Geometry, Position as LngLat } from 'geojson';
+import type { Geometry, Position as LngLat } from 'geojson';
 
 import type { Layer } from '@/types/drawing.types';
 
@@ -46,7 +46,7 @@ const mix = (hash: number, degrees: number): number =>
   Math.imul(hash ^ Math.round(degrees * STEPS_PER_DEGREE), FNV_PRIME);
 
 /** A checksum of the features' coordinates that does not depend on the order of the features. */
-export const sealOf = (features: readonly Pick<Feature<Geometry | null>, 'geometry'>[]): number =>
+export const sealOf = (features: readonly { geometry: Geometry | null }[]): number =>
   features
     .map(({ geometry }) => positionsOf(geometry).reduce((sum, [x, y]) => mix(mix(sum, x), y), 1))
     .reduce((seal, hash) => (seal + hash) >>> 0, 0);

@@ -92,8 +92,12 @@ test('what cannot be measured is listed as skipped', async () => {
 
 test('KML is read with spaced commas, prefixes, the hole first and an overlay', async () => {
   const overlay = `<GroundOverlay><LatLonBox><north>2</north><south>1</south><east>2</east>
-    <west>1</west></LatLonBox></GroundOverlay>`;
-  const text = kml(ring('inner', HOLE) + ring('outer', FIELD, ', '), 'A &amp; B', overlay);
+    <west>1</west></LatLonBox><description>a&nbsp;b</description></GroundOverlay>`;
+  const text = kml(
+    ring('inner', HOLE) + ring('outer', FIELD, ', '),
+    'A &amp; <![CDATA[B]]>',
+    overlay,
+  );
   const { corners, names, skipped } = await imported(text.replace(/<(\/?)(?=\w)/g, '<$1kml:'));
   expect(names).toEqual(['A & B', 'A & B hole']);
   expect(corners[0]).toEqual(CORNERS);
@@ -126,9 +130,10 @@ test.each([
   [geoJson(feature('Polygon', [[...FIELD, [1, null]]])), /\[1,null\]/],
   [geoJson(feature('Circle', [1, 2])), /“Circle” is no GeoJSON type/],
   [geoJson(feature('Polygon', [FIELD])).slice(0, -9), /isn't valid JSON/],
-  [kml(ring('outer', [...FIELD, ['x', 45]])), /“x,45,0” after line 3/],
+  [kml(ring('outer', [...FIELD, ['x', 45]])), /“x,45,0”, in the list that ends on line 10/],
   [kml(ring('outer', FIELD)).slice(0, -40), /cut short/],
   [gpx(`<rte>${gpxPoints('rtept', [...FIELD, [1, '']])}</rte>`), /line 6 has no valid lat/],
+  ['<Folder>'.repeat(101), /nested more than 100/],
   ['<svg/>', /neither KML nor GPX/],
   [zipSync({ 'field.shp': new Uint8Array(9) }), /holds no KML/],
   [zipSync({ 'doc.kml': Buffer.from(kml(ring('outer', FIELD))) }).slice(0, 99), /damaged/],

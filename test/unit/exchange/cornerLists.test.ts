@@ -127,7 +127,8 @@ describe('CSV', () => {
     [file('x,y', '530000.5,180000.5', '530100,180000', '530100,180100'), /projected/],
     [file('lat deg,lat min,lon deg,lon min', '51,30,0,7'), /one column for each.*“lat min”/],
     [file('name,lat,lng'), /no latitudes/],
-    [file(''), /no latitudes/],
+    [file(''), /is empty/],
+    [file('#DIV/0!,-0.12', lines(plain)), /Line 1/],
   ])('a faulty table is refused with its cause (%#)', async (bytes, reason) => {
     await expect(imported(bytes)).rejects.toThrow(reason);
   });

@@ -137,6 +137,9 @@ describe('DXF', () => {
 });
 
 describe('the PDF report', () => {
+  // The reader announces that it has no worker.
+  beforeAll(() => void jest.spyOn(console, 'log').mockImplementation());
+
   async function pagesOf(project, rest = {}) {
     const bytes = (await exported('pdf', project, rest)) as Uint8Array;
     return new Promise<string[][]>((resolve, reject) => {

@@ -1,11 +1,9 @@
-import type { Feature, Geometry } from 'geojson';
-
-import type { FoundShape } from '@/types/exchange.types';
+import type { FoundShape, MapFeature } from '@/types/exchange.types';
 
 import { positionsOf, RECIPE_PROPERTY, sealOf, type Recipe } from '../recipe';
 import { FEWEST_CORNERS, listOf, placeAt } from './corners';
 
-export type NamedFeature = Feature<Geometry | null> & { name: string };
+type NamedFeature = MapFeature & { name: string };
 
 interface Exported extends NamedFeature {
   recipe: Recipe;

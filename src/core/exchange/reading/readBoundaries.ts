@@ -1,8 +1,7 @@
 import { ensureString } from 'ensure-string';
-import type { Feature, Geometry } from 'geojson';
 
 import { MAX_LATITUDE } from '@/core/surfaces/mercator';
-import type { Ask, Findings, FoundShape } from '@/types/exchange.types';
+import type { Ask, Findings, FoundShape, MapFeature } from '@/types/exchange.types';
 import type { Parsed } from '@/types/units.types';
 
 import { counted } from '../wording';
@@ -17,12 +16,13 @@ import { isArchive, unpackKmz } from './unpackKmz';
 const CODE_FENCE = /^```\w*/gm;
 
 function readSource(source: string | Uint8Array, ask: Ask): Promise<Findings> {
-  const shapesOf = (features: Feature<Geometry | null>[]) => readFeatures(features, ask);
+  const shapesOf = (features: MapFeature[]) => readFeatures(features, ask);
   const isTyped = typeof source === 'string';
   if (!isTyped && isArchive(source)) {
     return shapesOf(unpackKmz(source).flatMap((file) => readXml(ensureString(file).trim())));
   }
   const text = ensureString(source).replace(CODE_FENCE, '');
+  if (text.trim() === '') throw new Refusal('It is empty.');
   if (/^\s*</.test(text)) return shapesOf(readXml(text.trim()));
   if (/^\s*(\[\s*)?\{/.test(text) || /"coordinates"\s*:/.test(text)) {
     return shapesOf(readGeoJson(text.trim()));

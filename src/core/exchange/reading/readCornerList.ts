@@ -4,12 +4,16 @@ import { writeCompassPlace } from '@/core/parsing/writePlace';
 import type { Ask, Findings } from '@/types/exchange.types';
 import type { LatLng } from '@/types/geometry.types';
 
+import { counted } from '../wording';
 import type { CornerRow, CornerRows } from './cornerRows';
 import { areaThrough } from './corners';
 import { groupCorners } from './groupCorners';
 import { readLines } from './readLines';
 import { readTable } from './readTable';
 import { PROJECTED, quote, Refusal } from './Refusal';
+
+/** Above the rows of a spreadsheet, which may save them all though they are empty. */
+const MOST_LINES = 1_100_000;
 
 const ORDER_LABELS = { lat: 'Latitude first', lng: 'Longitude first' } as const;
 
@@ -47,6 +51,9 @@ function cornerOf({ line, pair }: CornerRow, order: Axis): LatLng {
 /** CSV, and corners that were typed or pasted. */
 export async function readCornerList(text: string, isTyped: boolean, ask: Ask): Promise<Findings> {
   const lines = text.replace(/\r\n?/g, '\n').replace(/^"?sep=."?$/im, '');
+  if (lines.split('\n', MOST_LINES + 1).length > MOST_LINES) {
+    throw new Refusal(`It has more than ${counted(MOST_LINES, 'line')}.`);
+  }
   const list = readTable(lines) ?? (await readLines(lines, isTyped, ask));
   if (list.rows.length === 0) throw new Refusal('It holds no latitudes and longitudes.');
   const order = await settleOrder(list, isTyped, ask);

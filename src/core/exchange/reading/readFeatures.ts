@@ -1,7 +1,5 @@
-import type { Feature, Geometry } from 'geojson';
-
 import { fitName } from '@/core/parsing/parseName';
-import type { Ask, Findings, FoundShape } from '@/types/exchange.types';
+import type { Ask, Findings, FoundShape, MapFeature } from '@/types/exchange.types';
 import type { LatLng } from '@/types/geometry.types';
 
 import { counted, printable } from '../wording';
@@ -9,14 +7,12 @@ import { areaThrough, FEWEST_CORNERS, listOf, placeAt, withoutRepeats } from './
 import { followRecipes } from './followRecipes';
 import { limitVertices, quote, Refusal } from './Refusal';
 
-type AnyFeature = Feature<Geometry | null>;
-
 /** Properties that may hold a name, the likeliest first. */
 const NAME_KEYS = [/^name$/i, /^(title|label|nom|nombre|nome|naam)$/i, /name$/i, /^name/i, /^id$/i];
 /** Far more than a layer's name keeps, and little enough to tidy quickly. */
 const LONGEST_NAME = 500;
 
-function nameOf({ properties, id }: AnyFeature): string {
+function nameOf({ properties, id }: MapFeature): string {
   const named = Object.entries({ id, ...properties }).filter(
     ([, value]) => typeof value === 'number' || (typeof value === 'string' && value !== ''),
   );
@@ -103,8 +99,7 @@ const wantsPointsJoined = (count: number, ask: Ask): Promise<boolean> =>
     ],
   });
 
-/** The shapes of GeoJSON features, which is also what KML and GPX are turned into. */
-export async function readFeatures(features: readonly AnyFeature[], ask: Ask): Promise<Findings> {
+export async function readFeatures(features: readonly MapFeature[], ask: Ask): Promise<Findings> {
   const { rebuilt, others, spentCutouts } = followRecipes(
     features.map((feature) => ({ ...feature, name: nameOf(feature) })),
   );

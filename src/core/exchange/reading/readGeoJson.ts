@@ -1,5 +1,8 @@
 import type { Feature, Geometry } from 'geojson';
 
+import type { MapFeature } from '@/types/exchange.types';
+
+import { printable } from '../wording';
 import { listOf } from './corners';
 import { typeOf } from './readFeatures';
 import { PROJECTED, quote, Refusal } from './Refusal';
@@ -13,7 +16,7 @@ interface Member {
   geometry?: unknown;
 }
 
-function featuresIn(json: unknown): Feature<Geometry | null>[] {
+function featuresIn(json: unknown): MapFeature[] {
   if (Array.isArray(json)) return json.flatMap(featuresIn);
   const { crs, features, geometry } = (json ?? {}) as Member;
   const system = crs?.properties?.name ?? crs?.properties?.code;
@@ -26,11 +29,12 @@ function featuresIn(json: unknown): Feature<Geometry | null>[] {
 }
 
 /** Takes a feature collection, a feature, a bare geometry, or a list of them. */
-export function readGeoJson(text: string): Feature<Geometry | null>[] {
+export function readGeoJson(text: string): MapFeature[] {
   try {
     return featuresIn(JSON.parse(text));
   } catch (error) {
-    if (error instanceof SyntaxError) throw new Refusal(`It isn't valid JSON: ${error.message}`);
+    if (error instanceof SyntaxError)
+      throw new Refusal(`It isn't valid JSON: ${printable(error.message)}`);
     throw error;
   }
 }

@@ -9,6 +9,7 @@ import {
   unreadableLine,
   type CornerRows,
 } from './cornerRows';
+import { FEWEST_CORNERS } from './corners';
 import { limitListed, Refusal } from './Refusal';
 
 type Pair = [Angle, Angle];
@@ -18,6 +19,9 @@ const LABEL = /^(?:\d+[.)]\s|[-*•]\s|[^:]{1,60}:\s|[A-Za-z]\w*\s)/;
 /** What parts several corners on one line. */
 const BETWEEN_CORNERS = [/[)\]][\s,;]*[([]/, /[;|]/, /\s+/, /,\s/];
 const DECIMAL = /(?:^|[^\d.])\d+[.,]\d+(?![.\d])/g;
+/** A number that opens its line, fills the last cell, or has more decimals than a title would. */
+const LONE_COORDINATE = /^\W{0,2}\d|[,;\t]\W*\d+[.,]\d+$|[.,]\d{4}/;
+const MOST_COLUMN_CHOICES = 8;
 const TELLING_LENGTH = 200;
 const ONLY_MARKS = /^[[\](),;\s-]*$/;
 
@@ -25,10 +29,9 @@ const ONLY_MARKS = /^[[\](),;\s-]*$/;
 function isMeantAsCorner(line: string): boolean {
   const start = line.slice(0, TELLING_LENGTH);
   const decimals = start.match(DECIMAL)?.length ?? 0;
+  if (decimals > 1 || /\d°|^[-−(\d\s.,;)]+$/.test(start)) return true;
   const hasWords = /[^\d\s.,;]{4}/.test(start.replace(/^[^:]*:/, ''));
-  return (
-    decimals > (hasWords && !/^\W{0,2}\d/.test(start) ? 1 : 0) || /\d°|^[-−(\d\s.,;)]+$/.test(start)
-  );
+  return decimals === 1 && (!hasWords || LONE_COORDINATE.test(start));
 }
 
 function cornersOn(text: string): { pairs: Pair[]; label: string } | null {
@@ -103,9 +106,9 @@ async function readColumns(text: string, delimiter: string, ask: Ask): Promise<C
     isAngles[column] && isAngles[column + 1] ? column : [],
   );
   const isRagged = rows.some(({ cells }) => cells.length !== first.length);
-  if (starts.length === 0 || isRagged) return null;
+  if (starts.length === 0 || isRagged || rows.length < FEWEST_CORNERS) return null;
 
-  const options = starts.map((column) => ({
+  const options = starts.slice(0, MOST_COLUMN_CHOICES).map((column) => ({
     label: `Columns ${column + 1} and ${column + 2}`,
     detail: `${first[column]} and ${first[column + 1]} in the first row`,
     answer: column,

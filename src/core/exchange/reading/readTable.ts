@@ -13,6 +13,9 @@ import { PROJECTED, quote, Refusal } from './Refusal';
 /** The header is looked for in this much of the text. */
 const OPENING_LENGTH = 20_000;
 
+/** Shape names are looked for in this many columns. */
+const MOST_TAGS = 100;
+
 const HEADINGS = {
   lat: /\b(lat|latitude?|latitudine|breite|breitengrad|breedtegraad)\b/,
   lng: /\b(lon|lng|long|longitude?|longitudine|länge|längengrad|lengtegraad)\b/,
@@ -100,7 +103,9 @@ function rowsUnder(header: Header, rows: readonly TextRow[], delimiter: string):
     const rivals = columns.map((column) => quote(header.cells[column])).join(', ');
     throw new Refusal(`Keep one column for each coordinate. This has ${rivals}.`);
   }
-  const others = header.cells.flatMap((_, column) => (columns.includes(column) ? [] : column));
+  const others = header.cells
+    .flatMap((_, column) => (columns.includes(column) ? [] : column))
+    .slice(0, MOST_TAGS);
   const headings = others.map((column) => header.cells[column]);
   const table: CornerRows = { rows: [], headings, order, isOrderDisputed, notes: [] };
 

@@ -1,30 +1,47 @@
-import { DOMParser, onErrorStopParsing, ParseError, type Document } from '@xmldom/xmldom';
-import type { Feature, Geometry } from 'geojson';
+import { SaxesParser } from 'saxes';
 
-import { readGpx } from './readGpx';
-import { readKml } from './readKml';
+import type { MapFeature, XmlReader } from '@/types/exchange.types';
+
+import { createGpxReader } from './createGpxReader';
+import { createKmlReader } from './createKmlReader';
 import { limitListed, quote, Refusal } from './Refusal';
 
 /** Each of these elements holds at least one vertex. */
-const PLACED_ELEMENT = /<(?:trkpt|rtept|wpt|coordinates|gx:coord)\b/g;
+const PLACED_ELEMENT = /<(?:\w+:)?(?:trkpt|rtept|wpt|coordinates|coord)\b/g;
+const DEEPEST_NESTING = 100;
+/** Slips in a name or a description, such as "&nbsp;", which leave the structure whole. */
+const HARMLESS = /(undefined entity|disallowed character)\.$/;
 
-function parseXml(text: string): Document {
-  try {
-    return new DOMParser({ onError: onErrorStopParsing }).parseFromString(text, 'text/xml');
-  } catch (error) {
-    if (!(error instanceof ParseError)) throw error;
-    const line: number | undefined = error.locator?.lineNumber;
-    throw new Refusal(`Its XML is damaged or cut short${line ? `, near line ${line}` : ''}.`);
-  }
+function readerFor(root: string): XmlReader {
+  if (root === 'gpx') return createGpxReader();
+  if (['kml', 'Document', 'Folder', 'Placemark'].includes(root)) return createKmlReader();
+  throw new Refusal(`It is ${quote(root)} XML, which is neither KML nor GPX.`);
 }
 
-export function readXml(text: string): Feature<Geometry | null>[] {
-  // togeojson knows elements by their bare names, and some tools write <kml:Placemark>.
-  const bare = text.replace(/(<\/?)(?:kml|gpx|ns\d+):/g, '$1');
-  limitListed(bare.match(PLACED_ELEMENT)?.length ?? 0);
-  const document = parseXml(bare);
-  const root = document.documentElement?.tagName ?? '';
-  if (root === 'gpx') return readGpx(document);
-  if (['kml', 'Document', 'Folder', 'Placemark'].includes(root)) return readKml(document);
-  throw new Refusal(`It is ${quote(root)} XML, which is neither KML nor GPX.`);
+/** Reads KML or GPX as it streams by. The whole tree of a long track would not fit on a phone. */
+export function readXml(xml: string): MapFeature[] {
+  limitListed(xml.match(PLACED_ELEMENT)?.length ?? 0);
+  const parser = new SaxesParser();
+  const path: string[] = [];
+  let reader = null as XmlReader | null;
+  let text = '';
+
+  parser.on('error', ({ message }) => {
+    if (HARMLESS.test(message)) return;
+    throw new Refusal(`Its XML is damaged or cut short, at line ${message}`);
+  });
+  parser.on('text', (more) => (text += more));
+  parser.on('cdata', (more) => (text += more));
+  parser.on('opentag', ({ name, attributes }) => {
+    const bare = name.slice(name.indexOf(':') + 1);
+    if (path.push(bare) > DEEPEST_NESTING) {
+      throw new Refusal(`Its XML is nested more than ${DEEPEST_NESTING} deep.`);
+    }
+    reader ??= readerFor(bare);
+    reader.open(bare, attributes, parser.line);
+    text = '';
+  });
+  parser.on('closetag', () => reader?.close(path.pop() ?? '', text, path, parser.line));
+  parser.write(xml).close();
+  return reader?.features ?? [];
 }

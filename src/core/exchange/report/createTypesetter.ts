@@ -1,7 +1,6 @@
 import * as fontkit from '@cantoo/fontkit';
 import {
   beginText,
-  colorString,
   concatTransformationMatrix,
   endMarkedContent,
   endText,
@@ -22,11 +21,13 @@ import {
   type PDFPage,
 } from '@cantoo/pdf-lib';
 
+import { remember } from '@/core/measure/remember';
+import { sumOf } from '@/core/results/statisticsOf';
 import type { ExportJob } from '@/types/exchange.types';
 import type { TextMark, Words } from '@/types/pixels.types';
 
 import { linePath } from '../markup/marks';
-import { drawPath } from './drawPath';
+import { drawPath, inkOf } from './drawPath';
 
 /** A line of text at size 1, drawn from the origin. */
 interface Lettering {
@@ -46,21 +47,43 @@ function chooseFont(page: PDFPage, font: PDFFont, size: number): PDFOperator {
   return setFontAndSize(name, size);
 }
 
+interface Glyph {
+  code: string;
+  width: number;
+}
+
+const glyphs = new WeakMap<PDFFont, Map<string, Glyph>>();
+
+/** Letter by letter, which is far quicker than laying out each line and makes no ligatures. */
+function glyphsOf(text: string, font: PDFFont): Glyph[] {
+  const known = remember(glyphs, font, () => new Map<string, Glyph>());
+  return [...text].map((letter) => {
+    const glyph = known.get(letter) ?? {
+      code: font.encodeText(letter).asString(),
+      width: font.widthOfTextAtSize(letter, 1),
+    };
+    known.set(letter, glyph);
+    return glyph;
+  });
+}
+
 function typed({ text, color }: Words, font: PDFFont): Lettering {
   const runs = text
     .split(EXPONENT)
     .map((run, index) =>
-      index % 2 ? { run: run.normalize('NFKC'), ...RAISED } : { run, size: 1, rise: 0 },
+      index % 2
+        ? { letters: glyphsOf(run.normalize('NFKC'), font), ...RAISED }
+        : { letters: glyphsOf(run, font), size: 1, rise: 0 },
     );
   return {
-    width: runs.reduce((sum, { run, size }) => sum + font.widthOfTextAtSize(run, size), 0),
+    width: sumOf(runs, ({ letters, size }) => sumOf(letters, ({ width }) => width) * size),
     draw(page) {
-      const shown = runs.flatMap(({ run, size, rise }) => [
+      const shown = runs.flatMap(({ letters, size, rise }) => [
         chooseFont(page, font, size),
         setTextRise(rise),
-        showText(font.encodeText(run)),
+        showText(PDFHexString.of(letters.map(({ code }) => code).join(''))),
       ]);
-      page.pushOperators(setFillingColor(colorString(color).rgb), beginText(), ...shown, endText());
+      page.pushOperators(setFillingColor(inkOf(color)), beginText(), ...shown, endText());
     },
   };
 }
@@ -93,10 +116,8 @@ export async function createTypesetter(
 ): Promise<(page: PDFPage, mark: TextMark) => void> {
   const files = await readReportFonts();
   pdf.registerFontkit(fontkit);
-  // Ligatures would make "field" unsearchable in some readers.
-  const embed = (file: Uint8Array) =>
-    pdf.embedFont(file, { subset: true, features: { liga: false } });
-  const [regular, bold] = [await embed(files.regular), await embed(files.bold)];
+  const regular = await pdf.embedFont(files.regular, { subset: true });
+  const bold = await pdf.embedFont(files.bold, { subset: true });
 
   const known = new Set(regular.getCharacterSet().map((code) => String.fromCodePoint(code)));
   const isForeign = ({ text }: Words): boolean =>

@@ -1,23 +1,31 @@
 import {
   clipEvenOdd,
   closePath,
-  colorString,
   endPath,
-  fillEvenOdd,
   lineTo,
   moveTo,
   PDFName,
+  PDFOperator,
+  PDFOperatorNames,
   popGraphicsState,
   pushGraphicsState,
+  rgb,
   setFillingColor,
   setGraphicsState,
   setLineWidth,
   setStrokingColor,
-  stroke,
   type PDFPage,
+  type RGB,
 } from '@cantoo/pdf-lib';
 
 import type { PathMark } from '@/types/pixels.types';
+
+export function inkOf(hex: string): RGB {
+  const [red, green, blue] = [1, 3, 5].map(
+    (at) => Math.round((parseInt(hex.slice(at, at + 2), 16) / 255) * 1000) / 1000,
+  );
+  return rgb(red, green, blue);
+}
 
 /** Follows what `pathThrough` writes. pdf-lib's own `drawSvgPath` cannot clip. */
 function trace(page: PDFPage, d: string): void {
@@ -25,7 +33,7 @@ function trace(page: PDFPage, d: string): void {
   for (const [, command, x, y] of d.matchAll(/([ML])(\S+) ([^MLZ]+)|Z/g)) {
     const step = command === 'M' ? moveTo : lineTo;
     page.pushOperators(
-      command ? step(Number(x), Number((top - Number(y)).toFixed(2))) : closePath(),
+      command ? step(Number(x), Math.round((top - Number(y)) * 100) / 100) : closePath(),
     );
   }
 }
@@ -41,16 +49,12 @@ export function drawPath(page: PDFPage, mark: PathMark): void {
     page.node.setExtGState(name, page.doc.context.obj({ ca: mark.fillOpacity }));
     page.pushOperators(setGraphicsState(name));
   }
-  if (mark.fill) {
-    page.pushOperators(setFillingColor(colorString(mark.fill).rgb));
-    trace(page, mark.d);
-    page.pushOperators(fillEvenOdd());
-  }
+  if (mark.fill) page.pushOperators(setFillingColor(inkOf(mark.fill)));
   if (mark.stroke) {
-    const { rgb } = colorString(mark.stroke);
-    page.pushOperators(setStrokingColor(rgb), setLineWidth(mark.strokeWidth ?? 1));
-    trace(page, mark.d);
-    page.pushOperators(stroke());
+    page.pushOperators(setStrokingColor(inkOf(mark.stroke)), setLineWidth(mark.strokeWidth ?? 1));
   }
-  page.pushOperators(popGraphicsState());
+  trace(page, mark.d);
+  const { FillEvenOdd, FillEvenOddAndStroke, StrokePath } = PDFOperatorNames;
+  const filled = mark.stroke ? FillEvenOddAndStroke : FillEvenOdd;
+  page.pushOperators(PDFOperator.of(mark.fill ? filled : StrokePath), popGraphicsState());
 }
