@@ -114,7 +114,7 @@ const appended = spots.map((spot): Edit => (work, { newId }) => {
 const nextLayer: Edit = (work, kit) =>
   allowsNextLayer(focusedLayer(work)) ? addLayer(work, kit) : work;
 
-/** Any edit of a drawing, through the real tools. Each suits any project, and may change nothing. */
+/** Any edit, through the real tools. Each suits any project, and may change nothing. */
 export const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
   { weight: 4, arbitrary: touches(['line', 'constrained', 'curve'], 4, 2) },
   { weight: 3, arbitrary: touches(['rectangle', 'ellipse', 'ruler'], 3, 2) },

@@ -8,7 +8,7 @@ import type { Parsed } from '@/types/units.types';
 
 import type { LengthEntry } from './useLengthEntry';
 
-/** Commits the layer that typed lengths gave, or shows under the first of them why there is none. */
+/** Commits the layer that typed lengths gave, or says under the first one why there is none. */
 export function useApplyLayer(): (result: Parsed<Layer>, entries: LengthEntry[]) => void {
   const dispatch = useAppDispatch();
   return (result, entries) => {

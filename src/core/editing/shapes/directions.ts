@@ -23,7 +23,7 @@ export const splitAlong = (axis: Point, vector: Point): Point => ({
 export const joinAlong = (axis: Point, { x, y }: Point): Point =>
   add(multiply(axis, x), multiply(quarterTurn(axis), y));
 
-/** How many times `step` it is from `start` to the line through `a` and `b`. Parallel: not finite. */
+/** How many steps lead from `start` to the line through `a` and `b`. Not finite if parallel. */
 export function stepsToLine(start: Point, step: Point, a: Point, b: Point): number {
   const line = subtract(b, a);
   return cross(subtract(a, start), line) / cross(step, line);

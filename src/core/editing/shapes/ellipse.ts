@@ -13,7 +13,7 @@ const ARCS = 16;
 const STEP = (2 * Math.PI) / ARCS;
 /** The part of its chord times its height that a curve encloses, as it is measured. */
 const FULLNESS = (2 / 3) * (1 - 1 / CURVE_PIECES ** 2);
-/** A curve's middle lies this many radii out, just over one, which makes the measured area exact. */
+/** A curve's middle lies just over one radius out, by what makes the measured area exact. */
 const BULGE =
   Math.cos(STEP / 2) + (STEP - Math.sin(STEP)) / 2 / (FULLNESS * 2 * Math.sin(STEP / 2));
 /** As a part of the longer diameter. */

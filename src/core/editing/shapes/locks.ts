@@ -8,7 +8,7 @@ const ROUNDING = 1e-6;
 export const isSameLength = (found: number, wanted: number): boolean =>
   Math.abs(found - wanted) <= wanted * ROUNDING;
 
-/** Clears each lock that no longer tells its segment's length, among `suspects` if they are known. */
+/** Clears each lock that no longer tells its segment's length, of `suspects` or else of all. */
 export function withTrueLocks(surface: Surface, layer: Layer, suspects?: number[]): Layer {
   const stale = (suspects ?? [...layer.segments.keys()]).filter((index) => {
     const { lockedLength } = layer.segments[index];

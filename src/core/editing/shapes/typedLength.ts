@@ -80,7 +80,7 @@ export const misfit = (wanted: number, was: number): Parsed<never> => ({
   reason: wanted > was ? 'That is too long to fit on the map' : 'That is too short to draw here',
 });
 
-/** Gives a segment a length and locks it. Its end moves, and with `keepsSquare` the next vertex too. */
+/** Sets and locks a segment's length. Its end moves, and with `keepsSquare` the next vertex too. */
 export function withTypedLength(
   surface: Surface,
   layer: Layer,

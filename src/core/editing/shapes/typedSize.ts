@@ -38,7 +38,7 @@ function isLevel(surface: Surface, from: Position, to: Position): boolean {
   return Math.abs(x) >= Math.abs(y);
 }
 
-/** A rectangle traced by eye is a little off, and its area would not be its typed sides' product. */
+/** A rectangle traced by eye leans a little, so its area would not be its sides' product. */
 function squaredUp(surface: Surface, layer: Layer): Layer {
   const { lift, put } = chartAt(surface, layer.vertices[1]);
   const [start, , across] = layer.vertices.map(lift);

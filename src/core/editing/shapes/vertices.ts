@@ -54,7 +54,7 @@ export function withVertexAt(
   return merges ? withoutVertex(surface, layer, index) : moved;
 }
 
-/** Its neighbours are joined, by a curve if it lay between two. Under three corners, a shape opens. */
+/** Joins its neighbours, by a curve if it lay between two. Under three corners, a shape opens. */
 export function withoutVertex(surface: Surface, layer: Layer, index: number): Layer {
   if (layer.closed && layer.vertices.length === 3) {
     const kept = (index + 1) % 3;

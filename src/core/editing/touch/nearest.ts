@@ -14,7 +14,7 @@ export interface Hit {
   gap: number;
 }
 
-export interface EdgeHit extends Hit {
+interface EdgeHit extends Hit {
   /** The straight piece that was hit, which for a curve is one of many. */
   piece: [Position, Position];
   /** How far along the piece, from 0 to 1. */

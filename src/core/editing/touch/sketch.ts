@@ -22,7 +22,7 @@ export function simplified(points: Point[]): Point[] {
 const overshootOf = (points: Point[]): number =>
   Math.min(MOST_OVERSHOT_POINTS, Math.ceil(points.length * OVERSHOOT));
 
-/** Ends a stroke just before it comes nearest to `home`, or gives null if that is beyond `reach`. */
+/** Ends a stroke just before it comes nearest to `home`. Null if it never comes within `reach`. */
 export function endedAt(points: Point[], home: Point, reach: number): Point[] | null {
   const tail = points.slice(-overshootOf(points));
   const nearest = leastBy(tail, (point) => distanceBetween(point, home));

@@ -10,7 +10,7 @@ import { createSnap, type Landing, type Snap } from './snap';
 
 /** Two touches this near on screen mean the same point. */
 export const SAME_POINT = 3;
-/** A touch that travels this far draws from where it began. A shorter one only adjusts its point. */
+/** A touch that travels this far draws from where it began. A shorter one adjusts its point. */
 export const DRAG_SPAN = 12;
 const CLOSING_REACH = { snapping: 18, free: 8 } as const;
 /** Of the steps around the gap, so that a narrow shape's last corner doesn't close it. */
