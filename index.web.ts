@@ -27,4 +27,7 @@ void handOverSignIn().then(() => {
     ...createBrowserBasemapServices(base),
     ...createBrowserExchangeServices(base),
   });
+
+  // Where it is refused, as in a private window, the app only needs a connection to load.
+  navigator.serviceWorker?.register('/sw.js').catch(() => {});
 });

@@ -23,7 +23,8 @@ export const PHONE = {
   hasTouch: true,
   isMobile: true,
   locale: 'en-US',
-};
+  serviceWorkers: 'block',
+} as const;
 
 export type Ports = Record<keyof typeof ORIGINS, number>;
 
