@@ -27,6 +27,8 @@ export interface Device {
   onShortcut?(listener: (shortcut: Shortcut) => void): () => void;
   /** `goBack` says whether the app had a screen to go back to. Returns the way to stop listening. */
   onBrowserBack?(goBack: () => boolean): () => void;
+  /** Takes sideways swipes over from the browser, and leaves it scrolling and taps. */
+  claimSideSwipes?(view: unknown): void;
   /** Takes a view's gestures over from the browser, and reports its wheel as a zoom. */
   claimGestures?(view: unknown, onZoom: (point: Point, zoom: number) => void): void;
 }

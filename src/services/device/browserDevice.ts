@@ -3,6 +3,7 @@ import type { Device } from '@/types/device.types';
 
 import { onBrowserBack } from './browserBack';
 import { claimGestures } from './claimGestures';
+import { claimSideSwipes } from './claimSideSwipes';
 import { commonDevice } from './commonDevice';
 import { onShortcut } from './keyboardShortcuts';
 
@@ -21,5 +22,6 @@ export function createBrowserDevice(): Device {
     onShortcut,
     onBrowserBack,
     claimGestures,
+    claimSideSwipes,
   };
 }
