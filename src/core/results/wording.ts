@@ -1,5 +1,6 @@
 import { formatArea, formatLength } from '@/core/units/format';
-import type { Figure } from '@/types/figures.types';
+import type { Layer } from '@/types/drawing.types';
+import type { Figure, LayerFigures } from '@/types/figures.types';
 import type { Notation } from '@/types/units.types';
 
 export const CROSSING_WARNING = 'Shape crosses itself; area may be wrong';
@@ -18,3 +19,18 @@ export const lengthFigure = inBothSystems(formatLength);
 /** Such as "Covers 2 m² · 21.53 ft²". */
 export const inOneLine = ({ caption, values }: Figure): string =>
   `${caption} ${values.join(' · ')}`;
+
+export function formatLayerArea(
+  { role }: Layer,
+  { net, gross }: LayerFigures,
+  notation: Notation,
+): Figure {
+  if (role === 'cutout') return areaFigure('Cut-out', net, notation);
+  return areaFigure(net < gross ? 'Net area' : 'Area', net, notation);
+}
+
+export const formatLayerLength = (
+  { closed }: Layer,
+  { perimeter }: LayerFigures,
+  notation: Notation,
+): Figure => lengthFigure(closed ? 'Perimeter' : 'Length', perimeter, notation);

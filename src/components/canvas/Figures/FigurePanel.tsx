@@ -2,46 +2,54 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AccuracyChip } from '@/components/position/AccuracyChip';
-import { ValueChip } from '@/components/shared/ValueChip';
-import { focusedLayer } from '@/core/drawing/workpiece';
-import { measureProject } from '@/core/measure/measureProject';
+import { UnitsButton } from '@/components/results/UnitsButton';
+import { ActionButton } from '@/components/shared/ActionButton';
+import { useWork } from '@/contexts/WorkContext';
+import { formatPanelFigures } from '@/core/results/formatPanel';
+import { NEEDS_SCALE } from '@/core/results/wording';
 import { surfaceOf } from '@/core/surfaces/surfaceOf';
-import { formatArea, formatLength } from '@/core/units/format';
-import { useLiveWork } from '@/hooks/useLiveWork';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNotation } from '@/hooks/useNotation';
 import { palette } from '@/theme';
 
+import { LiveChips } from './LiveChips';
+import { LiveNotes } from './LiveNotes';
+
+/** Only `LiveNotes` and `LiveChips` re-render during a drag. */
 export const FigurePanel: React.FC = () => {
-  const work = useLiveWork();
-  const { metric, imperial, decimalMark } = useNotation();
-  const { layers, total } = measureProject(work.project);
-  const own = layers.get(focusedLayer(work).id);
-  const both = (format: typeof formatArea, value = 0): string[] =>
-    surfaceOf(work.project).hasScale
-      ? [metric, imperial].map((unit) => format(value, unit, decimalMark))
-      : ['Set scale to see area'];
+  const work = useWork();
+  const notation = useNotation();
+  const navigation = useAppNavigation();
+
   return (
     <View style={styles.panel}>
-      <ValueChip testID="layer-area" caption="Layer area" values={both(formatArea, own?.net)} />
-      <ValueChip testID="total-area" caption="Total" values={both(formatArea, total)} />
-      <ValueChip
-        testID="perimeter"
-        caption="Perimeter"
-        values={both(formatLength, own?.perimeter)}
-      />
-      {work.project.source === 'map' && <AccuracyChip />}
+      <LiveNotes />
+      {surfaceOf(work.project).hasScale ? (
+        <UnitsButton figures={formatPanelFigures(work, notation)} style={styles.chips}>
+          <LiveChips />
+          {work.project.source === 'map' && <AccuracyChip />}
+        </UnitsButton>
+      ) : (
+        <ActionButton
+          testID="layer-area"
+          label={NEEDS_SCALE}
+          onPress={() => navigation.navigate('SetScale')}
+          style={styles.needsScale}
+        />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   panel: {
-    flexDirection: 'row',
-    gap: 6,
-    paddingHorizontal: 6,
-    paddingVertical: 3,
+    gap: 2,
+    padding: 6,
+    paddingTop: 2,
     borderTopWidth: 2,
     borderTopColor: palette.navy,
     backgroundColor: palette.paper,
   },
+  chips: { flexDirection: 'row', gap: 4 },
+  needsScale: { marginVertical: 8 },
 });

@@ -1,0 +1,50 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { formatPanelNotes, getCrossingWarning } from '@/core/results/formatPanel';
+import { useLiveWork } from '@/hooks/useLiveWork';
+import { useNotation } from '@/hooks/useNotation';
+import { palette } from '@/theme';
+
+const Note = React.memo<{ text: string; isWarning?: boolean }>(function Note({ text, isWarning }) {
+  return (
+    <AppText
+      variant="caption"
+      color={palette.navy}
+      role={isWarning ? 'alert' : undefined}
+      numberOfLines={2}
+      style={[styles.note, isWarning && styles.warning]}
+    >
+      {text}
+    </AppText>
+  );
+});
+
+/** Renders the self-intersection warning and the "Gross" and "Covers" notes, if any apply. */
+export const LiveNotes: React.FC = () => {
+  const work = useLiveWork();
+  const notes = formatPanelNotes(work, useNotation());
+  const warning = getCrossingWarning(work);
+  if (!warning && notes.length === 0) return null;
+  return (
+    <View style={styles.notes}>
+      {warning !== null && <Note text={warning} isWarning />}
+      {notes.map((text, index) => (
+        <Note key={index} text={text} />
+      ))}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  notes: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  note: {
+    flexGrow: 1,
+    paddingHorizontal: 4,
+    borderRadius: 4,
+    textAlign: 'center',
+    backgroundColor: palette.hairline,
+  },
+  warning: { backgroundColor: palette.warning },
+});

@@ -1,0 +1,24 @@
+import { useWork } from '@/contexts/WorkContext';
+import { useAppDispatch } from '@/hooks/useAppStore';
+import { editProject } from '@/store/editor/editProject';
+import type { Project } from '@/types/drawing.types';
+
+type UnitChange = Partial<Pick<Project, 'metricUnit' | 'imperialUnit'>>;
+
+interface ProjectUnits {
+  usesDefaults: boolean;
+  handleChange: (change: UnitChange) => void;
+  handleReset: () => void;
+}
+
+export function useProjectUnits(): ProjectUnits {
+  const dispatch = useAppDispatch();
+  const { metricUnit, imperialUnit } = useWork().project;
+  const handleChange = (change: UnitChange): void =>
+    dispatch(editProject((work) => ({ ...work, project: { ...work.project, ...change } })));
+  return {
+    usesDefaults: metricUnit === null && imperialUnit === null,
+    handleChange,
+    handleReset: () => handleChange({ metricUnit: null, imperialUnit: null }),
+  };
+}
