@@ -1,3 +1,25 @@
 import React from 'react';
 
-export const ResultsScreen: React.FC = () => null; // SLOT
+import { ExportButton } from '@/components/results/ExportButton';
+import { NoResults } from '@/components/results/NoResults';
+import { ResultsList } from '@/components/results/ResultsList';
+import { ScreenFrame } from '@/components/shared/ScreenFrame';
+import { TitleBar } from '@/components/shared/TitleBar';
+import { useResults } from '@/hooks/figures/useResults';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+export const ResultsScreen: React.FC = () => {
+  const navigation = useAppNavigation();
+  const results = useResults();
+  const hasFigures = results.hasScale && results.rows.length > 0;
+  return (
+    <ScreenFrame>
+      <TitleBar
+        title="Results"
+        onBack={navigation.goBack}
+        trailing={hasFigures && <ExportButton />}
+      />
+      {hasFigures ? <ResultsList results={results} /> : <NoResults hasScale={results.hasScale} />}
+    </ScreenFrame>
+  );
+};

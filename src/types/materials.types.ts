@@ -1,5 +1,7 @@
-export type AreaQuantityUnit = 'm²' | 'ha' | 'ft²' | 'yd²' | 'acres';
-export type VolumeQuantityUnit = 'm³' | 'L' | 'ft³' | 'yd³';
+import type { Reading } from './typing.types';
+
+type AreaQuantityUnit = 'm²' | 'ha' | 'ft²' | 'yd²' | 'acres';
+type VolumeQuantityUnit = 'm³' | 'L' | 'ft³' | 'yd³';
 export type QuantityUnit = AreaQuantityUnit | VolumeQuantityUnit;
 
 export interface Material {
@@ -28,4 +30,26 @@ export interface MaterialQuantity {
   volume: number | null;
   packs: number | null;
   cost: number | null;
+}
+
+/** The raw text of the material dialog's fields. Numeric fields may be empty. */
+export interface MaterialForm {
+  name: string;
+  wastePercent: string;
+  depth: string;
+  unit: QuantityUnit;
+  packSize: string;
+  price: string;
+}
+
+export interface ParsedMaterialForm {
+  fields: {
+    name: Reading<string>;
+    wastePercent: Reading<number | null>;
+    depth: Reading<number | null>;
+    packSize: Reading<number | null>;
+    price: Reading<number | null>;
+  };
+  /** Null if any field is invalid. */
+  material: Omit<Material, 'id'> | null;
 }

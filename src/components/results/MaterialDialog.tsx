@@ -1,0 +1,36 @@
+import React from 'react';
+
+import { Dialog } from '@/components/shared/Dialog';
+import { MenuRow } from '@/components/shared/MenuRow';
+import { useMaterialForm } from '@/hooks/figures/useMaterialForm';
+import type { Material } from '@/types/materials.types';
+
+import { LayerPicker } from './LayerPicker';
+import { MaterialFields } from './MaterialFields';
+
+interface MaterialDialogProps {
+  /** Null creates a new material. */
+  material: Material | null;
+  onClose: () => void;
+}
+
+export const MaterialDialog: React.FC<MaterialDialogProps> = ({ material, onClose }) => {
+  const state = useMaterialForm(material, onClose);
+  return (
+    <Dialog
+      title={material ? 'Edit material' : 'New material'}
+      actions={[{ label: 'Save', disabled: state.hasSubmitErrors, onPress: state.handleSave }]}
+      onClose={onClose}
+    >
+      <MaterialFields state={state} />
+      <LayerPicker
+        materialId={material?.id}
+        selectedIds={state.layerIds}
+        onChange={state.handleLayersChange}
+      />
+      {material && (
+        <MenuRow label="Delete material" icon="delete" danger onPress={state.handleDelete} />
+      )}
+    </Dialog>
+  );
+};

@@ -1,0 +1,28 @@
+import React from 'react';
+import { View } from 'react-native';
+
+import { ActionButton } from '@/components/shared/ActionButton';
+import { AppText } from '@/components/shared/AppText';
+import { Card } from '@/components/shared/Card';
+import { pageStyles } from '@/components/shared/Page';
+import { NEEDS_SCALE } from '@/core/results/wording';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+
+export const NoResults: React.FC<{ hasScale: boolean }> = ({ hasScale }) => {
+  const navigation = useAppNavigation();
+  return (
+    <View style={pageStyles.column}>
+      {hasScale ? (
+        <Card title="Nothing measured yet">
+          <AppText variant="secondary">Draw a shape and close it to see its figures here.</AppText>
+          <ActionButton label="Draw a shape" onPress={navigation.goBack} />
+        </Card>
+      ) : (
+        <Card title={NEEDS_SCALE}>
+          <AppText variant="secondary">One known length on the picture gives every figure.</AppText>
+          <ActionButton label="Set Scale" onPress={() => navigation.navigate('SetScale')} />
+        </Card>
+      )}
+    </View>
+  );
+};
