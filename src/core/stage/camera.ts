@@ -47,12 +47,13 @@ export function withinLimits(
   };
 }
 
-/** What the hint and the rails cover of a stage. */
-const COVERED = { left: 58, right: 12, top: 40, bottom: 40 } as const;
+/** Screen points that the hint and the rails cover on each side of a stage. */
+const CONTROL_INSETS = { left: 58, right: { image: 12, map: 58 }, top: 40, bottom: 40 } as const;
 
-/** The camera that shows all of a plane box, clear of the hint and the tools. */
-export function cameraAround(surface: Surface, box: Box, size: Size): Camera {
-  const { left, right, top, bottom } = COVERED;
+/** Returns the camera that fits `box`, in plane units, into `size` less `CONTROL_INSETS`. */
+export function fitCameraToBox(surface: Surface, box: Box, size: Size): Camera {
+  const { left, top, bottom } = CONTROL_INSETS;
+  const right = CONTROL_INSETS.right[surface.kind];
   const scale = Math.min(
     Math.max(size.width - left - right, size.width / 2, 1) / (box.maxX - box.minX),
     Math.max(size.height - top - bottom, size.height / 2, 1) / (box.maxY - box.minY),

@@ -8,7 +8,7 @@ import type { StageView } from '@/types/stage.types';
 
 import {
   cameraAfter,
-  cameraAround,
+  fitCameraToBox,
   MAP_LIMITS,
   pictureLimits,
   withinLimits,
@@ -71,7 +71,7 @@ function createStageView(limits: CameraLimits, opening: (size: Size) => Camera):
 }
 
 export const wholePicture = (picture: Size, size: Size): Camera =>
-  cameraAround(PICTURE_PLANE, pictureLimits(picture).bounds, size);
+  fitCameraToBox(PICTURE_PLANE, pictureLimits(picture).bounds, size);
 
 export const createPictureView = (picture: Size): StageView =>
   createStageView(pictureLimits(picture), (size) => wholePicture(picture, size));

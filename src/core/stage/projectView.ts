@@ -6,7 +6,7 @@ import type { Camera, LatLng, Size } from '@/types/geometry.types';
 import type { StoredPicture } from '@/types/pictures.types';
 import type { StageView } from '@/types/stage.types';
 
-import { cameraAround } from './camera';
+import { fitCameraToBox } from './camera';
 import { createMapView, createPictureView, wholePicture } from './createStageView';
 
 /** Close enough for a flower bed, and what a single point is shown at. */
@@ -41,7 +41,7 @@ export function cameraAroundLayers(layers: readonly Layer[], size: Size): Camera
   if (drawn.length === 0) return null;
   const surface = mapSurfaceAround((drawn[0].vertices[0] as LatLng).lng);
   const box = boxAround(drawn.flatMap((layer) => traceLayer(surface, layer)).map(surface.toPlane));
-  const { center, scale } = cameraAround(surface, box, size);
+  const { center, scale } = fitCameraToBox(surface, box, size);
   return { center, scale: Math.min(scale, CLOSEST_FIT) };
 }
 

@@ -4,7 +4,7 @@ import type { Layer } from '@/types/drawing.types';
 import type { Selection } from '@/types/editing.types';
 import type { Position, Viewport } from '@/types/geometry.types';
 
-import { outlineRuns, roomySegments } from './outlineRuns';
+import { getOutlineRuns, roomySegments } from './outlineRuns';
 
 export function segmentsPath(layer: Layer, indices: readonly number[], viewport: Viewport): string {
   const pen: Pen = (position) => writePoint(viewport.toScreen(position));
@@ -21,7 +21,7 @@ export function selectedPath(
 ): string {
   if (selection?.kind === 'segment') return segmentsPath(layer, [selection.index], viewport);
   if (selection?.kind !== 'shape') return '';
-  return outlineRuns(layer, viewport)
+  return getOutlineRuns(layer, viewport)
     .map(({ start, commands }) => start + commands)
     .join('');
 }

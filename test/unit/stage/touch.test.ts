@@ -1,7 +1,7 @@
 import { createPictureView } from '@/core/stage/createStageView';
 import { createTouchRouter } from '@/core/stage/createTouchRouter';
 import { LOUPE, loupeCorner } from '@/core/stage/loupe';
-import { outlineRuns } from '@/core/stage/outlineRuns';
+import { getOutlineRuns } from '@/core/stage/outlineRuns';
 
 import { layerOf } from '../../support/projects';
 
@@ -72,12 +72,12 @@ test('the loupe is on the stage and clear of the finger, wherever that is', () =
 test('moving a vertex redraws only the runs that it is in', () => {
   const viewport = stage().view.settled.get();
   const layer = layerOf(Array.from({ length: 256 }, (_, x) => ({ x, y: x % 5 })));
-  const before = outlineRuns(layer, viewport);
+  const before = getOutlineRuns(layer, viewport);
   const moved = {
     ...layer,
     vertices: [{ ...layer.vertices[0], y: 99 }, ...layer.vertices.slice(1)],
   };
-  const after = outlineRuns(moved, viewport);
+  const after = getOutlineRuns(moved, viewport);
   expect(after.map((run, at) => run === before[at])).toEqual([false, true, true, false]);
-  expect(after).toEqual(outlineRuns(moved, { ...viewport }));
+  expect(after).toEqual(getOutlineRuns(moved, { ...viewport }));
 });

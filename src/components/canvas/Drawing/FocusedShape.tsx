@@ -4,7 +4,7 @@ import { Path } from 'react-native-svg';
 import { Dots } from '@/components/stage/Dots';
 import { Line } from '@/components/stage/Line';
 import { usePointSize } from '@/contexts/MagnificationContext';
-import { outlineRuns } from '@/core/stage/outlineRuns';
+import { getOutlineRuns } from '@/core/stage/outlineRuns';
 import type { Layer } from '@/types/drawing.types';
 import type { Viewport } from '@/types/geometry.types';
 
@@ -24,7 +24,7 @@ export const FocusedShape = React.memo<FocusedShapeProps>(function FocusedShape(
 }) {
   const hatchId = useId();
   const point = usePointSize();
-  const runs = outlineRuns(layer, viewport);
+  const runs = getOutlineRuns(layer, viewport);
   return (
     <>
       {layer.role === 'cutout' && <Hatch id={hatchId} unit={point} />}
