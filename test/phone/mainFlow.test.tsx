@@ -1,0 +1,82 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Directory, Paths } from 'expo-file-system';
+import { BackHandler, Platform } from 'react-native';
+
+import {
+  dragOnImage,
+  findButton,
+  launchApp,
+  layOutStage,
+  mockPickedPhoto,
+  pressButton,
+  tapOnImage,
+} from './support/phoneApp';
+
+jest.setTimeout(300_000);
+
+const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+
+/** Presses Android's back button, or emits the event that iOS sends after it blocks a swipe. */
+function navigateBackNatively() {
+  return act(async () => {
+    if (Platform.OS === 'android') {
+      addBackListener.mock.calls.findLast(([, handleBack]) => handleBack());
+    } else {
+      const [guardedScreen] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
+      guardedScreen.props.onNativeDismissCancelled({ nativeEvent: { dismissCount: 1 } });
+    }
+  });
+}
+
+const listStoredFiles = () => [
+  ...new Directory(Paths.cache, 'scratch').list(),
+  ...Paths.document.list(),
+];
+
+// A trial on a photo with 100 px = 1 m, and a closed rectangle of 100 × 200 px.
+beforeEach(async () => {
+  launchApp();
+  mockPickedPhoto();
+  await pressButton('Start trial');
+  await pressButton('Image');
+
+  await layOutStage();
+  await dragOnImage([50, 300], [150, 300]);
+  fireEvent.changeText(screen.getByLabelText('Length'), '1');
+  await pressButton('Done');
+
+  await layOutStage();
+  await tapOnImage([50, 50], [150, 50], [150, 250], [50, 250]);
+  await pressButton('Close');
+});
+
+afterEach(() => listStoredFiles().forEach((file) => file.delete()));
+
+test('shows the area in metric and imperial units', () => {
+  expect(screen.getByTestId('total-area')).toHaveTextContent('2 m² 21.53 ft²');
+});
+
+test('updates the area after a typed segment length', async () => {
+  await pressButton('Select/Move');
+  await tapOnImage([100, 50]);
+  fireEvent.changeText(screen.getByLabelText('Length'), '3 m');
+  await pressButton('Apply');
+
+  expect(screen.getByTestId('total-area')).toHaveTextContent(/^6 m²/);
+});
+
+test("warns before the platform's back action discards the trial", async () => {
+  await navigateBackNatively();
+
+  expect(await findButton('Discard')).toBeOnTheScreen();
+});
+
+test('deletes the working copy when the trial is discarded', async () => {
+  expect(listStoredFiles()).toHaveLength(1);
+
+  await navigateBackNatively();
+  await pressButton('Discard');
+  await findButton('Start trial');
+
+  expect(listStoredFiles()).toEqual([]);
+});

@@ -1,0 +1,96 @@
+import './hermesDecoding';
+import './nativeMap';
+
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { ImageManipulator } from 'expo-image-manipulator';
+import React from 'react';
+import { AppRegistry, DeviceEventEmitter } from 'react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+
+import { startApp } from '@/app/startApp';
+
+jest.mock('@/app/startApp', () => ({ startApp: jest.fn() }));
+jest.mock('expo-document-picker');
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg', PNG: 'png' },
+}));
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  ExecutionEnvironment: { Bare: 'bare' },
+  default: {
+    executionEnvironment: 'bare',
+    expoConfig: jest.requireActual('../../../app.config').default,
+  },
+}));
+
+/** The header of a 320 × 320 px JPEG. A 390 × 600 stage shows it at scale 1, at `IMAGE_ORIGIN`. */
+const JPEG_HEADER = Uint8Array.from(Buffer.from('ffd8ffc000110801400140', 'hex'));
+const IMAGE_SIZE = { width: 320, height: 320 };
+const STAGE_LAYOUT = { x: 0, y: 0, width: 390, height: 600 };
+const IMAGE_ORIGIN = { x: 58, y: 140 };
+
+/** react-native-gesture-handler's `TouchEventType`, which the package does not export. */
+const TOUCH_EVENT_TYPE = { down: 1, move: 2, up: 3 };
+const WAIT_OPTIONS = { timeout: 30_000 };
+
+/** Renders the app on the services that `index.ts` builds, with a new store. */
+export function launchApp() {
+  jest.requireActual('../../../index');
+  const [services] = jest.mocked(startApp).mock.lastCall;
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  jest.requireActual('@/app/startApp').startApp(services);
+  const [, getRootComponent] = registerComponent.mock.lastCall;
+  const App = getRootComponent();
+  render(<App />);
+}
+
+function writeCachedJpeg(directoryName) {
+  const file = new File(Paths.cache, directoryName, 'lawn.jpg');
+  file.write(JPEG_HEADER);
+  return file.uri;
+}
+
+/** Makes the document picker return a photo, and the image manipulator its working copy. */
+export function mockPickedPhoto() {
+  jest.mocked(getDocumentAsync).mockResolvedValue({
+    canceled: false,
+    assets: [{ uri: writeCachedJpeg('DocumentPicker'), name: 'lawn.jpg', lastModified: 0 }],
+  });
+  const saveAsync = async () => ({ ...IMAGE_SIZE, uri: writeCachedJpeg('ImageManipulator') });
+  const renderAsync = async () => ({ ...IMAGE_SIZE, saveAsync, release() {} });
+  jest.mocked(ImageManipulator.manipulate).mockReturnValue({ renderAsync, release() {} });
+}
+
+export const findButton = (name) => screen.findByRole('button', { name }, WAIT_OPTIONS);
+
+export async function pressButton(name) {
+  const button = await findButton(name);
+  await act(async () => void fireEvent.press(button));
+}
+
+export async function layOutStage() {
+  const stage = await screen.findByTestId('stage', {}, WAIT_OPTIONS);
+  fireEvent(stage, 'layout', { nativeEvent: { layout: STAGE_LAYOUT } });
+  await screen.findByTestId('backdrop', {}, WAIT_OPTIONS);
+}
+
+function emitTouchEvent(eventType, [x, y]) {
+  const { handlerTag } = getByGestureTestId('stage');
+  const changedTouches = [{ id: 0, x: IMAGE_ORIGIN.x + x, y: IMAGE_ORIGIN.y + y }];
+  const event = { handlerTag, eventType, changedTouches };
+  return act(async () => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
+}
+
+/** `from` and `to` are in image pixels. */
+export async function dragOnImage(from, to) {
+  await emitTouchEvent(TOUCH_EVENT_TYPE.down, from);
+  await emitTouchEvent(TOUCH_EVENT_TYPE.move, to);
+  await emitTouchEvent(TOUCH_EVENT_TYPE.up, to);
+}
+
+export async function tapOnImage(...points) {
+  for (const point of points) await dragOnImage(point, point);
+}
