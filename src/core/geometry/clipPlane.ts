@@ -4,24 +4,27 @@ import type { Point } from '@/types/geometry.types';
 
 import { contactBetween } from './contact';
 
-/** Clipper multiplies coordinates up to this size without resorting to big integers. */
-const QUICK_REACH = 2 ** 24;
-const SAFE_REACH = 2 ** 50;
-/** Grid steps. Rounding its edges moves a shallow corner by many. */
-const FARTHEST_ROUNDING = 64;
+/** Clipper multiplies coordinates up to this magnitude without falling back to BigInt. */
+const MAX_FAST_COORDINATE = 2 ** 24;
+const MAX_SAFE_COORDINATE = 2 ** 50;
+/** In grid units. Rounding two nearly parallel edges moves their intersection by many units. */
+const MAX_ROUNDING_OFFSET = 64;
 
-function reachOf(rings: readonly Point[][]): number {
-  let reach = Number.EPSILON;
+// Reused, because with Babel's class transform each new instance makes the next slower in V8.
+const clipper = new Clipper64();
+
+function getMaxCoordinate(rings: readonly Point[][]): number {
+  let max = Number.EPSILON;
   for (const ring of rings) {
-    for (const { x, y } of ring) reach = Math.max(reach, x, -x, y, -y);
+    for (const { x, y } of ring) max = Math.max(max, x, -x, y, -y);
   }
-  return reach;
+  return max;
 }
 
 /**
- * Clips rings that are filled by the non-zero rule, most finely within `radius` of the origin.
- * Clipper rounds to a grid, so it only decides which points to join: each point that it keeps
- * comes back as the very object that went in, and each new corner is worked out unrounded.
+ * Clips rings under the non-zero fill rule, with the best precision within `radius` of the origin.
+ * Clipper rounds to an integer grid, so only its topology is used: input points are returned by
+ * identity, and intersection points are recomputed in floating point.
  */
 export function clipPlane(
   type: ClipType,
@@ -29,13 +32,13 @@ export function clipPlane(
   other: readonly Point[][],
   radius: number,
 ): Point[][] {
-  const reach = reachOf(subject);
+  const subjectExtent = getMaxCoordinate(subject);
   const scale = Math.min(
-    QUICK_REACH / Math.min(radius, reach),
-    SAFE_REACH / Math.max(reach, reachOf(other)),
+    MAX_FAST_COORDINATE / Math.min(radius, subjectExtent),
+    MAX_SAFE_COORDINATE / Math.max(subjectExtent, getMaxCoordinate(other)),
   );
 
-  // A point's z is its place in this list, counted from 1.
+  // A grid point's z is its 1-based index in this array.
   const unrounded: Point[] = [];
   const toGrid = (point: Point): Point64 => ({
     x: Math.floor(point.x * scale + 0.5),
@@ -45,22 +48,25 @@ export function clipPlane(
   const fromGrid = ({ x, y, z }: Point64): Point =>
     z ? unrounded[z - 1] : { x: x / scale, y: y / scale };
 
-  const clipper = new Clipper64();
-  clipper.zCallback = (a, b, c, d, corner) => {
-    if (corner.z) return;
+  clipper.clear();
+  clipper.zCallback = (a, b, c, d, intersection) => {
+    if (intersection.z) return;
     const contact = contactBetween(fromGrid(a), fromGrid(b), fromGrid(c), fromGrid(d));
-    if (contact) corner.z = unrounded.push(contact.at);
+    if (contact) intersection.z = unrounded.push(contact.at);
   };
   clipper.addSubject(subject.map((ring) => ring.map(toGrid)));
   clipper.addClip(other.map((ring) => ring.map(toGrid)));
   const solution: Paths64 = [];
-  if (!clipper.execute(type, FillRule.NonZero, solution)) throw new Error('Clipping failed');
+  if (!clipper.execute(type, FillRule.NonZero, solution)) {
+    throw new Error(`Clipper64.execute failed for clip type ${type} at scale ${scale}`);
+  }
 
-  // Along a level edge, Clipper hands a point's z on to corners that lie elsewhere.
-  const restore = (corner: Point64): Point => {
-    const point = fromGrid(corner);
-    const offset = Math.abs(point.x * scale - corner.x) + Math.abs(point.y * scale - corner.y);
-    return offset <= FARTHEST_ROUNDING ? point : fromGrid({ ...corner, z: 0 });
+  // On a horizontal edge, Clipper copies a point's z to output points at other coordinates.
+  const restorePoint = (gridPoint: Point64): Point => {
+    const point = fromGrid(gridPoint);
+    const offset =
+      Math.abs(point.x * scale - gridPoint.x) + Math.abs(point.y * scale - gridPoint.y);
+    return offset <= MAX_ROUNDING_OFFSET ? point : fromGrid({ ...gridPoint, z: 0 });
   };
-  return solution.map((ring) => ring.map(restore));
+  return solution.map((ring) => ring.map(restorePoint));
 }
