@@ -2,9 +2,9 @@ import type { Box, Point, Position } from './geometry.types';
 
 /** Edge `i` of a ring runs from point `i` to the next. */
 export interface EdgeSizes {
-  lengths: Float64Array;
+  lengths: number[];
   /** Each edge's signed share of the ring's area. */
-  shares: Float64Array;
+  shares: number[];
 }
 
 /** A closed run of straight edges or great circles. It does not repeat its first point. */
@@ -22,6 +22,12 @@ export interface Region {
   rings: readonly Ring[];
   box: Box;
   area: number;
+}
+
+/** A region minus its cut-outs. Each cut-out is already clipped to the region. */
+export interface NetRegion {
+  region: Region;
+  cutouts: readonly Region[];
 }
 
 export interface Disc {
@@ -58,8 +64,8 @@ export interface Space {
   chartAround(center: Position): Chart;
   /** A chart for the whole ring that stays the same while a vertex is dragged. */
   chartFor(ring: Ring): Chart;
-  /** An overlap that is this thin for its length is rounding along a shared wall. */
-  sliverRatio: number;
+  /** The maximum distance between an edge of `edgeLength` and a point that was snapped to it. */
+  getSnapTolerance(edgeLength: number): number;
 }
 
 /** How many points at the start and at the end of a ring an edit has left as they were. */
@@ -71,7 +77,7 @@ export interface Unchanged {
 /** Where two edges meet. */
 export interface Contact {
   at: Point;
-  /** 1 if the first passes to the left of the second, -1 to the right, and 0 if they only touch. */
+  /** 1 if the first passes to the second's left, -1 to its right, and 0 if they touch or graze. */
   side: number;
   /** How far along each edge, from 0 to 1, where one passes through the other. */
   fractions: [number, number];

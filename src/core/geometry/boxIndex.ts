@@ -2,11 +2,20 @@ import Flatbush from 'flatbush';
 
 import type { Box } from '@/types/geometry.types';
 
+import { boxesMeet } from './boxes';
+
+/** Up to this many boxes, a linear scan is faster than building an R-tree. */
+const MAX_LINEAR_SCAN_SIZE = 16;
+
 /** Gives the indices of the boxes that meet `box`, in ascending order. */
 export type BoxSearch = (box: Box, accepts?: (index: number) => boolean) => number[];
 
 export function indexBoxes(boxes: readonly Box[]): BoxSearch {
-  if (boxes.length === 0) return () => [];
+  if (boxes.length <= MAX_LINEAR_SCAN_SIZE) {
+    const indices = boxes.map((_, index) => index);
+    return (box, accepts) =>
+      indices.filter((index) => boxesMeet(box, boxes[index]) && (!accepts || accepts(index)));
+  }
   const index = new Flatbush(boxes.length);
   for (const { minX, minY, maxX, maxY } of boxes) index.add(minX, minY, maxX, maxY);
   index.finish();

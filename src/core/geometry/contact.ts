@@ -3,6 +3,11 @@ import { orient2d } from 'robust-predicates';
 import type { Point } from '@/types/geometry.types';
 import type { Contact } from '@/types/measure.types';
 
+import { distanceBetween } from './vectors';
+
+/** Radians. Below this angle the intersection point is ill-conditioned, so it counts as a touch. */
+const MIN_CROSSING_ANGLE = 1e-5;
+
 /** Positive if `c` lies left of the line from `a` to `b`, with y up. Its sign is exact. */
 export const sideOf = (a: Point, b: Point, c: Point): number =>
   orient2d(b.x, b.y, a.x, a.y, c.x, c.y);
@@ -24,9 +29,10 @@ export function contactBetween(a: Point, b: Point, c: Point, d: Point): Contact 
 
   if (ofA !== 0 && ofB !== 0 && ofC !== 0 && ofD !== 0) {
     const along = ofA / (ofA - ofB);
+    const sine = Math.abs(ofA - ofB) / (distanceBetween(a, b) * distanceBetween(c, d));
     return {
       at: { x: a.x + (b.x - a.x) * along, y: a.y + (b.y - a.y) * along },
-      side: Math.sign(ofB),
+      side: sine > MIN_CROSSING_ANGLE ? Math.sign(ofB) : 0,
       fractions: [along, ofC / (ofC - ofD)],
     };
   }

@@ -4,7 +4,7 @@ import type { Crossing, Unchanged } from '@/types/measure.types';
 import { boxAround } from './boxes';
 import { boxAroundBoth, indexBoxes } from './boxIndex';
 import { contactInRing } from './contact';
-import { suspectEdges } from './suspectEdges';
+import { findCandidateEdges } from './findCandidateEdges';
 
 /** A scribble's crossings grow with the square of its length, so the search gives up here. */
 export const MOST_CROSSINGS = 5000;
@@ -44,7 +44,7 @@ function withCrossingsOf(
 /** Every pair of edges that meet, or null if there are too many. No edge may have zero length. */
 export function findCrossings(ring: readonly Point[]): Crossing[] | null {
   if (ring.length < 3) return [];
-  const suspects = suspectEdges(ring, 2 * MOST_CROSSINGS);
+  const suspects = findCandidateEdges(ring, 2 * MOST_CROSSINGS);
   return suspects && withCrossingsOf(ring, suspects, []);
 }
 

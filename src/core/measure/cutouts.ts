@@ -1,43 +1,71 @@
 import { indexBoxes } from '@/core/geometry/boxIndex';
 import type { Layer } from '@/types/drawing.types';
 import type { Surface } from '@/types/geometry.types';
-import type { Region, Space } from '@/types/measure.types';
+import type { NetRegion, Region, Space } from '@/types/measure.types';
 
 import { outlineOf, spaceOf } from './outline';
-import { overlapAmong, spreadOut, wholePatch, type Patch } from './overlaps';
-import { intersect } from './regions';
+import { findOverlapCandidates, measureOverlapArea, toNetRegion } from './overlaps';
+import { intersectRegions } from './regions';
+import { remember } from './remember';
 
-/** Gives each of the layers' ground, with the bites that the cut-outs among them take from it. */
-export function patchFinder(
-  surface: Surface,
-  layers: readonly Layer[],
-): (layer: Layer) => Patch | null {
-  const space = spaceOf(surface);
-  const cutoutsFrom = new Map<string | null, Region[]>();
+const latestNetRegions = new WeakMap<Region, NetRegion>();
+const cutoutAreas = new WeakMap<NetRegion, number>();
+
+/** Returns the same object for as long as `cutouts` has the same items, so it can be a cache key. */
+function internNetRegion(region: Region, cutouts: Region[]): NetRegion {
+  const latest = latestNetRegions.get(region);
+  const isUnchanged =
+    latest?.cutouts.length === cutouts.length &&
+    cutouts.every((cutout, index) => cutout === latest.cutouts[index]);
+  if (isUnchanged) return latest;
+  const netRegion = { region, cutouts };
+  latestNetRegions.set(region, netRegion);
+  return netRegion;
+}
+
+/** Groups the closed, visible cut-outs by `cutFromId`, where null stands for every layer. */
+function groupCutouts(surface: Surface, layers: readonly Layer[]): Map<string | null, Region[]> {
+  const groups = new Map<string | null, Region[]>();
   for (const layer of layers) {
     const region = layer.role === 'cutout' && layer.visible && outlineOf(surface, layer).region;
     if (!region) continue;
-    const siblings = cutoutsFrom.get(layer.cutFromId) ?? [];
-    siblings.push(region);
-    cutoutsFrom.set(layer.cutFromId, siblings);
+    const group = groups.get(layer.cutFromId) ?? [];
+    group.push(region);
+    groups.set(layer.cutFromId, group);
   }
+  return groups;
+}
 
-  const { placed } = spreadOut(space, (cutoutsFrom.get(null) ?? []).map(wholePatch));
-  const fromAll = placed.map(({ patch }) => patch.region);
-  const search = indexBoxes(fromAll.map(({ box }) => box));
+/** Returns a function that gives any of `layers` as a net region, or null if it has no interior. */
+export function createNetRegionLookup(
+  surface: Surface,
+  layers: readonly Layer[],
+): (layer: Layer) => NetRegion | null {
+  const space = spaceOf(surface);
+  const groups = groupCutouts(surface, layers);
+  const { entries } = findOverlapCandidates(space, (groups.get(null) ?? []).map(toNetRegion));
+  const globalCutouts = entries.map(({ shape }) => shape.region);
+  const searchGlobalCutouts = indexBoxes(globalCutouts.map(({ box }) => box));
 
   return (layer) => {
     const { region } = outlineOf(surface, layer);
     if (!region) return null;
-    if (layer.role !== 'area') return wholePatch(region);
-    const bites = search(region.box)
-      .map((index) => fromAll[index])
-      .concat(cutoutsFrom.get(layer.id) ?? [])
-      .flatMap((cutout) => intersect(space, region, cutout) ?? []);
-    return { region, bites };
+    if (layer.role !== 'area') return toNetRegion(region);
+    const cutouts = searchGlobalCutouts(region.box)
+      .map((index) => globalCutouts[index])
+      .concat(groups.get(layer.id) ?? [])
+      .map((cutout) => intersectRegions(space, region, cutout))
+      .filter((cutout) => cutout !== null);
+    return internNetRegion(region, cutouts);
   };
 }
 
-/** The area that comes off a patch, with ground under several cut-outs counted once. */
-export const bittenArea = (space: Space, { bites }: Patch): number =>
-  bites.reduce((sum, { area }) => sum + area, 0) - overlapAmong(space, bites.map(wholePatch));
+/** Returns the area of the union of the region's cut-outs. */
+export function measureCutoutArea(space: Space, netRegion: NetRegion): number {
+  const { cutouts } = netRegion;
+  if (cutouts.length === 0) return 0;
+  return remember(cutoutAreas, netRegion, () => {
+    const summedArea = cutouts.reduce((sum, { area }) => sum + area, 0);
+    return summedArea - measureOverlapArea(space, cutouts.map(toNetRegion));
+  });
+}

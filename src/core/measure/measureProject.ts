@@ -2,51 +2,57 @@ import { surfaceOf } from '@/core/surfaces/surfaceOf';
 import type { Layer, Project } from '@/types/drawing.types';
 import type { LayerFigures, ProjectFigures } from '@/types/figures.types';
 import type { Surface } from '@/types/geometry.types';
+import type { NetRegion } from '@/types/measure.types';
 
-import { bittenArea, patchFinder } from './cutouts';
+import { createNetRegionLookup, measureCutoutArea } from './cutouts';
 import { metresPerUnit, outlineOf, spaceOf } from './outline';
-import { overlapAmong, type Patch } from './overlaps';
+import { measureOverlapArea } from './overlaps';
 import { ROUNDING } from './regions';
 
 export const isCounted = (layer: Layer): boolean =>
   layer.closed && layer.visible && layer.role === 'area';
 
-/** Exactly zero where nothing is left but rounding. */
-const less = (area: number, removed: number): number =>
-  removed < area * (1 - ROUNDING) ? area - removed : 0;
+/** Returns exactly 0 if the difference is negative or only rounding error. */
+const subtractArea = (area: number, removedArea: number): number =>
+  removedArea < area * (1 - ROUNDING) ? area - removedArea : 0;
 
 function measureLayers(surface: Surface, layers: readonly Layer[]): ProjectFigures {
   const space = spaceOf(surface);
   const unit = metresPerUnit(surface);
-  const inSquareMetres = (area: number): number => area * unit * unit;
-  const patchOf = patchFinder(surface, layers);
+  const toSquareMetres = (area: number): number => area * unit * unit;
+  const getNetRegion = createNetRegionLookup(surface, layers);
 
   const figures = new Map<string, LayerFigures>();
-  const counted: Patch[] = [];
-  let [total, ground, isGroundKnown] = [0, 0, true];
+  const countedRegions: NetRegion[] = [];
+  let total = 0;
+  // Unlike `total`, this counts every lobe of a self-intersecting outline as positive.
+  let enclosedArea = 0;
+  let isCoverageKnown = true;
   for (const layer of layers) {
     const { area, length, crossings, checked } = outlineOf(surface, layer);
-    const isScribble = checked?.crossings === null;
-    const patch = patchOf(layer);
-    const bitten = patch ? bittenArea(space, patch) : 0;
-    const net = inSquareMetres(less(area, bitten));
+    const hasTooManyCrossings = checked?.crossings === null;
+    const netRegion = getNetRegion(layer);
+    const cutoutArea = netRegion ? measureCutoutArea(space, netRegion) : 0;
+    const net = toSquareMetres(subtractArea(area, cutoutArea));
     figures.set(layer.id, {
-      gross: inSquareMetres(area),
+      gross: toSquareMetres(area),
       net,
       perimeter: length * unit,
-      crossesItself: isScribble || crossings.length > 0,
+      crossesItself: hasTooManyCrossings || crossings.length > 0,
       crossings,
     });
 
     if (!isCounted(layer)) continue;
     total += net;
-    if (isScribble) isGroundKnown = false;
-    if (!patch) continue;
-    counted.push(patch);
-    ground += less(patch.region.area, bitten);
+    if (hasTooManyCrossings) isCoverageKnown = false;
+    if (!netRegion) continue;
+    countedRegions.push(netRegion);
+    enclosedArea += subtractArea(netRegion.region.area, cutoutArea);
   }
+  if (!isCoverageKnown) return { layers: figures, total, covers: null };
 
-  const covers = isGroundKnown ? inSquareMetres(less(ground, overlapAmong(space, counted))) : total;
+  const overlapArea = measureOverlapArea(space, countedRegions);
+  const covers = toSquareMetres(subtractArea(enclosedArea, overlapArea));
   return {
     layers: figures,
     total,

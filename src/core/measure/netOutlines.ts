@@ -4,10 +4,10 @@ import type { Project } from '@/types/drawing.types';
 import type { Position } from '@/types/geometry.types';
 import type { Region, Space } from '@/types/measure.types';
 
-import { patchFinder } from './cutouts';
+import { createNetRegionLookup } from './cutouts';
 import { spaceOf } from './outline';
-import { groundOf } from './overlaps';
-import { intersect, regionIn } from './regions';
+import { subtractCutouts } from './overlaps';
+import { intersectRegions, regionIn } from './regions';
 
 /** An outer ring, then its holes. No ring repeats its first point. */
 type Polygon = Position[][];
@@ -23,7 +23,7 @@ export function polygonsOf(space: Space, { rings }: Region): Polygon[] {
     const hole = regionIn(ring);
     const around = search(hole.box, (index) => outers[index].signedArea > hole.area);
     const owner = around.find(
-      (index) => index === around.at(-1) || intersect(space, regionIn(outers[index]), hole),
+      (index) => index === around.at(-1) || intersectRegions(space, regionIn(outers[index]), hole),
     );
     if (owner !== undefined) polygons[owner].push([...ring.points]);
   }
@@ -34,13 +34,13 @@ export function polygonsOf(space: Space, { rings }: Region): Polygon[] {
 export function netOutlines(project: Project): ReadonlyMap<string, Polygon[]> {
   const surface = surfaceOf(project);
   const space = spaceOf(surface);
-  const patchOf = patchFinder(surface, project.layers);
+  const getNetRegion = createNetRegionLookup(surface, project.layers);
   const outlines = new Map<string, Polygon[]>();
   for (const layer of project.layers) {
-    const patch = patchOf(layer);
-    if (!patch?.bites.length) continue;
-    const ground = groundOf(space, patch);
-    outlines.set(layer.id, ground ? polygonsOf(space, ground) : []);
+    const netRegion = getNetRegion(layer);
+    if (!netRegion?.cutouts.length) continue;
+    const remainder = subtractCutouts(space, netRegion);
+    outlines.set(layer.id, remainder ? polygonsOf(space, remainder) : []);
   }
   return outlines;
 }

@@ -6,9 +6,10 @@ import type { Point, Position, Surface } from '@/types/geometry.types';
 import type { Chart, Crossing, Region, Ring, Space } from '@/types/measure.types';
 
 import { enclosedArea } from './enclosedArea';
+import { linkPreviousVersion } from './intersectionCache';
 import { PIXEL_SPACE } from './pixelSpace';
 import { fillRing, regionIn } from './regions';
-import { measureRing, straightened, unchangedBetween } from './ring';
+import { measureRing, replaceMiddle, straightened, unchangedBetween } from './ring';
 import { SPHERE_SPACE } from './sphereSpace';
 
 /** Metres. A piece this long bends in a chart by 15 millionths of its distance from the centre. */
@@ -50,7 +51,7 @@ export const spaceOf = (surface: Surface): Space =>
 export const metresPerUnit = (surface: Surface): number =>
   surface.kind === 'map' ? 1 : surface.distance({ x: 0, y: 0 }, { x: 1, y: 0 });
 
-function check(space: Space, sampled: Ring, earlier: Checked | undefined): Checked {
+function checkCrossings(space: Space, sampled: Ring, earlier: Checked | undefined): Checked {
   const distinct =
     sampled.shortestEdge > 0
       ? sampled.points
@@ -64,19 +65,14 @@ function check(space: Space, sampled: Ring, earlier: Checked | undefined): Check
     return { ring, chart, flat, crossings: findCrossings(flat) };
   }
 
-  const same = unchangedBetween(earlier.ring.points, points);
-  const earlierSize = earlier.flat.length;
-  const flat = earlier.flat
-    .slice(0, same.head)
-    .concat(
-      points.slice(same.head, points.length - same.tail).map(chart.toPlane),
-      earlier.flat.slice(earlierSize - same.tail),
-    );
+  const unchanged = unchangedBetween(earlier.ring.points, points);
+  const changedPoints = points.slice(unchanged.head, points.length - unchanged.tail);
+  const flat = replaceMiddle(earlier.flat, unchanged, changedPoints.map(chart.toPlane));
   return {
     ring,
     chart,
     flat,
-    crossings: updateCrossings(flat, same, earlier.crossings, earlierSize),
+    crossings: updateCrossings(flat, unchanged, earlier.crossings, earlier.flat.length),
   };
 }
 
@@ -100,9 +96,10 @@ function measureOutline(surface: Surface, layer: Layer, earlier: Outline | undef
     return { ...NOTHING, sampled, length: sampled.perimeter - sampled.lengths[points.length - 1] };
   }
 
-  const checked = check(space, sampled, earlier?.checked);
+  const checked = checkCrossings(space, sampled, earlier?.checked);
   const crossings = checked.crossings?.map(({ at }) => checked.chart.fromPlane(at)) ?? [];
   const region = regionInside(space, checked, crossings);
+  if (region && earlier?.region) linkPreviousVersion(space, region, earlier.region);
   return {
     area: Math.abs(sampled.signedArea),
     length: sampled.perimeter,

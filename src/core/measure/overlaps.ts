@@ -1,87 +1,95 @@
 import { boxesMeet } from '@/core/geometry/boxes';
 import { boxArea, boxInBoth, indexBoxes } from '@/core/geometry/boxIndex';
 import type { Box } from '@/types/geometry.types';
-import type { Region, Space } from '@/types/measure.types';
+import type { NetRegion, Region, Space } from '@/types/measure.types';
 
-import { intersect, uniteAll, without } from './regions';
+import { memoizePair } from './memoizePair';
+import { intersectRegions, subtractRegion, uniteAll } from './regions';
 
-/** A box that larger shapes' boxes cover this many times over lies in a pile. */
-const PILE_DEPTH = 4;
-/** A pile that overlaps by less than this part of its area only shares walls. */
-const PILE_ROUNDING = 5e-5;
+/** A shape whose box is covered more than this many times by larger shapes' boxes is not paired. */
+const MAX_OVERLAP_DEPTH = 4;
+/** An overlap below this fraction of the merged shapes' area is rounding along shared edges. */
+const MERGE_TOLERANCE = 5e-5;
 
-/** A region less the bites that cut-outs take from it. */
-export interface Patch {
-  region: Region;
-  bites: readonly Region[];
-}
+export const toNetRegion = (region: Region): NetRegion => ({ region, cutouts: [] });
 
-export const wholePatch = (region: Region): Patch => ({ region, bites: [] });
-
-export function groundOf(space: Space, { region, bites }: Patch): Region | null {
-  const bitten = uniteAll(
+export function subtractCutouts(space: Space, { region, cutouts }: NetRegion): Region | null {
+  const union = uniteAll(
     space,
-    bites.filter(({ box }) => boxesMeet(box, region.box)),
+    cutouts.filter(({ box }) => boxesMeet(box, region.box)),
   );
-  return bitten ? without(space, region, bitten) : region;
+  return union ? subtractRegion(space, region, union) : region;
 }
 
-interface Spread {
-  /** Each patch, with those before it that it may overlap. */
-  placed: { patch: Patch; neighbours: Patch[] }[];
-  /** The area that went by merging piles. */
-  merged: number;
+function exceedsOverlapDepth(box: Box, neighbours: readonly NetRegion[]): boolean {
+  if (neighbours.length <= MAX_OVERLAP_DEPTH) return false;
+  let coveredArea = 0;
+  for (const { region } of neighbours) {
+    if (boxesMeet(box, region.box)) coveredArea += boxArea(boxInBoth(box, region.box));
+  }
+  return coveredArea > MAX_OVERLAP_DEPTH * boxArea(box);
 }
 
-/** Pairs off patches that may overlap. Piles would make too many pairs, so they become one patch. */
-export function spreadOut(space: Space, patches: readonly Patch[]): Spread {
-  const boxes = patches.map(({ region }) => region.box);
-  const search = indexBoxes(boxes);
-  const isPlaced = patches.map(() => false);
-  const placedNear = (box: Box): Patch[] =>
-    search(box, (index) => isPlaced[index]).map((index) => patches[index]);
-  const isBuried = (box: Box, under: Patch[]): boolean =>
-    under.reduce(
-      (sum, { region }) =>
-        sum + (boxesMeet(box, region.box) ? boxArea(boxInBoth(box, region.box)) : 0),
-      0,
-    ) >
-    PILE_DEPTH * boxArea(box);
+interface OverlapCandidates {
+  /** Each shape, with the earlier entries whose boxes meet its own. */
+  entries: { shape: NetRegion; neighbours: NetRegion[] }[];
+  /** The overlap among the shapes that were merged into the last entry. */
+  mergedOverlapArea: number;
+}
 
-  const placed: Spread['placed'] = [];
-  const largestFirst = [...patches.keys()].sort(
-    (a, b) => patches[b].region.area - patches[a].region.area || a - b,
-  );
-  let neighbours: Patch[] = [];
-  for (const index of largestFirst) {
-    // What buried the last patch often buries this one too, which spares a search of the pile.
-    if (isBuried(boxes[index], neighbours)) continue;
-    neighbours = placedNear(boxes[index]);
-    isPlaced[index] = !isBuried(boxes[index], neighbours);
-    if (isPlaced[index]) placed.push({ patch: patches[index], neighbours });
+/**
+ * The broad phase: lists the pairs of `shapes` that may overlap. Deeply stacked shapes would give
+ * O(n²) pairs, so they are merged into one entry instead.
+ */
+export function findOverlapCandidates(
+  space: Space,
+  shapes: readonly NetRegion[],
+): OverlapCandidates {
+  const boxes = shapes.map(({ region }) => region.box);
+  const searchBoxes = indexBoxes(boxes);
+  const isListed = shapes.map(() => false);
+  const findListedNeighbours = (box: Box): NetRegion[] =>
+    searchBoxes(box, (index) => isListed[index]).map((index) => shapes[index]);
+
+  const entries: OverlapCandidates['entries'] = [];
+  const indicesByDescendingArea = shapes
+    .map((_, index) => index)
+    .sort((a, b) => shapes[b].region.area - shapes[a].region.area || a - b);
+  let neighbours: NetRegion[] = [];
+  for (const index of indicesByDescendingArea) {
+    // In a deep stack the previous neighbours usually cover this box too, which saves a search.
+    if (exceedsOverlapDepth(boxes[index], neighbours)) continue;
+    neighbours = findListedNeighbours(boxes[index]);
+    isListed[index] = !exceedsOverlapDepth(boxes[index], neighbours);
+    if (isListed[index]) entries.push({ shape: shapes[index], neighbours });
   }
 
-  const buried = patches
-    .filter((_, index) => !isPlaced[index])
-    .map((patch) => groundOf(space, patch));
-  const pile = uniteAll(space, buried);
-  if (!pile) return { placed, merged: 0 };
-  placed.push({ patch: wholePatch(pile), neighbours: placedNear(pile.box) });
-  const merged = buried.reduce((sum, ground) => sum + (ground?.area ?? 0), -pile.area);
-  return { placed, merged: merged > pile.area * PILE_ROUNDING ? merged : 0 };
+  const stacked = shapes
+    .filter((_, index) => !isListed[index])
+    .map((shape) => subtractCutouts(space, shape));
+  const union = uniteAll(space, stacked);
+  if (!union) return { entries, mergedOverlapArea: 0 };
+  entries.push({ shape: toNetRegion(union), neighbours: findListedNeighbours(union.box) });
+  const overlapArea = stacked.reduce((sum, region) => sum + (region?.area ?? 0), -union.area);
+  return {
+    entries,
+    mergedOverlapArea: overlapArea > union.area * MERGE_TOLERANCE ? overlapArea : 0,
+  };
 }
 
-function sharedGround(space: Space, a: Patch, b: Patch): Region | null {
-  const region = intersect(space, a.region, b.region);
-  return region && groundOf(space, { region, bites: [...a.bites, ...b.bites] });
-}
+const intersectNetRegions = memoizePair((space, a: NetRegion, b) => {
+  const region = intersectRegions(space, a.region, b.region);
+  return region && subtractCutouts(space, { region, cutouts: [...a.cutouts, ...b.cutouts] });
+});
 
-/** By how much the sum of the patches' areas exceeds the ground that they cover. */
-export function overlapAmong(space: Space, patches: readonly Patch[]): number {
-  if (patches.length < 2) return 0;
-  const { placed, merged } = spreadOut(space, patches);
-  return placed.reduce((sum, { patch, neighbours }) => {
-    const shared = neighbours.map((neighbour) => sharedGround(space, patch, neighbour));
-    return sum + (uniteAll(space, shared.filter(Boolean))?.area ?? 0);
-  }, merged);
+/** Returns the sum of the net areas of `shapes` minus the area of their union. */
+export function measureOverlapArea(space: Space, shapes: readonly NetRegion[]): number {
+  if (shapes.length < 2) return 0;
+  const { entries, mergedOverlapArea } = findOverlapCandidates(space, shapes);
+  let overlapArea = mergedOverlapArea;
+  for (const { shape, neighbours } of entries) {
+    const overlaps = neighbours.map((neighbour) => intersectNetRegions(space, shape, neighbour));
+    overlapArea += uniteAll(space, overlaps.filter(Boolean))?.area ?? 0;
+  }
+  return overlapArea;
 }

@@ -36,5 +36,5 @@ export const PIXEL_SPACE: Space = {
     fromPlane: (point) => add(point, center),
   }),
   chartFor: () => PIXELS,
-  sliverRatio: 1e-7,
+  getSnapTolerance: (edgeLength) => edgeLength * 1e-7,
 };

@@ -8,7 +8,8 @@ import type { Box, Point, Position } from '@/types/geometry.types';
 import type { Chart, Region, Ring, Space } from '@/types/measure.types';
 
 import { cropRing } from './crop';
-import { remember } from './remember';
+import { findReusableIntersection, storeIntersection } from './intersectionCache';
+import { memoizePair } from './memoizePair';
 import { measureRing, straightened } from './ring';
 
 /** Metres. A piece this long bends in a chart by a ten-millionth of its distance from the centre. */
@@ -28,48 +29,54 @@ const HORIZON = [
 
 type ChartPoint = Point & { position?: Position };
 
-/** Two sets of rings in one chart, true within `radius` of its origin. */
-interface Layout {
+/** Both operands of a clip, projected into one chart and exact within `radius` of its origin. */
+interface ClipOperands {
   chart: Chart;
   radius: number;
-  subject: ChartPoint[][];
+  /** Lazy, because a containment test on `other` often makes the clip unnecessary. */
+  getSubject: () => ChartPoint[][];
   other: ChartPoint[][];
 }
 
-function layOut(space: Space, subject: readonly Ring[], other: readonly Ring[], box: Box): Layout {
+function projectOperands(
+  space: Space,
+  subject: readonly Ring[],
+  other: readonly Ring[],
+  box: Box,
+): ClipOperands {
   const disc = space.discAround(box, subject[0].points[0]);
   const chart = space.chartAround(disc.center);
 
-  function flatten(ring: Ring): ChartPoint[][] {
+  function projectRing(ring: Ring): ChartPoint[][] {
     if (!boxesMeet(ring.box, box)) return [];
-    const mayHoldFarPoint = chart.farPoint && boxHolds(ring.box, chart.farPoint);
-    const near = mayHoldFarPoint ? ring.points : cropRing(space, ring, disc);
-    const flat = straightened(space, ring, near, STRAIGHT_PIECE).map((position) => {
+    const mayContainFarPoint = chart.farPoint && boxHolds(ring.box, chart.farPoint);
+    const cropped = mayContainFarPoint ? ring.points : cropRing(space, ring, disc);
+    const projected = straightened(space, ring, cropped, STRAIGHT_PIECE).map((position) => {
       const { x, y } = chart.toPlane(position);
       return { x, y, position };
     });
-    // A ring around the far point is turned inside out: its ground reaches to the horizon.
-    if (!mayHoldFarPoint || areaD(flat) * ring.signedArea >= 0) return [flat];
-    return [flat, ring.signedArea > 0 ? HORIZON : [...HORIZON].reverse()];
+    // A ring that contains `farPoint` projects with its interior outside, bounded by `HORIZON`.
+    if (!mayContainFarPoint || areaD(projected) * ring.signedArea >= 0) return [projected];
+    return [projected, ring.signedArea > 0 ? HORIZON : [...HORIZON].reverse()];
   }
 
   return {
     chart,
     radius: disc.radius,
-    subject: subject.flatMap(flatten),
-    other: other.flatMap(flatten),
+    getSubject: () => subject.flatMap(projectRing),
+    other: other.flatMap(projectRing),
   };
 }
 
-function clip(
+function clipOperands(
   space: Space,
   type: ClipType,
-  { chart, radius, subject, other }: Layout,
+  { chart, radius, getSubject, other }: ClipOperands,
 ): Region | null {
-  const rings = clipPlane(type, subject, other, radius).map((flat: ChartPoint[]) =>
+  const rings = clipPlane(type, getSubject(), other, radius).map((projected: ChartPoint[]) =>
     measureRing(
       space,
-      flat.map((point) => point.position ?? chart.fromPlane(point)),
+      projected.map((point) => point.position ?? chart.fromPlane(point)),
     ),
   );
   const area = Math.abs(space.areaOf(rings.reduce((sum, ring) => sum + ring.signedArea, 0)));
@@ -85,49 +92,54 @@ export const regionIn = (ring: Ring, area = Math.abs(ring.signedArea)): Region =
 
 /** The ground that a ring winds around, however it crosses or touches itself. */
 export const fillRing = (space: Space, ring: Ring): Region | null =>
-  clip(space, ClipType.Union, layOut(space, [ring], [], ring.box));
+  clipOperands(space, ClipType.Union, projectOperands(space, [ring], [], ring.box));
 
-type Operation<Result> = (space: Space, a: Region, b: Region) => Result;
-
-/** Regions never change, so a drag works out again only the pairs that hold the dragged shape. */
-function perPair<Result>(operation: Operation<Result>): Operation<Result> {
-  const results = new WeakMap<Region, WeakMap<Region, Result>>();
-  return (space, a, b) =>
-    remember(
-      remember(results, a, () => new WeakMap()),
-      b,
-      () => operation(space, a, b),
-    );
+/** True if the ring's mean width is within the snap tolerance for its length. */
+function isSliver(space: Space, { signedArea, perimeter }: Ring): boolean {
+  const length = perimeter / 2;
+  return Math.abs(signedArea) < space.getSnapTolerance(length) * length;
 }
 
-/** The ground in both, or null where they share no more than a wall. */
-export const intersect = perPair((space, a, b) => {
+function computeIntersection(space: Space, a: Region, b: Region): Region | null {
+  const [smaller, larger] = a.area < b.area ? [a, b] : [b, a];
+  const operands = projectOperands(space, smaller.rings, larger.rings, boxInBoth(a.box, b.box));
+  const winding = windingAtOrigin(operands.other, operands.radius);
+  if (winding !== null) return winding === 0 ? null : smaller;
+
+  const result = clipOperands(space, ClipType.Intersection, operands);
+  if (!result || result.area < smaller.area * ROUNDING) return null;
+  const isSharedEdge =
+    result.area < smaller.area * LARGEST_SLIVER &&
+    result.rings.every((ring) => isSliver(space, ring));
+  if (isSharedEdge) return null;
+  return result.area > smaller.area * (1 - ROUNDING) ? smaller : result;
+}
+
+/** Returns a ∩ b, or null if the regions are disjoint or share only an edge. */
+export const intersectRegions = memoizePair((space, a: Region, b) => {
   if (!boxesMeet(a.box, b.box)) return null;
-  const [small, large] = a.area < b.area ? [a, b] : [b, a];
-  const layout = layOut(space, small.rings, large.rings, boxInBoth(a.box, b.box));
-  const winding = windingAtOrigin(layout.other, layout.radius);
-  if (winding !== null) return winding === 0 ? null : small;
-
-  const shared = clip(space, ClipType.Intersection, layout);
-  if (!shared || shared.area < small.area * ROUNDING) return null;
-  const length = shared.rings.reduce((sum, { perimeter }) => sum + perimeter, 0) / 2;
-  if (shared.area < Math.min(space.sliverRatio * length ** 2, small.area * LARGEST_SLIVER))
-    return null;
-  return shared.area > small.area * (1 - ROUNDING) ? small : shared;
+  let result = findReusableIntersection(a, b);
+  if (result === undefined) result = findReusableIntersection(b, a);
+  if (result === undefined) result = computeIntersection(space, a, b);
+  storeIntersection(a, b, result);
+  storeIntersection(b, a, result);
+  return result;
 });
 
-/** The ground in `a` but not in `b`. */
-export const without = perPair((space, a, b) => {
+/** Returns a − b, or null if nothing remains. */
+export const subtractRegion = memoizePair((space, a: Region, b) => {
   if (!boxesMeet(a.box, b.box)) return a;
-  const rest = clip(space, ClipType.Difference, layOut(space, a.rings, b.rings, a.box));
-  return rest && rest.area > a.area * ROUNDING ? rest : null;
+  const operands = projectOperands(space, a.rings, b.rings, a.box);
+  const result = clipOperands(space, ClipType.Difference, operands);
+  return result && result.area > a.area * ROUNDING ? result : null;
 });
 
-const unite = perPair((space, a, b): Region => {
+const uniteRegions = memoizePair((space, a: Region, b): Region => {
   const box = boxAroundBoth(a.box, b.box);
-  return boxesMeet(a.box, b.box)
-    ? (clip(space, ClipType.Union, layOut(space, a.rings, b.rings, box)) ?? a)
-    : { rings: [...a.rings, ...b.rings], box, area: a.area + b.area };
+  if (!boxesMeet(a.box, b.box)) {
+    return { rings: [...a.rings, ...b.rings], box, area: a.area + b.area };
+  }
+  return clipOperands(space, ClipType.Union, projectOperands(space, a.rings, b.rings, box)) ?? a;
 });
 
 /** The ground in any of them. Halves are joined, so a change to one costs only log n unions. */
@@ -136,5 +148,5 @@ export function uniteAll(space: Space, regions: readonly (Region | null)[]): Reg
   const half = regions.length >> 1;
   const first = uniteAll(space, regions.slice(0, half));
   const second = uniteAll(space, regions.slice(half));
-  return first && second ? unite(space, first, second) : (first ?? second);
+  return first && second ? uniteRegions(space, first, second) : (first ?? second);
 }

@@ -1,5 +1,5 @@
 import type { LatLng, Point, Position } from '@/types/geometry.types';
-import type { Ring, Space, Unchanged } from '@/types/measure.types';
+import type { EdgeSizes, Ring, Space, Unchanged } from '@/types/measure.types';
 
 /** A sum this small beside its terms is their rounding error, as in a symmetric bow-tie. */
 const CANCELLED = 1e-14;
@@ -20,24 +20,44 @@ export function unchangedBetween(old: readonly Position[], now: readonly Positio
   return { head, tail };
 }
 
+/** Filling with NaN makes the engine store unboxed doubles from the start. */
+const allocateDoubles = (length: number): number[] => new Array<number>(length).fill(NaN);
+
+/** Returns `items` with everything between its first `head` and last `tail` items replaced. */
+export const replaceMiddle = <Item>(
+  items: readonly Item[],
+  { head, tail }: Unchanged,
+  middle: Item[],
+): Item[] => items.slice(0, head).concat(middle, items.slice(items.length - tail));
+
+function measureEdges(space: Space, points: readonly Position[], previous?: Ring): EdgeSizes {
+  const count = points.length;
+  if (!previous || space.datumOf(previous.points) !== space.datumOf(points)) {
+    const sizes = { lengths: allocateDoubles(count), shares: allocateDoubles(count) };
+    space.sizeEdges(points, 0, count, sizes);
+    return sizes;
+  }
+
+  const unchanged = unchangedBetween(previous.points, points);
+  const middle = allocateDoubles(count - unchanged.head - unchanged.tail);
+  const sizes = {
+    lengths: replaceMiddle(previous.lengths, unchanged, middle),
+    shares: replaceMiddle(previous.shares, unchanged, middle),
+  };
+  space.sizeEdges(points, Math.max(0, unchanged.head - 1), count - unchanged.tail, sizes);
+  space.sizeEdges(points, count - 1, count, sizes);
+  return sizes;
+}
+
 /** Measures at least one point, taking from `earlier` the edges that an edit has left alone. */
 export function measureRing(space: Space, points: readonly Position[], earlier?: Ring): Ring {
   const size = points.length;
-  const lengths = new Float64Array(size);
-  const shares = new Float64Array(size);
-  const sizes = { lengths, shares };
-
-  if (earlier && space.datumOf(earlier.points) === space.datumOf(points)) {
-    const { head, tail } = unchangedBetween(earlier.points, points);
-    for (const key of ['lengths', 'shares'] as const) {
-      sizes[key].set(earlier[key].subarray(0, head));
-      sizes[key].set(earlier[key].subarray(earlier.points.length - tail), size - tail);
-    }
-    space.sizeEdges(points, Math.max(0, head - 1), size - tail, sizes);
-    space.sizeEdges(points, size - 1, size, sizes);
-  } else space.sizeEdges(points, 0, size, sizes);
-
-  let [perimeter, sum, magnitude, shortestEdge, longestEdge] = [0, 0, 0, Infinity, 0];
+  const { lengths, shares } = measureEdges(space, points, earlier);
+  let perimeter = 0;
+  let sum = 0;
+  let magnitude = 0;
+  let shortestEdge = Infinity;
+  let longestEdge = 0;
   for (let edge = 0; edge < size; edge++) {
     const length = lengths[edge];
     const share = shares[edge];
@@ -53,7 +73,7 @@ export function measureRing(space: Space, points: readonly Position[], earlier?:
 }
 
 /** Entry `i` is the sum of the values before index `i`, so there is one more than there are values. */
-export function runningTotals(values: Float64Array): Float64Array {
+export function runningTotals(values: readonly number[]): Float64Array {
   const totals = new Float64Array(values.length + 1);
   for (let index = 0, sum = 0; index < values.length; index++) {
     sum += values[index];

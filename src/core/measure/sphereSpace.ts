@@ -1,4 +1,9 @@
-import { alongGreatCircle, haversine, RADIANS_PER_DEGREE } from '@/core/geometry/sphere';
+import {
+  alongGreatCircle,
+  EARTH_RADIUS,
+  haversine,
+  RADIANS_PER_DEGREE,
+} from '@/core/geometry/sphere';
 import { nearerPole, sizeArcs, smallerSide } from '@/core/geometry/sphericalExcess';
 import { stereographicChart } from '@/core/geometry/stereographic';
 import { MAX_LATITUDE } from '@/core/surfaces/mercator';
@@ -25,7 +30,7 @@ const oddPlaceNear = ({ lat, lng }: LatLng): LatLng => ({
 });
 
 function boxOf(points: readonly LatLng[], sumOfShares: number): Box {
-  let [minX, minY, maxX, maxY] = [Infinity, Infinity, -Infinity, -Infinity];
+  let { lng: minX, lat: minY, lng: maxX, lat: maxY } = points[0];
   let widestStep = 0;
   let seamCrossings = 0;
   let latest = points[points.length - 1].lng;
@@ -103,5 +108,6 @@ export const SPHERE_SPACE: Space = {
       ? GRATICULE
       : stereographicChart(oddPlaceNear(points[0] as LatLng));
   },
-  sliverRatio: 2e-5,
+  // Snapping uses the straight on-screen edge, which deviates from the great circle by O(length²).
+  getSnapTolerance: (edgeLength) => edgeLength * Math.min(2e-5, edgeLength / EARTH_RADIUS),
 };

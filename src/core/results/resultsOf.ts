@@ -1,8 +1,8 @@
 import { quantityOf } from '@/core/materials/quantityOf';
-import { patchFinder } from '@/core/measure/cutouts';
+import { createNetRegionLookup } from '@/core/measure/cutouts';
 import { isCounted, measureLayer, measureProject } from '@/core/measure/measureProject';
 import { metresPerUnit, outlineOf, spaceOf } from '@/core/measure/outline';
-import { groundOf } from '@/core/measure/overlaps';
+import { subtractCutouts } from '@/core/measure/overlaps';
 import { remember } from '@/core/measure/remember';
 import { surfaceOf } from '@/core/surfaces/surfaceOf';
 import type { Layer, Project } from '@/types/drawing.types';
@@ -18,14 +18,14 @@ const widths = new WeakMap<Ring, number>();
 function rowsOf(project: Project): LayerResult[] {
   const surface = surfaceOf(project);
   const space = spaceOf(surface);
-  const patchOf = patchFinder(surface, project.layers);
+  const getNetRegion = createNetRegionLookup(surface, project.layers);
 
-  function onEllipsoid(layer: Layer, ring: Ring, { net, gross }: LayerFigures): number {
+  function measureWgs84NetArea(layer: Layer, ring: Ring, { net, gross }: LayerFigures): number {
     if (net === 0) return 0;
-    const patch = net < gross && patchOf(layer);
-    const ground = patch && groundOf(space, patch);
-    // The ratio is 1 unless the shape crosses itself, when its net area is not that of its ground.
-    return ground ? wgs84Area(ground.rings) * (net / ground.area) : wgs84Area([ring]);
+    const netRegion = net < gross && getNetRegion(layer);
+    const remainder = netRegion && subtractCutouts(space, netRegion);
+    // The ratio is 1 unless the shape crosses itself, where `net` differs from `remainder.area`.
+    return remainder ? wgs84Area(remainder.rings) * (net / remainder.area) : wgs84Area([ring]);
   }
 
   function rowOf(layer: Layer): LayerResult {
@@ -44,7 +44,7 @@ function rowsOf(project: Project): LayerResult[] {
       circularity: (4 * Math.PI * figures.gross) / figures.perimeter ** 2,
       greatestWidth:
         remember(widths, ring, () => greatestWidth(space, ring)) * metresPerUnit(surface),
-      wgs84: surface.kind === 'map' ? onEllipsoid(layer, ring, figures) : null,
+      wgs84: surface.kind === 'map' ? measureWgs84NetArea(layer, ring, figures) : null,
     };
   }
 
