@@ -1,4 +1,5 @@
 import React from 'react';
+import { G } from 'react-native-svg';
 
 import { Line } from '@/components/stage/Line';
 import { usePointSize } from '@/contexts/MagnificationContext';
@@ -39,10 +40,10 @@ export const CrossingMarks: React.FC<{ viewport: Viewport }> = ({ viewport }) =>
 
   return (
     path !== '' && (
-      <>
-        <Line path={path} color={palette.navy} width={6} />
-        <Line path={path} color={palette.warning} />
-      </>
+      <G testID="crossing-marks">
+        <Line path={path} color={palette.white} width={7} />
+        <Line path={path} color={palette.errorOnPaper} />
+      </G>
     )
   );
 };
