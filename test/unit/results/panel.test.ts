@@ -1,0 +1,51 @@
+import { focusOn } from '@/core/drawing/workpiece';
+import {
+  formatPanelFigures,
+  formatPanelNotes,
+  getCrossingWarning,
+} from '@/core/results/formatPanel';
+import { inOneLine } from '@/core/results/wording';
+import type { Layer } from '@/types/drawing.types';
+
+import { imageProject, layerOf, points, rectangle } from '../../support/projects';
+import { createCutout } from '../measure/support';
+
+const NOTATION = { metric: 'm', imperial: 'ft', decimalMark: '.' } as const;
+
+const room = layerOf(rectangle(0, 0, 300, 200));
+const cutout = createCutout(rectangle(0, 0, 100, 100));
+const bowTie = layerOf(points([0, 300], [200, 500], [200, 300], [0, 500]), { name: 'Bed' });
+
+const focusFirstLayer = (layers: Layer[], metresPerPixel?: number | null) => ({
+  project: imageProject(layers, metresPerPixel),
+  focus: focusOn(layers[0].id),
+});
+
+test('the figures are the net area, the total and the perimeter, in both systems', () => {
+  expect(formatPanelFigures(focusFirstLayer([room, cutout]), NOTATION).map(inOneLine)).toEqual([
+    'Net area 5 m² · 53.82 ft²',
+    'Total 5 m² · 53.82 ft²',
+    'Perimeter 10 m · 32.81 ft',
+  ]);
+});
+
+test.each([
+  ['a plain layer', [room], []],
+  ['a layer with a cut-out', [room, cutout], ['Gross 6 m² · 64.58 ft²']],
+  ['overlapping layers', [room, layerOf(rectangle(200, 0, 400, 200))], ['Covers 8 m² · 86.11 ft²']],
+  ['a bow-tie', [bowTie], ['Covers 2 m² · 21.53 ft²']],
+])('the notes for %s', (_, layers, expected) => {
+  expect(formatPanelNotes(focusFirstLayer(layers), NOTATION)).toEqual(expected);
+});
+
+test('there are no notes without a scale', () => {
+  expect(formatPanelNotes(focusFirstLayer([bowTie], null), NOTATION)).toEqual([]);
+});
+
+test.each([
+  ['the focused layer', [bowTie, room], 'Shape crosses itself; area may be wrong'],
+  ['another layer', [room, bowTie], 'Shape crosses itself; area may be wrong (Bed)'],
+  ['a hidden layer', [room, { ...bowTie, visible: false }], null],
+])('the warning for a crossing in %s', (_, layers, expected) => {
+  expect(getCrossingWarning(focusFirstLayer(layers))).toBe(expected);
+});

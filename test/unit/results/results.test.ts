@@ -1,0 +1,124 @@
+import fc from 'fast-check';
+
+import { ellipseBetween, ellipseShape } from '@/core/editing/shapes/ellipse';
+import { formatLayerResult, getLayerSubtitle } from '@/core/results/formatResults';
+import { resultsOf } from '@/core/results/resultsOf';
+import { inOneLine } from '@/core/results/wording';
+import { surfaceOf } from '@/core/surfaces/surfaceOf';
+import { unitsOf } from '@/core/units/projectUnits';
+import type { Project } from '@/types/drawing.types';
+
+import { placeOnMap, realBoundaries, unitShape } from '../../../bench/support/shapes';
+import { countingIds } from '../../support/baseServices';
+import { imageProject, layerOf, mapProject, points, rectangle } from '../../support/projects';
+import { createCutout, createQuadrangle, expectClose, PLANIMETER_CASES } from '../measure/support';
+
+describe('a project with every kind of layer', () => {
+  const lawn = layerOf(rectangle(0, 200, 500, 300), { name: 'Lawn' });
+  const layers = [
+    layerOf(rectangle(0, 0, 200, 100)),
+    lawn,
+    layerOf(rectangle(0, 400, 900, 500)),
+    createCutout(rectangle(0, 200, 50, 300)),
+    createCutout(rectangle(50, 0, 100, 300), { cutFromId: lawn.id }),
+    layerOf(rectangle(0, 0, 900, 900), { visible: false }),
+    layerOf(points([0, 0], [300, 400]), { closed: false, role: 'ruler' }),
+    layerOf(points([0, 0], [300, 400]), { closed: false }),
+    layerOf([], { closed: false }),
+  ];
+  const { rows, totals, statistics } = resultsOf(imageProject(layers));
+
+  test('sums only the closed, visible areas', () => {
+    expect(totals).toEqual({ net: 15, gross: 16, perimeter: 38, covers: null, wgs84: null });
+  });
+
+  test('has the count, mean and sample standard deviation of those net areas', () => {
+    expect(statistics).toEqual({ count: 3, mean: 5, standardDeviation: Math.sqrt(13) });
+  });
+
+  test('says why each other layer is excluded', () => {
+    expect(rows.slice(3).map((row) => getLayerSubtitle(row, layers))).toEqual([
+      'Cut out of every layer',
+      'Cut out of Lawn',
+      'Hidden, so not counted',
+      'Ruler',
+      'Not closed, so not counted',
+    ]);
+  });
+});
+
+test('an empty project has no mean', () => {
+  const { statistics } = resultsOf(imageProject());
+  expect(statistics).toEqual({ count: 0, mean: null, standardDeviation: null });
+});
+
+test('a single layer has no standard deviation', () => {
+  const { statistics } = resultsOf(imageProject([layerOf(rectangle(0, 0, 100, 100))]));
+  expect(statistics).toEqual({ count: 1, mean: 1, standardDeviation: null });
+});
+
+test('a 200 × 100 px ellipse at 0.25 µm per pixel is shown in µm', () => {
+  const surface = surfaceOf(imageProject([], 0.25e-6));
+  const ellipse = ellipseBetween(surface, points([0, 50], [100, 0], [200, 50], [100, 100]));
+  const layer = layerOf([], ellipseShape({ surface, newId: countingIds('v') }, ellipse));
+  const project = imageProject([layer], 0.25e-6);
+  const units = unitsOf(
+    { ...project, scale: { unit: 'µm' } },
+    { metricUnit: 'm', imperialUnit: 'in' },
+  );
+  const [result] = resultsOf(project).rows;
+  expect(formatLayerResult(result, { ...units, decimalMark: '.' }).map(inOneLine)).toEqual([
+    'Area 981.7 µm² · 1.522 × 10⁻⁶ in²',
+    'Perimeter 121.1 µm · 0.004768 in',
+    'Greatest width 50 µm · 0.001969 in',
+    'Circularity 0.8412',
+  ]);
+});
+
+describe('the WGS84 area', () => {
+  test.each(PLANIMETER_CASES)('of $name matches Planimeter', ({ ring, wgs84Area }) => {
+    expectClose(resultsOf(mapProject([layerOf(ring)])).totals.wgs84, wgs84Area, { absolute: 1e-3 });
+  });
+
+  test('is net of cut-outs', () => {
+    const outer = layerOf(createQuadrangle(52, -106, 52.01, -105.98));
+    const cutout = createCutout(createQuadrangle(52.002, -105.995, 52.009, -105.99));
+    const grossArea = resultsOf(mapProject([outer])).totals.wgs84!;
+    const { rows, totals } = resultsOf(mapProject([outer, cutout]));
+    expectClose(totals.wgs84, grossArea - rows[1].wgs84!);
+  });
+});
+
+describe('the greatest width matches a brute-force search', () => {
+  function expectFarthestPairDistance(project: Project) {
+    const { vertices } = project.layers[0];
+    const { distance } = surfaceOf(project);
+    const expected = Math.max(
+      ...vertices.map((from) => Math.max(...vertices.map((to) => distance(from, to)))),
+    );
+    expectClose(resultsOf(project).rows[0].greatestWidth ?? 0, expected, { relative: 1e-6 });
+  }
+
+  const rings = fc.array(fc.record({ x: fc.nat(12), y: fc.nat(12) }), { minLength: 3 });
+
+  test.each([
+    ['an image', rings.map((ring) => imageProject([layerOf(ring)]))],
+    [
+      'a map',
+      rings.map((ring) => mapProject([layerOf(placeOnMap(ring, { lat: -40, lng: 179.999 }, 20))])),
+    ],
+  ])('for random polygons on %s', (_, projects) => {
+    fc.assert(fc.property(projects, expectFarthestPairDistance), { seed: 7, numRuns: 200 });
+  });
+
+  test('for real boundaries', () => {
+    for (const ring of realBoundaries(150, 3)) {
+      expectFarthestPairDistance(mapProject([layerOf(ring)]));
+    }
+  });
+
+  test('for a polar cap', () => {
+    const ring = placeOnMap(unitShape('smooth', 60), { lat: -85, lng: 0 }, 2e6);
+    expectFarthestPairDistance(mapProject([layerOf(ring)]));
+  });
+});
