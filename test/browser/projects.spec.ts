@@ -51,6 +51,27 @@ test('check 11: swiping a project away and confirming leaves "No projects yet"',
   await expect.poll(() => storedKeys(page)).toEqual([]);
 });
 
+test('a swipe with a mouse asks to delete, and does not open the project', async ({ person }) => {
+  await person.press('Back');
+  await projectCards(person).dragTo(projectCards(person), {
+    sourcePosition: { x: 250, y: 40 },
+    targetPosition: { x: 130, y: 40 },
+    steps: 10,
+    force: true,
+  });
+  await person.button('Cancel').click();
+  await expect(person.button('New project')).toBeVisible();
+});
+
+test('a project still opens after a swipe to the right', async ({ person, page }) => {
+  await person.press('Back');
+  await projectCards(person).tap({ trial: true });
+  const { y, height } = (await projectCards(person).boundingBox())!;
+  await person.slide([[100, y + height / 2]], [[250, y + height / 2]], { steps: 10 });
+  await projectCards(person).tap();
+  await expect(page.getByTestId('total-area')).toContainText('2 m²');
+});
+
 test('projects are renamed, duplicated, searched and deleted from the list', async ({
   person,
   page,

@@ -1,47 +1,62 @@
-import React, { useRef } from 'react';
+import React, { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { Icon } from '@/components/shared/Icon';
+import { useServices } from '@/contexts/ServicesContext';
 import { metrics, palette } from '@/theme';
 
-const renderBin = (): React.ReactNode => (
-  <View style={styles.bin}>
+const renderDeleteAction = (): React.ReactNode => (
+  <View style={styles.deleteAction}>
     <Icon name="delete" />
   </View>
 );
 
-/** A swipe to the left asks at once, and the row slides back behind the question. */
+/** A left swipe calls `onDelete` on release and closes the row again. */
 export const SwipeToDelete: React.FC<React.PropsWithChildren<{ onDelete: () => void }>> = ({
   onDelete,
   children,
 }) => {
-  const row = useRef<SwipeableMethods>(null);
+  const { claimSideSwipes } = useServices().device;
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const [isSwiping, setIsSwiping] = useState(false);
+
+  const attachRow = useCallback(
+    (view: View | null) => {
+      if (view) claimSideSwipes?.(view);
+    },
+    [claimSideSwipes],
+  );
 
   const handleSwipe = (): void => {
-    row.current?.close();
+    swipeableRef.current?.close();
     onDelete();
   };
 
   return (
     <Swipeable
-      ref={row}
+      ref={swipeableRef}
       overshootRight={false}
-      renderRightActions={renderBin}
+      renderRightActions={renderDeleteAction}
+      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={handleSwipe}
-      containerStyle={styles.frame}
-      childrenContainerStyle={styles.row}
+      onSwipeableWillClose={() => setIsSwiping(false)}
+      containerStyle={styles.container}
     >
-      {children}
+      <View ref={attachRow} style={[styles.row, isSwiping && styles.swiping]}>
+        {children}
+      </View>
     </Swipeable>
   );
 };
 
 const styles = StyleSheet.create({
-  frame: { borderRadius: metrics.radius },
-  // Cards are translucent, and the bin would show through.
+  container: { borderRadius: metrics.radius },
+  // Opaque, because cards are translucent and the delete action is rendered behind them.
   row: { backgroundColor: palette.navy },
-  bin: {
+  // The row follows the pointer, so releasing it would otherwise count as a press.
+  swiping: { pointerEvents: 'none' },
+  deleteAction: {
     width: 88,
     alignItems: 'center',
     justifyContent: 'center',
