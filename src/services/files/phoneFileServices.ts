@@ -1,9 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 import type { FileServices, PickedFile } from '@/types/files.types';
 
+import { readFileBytes, writeFileBytes } from './phoneFileBytes';
 import { createPhoneFileStore, freshCacheFolder } from './phoneFileStore';
 
 export function pickedOnPhone(uri: string, name: string): PickedFile {
@@ -12,15 +13,7 @@ export function pickedOnPhone(uri: string, name: string): PickedFile {
     uri,
     name,
     size: file.size,
-    async read(limit) {
-      if (limit === undefined || limit >= file.size) return file.bytes();
-      const handle = file.open(FileMode.ReadOnly);
-      try {
-        return handle.readBytes(limit);
-      } finally {
-        handle.close();
-      }
-    },
+    read: async (limit) => readFileBytes(file, limit),
     discard: () => file.delete(),
   };
 }
@@ -35,7 +28,7 @@ export function createPhoneFileServices(): FileServices {
     },
     async shareFile({ name, mimeType, bytes }) {
       const file = new File(outbox, name);
-      file.write(bytes);
+      writeFileBytes(file, bytes);
       await shareAsync(file.uri, { mimeType, dialogTitle: name });
     },
   };

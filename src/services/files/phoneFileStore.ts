@@ -2,6 +2,8 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from '@/types/files.types';
 
+import { writeFileBytes } from './phoneFileBytes';
+
 /** A folder in the cache that starts every launch empty. */
 export function freshCacheFolder(name: string): Directory {
   const folder = new Directory(Paths.cache, name);
@@ -10,35 +12,38 @@ export function freshCacheFolder(name: string): Directory {
   return folder;
 }
 
-function deleteIfThere(file: File): void {
+function deleteFileIfExists(file: File): void {
   if (file.exists) file.delete();
 }
 
 export function createPhoneFileStore(): FileStore {
-  const scratchFolder = freshCacheFolder('scratch');
-  const scratch = (name: string): File => new File(scratchFolder, name);
-  // Joined on each use, because iOS moves the documents folder when it updates an app.
-  const kept = (name: string): File => new File(Paths.document, name);
+  const scratchDirectory = freshCacheFolder('scratch');
+  const getScratchFile = (name: string): File => new File(scratchDirectory, name);
+  // Resolved on each call, because iOS moves the documents directory when it updates an app.
+  const getDurableFile = (name: string): File => new File(Paths.document, name);
+  const getPartialFile = (name: string): File => getDurableFile(`${name}.part`);
 
-  function find(name: string): File {
-    const file = [kept(name), scratch(name)].find(({ exists }) => exists);
+  function findFile(name: string): File {
+    const file = [getDurableFile(name), getScratchFile(name)].find(({ exists }) => exists);
     if (!file) throw new Error(`No stored file is named ${name}`);
     return file;
   }
 
   return {
-    write: async (name, bytes) => scratch(name).write(bytes),
-    adopt: (name, uri) => new File(uri).copy(scratch(name)),
-    read: async (name) => find(name).bytes(),
-    locate: async (name) => find(name).uri,
+    write: async (name, bytes) => writeFileBytes(getScratchFile(name), bytes),
+    adopt: (name, uri) => new File(uri).copy(getScratchFile(name)),
+    read: async (name) => findFile(name).bytes(),
+    locate: async (name) => findFile(name).uri,
     async keep(name) {
-      if (kept(name).exists) return;
-      // A copy that is cut short must never pass for the whole file.
-      const partial = kept(`${name}.part`);
-      await scratch(name).copy(partial, { overwrite: true });
-      partial.rename(name);
+      if (getDurableFile(name).exists) return;
+      // The rename is atomic, so an interrupted copy never has the final name.
+      await getScratchFile(name).copy(getPartialFile(name), { overwrite: true });
+      getPartialFile(name).rename(name);
     },
-    remove: async (name) => [kept(name), scratch(name)].forEach(deleteIfThere),
-    release: async (name) => deleteIfThere(scratch(name)),
+    async remove(name) {
+      const copies = [getDurableFile(name), getPartialFile(name), getScratchFile(name)];
+      copies.forEach(deleteFileIfExists);
+    },
+    release: async (name) => deleteFileIfExists(getScratchFile(name)),
   };
 }
