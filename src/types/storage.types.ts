@@ -45,7 +45,7 @@ export interface ProjectSummary extends Pick<
 > {
   scale: Pick<Scale, 'unit'> | null;
   /** Square metres, or null where there is no figure, as for an image without a scale. */
-  total: number | null;
+  totalArea: number | null;
 }
 
 export type ReadFault = 'failed' | 'damaged' | 'newer';
@@ -55,14 +55,15 @@ export interface UnreadProject {
   fault: ReadFault;
 }
 
-/** Written last, so a project is whatever its manifest names. Every version keeps these fields. */
+/** The commit record of a save, written last. Every format version must keep these fields. */
 export interface Manifest {
   version: number;
-  /** The id of the chunk that holds the project's records. */
-  root: string;
-  /** The launch that wrote it. */
-  writer: string;
-  files: string[];
+  /** The chunk whose single item is the `ProjectRecords` object. */
+  rootChunkId: string;
+  /** `StorageServices.launchId` of the process or tab that wrote the manifest. */
+  launchId: string;
+  /** Every file that the project or its undo stack references. */
+  fileNames: string[];
   summary: ProjectSummary;
 }
 

@@ -21,6 +21,7 @@ import type { Edit, ToolId, ToolKit } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
 
 import { points } from './projects';
+import { anyProjectEdit } from './randomProjectEdits';
 import { STAGE, toolKit, touch } from './touches';
 
 const nth = <Item>(items: Item[], count: number): Item | undefined => items[count % items.length];
@@ -123,6 +124,7 @@ export const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
   { weight: 3, arbitrary: railActions },
   { weight: 3, arbitrary: typedMeasures },
   { weight: 3, arbitrary: layerChanges },
+  { weight: 4, arbitrary: anyProjectEdit },
   { weight: 4, arbitrary: fc.constant(closeLayer) },
   fc.constantFrom(nextLayer, deleteSelected),
   appended,

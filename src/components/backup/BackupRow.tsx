@@ -1,7 +1,7 @@
 import React from 'react';
 
 import { useBackup } from '@/hooks/backup/useBackupJobs';
-import type { BackupScope } from '@/store/library/backUp';
+import type { BackupScope } from '@/store/library/exportBackup';
 
 import { JobRow } from './JobRow';
 

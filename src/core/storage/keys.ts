@@ -3,8 +3,8 @@ import type { ProjectPlace } from '@/types/storage.types';
 export const KEY_PREFIX = 'ambit:';
 export const MANIFESTS = `${KEY_PREFIX}project:`;
 export const CHUNKS = `${KEY_PREFIX}chunk:`;
-/** Marks a kept file that may belong to no project, so that it is found again after a crash. */
-export const LOOSE_FILES = `${KEY_PREFIX}loose:`;
+/** Marks a durable file that may be unreferenced, so garbage collection finds it after a crash. */
+export const GC_CANDIDATE_PREFIX = `${KEY_PREFIX}gc-candidate:`;
 
 const ownerPart = (ownerId: string | null): string =>
   ownerId === null ? 'trial:' : `${encodeURIComponent(ownerId)}:`;

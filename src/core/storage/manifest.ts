@@ -1,20 +1,42 @@
-import type { Manifest } from '@/types/storage.types';
+import { IMPERIAL_UNITS, LENGTH_UNITS, METRIC_UNITS } from '@/constants/units';
+import type { Manifest, ProjectSummary } from '@/types/storage.types';
 
-function isManifest({ version, root, files, summary }: Manifest): boolean {
+import { formatVersion } from './versions';
+
+// Start-up validates every manifest, so these checks do without yup.
+
+const isString = (value: unknown): boolean => typeof value === 'string';
+
+function isValidSummary(summary: ProjectSummary): boolean {
+  const { name, source, updatedAt, metricUnit, imperialUnit, scale, totalArea } = summary;
   return (
-    Number.isInteger(version) &&
-    [root, summary.id, summary.name, summary.updatedAt].every((text) => typeof text === 'string') &&
-    Array.isArray(files) &&
-    !Number.isNaN(Date.parse(summary.updatedAt)) &&
-    (summary.total === null || Number.isFinite(summary.total))
+    isString(name) &&
+    (source === 'image' || source === 'map') &&
+    isString(updatedAt) &&
+    !Number.isNaN(Date.parse(updatedAt)) &&
+    (metricUnit === null || METRIC_UNITS.includes(metricUnit)) &&
+    (imperialUnit === null || IMPERIAL_UNITS.includes(imperialUnit)) &&
+    (scale === null || LENGTH_UNITS.includes(scale.unit)) &&
+    (totalArea === null || Number.isFinite(totalArea))
   );
 }
 
-/** Null where the text is no manifest of any version. */
+function isValidManifest({ version, rootChunkId, fileNames, summary }: Manifest): boolean {
+  return (
+    Number.isInteger(version) &&
+    version >= 1 &&
+    isString(rootChunkId) &&
+    fileNames.every(isString) &&
+    // A newer version may define more units or sources. Its summary is never displayed.
+    (version > formatVersion() || isValidSummary(summary))
+  );
+}
+
+/** Returns null if `text` is not a valid manifest of any format version. */
 export function parseManifest(text: string | null): Manifest | null {
   try {
     const manifest: Manifest = JSON.parse(text ?? '');
-    return isManifest(manifest) ? manifest : null;
+    return isValidManifest(manifest) ? manifest : null;
   } catch {
     return null;
   }

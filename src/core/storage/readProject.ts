@@ -7,26 +7,34 @@ import { unpackChunks } from './unpackChunks';
 import { expectIntact } from './UnreadableError';
 import { expectKnownVersion } from './versions';
 
-export async function readManifest(storage: KeyValueStore, place: ProjectPlace): Promise<Manifest> {
-  const manifest = parseManifest((await storage.read([manifestKey(place)]))[0]);
+export async function readManifest(
+  storage: KeyValueStore,
+  projectRef: ProjectPlace,
+): Promise<Manifest> {
+  const manifest = parseManifest((await storage.read([manifestKey(projectRef)]))[0]);
   expectIntact(manifest !== null);
   expectKnownVersion(manifest.version);
   return manifest;
 }
 
-/** Writes nothing and takes no turn, so a slow or broken project holds up no other. */
-export async function readProject(storage: KeyValueStore, place: ProjectPlace): Promise<Receipt> {
-  const manifest = await readManifest(storage, place);
+/** Read-only and lock-free, so a slow or damaged project blocks no other. */
+export async function readProject(
+  storage: KeyValueStore,
+  projectRef: ProjectPlace,
+): Promise<Receipt> {
+  const manifest = await readManifest(storage, projectRef);
   try {
-    const root = await unpackChunks(manifest.root, (ids) =>
-      storage.read(ids.map((id) => chunksOf(place) + id)),
+    const root = await unpackChunks(manifest.rootChunkId, (ids) =>
+      storage.read(ids.map((id) => chunksOf(projectRef) + id)),
     );
     const work = fromRecords(root.items[0], manifest.version);
-    expectIntact(manifestKey(work.project) === manifestKey(place));
+    expectIntact(manifestKey(work.project) === manifestKey(projectRef));
     return { work, root };
   } catch (error) {
-    const wasSavedMeanwhile = (await readManifest(storage, place)).root !== manifest.root;
-    if (wasSavedMeanwhile) return readProject(storage, place);
+    // A concurrent save deletes the chunks of the manifest that was read above.
+    const currentManifest = await readManifest(storage, projectRef);
+    if (currentManifest.rootChunkId !== manifest.rootChunkId)
+      return readProject(storage, projectRef);
     throw error;
   }
 }

@@ -1,21 +1,21 @@
 import type { KeyValueStore, ProjectPlace } from '@/types/storage.types';
 
+import { markGcCandidates } from './fileGarbage';
 import { CHUNKS, chunksOf, KEY_PREFIX, manifestKey, manifestKeyOfChunk } from './keys';
-import { markLoose } from './looseFiles';
 import { parseManifest } from './manifest';
 
-/** Call it in turn. Resolves to the project's files, which another project may still need. */
+/** Requires the `storage.inTurn` lock. Resolves to the project's file names, which may be shared. */
 export async function removeProject(
   storage: KeyValueStore,
-  place: ProjectPlace,
+  projectRef: ProjectPlace,
 ): Promise<string[]> {
-  // Deleting must work on a value that cannot be read, and on a disk too full to take a mark.
-  const [text] = await storage.read([manifestKey(place)]).catch(() => [null]);
-  const files = parseManifest(text)?.files ?? [];
-  await markLoose(storage, files).catch(() => undefined);
-  await storage.remove([manifestKey(place)]);
-  await storage.remove(await storage.keysUnder(chunksOf(place)));
-  return files;
+  // Deletion must succeed with an unreadable manifest, and on a disk too full for the markers.
+  const [text] = await storage.read([manifestKey(projectRef)]).catch(() => [null]);
+  const fileNames = parseManifest(text)?.fileNames ?? [];
+  await markGcCandidates(storage, fileNames).catch(() => undefined);
+  await storage.remove([manifestKey(projectRef)]);
+  await storage.remove(await storage.keysUnder(chunksOf(projectRef)));
+  return fileNames;
 }
 
 /** Clears what a first save or a deletion left when it was cut off. Call it in turn. */

@@ -5,48 +5,56 @@ import { decoded, expectIntact } from './UnreadableError';
 
 type Fields = Record<string, unknown>;
 
-interface Gap {
-  holder: Fields;
+/** `parent[key]` stands for the concatenated items of the chunks `ids`. */
+interface ChunkReference {
+  parent: Fields;
   key: string;
   ids: string[];
 }
 
-/** The places where a list was left out for chunks to fill. */
-function findGaps(holder: object, gaps: Gap[] = []): Gap[] {
-  for (const [key, field] of Object.entries(holder)) {
+function findChunkReferences(parent: object, references: ChunkReference[] = []): ChunkReference[] {
+  for (const [key, field] of Object.entries(parent)) {
     if (typeof field !== 'object' || field === null) continue;
-    if (CHUNK_LIST in field) gaps.push({ holder: holder as Fields, key, ids: field[CHUNK_LIST] });
-    else findGaps(field, gaps);
+    if (CHUNK_LIST in field) {
+      references.push({ parent: parent as Fields, key, ids: field[CHUNK_LIST] });
+    } else {
+      findChunkReferences(field, references);
+    }
   }
-  return gaps;
+  return references;
 }
 
-/** The reverse of `packChunks`: the packed value is the one item of the chunk returned. */
+/** The inverse of `packChunks`: the packed value is the single item of the returned chunk. */
 export async function unpackChunks(
   rootId: string,
-  read: (ids: string[]) => Promise<(string | null)[]>,
+  readChunks: (ids: string[]) => Promise<(string | null)[]>,
 ): Promise<Chunk> {
-  const loaded = new Map<string, Chunk>();
+  const chunksById = new Map<string, Chunk>();
 
-  async function open(id: string, text: string): Promise<void> {
+  async function parseChunk(id: string, text: string, ancestorIds: string[]): Promise<Chunk> {
     const items: unknown = decoded(() => JSON.parse(text));
-    expectIntact(Array.isArray(items));
+    expectIntact(Array.isArray(items) && !ancestorIds.includes(id));
     const chunk: Chunk = { id, items, nested: [], size: text.length };
-    loaded.set(id, chunk);
-    for (const { holder, key, ids } of text.includes(CHUNK_LIST) ? findGaps(items) : []) {
-      const chunks = await load(ids);
-      chunk.nested.push(...chunks);
-      holder[key] = ([] as unknown[]).concat(...chunks.map((part) => part.items));
+    const references = text.includes(CHUNK_LIST) ? findChunkReferences(items) : [];
+    for (const { parent, key, ids } of references) {
+      expectIntact(Array.isArray(ids));
+      const parts = await loadChunks(ids, [...ancestorIds, id]);
+      chunk.nested.push(...parts);
+      parent[key] = ([] as unknown[]).concat(...parts.map((part) => part.items));
     }
+    return chunk;
   }
 
-  async function load(ids: string[]): Promise<Chunk[]> {
-    for (const batch of inBatches(ids.filter((id) => !loaded.has(id)))) {
-      const texts = await read(batch);
-      for (const [at, id] of batch.entries()) await open(id, texts[at] ?? '');
+  async function loadChunks(ids: string[], ancestorIds: string[]): Promise<Chunk[]> {
+    for (const batch of inBatches(ids.filter((id) => !chunksById.has(id)))) {
+      const texts = await readChunks(batch);
+      for (const [index, id] of batch.entries()) {
+        chunksById.set(id, await parseChunk(id, texts[index] ?? '', ancestorIds));
+      }
     }
-    return ids.map((id) => loaded.get(id) as Chunk);
+    return ids.map((id) => chunksById.get(id) as Chunk);
   }
 
-  return (await load([rootId]))[0];
+  const [root] = await loadChunks([rootId], []);
+  return root;
 }

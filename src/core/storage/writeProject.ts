@@ -3,19 +3,19 @@ import type { Services } from '@/types/services.types';
 import type { Chunk, Manifest, ProjectWork, Receipt } from '@/types/storage.types';
 
 import { allChunks, inBatches } from './chunks';
+import { markGcCandidates, unmarkGcCandidates } from './fileGarbage';
 import { filesOf } from './fileNames';
 import { chunksOf, manifestKey } from './keys';
-import { markLoose, unmarkLoose } from './looseFiles';
 import { parseManifest } from './manifest';
 import { packChunks } from './packChunks';
 import { toRecords } from './records';
-import { summarise } from './summarise';
+import { summariseProject } from './summariseProject';
 import { formatVersion } from './versions';
 
 /** In characters. Android writes a value of over 2 MB, but cannot read it back. */
 const LONGEST_VALUE = 500_000;
 
-type Kit = Pick<Services, 'storage' | 'files' | 'device' | 'launchId'>;
+type WriteServices = Pick<Services, 'storage' | 'files' | 'device' | 'launchId'>;
 
 function toValue(json: object): string {
   const text = JSON.stringify(json);
@@ -32,64 +32,70 @@ async function keepIfThere(files: FileStore, name: string): Promise<void> {
   }
 }
 
-async function writeChunks(kit: Kit, work: ProjectWork, stored: Chunk | null): Promise<Chunk> {
+async function writeChunks(
+  services: WriteServices,
+  work: ProjectWork,
+  stored: Chunk | null,
+): Promise<Chunk> {
   const prefix = chunksOf(work.project);
-  const { root, fresh } = packChunks(toRecords(work), stored, kit.device.newId);
+  const { root, fresh } = packChunks(toRecords(work), stored, services.device.newId);
   try {
     for (const batch of inBatches(fresh)) {
-      await kit.storage.write(batch.map(({ id, json }) => [prefix + id, toValue(json)]));
+      await services.storage.write(batch.map(({ id, json }) => [prefix + id, toValue(json)]));
     }
   } catch (error) {
     // Otherwise each retry on a full disk would use up whatever room was just made.
-    await kit.storage.remove(fresh.map(({ id }) => prefix + id));
+    await services.storage.remove(fresh.map(({ id }) => prefix + id));
     throw error;
   }
   return root;
 }
 
 /**
- * Saves a project with its undo stack and files, all or nothing. Call it in turn. It writes nothing
- * and resolves to null if storage holds a version of the project that this launch has not seen.
+ * Saves a project with its undo stack and files atomically. Requires the `storage.inTurn` lock.
+ * Resolves to null, without writing, if the stored manifest is neither `receipt`'s nor this launch's.
  */
 export async function writeProject(
-  kit: Kit,
+  services: WriteServices,
   work: ProjectWork,
   receipt: Receipt | null,
 ): Promise<Receipt | null> {
-  const { storage, launchId } = kit;
+  const { storage, launchId } = services;
   const key = manifestKey(work.project);
   const [text] = await storage.read([key]);
-  const before = parseManifest(text);
-  const stored = receipt && receipt.root.id === before?.root ? receipt.root : null;
-  const isOwn = before?.writer === launchId;
-  if (text !== null && !stored && !isOwn) return null;
+  const previous = parseManifest(text);
+  const storedRoot = receipt && receipt.root.id === previous?.rootChunkId ? receipt.root : null;
+  const isFromThisLaunch = previous?.launchId === launchId;
+  if (text !== null && !storedRoot && !isFromThisLaunch) return null;
 
-  const files = filesOf(work);
-  const added = files.filter((name) => !before?.files.includes(name));
-  const dropped = before?.files.filter((name) => !files.includes(name)) ?? [];
-  await markLoose(storage, [...added, ...dropped]);
-  for (const name of added) await keepIfThere(kit.files, name);
+  const fileNames = filesOf(work);
+  const addedNames = fileNames.filter((name) => !previous?.fileNames.includes(name));
+  const removedNames = previous?.fileNames.filter((name) => !fileNames.includes(name)) ?? [];
+  await markGcCandidates(storage, [...addedNames, ...removedNames]);
+  for (const name of addedNames) await keepIfThere(services.files, name);
 
-  const root = await writeChunks(kit, work, stored);
+  const root = await writeChunks(services, work, storedRoot);
   const manifest: Manifest = {
     version: formatVersion(),
-    root: root.id,
-    writer: launchId,
-    files,
-    summary: summarise(work.project),
+    rootChunkId: root.id,
+    launchId,
+    fileNames,
+    summary: summariseProject(work.project),
   };
   await storage.write([[key, toValue(manifest)]]);
 
-  async function tidy(): Promise<void> {
+  async function removeObsoleteKeys(): Promise<void> {
     const prefix = chunksOf(work.project);
-    const keysOf = (top: Chunk): string[] => [...allChunks(top)].map(({ id }) => prefix + id);
-    // An earlier launch may have been cut off mid-save, leaving chunks that no receipt names.
-    const earlier = stored && isOwn ? keysOf(stored) : await storage.keysUnder(prefix);
-    const needed = new Set(keysOf(root));
-    await storage.remove(earlier.filter((chunk) => !needed.has(chunk)));
-    await unmarkLoose(storage, added);
+    const listChunkKeys = (chunk: Chunk): string[] =>
+      [...allChunks(chunk)].map(({ id }) => prefix + id);
+    // An earlier launch may have been killed during a save, leaving chunks that no receipt lists.
+    const storedKeys =
+      storedRoot && isFromThisLaunch ? listChunkKeys(storedRoot) : await storage.keysUnder(prefix);
+    const referencedKeys = new Set(listChunkKeys(root));
+    await storage.remove(storedKeys.filter((chunkKey) => !referencedKeys.has(chunkKey)));
+    await unmarkGcCandidates(storage, addedNames);
   }
-  // The project is saved by now, and a later launch clears what this cannot.
-  await tidy().catch(() => undefined);
+  // The save is already committed, and a later launch repeats a failed cleanup.
+  await removeObsoleteKeys().catch(() => undefined);
   return { work, root };
 }

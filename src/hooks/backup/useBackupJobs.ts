@@ -1,8 +1,9 @@
 import { useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { afterPaint } from '@/hooks/exchange/afterPaint';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { backUp, type BackupScope } from '@/store/library/backUp';
+import { exportBackup, type BackupScope } from '@/store/library/exportBackup';
 import { restoreBackup } from '@/store/library/restoreBackup';
 
 import { describeBackup, describeRestore, type Outcome } from './backupMessages';
@@ -39,7 +40,8 @@ export function useBackup(scope: BackupScope): BackupJob {
     "Couldn't make the backup. Free some space and try again.",
     async (showProgress) => {
       showProgress();
-      return describeBackup(await dispatch(backUp(scope, showProgress)));
+      await afterPaint();
+      return describeBackup(await dispatch(exportBackup(scope, showProgress)));
     },
   );
 }
@@ -53,6 +55,7 @@ export function useRestore(ownerId: string): BackupJob {
       const file = await pickDocument(ZIP_TYPES);
       if (!file) return null;
       showProgress();
+      await afterPaint();
       const restored = await dispatch(restoreBackup(file, ownerId)).finally(file.discard);
       return restored.ok
         ? describeRestore(restored.value)

@@ -26,7 +26,7 @@ function formatDate(moment: string): string {
 
 /** The words on a project's card. */
 export function useProjectFacts(project: ProjectSummary): ProjectFacts {
-  const { id, source, scale, total, updatedAt } = project;
+  const { id, source, scale, totalArea, updatedAt } = project;
   const { decimalMark } = useServices().device;
   const preferences = useAppSelector(selectPreferences);
   const hasFailedSave = useAppSelector((state) => selectHasFailedSave(state, id));
@@ -35,9 +35,9 @@ export function useProjectFacts(project: ProjectSummary): ProjectFacts {
   const lastOpened = preferences.lastProjectId === id ? 'Last opened' : null;
   return {
     area:
-      total === null
+      totalArea === null
         ? noArea
-        : [metric, imperial].map((unit) => formatArea(total, unit, decimalMark)).join(' · '),
+        : [metric, imperial].map((unit) => formatArea(totalArea, unit, decimalMark)).join(' · '),
     updated: formatDate(updatedAt),
     mark: hasFailedSave ? 'Not saved' : lastOpened,
   };

@@ -1,7 +1,7 @@
 import { fitName } from '@/core/parsing/parseName';
 import { listProjects, projectIdsOf } from '@/core/storage/listProjects';
 import { withoutHistory } from '@/core/storage/records';
-import { summarise } from '@/core/storage/summarise';
+import { summariseProject } from '@/core/storage/summariseProject';
 import type { AppThunk, RootState } from '@/store/createAppStore';
 import { projectOpened } from '@/store/editor/editorSlice';
 import { eraseProjects } from '@/store/persistence/eraseProjects';
@@ -27,7 +27,7 @@ export const readLibrary =
       await storage.inTurn(async () => {
         const { summaries, unread } = await listProjects(storage, ownerId);
         for (const project of unsavedProjectsOf(getState(), ownerId)) {
-          summaries[project.id] = summarise(project);
+          summaries[project.id] = summariseProject(project);
         }
         dispatch(libraryRead({ ownerId, status: 'ready', summaries, unread }));
       });

@@ -1,4 +1,4 @@
-import { removeLooseFiles } from '@/core/storage/looseFiles';
+import { removeUnreferencedFiles } from '@/core/storage/fileGarbage';
 import { removeProject, removeStrayChunks } from '@/core/storage/removeProject';
 import type { AppThunk } from '@/store/createAppStore';
 import { projectUnlisted } from '@/store/library/librarySlice';
@@ -11,7 +11,7 @@ import { workDropped } from './savingState';
 const removeUnusedFiles =
   (unmarked?: string[]): AppThunk<Promise<void>> =>
   (_, getState, services) =>
-    removeLooseFiles(services, (name) => selectNeedsFile(getState(), name), unmarked).catch(
+    removeUnreferencedFiles(services, (name) => selectNeedsFile(getState(), name), unmarked).catch(
       () => undefined,
     );
 

@@ -29,18 +29,19 @@ export const showStored =
     dispatch(projectOpened(receipt.work));
   };
 
-/** Shows what another tab has saved of the open project, unless it has changed here too. */
-export const catchUpOpenProject =
+/** Reloads the open project if another tab has saved it and this tab has no unsaved changes. */
+export const reloadStaleProject =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { storage }) => {
     const project = selectOpenProject(getState());
-    const known = project && getState().saving.receipts[project.id];
-    if (!project || known?.work.project !== project) return;
+    const receipt = project && getState().saving.receipts[project.id];
+    if (!project || receipt?.work.project !== project) return;
     try {
-      if ((await readManifest(storage, project)).root === known.root.id) return;
-      const receipt = await readProject(storage, project);
-      if (selectOpenProject(getState()) === project) dispatch(showStored(receipt));
+      const { rootChunkId } = await readManifest(storage, project);
+      if (rootChunkId === receipt.root.id) return;
+      const latest = await readProject(storage, project);
+      if (selectOpenProject(getState()) === project) dispatch(showStored(latest));
     } catch {
-      // This tab keeps what it has. Its next edit is saved without overwriting anything.
+      // The stale project stays open. `writeProject` detects the conflict at its next save.
     }
   };

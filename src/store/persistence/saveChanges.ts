@@ -1,6 +1,6 @@
 import { fitName } from '@/core/parsing/parseName';
 import { removeProject } from '@/core/storage/removeProject';
-import { summarise } from '@/core/storage/summarise';
+import { summariseProject } from '@/core/storage/summariseProject';
 import { writeProject } from '@/core/storage/writeProject';
 import type { AppThunk } from '@/store/createAppStore';
 import { selectOpenProject } from '@/store/editor/editorSelectors';
@@ -45,7 +45,7 @@ const saveProject =
       if (!getState().saving.failed[id]) dispatch(newsPosted(NOT_SAVED));
       dispatch(saveFailed(id));
     }
-    dispatch(projectListed(summarise(work.project)));
+    dispatch(projectListed(summariseProject(work.project)));
   };
 
 /** Saves everything that is unsaved, earlier failures too. The outcome is in the state. */

@@ -6,7 +6,7 @@ import type { Services } from '@/types/services.types';
 
 import { sweepStorage } from './eraseProjects';
 import { reopenHeldTrial } from './heldTrial';
-import { catchUpOpenProject } from './loadWork';
+import { reloadStaleProject } from './loadWork';
 import { saveChanges } from './saveChanges';
 import { selectUnsavedIds } from './savingSelectors';
 import { watchEditor } from './watchEditor';
@@ -27,7 +27,7 @@ async function start(store: AppStore, { files, lifecycle }: Services): Promise<v
   lifecycle.onForegroundChange((isInForeground) => {
     void persistor.flush();
     void dispatch(saveChanges());
-    if (isInForeground) void dispatch(catchUpOpenProject());
+    if (isInForeground) void dispatch(reloadStaleProject());
   });
   lifecycle.guardExit?.(() => selectIsTrial(getState()) || selectUnsavedIds(getState()).length > 0);
   dispatch(sweepStorage());

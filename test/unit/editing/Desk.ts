@@ -8,7 +8,7 @@ import type { Draft, Edit, ToolId, ToolKit, Workpiece } from '@/types/editing.ty
 import type { Parsed } from '@/types/units.types';
 
 import { countingIds } from '../../support/baseServices';
-import { modelFaults } from '../../support/modelFaults';
+import { findModelFaults } from '../../support/modelFaults';
 import { imageProject, mapProject, points } from '../../support/projects';
 import { toolKit, touch, workOn } from '../../support/touches';
 
@@ -65,7 +65,7 @@ export class Desk {
 
   apply(edit: Edit) {
     this.work = edit(this.work, this.kit);
-    expect(modelFaults(this.work.project, this.work.focus)).toEqual([]);
+    expect(findModelFaults(this.work.project, this.work.focus)).toEqual([]);
     return this;
   }
 

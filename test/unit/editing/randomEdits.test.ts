@@ -4,7 +4,7 @@ import { findChanges } from '@/core/history/findChanges';
 import { surfaceOf } from '@/core/surfaces/surfaceOf';
 
 import { countingIds } from '../../support/baseServices';
-import { modelFaults } from '../../support/modelFaults';
+import { findModelFaults } from '../../support/modelFaults';
 import { imageProject } from '../../support/projects';
 import { randomEdits } from '../../support/randomEdits';
 import { workOn } from '../../support/touches';
@@ -23,7 +23,7 @@ test.each([
     let work = workOn(project);
     randomEdits(seed, 100).forEach((edit, step) => {
       const next = edit(freeze(work, true), { surface: surfaceOf(work.project), newId });
-      expect([seed, step, ...modelFaults(next.project, next.focus)]).toEqual([seed, step]);
+      expect([seed, step, ...findModelFaults(next.project, next.focus)]).toEqual([seed, step]);
       if (findChanges(work.project, next.project).length > 0) changed++;
       work = next;
     });

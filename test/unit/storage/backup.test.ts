@@ -3,7 +3,7 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
 
 import { measureProject } from '@/core/measure/measureProject';
-import { backUp } from '@/store/library/backUp';
+import { exportBackup } from '@/store/library/exportBackup';
 import { restoreBackup } from '@/store/library/restoreBackup';
 
 import { createDisk, fillUp } from '../../support/disk';
@@ -19,7 +19,7 @@ async function backedUp() {
   const originals = [imageProject([layerOf(ring(7))], 1 / 3), field()];
   await app.begin(originals[0], '=1+1 <b>"Küche" 🌿');
   await app.begin(originals[1], 'Field');
-  await app.dispatch(backUp('all'));
+  await app.dispatch(exportBackup('all'));
   return { disk, app, originals, zip: app.shared[0].bytes };
 }
 
@@ -60,10 +60,10 @@ test.each([
   await app.begin(room(), 'a/b: plan');
   fillUp(disk);
   draw(app, 3);
-  await app.dispatch(backUp('open'));
+  await app.dispatch(exportBackup('open'));
   const [{ name, bytes }] = app.shared;
   const records = JSON.parse(strFromU8(unzipSync(bytes)[`projects/${app.work().project.id}.json`]));
-  expect(name).toBe('ab plan backup 2027-01-01.zip');
+  expect(name).toBe('a-b- plan backup 2027-01-01.zip');
   expect(records).toMatchObject({ project: { ownerId: null }, undo: { past: [], future: [] } });
   expect(records.layers.map(({ vertices }) => vertices.length)).toEqual([4, 3]);
 });
@@ -87,7 +87,7 @@ test('a backup says what it had to leave out', async () => {
   await app.close();
   disk.files.clear();
   disk.values.set(`ambit:project:ann:${originals[1].id}`, '{');
-  const report = await app.dispatch(backUp('all'));
+  const report = await app.dispatch(exportBackup('all'));
   expect(report).toEqual({ projectCount: 1, fileCount: 1, unreadCount: 1, withoutPictureCount: 1 });
   const other = await launch(createDisk());
   expect((await restore(other, app.shared[1].bytes)).value.restoredCount).toBe(1);

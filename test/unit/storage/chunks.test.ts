@@ -68,3 +68,8 @@ test('a list that grows an item at a time neither crumbles nor is written whole'
   expect(mostWritten).toBeLessThanOrEqual(3);
   expect(store.texts.size).toBeLessThanOrEqual(1 + 300 / 3);
 });
+
+test('a chunk that references itself is reported as damaged', async () => {
+  const readChunks = async () => ['[{"items":{"$chunks":["root"]}}]'];
+  await expect(unpackChunks('root', readChunks)).rejects.toMatchObject({ kind: 'damaged' });
+});

@@ -6,100 +6,104 @@ import { editProject, redo, undo } from '@/store/editor/editProject';
 
 import { createDisk, cutOffAfter, leftBehindOn } from '../../support/disk';
 import { launch } from '../../support/launch';
-import { modelFaults } from '../../support/modelFaults';
+import { findModelFaults } from '../../support/modelFaults';
 import { imageProject, mapProject } from '../../support/projects';
 import { anyEdit } from '../../support/randomEdits';
 
-// Small chunks, so that small drawings split, share and drop them as very large ones do.
+// With small chunks, small projects split, share and delete chunks as very large ones do.
 jest.mock('@/core/storage/chunks', () => ({
   ...jest.requireActual('@/core/storage/chunks'),
   CHUNK_SIZE: 2000,
 }));
 
-const SEEDS = Array.from({ length: Number(process.env.ENDURANCE_SEEDS ?? 3) }, (_, at) => at + 1);
+const SEED_COUNT = Number(process.env.ENDURANCE_SEEDS ?? 3);
+const SEEDS = Array.from({ length: SEED_COUNT }, (_, index) => index + 1);
 
-/** Too few to fill the undo stack, so that undoing everything leads back to the start. */
-const MOVES = 120;
+/** Too few edits to overflow the undo stack, so undoing everything restores the initial project. */
+const COMMAND_COUNT = 120;
 
-const moves = fc.oneof(
+const anyCommand = fc.oneof(
   { weight: 12, arbitrary: anyEdit },
   { weight: 4, arbitrary: fc.constantFrom('undo', 'redo') },
   { weight: 3, arbitrary: fc.constant('save') },
   { weight: 1, arbitrary: fc.constantFrom('restart', 'kill') },
 );
 
-/** A copy that no cache knows. */
-const plain = (value) => JSON.parse(JSON.stringify(value));
-const drawingOf = ({ updatedAt, ...drawing }) => plain(drawing);
+/** The clone has new identities, so it misses every measurement cache. */
+const cloneJson = (value) => JSON.parse(JSON.stringify(value));
+const takeSnapshot = ({ updatedAt, ...fields }) => cloneJson(fields);
 
-/** Jest's own comparison takes seconds over these, so it only explains a difference. */
-function expectSame(found, wanted) {
-  if (!isDeepStrictEqual(found, wanted)) expect(found).toEqual(wanted);
+/** `toEqual` takes seconds on these values, so it runs only to report a difference. */
+function expectDeepEqual(actual, expected) {
+  if (!isDeepStrictEqual(actual, expected)) expect(actual).toEqual(expected);
 }
 
 describe.each([
   ['an image', imageProject],
   ['a map', mapProject],
-])('random edits, undos, redos, saves and restarts on %s', (_, newProject) => {
-  test.each(SEEDS)('keep the model, the figures and the way back (seed %i)', async (seed) => {
+])('random edits, undos, redos, saves and restarts on %s', (_, createProject) => {
+  test.each(SEEDS)('match a snapshot-based reference (seed %i)', async (seed) => {
     let disk = createDisk();
     let app = await launch(disk);
-    const id = await app.begin(newProject());
-    let saved = plain(app.work());
-    // The reference: a whole copy of the drawing for each undo step.
-    let timeline = [drawingOf(app.work().project)];
-    let now = 0;
-    let savedPosition = { timeline, now };
+    const id = await app.begin(createProject());
+    // The reference history: one snapshot per undo step, and the index of the current one.
+    let snapshots = [takeSnapshot(app.work().project)];
+    let currentIndex = 0;
+    let saved = { work: cloneJson(app.work()), snapshots, currentIndex };
 
-    async function save() {
+    async function saveProject() {
       await app.save();
-      if (app.status() !== 'saved') return;
-      saved = plain(app.work());
-      savedPosition = { timeline, now };
+      if (app.status() === 'saved')
+        saved = { work: cloneJson(app.work()), snapshots, currentIndex };
     }
 
-    async function restart() {
-      await save();
+    async function restartApp() {
+      await saveProject();
       disk = leftBehindOn(disk);
       app = await launch(disk);
-      expectSame(plain(await app.open(id)), saved);
-      expect(app.state().library.summaries[id].total).toBe(measureProject(saved.project).total);
-      ({ timeline, now } = savedPosition);
+      expectDeepEqual(cloneJson(await app.open(id)), saved.work);
+      const { totalArea } = app.state().library.summaries[id];
+      expect(totalArea).toBe(measureProject(saved.work.project).total);
+      ({ snapshots, currentIndex } = saved);
     }
 
-    const sequence = fc.sample(moves, { seed, numRuns: MOVES, unbiased: true });
-    for (const [at, move] of sequence.entries()) {
+    const commands = fc.sample(anyCommand, { seed, numRuns: COMMAND_COUNT, unbiased: true });
+    for (const [commandIndex, command] of commands.entries()) {
       const lastStep = app.work().history.past.at(-1);
-      if (move === 'undo') {
-        if (lastStep && app.state().editor.focus.anchors.length === 0) now--;
+      if (command === 'undo') {
+        if (lastStep && app.state().editor.focus.anchors.length === 0) currentIndex--;
         app.dispatch(undo());
-      } else if (move === 'redo') {
-        now = Math.min(now + 1, timeline.length - 1);
+      } else if (command === 'redo') {
+        currentIndex = Math.min(currentIndex + 1, snapshots.length - 1);
         app.dispatch(redo());
-      } else if (move === 'save') {
-        await save();
+      } else if (command === 'save') {
+        await saveProject();
         expect(app.status()).toBe('saved');
-      } else if (typeof move === 'string') {
-        if (move === 'kill') cutOffAfter(disk, at % 6);
-        await restart();
+      } else if (command === 'restart') {
+        await restartApp();
+      } else if (command === 'kill') {
+        cutOffAfter(disk, commandIndex % 6);
+        await restartApp();
       } else {
-        app.dispatch(editProject(move));
+        app.dispatch(editProject(command));
         if (app.work().history.past.at(-1) === lastStep) continue;
-        timeline = [...timeline.slice(0, ++now), drawingOf(app.work().project)];
+        currentIndex++;
+        snapshots = [...snapshots.slice(0, currentIndex), takeSnapshot(app.work().project)];
       }
 
       const { project, focus } = app.state().editor;
-      expect(modelFaults(project, focus)).toEqual([]);
-      expectSame(measureProject(project), measureProject(plain(project)));
-      if (typeof move === 'string') expectSame(drawingOf(project), timeline[now]);
+      expect(findModelFaults(project, focus)).toEqual([]);
+      expectDeepEqual(measureProject(project), measureProject(cloneJson(project)));
+      expectDeepEqual(takeSnapshot(project), snapshots[currentIndex]);
     }
 
-    await restart();
+    await restartApp();
     const { past, future } = app.work().history;
-    expect([past.length, future.length]).toEqual([now, timeline.length - 1 - now]);
+    expect(past).toHaveLength(currentIndex);
+    expect(future).toHaveLength(snapshots.length - 1 - currentIndex);
     past.forEach(() => app.dispatch(undo()));
-    expectSame(drawingOf(app.work().project), timeline[0]);
+    expectDeepEqual(takeSnapshot(app.work().project), snapshots[0]);
     [...past, ...future].forEach(() => app.dispatch(redo()));
-    expectSame(drawingOf(app.work().project), timeline.at(-1));
+    expectDeepEqual(takeSnapshot(app.work().project), snapshots.at(-1));
   });
 });

@@ -106,7 +106,7 @@ test('a save that is cut off at any step leaves the old work or the new, and no 
       before.project.layers[0].vertices[0].id,
     );
     expect(survivor.keys('ambit:chunk:').length).toBeLessThanOrEqual(5);
-    expect(survivor.keys('ambit:loose:')).toEqual([]);
+    expect(survivor.keys('ambit:gc-candidate:')).toEqual([]);
   }
   expect([...outcomes]).toEqual(['old', 'new']);
 });

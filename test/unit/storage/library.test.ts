@@ -33,8 +33,8 @@ test('the list gives each total, and the last opened project, without reading a 
   const keysRead = [];
   disk.beforeRead = (key) => keysRead.push(key);
   const { library, preferences } = (await launch(disk)).state();
-  expect(library.summaries[id].total).toBeCloseTo(2, 12);
-  expect(library.summaries[unscaled].total).toBeNull();
+  expect(library.summaries[id].totalArea).toBeCloseTo(2, 12);
+  expect(library.summaries[unscaled].totalArea).toBeNull();
   expect(preferences.lastProjectId).toBe(unscaled);
   expect(keysRead.join()).not.toContain('chunk');
 });

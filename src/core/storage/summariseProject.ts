@@ -3,7 +3,7 @@ import type { Project } from '@/types/drawing.types';
 import type { ProjectSummary } from '@/types/storage.types';
 
 /** A drawing that cannot be measured must still be saved. */
-function totalOf(project: Project): number | null {
+function measureTotalArea(project: Project): number | null {
   try {
     return measureProject(project).total;
   } catch {
@@ -11,9 +11,9 @@ function totalOf(project: Project): number | null {
   }
 }
 
-export function summarise(project: Project): ProjectSummary {
+export function summariseProject(project: Project): ProjectSummary {
   const { id, ownerId, name, source, updatedAt, metricUnit, imperialUnit } = project;
   const scale = project.source === 'image' && project.scale ? { unit: project.scale.unit } : null;
-  const total = source === 'map' || scale ? totalOf(project) : null;
-  return { id, ownerId, name, source, updatedAt, metricUnit, imperialUnit, scale, total };
+  const totalArea = source === 'map' || scale ? measureTotalArea(project) : null;
+  return { id, ownerId, name, source, updatedAt, metricUnit, imperialUnit, scale, totalArea };
 }

@@ -1,6 +1,5 @@
-import sanitize from 'sanitize-filename';
-
 import { createBackupWriter, type BackupWriter } from '@/core/backup/createBackupWriter';
+import { fileStemOf } from '@/core/exchange/wording';
 import type { AppThunk } from '@/store/createAppStore';
 import { selectOpenProject } from '@/store/editor/editorSelectors';
 import { loadWork } from '@/store/persistence/loadWork';
@@ -40,25 +39,25 @@ const contentsOf =
     };
   };
 
-/** A project that cannot be read is counted and left out, so that the others still get out. */
-export const backUp =
+/** Skips an unreadable project and counts it in `unreadCount`, so the others are still exported. */
+export const exportBackup =
   (scope: BackupScope, onProgress?: (fraction: number) => void): AppThunk<Promise<BackupReport>> =>
   async (dispatch, _, { device, files, shareFile }) => {
     const { title, readers } = await dispatch(contentsOf(scope));
-    const stem = `${sanitize(title)} backup ${device.now().toISOString().slice(0, 10)}`.trim();
+    const stem = `${fileStemOf(title)} backup ${device.now().toISOString().slice(0, 10)}`;
     const report = { projectCount: 0, fileCount: 0, unreadCount: 0, withoutPictureCount: 0 };
     let writer: BackupWriter | null = null;
 
-    for (const [at, read] of readers.entries()) {
-      const project = await read().catch(() => null);
+    for (const [index, readProject] of readers.entries()) {
+      const project = await readProject().catch(() => null);
       if (project) {
         writer ??= createBackupWriter(files.read);
         report.projectCount++;
         if (!(await writer.add(project))) report.withoutPictureCount++;
       } else report.unreadCount++;
-      onProgress?.((at + 1) / readers.length);
+      onProgress?.((index + 1) / readers.length);
 
-      const isLast = at === readers.length - 1;
+      const isLast = index === readers.length - 1;
       if (!writer || !(isLast || writer.isFull())) continue;
       report.fileCount++;
       const name = isLast && report.fileCount === 1 ? stem : `${stem} part ${report.fileCount}`;
