@@ -1,0 +1,101 @@
+import { shapeThrough } from '@/core/drawing/layers';
+import { addImportedLayers } from '@/core/exchange/importedLayers';
+import { saveMaterial } from '@/core/materials/materialEdits';
+import { scaleFromLine } from '@/core/scale/scaleFromLine';
+import { withStraightened } from '@/core/straighten/swapPicture';
+import { editProject, undo } from '@/store/editor/editProject';
+import { mapViewMoved, projectOpened } from '@/store/editor/editorSlice';
+
+import { countingIds } from './baseServices';
+import type { Launch } from './launch';
+import { imageProject, layerOf, mapProject, places, points, rectangle } from './projects';
+
+const SCREED = {
+  id: 'screed',
+  name: 'Screed',
+  wastePercent: 10,
+  depth: 0.05,
+  unit: 'm³',
+  packSize: 0.5,
+  price: 80,
+} as const;
+
+/** Each file holds its own name, so that a test can identify it after a restore renames it. */
+const writeFile = (app: Launch, name: string) =>
+  app.files.write(name, new TextEncoder().encode(name));
+
+function openNewProject(app: Launch, project, fields) {
+  app.dispatch(projectOpened({ project: { ...project, ownerId: 'ann', ...fields } }));
+}
+
+async function openPdfPage(app: Launch, id: string, pdfPage: number, metersPerPixel) {
+  const project = imageProject([], metersPerPixel);
+  const image = {
+    ...project.image,
+    localUri: `page-${pdfPage}.png`,
+    mime: 'pdf',
+    pdfPage,
+    pdfUri: 'house.pdf',
+    pageSize: { width: 0.42, height: 0.42 },
+  };
+  openNewProject(app, project, { id, name: `Haus Müller, page ${pdfPage}`, image });
+  await writeFile(app, image.localUri);
+  await writeFile(app, image.pdfUri);
+}
+
+async function savePlan(app: Launch) {
+  await openPdfPage(app, 'plan', 1, 0.01);
+  const room = layerOf(rectangle(0, 0, 1000, 1000), { name: 'Room' });
+  room.segments[0].lockedLength = 10;
+  const bayCorners = points([0, 1000], [100, 1000], [200, 1000]);
+  const bayControls = [undefined, undefined, { x: 100, y: 1200 }];
+  const layers = [
+    room,
+    layerOf(rectangle(100, 100, 400, 400), { name: 'Stairs', role: 'cutout', cutFromId: room.id }),
+    layerOf([], { name: 'Bay', ...shapeThrough(bayCorners, true, countingIds(), bayControls) }),
+    layerOf(rectangle(1000, 0, 1200, 100), { name: 'Porch', visible: false }),
+    layerOf(points([0, 0], [300, 400]), { name: 'Diagonal', role: 'ruler', closed: false }),
+    layerOf(points([1100, 500], [1100, 700]), { name: 'Unfinished', closed: false }),
+  ];
+  app.edit(() => ({ layers }));
+  app.dispatch(editProject(saveMaterial(SCREED, new Set([room.id]))));
+  app.edit(() => ({ metricUnit: 'cm', imperialUnit: 'yd' }));
+  app.edit((project) => ({ layers: project.layers.slice(0, 1) }));
+  app.dispatch(undo());
+  await app.close();
+}
+
+async function savePhoto(app: Launch) {
+  const project = imageProject([], 0.02);
+  const image = { ...project.image, localUri: 'photo.jpeg', mime: 'jpeg', reduction: 2 };
+  openNewProject(app, project, { id: 'photo', name: 'Patio 🌿', image });
+  await writeFile(app, image.localUri);
+  const warp = { width: 900, height: 800, fromOriginal: [1, 0.1, 0, 0, 1, 0, 0, 0.0001, 1] };
+  const scale = scaleFromLine('straighten', points([0, 0], [100, 0]), 1, 'm');
+  for (const localUri of ['straightened-1.jpeg', 'straightened-2.jpeg']) {
+    await writeFile(app, localUri);
+    app.dispatch(editProject(withStraightened({ warp, scale }, localUri)));
+  }
+  app.edit(() => ({ layers: [layerOf(rectangle(0, 0, 200, 100))] }));
+  await app.close();
+}
+
+async function saveField(app: Launch) {
+  openNewProject(app, mapProject(), { id: 'field', name: 'North field' });
+  const corners = places([45, -93], [45, -92.999], [45.001, -92.999], [45.001, -93]);
+  app.dispatch(editProject(addImportedLayers([layerOf(corners)])));
+  const address = { query: 'farm', formattedAddress: '1 Farm Road' };
+  app.dispatch(mapViewMoved({ centerLat: 45, centerLng: -93, zoom: 16.5, ...address }));
+  await app.close();
+}
+
+export const PROJECT_IDS = ['plan', 'sibling', 'photo', 'field'];
+
+/** Saves the projects of `PROJECT_IDS`, which together use every field of the data model. */
+export async function saveCompleteLibrary(app: Launch) {
+  await savePlan(app);
+  await openPdfPage(app, 'sibling', 2, null);
+  await app.close();
+  await savePhoto(app);
+  await saveField(app);
+}

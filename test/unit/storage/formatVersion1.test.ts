@@ -1,0 +1,134 @@
+// Released data must open in every later release. Never regenerate these fixtures: add a migration.
+import { readFileSync } from 'node:fs';
+
+import { measureProject } from '@/core/measure/measureProject';
+import { renameFiles } from '@/core/storage/fileNames';
+import { redo, undo } from '@/store/editor/editProject';
+import { restoreBackup } from '@/store/library/restoreBackup';
+
+import { createDisk } from '../../support/disk';
+import { launch, picked } from '../../support/launch';
+
+const FIXTURE_DIRECTORY = 'test/fixtures/format-version-1';
+
+function launchFromStorage() {
+  const { values, fileNames } = JSON.parse(readFileSync(`${FIXTURE_DIRECTORY}/storage.json`));
+  const files = fileNames.map((name) => [name, new TextEncoder().encode(name)]);
+  return launch(createDisk(new Map(Object.entries(values)), new Map(files)));
+}
+
+async function launchFromBackup() {
+  const app = await launch(createDisk());
+  await app.dispatch(restoreBackup(picked(readFileSync(`${FIXTURE_DIRECTORY}/backup.zip`)), 'ann'));
+  return app;
+}
+
+describe.each([
+  ['storage', launchFromStorage],
+  ['backup', launchFromBackup],
+])('version 1 %s', (_, launchFromFixture) => {
+  /** Replaces each file name with the file's content, which is its name in the fixture. */
+  async function openFixtureProject(id: string) {
+    const app = await launchFromFixture();
+    const { project } = await app.open(id);
+    return renameFiles(project, (name) => new TextDecoder().decode(app.files.kept.get(name)));
+  }
+
+  test('lists every project with its total area', async () => {
+    expect((await launchFromFixture()).state().library.summaries).toMatchObject({
+      plan: { name: 'Haus Müller, page 1', totalArea: expect.closeTo(100 - 9 + 1.33203125, 9) },
+      sibling: { name: 'Haus Müller, page 2', totalArea: null },
+      photo: { name: 'Patio 🌿', totalArea: expect.closeTo(2, 9) },
+      field: { name: 'North field', totalArea: expect.closeTo(8742.8365, 3) },
+    });
+  });
+
+  test.each([
+    ['plan', 100 - 9 + 1.33203125],
+    ['photo', 2],
+    ['field', 8742.8365],
+  ])('measures the %s project as %f m²', async (id, expectedArea) => {
+    expect(measureProject(await openFixtureProject(id)).total).toBeCloseTo(expectedArea, 3);
+  });
+
+  test('keeps every kind of layer', async () => {
+    const { layers } = await openFixtureProject('plan');
+    expect(layers).toMatchObject([
+      { name: 'Room', materialId: 'screed', segments: [{ lockedLength: 10 }, {}, {}, {}] },
+      { name: 'Stairs', role: 'cutout', cutFromId: layers[0].id },
+      { name: 'Bay', segments: [{}, {}, { kind: 'curve', control: { x: 100, y: 1200 } }] },
+      { name: 'Porch', visible: false },
+      { name: 'Diagonal', role: 'ruler' },
+      { name: 'Unfinished', closed: false },
+    ]);
+  });
+
+  test("keeps materials and the project's units", async () => {
+    expect(await openFixtureProject('plan')).toMatchObject({
+      materials: [{ wastePercent: 10, depth: 0.05, unit: 'm³', packSize: 0.5, price: 80 }],
+      metricUnit: 'cm',
+      imperialUnit: 'yd',
+    });
+  });
+
+  test('keeps a PDF page with its original', async () => {
+    expect((await openFixtureProject('sibling')).image).toMatchObject({
+      localUri: 'page-2.png',
+      pdfUri: 'house.pdf',
+      pdfPage: 2,
+      pageSize: { width: 0.42, height: 0.42 },
+    });
+  });
+
+  test('keeps a straightened photo with its original', async () => {
+    expect((await openFixtureProject('photo')).image).toMatchObject({
+      localUri: 'straightened-2.jpeg',
+      reduction: 2,
+      straightening: {
+        original: { localUri: 'photo.jpeg', widthPx: 1200 },
+        originalScale: { metersPerPixel: 0.02 },
+        fromOriginal: [1, 0.1, 0, 0, 1, 0, 0, 0.0001, 1],
+      },
+    });
+  });
+
+  test('keeps the map view', async () => {
+    expect((await openFixtureProject('field')).map).toMatchObject({
+      centerLat: 45,
+      centerLng: -93,
+      zoom: 16.5,
+      formattedAddress: '1 Farm Road',
+    });
+  });
+});
+
+test('version 1 settings are read', async () => {
+  expect((await launchFromStorage()).state().preferences).toMatchObject({
+    metricUnit: 'ha',
+    imperialUnit: 'acres',
+    snapStepDeg: 45,
+    lastProjectId: 'field',
+    snapToShapes: false,
+    magnifier: false,
+  });
+});
+
+test('a version 1 undo stack leads back to the empty project', async () => {
+  const app = await launchFromStorage();
+  const { history } = await app.open('photo');
+  history.past.forEach(() => app.dispatch(undo()));
+  expect(app.work().project).toMatchObject({
+    image: { localUri: 'photo.jpeg', straightening: null },
+    scale: { metersPerPixel: 0.02 },
+    layers: [{ vertices: [] }],
+  });
+});
+
+test('a version 1 redo step is applied and saved', async () => {
+  const app = await launchFromStorage();
+  await app.open('plan');
+  app.dispatch(redo());
+  await app.close();
+  expect(measureProject((await app.open('plan')).project).total).toBeCloseTo(100, 9);
+  expect(app.status()).toBe('saved');
+});
