@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { createAccountStore } from './accounts/accountStore.js';
 import { createMailedCodes } from './accounts/mailedCodes.js';
 import { createSessions } from './accounts/sessions.js';
-import { connect } from './database/connect.js';
+import { connectDatabase } from './database/connectDatabase.js';
 import { migrate } from './database/migrate.js';
 import { removeExpired } from './database/removeExpired.js';
 import { createNominatim } from './geocoding/nominatim.js';
@@ -34,7 +34,7 @@ export async function startServer(
   }: Partial<Outside> = {},
 ): Promise<RunningServer> {
   await migrate(settings.DATABASE_URL);
-  const db = connect(settings.DATABASE_URL, POOL);
+  const { db, pool } = connectDatabase(settings.DATABASE_URL, POOL);
   const hash = createHasher(settings.SERVER_SECRET);
   const limits = createRateLimits(db, hash);
   const app = createApp({
@@ -44,7 +44,7 @@ export async function startServer(
     log,
     limits,
     accounts: createAccountStore(db, hash),
-    sessions: createSessions(db, hash),
+    sessions: createSessions({ db, pool }, hash),
     codes: createMailedCodes(db, hash, limits),
     pingDatabase: () => sql`select 1`.execute(db),
   });

@@ -1,4 +1,7 @@
-import { after, NOW, type Database } from '../database/tables.js';
+import { sql, type InferResult } from 'kysely';
+
+import type { DatabaseConnection } from '../database/connectDatabase.js';
+import { after, NOW } from '../database/tables.js';
 import { Refusal } from '../Refusal.js';
 import type { Hasher } from '../secrets.js';
 
@@ -11,42 +14,56 @@ export interface Account {
 }
 
 export interface Sessions {
-  /** Refuses a token that is unknown, expired or revoked. */
-  accountOf(token: string): Promise<Account>;
-  revoke(token: string): Promise<void>;
+  /** Rejects with status 401 if `token` is unknown, expired or revoked. */
+  validateToken(token: string): Promise<Account>;
+  revokeToken(token: string): Promise<void>;
 }
 
-const unauthorized = (code: string, message: string): Refusal =>
+const createUnauthorizedError = (code: string, message: string): Refusal =>
   new Refusal(401, code, message, { 'www-authenticate': 'Bearer' });
 
-export const createSessions = (db: Database, hash: Hasher): Sessions => ({
-  async accountOf(token) {
-    const tokenHash = hash(token);
-    const session = await db
-      .selectFrom('sessions')
-      .leftJoin('users', 'users.id', 'user_id')
-      .select((row) => [
-        'id',
-        'email',
-        row('expires_at', '<', after(`${SESSION_DAYS - 1} days`)).as('isDueForRenewal'),
-      ])
-      .where('token_hash', '=', tokenHash)
-      .where('expires_at', '>', NOW)
-      .executeTakeFirst();
-    if (!session) throw unauthorized('invalid_token', 'The session has ended. Sign in again.');
-    const { id, email, isDueForRenewal } = session;
-    if (!id || !email) throw unauthorized('account_deleted', 'This account was deleted.');
-    if (isDueForRenewal) {
-      await db
-        .updateTable('sessions')
-        .set({ expires_at: after(`${SESSION_DAYS} days`) })
-        .where('token_hash', '=', tokenHash)
-        .execute();
-    }
-    return { id, email };
-  },
+export function createSessions({ db, pool }: DatabaseConnection, hash: Hasher): Sessions {
+  const sessionQuery = db
+    .selectFrom('sessions')
+    .leftJoin('users', 'users.id', 'user_id')
+    .select((row) => [
+      'id',
+      'email',
+      row('expires_at', '<', after(`${SESSION_DAYS - 1} days`)).as('needsRenewal'),
+    ])
+    .where('token_hash', '=', sql<Buffer>`$1`)
+    .where('expires_at', '>', NOW)
+    .compile();
+  type SessionRow = InferResult<typeof sessionQuery>[number];
 
-  async revoke(token) {
-    await db.deleteFrom('sessions').where('token_hash', '=', hash(token)).execute();
-  },
-});
+  return {
+    async validateToken(token) {
+      const tokenHash = hash(token);
+      // Planning the join costs more than executing it, and Kysely has no prepared statements.
+      const { rows } = await pool.query<SessionRow>({
+        name: 'select_session',
+        text: sessionQuery.sql,
+        values: [tokenHash],
+      });
+      if (rows.length === 0) {
+        throw createUnauthorizedError('invalid_token', 'The session has ended. Sign in again.');
+      }
+      const [{ id, email, needsRenewal }] = rows;
+      if (!id || !email) {
+        throw createUnauthorizedError('account_deleted', 'This account was deleted.');
+      }
+      if (needsRenewal) {
+        await db
+          .updateTable('sessions')
+          .set({ expires_at: after(`${SESSION_DAYS} days`) })
+          .where('token_hash', '=', tokenHash)
+          .execute();
+      }
+      return { id, email };
+    },
+
+    async revokeToken(token) {
+      await db.deleteFrom('sessions').where('token_hash', '=', hash(token)).execute();
+    },
+  };
+}

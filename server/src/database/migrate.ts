@@ -1,13 +1,13 @@
 import { Migrator } from 'kysely';
 
-import { connect } from './connect.js';
+import { connectDatabase } from './connectDatabase.js';
 import * as accounts from './migrations/001-accounts.js';
 
 const MIGRATIONS = { '001-accounts': accounts };
 
 /** Kysely holds a lock meanwhile, so several copies may start at once. */
 export async function migrate(databaseUrl: string): Promise<void> {
-  const db = connect(databaseUrl);
+  const { db } = connectDatabase(databaseUrl);
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
   await db.destroy();

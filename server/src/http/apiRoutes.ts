@@ -6,7 +6,7 @@ import { MOST_PLACES } from '../geocoding/nominatim.js';
 import { Refusal } from '../Refusal.js';
 import type { Context } from './context.js';
 import { blame } from './refuse.js';
-import { clientOf, textFields, tokenOf } from './requests.js';
+import { clientOf, getBearerToken, textFields } from './requests.js';
 
 const LONGEST_SEARCH = 200;
 
@@ -34,10 +34,12 @@ export const apiRoutes: FastifyPluginAsync<Context> = async (app, context) => {
     return { access_token: token, token_type: 'Bearer', expires_in: SESSION_DAYS * 86_400, user };
   });
 
-  app.get('/session', async (request) => ({ user: await sessions.accountOf(tokenOf(request)) }));
+  app.get('/session', async (request) => ({
+    user: await sessions.validateToken(getBearerToken(request)),
+  }));
 
   app.delete('/session', async (request, reply) => {
-    await sessions.revoke(tokenOf(request));
+    await sessions.revokeToken(getBearerToken(request));
     return reply.code(204).send();
   });
 
@@ -48,7 +50,8 @@ export const apiRoutes: FastifyPluginAsync<Context> = async (app, context) => {
       throw new Refusal(400, 'invalid_query', `q must be 1 to ${LONGEST_SEARCH} characters.`);
     }
     if (request.headers.authorization) {
-      await limits.spend('searchesPerAccount', (await sessions.accountOf(tokenOf(request))).id);
+      const account = await sessions.validateToken(getBearerToken(request));
+      await limits.spend('searchesPerAccount', account.id);
     } else {
       await limits.spend('searchesPerClient', clientOf(request));
     }

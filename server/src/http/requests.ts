@@ -13,7 +13,7 @@ export function textFields<Name extends string>(
   return Object.fromEntries(entries);
 }
 
-export const tokenOf = ({ headers }: FastifyRequest): string =>
+export const getBearerToken = ({ headers }: FastifyRequest): string =>
   /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1] ?? '';
 
 /** Who a rate limit counts against. One subscriber has a whole /64 of IPv6 addresses. */
