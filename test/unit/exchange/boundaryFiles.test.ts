@@ -126,6 +126,8 @@ const crs = { type: 'name', properties: { name: 'urn:ogc:def:crs:EPSG::27700' } 
 test.each([
   [geoJson(feature('Polygon', [box(530000, 180000, 530100, 180100)])), /projected/],
   [JSON.stringify({ ...feature('Polygon', [box(0, 0, 50, 50)]), crs }), /27700.*projected/],
+  [geoJson({ geometry: { type: 'Polygon', coordinates: [box(0, 0, 50, 50)], crs } }), /27700/],
+  ['[{"lat": 45, "lng": 9}]', /JSON, but not GeoJSON/],
   [geoJson(feature('Polygon', [CORNERS])), /longitude first/],
   [geoJson(feature('Polygon', [[...FIELD, [1, null]]])), /\[1,null\]/],
   [geoJson(feature('Circle', [1, 2])), /“Circle” is no GeoJSON type/],
@@ -149,6 +151,18 @@ test('200,000 vertices are taken, and one more is refused', async () => {
   expect((await reading(polygon(200_000))).result.ok).toBe(true);
   await expect(imported(polygon(200_001))).rejects.toThrow(/more than 200,000 vertices/);
   await expect(imported(gpx('<wpt/>'.repeat(400_000)))).rejects.toThrow(/more than 200,000/);
+});
+
+test.each([
+  ['nested JSON arrays', `{"features":${'['.repeat(2_000_000)}`, /200,000 vertices/],
+  ['JSON features', `{"features":[${'{},'.repeat(300_000)}{}]}`, /200,000 vertices/],
+  ['KML values', kml(ring('outer', [['1,'.repeat(800_000)]])), /200,000 vertices/],
+  ['empty GPX tracks', gpx('<trk/>'.repeat(300_001)), /200,000 vertices/],
+  ['undefined XML entities', gpx('&x;'.repeat(50_001)), /damaged/],
+  ['numeric lines', '1\n'.repeat(300_001), /200,000 vertices/],
+  ['characters on one line', ','.repeat(10_000_001), /line of more than/],
+])('an excess of %s is refused', async (_, text, reason) => {
+  await expect(imported(text)).rejects.toThrow(reason);
 });
 
 test('a KMZ that unpacks to more than 50 MB is refused', async () => {

@@ -61,6 +61,15 @@ describe('typed corners', () => {
     ).toMatchObject({ names: ['Top field', 'Pond'], skipped: [] });
   });
 
+  test.each([
+    ['a WKT ring', `((${FIELD.map(([lat, lng]) => `${lng} ${lat}`).join(', ')}))`],
+    ['WKT points', lines((lat, lng) => `POINT (${lng} ${lat})`)],
+    ['KML tuples', lines((lat, lng) => `${lng},${lat},0`)],
+    ['a table with an unknown header', `Долгота;Широта\n${lines((lat, lng) => `${lng};${lat}`)}`],
+  ])('the axis order of %s is asked for', async (_, text) => {
+    expect((await imported(text, 'Longitude first')).corners).toEqual([FIELD]);
+  });
+
   test('an array from code may have either order', async () => {
     const text = JSON.stringify(FIELD.map(([lat, lng]) => [lng, lat]));
     expect((await imported(text, 'Longitude first')).corners).toEqual([FIELD]);
@@ -109,6 +118,23 @@ describe('CSV', () => {
     expect(unknown.corners).toEqual([FIELD, POND]);
   });
 
+  test('a no-break space in a name does not start another shape', async () => {
+    const rows = lines((lat, lng, n) => `Top${n === 1 ? '\u00A0' : ' '}field,${lat},${lng}`);
+    expect((await imported(file('name,lat,lng', rows))).names).toEqual(['Top field']);
+  });
+
+  test('a "lonlat" heading gives the axis order', async () => {
+    const rows = lines((lat, lng) => `Pré,"${lng}, ${lat}"`);
+    expect((await imported(file('name,lonlat', rows))).corners).toEqual([FIELD]);
+  });
+
+  test('site grid values that are also valid degrees are not read silently', async () => {
+    const { asked } = await reading(file('100.5,20.5', '140.5,20.5', '140.5,60.5'));
+    expect(asked).toEqual([
+      { text: expect.stringMatching(/degrees/), labels: ['Longitude first'] },
+    ]);
+  });
+
   test('an order or a pair of columns that cannot be told is asked for', async () => {
     const swapped = lines((lat, lng) => `${lng},${lat}`);
     expect((await imported(file(swapped), 'Longitude first')).corners).toEqual([FIELD]);
@@ -125,6 +151,11 @@ describe('CSV', () => {
     [file('lat,lng', '48,5,9,25', '48,6,9,25', '48,6,9,26'), /more columns than the header/],
     [file('id,Easting,Northing', '1,53.5,18.5', '2,54.5,18.5', '3,54.5,19.5'), /projected/],
     [file('x,y', '530000.5,180000.5', '530100,180000', '530100,180100'), /projected/],
+    [file('X (m),Y (m)', '10.5,20.5', '40.5,20.5', '40.5,60.5'), /projected/],
+    [file('WKT,name', '"POLYGON ((9.1 45.1, 9.2 45.1, 9.2 45.2))",A'), /WKT.*GeoJSON/],
+    [file('%PDF-1.7', '708'), /not GeoJSON, KML, KMZ, GPX or CSV/],
+    [file('\x89PNG\0\0\0\rIHDR\0', '5'), /not GeoJSON, KML, KMZ, GPX or CSV/],
+    [file('name,lat,lng,note', `${ROWS},"6 in pipe`, ROWS), /Line 4 opens a quote/],
     [file('lat deg,lat min,lon deg,lon min', '51,30,0,7'), /one column for each.*“lat min”/],
     [file('name,lat,lng'), /no latitudes/],
     [file(''), /is empty/],

@@ -9,10 +9,10 @@ export const TOO_LARGE = `It is larger than ${LIMITS.fileBytes / 2 ** 20} MB`;
 export const PROJECTED =
   'Ambit needs degrees, not projected coordinates. Save the file in WGS 84 (EPSG:4326).';
 
+export const TOO_MANY_VERTICES = `It has more than ${formatNumber(LIMITS.importedVertices, '.')} vertices. Simplify it or split it up.`;
+
 export function limitVertices(count: number): void {
-  if (count <= LIMITS.importedVertices) return;
-  const most = formatNumber(LIMITS.importedVertices, '.');
-  throw new Refusal(`It has more than ${most} vertices. Simplify it or split it up.`);
+  if (count > LIMITS.importedVertices) throw new Refusal(TOO_MANY_VERTICES);
 }
 
 /** Room for headings, and for each shape's repeated first corner. */
@@ -20,6 +20,11 @@ const ENTRIES_PER_VERTEX = 1.5;
 
 /** Stops early at a count of rows or elements that cannot come within the vertex limit. */
 export const limitListed = (count: number): void => limitVertices(count / ENTRIES_PER_VERTEX);
+
+/** Checks unparsed `text`, and stops scanning after `maxCount` matches of `separator`. */
+export function limitSeparators(text: string, separator: string | RegExp, maxCount: number): void {
+  if (text.split(separator, maxCount + 1).length > maxCount) throw new Refusal(TOO_MANY_VERTICES);
+}
 
 const QUOTED_LENGTH = 40;
 

@@ -27,7 +27,12 @@ export interface CornerRows {
 export interface TextRow {
   line: number;
   cells: string[];
+  /** An unclosed quote pulled the following lines into one cell. */
+  hasUnclosedQuote: boolean;
 }
+
+/** Coordinates and shape names are searched for in this many columns. */
+export const MAX_SEARCHED_COLUMNS = 100;
 
 /** Begins a tag that parts shapes without naming them. */
 export const UNNAMED = '\n';
@@ -41,18 +46,30 @@ export function splitRows(text: string, delimiter: string): TextRow[] {
   parse<string[]>(text, {
     delimiter,
     newline: '\n',
-    step({ data }) {
+    step({ data, errors }) {
       const cells = (delimiter === ' ' ? data.filter(Boolean) : data).map((cell) => cell.trim());
       line++;
-      if (cells.some(Boolean)) limitListed(rows.push({ line, cells }));
+      const hasUnclosedQuote = errors.length > 0 && cells.some((cell) => cell.includes('\n'));
+      if (cells.some(Boolean)) limitListed(rows.push({ line, cells, hasUnclosedQuote }));
       for (const cell of data) if (cell.includes('\n')) line += cell.split('\n').length - 1;
     },
   });
   return rows;
 }
 
-export const unreadableLine = (line: number, text: string): Refusal =>
-  new Refusal(`Line ${line}, ${quote(text)}, isn't a latitude and a longitude.`);
+export function assertQuotesClosed(rows: readonly TextRow[]): void {
+  const row = rows.find(({ hasUnclosedQuote }) => hasUnclosedQuote);
+  if (row) throw new Refusal(`Line ${row.line} opens a quote that is not closed.`);
+}
+
+const WKT_GEOMETRY = /(POLYGON|LINESTRING|POINT)( ?Z?M?) ?\(/i;
+
+export function createLineRefusal(line: number, text: string): Refusal {
+  const cause = WKT_GEOMETRY.test(text)
+    ? 'is WKT. Save the shapes as GeoJSON or KML.'
+    : "isn't a latitude and a longitude.";
+  return new Refusal(`Line ${line}, ${quote(text)}, ${cause}`);
+}
 
 const SUMMARY = /^(grand |sub)?(totals?|sum|summe|gesamt|average|mean):?$/i;
 

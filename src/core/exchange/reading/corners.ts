@@ -20,9 +20,10 @@ export function areaThrough(places: readonly LatLng[], name: string): FoundShape
   return { name, corners, role: 'area', closed: true };
 }
 
-export function listOf(value: unknown): unknown[] {
+export function requireArray(value: unknown): unknown[] {
   if (Array.isArray(value)) return value;
-  throw new Refusal(`It has ${quote(String(JSON.stringify(value)))} where a list belongs.`);
+  if (value === undefined) throw new Refusal('One of its shapes has no coordinates.');
+  throw new Refusal(`It has ${quote(JSON.stringify(value))} where a list belongs.`);
 }
 
 const degreesOf = (value: unknown): unknown =>
@@ -30,7 +31,7 @@ const degreesOf = (value: unknown): unknown =>
 
 /** A GeoJSON position. Web maps and Pacific data let longitudes run on past 180°. */
 export function placeAt(position: unknown): LatLng {
-  const pair = listOf(position);
+  const pair = requireArray(position);
   const lng = degreesOf(pair[0]);
   const lat = degreesOf(pair[1]);
   if (typeof lng !== 'number' || typeof lat !== 'number') {

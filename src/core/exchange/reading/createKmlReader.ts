@@ -1,12 +1,16 @@
 import type { Geometry, Position as LngLat } from 'geojson';
 
+import { LIMITS } from '@/constants/limits';
 import type { MapFeature, XmlReader } from '@/types/exchange.types';
 
 import { RECIPE_PROPERTY } from '../recipe';
-import { limitListed, quote, Refusal } from './Refusal';
+import { limitListed, limitSeparators, quote, Refusal } from './Refusal';
 
 /** What a document lists. Only a placemark can hold a boundary. */
 const ITEMS = ['Placemark', 'GroundOverlay', 'NetworkLink'];
+
+/** A tuple has at most three commas, so a longer list exceeds the vertex limit. */
+const MAX_COMMA_COUNT = 4 * LIMITS.importedVertices;
 
 function positionOf(tuple: string, line: number): LngLat {
   const [lng, lat, , extra] = tuple.split(',');
@@ -29,12 +33,14 @@ export function createKmlReader(): XmlReader {
   let rings: LngLat[][] = [];
   let track: LngLat[] = [];
   let field = '';
-  let listed = 0;
+  let tupleCount = 0;
 
   function addCoordinates(text: string, parents: readonly string[], line: number): void {
+    // Ambit's own export samples each curve, so only its rebuilt layers are counted.
+    const isCounted = !properties[RECIPE_PROPERTY];
+    if (isCounted) limitSeparators(text, ',', MAX_COMMA_COUNT);
     const tuples = tuplesIn(text);
-    // Ambit's own export spells each curve as many points, so only its rebuilt layers are counted.
-    if (!properties[RECIPE_PROPERTY]) limitListed((listed += tuples.length));
+    if (isCounted) limitListed((tupleCount += tuples.length));
     const coordinates = tuples.map((tuple) => positionOf(tuple, line));
     const [boundary, shape] = parents.slice(-2);
     if (boundary === 'outerBoundaryIs') rings[0] = coordinates;

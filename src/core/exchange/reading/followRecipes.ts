@@ -1,7 +1,7 @@
 import type { FoundShape, MapFeature } from '@/types/exchange.types';
 
 import { positionsOf, RECIPE_PROPERTY, sealOf, type Recipe } from '../recipe';
-import { FEWEST_CORNERS, listOf, placeAt } from './corners';
+import { FEWEST_CORNERS, requireArray, placeAt } from './corners';
 
 type NamedFeature = MapFeature & { name: string };
 
@@ -25,13 +25,13 @@ function recipeOf({ properties }: NamedFeature): Recipe | null {
 function shapeOf({ name, geometry, recipe }: Exported): FoundShape {
   const { role, color } = recipe;
   const drawn = recipe.corners ?? positionsOf(geometry).slice(0, recipe.closed ? -1 : undefined);
-  const corners = listOf(drawn).map(placeAt);
+  const corners = requireArray(drawn).map(placeAt);
   return {
     name,
     role,
     color,
     corners,
-    controls: listOf(recipe.controls ?? []).map((pull) => (pull ? placeAt(pull) : undefined)),
+    controls: requireArray(recipe.controls ?? []).map((pull) => (pull ? placeAt(pull) : undefined)),
     closed: recipe.closed === true && role !== 'ruler' && corners.length >= FEWEST_CORNERS,
     visible: recipe.visible !== false,
   };

@@ -25,7 +25,7 @@ function groupBy(rows: readonly CornerRow[], column: number): CornerGroup[] {
   for (const row of rows) {
     if (!group || (row.tags[column] !== '' && row.tags[column] !== tag)) {
       tag = row.tags[column];
-      const name = printable(tag);
+      const name = printable(tag).replace(/\s+/g, ' ');
       const key = name.toLowerCase();
       group = groups.get(key) ?? { name: tag.startsWith(UNNAMED) ? '' : name, rows: [] };
       // So many values label single corners, not shapes.

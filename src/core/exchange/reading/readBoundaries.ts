@@ -14,6 +14,10 @@ import { limitVertices, Refusal } from './Refusal';
 import { isArchive, unpackKmz } from './unpackKmz';
 
 const CODE_FENCE = /^```\w*/gm;
+const FORMAT_NAMES = 'GeoJSON, KML, KMZ, GPX or CSV';
+/** A PDF signature, or more control characters than a stray one in a name. */
+const BINARY_PREFIX = /^%PDF|([\0-\b][^\0-\b]*){4}/;
+const PREFIX_LENGTH = 1024;
 
 function readSource(source: string | Uint8Array, ask: Ask): Promise<Findings> {
   const shapesOf = (features: MapFeature[]) => readFeatures(features, ask);
@@ -26,6 +30,9 @@ function readSource(source: string | Uint8Array, ask: Ask): Promise<Findings> {
   if (/^\s*</.test(text)) return shapesOf(readXml(text.trim()));
   if (/^\s*(\[\s*)?\{/.test(text) || /"coordinates"\s*:/.test(text)) {
     return shapesOf(readGeoJson(text.trim()));
+  }
+  if (BINARY_PREFIX.test(text.slice(0, PREFIX_LENGTH))) {
+    throw new Refusal(`It is not ${FORMAT_NAMES}.`);
   }
   return readCornerList(text, isTyped, ask);
 }
@@ -64,6 +71,6 @@ export async function readBoundaries(
     return { ok: true, value: usablePart(await readSource(source, ask)) };
   } catch (error) {
     if (error instanceof Refusal) return { ok: false, reason: error.message };
-    return { ok: false, reason: 'It is damaged, or is not GeoJSON, KML, KMZ, GPX or CSV.' };
+    return { ok: false, reason: `It is damaged, or is not ${FORMAT_NAMES}.` };
   }
 }

@@ -3,7 +3,7 @@ import type { Ask, Findings, FoundShape, MapFeature } from '@/types/exchange.typ
 import type { LatLng } from '@/types/geometry.types';
 
 import { counted, printable } from '../wording';
-import { areaThrough, FEWEST_CORNERS, listOf, placeAt, withoutRepeats } from './corners';
+import { areaThrough, FEWEST_CORNERS, requireArray, placeAt, withoutRepeats } from './corners';
 import { followRecipes } from './followRecipes';
 import { limitVertices, quote, Refusal } from './Refusal';
 
@@ -34,20 +34,25 @@ interface Parts {
   points: LatLng[][];
 }
 
-function gather(geometry: unknown, parts: Parts, read: (positions: unknown) => LatLng[]): void {
+function collectParts(
+  geometry: unknown,
+  parts: Parts,
+  read: (positions: unknown) => LatLng[],
+): void {
   if (!geometry) return;
   const { type, coordinates, geometries } = geometry as Record<string, unknown>;
   const kind = typeOf(geometry);
   if (kind === 'geometrycollection') {
-    for (const member of listOf(geometries)) gather(member, parts, read);
+    for (const member of requireArray(geometries)) collectParts(member, parts, read);
     return;
   }
+  if (type === undefined) throw new Refusal('It is JSON, but not GeoJSON. Save it as GeoJSON.');
   if (!/^(multi)?(polygon|linestring|point)$/.test(kind)) {
     throw new Refusal(`${quote(String(type))} is no GeoJSON type.`);
   }
-  for (const part of kind.startsWith('multi') ? listOf(coordinates) : [coordinates]) {
-    if (listOf(part).length === 0) continue;
-    if (kind.endsWith('polygon')) parts.polygons.push(listOf(part).map(read));
+  for (const part of kind.startsWith('multi') ? requireArray(coordinates) : [coordinates]) {
+    if (requireArray(part).length === 0) continue;
+    if (kind.endsWith('polygon')) parts.polygons.push(requireArray(part).map(read));
     else if (kind.endsWith('linestring')) parts.lines.push(read(part));
     else parts.points.push(read([part]));
   }
@@ -106,14 +111,14 @@ export async function readFeatures(features: readonly MapFeature[], ask: Ask): P
   let vertexCount = 0;
   const read = (positions: unknown): LatLng[] => {
     // A ring's last position repeats its first, and makes no vertex.
-    limitVertices((vertexCount += Math.max(1, listOf(positions).length - 1)));
-    return listOf(positions).map(placeAt);
+    limitVertices((vertexCount += Math.max(1, requireArray(positions).length - 1)));
+    return requireArray(positions).map(placeAt);
   };
 
   const points: LatLng[][] = [];
   const drawn = others.flatMap(({ geometry, name }) => {
     const parts: Parts = { polygons: [], lines: [], points };
-    gather(geometry, parts, read);
+    collectParts(geometry, parts, read);
     const { polygons, lines } = parts;
     const nameAt = (at: number): string => numbered(name, '', at, polygons.length + lines.length);
     return [

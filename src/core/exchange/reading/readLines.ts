@@ -2,11 +2,13 @@ import { readAngle, readAnglePair, type Angle } from '@/core/parsing/readAngles'
 import type { Ask } from '@/types/exchange.types';
 
 import {
+  assertQuotesClosed,
+  createLineRefusal,
   DELIMITERS,
   isSummary,
+  MAX_SEARCHED_COLUMNS,
   splitRows,
   UNNAMED,
-  unreadableLine,
   type CornerRows,
 } from './cornerRows';
 import { FEWEST_CORNERS } from './corners';
@@ -74,7 +76,7 @@ function readFreely(text: string, countsGaps: boolean): CornerRows | Refusal {
       continue;
     }
     const corners = cornersOn(trimmed);
-    if (!corners && isMeantAsCorner(trimmed)) return unreadableLine(line, trimmed);
+    if (!corners && isMeantAsCorner(trimmed)) return createLineRefusal(line, trimmed);
     if (!corners || isSummary([corners.label])) {
       section = trimmed.replace(/:$/, '');
       limitListed(list.notes.push({ line, text: section }));
@@ -91,22 +93,24 @@ function readFreely(text: string, countsGaps: boolean): CornerRows | Refusal {
 async function readColumns(text: string, delimiter: string, ask: Ask): Promise<CornerRows | null> {
   const list = unheaded(text);
   const rows = splitRows(text, delimiter).filter(({ line, cells }) => {
-    const isCorner = isMeantAsCorner(cells.join(' ')) && !isSummary(cells);
+    const isCorner = isMeantAsCorner(cells.join('\t')) && !isSummary(cells);
     if (!isCorner) list.notes.push({ line, text: cells.join(delimiter) });
     return isCorner;
   });
   const first = rows[0]?.cells ?? [];
   // Whole numbers are point numbers or heights: no survey is that coarse.
-  const isAngles = first.map(
+  const searched = first.slice(0, MAX_SEARCHED_COLUMNS);
+  const isAngles = searched.map(
     (_, column) =>
       rows.every(({ cells }) => readAngle(cells[column] ?? '')) &&
       rows.some(({ cells }) => !/^-?\d+$/.test(cells[column])),
   );
-  const starts = first.flatMap((_, column) =>
+  const starts = searched.flatMap((_, column) =>
     isAngles[column] && isAngles[column + 1] ? column : [],
   );
   const isRagged = rows.some(({ cells }) => cells.length !== first.length);
   if (starts.length === 0 || isRagged || rows.length < FEWEST_CORNERS) return null;
+  assertQuotesClosed(rows);
 
   const options = starts.slice(0, MOST_COLUMN_CHOICES).map((column) => ({
     label: `Columns ${column + 1} and ${column + 2}`,
@@ -120,7 +124,9 @@ async function readColumns(text: string, delimiter: string, ask: Ask): Promise<C
   list.rows = rows.map(({ line, cells }) => ({
     line,
     pair: [readAngle(cells[start]), readAngle(cells[start + 1])] as Pair,
-    tags: cells.filter((_, column) => column !== start && column !== start + 1),
+    tags: cells
+      .slice(0, MAX_SEARCHED_COLUMNS)
+      .filter((_, column) => column !== start && column !== start + 1),
   }));
   return list;
 }

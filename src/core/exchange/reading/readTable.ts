@@ -1,10 +1,12 @@
 import { readAngle, readAnglePair, type Angle } from '@/core/parsing/readAngles';
 
 import {
+  assertQuotesClosed,
+  createLineRefusal,
   DELIMITERS,
   isSummary,
+  MAX_SEARCHED_COLUMNS,
   splitRows,
-  unreadableLine,
   type CornerRows,
   type TextRow,
 } from './cornerRows';
@@ -13,27 +15,26 @@ import { PROJECTED, quote, Refusal } from './Refusal';
 /** The header is looked for in this much of the text. */
 const OPENING_LENGTH = 20_000;
 
-/** Shape names are looked for in this many columns. */
-const MOST_TAGS = 100;
-
 const HEADINGS = {
   lat: /\b(lat|latitude?|latitudine|breite|breitengrad|breedtegraad)\b/,
   lng: /\b(lon|lng|long|longitude?|longitudine|länge|längengrad|lengtegraad)\b/,
   x: /\bx(coord)?\b/,
   y: /\by(coord)?\b/,
-  both: /^(gps )?(coordinates?|coords?|gps|latlo?ng?)$/,
+  both: /^(gps )?(coordinates?|coords?|gps)$/,
   place: /^(gps )?(location|position)$/,
   aside: /\b(err|error|accuracy|sigma|sd|std|rms|ref|dir|hemisphere)\b/,
   grid: /\b(easting|northing|rechtswert|hochwert)\b/,
+  lengthUnit: /\b(m|mm|cm|km|ft|feet|yd|met(er|re)s?)$/,
 };
 
-/** "decimalLatitude", "GPS_LAT" and "Lat (°)" as plain words. */
-const wordsOf = (heading: string): string =>
+/** "decimalLatitude", "GPS_LAT", "lonlat" and "Lat (°)" as plain words. */
+const normalizeHeading = (heading: string): string =>
   heading
     .normalize('NFKC')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .toLowerCase()
     .replace(/[^a-zä]+/g, ' ')
+    .replace(/\b(lat|lo?ng?)(lat|lo?ng?)\b/, '$1 $2')
     .trim();
 
 interface Header extends TextRow, Pick<CornerRows, 'order' | 'isOrderDisputed'> {
@@ -42,7 +43,7 @@ interface Header extends TextRow, Pick<CornerRows, 'order' | 'isOrderDisputed'> 
 }
 
 function headerIn(row: TextRow): Header | null {
-  const words = row.cells.map((cell) => (/\d[.,°]\d/.test(cell) ? '' : wordsOf(cell)));
+  const words = row.cells.map((cell) => (/\d[.,°]\d/.test(cell) ? '' : normalizeHeading(cell)));
   const columnsOf = (pattern: RegExp, unless?: RegExp): number[] => {
     const found = words.flatMap((heading, column) =>
       pattern.test(heading) && !unless?.test(heading) && !HEADINGS.aside.test(heading)
@@ -97,15 +98,20 @@ function findHeader(opening: string, delimiter: string): Header | null {
   return null;
 }
 
-function rowsUnder(header: Header, rows: readonly TextRow[], delimiter: string): CornerRows {
+function readDataRows(header: Header, rows: readonly TextRow[], delimiter: string): CornerRows {
   const { columns, order, isOrderDisputed } = header;
   if (columns.length > 2) {
     const rivals = columns.map((column) => quote(header.cells[column])).join(', ');
     throw new Refusal(`Keep one column for each coordinate. This has ${rivals}.`);
   }
+  assertQuotesClosed(rows);
+  const axisHeadings = columns.map((column) => normalizeHeading(header.cells[column]));
+  if (isOrderDisputed && axisHeadings.some((heading) => HEADINGS.lengthUnit.test(heading))) {
+    throw new Refusal(PROJECTED);
+  }
   const others = header.cells
     .flatMap((_, column) => (columns.includes(column) ? [] : column))
-    .slice(0, MOST_TAGS);
+    .slice(0, MAX_SEARCHED_COLUMNS);
   const headings = others.map((column) => header.cells[column]);
   const table: CornerRows = { rows: [], headings, order, isOrderDisputed, notes: [] };
 
@@ -124,7 +130,7 @@ function rowsUnder(header: Header, rows: readonly TextRow[], delimiter: string):
     const text = cells.join(delimiter);
     const hasFigures = columns.some((column) => /[\d#]/.test(cells[column] ?? ''));
     const isNote = isSummary(cells) || !hasFigures || text === header.cells.join(delimiter);
-    if (!isNote) throw unreadableLine(line, text);
+    if (!isNote) throw createLineRefusal(line, text);
     table.notes.push({ line, text });
   }
   return table;
@@ -137,7 +143,7 @@ export function readTable(text: string): CornerRows | null {
     const header = findHeader(opening, delimiter);
     return header ? { header, delimiter } : [];
   }).sort((a, b) => b.header.columns.length - a.header.columns.length);
-  if (best) return rowsUnder(best.header, splitRows(text, best.delimiter), best.delimiter);
-  if (HEADINGS.grid.test(wordsOf(opening))) throw new Refusal(PROJECTED);
+  if (best) return readDataRows(best.header, splitRows(text, best.delimiter), best.delimiter);
+  if (HEADINGS.grid.test(normalizeHeading(opening))) throw new Refusal(PROJECTED);
   return null;
 }

@@ -11,6 +11,8 @@ const PLACED_ELEMENT = /<(?:\w+:)?(?:trkpt|rtept|wpt|coordinates|coord)\b/g;
 const DEEPEST_NESTING = 100;
 /** Slips in a name or a description, such as "&nbsp;", which leave the structure whole. */
 const HARMLESS = /(undefined entity|disallowed character)\.$/;
+/** saxes builds an Error for each one, which is too slow for millions. */
+const MAX_IGNORED_ERRORS = 50_000;
 
 function readerFor(root: string): XmlReader {
   if (root === 'gpx') return createGpxReader();
@@ -25,9 +27,10 @@ export function readXml(xml: string): MapFeature[] {
   const path: string[] = [];
   let reader = null as XmlReader | null;
   let text = '';
+  let ignoredErrorCount = 0;
 
   parser.on('error', ({ message }) => {
-    if (HARMLESS.test(message)) return;
+    if (HARMLESS.test(message) && ++ignoredErrorCount <= MAX_IGNORED_ERRORS) return;
     throw new Refusal(`Its XML is damaged or cut short, at line ${message}`);
   });
   parser.on('text', (more) => (text += more));
@@ -39,6 +42,7 @@ export function readXml(xml: string): MapFeature[] {
     }
     reader ??= readerFor(bare);
     reader.open(bare, attributes, parser.line);
+    limitListed(reader.features.length);
     text = '';
   });
   parser.on('closetag', () => reader?.close(path.pop() ?? '', text, path, parser.line));
