@@ -197,6 +197,11 @@ describe('the PDF report', () => {
     expect(tables.at(-1)).toContain(`Page ${tables.length + 1} of ${tables.length + 1}`);
   });
 
+  test('ends the layer table with a total row', async () => {
+    const [page] = await pagesOf(named(['Bed 1', 'Bed 2']));
+    expect(page.join('|')).toContain('|Total|2 areas|18 m²|193.8 ft²|40 m|131.2 ft|');
+  });
+
   test('sets names in its font, and has only the others painted', async () => {
     const [page] = await pagesOf(named());
     expect(page).toEqual(expect.arrayContaining(AWKWARD_NAMES.slice(0, 3)));

@@ -7,7 +7,7 @@ import { surfaceOf } from '@/core/surfaces/surfaceOf';
 import { formatLength } from '@/core/units/format';
 import { leadingUnit } from '@/core/units/projectUnits';
 import { palette } from '@/theme';
-import type { Box, Point } from '@/types/geometry.types';
+import type { Box, Point, Size } from '@/types/geometry.types';
 import type { TextMark } from '@/types/pixels.types';
 import type { Notation } from '@/types/units.types';
 
@@ -20,12 +20,27 @@ import type { Plan, PlanShape } from './planOf';
 // In points.
 const NAME_SIZE = 8.5;
 const SMALL_SIZE = 7;
-const WIDEST_LABEL = 130;
+const MIN_LABEL_WIDTH = 75;
+const MAX_LABEL_WIDTH = 130;
 const CELL = 3;
 
 const LINE_HEIGHT = 1.25;
 /** With more layers or sides than this, labels beside the shapes and on their sides are clutter. */
 const FEW = 24;
+
+interface Label {
+  lines: string[];
+  /** In points. */
+  fontSize: number;
+  /** The number of leading `lines` that are bold. */
+  boldLineCount: number;
+}
+
+const createSmallLabel = (...lines: string[]): Label => ({
+  lines,
+  fontSize: SMALL_SIZE,
+  boldLineCount: 0,
+});
 
 /** Places labels on a grid of small cells, so that none covers another. */
 function createLabeller({ area, point }: Easel) {
@@ -45,11 +60,12 @@ function createLabeller({ area, point }: Easel) {
     return true;
   }
 
-  function place(lines: string[], points: number, centre: Point, room = sizeOf(area)): boolean {
-    const size = points * point;
+  function placeLabel(label: Label, centre: Point, maxSize = sizeOf(area)): boolean {
+    const { lines, fontSize, boldLineCount } = label;
+    const size = fontSize * point;
     const width = Math.max(...lines.map((line) => roughWidth(line, size)));
     const height = lines.length * size * LINE_HEIGHT;
-    if (width > room.width || height > room.height) return false;
+    if (width > maxSize.width || height > maxSize.height) return false;
     const x = Math.min(Math.max(centre.x - width / 2, area.minX), area.maxX - width);
     const y = Math.min(Math.max(centre.y - height / 2, area.minY), area.maxY - height);
     if (!claim(boxAt({ x, y }, { width, height }))) return false;
@@ -61,7 +77,7 @@ function createLabeller({ area, point }: Easel) {
         y: y + size * (0.95 + index * LINE_HEIGHT),
         size,
         align: 'center',
-        bold: index === 0 && points === NAME_SIZE,
+        bold: index < boldLineCount,
         color: palette.navy,
         halo: palette.white,
         maxWidth: width * 1.1,
@@ -70,7 +86,7 @@ function createLabeller({ area, point }: Easel) {
     return true;
   }
 
-  return { marks, place };
+  return { marks, placeLabel };
 }
 
 /** Places above and below a shape's anchor that are still inside it. */
@@ -82,52 +98,62 @@ function otherSpots({ anchor, box, points }: PlanShape): Point[] {
 }
 
 /** Each shape gets as much as there is room for: its name and figure, its name, or its number. */
-export function labelMarks(plan: Plan, easel: Easel, notation: Notation): TextMark[] {
+export function createLabelMarks(plan: Plan, easel: Easel, notation: Notation): TextMark[] {
   const { project, shapes, flatten } = plan;
   const { toSheet, scale, point } = easel;
-  const { marks, place } = createLabeller(easel);
+  const { marks, placeLabel } = createLabeller(easel);
   const surface = surfaceOf(project);
   const unit = leadingUnit(project, notation);
   const lengthOf = (metres: number): string => formatLength(metres, unit, notation.decimalMark);
 
-  function wordsFor({ row, box }: PlanShape) {
+  function getSheetSize({ box }: PlanShape): Size {
     const { width, height } = sizeOf(box);
-    const name = wrapText(printable(row.layer.name), NAME_SIZE, WIDEST_LABEL);
-    const figure = describeLayer(row.layer, row, unit, notation.decimalMark);
-    const room = { width: width * scale, height: height * scale };
-    return { name, full: surface.hasScale ? [...name, figure] : name, room };
+    return { width: width * scale, height: height * scale };
+  }
+
+  function wrapName(shape: PlanShape): string[] {
+    const name = printable(shape.row.layer.name);
+    const wordWidths = name.split(' ').map((word) => roughWidth(`${word} `, NAME_SIZE));
+    const width = Math.max(MIN_LABEL_WIDTH, getSheetSize(shape).width / point, ...wordWidths);
+    return wrapText(name, NAME_SIZE, Math.min(width, MAX_LABEL_WIDTH));
+  }
+
+  function createFullLabel(shape: PlanShape): Label {
+    const nameLines = wrapName(shape);
+    const figure = describeLayer(shape.row.layer, shape.row, unit, notation.decimalMark);
+    const lines = surface.hasScale ? [...nameLines, figure] : nameLines;
+    return { lines, fontSize: NAME_SIZE, boldLineCount: nameLines.length };
   }
 
   const isSparse = shapes.length <= FEW;
   // Small shapes choose first: a large one has other spots.
   const bySize = [...shapes].sort((a, b) => a.row.gross - b.row.gross);
-  const cramped = bySize.filter((shape) => {
-    const { full, room } = wordsFor(shape);
-    const isFree = isSparse && !shape.row.layer.closed;
-    const placeAt = (spot: Point): boolean =>
-      place(full, NAME_SIZE, toSheet(spot), isFree ? undefined : room);
+  const unlabelled = bySize.filter((shape) => {
+    const label = createFullLabel(shape);
+    const maxSize = isSparse && !shape.row.layer.closed ? undefined : getSheetSize(shape);
+    const placeAt = (spot: Point): boolean => placeLabel(label, toSheet(spot), maxSize);
     return !placeAt(shape.anchor) && !(isSparse && otherSpots(shape).some(placeAt));
   });
 
-  for (const shape of cramped) {
-    const { name, full, room } = wordsFor(shape);
+  // Largest first, so that an area's number is not displaced by its cut-out's.
+  for (const shape of unlabelled.reverse()) {
+    const label = createFullLabel(shape);
     const centre = toSheet(shape.anchor);
-    const reach = (full.length * NAME_SIZE * LINE_HEIGHT + 2 * CELL) * (point / 2);
-    const below = toSheet({ x: 0, y: shape.box.maxY }).y + reach;
-    const above = toSheet({ x: 0, y: shape.box.minY }).y - reach;
+    const offset = (label.lines.length * NAME_SIZE * LINE_HEIGHT + 2 * CELL) * (point / 2);
+    const below = toSheet({ x: 0, y: shape.box.maxY }).y + offset;
+    const above = toSheet({ x: 0, y: shape.box.minY }).y - offset;
     const isNamed =
-      (isSparse && [below, above].some((y) => place(full, NAME_SIZE, { x: centre.x, y }))) ||
-      place(name, SMALL_SIZE, centre, room);
-    if (!isNamed) place([String(shape.number)], SMALL_SIZE, centre);
+      (isSparse && [below, above].some((y) => placeLabel(label, { x: centre.x, y }))) ||
+      placeLabel(createSmallLabel(...wrapName(shape)), centre, getSheetSize(shape));
+    if (!isNamed) placeLabel(createSmallLabel(String(shape.number)), centre);
   }
 
   for (const { layer } of isSparse && surface.hasScale ? shapes.map(({ row }) => row) : []) {
     const count = layer.segments.length;
     for (let index = 0; index < count && count > 1 && count <= FEW; index++) {
       const [from, to] = segmentEnds(layer, index).map(flatten);
-      place(
-        [lengthOf(segmentLength(surface, layer, index))],
-        SMALL_SIZE,
+      placeLabel(
+        createSmallLabel(lengthOf(segmentLength(surface, layer, index))),
         toSheet(flatten(segmentMiddle(surface, layer, index))),
         { width: distanceBetween(from, to) * scale * 0.55, height: Infinity },
       );

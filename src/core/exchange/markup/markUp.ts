@@ -8,7 +8,7 @@ import type { Notation } from '@/types/units.types';
 
 import { printable } from '../wording';
 import { boxAt, longSide, padded, sizeOf } from './frames';
-import { labelMarks } from './labelMarks';
+import { createLabelMarks } from './labelMarks';
 import { linePath, pathThrough } from './marks';
 import type { Plan, PlanShape } from './planOf';
 import { scaleBars } from './scaleBars';
@@ -108,7 +108,7 @@ export function markUp(plan: Plan, easel: Easel, notation: Notation, steps = 10)
   );
   return [
     ...shapes.flatMap((shape) => shapeMarks(shape, easel, steps)),
-    ...labelMarks(plan, easel, notation),
+    ...createLabelMarks(plan, easel, notation),
     ...scaleBars(plan, easel, notation),
   ];
 }

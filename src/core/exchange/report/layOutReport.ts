@@ -143,6 +143,11 @@ function addFigures(flow: PageFlow, results: Results, notation: Notation): void 
     ];
     flow.note(`${counted(count, 'area')}: ${spread.map(inOneLine).join('; ')}.`);
   }
+  if (results.rows.some(({ layer }) => layer.role === 'cutout')) {
+    flow.note(
+      'A cut-out is deducted only where it lies on an area, and once where cut-outs overlap.',
+    );
+  }
   if (covers !== null) flow.note('“Covers” counts ground once where shapes overlap or cross.');
   if (wgs84 !== null) {
     flow.note(

@@ -14,7 +14,7 @@ const listed = (...parts: (string | false | null | undefined)[]): string =>
 
 export function addLayerTable(
   flow: PageFlow,
-  { rows, hasScale }: Results,
+  { rows, hasScale, totals, statistics }: Results,
   notation: Notation,
 ): void {
   const names = new Map(rows.map(({ layer }) => [layer.id, layer.name]));
@@ -44,17 +44,22 @@ export function addLayerTable(
     );
   }
 
-  addTable(
-    flow,
-    'Layers',
-    ['Gross area', netCaption, 'WGS84', lengthCaption],
-    rows.map((row, index) => ({
-      key: { number: index + 1, color: row.layer.color },
-      name: row.layer.name,
-      note: noteOn(row),
-      figures: hasScale ? figuresOf(row) : [],
-    })),
-  );
+  const tableRows = rows.map((row, index): TableRow => ({
+    key: { number: index + 1, color: row.layer.color },
+    name: row.layer.name,
+    note: noteOn(row),
+    figures: hasScale ? figuresOf(row) : [],
+  }));
+  if (hasScale && statistics.count > 1) {
+    const figures = [
+      hasCutouts && areaFigure('Gross area', totals.gross, notation),
+      areaFigure(netCaption, totals.net, notation),
+      totals.wgs84 !== null && areaFigure('WGS84', totals.wgs84, notation),
+      lengthFigure(lengthCaption, totals.perimeter, notation),
+    ].filter((figure) => figure !== false);
+    tableRows.push({ name: 'Total', note: counted(statistics.count, 'area'), figures, bold: true });
+  }
+  addTable(flow, 'Layers', ['Gross area', netCaption, 'WGS84', lengthCaption], tableRows);
 }
 
 export function addMaterialTable(flow: PageFlow, { materials }: Results, notation: Notation): void {
