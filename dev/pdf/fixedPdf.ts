@@ -12,6 +12,7 @@ export function createFixedPdf(base: BaseServices, pageCount = 1): PdfServices {
   const { widthPx: width, heightPx: height, pixelsPerMetre } = SAMPLE_PLAN;
   const onPaper = (pixels: number): number => pixels / pixelsPerMetre / PRINTED_RATIO;
   return {
+    preloadPdfReader() {},
     openPdf: async () => pageCount,
     async rasterisePdf() {
       const bytes = await readFile('src/assets/sample-plan.png');

@@ -44,6 +44,8 @@ export interface PageRaster extends StoredPicture {
 
 /** A `uri` is a name in the file store. Every call rejects while the PDF lacks its password. */
 export interface PdfServices {
+  /** Starts loading pdf.js. If that fails, the next call retries and reports the error. */
+  preloadPdfReader(): void;
   /** Resolves to the number of pages. The right password holds until the app closes. */
   openPdf(uri: string, options?: { password?: string; signal?: AbortSignal }): Promise<number>;
   /** Stores the page as a picture, 2048 px on its long edge unless it is cropped. */

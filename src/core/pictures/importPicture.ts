@@ -16,6 +16,8 @@ export async function importPicture(
   const { services, show, made } = session;
   const picking =
     origin === 'files' ? services.pickDocument(MIME_TYPES) : services.pickPhoto(origin);
+  // pdf.js loads while the user browses for the file.
+  if (origin === 'files') services.preloadPdfReader();
   const file = await picking.catch(refuseForAccess);
   if (!file) return null;
 

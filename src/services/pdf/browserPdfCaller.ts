@@ -2,39 +2,48 @@ import { PictureFault } from '@/core/pictures/PictureFault';
 import type { Caller } from '@/types/bridge.types';
 import type { FileStore } from '@/types/files.types';
 
+import type { PdfWorkers } from './openDocument';
 import type { PdfJobs } from './pdfJobs';
 
-/** `metro.config.js` puts it there. */
+// `metro.config.js` copies both to `public/vendor/`.
 const PARSER_URL = '/vendor/pdf.worker.mjs';
+const RENDERER_URL = '/vendor/pdf.renderer.mjs';
 
 function refuseOffline(): never {
   throw new PictureFault('unopened', 'The PDF reader did not load. Check your connection.');
 }
 
-const startParser = (): Promise<Worker> =>
+/** Resolves at the worker's first message, which pdf.js sends once it is ready. */
+const startWorker = (url: string): Promise<Worker> =>
   new Promise<Worker>((resolve, reject) => {
-    const parser = new Worker(PARSER_URL, { type: 'module' });
-    parser.addEventListener('message', () => resolve(parser), { once: true });
-    parser.addEventListener('error', reject, { once: true });
+    const worker = new Worker(url, { type: 'module' });
+    worker.addEventListener('message', () => resolve(worker), { once: true });
+    worker.addEventListener('error', reject, { once: true });
   }).catch(refuseOffline);
+
+async function startWorkers(): Promise<PdfWorkers> {
+  const [parser, renderer] = await Promise.all([PARSER_URL, RENDERER_URL].map(startWorker));
+  return { parser, renderer };
+}
 
 /** pdf.js is loaded by the first call, so that the app starts without it. */
 export function createBrowserPdfCaller(files: FileStore): Caller<PdfJobs> {
   let loading: Promise<Caller<PdfJobs>> | undefined;
 
-  async function load(): Promise<Caller<PdfJobs>> {
+  async function loadCaller(): Promise<Caller<PdfJobs>> {
     try {
-      // The first parser starts while the rest loads, instead of after it.
-      const [{ inPageCaller }, ...unused] = await Promise.all([
+      // The first document's workers start in parallel with the import.
+      const [{ createInPageCaller }, ...unused] = await Promise.all([
         import('./inPageCaller'),
-        startParser(),
+        startWorkers(),
       ]);
-      return inPageCaller(files, async () => unused.pop() ?? startParser());
+      return createInPageCaller(files, async () => unused.pop() ?? startWorkers());
     } catch {
       loading = undefined;
       return refuseOffline();
     }
   }
 
-  return (name, input, options) => (loading ??= load()).then((call) => call(name, input, options));
+  return (name, input, options) =>
+    (loading ??= loadCaller()).then((call) => call(name, input, options));
 }

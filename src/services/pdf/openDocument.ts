@@ -1,5 +1,6 @@
 import {
   getDocument,
+  GlobalWorkerOptions,
   PDFWorker,
   VerbosityLevel,
   type PDFDocumentProxy,
@@ -8,9 +9,14 @@ import {
 
 import type { Job } from '@/types/bridge.types';
 
+export interface PdfWorkers {
+  parser: Worker;
+  renderer: Worker;
+}
+
 export interface PdfJob extends Pick<Job, 'signal' | 'readFile'> {
-  /** Gives each document a worker of its own, where there are workers. */
-  startParser?: () => Promise<Worker>;
+  /** Gives each document its own workers. Undefined in a phone's web view. */
+  startWorkers?: () => Promise<PdfWorkers>;
 }
 
 export interface PdfAccess {
@@ -35,7 +41,15 @@ const IDLE_MS = 3 * 60_000;
 const CLOSING_MS = 1000;
 const DATA_FOLDERS = { cMapUrl: 'cmaps', standardFontDataUrl: 'standard_fonts', wasmUrl: 'wasm' };
 
-function load({ uri, password }: PdfAccess, { readFile, startParser }: PdfJob): OpenDocument {
+function terminateWorkers(workers?: PdfWorkers): void {
+  workers?.parser.terminate();
+  workers?.renderer.terminate();
+}
+
+function loadDocument(
+  { uri, password }: PdfAccess,
+  { readFile, startWorkers }: PdfJob,
+): OpenDocument {
   // Without its decoders, pdf.js draws a scanned page blank and reports nothing.
   class BinaryDataFactory {
     fetch(wanted: { kind: keyof typeof DATA_FOLDERS; filename: string }): Promise<Uint8Array> {
@@ -43,9 +57,10 @@ function load({ uri, password }: PdfAccess, { readFile, startParser }: PdfJob): 
     }
   }
   const verbosity = VerbosityLevel.ERRORS;
-  const starting = Promise.resolve(startParser?.());
-  const loading = Promise.all([readFile(uri), starting]).then(([data, port]) => {
-    const worker = PDFWorker.create({ port, verbosity });
+  const starting = Promise.resolve(startWorkers?.());
+  const loading = Promise.all([readFile(uri), starting]).then(([data, workers]) => {
+    const worker = PDFWorker.create({ port: workers?.parser, verbosity });
+    if (workers) GlobalWorkerOptions.rendererPorts = [workers.renderer];
     return getDocument({
       data,
       password,
@@ -62,10 +77,7 @@ function load({ uri, password }: PdfAccess, { readFile, startParser }: PdfJob): 
     close() {
       loading.then((task) => task.destroy()).catch(() => null);
       // A parser that is stuck in a bad file never answers, so its answer is not waited for.
-      setTimeout(
-        () => starting.then((parser) => parser?.terminate()).catch(() => null),
-        CLOSING_MS,
-      );
+      setTimeout(() => starting.then(terminateWorkers, () => null), CLOSING_MS);
     },
   };
 }
@@ -83,7 +95,7 @@ export function openDocument(access: PdfAccess, job: PdfJob): OpenDocument {
   const opened =
     [...documents].find(
       ({ uri, password }) => uri === access.uri && password === access.password,
-    ) ?? load(access, job);
+    ) ?? loadDocument(access, job);
   documents.delete(opened);
   [...documents.add(opened)].slice(0, -MOST_OPEN).forEach(forget);
 

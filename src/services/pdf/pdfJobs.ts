@@ -65,7 +65,10 @@ async function readText(access: PageAccess, job: PdfJob): Promise<string[]> {
   return [...textLines(runs), ...noted];
 }
 
+/** Calling any job loads pdf.js, so this one has no work of its own. */
+const preloadReader = async (): Promise<null> => null;
+
 /** All that needs pdf.js. It runs in the browser's page, or in a phone's hidden web view. */
-export const pdfJobs = { countPages, drawPage, readText };
+export const pdfJobs = { preloadReader, countPages, drawPage, readText };
 
 export type PdfJobs = typeof pdfJobs;

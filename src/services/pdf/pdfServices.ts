@@ -12,6 +12,7 @@ export function createPdfServices(base: BaseServices, call: Caller<PdfJobs>): Pd
   const accessTo = (uri: string): PdfAccess => ({ uri, password: passwords.get(uri) });
 
   return {
+    preloadPdfReader: () => void call('preloadReader', undefined).catch(() => null),
     async openPdf(uri, { password = passwords.get(uri), signal } = {}) {
       const pageCount = await call('countPages', { uri, password }, { signal });
       passwords.set(uri, password);
