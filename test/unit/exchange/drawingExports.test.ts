@@ -19,6 +19,12 @@ import {
   rectangle,
 } from '../../support/projects';
 
+// pdf2json reads this variable at import, and otherwise logs a warning for each document.
+jest.mock('pdf2json', () => {
+  process.env.PDF2JSON_DISABLE_LOGS = '1';
+  return jest.requireActual('pdf2json');
+});
+
 const room = (rest = {}) => layerOf(rectangle(0, 0, 1000, 1000), { name: 'Room', ...rest });
 /** 100 m² less 19 m² of overlapping and overhanging cut-outs. */
 const cutRoom = (rest = {}) => [
@@ -137,9 +143,6 @@ describe('DXF', () => {
 });
 
 describe('the PDF report', () => {
-  // The reader announces that it has no worker.
-  beforeAll(() => void jest.spyOn(console, 'log').mockImplementation());
-
   async function pagesOf(project, rest = {}) {
     const bytes = (await exported('pdf', project, rest)) as Uint8Array;
     return new Promise<string[][]>((resolve, reject) => {
