@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { IconButton } from '@/components/shared/IconButton';
 import { Progress } from '@/components/shared/Progress';
-import type { OutlineTrouble } from '@/hooks/outline/createOutliner';
+import type { OutlinerFailure } from '@/hooks/outline/createOutliner';
 import { useOutlineControls } from '@/hooks/outline/useOutlineControls';
 import { effects, metrics, palette } from '@/theme';
 
 import { SensitivitySlider } from './SensitivitySlider';
 
-const MESSAGES: Record<OutlineTrouble, string> = {
+const MESSAGES: Record<OutlinerFailure, string> = {
   leak: 'The region leaks: no edge closes it. Raise the sensitivity, or draw it by hand.',
   tiny: 'That spot is too small to outline. Tap a clearer part, or lower the sensitivity.',
   outside: 'Tap inside the picture.',
@@ -18,22 +18,22 @@ const MESSAGES: Record<OutlineTrouble, string> = {
   unreadable: "Couldn't read the picture. Tap to try again.",
 };
 
-const RAIL_ROOM = metrics.target + metrics.gap;
+const RAIL_WIDTH = metrics.target + metrics.gap;
 
 export const OutlinePanel: React.FC = () => {
-  const { sensitivity, trouble, isSlow, handleSensitivity, handleCancel } = useOutlineControls();
+  const { sensitivity, failure, isSlow, handleSensitivity, handleCancel } = useOutlineControls();
   return (
     <View style={styles.column}>
-      {trouble !== null && (
-        <View role="alert" style={[styles.card, styles.trouble]}>
+      {failure !== null && (
+        <View role="alert" style={[styles.card, styles.failure]}>
           <AppText variant="secondary" color={palette.navy}>
-            {MESSAGES[trouble]}
+            {MESSAGES[failure]}
           </AppText>
         </View>
       )}
       {isSlow && (
         <View style={[styles.card, styles.progress]}>
-          <View style={styles.untouchable}>
+          <View style={styles.passThrough}>
             <Progress label="Outlining" />
           </View>
           <IconButton icon="close" label="Cancel" onPress={handleCancel} />
@@ -49,8 +49,8 @@ export const OutlinePanel: React.FC = () => {
 const styles = StyleSheet.create({
   column: {
     position: 'absolute',
-    left: RAIL_ROOM,
-    right: RAIL_ROOM,
+    left: RAIL_WIDTH,
+    right: RAIL_WIDTH,
     bottom: 6,
     gap: 6,
     alignItems: 'center',
@@ -63,12 +63,12 @@ const styles = StyleSheet.create({
     backgroundColor: palette.overStage,
     ...effects.floating,
   },
-  trouble: { padding: 8, backgroundColor: palette.warning, pointerEvents: 'none' },
+  failure: { padding: 8, backgroundColor: palette.warning, pointerEvents: 'none' },
   progress: {
     width: 'auto',
     flexDirection: 'row',
     paddingLeft: metrics.gap,
     pointerEvents: 'box-none',
   },
-  untouchable: { pointerEvents: 'none' },
+  passThrough: { pointerEvents: 'none' },
 });

@@ -15,7 +15,7 @@ interface SensitivitySliderProps {
 }
 
 export const SensitivitySlider: React.FC<SensitivitySliderProps> = ({ value, onChange }) => {
-  const { least, most } = SENSITIVITY;
+  const { min, max } = SENSITIVITY;
   return (
     <>
       <AppText variant="caption" color={palette.white} style={styles.caption}>
@@ -25,17 +25,17 @@ export const SensitivitySlider: React.FC<SensitivitySliderProps> = ({ value, onC
         <IconButton
           icon="remove"
           label="Less sensitive"
-          disabled={value === least}
-          onPress={() => onChange(Math.max(least, value - NUDGE))}
+          disabled={value === min}
+          onPress={() => onChange(Math.max(min, value - NUDGE))}
         />
         <Slider
           aria-label="Sensitivity"
           aria-valuenow={value}
-          aria-valuemin={least}
-          aria-valuemax={most}
+          aria-valuemin={min}
+          aria-valuemax={max}
           value={value}
-          minimumValue={least}
-          maximumValue={most}
+          minimumValue={min}
+          maximumValue={max}
           step={1}
           tapToSeek
           onValueChange={onChange}
@@ -47,8 +47,8 @@ export const SensitivitySlider: React.FC<SensitivitySliderProps> = ({ value, onC
         <IconButton
           icon="add"
           label="More sensitive"
-          disabled={value === most}
-          onPress={() => onChange(Math.min(most, value + NUDGE))}
+          disabled={value === max}
+          onPress={() => onChange(Math.min(max, value + NUDGE))}
         />
       </View>
     </>

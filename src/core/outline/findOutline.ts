@@ -1,71 +1,58 @@
-import { cross, dot, midpoint, subtract } from '@/core/geometry/vectors';
+import { boxHolds } from '@/core/geometry/boxes';
 import type { Point } from '@/types/geometry.types';
-import type { Outline } from '@/types/pixels.types';
+import type { Outline, OutlineFailure } from '@/types/pixels.types';
 
-import { fitPolygon, type Fit } from './fitPolygon';
-import { patchAround, type Patch, type Seed } from './patch';
-import { longEdge, type Pyramid } from './pyramid';
-import { quantile } from './quantile';
-import { regionIn, type Region } from './region';
-import { around, outwardAt } from './rings';
-import { seedsFor } from './seeds';
-import { sharpen, type SharpRing } from './sharpen';
-import { areasByThreshold, steadiestThreshold } from './threshold';
+import { chooseFitOptions, isClean, isNoisy } from './contour/fitOptions';
+import { fitPolygon } from './contour/fitPolygon';
+import { refineContour } from './contour/refineContour';
+import { removeCrossings } from './contour/removeCrossings';
+import { moveToWallFaces } from './contour/wallFaces';
+import type { Pyramid } from './pyramid';
+import { findRegions } from './region/findRegions';
+import { findSeeds } from './region/seeds';
+import type { Region } from './region/segmentRegion';
+import { MIN_REGION_AREA } from './region/threshold';
+import { getSegmentationOptions } from './sensitivity';
 
-const areaOf = (ring: Point[]): number =>
-  ring.reduce((s, p, i) => s + cross(p, around(ring, i + 1)), 0) / 2;
+/** The coarsest level of a narrower picture could be empty. */
+const MIN_PICTURE_EDGE = 8;
 
-function* candidates(pyramid: Pyramid, seed: Seed, sensitivity: number): Generator<Region | null> {
-  const lean = (sensitivity - 50) / 50;
-  const preferred = 60 * 2.8 ** -lean;
-  const gapShare = 0.38 + 0.26 * lean;
-  const clear = { least: preferred / 2.5, preferred, most: preferred * 1.5 };
-  const labelHeight = 0.06 * longEdge(pyramid.whole[0]);
-  const tried: { patch: Patch; areas: number[] }[] = [];
-  for (const levels of sensitivity > 70 ? [pyramid.whole] : [pyramid.bold, pyramid.whole]) {
-    for (const level of levels) {
-      const patch = patchAround(level, seed);
-      const areas = areasByThreshold(patch);
-      tried.push({ patch, areas });
-      const threshold = steadiestThreshold(areas, clear) ?? preferred;
-      yield regionIn(patch, { threshold, labelHeight, gapShare });
-    }
+/** Prefers the original pixels, because the median filter shrinks curves. Empty if no edge fits. */
+function fitRegion(region: Region, pyramid: Pyramid): Point[] {
+  const { original, filtered } = pyramid;
+  // Lines that segmentation ignored must not attract a wall's edge.
+  const mayHaveLines = region.isStroked && !original.includes(region.patch.level);
+  const exact = refineContour(original[0], region);
+  if (exact && (mayHaveLines ? isClean(exact) : !isNoisy(exact, region))) {
+    return fitPolygon(exact.points, chooseFitOptions(exact, region));
   }
-  for (const { patch, areas } of tried) {
-    const threshold = steadiestThreshold(areas, { least: 5, preferred, most: clear.least });
-    if (threshold !== null) yield regionIn(patch, { threshold, labelHeight, gapShare });
-  }
-  for (const { patch } of tried.slice(-pyramid.whole.length)) {
-    yield regionIn(patch, { threshold: preferred, labelHeight: 0, gapShare: gapShare / 2 });
-  }
+
+  const smoothed = refineContour(filtered[0], region);
+  if (!smoothed || (!mayHaveLines && isNoisy(smoothed, region))) return [];
+  const options = chooseFitOptions(smoothed, region);
+  const polygon = fitPolygon(smoothed.points, options);
+  return mayHaveLines ? fitPolygon(moveToWallFaces(pyramid, smoothed, polygon), options) : polygon;
 }
 
-function fitFor({ ring, blur }: SharpRing, { cell, isDrawn }: Region): Fit {
-  const size = Math.sqrt(areaOf(ring));
-  const jitter = quantile(
-    ring.map((point, at) =>
-      Math.abs(
-        dot(
-          outwardAt(ring, at, 2),
-          subtract(point, midpoint(around(ring, at - 2), around(ring, at + 2))),
-        ),
-      ),
-    ),
-    0.5,
-  );
-  return {
-    tolerance: Math.max(isDrawn ? 0.8 : 0.25, 0.0025 * size, Math.min(4 * jitter, 0.015 * size)),
-    blemish: 6 * blur + 4 * cell + (isDrawn ? 0.12 * size : 0),
-  };
-}
-
+/** The polygon of the region around `tap`, in picture pixels. */
 export function findOutline(pyramid: Pyramid, tap: Point, sensitivity: number): Outline {
-  for (const seed of seedsFor(pyramid.bold[0], tap)) {
-    for (const region of candidates(pyramid, seed, sensitivity)) {
-      if (!region || areaOf(region.ring) < 30 * region.cell ** 2) continue;
-      const sharp = sharpen(pyramid.whole[0], region);
-      if (sharp) return { ok: true, corners: fitPolygon(sharp.ring, fitFor(sharp, region)) };
+  const [{ width, height }] = pyramid.original;
+  if (!boxHolds({ minX: 0, minY: 0, maxX: width, maxY: height }, tap)) {
+    return { ok: false, failure: 'outside' };
+  }
+
+  if (Math.min(width, height) < MIN_PICTURE_EDGE) return { ok: false, failure: 'tiny' };
+
+  let failure: OutlineFailure = 'leak';
+  for (const seed of findSeeds(pyramid.filtered[0], tap)) {
+    for (const region of findRegions(pyramid, seed, getSegmentationOptions(sensitivity))) {
+      if (region.component.area < MIN_REGION_AREA) {
+        failure = 'tiny';
+        continue;
+      }
+      const corners = removeCrossings(fitRegion(region, pyramid));
+      if (corners.length >= 3) return { ok: true, corners };
     }
   }
-  return { ok: false, failure: 'leak' };
+  return { ok: false, failure };
 }

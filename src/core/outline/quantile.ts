@@ -1,2 +1,4 @@
-export const quantile = (values: ArrayLike<number>, share: number): number =>
-  Float64Array.from(values).sort()[Math.floor(share * (values.length - 1))];
+export const getQuantile = (values: ArrayLike<number>, fraction: number): number =>
+  new Float64Array(values).sort()[Math.floor(fraction * (values.length - 1))];
+
+export const getMedian = (values: ArrayLike<number>): number => getQuantile(values, 0.5);

@@ -19,12 +19,12 @@ import type { OutlineFailure, PixelServices } from '@/types/pixels.types';
 import type { Signal } from '@/types/signal.types';
 
 /** `kept` is a redraw that found nothing, so that the outline stayed as it was. */
-export type OutlineTrouble = OutlineFailure | 'kept' | 'unreadable';
+export type OutlinerFailure = OutlineFailure | 'kept' | 'unreadable';
 
 export interface OutlinerState {
   sensitivity: number;
   isBusy: boolean;
-  trouble: OutlineTrouble | null;
+  failure: OutlinerFailure | null;
 }
 
 export interface Outliner {
@@ -41,13 +41,13 @@ interface Tap {
   layerId?: string;
 }
 
-const placing =
+const placeOutline =
   (corners: Point[], layerId?: string): Edit =>
   (work, { newId }) => {
     const shape = shapeThrough(corners, true, newId);
     if (!layerId) return withPlacedShape(work, shape, newId);
-    const turned = { ...work, focus: focusOn(layerId) };
-    return withLayer(turned, { ...focusedLayer(turned), ...shape });
+    const focused = { ...work, focus: focusOn(layerId) };
+    return withLayer(focused, { ...focusedLayer(focused), ...shape });
   };
 
 /** Outlines taps one after another, and redraws the last one when the sensitivity changes. */
@@ -56,76 +56,77 @@ export function createOutliner(
   findOutline: PixelServices['findOutline'],
 ): Outliner {
   const state = createSignal<OutlinerState>({
-    sensitivity: SENSITIVITY.usual,
+    sensitivity: SENSITIVITY.default,
     isBusy: false,
-    trouble: null,
+    failure: null,
   });
-  const update = (change: Partial<OutlinerState>): void => state.set({ ...state.get(), ...change });
-  const waiting: Tap[] = [];
+  const updateState = (change: Partial<OutlinerState>): void =>
+    state.set({ ...state.get(), ...change });
+  const queue: Tap[] = [];
   let last: { tap: Tap; sensitivity: number; stepId?: string } | null = null;
-  let running = new AbortController();
+  let controller = new AbortController();
 
-  const lastStepId = (): string | undefined => store.getState().editor.history.past.at(-1)?.id;
+  const getLastStepId = (): string | undefined => store.getState().editor.history.past.at(-1)?.id;
 
-  function shownPicture(): string | null {
+  function getPictureUri(): string | null {
     const { project } = store.getState().editor;
     return project?.source === 'image' ? project.image.localUri : null;
   }
 
-  const isRedrawable = (): boolean => last !== null && last.stepId === lastStepId();
+  const isRedrawable = (): boolean => last !== null && last.stepId === getLastStepId();
 
-  const nextTap = (): Tap | undefined =>
-    waiting.shift() ??
+  const takeNextTap = (): Tap | undefined =>
+    queue.shift() ??
     (isRedrawable() && last?.sensitivity !== state.get().sensitivity ? last?.tap : undefined);
 
-  async function outline(tap: Tap, signal: AbortSignal): Promise<void> {
+  async function processTap(tap: Tap, signal: AbortSignal): Promise<void> {
     const { localUri, seed, layerId } = tap;
     const { sensitivity } = state.get();
-    const found = await findOutline({ localUri, seed, sensitivity }, { signal });
+    const outline = await findOutline({ localUri, seed, sensitivity }, { signal });
     const work = selectWorkpiece(store.getState());
-    if (!work || shownPicture() !== localUri || (tap === last?.tap && !isRedrawable())) return;
+    if (!work || getPictureUri() !== localUri || (tap === last?.tap && !isRedrawable())) return;
 
-    if (!found.ok) update({ trouble: layerId ? 'kept' : found.failure });
+    if (!outline.ok) updateState({ failure: layerId ? 'kept' : outline.failure });
     else if (isUnfinished(focusedLayer(work))) notify(CLOSE_SHAPE_FIRST, 'error');
     else {
       store.dispatch(
-        editProject(placing(found.corners, layerId), { amend: layerId !== undefined }),
+        editProject(placeOutline(outline.corners, layerId), { amend: layerId !== undefined }),
       );
       tap.layerId = store.getState().editor.focus.layerId;
-      if (tap === last?.tap) update({ trouble: null });
+      if (tap === last?.tap) updateState({ failure: null });
     }
-    last = { tap, sensitivity, stepId: lastStepId() };
+    last = { tap, sensitivity, stepId: getLastStepId() };
   }
 
-  async function workOff(): Promise<void> {
+  async function drainQueue(): Promise<void> {
     if (state.get().isBusy) return;
-    update({ isBusy: true });
-    for (let tap = nextTap(); tap; tap = nextTap()) {
-      const { signal } = (running = new AbortController());
-      await outline(tap, signal).catch(() => {
+    updateState({ isBusy: true });
+    for (let tap = takeNextTap(); tap; tap = takeNextTap()) {
+      const { signal } = (controller = new AbortController());
+      await processTap(tap, signal).catch(() => {
         last = null;
-        if (!signal.aborted) update({ trouble: 'unreadable' });
+        if (!signal.aborted) updateState({ failure: 'unreadable' });
       });
     }
-    update({ isBusy: false });
+    updateState({ isBusy: false });
   }
 
   return {
     state,
     outlineAt(seed) {
-      const localUri = shownPicture();
+      const localUri = getPictureUri();
       if (localUri === null) return;
-      waiting.push({ localUri, seed });
-      update({ trouble: null });
-      void workOff();
+      queue.push({ localUri, seed });
+      updateState({ failure: null });
+      void drainQueue();
     },
     setSensitivity(sensitivity) {
-      update({ sensitivity });
-      void workOff();
+      updateState({ sensitivity });
+      void drainQueue();
     },
     cancel() {
-      waiting.length = 0;
-      running.abort();
+      queue.length = 0;
+      controller.abort();
     },
   };
 }

@@ -1,0 +1,87 @@
+import type { Pyramid } from '../pyramid';
+import { containsBox } from '../raster/grid';
+import { createMask } from '../raster/mask';
+import type { SegmentationOptions } from '../sensitivity';
+import { expandRegion } from './expandRegion';
+import { findEnclosedComponent, getMaxLabelHeight, removeLabels } from './labels';
+import { extractPatch, type Seed } from './patch';
+import { createSearchContext, type SearchContext } from './searchContext';
+import { segmentRegion, type Region } from './segmentRegion';
+import { findStableThreshold, THRESHOLD_RANGE } from './threshold';
+
+const MIN_FAINT_THRESHOLD = 5;
+
+/** Yields an attempt per level, from fine to coarse: first for clear edges, then for faint ones. */
+function* segmentLevels(context: SearchContext): Generator<Region | null> {
+  const { levels, analyseLevel, edgeContrast, maxGapRatio } = context;
+  for (const level of levels) {
+    const { patch, curve } = analyseLevel(level);
+    const min = Math.max(patch.noiseFloor, THRESHOLD_RANGE.min * edgeContrast);
+    const threshold = findStableThreshold(
+      curve,
+      min,
+      THRESHOLD_RANGE.max * edgeContrast,
+      edgeContrast,
+    );
+    // A region that leaks at `edgeContrast` may still be enclosed once its gaps are closed.
+    if (threshold === null || curve.length <= edgeContrast) {
+      const region = segmentRegion(patch, Math.max(patch.noiseFloor, edgeContrast), maxGapRatio);
+      if (threshold === null || region?.isStroked) yield region;
+    }
+    if (threshold !== null) yield segmentRegion(patch, threshold, maxGapRatio);
+  }
+  for (const { patch, curve } of levels.map(analyseLevel)) {
+    const min = Math.max(patch.noiseFloor / 2, MIN_FAINT_THRESHOLD);
+    const threshold = findStableThreshold(curve, min, edgeContrast, edgeContrast);
+    if (threshold !== null) yield segmentRegion(patch, threshold, maxGapRatio);
+  }
+}
+
+/** An isolated thin loop around the seed is the outline itself, though the median removed it. */
+function findThinLoop(outer: Region, unfiltered: SearchContext): Region | null {
+  const level = unfiltered.levels.find(({ scale }) => scale === outer.patch.level.scale);
+  if (!level) return null;
+  const patch = extractPatch(level, unfiltered.seed);
+  const threshold = Math.max(2 * patch.noiseFloor, THRESHOLD_RANGE.min * unfiltered.edgeContrast);
+  const mask = createMask(patch, threshold);
+  const interior = findEnclosedComponent(mask, patch.seedIndex, getMaxLabelHeight(level));
+  if (!interior || !containsBox(outer.component, interior)) return null;
+  const loop = removeLabels(mask, patch.seedIndex, getMaxLabelHeight(level)).find(
+    (component) => containsBox(component, interior) && containsBox(outer.component, component),
+  );
+  if (!loop) return null;
+  const region = segmentRegion(patch, threshold, unfiltered.maxGapRatio);
+  return region && containsBox(loop, region.component) ? region : null;
+}
+
+/** Lazily yields the enclosed regions around `seed`, the likeliest first. */
+export function* findRegions(
+  pyramid: Pyramid,
+  seed: Seed,
+  options: SegmentationOptions,
+): Generator<Region> {
+  const { ignoredLines, edgeContrast, maxGapRatio } = options;
+  const unfiltered = createSearchContext(pyramid.original, seed, options);
+
+  if (ignoredLines !== 'none') {
+    const levels = ignoredLines === 'thin' ? pyramid.filtered : pyramid.getTwiceFiltered();
+    const filtered = createSearchContext(levels, seed, options);
+    for (const region of segmentLevels(filtered)) {
+      if (!region) continue;
+      const expanded = expandRegion(region, filtered);
+      yield findThinLoop(expanded, unfiltered) ?? expanded;
+    }
+  }
+  for (const region of segmentLevels(unfiltered)) if (region) yield region;
+
+  // The dashes of a dashed line look like labels, so the last attempt removes none.
+  for (const { patch } of pyramid.original.map(unfiltered.analyseLevel)) {
+    const region = segmentRegion(
+      patch,
+      Math.max(2 * patch.noiseFloor, edgeContrast),
+      maxGapRatio / 2,
+      0,
+    );
+    if (region) yield region;
+  }
+}
