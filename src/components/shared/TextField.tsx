@@ -7,6 +7,7 @@ import { AppText } from './AppText';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
+  ref?: React.Ref<TextInput>;
   /** Shown under the field, in place of the note. */
   error?: string | null;
   note?: string | null;

@@ -8,8 +8,8 @@ interface TileChoiceProps<Option> {
   label: string;
   options: readonly Option[];
   value: Option | null;
-  /** As wide as their words, in one row of equal tiles, or in rows of five. */
-  layout?: 'flow' | 'row' | 'fives';
+  /** `flow` sizes each tile to its label. The other layouts give the tiles equal widths. */
+  layout?: 'flow' | 'row' | 'fourColumns' | 'fives';
   nameOf?: (option: Option) => string;
   onChange: (option: Option) => void;
 }
@@ -45,5 +45,6 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   flow: {},
   row: { flex: 1, paddingHorizontal: 0 },
+  fourColumns: { flexGrow: 1, flexBasis: '22%', paddingHorizontal: 0 },
   fives: { flexGrow: 1, flexBasis: '17%', paddingHorizontal: 0 },
 });

@@ -16,6 +16,7 @@ export const UnitPairChoice: React.FC<UnitPairChoiceProps> = ({ units, onChange 
     <AppText variant="secondary">Metric unit</AppText>
     <TileChoice
       label="Metric unit"
+      layout="fourColumns"
       options={METRIC_UNITS}
       value={units.metric}
       onChange={(metricUnit) => onChange({ metricUnit })}
@@ -23,6 +24,7 @@ export const UnitPairChoice: React.FC<UnitPairChoiceProps> = ({ units, onChange 
     <AppText variant="secondary">Imperial unit</AppText>
     <TileChoice
       label="Imperial unit"
+      layout="fives"
       options={IMPERIAL_UNITS}
       value={units.imperial}
       onChange={(imperialUnit) => onChange({ imperialUnit })}

@@ -29,13 +29,13 @@ export const LayerChips: React.FC<LayerChipsProps> = ({ isColumn, actions, onEdi
   const { project } = work;
   const { hasScale } = surfaceOf(project);
   const unit = leadingUnit(project, notation);
-  const focusedAt = project.layers.indexOf(focusedLayer(work));
+  const focusedIndex = project.layers.indexOf(focusedLayer(work));
   const pitch = isColumn ? CHIP_PITCH.down : CHIP_PITCH.across;
   const focusedExtra = isColumn ? 0 : CHIP_PITCH.focusedExtra;
 
-  const showFocused = (): void =>
-    list.current?.scrollToIndex({ index: focusedAt, viewPosition: 0.5, animated: false });
-  useEffect(showFocused, [focusedAt]);
+  const scrollToFocusedChip = (): void =>
+    list.current?.scrollToIndex({ index: focusedIndex, viewPosition: 0.5, animated: false });
+  useEffect(scrollToFocusedChip, [focusedIndex]);
 
   return (
     <FlatList
@@ -45,11 +45,12 @@ export const LayerChips: React.FC<LayerChipsProps> = ({ isColumn, actions, onEdi
       data={project.layers}
       initialNumToRender={4}
       windowSize={5}
-      onContentSizeChange={showFocused}
+      onLayout={scrollToFocusedChip}
+      onContentSizeChange={scrollToFocusedChip}
       getItemLayout={(_, index) => ({
         index,
-        length: pitch + (index === focusedAt ? focusedExtra : 0),
-        offset: pitch * index + (index > focusedAt ? focusedExtra : 0),
+        length: pitch + (index === focusedIndex ? focusedExtra : 0),
+        offset: pitch * index + (index > focusedIndex ? focusedExtra : 0),
       })}
       renderItem={({ item, index }) => (
         <LayerChip
@@ -60,7 +61,7 @@ export const LayerChips: React.FC<LayerChipsProps> = ({ isColumn, actions, onEdi
             unit,
             notation.decimalMark,
           )}
-          isFocused={index === focusedAt}
+          isFocused={index === focusedIndex}
           isColumn={isColumn}
           actions={actions}
           onEditing={onEditing}
