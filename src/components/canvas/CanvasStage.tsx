@@ -4,7 +4,6 @@ import { MapNotices } from '@/components/map/MapNotices';
 import { ProjectMap } from '@/components/map/ProjectMap';
 import { OutlineControls } from '@/components/outline/OutlineControls';
 import { PositionCapture } from '@/components/position/PositionCapture';
-import { PictureBackdrop } from '@/components/stage/PictureBackdrop';
 import { Rail } from '@/components/stage/Rail';
 import { Stage } from '@/components/stage/Stage';
 import { useCanvas } from '@/contexts/CanvasContext';
@@ -13,13 +12,14 @@ import { useToolTouch } from '@/hooks/canvas/useToolTouch';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 
-import { Drawing } from './Drawing/Drawing';
+import { FocusedLayer } from './Drawing/FocusedLayer';
+import { ProjectPicture } from './ProjectPicture';
 import { SelectionActions } from './SelectionActions/SelectionActions';
 import { SelectionEditor } from './SelectionEditor/SelectionEditor';
 import { ToolHint } from './ToolHint';
 import { ToolRail } from './ToolRail/ToolRail';
 
-const drawing = <Drawing />;
+const drawing = <FocusedLayer />;
 
 export const CanvasStage: React.FC = () => {
   const { view } = useCanvas();
@@ -29,7 +29,7 @@ export const CanvasStage: React.FC = () => {
   return (
     <Stage
       view={view}
-      Backdrop={onMap ? ProjectMap : PictureBackdrop}
+      Backdrop={onMap ? ProjectMap : ProjectPicture}
       drawing={drawing}
       magnifier={magnifier}
       onPress={handlePress}

@@ -15,7 +15,7 @@ import { useLingering } from '@/hooks/useLingering';
 import { useSignal } from '@/hooks/useSignal';
 import { selectTool } from '@/store/editor/editorSelectors';
 import { palette } from '@/theme';
-import type { Position, Viewport } from '@/types/geometry.types';
+import type { Position } from '@/types/geometry.types';
 
 import { FocusedShape } from './FocusedShape';
 import { SegmentLengths } from './SegmentLengths';
@@ -23,9 +23,11 @@ import { SegmentLengths } from './SegmentLengths';
 /** How long a map may take to show a shape that it has just been given. */
 const MAP_HANDOVER_MS = 300;
 
-/** The layer that is being worked on, as it is under the finger, with its handles and lengths. */
-export const FocusedLayer: React.FC<{ viewport: Viewport }> = ({ viewport }) => {
-  const draft = useSignal(useCanvas().draft);
+/** Renders the focused layer, or its draft during a touch, with its handles and length labels. */
+export const FocusedLayer: React.FC = () => {
+  const canvas = useCanvas();
+  const draft = useSignal(canvas.draft);
+  const viewport = useSignal(canvas.view.settled);
   const committed = useWork();
   const tool = useAppSelector(selectTool);
   const inLoupe = usePointSize() < 1;

@@ -1,0 +1,51 @@
+import React, { useId } from 'react';
+import { G, Path } from 'react-native-svg';
+
+import { placementOfPlane, svgTransform } from '@/core/stage/camera';
+import { getImagePath, isLayerInViewport } from '@/core/stage/imagePaths';
+import { shapeStyle } from '@/theme';
+import type { Layer } from '@/types/drawing.types';
+import type { Viewport } from '@/types/geometry.types';
+
+import { fillOf } from './fillOf';
+import { Hatch } from './Hatch';
+
+const UnfocusedShape = React.memo<{ layer: Layer; hatchId: string }>(function UnfocusedShape({
+  layer,
+  hatchId,
+}) {
+  return <Path d={getImagePath(layer)} stroke={layer.color} {...fillOf(layer, hatchId)} />;
+});
+
+interface UnfocusedShapesProps {
+  layers: readonly Layer[];
+  /** The layer to omit, because `FocusedLayer` renders it. */
+  focusedLayerId: string;
+  viewport: Viewport;
+}
+
+/** Renders `layers` in image pixels under one transform, so a camera change rebuilds no path. */
+export const UnfocusedShapes = React.memo<UnfocusedShapesProps>(function UnfocusedShapes({
+  layers,
+  focusedLayerId,
+  viewport,
+}) {
+  const hatchId = useId();
+  const pixelsPerPoint = 1 / viewport.camera.scale;
+  const renderedLayers = layers.filter(
+    (layer) => layer.visible && layer.id !== focusedLayerId && isLayerInViewport(layer, viewport),
+  );
+  return (
+    <G
+      transform={svgTransform(placementOfPlane(viewport))}
+      strokeWidth={shapeStyle.lineWidth * pixelsPerPoint}
+      strokeLinejoin="round"
+      strokeLinecap="round"
+    >
+      <Hatch id={hatchId} unit={pixelsPerPoint} />
+      {renderedLayers.map((layer) => (
+        <UnfocusedShape key={layer.id} layer={layer} hatchId={hatchId} />
+      ))}
+    </G>
+  );
+});

@@ -1,0 +1,30 @@
+import { layerPath, writePoint } from '@/core/drawing/svgPath';
+import { boxAround, boxesMeet } from '@/core/geometry/boxes';
+import { traceLayer } from '@/core/geometry/sampling';
+import { remember } from '@/core/measure/remember';
+import { createImageSurface } from '@/core/surfaces/imageSurface';
+import { visibleBox } from '@/core/surfaces/viewport';
+import type { Layer } from '@/types/drawing.types';
+import type { Box, Position, Viewport } from '@/types/geometry.types';
+
+/** Paths are scaled by the camera, so they need more precision than screen coordinates do. */
+const ROUNDING_STEPS_PER_PIXEL = 10_000;
+
+const IMAGE_SURFACE = createImageSurface(null);
+const pathCache = new WeakMap<Layer, string>();
+const boundsCache = new WeakMap<Layer, Box>();
+
+const formatPosition = (position: Position): string =>
+  writePoint(IMAGE_SURFACE.toPlane(position), ROUNDING_STEPS_PER_PIXEL);
+
+/** Returns the SVG path data of an image project's `layer`, in image pixels. */
+export const getImagePath = (layer: Layer): string =>
+  remember(pathCache, layer, () => layerPath(IMAGE_SURFACE, layer, formatPosition));
+
+/** Tests the bounding box of an image project's `layer` against the area that `viewport` shows. */
+export function isLayerInViewport(layer: Layer, viewport: Viewport): boolean {
+  const bounds = remember(boundsCache, layer, () =>
+    boxAround(traceLayer(IMAGE_SURFACE, layer).map(IMAGE_SURFACE.toPlane)),
+  );
+  return boxesMeet(bounds, visibleBox(viewport));
+}
