@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
 import { pdfUpload, pngUpload } from './support/pictures';
+import { drawRoom } from './support/saved';
 import { openPicture } from './support/trial';
 
 test('"Done" says what is missing, and each end of the line can be moved', async ({
@@ -68,4 +69,30 @@ test('pixel size holds for a picture that import reduced, and sets the unit', as
   await person.tapPicture(6000, [1000, 1000], [4000, 1000], [4000, 3000]);
   await person.press('Close');
   await expect(page.getByTestId('total-area')).toHaveText(/^34,350 µm²/);
+});
+
+test('impossible corners are explained, and the photo is not straightened', async ({
+  person,
+  page,
+}) => {
+  await openPicture(person, await pngUpload(500, 500));
+  await person.choose('Straighten photo');
+  await person.tapPicture(500, [100, 100], [400, 100], [250, 400], [250, 200]);
+  await person.press('Done');
+  await expect(page.getByText('One corner lies inside the other three')).toBeVisible();
+});
+
+test('"Restore original photo" brings back the earlier scale and shapes', async ({
+  person,
+  page,
+}) => {
+  await drawRoom(person);
+  await person.press('More', 'Set Scale');
+  await person.choose('Straighten photo');
+  await person.tapPicture(500, [140, 120], [360, 120], [400, 330], [100, 330]);
+  await person.press('Done');
+  await expect(page.getByTestId('total-area')).toHaveText(/^0\.0\d+ m²/);
+
+  await person.press('More', 'Set Scale', 'Restore original photo');
+  await expect(page.getByTestId('total-area')).toHaveText('2 m² 21.53 ft²');
 });

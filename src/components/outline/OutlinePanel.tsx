@@ -11,7 +11,7 @@ import { effects, metrics, palette } from '@/theme';
 import { SensitivitySlider } from './SensitivitySlider';
 
 const MESSAGES: Record<OutlinerFailure, string> = {
-  leak: 'The region leaks: no edge closes it. Raise the sensitivity, or draw it by hand.',
+  leak: 'The region leaks. Raise the sensitivity, or draw it by hand.',
   tiny: 'That spot is too small to outline. Tap a clearer part, or lower the sensitivity.',
   outside: 'Tap inside the picture.',
   kept: 'The region leaks or vanishes at this sensitivity, so the outline stays as it was.',

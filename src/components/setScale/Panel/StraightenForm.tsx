@@ -46,30 +46,27 @@ export const StraightenForm: React.FC<{ sheet: ScaleSheet; rectangle: KnownRecta
         onChange={(kind) => handleChange({ kind })}
       />
       {rectangle.kind === TYPED_SIDES && (
-        <>
-          <View style={styles.pair}>
-            <View style={styles.half}>
-              <LengthField
-                label="Width"
-                value={rectangle.width}
-                unit={unit}
-                onChangeText={(width) => handleChange({ width })}
-              />
-            </View>
-            <View style={styles.half}>
-              <LengthField
-                label="Height"
-                value={rectangle.height}
-                unit={unit}
-                onChangeText={(height) => handleChange({ height })}
-              />
-            </View>
+        <View style={styles.pair}>
+          <View style={styles.half}>
+            <LengthField
+              label="Width"
+              value={rectangle.width}
+              unit={unit}
+              onChangeText={(width) => handleChange({ width })}
+            />
           </View>
-          <UnitChoice sheet={sheet} />
-        </>
+          <View style={styles.half}>
+            <LengthField
+              label="Height"
+              value={rectangle.height}
+              unit={unit}
+              onChangeText={(height) => handleChange({ height })}
+            />
+          </View>
+        </View>
       )}
       <AppText variant="secondary" role="status" color={problem ? palette.errorOnNavy : undefined}>
-        {problem ?? 'The rectangle must lie flat on the surface that you measure.'}
+        {problem ?? 'Lay it flat on the surface that you measure.'}
       </AppText>
       <View style={styles.pair}>
         <ActionButton
@@ -81,12 +78,13 @@ export const StraightenForm: React.FC<{ sheet: ScaleSheet; rectangle: KnownRecta
         />
         <ActionButton label="Done" onPress={handleDone} style={styles.half} />
       </View>
+      {rectangle.kind === TYPED_SIDES && <UnitChoice sheet={sheet} />}
       {photo.isStraightened && (
         <ActionButton label="Restore original photo" look="plain" onPress={photo.restoreOriginal} />
       )}
       {photo.progress !== null && (
         <Dialog title="Straighten photo" onClose={photo.cancel}>
-          <Progress label="Correcting the perspective" fraction={photo.progress} />
+          <Progress label="Straightening" fraction={photo.progress} />
         </Dialog>
       )}
     </>

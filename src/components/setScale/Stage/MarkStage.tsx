@@ -43,7 +43,8 @@ export const MarkStage: React.FC<{ sheet: ScaleSheet; rectangle: KnownRectangle 
 }) => {
   const view = useProjectView();
   const [draft] = useState(() => createSignal<Point[] | null>(null));
-  const marking = MARKING[sheet.way];
+  const hasNothingToCheck = sheet.way === 'check' && !sheet.proposal.ok;
+  const marking = hasNothingToCheck ? undefined : MARKING[sheet.way];
   const { marks } = sheet.entry;
 
   const handlePress = (start: Point): StageTouch | null => {

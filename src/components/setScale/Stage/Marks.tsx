@@ -7,7 +7,7 @@ import { usePointSize } from '@/contexts/MagnificationContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { dotsPath, writePoint } from '@/core/drawing/svgPath';
 import { midpoint } from '@/core/geometry/vectors';
-import { spotAlong } from '@/core/stage/segmentLabel';
+import { spotAlong, type LabelSpot } from '@/core/stage/segmentLabel';
 import { formatLength } from '@/core/units/format';
 import type { KnownRectangle } from '@/hooks/scale/useKnownRectangle';
 import { useSignal } from '@/hooks/useSignal';
@@ -20,6 +20,15 @@ interface MarksProps {
   draft: Signal<Point[] | null>;
   settled: Signal<Viewport>;
   rectangle: KnownRectangle;
+}
+
+/** Labels sit above or left of a line, so of two opposite sides this picks the top or left one. */
+function positionSideLabel(corners: readonly Point[], sideIndex: number): LabelSpot {
+  const [first, opposite] = [sideIndex, sideIndex + 2].map((index) => {
+    const [from, to] = [corners[index], corners[(index + 1) % corners.length]];
+    return spotAlong(from, midpoint(from, to), to);
+  });
+  return first.x + first.y < opposite.x + opposite.y ? first : opposite;
 }
 
 /** The scale line, or the marked rectangle with the length that each side is taken to have. */
@@ -39,10 +48,10 @@ export const Marks: React.FC<MarksProps> = ({ marks, draft, settled, rectangle }
       <Line path={path} color={palette.warning} />
       <Dots path={dotsPath(points)} color={palette.warning} />
       {sides &&
-        [sides.width, sides.height].map((metres, at) => (
+        [sides.width, sides.height].map((metres, sideIndex) => (
           <LengthTag
-            key={at}
-            {...spotAlong(points[at], midpoint(points[at], points[at + 1]), points[at + 1])}
+            key={sideIndex}
+            {...positionSideLabel(points, sideIndex)}
             room={Infinity}
             text={formatLength(metres, sides.unit, decimalMark)}
           />

@@ -3,7 +3,7 @@ import type { Point } from '@/types/geometry.types';
 import { getContrast, getMedianColour } from '../raster/colours';
 import { findNearestCell, forEachCell, getWindow } from '../raster/grid';
 import { getLongEdge, toCell, type Level } from '../raster/level';
-import { createMask, fillComponent, FILLED } from '../raster/mask';
+import { BACKGROUND, createMask, fillComponent, FILLED, type Component } from '../raster/mask';
 import { extractPatch, type Seed } from './patch';
 import { MIN_REGION_AREA } from './threshold';
 
@@ -19,10 +19,18 @@ function sampleMedianColour(level: Level, centre: Point, radius: number): number
   return getMedianColour(colours);
 }
 
-/** True if the seed is on a stroke, on its anti-aliased fringe, or on a speck. */
+/** True for a speck, a full stop or a hyphen, which are too compact to count as strokes. */
+function isPunctuation({ area, minX, minY, maxX, maxY }: Component, maxWidth: number): boolean {
+  const [width, height] = [maxX - minX + 1, maxY - minY + 1];
+  const isOblong = Math.max(width, height) >= 2 * Math.min(width, height);
+  return area < Math.max(MIN_REGION_AREA, (isOblong ? maxWidth : maxWidth / 2) ** 2);
+}
+
+/** True if the seed is on a stroke, on its anti-aliased fringe, or on punctuation. */
 function isOnStroke(level: Level, seed: Seed, contrast: number, maxWidth: number): boolean {
   const patch = extractPatch(level, seed);
   const mask = createMask(patch, contrast / 2);
+  if (mask.cells[patch.seedIndex] === BACKGROUND) return true;
   const component = fillComponent(mask, patch.seedIndex, FILLED);
   const isOutside = (index: number): boolean => mask.cells[index] !== FILLED;
   let perimeter = 0;
@@ -31,7 +39,7 @@ function isOnStroke(level: Level, seed: Seed, contrast: number, maxWidth: number
     perimeter += 2 * (Number(isOutside(index - 1)) + Number(isOutside(index - mask.width)));
   });
   const { area } = component;
-  if (area < MIN_REGION_AREA) return true;
+  if (isPunctuation(component, maxWidth)) return true;
   return 2 * area <= maxWidth * perimeter && perimeter ** 2 >= MIN_STROKE_ELONGATION * area;
 }
 
