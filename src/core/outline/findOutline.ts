@@ -4,7 +4,7 @@ import type { Outline, OutlineFailure } from '@/types/pixels.types';
 
 import { chooseFitOptions, isClean, isNoisy } from './contour/fitOptions';
 import { fitPolygon } from './contour/fitPolygon';
-import { refineContour } from './contour/refineContour';
+import { refineContour, type RefinedContour } from './contour/refineContour';
 import { removeCrossings } from './contour/removeCrossings';
 import { moveToWallFaces } from './contour/wallFaces';
 import type { Pyramid } from './pyramid';
@@ -17,21 +17,27 @@ import { getSegmentationOptions } from './sensitivity';
 /** The coarsest level of a narrower picture could be empty. */
 const MIN_PICTURE_EDGE = 8;
 
-/** Prefers the original pixels, because the median filter shrinks curves. Empty if no edge fits. */
-function fitRegion(region: Region, pyramid: Pyramid): Point[] {
-  const { original, filtered } = pyramid;
-  // Lines that segmentation ignored must not attract a wall's edge.
-  const mayHaveLines = region.isStroked && !original.includes(region.patch.level);
-  const exact = refineContour(original[0], region);
-  if (exact && (mayHaveLines ? isClean(exact) : !isNoisy(exact, region))) {
-    return fitPolygon(exact.points, chooseFitOptions(exact, region));
-  }
+/** True if segmentation ignored thin lines, which must not attract a wall's edge. */
+const mayContainLines = ({ isStroked, patch }: Region, { original }: Pyramid): boolean =>
+  isStroked && !original.includes(patch.level);
 
-  const smoothed = refineContour(filtered[0], region);
-  if (!smoothed || (!mayHaveLines && isNoisy(smoothed, region))) return [];
-  const options = chooseFitOptions(smoothed, region);
-  const polygon = fitPolygon(smoothed.points, options);
-  return mayHaveLines ? fitPolygon(moveToWallFaces(pyramid, smoothed, polygon), options) : polygon;
+/** Prefers the original pixels, because the median filter shrinks curves slightly. */
+function refineRegion(region: Region, pyramid: Pyramid): RefinedContour | null {
+  const hasLines = mayContainLines(region, pyramid);
+  const exact = refineContour(pyramid.original[0], region);
+  if (exact && (hasLines ? isClean(exact) : !isNoisy(exact, region))) return exact;
+  const smoothed = refineContour(pyramid.filtered[0], region);
+  return smoothed && (hasLines || !isNoisy(smoothed, region)) ? smoothed : null;
+}
+
+/** Empty if the region follows no edge. */
+function fitRegion(region: Region, pyramid: Pyramid): Point[] {
+  const contour = refineRegion(region, pyramid);
+  if (!contour) return [];
+  const options = chooseFitOptions(contour, region);
+  const polygon = fitPolygon(contour.points, options);
+  const moved = mayContainLines(region, pyramid) && moveToWallFaces(pyramid, contour, polygon);
+  return moved ? fitPolygon(moved, options) : polygon;
 }
 
 /** The polygon of the region around `tap`, in picture pixels. */

@@ -7,7 +7,7 @@ import type { Region } from '../region/segmentRegion';
 import { locateEdge, type Edge, type EdgeSearch } from './locateEdge';
 import { getNormal, getPerimeter, getSagitta, resampleRing } from './rings';
 
-const POINT_COUNT = { min: 32, max: 700 };
+const POINT_COUNT = { min: 32, max: 560 };
 const BLUR_SAMPLE_COUNT = 40;
 const BLUR_ITERATIONS = 5;
 const MIN_EDGE_CONTRAST = 6;

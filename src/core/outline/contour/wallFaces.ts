@@ -10,6 +10,9 @@ import { getCyclic, getPerimeter, resampleRing } from './rings';
 // As fractions of the polygon's perimeter.
 const MAX_BAND_WIDTH = 0.022;
 const MIN_SIDE_LENGTH = 0.03;
+/** A polygon without one such side is curved, and so is not a room. */
+const MIN_LONGEST_SIDE = 0.12;
+
 /** In blur sigmas. A narrower band is the blurred edge of the wall itself. */
 const MIN_BAND_WIDTH = 4;
 const MAX_FLOOR_CONTRAST = 10;
@@ -39,18 +42,23 @@ function measureBand(
 /**
  * A wall with a pale lining, such as hatched insulation or a window, has its strongest edge behind
  * the lining. This moves the points of `contour` from each side of `polygon` to the inner face.
+ * Returns null if no side has a lining.
  */
 export function moveToWallFaces(
   pyramid: Pyramid,
   { points: contour, blurSigma }: RefinedContour,
   polygon: readonly Point[],
-): Point[] {
+): Point[] | null {
   const perimeter = getPerimeter(polygon);
+  const lengths = polygon.map((from, index) =>
+    distanceBetween(from, getCyclic(polygon, index + 1)),
+  );
+  if (Math.max(...lengths) < MIN_LONGEST_SIDE * perimeter) return null;
   let points = contour;
 
   polygon.forEach((from, index) => {
     const to = getCyclic(polygon, index + 1);
-    const length = distanceBetween(from, to);
+    const length = lengths[index];
     if (length < MIN_SIDE_LENGTH * perimeter) return;
     const tangent = multiply(subtract(to, from), 1 / length);
     const inward = { x: -tangent.y, y: tangent.x };
@@ -67,5 +75,5 @@ export function moveToWallFaces(
       return isInBand ? add(point, multiply(inward, width - inset)) : point;
     });
   });
-  return resampleRing(points, contour.length);
+  return points === contour ? null : resampleRing(points, contour.length);
 }

@@ -1,5 +1,6 @@
 import type { Pyramid } from '../pyramid';
 import { containsBox } from '../raster/grid';
+import type { Level } from '../raster/level';
 import { createMask } from '../raster/mask';
 import type { SegmentationOptions } from '../sensitivity';
 import { expandRegion } from './expandRegion';
@@ -8,12 +9,22 @@ import { extractPatch, type Seed } from './patch';
 import { createSearchContext, type SearchContext } from './searchContext';
 import { segmentRegion, type Region } from './segmentRegion';
 import { findStableThreshold, THRESHOLD_RANGE } from './threshold';
+import { exceedsPatch } from './wideOpening';
 
 const MIN_FAINT_THRESHOLD = 5;
+/** The largest colour step that is still noise, with and without the median filter. */
+const MAX_NOISE_STEP = { filtered: 12, unfiltered: 24 };
+
+/** Omits the fine levels whose patch is clearly smaller than the region. */
+const selectLevels = ({ levels, seed }: SearchContext, maxNoiseStep: number): Level[] =>
+  levels.filter((level) => level === levels.at(-1) || !exceedsPatch(level, seed, maxNoiseStep));
 
 /** Yields an attempt per level, from fine to coarse: first for clear edges, then for faint ones. */
-function* segmentLevels(context: SearchContext): Generator<Region | null> {
-  const { levels, analyseLevel, edgeContrast, maxGapRatio } = context;
+function* segmentLevels(
+  levels: readonly Level[],
+  context: SearchContext,
+): Generator<Region | null> {
+  const { analyseLevel, edgeContrast, maxGapRatio } = context;
   for (const level of levels) {
     const { patch, curve } = analyseLevel(level);
     const min = Math.max(patch.noiseFloor, THRESHOLD_RANGE.min * edgeContrast);
@@ -66,16 +77,17 @@ export function* findRegions(
   if (ignoredLines !== 'none') {
     const levels = ignoredLines === 'thin' ? pyramid.filtered : pyramid.getTwiceFiltered();
     const filtered = createSearchContext(levels, seed, options);
-    for (const region of segmentLevels(filtered)) {
+    for (const region of segmentLevels(selectLevels(filtered, MAX_NOISE_STEP.filtered), filtered)) {
       if (!region) continue;
       const expanded = expandRegion(region, filtered);
       yield findThinLoop(expanded, unfiltered) ?? expanded;
     }
   }
-  for (const region of segmentLevels(unfiltered)) if (region) yield region;
+  const originalLevels = selectLevels(unfiltered, MAX_NOISE_STEP.unfiltered);
+  for (const region of segmentLevels(originalLevels, unfiltered)) if (region) yield region;
 
   // The dashes of a dashed line look like labels, so the last attempt removes none.
-  for (const { patch } of pyramid.original.map(unfiltered.analyseLevel)) {
+  for (const { patch } of originalLevels.map(unfiltered.analyseLevel)) {
     const region = segmentRegion(
       patch,
       Math.max(2 * patch.noiseFloor, edgeContrast),

@@ -56,7 +56,9 @@ function isWallSection(mask: Grid, component: Component, maxLabelHeight: number)
  */
 export function removeLabels(mask: Grid, seedIndex: number, maxLabelHeight: number): Component[] {
   const { cells } = mask;
-  const isSeedEnclosed = findEnclosedComponent(mask, seedIndex, maxLabelHeight) !== null;
+  const initialMask = copyMask(mask);
+  const isSeedEnclosed = (): boolean =>
+    findEnclosedComponent(initialMask, seedIndex, maxLabelHeight) !== null;
   const seed = toPoint(mask, seedIndex);
   const surrounding: Component[] = [];
 
@@ -69,7 +71,7 @@ export function removeLabels(mask: Grid, seedIndex: number, maxLabelHeight: numb
     if (component.touchesBorder) continue;
     const isLabel =
       getShortSide(component) < maxLabelHeight && !isWallSection(mask, component, maxLabelHeight);
-    if (boxHolds(component, seed) && (isSeedEnclosed || !isLabel)) surrounding.push(component);
+    if (boxHolds(component, seed) && (!isLabel || isSeedEnclosed())) surrounding.push(component);
     else if (isLabel) fillComponent(mask, index, FOREGROUND);
   }
   for (let index = 0; index < cells.length; index++) {

@@ -1,4 +1,5 @@
-import type { Point } from '@/types/geometry.types';
+import { subtract } from '@/core/geometry/vectors';
+import type { Point, Size } from '@/types/geometry.types';
 
 import { MAX_COARSEST_EDGE } from '../pyramid';
 import { getQuantile } from '../quantile';
@@ -28,17 +29,26 @@ export interface Patch extends Grid {
   noiseFloor: number;
 }
 
+/** The cells of `level` that the patch around `point` covers. */
+export function getPatchCrop(level: Level, point: Point): Point & Size {
+  const edge = getLongEdge(level) <= MAX_COARSEST_EDGE ? MAX_COARSEST_EDGE : PATCH_EDGE;
+  const width = Math.min(edge, level.width);
+  const height = Math.min(edge, level.height);
+  const { x, y } = toCell(level, point);
+  return {
+    x: clampIndex(x - edge / 2, level.width - width),
+    y: clampIndex(y - edge / 2, level.height - height),
+    width,
+    height,
+  };
+}
+
 /** With `backgroundColour`, only a difference towards that colour counts as contrast. */
 export function extractPatch(level: Level, seed: Seed, backgroundColour?: number): Patch {
-  const edge = getLongEdge(level) <= MAX_COARSEST_EDGE ? MAX_COARSEST_EDGE : PATCH_EDGE;
-  const size = { width: Math.min(edge, level.width), height: Math.min(edge, level.height) };
-  const seedCell = toCell(level, seed);
-  const origin = {
-    x: clampIndex(seedCell.x - edge / 2, level.width - size.width),
-    y: clampIndex(seedCell.y - edge / 2, level.height - size.height),
-  };
-  const centre = { x: seedCell.x - origin.x, y: seedCell.y - origin.y };
-  const crop = { ...origin, ...size };
+  const crop = getPatchCrop(level, seed);
+  const { x, y, ...size } = crop;
+  const origin = { x, y };
+  const centre = subtract(toCell(level, seed), origin);
   const illumination = estimateIllumination(level, crop, centre, seed.colour);
   const cells = computeContrastMap(level, crop, illumination, backgroundColour);
 

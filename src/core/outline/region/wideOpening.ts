@@ -1,9 +1,12 @@
+// Ray-casting tests that reject a patch before the costlier segmentation.
 import { add, multiply } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 
 import { getCyclic } from '../contour/rings';
+import { getContrast } from '../raster/colours';
 import { sampleRay, toPoint } from '../raster/grid';
-import type { Patch } from './patch';
+import { toCell, type Level } from '../raster/level';
+import { getPatchCrop, type Patch } from './patch';
 
 const DIRECTIONS = Array.from({ length: 24 }, (_, index) => ({
   x: Math.cos((index * Math.PI) / 12),
@@ -11,8 +14,10 @@ const DIRECTIONS = Array.from({ length: 24 }, (_, index) => ({
 }));
 /** Offsets of consecutive rays that span 90°, which no gap does from a region's centre. */
 const QUADRANT_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
+/** Colours are compared over this many cells, so that uneven light does not count as an edge. */
+const GRADIENT_SPAN = 8;
 
-/** A ray-casting shortcut: true if the region leaves its patch through more than a gap. */
+/** True if the region leaves its patch through more than a gap. */
 export function hasWideOpening(patch: Patch, threshold: number): boolean {
   const castRays = (origin: Point): { end: Point; reachesBorder: boolean }[] =>
     DIRECTIONS.map((direction) => {
@@ -26,4 +31,23 @@ export function hasWideOpening(patch: Patch, threshold: number): boolean {
   return rays.some((_, first) =>
     QUADRANT_OFFSETS.every((offset) => getCyclic(rays, first + offset).reachesBorder),
   );
+}
+
+/** True if a quadrant's worth of rays from `seed` leave its patch with no step over `maxStep`. */
+export function exceedsPatch(level: Level, seed: Point, maxStep: number): boolean {
+  const crop = getPatchCrop(level, seed);
+  const origin = toCell(level, seed);
+  function reachesBorder(direction: Point): boolean {
+    const colours: number[] = [];
+    for (let distance = 0; ; distance++) {
+      const x = Math.round(origin.x + direction.x * distance);
+      const y = Math.round(origin.y + direction.y * distance);
+      if (x < crop.x || y < crop.y || x >= crop.x + crop.width || y >= crop.y + crop.height)
+        return true;
+      colours.push(level.colours[y * level.width + x]);
+      const reference = colours[Math.max(0, distance - GRADIENT_SPAN)];
+      if (getContrast(colours[distance], reference) > maxStep) return false;
+    }
+  }
+  return DIRECTIONS.filter(reachesBorder).length >= QUADRANT_OFFSETS.length;
 }

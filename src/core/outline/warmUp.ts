@@ -1,0 +1,21 @@
+import { findOutline } from './findOutline';
+import { createPyramid } from './pyramid';
+import { SENSITIVITY } from './sensitivity';
+
+const SIDE = 320;
+const CENTRE = { x: SIDE / 2, y: SIDE / 2 };
+const RING = { innerRadius: 130, outerRadius: 138, gapWidth: 10 };
+
+/** Outlines a generated ring with a gap, so that the JIT compiles every step before the first tap. */
+export function warmUpOutline(): void {
+  const colours = new Int32Array(SIDE * SIDE).map((_, index) => {
+    const x = (index % SIDE) - CENTRE.x;
+    const y = Math.floor(index / SIDE) - CENTRE.y;
+    const radius = Math.sqrt(x * x + y * y);
+    const isInk =
+      radius > RING.innerRadius && radius < RING.outerRadius && Math.abs(x) > RING.gapWidth / 2;
+    return isInk ? 0xff202020 : 0xffffffff;
+  });
+  const raster = { data: new Uint8ClampedArray(colours.buffer), width: SIDE, height: SIDE };
+  findOutline(createPyramid(raster), CENTRE, SENSITIVITY.default);
+}
