@@ -29,19 +29,21 @@ export const dropTrial =
   (dispatch) =>
     void dispatch(eraseProjects([{ id, ownerId: null }])).catch(() => undefined);
 
-/** Goes back to the trial that was held when the app was ended during sign-in. */
+/** Reopens the trial that was stored when the app was killed during sign-in. */
 export const reopenHeldTrial =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _, { storage }) => {
-    const [id] = await projectIdsOf(storage, null).catch(() => []);
-    if (id === undefined) return;
-    const place = { id, ownerId: null };
-    try {
-      const wasAdopted = (await storage.keysUnder(MANIFESTS)).some(
-        (key) => idOfManifestKey(key) === id && key !== manifestKey(place),
-      );
-      dispatch(wasAdopted ? dropTrial(id) : showStored(await readProject(storage, place)));
-    } catch {
-      dispatch(newsPosted("Couldn't read your trial drawing. Ambit will try again next time."));
+    // An unreadable trial stays in storage, and must not hide a later one.
+    for (const id of await projectIdsOf(storage, null).catch(() => [])) {
+      const trialRef = { id, ownerId: null };
+      try {
+        const isSavedToAccount = (await storage.keysUnder(MANIFESTS)).some(
+          (key) => idOfManifestKey(key) === id && key !== manifestKey(trialRef),
+        );
+        if (!isSavedToAccount) return dispatch(showStored(await readProject(storage, trialRef)));
+        dispatch(dropTrial(id));
+      } catch {
+        dispatch(newsPosted("Couldn't read your trial drawing. Ambit will try again next time."));
+      }
     }
   };

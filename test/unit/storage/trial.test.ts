@@ -58,6 +58,14 @@ test('a trial comes back after the app is killed during sign-in', async () => {
   expect(disk.files.get('plan.png')).toEqual(PICTURE);
 });
 
+test('a damaged stored trial does not hide a later one', async () => {
+  const { disk, app } = await trial();
+  disk.values.set('ambit:project:trial:damaged', '{');
+  app.dispatch(holdTrial());
+  await app.settle();
+  expect((await launch(disk, null)).work()).toEqual(app.work());
+});
+
 test('killed at any step of being taken over, a trial ends as exactly one project', async () => {
   for (let steps = 0, wasCut = true; wasCut; steps++) {
     const { disk, app } = await heldTrial();
