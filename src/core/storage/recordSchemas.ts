@@ -4,6 +4,8 @@ import { IMPERIAL_UNITS, LENGTH_UNITS, METRIC_UNITS } from '@/constants/units';
 import { QUANTITY_UNITS } from '@/core/materials/quantityUnits';
 
 const LARGEST = 1e50;
+/** Below this, squared lengths can underflow to 0 and make ratios NaN. */
+const MIN_METERS_PER_PIXEL = 1e-50;
 
 const text = string().defined();
 const amount = number().required().min(-LARGEST).max(LARGEST);
@@ -43,7 +45,7 @@ export const scaleSchema = object({
   p2: point,
   knownLength: positive,
   unit: text.oneOf(LENGTH_UNITS),
-  metersPerPixel: positive,
+  metersPerPixel: amount.min(MIN_METERS_PER_PIXEL),
 })
   .defined()
   .nullable()
