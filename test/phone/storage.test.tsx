@@ -15,6 +15,14 @@ import {
   waitForText,
 } from './support/storageApp';
 
+// Metro resolves these to their sources. Jest would take builds whose callbacks are not worklets.
+jest.mock('react-native-gesture-handler', () =>
+  jest.requireActual('react-native-gesture-handler/src'),
+);
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
+  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
+);
+
 afterEach(clearDeviceStorage);
 
 describe('a saved project', () => {
@@ -42,7 +50,7 @@ describe('a saved project', () => {
     await AsyncStorage.setItem(chunkKey, '{');
     renderApp(ANN);
     await pressButtons(/^Untitled, image project/);
-    expect(await waitForText(/Its data is damaged/)).toHaveLength(1);
+    expect(await waitForText(/The data is damaged/)).toHaveLength(1);
   });
 });
 
@@ -50,6 +58,16 @@ test('a damaged manifest is reported in the list', async () => {
   await AsyncStorage.setItem('ambit:project:ann:damaged', '{');
   renderApp(ANN);
   expect(await waitForText("Couldn't read a project")).toHaveLength(1);
+});
+
+test('several damaged projects share one notice, which deletes them', async () => {
+  await AsyncStorage.setItem('ambit:project:ann:first', '{');
+  await AsyncStorage.setItem('ambit:project:ann:second', '{');
+  renderApp(ANN);
+  await waitForText("Couldn't read 2 projects");
+  await pressButtons('Delete them', 'Delete');
+  await waitForText('No projects yet');
+  expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });
 
 test('damaged settings are kept until the user resets them', async () => {

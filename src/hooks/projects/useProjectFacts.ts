@@ -33,11 +33,13 @@ export function useProjectFacts(project: ProjectSummary): ProjectFacts {
   const { metric, imperial } = unitsOf(project, preferences);
   const noArea = source === 'image' && !scale ? 'Set scale to see area' : 'Open to see area';
   const lastOpened = preferences.lastProjectId === id ? 'Last opened' : null;
+  // No-break spaces keep a number in scientific notation on one line of a narrow card.
+  const formatTotal = (squareMetres: number): string =>
+    [metric, imperial]
+      .map((unit) => formatArea(squareMetres, unit, decimalMark).replace(' × ', '\u00A0×\u00A0'))
+      .join(' · ');
   return {
-    area:
-      totalArea === null
-        ? noArea
-        : [metric, imperial].map((unit) => formatArea(totalArea, unit, decimalMark)).join(' · '),
+    area: totalArea === null ? noArea : formatTotal(totalArea),
     updated: formatDate(updatedAt),
     mark: hasFailedSave ? 'Not saved' : lastOpened,
   };

@@ -6,17 +6,21 @@ import { pageStyles } from '@/components/shared/Page';
 import { useLibrary } from '@/hooks/projects/useLibrary';
 import { useProjectActions } from '@/hooks/projects/useProjectActions';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
+import { metrics } from '@/theme';
 
 import { EmptyShelf } from './EmptyShelf';
 import { ProjectCard } from './ProjectCard';
-import { ProjectQuestions, type Question } from './ProjectQuestions';
-import { ShelfTop } from './ShelfTop';
+import { ProjectDialogs, type DialogState } from './ProjectDialogs';
+import { ProjectSearch } from './ProjectSearch';
+import { StorageNotices } from './StorageNotices';
 
-export const Shelf: React.FC = () => {
+export const SavedProjects: React.FC = () => {
   const navigation = useAppNavigation();
   const library = useLibrary();
   const actions = useProjectActions();
-  const [question, setQuestion] = useState<Question | null>(null);
+  const isKeyboardUp = useIsKeyboardUp();
+  const [dialog, setDialog] = useState<DialogState | null>(null);
 
   const handleNewProject = (): void => {
     library.handleSearch('');
@@ -33,10 +37,15 @@ export const Shelf: React.FC = () => {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[pageStyles.column, styles.list]}
         ListHeaderComponent={
-          <ShelfTop
-            library={library}
-            onDelete={(place) => setQuestion({ about: 'delete', place })}
-          />
+          <View style={styles.header}>
+            <StorageNotices
+              library={library}
+              onDelete={(projects) => setDialog({ kind: 'delete', projects })}
+            />
+            {library.hasProjects && (
+              <ProjectSearch query={library.query} onChange={library.handleSearch} />
+            )}
+          </View>
         }
         ListEmptyComponent={<EmptyShelf library={library} />}
         renderItem={({ item: project }) => (
@@ -44,20 +53,24 @@ export const Shelf: React.FC = () => {
             project={project}
             busy={actions.busyIds.includes(project.id)}
             onOpen={() => actions.handleOpen(project)}
-            onMore={() => setQuestion({ about: 'menu', project })}
-            onDelete={() => setQuestion({ about: 'delete', place: project })}
+            onMore={() => setDialog({ kind: 'menu', project })}
+            onDelete={() => setDialog({ kind: 'delete', projects: [project] })}
           />
         )}
       />
-      <View style={[pageStyles.column, styles.footer]}>
-        <ActionButton label="New project" icon="add" onPress={handleNewProject} />
-      </View>
-      {question && <ProjectQuestions question={question} actions={actions} onAsk={setQuestion} />}
+      {/* Above the keyboard of a small phone, the button would cover the search results. */}
+      {!isKeyboardUp && (
+        <View style={[pageStyles.column, styles.footer]}>
+          <ActionButton label="New project" icon="add" onPress={handleNewProject} />
+        </View>
+      )}
+      {dialog && <ProjectDialogs dialog={dialog} actions={actions} onChange={setDialog} />}
     </>
   );
 };
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1 },
+  header: { gap: metrics.gap },
   footer: { paddingTop: 8 },
 });

@@ -1,0 +1,67 @@
+import React from 'react';
+
+import { ActionButton } from '@/components/shared/ActionButton';
+import { Notice } from '@/components/shared/Notice';
+import { READ_FAULTS } from '@/hooks/projects/readFaults';
+import type { Library } from '@/hooks/projects/useLibrary';
+import { useSaveRetry } from '@/hooks/saving/useSaveRetry';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectHasFailedSaves } from '@/store/persistence/savingSelectors';
+import type { ProjectPlace, ReadFault } from '@/types/storage.types';
+
+interface StorageNoticesProps {
+  library: Library;
+  onDelete: (projects: ProjectPlace[]) => void;
+}
+
+/** One notice for failed saves, and one for each kind of read fault. */
+export const StorageNotices: React.FC<StorageNoticesProps> = ({ library, onDelete }) => {
+  const { ownerId, status, unread, handleReload } = library;
+  const hasFailedSaves = useAppSelector(selectHasFailedSaves);
+  const { isRetrying, handleRetry } = useSaveRetry();
+  const reloadButton = <ActionButton label="Try again" look="outlined" onPress={handleReload} />;
+
+  function renderReadFault(fault: ReadFault): React.ReactNode {
+    const projects = unread
+      .filter((project) => project.fault === fault)
+      .map(({ id }) => ({ id, ownerId }));
+    if (projects.length === 0) return null;
+    const isSingle = projects.length === 1;
+    return (
+      <Notice
+        title={`Couldn't read ${isSingle ? 'a project' : `${projects.length} projects`}`}
+        detail={READ_FAULTS[fault]}
+      >
+        {fault === 'failed' && reloadButton}
+        {fault === 'damaged' && (
+          <ActionButton
+            label={isSingle ? 'Delete it' : 'Delete them'}
+            look="outlined"
+            onPress={() => onDelete(projects)}
+          />
+        )}
+      </Notice>
+    );
+  }
+
+  return (
+    <>
+      {hasFailedSaves && (
+        <Notice
+          title="Some changes aren't saved"
+          detail="This device may be full. Free some space and retry before you close Ambit."
+        >
+          <ActionButton label="Retry" look="outlined" busy={isRetrying} onPress={handleRetry} />
+        </Notice>
+      )}
+      {status === 'failed' && (
+        <Notice title="Couldn't read your projects" detail={READ_FAULTS.failed}>
+          {reloadButton}
+        </Notice>
+      )}
+      {renderReadFault('failed')}
+      {renderReadFault('damaged')}
+      {renderReadFault('newer')}
+    </>
+  );
+};
