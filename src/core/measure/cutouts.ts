@@ -1,6 +1,6 @@
 import { indexBoxes } from '@/core/geometry/boxIndex';
 import type { Layer } from '@/types/drawing.types';
-import type { Surface } from '@/types/geometry.types';
+import type { Box, Surface } from '@/types/geometry.types';
 import type { NetRegion, Region, Space } from '@/types/measure.types';
 
 import { outlineOf, spaceOf } from './outline';
@@ -36,24 +36,35 @@ function groupCutouts(surface: Surface, layers: readonly Layer[]): Map<string | 
   return groups;
 }
 
+/** Returns a function that gives the unclipped cut-outs that may overlap a layer's `box`. */
+export function createCutoutLookup(
+  surface: Surface,
+  layers: readonly Layer[],
+): (layerId: string, box: Box) => Region[] {
+  const groups = groupCutouts(surface, layers);
+  if (groups.size === 0) return () => [];
+  // This merges deeply stacked cut-outs once, instead of once for each layer under them.
+  const globalCutouts = (groups.get(null) ?? []).map(toNetRegion);
+  const { entries } = findOverlapCandidates(spaceOf(surface), globalCutouts);
+  const searchBoxes = indexBoxes(entries.map(({ shape }) => shape.region.box));
+  return (layerId, box) =>
+    searchBoxes(box)
+      .map((index) => entries[index].shape.region)
+      .concat(groups.get(layerId) ?? []);
+}
+
 /** Returns a function that gives any of `layers` as a net region, or null if it has no interior. */
 export function createNetRegionLookup(
   surface: Surface,
   layers: readonly Layer[],
 ): (layer: Layer) => NetRegion | null {
   const space = spaceOf(surface);
-  const groups = groupCutouts(surface, layers);
-  const { entries } = findOverlapCandidates(space, (groups.get(null) ?? []).map(toNetRegion));
-  const globalCutouts = entries.map(({ shape }) => shape.region);
-  const searchGlobalCutouts = indexBoxes(globalCutouts.map(({ box }) => box));
-
+  const findCutouts = createCutoutLookup(surface, layers);
   return (layer) => {
     const { region } = outlineOf(surface, layer);
     if (!region) return null;
     if (layer.role !== 'area') return toNetRegion(region);
-    const cutouts = searchGlobalCutouts(region.box)
-      .map((index) => globalCutouts[index])
-      .concat(groups.get(layer.id) ?? [])
+    const cutouts = findCutouts(layer.id, region.box)
       .map((cutout) => intersectRegions(space, region, cutout))
       .filter((cutout) => cutout !== null);
     return internNetRegion(region, cutouts);

@@ -4,7 +4,7 @@ import type { Project } from '@/types/drawing.types';
 import type { Position } from '@/types/geometry.types';
 import type { Region, Space } from '@/types/measure.types';
 
-import { createNetRegionLookup } from './cutouts';
+import { createCutoutLookup, createNetRegionLookup } from './cutouts';
 import { spaceOf } from './outline';
 import { subtractCutouts } from './overlaps';
 import { intersectRegions, regionIn } from './regions';
@@ -35,11 +35,17 @@ export function netOutlines(project: Project): ReadonlyMap<string, Polygon[]> {
   const surface = surfaceOf(project);
   const space = spaceOf(surface);
   const getNetRegion = createNetRegionLookup(surface, project.layers);
+  const findCutouts = createCutoutLookup(surface, project.layers);
   const outlines = new Map<string, Polygon[]>();
   for (const layer of project.layers) {
     const netRegion = getNetRegion(layer);
     if (!netRegion?.cutouts.length) continue;
-    const remainder = subtractCutouts(space, netRegion);
+    // A clipped cut-out runs along the area's edge, where rounding would leave zero-width spikes.
+    const { region } = netRegion;
+    const remainder = subtractCutouts(space, {
+      region,
+      cutouts: findCutouts(layer.id, region.box),
+    });
     outlines.set(layer.id, remainder ? polygonsOf(space, remainder) : []);
   }
   return outlines;
