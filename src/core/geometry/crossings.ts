@@ -5,6 +5,7 @@ import { boxAround } from './boxes';
 import { boxAroundBoth, indexBoxes } from './boxIndex';
 import { contactInRing } from './contact';
 import { findCandidateEdges } from './findCandidateEdges';
+import { isStarShaped } from './isStarShaped';
 
 /** A scribble's crossings grow with the square of its length, so the search gives up here. */
 export const MOST_CROSSINGS = 5000;
@@ -43,9 +44,9 @@ function withCrossingsOf(
 
 /** Every pair of edges that meet, or null if there are too many. No edge may have zero length. */
 export function findCrossings(ring: readonly Point[]): Crossing[] | null {
-  if (ring.length < 3) return [];
-  const suspects = findCandidateEdges(ring, 2 * MOST_CROSSINGS);
-  return suspects && withCrossingsOf(ring, suspects, []);
+  if (ring.length < 3 || isStarShaped(ring)) return [];
+  const candidates = findCandidateEdges(ring, 2 * MOST_CROSSINGS);
+  return candidates && withCrossingsOf(ring, candidates, []);
 }
 
 /** As `findCrossings`, for a ring that an edit made from one of `earlierSize` points. */

@@ -8,7 +8,7 @@ import { EARTH_RADIUS, longitudeNear, RADIANS_PER_DEGREE } from './sphere';
  * pole, and the nearer a great circle passes to the centre, the straighter it is.
  */
 export function stereographicChart(center: LatLng): Chart {
-  const { atan2, cos, hypot, sin } = Math;
+  const { atan2, cos, hypot, sin, tan } = Math;
   const radians = RADIANS_PER_DEGREE;
   const diameter = 2 * EARTH_RADIUS;
   const sinCenter = sin(center.lat * radians);
@@ -17,15 +17,15 @@ export function stereographicChart(center: LatLng): Chart {
     name: `${center.lat} ${center.lng}`,
     farPoint: { x: longitudeNear(center.lng + 180, 0), y: -center.lat },
     toPlane({ lat, lng }: LatLng) {
-      const turn = (lng - center.lng) * radians;
-      const sinLat = sin(lat * radians);
-      const cosLat = cos(lat * radians);
-      const forward = cosLat * cos(turn);
-      const stretch = diameter / (1 + sinCenter * sinLat + cosCenter * forward);
-      return {
-        x: stretch * cosLat * sin(turn),
-        y: stretch * (cosCenter * sinLat - sinCenter * forward),
-      };
+      // Two half-angle tangents replace four calls to sin and cos in this hot path.
+      const t = tan((lat * radians) / 2);
+      const u = tan(((lng - center.lng) * radians) / 2);
+      const sinLat = (2 * t) / (1 + t * t);
+      const cosLat = (1 - t * t) / (1 + t * t);
+      const east = (cosLat * 2 * u) / (1 + u * u);
+      const forward = (cosLat * (1 - u * u)) / (1 + u * u);
+      const scale = diameter / (1 + sinCenter * sinLat + cosCenter * forward);
+      return { x: scale * east, y: scale * (cosCenter * sinLat - sinCenter * forward) };
     },
     fromPlane({ x, y }) {
       const up = (diameter - (x * x + y * y) / diameter) / 2;

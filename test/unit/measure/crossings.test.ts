@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 
 import { findCrossings, MOST_CROSSINGS, updateCrossings } from '@/core/geometry/crossings';
+import { findCandidateEdges } from '@/core/geometry/findCandidateEdges';
 import { unchangedBetween } from '@/core/measure/ring';
 import type { Point } from '@/types/geometry.types';
 
 import { SIMPLE_FAMILIES, unitShape } from '../../../bench/support/shapes';
+import { points } from '../../support/projects';
 
 /** A reference implementation: tests every pair of edges in exact BigInt arithmetic. */
 function findIntersectingPairs(ring: Point[]) {
@@ -90,8 +92,16 @@ test('updateCrossings equals findCrossings after points are moved, inserted or r
   );
 });
 
-test.each(SIMPLE_FAMILIES)('a %s ring of 20,000 vertices has no crossing', (family) => {
-  expect(findCrossings(unitShape(family, 20_000))).toEqual([]);
+test.each(SIMPLE_FAMILIES)(
+  'the sweep finds no crossing in a %s ring of 20,000 vertices',
+  (family) => {
+    expect(findCandidateEdges(unitShape(family, 20_000), Infinity)).toEqual([]);
+  },
+);
+
+test('a pentagram, which circles its centre twice, has five crossings', () => {
+  const ring = points([0, 10], [6, -8], [-10, 3], [10, 3], [-6, -8]);
+  expect(findCrossings(ring)).toHaveLength(5);
 });
 
 test('findCrossings lists every crossing of a scribble below the limit', () => {

@@ -5,7 +5,7 @@ import { measureProject } from '@/core/measure/measureProject';
 import type { Layer } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
 
-import { placeOnImage, placeOnMap, unitShape } from '../../../bench/support/shapes';
+import { placeOnImage, placeOnMap, unitShape, type Family } from '../../../bench/support/shapes';
 import { moveVertex } from '../../support/moveVertex';
 import { imageProject, layerOf, mapProject } from '../../support/projects';
 import { measureBySlabs, type Polygon } from './measureBySlabs';
@@ -21,16 +21,17 @@ const generatePoint = (min: number, max: number) =>
 const gridRing = fc
   .array(generatePoint(0, 6), { minLength: 3, maxLength: 6 })
   .map((vertices) => placeOnImage(vertices, { x: 0, y: 0 }, 16));
-const irregularRing = fc
-  .tuple(
-    fc.constantFrom('smooth', 'rough', 'spiky', 'scribble'),
-    fc.nat(),
-    generatePoint(0, 100),
-    fc.integer({ min: 3, max: 70 }),
-  )
-  .map(([family, seed, center, radius]) =>
-    placeOnImage(unitShape(family, family === 'scribble' ? 7 : 24, seed), center, radius),
-  );
+const generateIrregularRing = (...families: Family[]) =>
+  fc
+    .tuple(
+      fc.constantFrom(...families),
+      fc.nat(),
+      generatePoint(0, 100),
+      fc.integer({ min: 3, max: 70 }),
+    )
+    .map(([family, seed, center, radius]) =>
+      placeOnImage(unitShape(family, family === 'scribble' ? 7 : 24, seed), center, radius),
+    );
 
 const generatePolygons = (ring: fc.Arbitrary<Point[]>): fc.Arbitrary<Polygon[]> =>
   fc.array(fc.record({ vertices: ring, role: fc.constantFrom('area', 'area', 'cutout') }), {
@@ -38,7 +39,10 @@ const generatePolygons = (ring: fc.Arbitrary<Point[]>): fc.Arbitrary<Polygon[]> 
     maxLength: 12,
     size: 'max',
   });
-const polygonLists = fc.oneof(generatePolygons(gridRing), generatePolygons(irregularRing));
+const polygonLists = fc.oneof(
+  generatePolygons(gridRing),
+  generatePolygons(generateIrregularRing('smooth', 'rough', 'spiky', 'scribble')),
+);
 
 const createMapCase = (name: string, lng: number) => ({
   name,
@@ -97,6 +101,18 @@ describe.each([
         }
       }),
       { seed: 6 },
+    );
+  });
+
+  test('a layer does not overlap the layer that its duplicate is cut out of', () => {
+    const simpleRing = generateIrregularRing('smooth', 'rough', 'spiky').map(toPositions);
+    fc.assert(
+      fc.property(simpleRing, simpleRing, (lawnRing, patioRing) => {
+        const lawn = layerOf(lawnRing);
+        const cutout = layerOf(patioRing, { role: 'cutout', cutFromId: lawn.id });
+        expect(measureProject(createProject([lawn, layerOf(patioRing), cutout])).covers).toBeNull();
+      }),
+      { seed: 8 },
     );
   });
 
