@@ -2,16 +2,15 @@ import { quantityOf } from '@/core/materials/quantityOf';
 import { createNetRegionLookup } from '@/core/measure/cutouts';
 import { isCounted, measureLayer, measureProject } from '@/core/measure/measureProject';
 import { metresPerUnit, outlineOf, spaceOf } from '@/core/measure/outline';
-import { subtractCutouts } from '@/core/measure/overlaps';
 import { remember } from '@/core/measure/remember';
 import { surfaceOf } from '@/core/surfaces/surfaceOf';
 import type { Layer, Project } from '@/types/drawing.types';
-import type { LayerFigures, LayerResult, Results } from '@/types/figures.types';
+import type { LayerResult, Results } from '@/types/figures.types';
 import type { Ring } from '@/types/measure.types';
 
 import { greatestWidth } from './greatestWidth';
 import { statisticsOf, sumOf } from './statisticsOf';
-import { wgs84Area } from './wgs84Area';
+import { measureWgs84NetArea } from './wgs84Area';
 
 const widths = new WeakMap<Ring, number>();
 
@@ -19,14 +18,6 @@ function rowsOf(project: Project): LayerResult[] {
   const surface = surfaceOf(project);
   const space = spaceOf(surface);
   const getNetRegion = createNetRegionLookup(surface, project.layers);
-
-  function measureWgs84NetArea(layer: Layer, ring: Ring, { net, gross }: LayerFigures): number {
-    if (net === 0) return 0;
-    const netRegion = net < gross && getNetRegion(layer);
-    const remainder = netRegion && subtractCutouts(space, netRegion);
-    // The ratio is 1 unless the shape crosses itself, where `net` differs from `remainder.area`.
-    return remainder ? wgs84Area(remainder.rings) * (net / remainder.area) : wgs84Area([ring]);
-  }
 
   function rowOf(layer: Layer): LayerResult {
     const figures = measureLayer(project, layer);
@@ -44,7 +35,8 @@ function rowsOf(project: Project): LayerResult[] {
       circularity: (4 * Math.PI * figures.gross) / figures.perimeter ** 2,
       greatestWidth:
         remember(widths, ring, () => greatestWidth(space, ring)) * metresPerUnit(surface),
-      wgs84: surface.kind === 'map' ? measureWgs84NetArea(layer, ring, figures) : null,
+      wgs84:
+        surface.kind === 'map' ? measureWgs84NetArea(ring, getNetRegion(layer), figures) : null,
     };
   }
 

@@ -1,8 +1,14 @@
 import { Geodesic } from 'geographiclib-geodesic';
 
+import { subtractCutouts } from '@/core/measure/overlaps';
+import { ROUNDING } from '@/core/measure/regions';
 import { remember } from '@/core/measure/remember';
+import { SPHERE_SPACE } from '@/core/measure/sphereSpace';
+import type { LayerFigures } from '@/types/figures.types';
 import type { LatLng } from '@/types/geometry.types';
-import type { Ring } from '@/types/measure.types';
+import type { NetRegion, Ring } from '@/types/measure.types';
+
+import { sumOf } from './statisticsOf';
 
 const signedAreas = new WeakMap<Ring, number>();
 
@@ -14,5 +20,26 @@ const signedArea = (ring: Ring): number =>
   });
 
 /** Square metres on the ellipsoid, with geodesic edges. A hole runs the other way round. */
-export const wgs84Area = (rings: readonly Ring[]): number =>
+const wgs84Area = (rings: readonly Ring[]): number =>
   Math.abs(rings.reduce((sum, ring) => sum + signedArea(ring), 0));
+
+/** Returns a map layer's net area on the ellipsoid, given its outline and its spherical figures. */
+export function measureWgs84NetArea(
+  outline: Ring,
+  netRegion: NetRegion | null,
+  { net, gross }: LayerFigures,
+): number {
+  if (net === 0) return 0;
+  if (!netRegion || net === gross) return wgs84Area([outline]);
+
+  // Disjoint cut-outs need no clipping, unless so little remains that subtraction loses precision.
+  const { cutouts } = netRegion;
+  const overlapArea = sumOf(cutouts, ({ area }) => area) - (gross - net);
+  if (overlapArea < gross * ROUNDING && net > gross / 10) {
+    return wgs84Area([outline]) - sumOf(cutouts, ({ rings }) => wgs84Area(rings));
+  }
+
+  const remainder = subtractCutouts(SPHERE_SPACE, netRegion);
+  // The ratio is 1 unless the outline intersects itself, where opposite lobes cancel in `net`.
+  return remainder ? wgs84Area(remainder.rings) * (net / remainder.area) : 0;
+}

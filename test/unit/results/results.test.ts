@@ -6,7 +6,7 @@ import { resultsOf } from '@/core/results/resultsOf';
 import { inOneLine } from '@/core/results/wording';
 import { surfaceOf } from '@/core/surfaces/surfaceOf';
 import { unitsOf } from '@/core/units/projectUnits';
-import type { Project } from '@/types/drawing.types';
+import type { Layer, Project } from '@/types/drawing.types';
 
 import { placeOnMap, realBoundaries, unitShape } from '../../../bench/support/shapes';
 import { countingIds } from '../../support/baseServices';
@@ -80,12 +80,17 @@ describe('the WGS84 area', () => {
     expectClose(resultsOf(mapProject([layerOf(ring)])).totals.wgs84, wgs84Area, { absolute: 1e-3 });
   });
 
-  test('is net of cut-outs', () => {
-    const outer = layerOf(createQuadrangle(52, -106, 52.01, -105.98));
-    const cutout = createCutout(createQuadrangle(52.002, -105.995, 52.009, -105.99));
-    const grossArea = resultsOf(mapProject([outer])).totals.wgs84!;
-    const { rows, totals } = resultsOf(mapProject([outer, cutout]));
-    expectClose(totals.wgs84, grossArea - rows[1].wgs84!);
+  const measureWgs84 = (layers: Layer[]) => resultsOf(mapProject(layers)).totals.wgs84!;
+  const field = layerOf(createQuadrangle(52, -106, 52.01, -105.98));
+  const hole = createQuadrangle(52.002, -105.995, 52.009, -105.99);
+  const nestedHole = createQuadrangle(52.003, -105.994, 52.008, -105.991);
+
+  test.each([
+    ['one cut-out', [hole]],
+    ['overlapping cut-outs', [hole, nestedHole]],
+  ])('is net of %s', (_, rings) => {
+    const expected = measureWgs84([field]) - measureWgs84([layerOf(hole)]);
+    expectClose(measureWgs84([field, ...rings.map((ring) => createCutout(ring))]), expected);
   });
 });
 
