@@ -12,6 +12,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNotation } from '@/hooks/useNotation';
 import { palette } from '@/theme';
 
+import { DragHeightLock } from './DragHeightLock';
 import { LiveChips } from './LiveChips';
 import { LiveNotes } from './LiveNotes';
 
@@ -22,27 +23,31 @@ export const FigurePanel: React.FC = () => {
   const navigation = useAppNavigation();
 
   return (
-    <View style={styles.panel}>
-      <LiveNotes />
-      {surfaceOf(work.project).hasScale ? (
-        <UnitsButton figures={formatPanelFigures(work, notation)} style={styles.chips}>
-          <LiveChips />
-          {work.project.source === 'map' && <AccuracyChip />}
-        </UnitsButton>
-      ) : (
-        <ActionButton
-          testID="layer-area"
-          label={NEEDS_SCALE}
-          onPress={() => navigation.navigate('SetScale')}
-          style={styles.needsScale}
-        />
-      )}
-    </View>
+    <DragHeightLock>
+      <View style={styles.panel}>
+        <LiveNotes />
+        {surfaceOf(work.project).hasScale ? (
+          <UnitsButton figures={formatPanelFigures(work, notation)} style={styles.chips}>
+            <LiveChips />
+            {work.project.source === 'map' && <AccuracyChip />}
+          </UnitsButton>
+        ) : (
+          <ActionButton
+            testID="layer-area"
+            label={NEEDS_SCALE}
+            onPress={() => navigation.navigate('SetScale')}
+            style={styles.needsScale}
+          />
+        )}
+      </View>
+    </DragHeightLock>
   );
 };
 
 const styles = StyleSheet.create({
   panel: {
+    flexGrow: 1,
+    justifyContent: 'flex-end',
     gap: 2,
     padding: 6,
     paddingTop: 2,

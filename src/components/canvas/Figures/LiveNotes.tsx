@@ -46,5 +46,5 @@ const styles = StyleSheet.create({
     textAlign: 'center',
     backgroundColor: palette.hairline,
   },
-  warning: { backgroundColor: palette.warning },
+  warning: { width: '100%', backgroundColor: palette.warning },
 });
