@@ -7,7 +7,7 @@ import { metrics } from '@/theme';
 interface CardHeaderProps {
   title: string;
   subtitle: string | null;
-  trailing: React.ReactNode;
+  trailing?: React.ReactNode;
 }
 
 export const CardHeader: React.FC<CardHeaderProps> = ({ title, subtitle, trailing }) => (

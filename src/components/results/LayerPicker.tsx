@@ -1,5 +1,5 @@
 import React, { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
@@ -34,7 +34,7 @@ export const LayerPicker = React.memo<LayerPickerProps>(function LayerPicker({
     );
 
   return (
-    <View>
+    <View style={styles.list}>
       <AppText variant="secondary">Layers</AppText>
       {areaLayers.length > 2 && (
         <ToggleRow
@@ -69,4 +69,8 @@ export const LayerPicker = React.memo<LayerPickerProps>(function LayerPicker({
       )}
     </View>
   );
+});
+
+const styles = StyleSheet.create({
+  list: { gap: 6 },
 });

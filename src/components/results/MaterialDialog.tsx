@@ -19,7 +19,7 @@ export const MaterialDialog: React.FC<MaterialDialogProps> = ({ material, onClos
   return (
     <Dialog
       title={material ? 'Edit material' : 'New material'}
-      actions={[{ label: 'Save', disabled: state.hasSubmitErrors, onPress: state.handleSave }]}
+      actions={[{ label: 'Save', onPress: state.handleSave }]}
       onClose={onClose}
     >
       <MaterialFields state={state} />

@@ -14,53 +14,49 @@ import { NumberField } from './NumberField';
 const UNITS = Object.keys(QUANTITY_UNITS) as QuantityUnit[];
 
 export const MaterialFields: React.FC<{ state: MaterialFormState }> = ({ state }) => {
-  const { form, fields, hasSubmitErrors, handleChange } = state;
+  const { form, fields, isSubmitted, getInputProps, handleUnitChange } = state;
   const { isVolume, depthUnit } = QUANTITY_UNITS[form.unit];
   return (
     <>
       <TextField
         label="Name"
         placeholder="Turf, gravel, tiles…"
-        value={form.name}
-        error={!fields.name.ok && (hasSubmitErrors || form.name !== '') ? fields.name.reason : null}
-        onChangeText={(name) => handleChange({ name })}
+        error={!fields.name.ok && (isSubmitted || form.name !== '') ? fields.name.reason : null}
+        {...getInputProps('name')}
       />
       <AppText variant="secondary">Sold by</AppText>
       <TileChoice
         label="Sold by"
+        layout="fives"
         options={UNITS}
         value={form.unit}
-        onChange={(unit) => handleChange({ unit })}
+        onChange={handleUnitChange}
       />
       <NumberField
         label="Waste"
         unit="%"
-        value={form.wastePercent}
         parsed={fields.wastePercent}
-        onChangeText={(wastePercent) => handleChange({ wastePercent })}
+        {...getInputProps('wastePercent')}
       />
       <LengthField
         label="Depth"
         optional
         placeholder={isVolume ? undefined : 'Optional'}
         unit={depthUnit}
-        value={form.depth}
-        error={fields.depth.ok ? null : fields.depth.reason}
-        onChangeText={(depth) => handleChange({ depth })}
+        error={!fields.depth.ok && isSubmitted ? fields.depth.reason : null}
+        {...getInputProps('depth')}
       />
       <NumberField
         label="Pack size"
         unit={form.unit}
-        value={form.packSize}
         parsed={fields.packSize}
-        onChangeText={(packSize) => handleChange({ packSize })}
+        {...getInputProps('packSize')}
       />
       <NumberField
         label="Price"
         unit={pricedPer(form.unit, form.packSize.trim() !== '')}
-        value={form.price}
         parsed={fields.price}
-        onChangeText={(price) => handleChange({ price })}
+        {...getInputProps('price')}
       />
     </>
   );

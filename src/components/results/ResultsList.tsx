@@ -2,15 +2,20 @@ import React, { useState } from 'react';
 import { FlatList, StyleSheet, type ListRenderItem } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
+import { Card } from '@/components/shared/Card';
 import { pageStyles } from '@/components/shared/Page';
+import { formatStatistics } from '@/core/results/formatResults';
+import { useNotation } from '@/hooks/useNotation';
 import { metrics } from '@/theme';
 import type { LayerResult, Results } from '@/types/figures.types';
 import type { Material } from '@/types/materials.types';
 
+import { CardHeader } from './CardHeader';
+import { FigureGrid } from './FigureGrid';
 import { LayerCard } from './LayerCard';
 import { MaterialDialog } from './MaterialDialog';
 import { MaterialList } from './MaterialList';
-import { SummaryCards } from './SummaryCards';
+import { TotalsCard } from './TotalsCard';
 
 const renderRow: ListRenderItem<LayerResult> = ({ item }) => <LayerCard result={item} />;
 
@@ -21,6 +26,7 @@ const SectionHeading: React.FC<{ title: string }> = ({ title }) => (
 );
 
 export const ResultsList: React.FC<{ results: Results }> = ({ results }) => {
+  const notation = useNotation();
   const [dialog, setDialog] = useState<{ material: Material | null } | null>(null);
   return (
     <>
@@ -33,7 +39,7 @@ export const ResultsList: React.FC<{ results: Results }> = ({ results }) => {
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           <>
-            <SummaryCards results={results} />
+            <TotalsCard results={results} />
             <SectionHeading title="Materials" />
             <MaterialList
               quantities={results.materials}
@@ -41,6 +47,10 @@ export const ResultsList: React.FC<{ results: Results }> = ({ results }) => {
               onEdit={(material) => setDialog({ material })}
             />
             <SectionHeading title="Layers" />
+            <Card testID="results-statistics">
+              <CardHeader title="Statistics" subtitle="Of the areas in the total" />
+              <FigureGrid figures={formatStatistics(results.statistics, notation)} />
+            </Card>
           </>
         }
       />

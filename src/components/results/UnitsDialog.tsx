@@ -12,7 +12,7 @@ export const UnitsDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => {
     <Dialog title="Units for this project" closeLabel="Done" closesOnScrim onClose={onClose}>
       <UnitPairChoice units={useNotation()} onChange={handleChange} />
       <ActionButton
-        label="Use the usual units"
+        label="Use default units"
         look="plain"
         disabled={usesDefaults}
         onPress={handleReset}

@@ -94,16 +94,20 @@ export const createEmptyMaterialForm = (unit: QuantityUnit): MaterialForm => ({
 /** The inverse of `parseMaterialForm`. */
 export function formatMaterialForm(material: Material, decimalMark: DecimalMark): MaterialForm {
   const { name, unit, wastePercent, depth, packSize, price } = material;
-  const { size, depthUnit } = QUANTITY_UNITS[unit];
   const formatValue = (value: number): string =>
     String(Number(value.toPrecision(ALL_FIGURES))).replace('.', decimalMark);
+  // The unit that the depth was entered in is not stored, but it gives the shorter text.
+  function formatDepth(metres: number): string {
+    const inCentimetres = `${formatValue(metres / metresPer('cm'))} cm`;
+    const inInches = `${formatValue(metres / metresPer('in'))} in`;
+    return inCentimetres.length < inInches.length ? inCentimetres : inInches;
+  }
   return {
     name,
     unit,
     wastePercent: wastePercent === 0 ? '' : formatValue(wastePercent),
-    // The explicit unit keeps the depth unchanged if the user then selects another `unit`.
-    depth: depth === null ? '' : `${formatValue(depth / metresPer(depthUnit))} ${depthUnit}`,
-    packSize: packSize === null ? '' : formatValue(packSize / size),
+    depth: depth === null ? '' : formatDepth(depth),
+    packSize: packSize === null ? '' : formatValue(packSize / QUANTITY_UNITS[unit].size),
     price: price === null ? '' : formatValue(price),
   };
 }

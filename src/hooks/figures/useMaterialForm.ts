@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { useRef, useState, type RefCallback } from 'react';
+import type { TextInput } from 'react-native';
 
 import { isImperial } from '@/constants/units';
 import { useServices } from '@/contexts/ServicesContext';
@@ -14,15 +15,28 @@ import { leadingUnit } from '@/core/units/projectUnits';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
 import { editProject } from '@/store/editor/editProject';
-import type { Material, MaterialForm, ParsedMaterialForm } from '@/types/materials.types';
+import type {
+  Material,
+  MaterialForm,
+  ParsedMaterialForm,
+  QuantityUnit,
+} from '@/types/materials.types';
+
+type FieldName = keyof ParsedMaterialForm['fields'];
+
+interface InputProps {
+  ref: RefCallback<TextInput>;
+  value: string;
+  onChangeText: (text: string) => void;
+}
 
 export interface MaterialFormState {
   form: MaterialForm;
   fields: ParsedMaterialForm['fields'];
-  /** True from a failed submit until every field is valid. */
-  hasSubmitErrors: boolean;
   layerIds: ReadonlySet<string>;
-  handleChange: (change: Partial<MaterialForm>) => void;
+  isSubmitted: boolean;
+  getInputProps: (name: FieldName) => InputProps;
+  handleUnitChange: (unit: QuantityUnit) => void;
   handleLayersChange: (layerIds: ReadonlySet<string>) => void;
   handleSave: () => void;
   handleDelete: () => void;
@@ -33,38 +47,60 @@ export function useMaterialForm(existing: Material | null, onDone: () => void): 
   const dispatch = useAppDispatch();
   const { newId, decimalMark } = useServices().device;
   const { project } = useWork();
-  const usesImperial = isImperial(leadingUnit(project, useNotation()));
+  const defaultUnit = isImperial(leadingUnit(project, useNotation())) ? 'ft²' : 'm²';
 
-  const [form, setForm] = useState(() =>
-    existing
-      ? formatMaterialForm(existing, decimalMark)
-      : createEmptyMaterialForm(usesImperial ? 'ft²' : 'm²'),
-  );
-  const [layerIds, setLayerIds] = useState<ReadonlySet<string>>(() => {
-    const initialLayers = project.layers.filter((layer) =>
+  const [initial] = useState(() => {
+    const layers = project.layers.filter((layer) =>
       existing ? layer.materialId === existing.id : layer.materialId === null && isCounted(layer),
     );
-    return new Set(initialLayers.map(({ id }) => id));
+    return {
+      form: existing
+        ? formatMaterialForm(existing, decimalMark)
+        : createEmptyMaterialForm(defaultUnit),
+      layerIds: new Set(layers.map(({ id }) => id)),
+    };
   });
+  const [form, setForm] = useState(initial.form);
+  const [layerIds, setLayerIds] = useState<ReadonlySet<string>>(initial.layerIds);
   const [isSubmitted, setSubmitted] = useState(false);
+  const inputs = useRef<Partial<Record<FieldName, TextInput | null>>>({});
   const { fields, material } = parseMaterialForm(form, decimalMark);
+
+  function handleSave(): void {
+    if (!material) {
+      setSubmitted(true);
+      // Focusing scrolls the field and its error into view.
+      const invalidName = (Object.keys(fields) as FieldName[]).find((name) => !fields[name].ok);
+      if (invalidName) inputs.current[invalidName]?.focus();
+      return;
+    }
+    const isDirty = form !== initial.form || layerIds !== initial.layerIds;
+    if (isDirty) {
+      dispatch(editProject(saveMaterial({ id: existing?.id ?? newId(), ...material }, layerIds)));
+    }
+    onDone();
+  }
+
+  function handleDelete(): void {
+    if (existing) dispatch(editProject(deleteMaterial(existing.id)));
+    onDone();
+  }
 
   return {
     form,
     fields,
     layerIds,
-    hasSubmitErrors: isSubmitted && !material,
-    handleChange: (change) => setForm((current) => ({ ...current, ...change })),
+    isSubmitted,
+    getInputProps: (name) => ({
+      ref(input) {
+        inputs.current[name] = input;
+      },
+      value: form[name],
+      onChangeText: (text) => setForm((current) => ({ ...current, [name]: text })),
+    }),
+    handleUnitChange: (unit) => setForm((current) => ({ ...current, unit })),
     handleLayersChange: setLayerIds,
-    handleSave() {
-      setSubmitted(true);
-      if (!material) return;
-      dispatch(editProject(saveMaterial({ id: existing?.id ?? newId(), ...material }, layerIds)));
-      onDone();
-    },
-    handleDelete() {
-      if (existing) dispatch(editProject(deleteMaterial(existing.id)));
-      onDone();
-    },
+    handleSave,
+    handleDelete,
   };
 }

@@ -130,6 +130,10 @@ describe('the form', () => {
   ] as const)('parses a %s of "%s" as %d', (field, text, expected) => {
     expect(parseForm({ [field]: text }).material?.[field]).toBe(expected);
   });
+
+  test.each(['5 cm', '3 in'])('reopens a depth of %s in that unit', (depth) => {
+    expect(formatMaterialForm(createMaterial({ depth }), '.').depth).toBe(depth);
+  });
 });
 
 describe.each(['.', ','] as const)('with the decimal mark "%s"', (decimalMark) => {
