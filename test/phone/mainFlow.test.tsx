@@ -65,6 +65,16 @@ test('updates the area after a typed segment length', async () => {
   expect(screen.getByTestId('total-area')).toHaveTextContent(/^6 m²/);
 });
 
+test('shows the packs of a material on Results', async () => {
+  await pressButton('Results');
+  await pressButton('Add material');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Turf');
+  fireEvent.changeText(screen.getByLabelText('Pack size'), '0.6');
+  await pressButton('Save');
+
+  expect(screen.getByTestId('results-material')).toHaveTextContent(/4 packs/);
+});
+
 test("warns before the platform's back action discards the trial", async () => {
   await navigateBackNatively();
 
