@@ -41,7 +41,12 @@ export default withRoomyStorage({
   userInterfaceStyle: 'dark',
   backgroundColor: NAVY,
   icon: './src/assets/brand/icon.png',
-  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
+  ios: {
+    bundleIdentifier: APP_ID,
+    supportsTablet: true,
+    // AsyncStorage is excluded from device backups by default, so a restore would lose every project.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+  },
   android: {
     package: APP_ID,
     adaptiveIcon: { foregroundImage: './src/assets/brand/mark.png', backgroundColor: NAVY },
@@ -54,7 +59,9 @@ export default withRoomyStorage({
     'expo-font',
     'expo-localization',
     'expo-web-browser',
-    ['expo-secure-store', { faceIDPermission: false }],
+    // The plugin's Android backup rules exclude databases and files, and so every project. Without
+    // them the token is backed up too, but encrypted with a key that never leaves the device.
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-splash-screen',
       { image: './src/assets/brand/mark.png', imageWidth: 240, backgroundColor: NAVY },
