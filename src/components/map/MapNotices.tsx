@@ -69,7 +69,8 @@ const styles = StyleSheet.create({
     borderRadius: 13,
     backgroundColor: palette.warning,
   },
-  credits: { flexDirection: 'row', flexWrap: 'wrap-reverse', columnGap: 10, rowGap: 1 },
+  // The provider's name offsets the copyright text horizontally, past the left rail.
+  credits: { flexDirection: 'row', alignItems: 'flex-end', gap: 10 },
   credit: {
     overflow: 'hidden',
     paddingHorizontal: 4,
