@@ -56,7 +56,7 @@ test('a grey grid line across a room is ignored', async () => {
 test('a wall with a pale lining is traced on its inner face', async () => {
   const floorboards = Array.from(
     { length: 22 },
-    (_, index) => `M100 ${70 + 12 * index}H500M${110 + 18 * index} 60V340`,
+    (_, index) => `M100 ${70 + 12 * index}H500M${122 + 17 * index} 60V340`,
   );
   const tapAt = await openPlan(
     '<rect x="100" y="60" width="400" height="280" fill="#ecd5b9"/>' +
