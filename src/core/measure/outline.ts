@@ -1,3 +1,4 @@
+import { contactBetween } from '@/core/geometry/contact';
 import { findCrossings, updateCrossings } from '@/core/geometry/crossings';
 import { sampleLayer } from '@/core/geometry/sampling';
 import { outermostWinding } from '@/core/geometry/winding';
@@ -76,6 +77,26 @@ function checkCrossings(space: Space, sampled: Ring, earlier: Checked | undefine
   };
 }
 
+/**
+ * Returns the position of a crossing. Great circles are slightly curved in the ring's chart, so on
+ * a map the two edges are intersected again in a chart that is centred on the first estimate.
+ */
+function locateCrossing(space: Space, { ring, chart }: Checked, crossing: Crossing): Position {
+  const estimate = chart.fromPlane(crossing.at);
+  if (space === PIXEL_SPACE) return estimate;
+  const localChart = space.chartAround(estimate);
+  const projectVertex = (index: number): Point =>
+    localChart.toPlane(ring.points[index % ring.points.length]);
+  const [first, second] = crossing.edges;
+  const contact = contactBetween(
+    projectVertex(first),
+    projectVertex(first + 1),
+    projectVertex(second),
+    projectVertex(second + 1),
+  );
+  return contact ? localChart.fromPlane(contact.at) : estimate;
+}
+
 function regionInside(
   space: Space,
   { ring, flat, crossings }: Checked,
@@ -97,7 +118,8 @@ function measureOutline(surface: Surface, layer: Layer, earlier: Outline | undef
   }
 
   const checked = checkCrossings(space, sampled, earlier?.checked);
-  const crossings = checked.crossings?.map(({ at }) => checked.chart.fromPlane(at)) ?? [];
+  const crossings =
+    checked.crossings?.map((crossing) => locateCrossing(space, checked, crossing)) ?? [];
   const region = regionInside(space, checked, crossings);
   if (region && earlier?.region) linkPreviousVersion(space, region, earlier.region);
   return {

@@ -67,7 +67,12 @@ function boxOf(points: readonly LatLng[], sumOfShares: number): Box {
 }
 
 function discAround({ minX, minY, maxX, maxY }: Box, inside: LatLng): Disc {
-  if (maxX - minX > 180) return { center: oddPlaceNear(inside), radius: Infinity };
+  if (maxX - minX > 180) {
+    // The offset is small for a small shape, and irrational so that no vertex is at the antipode.
+    const offset = Math.min(1, Math.max(1e-4, maxY - minY)) * Math.SQRT1_2;
+    const lat = inside.lat > 0 ? inside.lat - offset : inside.lat + offset;
+    return { center: { lat, lng: inside.lng + offset }, radius: Infinity };
+  }
   const center = { lat: (minY + maxY) / 2, lng: (minX + maxX) / 2 };
   const radius = Math.max(
     haversine(center, { lat: minY, lng: minX }),

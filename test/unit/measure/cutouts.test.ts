@@ -113,6 +113,13 @@ describe('on a map', () => {
     expectClose(net, gross / 2, { relative: 1e-7 });
   });
 
+  test('a cut along the antimeridian halves a field that spans it', () => {
+    const field = layerOf(createQuadrangle(-16.801, 179.999, -16.8, -179.999));
+    const eastHalf = createCutout(createQuadrangle(-16.802, 180, -16.799, -179.998));
+    const { gross, net } = measureFirstLayer(mapProject([field, eastHalf]));
+    expectClose(net, gross / 2, { relative: 1e-8 });
+  });
+
   test('clipping follows great circles, which lie north of the parallels through their ends', () => {
     const colorado = layerOf(createQuadrangle(37, -109, 41, -102));
     const outside = createQuadrangle(37.01, -105.6, 37.03, -105.4);

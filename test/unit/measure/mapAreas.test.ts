@@ -107,6 +107,14 @@ describe.each([10, 179.9995])('a bow-tie at longitude %d', (west) => {
   });
 });
 
+test('a crossing lies on the great circles of its edges, not on their straight lines', () => {
+  const toRadians = (degrees: number) => (degrees * Math.PI) / 180;
+  const meanTangent = (Math.tan(toRadians(60)) + Math.tan(toRadians(60.005))) / 2;
+  const expectedLatitude = Math.atan(meanTangent / Math.cos(toRadians(0.005)));
+  const { crossings } = measurePolygon(places([60, 0], [60.005, 0.01], [60, 0.01], [60.005, 0]));
+  expectClose(toRadians((crossings[0] as LatLng).lat), expectedLatitude, { relative: 1e-12 });
+});
+
 test('an edge that doubles back along a meridian is a crossing', () => {
   const ring = places([51, 1], [51.0002, 1], [51.0001, 1], [51.0001, 1.0001]);
   expect(measurePolygon(ring).crossesItself).toBe(true);

@@ -49,7 +49,7 @@ const createMapCase = (name: string, lng: number) => ({
   toPositions: (ring: Point[]) => placeOnMap(ring, { lat: 47, lng }, 1),
   createProject: mapProject,
   // Overlaps thinner than the snap tolerance are ignored, and that tolerance is wider on a map.
-  tolerance: { relative: 1e-4, absolute: 0.05 },
+  tolerance: { relative: 1e-6, absolute: 0.02 },
 });
 
 describe.each([
