@@ -2,7 +2,7 @@ import { focusedLayer } from '@/core/drawing/workpiece';
 import { measureLayer, measureProject } from '@/core/measure/measureProject';
 import { surfaceOf } from '@/core/surfaces/surfaceOf';
 import type { Workpiece } from '@/types/editing.types';
-import type { Figure } from '@/types/figures.types';
+import type { Figure, ProjectFigures } from '@/types/figures.types';
 import type { Notation } from '@/types/units.types';
 
 import {
@@ -24,14 +24,21 @@ export function formatPanelFigures(work: Workpiece, notation: Notation): Figure[
   ];
 }
 
+/** Returns false if the covered area is indistinguishable from the total at display precision. */
+function formatCovers({ covers, total }: ProjectFigures, notation: Notation): Figure | false {
+  if (covers === null) return false;
+  const figure = areaFigure('Covers', covers, notation);
+  const totalValues = areaFigure('Total', total, notation).values;
+  return figure.values.every((value, index) => value !== totalValues[index]) && figure;
+}
+
 /** Returns the "Gross" and "Covers" lines, each only if it differs from the net figure. */
 export function formatPanelNotes(work: Workpiece, notation: Notation): string[] {
   if (!surfaceOf(work.project).hasScale) return [];
   const { net, gross } = measureLayer(work.project, focusedLayer(work));
-  const { covers } = measureProject(work.project);
   return [
     net < gross && areaFigure('Gross', gross, notation),
-    covers !== null && areaFigure('Covers', covers, notation),
+    formatCovers(measureProject(work.project), notation),
   ]
     .filter((figure) => figure !== false)
     .map(inOneLine);

@@ -33,6 +33,7 @@ test.each([
   ['a plain layer', [room], []],
   ['a layer with a cut-out', [room, cutout], ['Gross 6 m² · 64.58 ft²']],
   ['overlapping layers', [room, layerOf(rectangle(200, 0, 400, 200))], ['Covers 8 m² · 86.11 ft²']],
+  ['an overlap too small to display', [room, layerOf(rectangle(299.99, 0, 400, 200))], []],
   ['a bow-tie', [bowTie], ['Covers 2 m² · 21.53 ft²']],
 ])('the notes for %s', (_, layers, expected) => {
   expect(formatPanelNotes(focusFirstLayer(layers), NOTATION)).toEqual(expected);
