@@ -4,8 +4,8 @@ import type { Workpiece } from '@/types/editing.types';
 
 import { useSignalPart } from './useSignal';
 
-/** The drawing as it is under the finger. It changes on every frame of a drag. */
+/** Returns the latest measured draft during a touch, and the committed project otherwise. */
 export function useLiveWork(): Workpiece {
   const committed = useWork();
-  return useSignalPart(useCanvas().draft, (draft) => draft?.work) ?? committed;
+  return useSignalPart(useCanvas().measuredDraft, (draft) => draft?.work) ?? committed;
 }

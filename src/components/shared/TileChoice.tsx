@@ -44,7 +44,7 @@ export function TileChoice<Option>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   flow: {},
-  row: { flex: 1, paddingHorizontal: 0 },
+  row: { flex: 1, paddingHorizontal: 3 },
   fourColumns: { flexGrow: 1, flexBasis: '22%', paddingHorizontal: 0 },
   fives: { flexGrow: 1, flexBasis: '17%', paddingHorizontal: 0 },
 });

@@ -1,6 +1,7 @@
 import { useEffect, useMemo } from 'react';
 
 import type { CanvasSession } from '@/contexts/CanvasContext';
+import { measureProject } from '@/core/measure/measureProject';
 import { createSignal } from '@/core/signal';
 import { cameraFitting, mapViewOf } from '@/core/stage/projectView';
 import { useProjectView } from '@/hooks/stage/useProjectView';
@@ -8,6 +9,8 @@ import { useAppStore } from '@/hooks/useAppStore';
 import { selectOpenProject } from '@/store/editor/editorSelectors';
 import { mapViewMoved } from '@/store/editor/editorSlice';
 import type { Draft } from '@/types/editing.types';
+
+import { throttleByCost } from './throttleByCost';
 
 const REMEMBER_VIEW_AFTER_MS = 250;
 
@@ -31,16 +34,17 @@ export function useCanvasSession(): CanvasSession {
     };
   }, [store, view]);
 
-  return useMemo(
-    () => ({
+  return useMemo(() => {
+    const draft = createSignal<Draft | null>(null);
+    return {
       view,
-      draft: createSignal<Draft | null>(null),
+      draft,
+      measuredDraft: throttleByCost(draft, ({ work }) => measureProject(work.project)),
       fitToScreen() {
         const project = selectOpenProject(store.getState());
         const camera = project && cameraFitting(project, view.live.get().size);
         if (camera) view.jumpTo(camera);
       },
-    }),
-    [store, view],
-  );
+    };
+  }, [store, view]);
 }
