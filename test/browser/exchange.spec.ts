@@ -48,6 +48,24 @@ test('typed corners begin a map project, as one undo step', async ({ person, pag
   await expect(person.button('Undo')).toBeDisabled();
 });
 
+test('import works after the connection drops', async ({ person, page, context }) => {
+  await page.waitForLoadState('networkidle');
+  await context.setOffline(true);
+  await person.press('Start trial', 'Map', 'Import');
+  await person.pick('Choose file', upload('field.csv', Buffer.from(FIELD.join('\n'))));
+  await person.press('Add to map');
+  await expect(page.getByTestId('total-area')).toContainText('8,743 m²');
+});
+
+test('Cancel asks before it discards typed corners', async ({ person, page }) => {
+  await person.press('Start trial', 'Map', 'Import');
+  await person.type('Corners', FIELD[0]);
+  await person.press('Cancel', 'Keep');
+  await expect(page.getByRole('textbox', { name: 'Corners' })).toHaveValue(FIELD[0]);
+  await person.press('Cancel', 'Discard');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
 test('a table from Windows is questioned, previewed and shown', async ({ person, page }) => {
   await startMapTrial(person, '51.5, -0.12');
   await person.press('More', 'Import');

@@ -1,4 +1,5 @@
 import React from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { BackupRow } from '@/components/backup/BackupRow';
 import { Dialog } from '@/components/shared/Dialog';
@@ -9,7 +10,9 @@ import { Progress } from '@/components/shared/Progress';
 import { useWork } from '@/contexts/WorkContext';
 import { EXPORT_FORMATS, type Extension } from '@/core/exchange/exportFormats';
 import { surfaceOf } from '@/core/surfaces/surfaceOf';
-import { useExport } from '@/hooks/exchange/useExport';
+import { useExport, type ExportStatus } from '@/hooks/exchange/useExport';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { metrics } from '@/theme';
 
 const ICONS: Record<Extension, IconName> = {
   pdf: 'picture-as-pdf',
@@ -21,10 +24,40 @@ const ICONS: Record<Extension, IconName> = {
   kml: 'public',
 };
 
+interface FormatRowProps {
+  extension: Extension;
+  status: ExportStatus | null;
+  onExport: (extension: Extension) => void;
+}
+
+const FormatRow: React.FC<FormatRowProps> = ({ extension, status, onExport }) => {
+  const { label, detail } = EXPORT_FORMATS[extension];
+  const rowStatus = status?.extension === extension ? status : null;
+  if (rowStatus?.state === 'working') return <Progress label={`Making the ${label}…`} />;
+  return (
+    <>
+      <MenuRow
+        label={label}
+        detail={rowStatus?.state === 'made' ? `Made ${rowStatus.fileName}` : detail}
+        icon={rowStatus?.state === 'made' ? 'check' : ICONS[extension]}
+        disabled={status?.state === 'working'}
+        onPress={() => onExport(extension)}
+      />
+      {rowStatus?.state === 'failed' && (
+        <Notice
+          title={`Couldn't export the ${label}`}
+          detail="Check that there is free space, then try again."
+        />
+      )}
+    </>
+  );
+};
+
 export const ExportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => {
   const { project } = useWork();
   const { status, handleExport } = useExport();
-  const offered = (Object.keys(EXPORT_FORMATS) as Extension[]).filter(
+  const cellStyle = [styles.cell, useIsLandscape() && styles.halfCell];
+  const extensions = (Object.keys(EXPORT_FORMATS) as Extension[]).filter(
     (extension) => project.source === 'map' || !EXPORT_FORMATS[extension].needsMap,
   );
 
@@ -33,30 +66,22 @@ export const ExportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => 
       {!surfaceOf(project).hasScale && (
         <Notice title="No scale is set" detail="CSV, SVG and DXF will be in pixels." />
       )}
-      {offered.map((extension) => {
-        const { label, detail } = EXPORT_FORMATS[extension];
-        const own = status?.extension === extension ? status : null;
-        return own?.state === 'working' ? (
-          <Progress key={extension} label={`Making the ${label}…`} />
-        ) : (
-          <React.Fragment key={extension}>
-            <MenuRow
-              label={label}
-              detail={own?.state === 'made' ? `Made ${own.fileName}` : detail}
-              icon={own?.state === 'made' ? 'check' : ICONS[extension]}
-              disabled={status?.state === 'working'}
-              onPress={() => handleExport(extension)}
-            />
-            {own?.state === 'failed' && (
-              <Notice
-                title={`Couldn't export the ${label}`}
-                detail="Check that there is free space, then try again."
-              />
-            )}
-          </React.Fragment>
-        );
-      })}
-      <BackupRow scope="open" />
+      <View style={styles.grid}>
+        {extensions.map((extension) => (
+          <View key={extension} style={cellStyle}>
+            <FormatRow extension={extension} status={status} onExport={handleExport} />
+          </View>
+        ))}
+        <View style={cellStyle}>
+          <BackupRow scope="open" />
+        </View>
+      </View>
     </Dialog>
   );
 };
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: metrics.gap },
+  cell: { width: '100%', gap: metrics.gap },
+  halfCell: { width: '50%' },
+});

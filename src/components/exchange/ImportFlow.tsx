@@ -26,12 +26,28 @@ export const ImportFlow: React.FC<ImportFlowProps> = ({
   onClose,
 }) => {
   const [text, setText] = useState('');
+  const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
   const { step, handleReadText, handlePickFile, handleBack } = useBoundaryImport(existing);
 
   const handleAdd = (layers: Layer[]): void => {
     onClose();
     onImport(layers);
   };
+
+  const handleCancel = (): void => (text.trim() ? setConfirmingDiscard(true) : onClose());
+
+  if (isConfirmingDiscard) {
+    return (
+      <Dialog
+        title="Discard these corners?"
+        actions={[{ label: 'Discard', onPress: onClose }]}
+        closeLabel="Keep"
+        onClose={() => setConfirmingDiscard(false)}
+      >
+        <AppText>They have not been added to the map.</AppText>
+      </Dialog>
+    );
+  }
 
   const actions = [];
   if (step.kind === 'choosing') {
@@ -46,7 +62,7 @@ export const ImportFlow: React.FC<ImportFlowProps> = ({
       title="Import"
       actions={actions}
       closeLabel={canGoBack ? 'Back' : 'Cancel'}
-      onClose={canGoBack ? handleBack : onClose}
+      onClose={canGoBack ? handleBack : handleCancel}
     >
       {step.kind === 'choosing' && (
         <ImportSources {...step} text={text} onChangeText={setText} onPickFile={handlePickFile} />

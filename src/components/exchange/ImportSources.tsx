@@ -1,10 +1,11 @@
 import React from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
 import { Notice } from '@/components/shared/Notice';
 import { TextField } from '@/components/shared/TextField';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { metrics } from '@/theme';
 
 interface ImportSourcesProps {
@@ -21,25 +22,42 @@ export const ImportSources: React.FC<ImportSourcesProps> = ({
   fileError,
   onChangeText,
   onPickFile,
-}) => (
-  <>
-    <AppText variant="secondary">Bring in a GeoJSON, KML, KMZ, GPX or CSV file.</AppText>
-    <ActionButton label="Choose file" look="outlined" icon="file-open" onPress={onPickFile} />
-    {fileError !== undefined && <Notice title="This file can't be used" detail={fileError} />}
-    <TextField
-      label="Corners"
-      note="Or paste or type them, one to a line, latitude first: 51.5, -0.12"
-      value={text}
-      error={typedError}
-      multiline
-      autoCapitalize="none"
-      keyboardType="numbers-and-punctuation"
-      onChangeText={onChangeText}
-      style={styles.corners}
-    />
-  </>
-);
+}) => {
+  const isLandscape = useIsLandscape();
+  return (
+    <>
+      <View style={[styles.fileSection, isLandscape && styles.row]}>
+        <AppText variant="secondary" style={isLandscape && styles.column}>
+          Bring in a GeoJSON, KML, KMZ, GPX or CSV file.
+        </AppText>
+        <ActionButton
+          label="Choose file"
+          look="outlined"
+          icon="file-open"
+          onPress={onPickFile}
+          style={isLandscape && styles.column}
+        />
+      </View>
+      {fileError !== undefined && <Notice title="This file can't be used" detail={fileError} />}
+      <TextField
+        label="Corners"
+        note="Or paste or type them, one to a line, latitude first: 51.5, -0.12"
+        value={text}
+        error={typedError}
+        multiline
+        autoCapitalize="none"
+        keyboardType="numbers-and-punctuation"
+        onChangeText={onChangeText}
+        style={[styles.corners, isLandscape && styles.shortCorners]}
+      />
+    </>
+  );
+};
 
 const styles = StyleSheet.create({
+  fileSection: { gap: metrics.gap },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1 },
   corners: { height: 124, paddingVertical: metrics.gap, verticalAlign: 'top' },
+  shortCorners: { height: 84 },
 });

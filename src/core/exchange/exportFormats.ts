@@ -15,13 +15,13 @@ interface ExportFormat {
 const FORMATS = {
   pdf: {
     label: 'PDF report',
-    detail: 'Drawing, totals and materials',
+    detail: 'Drawing and figures',
     mimeType: 'application/pdf',
     loadWriter: async () => (await import('./writing/writePdf')).writePdf,
   },
   csv: {
     label: 'CSV',
-    detail: 'Every figure, for spreadsheets',
+    detail: 'For spreadsheets',
     mimeType: 'text/csv',
     loadWriter: async () => (await import('./textFormats')).writeCsv,
   },
@@ -45,7 +45,7 @@ const FORMATS = {
   },
   geojson: {
     label: 'GeoJSON',
-    detail: 'For GIS and farm software',
+    detail: 'For GIS and farm apps',
     mimeType: 'application/geo+json',
     needsMap: true,
     loadWriter: async () => (await import('./textFormats')).writeGeoJson,

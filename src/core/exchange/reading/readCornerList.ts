@@ -60,7 +60,10 @@ async function resolveAxisOrder(list: CornerRows, isTyped: boolean, ask: Ask): P
   // The field for typed corners says that the latitude comes first.
   const isClear = isTyped ? options[0].answer === 'lat' : options.length === 1;
   if (isClear && !list.isOrderDisputed && !hasImplausibleSpan(open)) return options[0].answer;
-  return ask({ text: 'Ambit reads these numbers as degrees. Which comes first?', options });
+  return ask({
+    text: 'Ambit reads these numbers as degrees, not metres or feet. Which comes first?',
+    options,
+  });
 }
 
 function cornerOf({ line, pair }: CornerRow, order: Axis): LatLng {

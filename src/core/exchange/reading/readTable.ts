@@ -131,7 +131,7 @@ function readDataRows(header: Header, rows: readonly TextRow[], delimiter: strin
     const hasFigures = columns.some((column) => /[\d#]/.test(cells[column] ?? ''));
     const isNote = isSummary(cells) || !hasFigures || text === header.cells.join(delimiter);
     if (!isNote) throw createLineRefusal(line, text);
-    table.notes.push({ line, text });
+    table.notes.push({ line, text: cells.filter(Boolean).join(delimiter) });
   }
   return table;
 }
