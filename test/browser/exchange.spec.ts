@@ -60,7 +60,9 @@ test('import works after the connection drops', async ({ person, page, context }
 test('Cancel asks before it discards typed corners', async ({ person, page }) => {
   await person.press('Start trial', 'Map', 'Import');
   await person.type('Corners', FIELD[0]);
-  await person.press('Cancel', 'Keep');
+  await person.press('Cancel');
+  await expect(page.getByRole('dialog')).toContainText('Discard these corners?');
+  await person.press('Cancel');
   await expect(page.getByRole('textbox', { name: 'Corners' })).toHaveValue(FIELD[0]);
   await person.press('Cancel', 'Discard');
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -1,5 +1,6 @@
 import React, { useState } from 'react';
 
+import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { AppText } from '@/components/shared/AppText';
 import { Dialog } from '@/components/shared/Dialog';
 import { MenuRow } from '@/components/shared/MenuRow';
@@ -38,14 +39,13 @@ export const ImportFlow: React.FC<ImportFlowProps> = ({
 
   if (isConfirmingDiscard) {
     return (
-      <Dialog
+      <ConfirmDialog
         title="Discard these corners?"
-        actions={[{ label: 'Discard', onPress: onClose }]}
-        closeLabel="Keep"
+        message="They have not been added to the map."
+        confirmLabel="Discard"
+        onConfirm={onClose}
         onClose={() => setConfirmingDiscard(false)}
-      >
-        <AppText>They have not been added to the map.</AppText>
-      </Dialog>
+      />
     );
   }
 
