@@ -128,6 +128,15 @@ test('"Covers" appears for overlapping layers, not for a shared wall', async ({ 
   await expect(page.getByText(/^Covers 5 m²/)).toBeVisible();
 });
 
+test('a cut-out is drawn hatched', async ({ person, page }) => {
+  await startTrial(person);
+  await drawRectangle(person, [100, 100, 300, 200]);
+  await person.press('Edit Layer 1');
+  await toggleCheckbox(person, 'Cut out');
+  await person.press('Save');
+  await expect(page.locator('path[fill^="url("]').first()).toBeVisible();
+});
+
 test('the lawn job: five cut-outs leave 5,800 ft², or 14 packs', async ({ person, page }) => {
   // The plan has 3 px per foot, and its origin is at (130, 80).
   const toPixels = (boundsInFeet: number[]) =>
