@@ -1,4 +1,4 @@
-import React, { useCallback, useRef, useState } from 'react';
+import React, { useCallback, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
@@ -19,7 +19,6 @@ export const SwipeToDelete: React.FC<React.PropsWithChildren<{ onDelete: () => v
 }) => {
   const { claimSideSwipes } = useServices().device;
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const [isSwiping, setIsSwiping] = useState(false);
 
   const attachRow = useCallback(
     (view: View | null) => {
@@ -38,12 +37,10 @@ export const SwipeToDelete: React.FC<React.PropsWithChildren<{ onDelete: () => v
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderDeleteAction}
-      onSwipeableOpenStartDrag={() => setIsSwiping(true)}
       onSwipeableWillOpen={handleSwipe}
-      onSwipeableWillClose={() => setIsSwiping(false)}
       containerStyle={styles.container}
     >
-      <View ref={attachRow} style={[styles.row, isSwiping && styles.swiping]}>
+      <View ref={attachRow} style={styles.row}>
         {children}
       </View>
     </Swipeable>
@@ -54,8 +51,6 @@ const styles = StyleSheet.create({
   container: { borderRadius: metrics.radius },
   // Opaque, because cards are translucent and the delete action is rendered behind them.
   row: { backgroundColor: palette.navy },
-  // The row follows the pointer, so releasing it would otherwise count as a press.
-  swiping: { pointerEvents: 'none' },
   deleteAction: {
     width: 88,
     alignItems: 'center',
