@@ -60,7 +60,8 @@ test('a swipe with a mouse asks to delete, and does not open the project', async
     force: true,
   });
   await person.button('Cancel').click();
-  await expect(person.button('New project')).toBeVisible();
+  await person.button('More for Untitled').click();
+  await expect(person.button('Rename')).toBeVisible();
 });
 
 test('a project still opens after a swipe to the right', async ({ person, page }) => {
@@ -92,6 +93,29 @@ test('projects are renamed, duplicated, searched and deleted from the list', asy
   await expect(projectCards(person)).toHaveText([/Küche copy/]);
   await projectCards(person).tap();
   expect((await shownPicture(page)).width).toBe(TRIAL_PX);
+});
+
+test('a library of 40 projects is listed after a reload', async ({ person, page }) => {
+  await page.evaluate(async () => {
+    const database = await new Promise<IDBDatabase>((resolve) => {
+      const request = indexedDB.open('ambit');
+      request.onsuccess = () => resolve(request.result);
+    });
+    const transaction = database.transaction('values', 'readwrite');
+    const store = transaction.objectStore('values');
+    const request = store.openCursor(IDBKeyRange.lowerBound('ambit:project:'));
+    request.onsuccess = () => {
+      const { key, value: manifest } = request.result!;
+      for (let index = 1; index < 40; index++) {
+        store.put(manifest.replace('Untitled', `Plot ${index}`), `${key}-${index}`);
+      }
+    };
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+  });
+  await page.reload();
+  await person.type('Search by name', 'plot 27');
+  await expect(projectCards(person)).toHaveText([/Plot 27/]);
+  await expect(page.getByText(/Couldn't read/)).toBeHidden();
 });
 
 test('a backup brings a deleted project back, and a damaged one changes nothing', async ({

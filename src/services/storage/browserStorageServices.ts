@@ -1,4 +1,11 @@
-import { createStore, delMany, getMany, promisifyRequest, setMany } from 'idb-keyval';
+import {
+  createStore,
+  delMany,
+  getMany,
+  promisifyRequest,
+  setMany,
+  type UseStore,
+} from 'idb-keyval';
 
 import { MANIFESTS } from '@/core/storage/keys';
 import type { BaseServices } from '@/types/services.types';
@@ -6,14 +13,34 @@ import type { KeyValueStore, StorageServices } from '@/types/storage.types';
 
 import { onForegroundChange } from './appForeground';
 
+/** Only a listing reads this many keys at once, and its keys are adjacent. */
+const RANGE_READ_MIN_KEYS = 32;
+
+/** Reads from the lowest to the highest of `keys` in two requests, instead of one per key. */
+function readKeyRange(keys: string[], withStore: UseStore): Promise<(string | undefined)[]> {
+  const sortedKeys = [...keys].sort();
+  const range = IDBKeyRange.bound(sortedKeys[0], sortedKeys.at(-1));
+  return withStore('readonly', async (store) => {
+    const [storedKeys, values] = await Promise.all([
+      promisifyRequest(store.getAllKeys(range)),
+      promisifyRequest<string[]>(store.getAll(range)),
+    ]);
+    const valuesByKey = new Map(storedKeys.map((key, index) => [key, values[index]]));
+    return keys.map((key) => valuesByKey.get(key));
+  });
+}
+
 function createIndexedStore(): KeyValueStore {
   const values = createStore('ambit', 'values');
   let hasAskedToPersist = false;
   return {
-    read: async (keys) => (await getMany<string>(keys, values)).map((value) => value ?? null),
+    async read(keys) {
+      const readValues = keys.length < RANGE_READ_MIN_KEYS ? getMany<string> : readKeyRange;
+      return (await readValues(keys, values)).map((value) => value ?? null);
+    },
     async write(entries) {
       await setMany(entries, values);
-      // Firefox puts this to the user, so it waits until there is a project to keep.
+      // Firefox prompts the user for `persist()`, so it is deferred until a project is saved.
       if (hasAskedToPersist || !entries.some(([key]) => key.startsWith(MANIFESTS))) return;
       hasAskedToPersist = true;
       void navigator.storage.persist();
