@@ -12,6 +12,8 @@ export interface CanvasSession {
   measuredDraft: Signal<Draft | null>;
   /** Brings the whole picture into view or, on a map, every shape. */
   fitToScreen(): void;
+  /** Moves the camera to the focused layer if that is off screen or too small to see. */
+  revealFocusedLayer(): void;
 }
 
 export const CanvasContext = createContext<CanvasSession | null>(null);

@@ -1,12 +1,14 @@
 import { useEffect, useMemo } from 'react';
 
 import type { CanvasSession } from '@/contexts/CanvasContext';
+import { focusedLayer } from '@/core/drawing/workpiece';
 import { measureProject } from '@/core/measure/measureProject';
 import { createSignal } from '@/core/signal';
 import { cameraFitting, mapViewOf } from '@/core/stage/projectView';
+import { getCameraRevealingLayer } from '@/core/stage/revealLayer';
 import { useProjectView } from '@/hooks/stage/useProjectView';
 import { useAppStore } from '@/hooks/useAppStore';
-import { selectOpenProject } from '@/store/editor/editorSelectors';
+import { selectOpenProject, selectWorkpiece } from '@/store/editor/editorSelectors';
 import { mapViewMoved } from '@/store/editor/editorSlice';
 import type { Draft } from '@/types/editing.types';
 
@@ -43,6 +45,11 @@ export function useCanvasSession(): CanvasSession {
       fitToScreen() {
         const project = selectOpenProject(store.getState());
         const camera = project && cameraFitting(project, view.live.get().size);
+        if (camera) view.jumpTo(camera);
+      },
+      revealFocusedLayer() {
+        const work = selectWorkpiece(store.getState());
+        const camera = work && getCameraRevealingLayer(focusedLayer(work), view.live.get());
         if (camera) view.jumpTo(camera);
       },
     };

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 
+import { useCanvas } from '@/contexts/CanvasContext';
 import {
   addLayer,
   allowsNextLayer,
@@ -18,7 +19,7 @@ import { toolChosen } from '@/store/editor/editorSlice';
 
 export interface LayerActions {
   handleAdd: () => void;
-  handleTurnTo: (id: string) => void;
+  handleSelect: (id: string) => void;
   handleRestyle: (id: string, traits: Partial<LayerTraits>) => void;
   handleDuplicate: (id: string) => void;
   handleDelete: (id: string) => void;
@@ -26,6 +27,7 @@ export interface LayerActions {
 
 export function useLayerActions(): LayerActions {
   const { dispatch, getState } = useAppStore();
+  const { revealFocusedLayer } = useCanvas();
   return useMemo(
     () => ({
       handleAdd() {
@@ -36,7 +38,10 @@ export function useLayerActions(): LayerActions {
         if (selectTool(getState()) === 'select') dispatch(toolChosen('line'));
         dispatch(editProject(addLayer));
       },
-      handleTurnTo: (id) => dispatch(editProject(turnToLayer(id))),
+      handleSelect(id) {
+        dispatch(editProject(turnToLayer(id)));
+        revealFocusedLayer();
+      },
       handleRestyle: (id, traits) => dispatch(editProject(restyleLayer(id, traits))),
       handleDuplicate(id) {
         dispatch(toolChosen('select'));
@@ -44,6 +49,6 @@ export function useLayerActions(): LayerActions {
       },
       handleDelete: (id) => dispatch(editProject(deleteLayer(id))),
     }),
-    [dispatch, getState],
+    [dispatch, getState, revealFocusedLayer],
   );
 }

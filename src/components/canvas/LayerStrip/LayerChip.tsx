@@ -32,6 +32,12 @@ export const LayerChip = React.memo<LayerChipProps>(function LayerChip({
 }) {
   const width = CHIP_PITCH.across + (isFocused ? CHIP_PITCH.focusedExtra : 0) - GAP;
   const words = { numberOfLines: 1, maxFontSizeMultiplier: 1.2 };
+
+  const handlePress = (): void => {
+    actions.handleSelect(id);
+    if (isFocused) onEditing(true);
+  };
+
   return (
     <View
       testID="layer-chip"
@@ -44,7 +50,7 @@ export const LayerChip = React.memo<LayerChipProps>(function LayerChip({
       <Touchable
         label={`${isFocused ? 'Edit' : 'Select'} ${name}`}
         accessibilityHint={figure}
-        onPress={() => (isFocused ? onEditing(true) : actions.handleTurnTo(id))}
+        onPress={handlePress}
         style={styles.face}
       >
         <View style={[isFocused ? styles.pencil : styles.swatch, { backgroundColor: color }]}>
