@@ -55,6 +55,7 @@ export const shapeStyle = {
   lineWidth: 3,
   fillOpacity: 0.25,
   vertexRadius: 6,
+  smallVertexRadius: 2,
   vertexRing: 2,
 } as const;
 

@@ -8,7 +8,7 @@ import { outlineOf } from '@/core/measure/outline';
 import { fillRing } from '@/core/measure/regions';
 import { remember } from '@/core/measure/remember';
 import { SPHERE_SPACE } from '@/core/measure/sphereSpace';
-import { DOT_SPACING } from '@/core/stage/outlineRuns';
+import { MIN_MARKER_SPACING } from '@/core/stage/outlineRuns';
 import type { Layer } from '@/types/drawing.types';
 import type { LatLng, Surface } from '@/types/geometry.types';
 
@@ -50,24 +50,30 @@ function describeOutline(surface: Surface, layer: Layer): Feature[] {
 export const outlineFeatures = (surface: Surface, layer: Layer): Feature[] =>
   remember(described, layer, () => describeOutline(surface, layer));
 
-/** A layer's vertices, grouped by the zoom from which each has room for its dot. */
-export function vertexFeatures(surface: Surface, layer: Layer): Feature<MultiPoint>[] {
+/** Returns `layer`'s vertices, grouped by the lowest zoom that shows each size of marker. */
+export function createVertexFeatures(surface: Surface, layer: Layer): Feature<MultiPoint>[] {
   const points = layer.vertices.map(surface.toPlane);
-  const spans = layer.segments.map((_, at) =>
-    distanceBetween(points[at], points[(at + 1) % points.length]),
+  const lengths = layer.segments.map((_, index) =>
+    distanceBetween(points[index], points[(index + 1) % points.length]),
   );
   const groups = new Map<number, Position[]>();
-  (layer.vertices as LatLng[]).forEach(({ lat, lng }, at) => {
-    const before = spans[(at + points.length - 1) % points.length];
-    const room = Math.max(before ?? 0, spans[at] ?? 0, Number.EPSILON);
-    const fromZoom = Math.round(Math.log2(DOT_SPACING / room));
-    const group = groups.get(fromZoom) ?? [];
-    groups.set(fromZoom, group);
+  (layer.vertices as LatLng[]).forEach(({ lat, lng }, index) => {
+    const previousLength = lengths[(index + points.length - 1) % points.length];
+    const spacing = Math.max(previousLength ?? 0, lengths[index] ?? 0, Number.EPSILON);
+    const largeMarkerZoom = Math.round(Math.log2(MIN_MARKER_SPACING.large / spacing));
+    const group = groups.get(largeMarkerZoom) ?? [];
+    groups.set(largeMarkerZoom, group);
     group.push([lng, lat]);
   });
-  return [...groups].map(([fromZoom, coordinates]) => ({
+  const zoomOffset = Math.log2(MIN_MARKER_SPACING.small / MIN_MARKER_SPACING.large);
+  return [...groups].map(([largeMarkerZoom, coordinates]) => ({
     type: 'Feature',
-    properties: { color: layer.color, look: 'dot', fromZoom },
+    properties: {
+      color: layer.color,
+      look: 'dot',
+      largeMarkerZoom,
+      smallMarkerZoom: largeMarkerZoom + zoomOffset,
+    },
     geometry: { type: 'MultiPoint', coordinates },
   }));
 }

@@ -34,15 +34,24 @@ export const outlineLayers = (source: string): SceneLayer[] => [
   },
 ];
 
-export const vertexLayer = (source: string): SceneLayer => ({
-  id: `${source}-vertices`,
-  source,
-  type: 'circle',
-  filter: ['all', ['==', ['get', 'look'], 'dot'], ['<=', ['get', 'fromZoom'], ['zoom']]],
-  paint: {
-    'circle-color': ['get', 'color'],
-    'circle-radius': shapeStyle.vertexRadius,
-    'circle-stroke-color': palette.white,
-    'circle-stroke-width': shapeStyle.vertexRing,
+export const createVertexLayers = (source: string): SceneLayer[] => [
+  {
+    id: `${source}-small-vertices`,
+    source,
+    type: 'circle',
+    filter: ['all', ['==', ['get', 'look'], 'dot'], ['<=', ['get', 'smallMarkerZoom'], ['zoom']]],
+    paint: { 'circle-color': palette.white, 'circle-radius': shapeStyle.smallVertexRadius },
   },
-});
+  {
+    id: `${source}-vertices`,
+    source,
+    type: 'circle',
+    filter: ['all', ['==', ['get', 'look'], 'dot'], ['<=', ['get', 'largeMarkerZoom'], ['zoom']]],
+    paint: {
+      'circle-color': ['get', 'color'],
+      'circle-radius': shapeStyle.vertexRadius,
+      'circle-stroke-color': palette.white,
+      'circle-stroke-width': shapeStyle.vertexRing,
+    },
+  },
+];

@@ -3,8 +3,8 @@ import type { Layer } from '@/types/drawing.types';
 import type { Surface } from '@/types/geometry.types';
 
 import { fineSource } from './baseStyle';
-import { outlineFeatures, vertexFeatures } from './layerFeatures';
-import { outlineLayers, vertexLayer } from './shapeLayers';
+import { outlineFeatures, createVertexFeatures } from './layerFeatures';
+import { createVertexLayers, outlineLayers } from './shapeLayers';
 
 /** A change resends one batch, and each batch costs a little on every frame. */
 const VERTICES_PER_BATCH = 20_000;
@@ -38,10 +38,10 @@ const focusedPart = (id: string, surface: Surface, layers: Layer[]): ScenePart =
   source: fineSource(
     layers.flatMap((layer) => [
       ...outlineFeatures(surface, layer),
-      ...vertexFeatures(surface, layer),
+      ...createVertexFeatures(surface, layer),
     ]),
   ),
-  layers: [...outlineLayers(id), vertexLayer(id)],
+  layers: [...outlineLayers(id), ...createVertexLayers(id)],
 });
 
 export interface ShapesOnMap {

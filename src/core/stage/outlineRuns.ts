@@ -4,64 +4,73 @@ import { boxHolds } from '@/core/geometry/boxes';
 import { segmentMiddle } from '@/core/geometry/sampling';
 import { distanceBetween } from '@/core/geometry/vectors';
 import type { Layer } from '@/types/drawing.types';
-import type { Viewport } from '@/types/geometry.types';
+import type { Point, Viewport } from '@/types/geometry.types';
 
-import { spotAlong, type LabelSpot } from './segmentLabel';
+import { positionLabel, type LabelSpot } from './segmentLabel';
 
-/** Vertices closer than this on screen would only thicken the line, so they get no dot. */
-export const DOT_SPACING = 12;
+/** The screen length that one of a vertex's two segments needs for each size of marker. */
+export const MIN_MARKER_SPACING = { large: 24, small: 6 } as const;
 const SHORTEST_LABELLED = 44;
+const CULLING_MARGIN = 12;
 
 export interface RoomySegment extends LabelSpot {
   index: number;
 }
 
-/** A stretch of a layer's outline in screen points. */
+/** Consecutive segments of a layer's outline, as SVG path data in screen points. */
 export interface OutlineRun {
   start: string;
   commands: string;
-  dots: string;
+  largeMarkers: string;
+  smallMarkers: string;
   roomy: RoomySegment[];
 }
 
-function drawRun(layer: Layer, viewport: Viewport, first: number, end: number): OutlineRun {
+function buildRun(layer: Layer, viewport: Viewport, first: number, end: number): OutlineRun {
   const segments = layer.segments.slice(first, end);
   const vertices = [
     ...layer.vertices.slice(first, end),
     layer.vertices[end % layer.vertices.length],
   ];
   const points = vertices.map(viewport.toScreen);
-  const spans = segments.map((_, at) => distanceBetween(points[at], points[at + 1]));
-  const { width, height } = viewport.size;
-  const screen = {
-    minX: -DOT_SPACING,
-    minY: -DOT_SPACING,
-    maxX: width + DOT_SPACING,
-    maxY: height + DOT_SPACING,
+  const lengths = segments.map((_, index) => distanceBetween(points[index], points[index + 1]));
+  const screenBounds = {
+    minX: -CULLING_MARGIN,
+    minY: -CULLING_MARGIN,
+    maxX: viewport.size.width + CULLING_MARGIN,
+    maxY: viewport.size.height + CULLING_MARGIN,
   };
-  const hasRoom = (at: number): boolean =>
-    Math.max(spans[at - 1] ?? 0, spans[at] ?? 0) >= DOT_SPACING;
-  const pen: Pen = (position) => writePoint(viewport.toScreen(position));
+  const formatPosition: Pen = (position) => writePoint(viewport.toScreen(position));
+
+  const largeMarkers: Point[] = [];
+  const smallMarkers: Point[] = [];
+  points.forEach((point, index) => {
+    if (!boxHolds(screenBounds, point)) return;
+    const spacing = Math.max(lengths[index - 1] ?? 0, lengths[index] ?? 0);
+    if (spacing >= MIN_MARKER_SPACING.large) largeMarkers.push(point);
+    else if (spacing >= MIN_MARKER_SPACING.small) smallMarkers.push(point);
+  });
 
   return {
     start: `M${writePoint(points[0])}`,
     commands: segments
-      .map((_, at) => segmentCommands(viewport.surface, layer, first + at, pen))
+      .map((_, offset) => segmentCommands(viewport.surface, layer, first + offset, formatPosition))
       .join(''),
-    dots: dotsPath(points.filter((point, at) => hasRoom(at) && boxHolds(screen, point))),
-    roomy: spans.flatMap((span, at) => {
-      if (span < SHORTEST_LABELLED) return [];
-      const index = first + at;
+    largeMarkers: dotsPath(largeMarkers),
+    smallMarkers: dotsPath(smallMarkers),
+    roomy: lengths.flatMap((length, offset) => {
+      if (length < SHORTEST_LABELLED) return [];
+      const index = first + offset;
       const middle = viewport.toScreen(segmentMiddle(viewport.surface, layer, index));
-      return boxHolds(screen, middle)
-        ? { index, ...spotAlong(points[at], middle, points[at + 1]) }
+      return boxHolds(screenBounds, middle)
+        ? { index, ...positionLabel(points[offset], middle, points[offset + 1]) }
         : [];
     }),
   };
 }
 
 /** Returns `layer`'s outline in runs. Runs whose vertices and segments are unchanged are cached. */
-export const getOutlineRuns = inRuns(drawRun);
+export const getOutlineRuns = inRuns(buildRun);
 
 /** The segments in view that are long enough on screen for a length or a handle. */
 export const roomySegments = (layer: Layer, viewport: Viewport): RoomySegment[] =>

@@ -13,7 +13,7 @@ export interface LabelSpot extends Point {
   room: number;
 }
 
-export function spotAlong(from: Point, middle: Point, to: Point): LabelSpot {
+export function positionLabel(from: Point, middle: Point, to: Point): LabelSpot {
   const heading = (Math.atan2(to.y - from.y, to.x - from.x) * 180) / Math.PI;
   // From −100° to 80°, so that a side that is almost upright always reads from bottom to top.
   const angle = ((heading + 460) % 180) - 100;

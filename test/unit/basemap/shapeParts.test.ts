@@ -92,9 +92,9 @@ test('a ring around a pole is one unbroken line', () => {
   expect(geometry.coordinates.at(-1)).toEqual([360, 80]);
 });
 
-test('dots appear from the zoom at which they have room', () => {
+test('large vertex markers start at the zoom where they are 24 points apart', () => {
   // At zoom 15 this ring is 293 points around.
-  const zoomOf = (count: number) =>
-    featuresOf(partsOf([ring(count)]).at(-1))[1].properties.fromZoom;
-  expect([zoomOf(24), zoomOf(96)]).toEqual([15, 17]);
+  const getMarkerZoom = (count: number) =>
+    featuresOf(partsOf([ring(count)]).at(-1))[1].properties.largeMarkerZoom;
+  expect([getMarkerZoom(24), getMarkerZoom(96)]).toEqual([16, 18]);
 });

@@ -5,6 +5,7 @@ import { Dots } from '@/components/stage/Dots';
 import { Line } from '@/components/stage/Line';
 import { usePointSize } from '@/contexts/MagnificationContext';
 import { getOutlineRuns } from '@/core/stage/outlineRuns';
+import { palette, shapeStyle } from '@/theme';
 import type { Layer } from '@/types/drawing.types';
 import type { Viewport } from '@/types/geometry.types';
 
@@ -37,8 +38,19 @@ export const FocusedShape = React.memo<FocusedShapeProps>(function FocusedShape(
       {runs.map(({ start, commands }, index) => (
         <Line key={index} path={start + commands} color={layer.color} />
       ))}
-      {runs.map(({ dots }, index) => (
-        <Dots key={index} path={dots} color={layer.color} />
+      {runs.map(
+        ({ smallMarkers }, index) =>
+          smallMarkers !== '' && (
+            <Line
+              key={index}
+              path={smallMarkers}
+              color={palette.white}
+              width={2 * shapeStyle.smallVertexRadius}
+            />
+          ),
+      )}
+      {runs.map(({ largeMarkers }, index) => (
+        <Dots key={index} path={largeMarkers} color={layer.color} />
       ))}
     </>
   );

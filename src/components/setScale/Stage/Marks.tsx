@@ -7,7 +7,7 @@ import { usePointSize } from '@/contexts/MagnificationContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { dotsPath, writePoint } from '@/core/drawing/svgPath';
 import { midpoint } from '@/core/geometry/vectors';
-import { spotAlong, type LabelSpot } from '@/core/stage/segmentLabel';
+import { positionLabel, type LabelSpot } from '@/core/stage/segmentLabel';
 import { formatLength } from '@/core/units/format';
 import type { KnownRectangle } from '@/hooks/scale/useKnownRectangle';
 import { useSignal } from '@/hooks/useSignal';
@@ -26,7 +26,7 @@ interface MarksProps {
 function positionSideLabel(corners: readonly Point[], sideIndex: number): LabelSpot {
   const [first, opposite] = [sideIndex, sideIndex + 2].map((index) => {
     const [from, to] = [corners[index], corners[(index + 1) % corners.length]];
-    return spotAlong(from, midpoint(from, to), to);
+    return positionLabel(from, midpoint(from, to), to);
   });
   return first.x + first.y < opposite.x + opposite.y ? first : opposite;
 }
