@@ -1,6 +1,3 @@
-import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { dirname } from 'node:path';
-
 import { describeError } from '../server/src/describeError';
 import { randomToken } from '../server/src/secrets';
 import { readSettings } from '../server/src/settings';
@@ -11,14 +8,6 @@ import { freePort, type Part } from './part';
 import { prepareDevDatabase } from './postgres';
 
 const USUAL_PORT = 3000;
-const SECRET_FILE = '.cache/dev-secret';
-
-/** Kept between runs, so that a restart signs nobody out. */
-function checkoutSecret(): string {
-  mkdirSync(dirname(SECRET_FILE), { recursive: true });
-  if (!existsSync(SECRET_FILE)) writeFileSync(SECRET_FILE, randomToken(), { mode: 0o600 });
-  return readFileSync(SECRET_FILE, 'utf8');
-}
 
 function showErrors(line: string): void {
   const { err } = JSON.parse(line) as { err?: { stack: string } };
@@ -45,7 +34,7 @@ export async function startDevServer(env: Env, host: string, appUrl: string): Pr
 
   const server = await startServer(
     readSettings({
-      SERVER_SECRET: checkoutSecret(),
+      SERVER_SECRET: randomToken(),
       MAIL_FROM: 'Ambit <sign-in@ambit.test>',
       ...env,
       DATABASE_URL: databaseUrl,

@@ -1,4 +1,4 @@
-import { createHmac, createSecretKey, randomBytes } from 'node:crypto';
+import { createHmac, createSecretKey, hash, randomBytes } from 'node:crypto';
 
 /** A keyed hash, since a plain hash of a 6-digit code or an IP address is undone by trying them all. */
 export type Hasher = (...parts: string[]) => Buffer;
@@ -9,3 +9,6 @@ export function createHasher(secret: string): Hasher {
 }
 
 export const randomToken = (): string => randomBytes(32).toString('base64url');
+
+/** A `randomToken` has 256 random bits, so its hash needs no key. */
+export const hashSessionToken = (token: string): Buffer => hash('sha256', token, 'buffer');

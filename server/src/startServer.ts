@@ -44,7 +44,7 @@ export async function startServer(
     log,
     limits,
     accounts: createAccountStore(db, hash),
-    sessions: createSessions({ db, pool }, hash),
+    sessions: createSessions({ db, pool }),
     codes: createMailedCodes(db, hash, limits),
     pingDatabase: () => sql`select 1`.execute(db),
   });

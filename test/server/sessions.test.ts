@@ -107,6 +107,26 @@ describe('sessions and accounts', () => {
     assert.match(log, /"route":"\/geocode","statusCode":200/);
   });
 
+  test('a token validation is logged only when it fails', async () => {
+    const { token } = await site.signIn();
+    const logLines: string[] = [];
+    const server = await site.backend.start({}, { log: { write: (line) => logLines.push(line) } });
+    await call(`${server.url}/session`, bearing(token));
+    await call(`${server.url}/session`, bearing('unknown'));
+    await server.close();
+    const entries = logLines.map((line) => JSON.parse(line)).filter(({ route }) => route);
+    assert.deepEqual(
+      entries.map(({ statusCode }) => statusCode),
+      [401],
+    );
+  });
+
+  test('a session stays valid after SERVER_SECRET changes', async () => {
+    const { token } = await site.signIn();
+    const { url } = await site.backend.start({ SERVER_SECRET: 'x'.repeat(32) });
+    assert.equal((await call(`${url}/session`, bearing(token))).status, 200);
+  });
+
   async function accountPage() {
     const [, action] = /action="(.+?)"/.exec((await call(`${site.url}/account`)).text)!;
     return onPage(`${site.url}/${action}`);

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { after, NOW, type Database } from '../database/tables.js';
 import { Refusal } from '../Refusal.js';
-import { randomToken, type Hasher } from '../secrets.js';
+import { hashSessionToken, randomToken, type Hasher } from '../secrets.js';
 import { SESSION_DAYS, type Account } from './sessions.js';
 
 const GRANT_LIFE = '10 minutes';
@@ -64,7 +64,7 @@ export const createAccountStore = (db: Database, hash: Hasher): AccountStore => 
       await transaction
         .insertInto('sessions')
         .values({
-          token_hash: hash(token),
+          token_hash: hashSessionToken(token),
           user_id: grant.id,
           grant_hash: grantHash,
           expires_at: after(`${SESSION_DAYS} days`),

@@ -3,7 +3,7 @@ import { sql, type InferResult } from 'kysely';
 import type { DatabaseConnection } from '../database/connectDatabase.js';
 import { after, NOW } from '../database/tables.js';
 import { Refusal } from '../Refusal.js';
-import type { Hasher } from '../secrets.js';
+import { hashSessionToken } from '../secrets.js';
 
 /** A session ends after this long without use. */
 export const SESSION_DAYS = 90;
@@ -22,7 +22,7 @@ export interface Sessions {
 const createUnauthorizedError = (code: string, message: string): Refusal =>
   new Refusal(401, code, message, { 'www-authenticate': 'Bearer' });
 
-export function createSessions({ db, pool }: DatabaseConnection, hash: Hasher): Sessions {
+export function createSessions({ db, pool }: DatabaseConnection): Sessions {
   const sessionQuery = db
     .selectFrom('sessions')
     .leftJoin('users', 'users.id', 'user_id')
@@ -38,7 +38,7 @@ export function createSessions({ db, pool }: DatabaseConnection, hash: Hasher): 
 
   return {
     async validateToken(token) {
-      const tokenHash = hash(token);
+      const tokenHash = hashSessionToken(token);
       // Planning the join costs more than executing it, and Kysely has no prepared statements.
       const { rows } = await pool.query<SessionRow>({
         name: 'select_session',
@@ -63,7 +63,7 @@ export function createSessions({ db, pool }: DatabaseConnection, hash: Hasher): 
     },
 
     async revokeToken(token) {
-      await db.deleteFrom('sessions').where('token_hash', '=', hash(token)).execute();
+      await db.deleteFrom('sessions').where('token_hash', '=', hashSessionToken(token)).execute();
     },
   };
 }

@@ -1,7 +1,13 @@
 import formBody from '@fastify/formbody';
-import { fastify, LogController, type FastifyInstance, type FastifyReply } from 'fastify';
-import { once } from 'node:events';
+import {
+  fastify,
+  LogController,
+  type FastifyInstance,
+  type FastifyReply,
+  type FastifyRequest,
+} from 'fastify';
 import type { ServerResponse } from 'node:http';
+import { setTimeout } from 'node:timers/promises';
 
 import { hostedPages } from '../pages/hostedPages.js';
 import { Refusal } from '../Refusal.js';
@@ -11,22 +17,33 @@ import { refuse } from './refuse.js';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
+const DRAIN_POLL_INTERVAL_MS = 20;
+/** Apps and load balancers poll these routes, so a GET that returns 200 is not logged. */
+const POLLED_ROUTES = ['/session', '/health'];
 
 function sendError(error: unknown, _: unknown, reply: FastifyReply): void {
   const { code, message } = refuse(reply, error);
   reply.send({ error: code, error_description: message });
 }
 
-/** Closing waits for requests, not for connections, which a client may keep open for minutes. */
-function finishRequestsOnClose(app: FastifyInstance): void {
-  const unfinished = new Set<ServerResponse>();
+/** `app.close()` waits for active requests, but not for keep-alive connections. */
+function drainRequestsOnClose(app: FastifyInstance): void {
+  let activeRequestCount = 0;
   app.server.on('request', (_, response: ServerResponse) => {
-    unfinished.add(response);
-    response.on('close', () => unfinished.delete(response));
+    activeRequestCount++;
+    response.on('close', () => activeRequestCount--);
   });
   app.addHook('preClose', async () => {
-    await Promise.allSettled([...unfinished].map((response) => once(response, 'close')));
+    while (activeRequestCount > 0) await setTimeout(DRAIN_POLL_INTERVAL_MS);
   });
+}
+
+function logResponse(request: FastifyRequest, reply: FastifyReply): void {
+  const { method, url } = request;
+  const { statusCode } = reply;
+  if (method === 'GET' && statusCode === 200 && POLLED_ROUTES.includes(url)) return;
+  const route = request.routeOptions.url;
+  request.log.info({ method, route, statusCode, ms: Math.round(reply.elapsedTime) });
 }
 
 export function createApp(context: Context): FastifyInstance {
@@ -44,13 +61,13 @@ export function createApp(context: Context): FastifyInstance {
     },
   });
 
-  finishRequestsOnClose(app);
+  drainRequestsOnClose(app);
   app.addHook('onRequest', (_, reply, done) => {
     reply.header('cache-control', 'no-store');
     done();
   });
-  app.addHook('onResponse', ({ method, routeOptions, log }, { statusCode, elapsedTime }, done) => {
-    log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) });
+  app.addHook('onResponse', (request, reply, done) => {
+    logResponse(request, reply);
     done();
   });
   app.setErrorHandler(sendError);
