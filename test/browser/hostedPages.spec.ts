@@ -2,6 +2,7 @@ import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 
 import { expect, test } from './support/backend';
+import { ORIGINS } from './support/hosts';
 
 const ANN = 'ann@ambit.test';
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -54,4 +55,21 @@ test('Settings links to the terms and privacy pages, in a trial too', async ({
   await privacy.getByRole('link', { name: 'delete your account' }).click();
   await expect(privacy.getByRole('heading', { level: 1 })).toHaveText('Delete your account');
   await expectUsable(privacy);
+});
+
+test('each step of account deletion is accessible', async ({ page, backend }) => {
+  await page.goto(`${ORIGINS.api}/account`);
+  await backend.requestCode(page, ANN);
+  await expectUsable(page);
+  await backend.enterCode(page, ANN);
+  await expect(page.getByRole('heading')).toHaveText('No account to delete');
+  await expectUsable(page);
+});
+
+test('the error page of an invalid sign-in link is accessible', async ({ person, backend }) => {
+  const hosted = await backend.openHostedPage(person, 'Sign in');
+  await hosted.waitForURL(/client_id=ambit/);
+  await hosted.goto(hosted.url().replace('client_id=ambit', 'client_id=other'));
+  await expect(hosted.getByText("This sign-in link's client_id isn't accepted")).toBeVisible();
+  await expectUsable(hosted);
 });

@@ -2,7 +2,14 @@ import { mergeTests } from '@playwright/test';
 
 import { plotCorners, PLOTS } from '../../dev/tiles/neighbourhood';
 import { expect, test as withBackend } from './support/backend';
-import { colourAt, mapToPage, openMapAt, startMapTrial, test as withTiles } from './support/maps';
+import {
+  colourAt,
+  mapToPage,
+  openMapAt,
+  SEARCH_ZOOM,
+  startMapTrial,
+  test as withTiles,
+} from './support/maps';
 import type { Person, XY } from './support/Person';
 
 const test = mergeTests(withBackend, withTiles);
@@ -24,6 +31,14 @@ const expectColour = (person: Person, point: XY, colour: number[]) =>
   expect
     .poll(() => colourAt(person, point), { timeout: 40_000 })
     .toEqual(colour.map((channel) => expect.closeTo(channel, -1)));
+
+/** Pinches about the centre of the stage, which multiplies the map's scale by `factor`. */
+async function zoomOut(person: Person, factor: number) {
+  const { x, y, width, height } = (await person.page.getByTestId('stage').boundingBox())!;
+  const getTouchPoints = (radius: number): XY[] =>
+    [-radius, radius].map((offset) => [x + width / 2, y + height / 2 + offset]);
+  await person.slide(getTouchPoints(160), getTouchPoints(160 * factor));
+}
 
 test('check 6: a traced plot has its known area, in both units', async ({ person, page }) => {
   const toPage = await startMapTrial(person, MIDDLE);
@@ -72,6 +87,55 @@ test('the imagery keeps to the fingers during a pinch and after it', async ({ pe
   await person.touch('touchEnd');
   await expectColour(person, [x - 66, y + 90], ROOF);
   await expectColour(person, [x - 54, y + 90], LAWN);
+});
+
+test('a project reopens at its last centre and zoom', async ({ person, page, backend }) => {
+  await backend.signIn(person);
+  await person.press('New project');
+  const toInitialPage = await openMapAt(person, MIDDLE);
+  const lastCenter = inPlot(25, 5);
+  await person.press('Select/Move');
+  await person.slide([toInitialPage(lastCenter)], [toInitialPage(inPlot(15, 15))]);
+  await zoomOut(person, 1 / 2);
+  const toPage = await mapToPage(person, lastCenter, SEARCH_ZOOM - 1);
+  await person.press('Line');
+  await person.tapScreen(...[...PLOT, PLOT[0]].map(toPage));
+  await person.press('Back');
+  await person.button(/^Untitled/).waitFor();
+
+  await page.reload();
+  await person.press(/^Untitled/);
+  for (const corner of PLOT) await expectColour(person, toPage(corner), ORANGE);
+});
+
+test('a shape across the antimeridian is drawn as it is measured', async ({ person, page }) => {
+  await startMapTrial(person, '-16.8005, 180');
+  await zoomOut(person, 1 / 4);
+  const toPage = await mapToPage(person, { lat: -16.8005, lng: 180 }, SEARCH_ZOOM - 2);
+  const corners = [
+    { lat: -16.8, lng: 179.999 },
+    { lat: -16.8, lng: -179.999 },
+    { lat: -16.801, lng: -179.999 },
+    { lat: -16.801, lng: 179.999 },
+  ];
+  await person.tapScreen(...[...corners, corners[0]].map(toPage));
+
+  // GeographicLib's Planimeter returns 23,673.2 m² for these corners.
+  await expect(page.getByTestId('layer-area')).toContainText('23,670 m²');
+  await page.getByTestId('map').waitFor();
+  await expectColour(person, toPage({ lat: -16.8, lng: 179.9995 }), ORANGE);
+  await expectColour(person, toPage({ lat: -16.8, lng: -179.9995 }), ORANGE);
+});
+
+test('a long edge is drawn along its great circle', async ({ person, page }) => {
+  await startMapTrial(person, '60, 0');
+  for (let zoom = SEARCH_ZOOM; zoom > 2; zoom -= 4) await zoomOut(person, 1 / 16);
+  const toPage = await mapToPage(person, { lat: 60, lng: 0 }, 2);
+  await person.tapScreen(toPage({ lat: 60, lng: -20 }), toPage({ lat: 60, lng: 20 }));
+
+  // At longitude 10°, tan(lat) = tan 60° × cos 10° / cos 20°: 13 points above the straight line.
+  await page.getByTestId('map').waitFor();
+  await expectColour(person, toPage({ lat: 61.15, lng: 10 }), ORANGE);
 });
 
 test('check 12: offline, a map project shows its vertices and area, and can be edited', async ({

@@ -108,6 +108,11 @@ test('offline, the imagery goes and the shape stays', async () => {
   expect(natives('RasterSource')).toHaveLength(1);
 });
 
+test('a build without a tile key shows the missing-key notice', async () => {
+  await renderOnMapCanvas(mapProject([LAWN]), (view) => <MapNotices view={view} />);
+  expect(screen.getByText('No imagery: this app has no map key')).toBeTruthy();
+});
+
 test("the loupe's map can be clipped, and fetches no deeper tiles than the stage", async () => {
   await showMap(true);
   expect(natives(Platform.OS === 'android' ? 'AndroidTextureMapView' : 'MapView')).toHaveLength(1);
