@@ -57,7 +57,7 @@ export const MapNotices: React.FC<{ view: StageView }> = ({ view }) => {
 const styles = StyleSheet.create({
   strip: { position: 'absolute', left: 10, right: 6, bottom: 5, gap: 4, pointerEvents: 'none' },
   // A long credit grows upwards, and nothing may cover it.
-  besideRail: { right: metrics.target + 10 },
+  besideRail: { right: metrics.target + 16 },
   notice: {
     maxWidth: '100%',
     alignSelf: 'center',
@@ -72,6 +72,7 @@ const styles = StyleSheet.create({
   // The provider's name offsets the copyright text horizontally, past the left rail.
   credits: { flexDirection: 'row', alignItems: 'flex-end', gap: 10 },
   credit: {
+    flexShrink: 0,
     overflow: 'hidden',
     paddingHorizontal: 4,
     borderRadius: 4,
