@@ -43,7 +43,10 @@ export const terms = (contact?: string): Markup =>
 export const privacy = (contact?: string): Markup =>
   html`<p>Ambit has no advertising and no analytics, and these pages set no cookies.</p>
     <h2>On your device</h2>
-    <p>Projects, pictures, settings and your position are never sent to our server.</p>
+    <p>
+      Projects, pictures, settings and your position are never sent to our server. Your device's own
+      backup may include your projects.
+    </p>
     <h2>On our server</h2>
     <p>
       We keep your e-mail address, an account number and the date you joined. Our mail provider
