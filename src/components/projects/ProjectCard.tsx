@@ -10,6 +10,7 @@ import { useProjectFacts } from '@/hooks/projects/useProjectFacts';
 import { metrics, palette } from '@/theme';
 import type { ProjectSummary } from '@/types/storage.types';
 
+import type { DialogState } from './ProjectDialogs';
 import { SwipeToDelete } from './SwipeToDelete';
 
 const MARK_COLORS = { 'Not saved': palette.errorOnNavy, 'Last opened': palette.action };
@@ -17,25 +18,29 @@ const MARK_COLORS = { 'Not saved': palette.errorOnNavy, 'Last opened': palette.a
 interface ProjectCardProps {
   project: ProjectSummary;
   busy: boolean;
-  onOpen: () => void;
-  onMore: () => void;
-  onDelete: () => void;
+  onOpen: (project: ProjectSummary) => void;
+  onShowDialog: (dialog: DialogState) => void;
 }
 
-export const ProjectCard: React.FC<ProjectCardProps> = ({
+/** Memoised, because each render rebuilds the swipe gesture. */
+export const ProjectCard = React.memo<ProjectCardProps>(function ProjectCard({
   project,
   busy,
   onOpen,
-  onMore,
-  onDelete,
-}) => {
+  onShowDialog,
+}) {
   const { name, source } = project;
   const { area, updated, mark } = useProjectFacts(project);
   const label = [name, `${source} project`, area, updated, mark].filter(Boolean).join(', ');
   return (
-    <SwipeToDelete onDelete={onDelete}>
+    <SwipeToDelete onDelete={() => onShowDialog({ kind: 'delete', projects: [project] })}>
       <View style={[cardStyles.card, styles.card]}>
-        <Touchable label={label} disabled={busy} onPress={onOpen} style={styles.opener}>
+        <Touchable
+          label={label}
+          disabled={busy}
+          onPress={() => onOpen(project)}
+          style={styles.opener}
+        >
           <View style={styles.source}>
             {busy ? (
               <ActivityIndicator color={palette.action} aria-hidden />
@@ -60,11 +65,16 @@ export const ProjectCard: React.FC<ProjectCardProps> = ({
             </View>
           </View>
         </Touchable>
-        <IconButton label={`More for ${name}`} icon="more-vert" disabled={busy} onPress={onMore} />
+        <IconButton
+          label={`More for ${name}`}
+          icon="more-vert"
+          disabled={busy}
+          onPress={() => onShowDialog({ kind: 'menu', project })}
+        />
       </View>
     </SwipeToDelete>
   );
-};
+});
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: 0, padding: 0 },

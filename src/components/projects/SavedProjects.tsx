@@ -52,9 +52,8 @@ export const SavedProjects: React.FC = () => {
           <ProjectCard
             project={project}
             busy={actions.busyIds.includes(project.id)}
-            onOpen={() => actions.handleOpen(project)}
-            onMore={() => setDialog({ kind: 'menu', project })}
-            onDelete={() => setDialog({ kind: 'delete', projects: [project] })}
+            onOpen={actions.handleOpen}
+            onShowDialog={setDialog}
           />
         )}
       />

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 import { faultOf } from '@/core/storage/UnreadableError';
 import { notify } from '@/hooks/notify';
@@ -14,14 +14,15 @@ import type { ProjectPlace, ProjectSummary } from '@/types/storage.types';
 
 import { READ_FAULTS } from './readFaults';
 
-const PATIENCE_MS = 5000;
+const SLOW_READ_TIMEOUT_MS = 5000;
 
 export interface ProjectActions {
   busyIds: string[];
+  /** Keeps its identity between renders. */
   handleOpen: (project: ProjectSummary) => void;
   handleRename: (project: ProjectSummary, name: string) => void;
   handleDuplicate: (project: ProjectSummary) => void;
-  handleDelete: (place: ProjectPlace) => void;
+  handleDelete: (project: ProjectPlace) => void;
 }
 
 export function useProjectActions(): ProjectActions {
@@ -30,29 +31,35 @@ export function useProjectActions(): ProjectActions {
   const [busyIds, setBusyIds] = useState<string[]>([]);
   const lastTappedId = useRef<string>(null);
 
-  async function whileBusy({ id, name }: ProjectSummary, job: () => Promise<void>): Promise<void> {
+  const runJob = useCallback(async ({ id, name }: ProjectSummary, job: () => Promise<void>) => {
     lastTappedId.current = id;
     setBusyIds((ids) => [...ids, id]);
-    const patience = setTimeout(() => notify(`Still reading “${name}”…`), PATIENCE_MS);
+    const timer = setTimeout(() => notify(`Still reading “${name}”…`), SLOW_READ_TIMEOUT_MS);
     await job().catch((error) =>
       notify(`Couldn't read “${name}”. ${READ_FAULTS[faultOf(error)]}`, 'error'),
     );
-    clearTimeout(patience);
+    clearTimeout(timer);
     setBusyIds((ids) => ids.filter((busyId) => busyId !== id));
-  }
+  }, []);
+
+  const handleOpen = useCallback(
+    (project: ProjectSummary) =>
+      runJob(project, async () => {
+        const isCurrentRequest = (): boolean =>
+          lastTappedId.current === project.id && navigation.isFocused();
+        if (await dispatch(openProject(project, isCurrentRequest))) navigation.navigate('Canvas');
+      }),
+    [dispatch, navigation, runJob],
+  );
 
   return {
     busyIds,
-    handleOpen: (project) =>
-      whileBusy(project, async () => {
-        const isStillWanted = (): boolean =>
-          lastTappedId.current === project.id && navigation.isFocused();
-        if (await dispatch(openProject(project, isStillWanted))) navigation.navigate('Canvas');
-      }),
-    handleRename: (project, name) =>
-      whileBusy(project, () => dispatch(renameProject(project, name))),
-    handleDuplicate: (project) => whileBusy(project, () => dispatch(duplicateProject(project))),
-    handleDelete: (place) =>
-      dispatch(deleteProject(place)).catch(() => notify("Couldn't delete it. Try again.", 'error')),
+    handleOpen,
+    handleRename: (project, name) => runJob(project, () => dispatch(renameProject(project, name))),
+    handleDuplicate: (project) => runJob(project, () => dispatch(duplicateProject(project))),
+    handleDelete: (project) =>
+      dispatch(deleteProject(project)).catch(() =>
+        notify("Couldn't delete it. Try again.", 'error'),
+      ),
   };
 }
