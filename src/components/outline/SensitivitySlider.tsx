@@ -14,7 +14,10 @@ interface SensitivitySliderProps {
   onChange: (sensitivity: number) => void;
 }
 
-export const SensitivitySlider: React.FC<SensitivitySliderProps> = ({ value, onChange }) => {
+export const SensitivitySlider = React.memo<SensitivitySliderProps>(function SensitivitySlider({
+  value,
+  onChange,
+}) {
   const { min, max } = SENSITIVITY;
   return (
     <>
@@ -53,7 +56,7 @@ export const SensitivitySlider: React.FC<SensitivitySliderProps> = ({ value, onC
       </View>
     </>
   );
-};
+});
 
 const styles = StyleSheet.create({
   caption: { marginTop: 4, marginBottom: -10, textAlign: 'center' },

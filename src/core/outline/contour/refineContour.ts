@@ -10,6 +10,7 @@ import { getNormal, getPerimeter, getSagitta, resampleRing } from './rings';
 const POINT_COUNT = { min: 32, max: 560 };
 const BLUR_SAMPLE_COUNT = 40;
 const BLUR_ITERATIONS = 5;
+const BLUR_CONVERGENCE = 0.05;
 const MIN_EDGE_CONTRAST = 6;
 /** A point with less than this fraction of the median contrast lies in a gap. */
 const GAP_CONTRAST_RATIO = 0.35;
@@ -43,6 +44,7 @@ function estimateBlur(
       return locateEdgeAt(level, ring, index, search).blurSigma;
     });
     blurSigma = Math.min(getMedian(sigmas), maxSigma);
+    if (Math.abs(blurSigma - search.blurSigma) < BLUR_CONVERGENCE * blurSigma) break;
   }
   return blurSigma;
 }

@@ -17,6 +17,8 @@ const MIN_LONGEST_SIDE = 0.12;
 const MIN_BAND_WIDTH = 4;
 const MAX_FLOOR_CONTRAST = 10;
 const SAMPLE_COUNT = 21;
+/** Where the floor's colour is sampled, in multiples of the widest band. */
+const FLOOR_INSETS = Array.from({ length: 13 }, (_, index) => 1 + index / 4);
 
 /** The width of the band inside a side that does not have the floor's colour, or -1 if too wide. */
 function measureBand(
@@ -25,17 +27,18 @@ function measureBand(
   inward: Point,
   maxWidth: number,
 ): number {
-  const sampleProfile = (level: Level, firstInset: number): number[] =>
-    Array.from({ length: maxWidth }, (_, step) => {
-      const offset = multiply(inward, firstInset + step + 0.5);
-      return getMedianColour(sidePoints.map((point) => getColourAt(level, add(point, offset))));
-    });
-  const floorColour = getMedianColour(sampleProfile(filtered[0], maxWidth));
-  const isFloor = (colour: number): boolean =>
-    getContrast(colour, floorColour) <= MAX_FLOOR_CONTRAST;
+  const sampleInset = (level: Level, inset: number): number => {
+    const offset = multiply(inward, inset + 0.5);
+    return getMedianColour(sidePoints.map((point) => getColourAt(level, add(point, offset))));
+  };
+  const floorColour = getMedianColour(
+    FLOOR_INSETS.map((factor) => sampleInset(filtered[0], factor * maxWidth)),
+  );
   // Adjacent thin lines form a band on only one of the two levels.
-  return Math.min(
-    ...[original[0], filtered[0]].map((level) => sampleProfile(level, 0).findIndex(isFloor)),
+  return Array.from({ length: maxWidth }).findIndex((_, inset) =>
+    [original[0], filtered[0]].some(
+      (level) => getContrast(sampleInset(level, inset), floorColour) <= MAX_FLOOR_CONTRAST,
+    ),
   );
 }
 

@@ -5,25 +5,30 @@ import { BACKGROUND } from './mask';
 /** The 5-7 chamfer metric: a straight step costs 5 and a diagonal step 7. */
 export const CHAMFER_UNIT = 5;
 const CHAMFER_DIAGONAL = 7;
+const MAX_DISTANCE = 0xffff;
 
 export type DistanceMap = Grid<Uint16Array>;
 
 function runChamferPass({ cells, width, height }: DistanceMap, direction: 1 | -1): void {
+  const rowStep = direction * width;
   let index = direction > 0 ? 0 : cells.length - 1;
   for (let row = 0; row < height; row++) {
+    // A sliding window over the visited neighbours, named as in the forward pass.
+    let left = MAX_DISTANCE;
+    let aboveLeft = MAX_DISTANCE;
+    let above = row > 0 ? cells[index - rowStep] : MAX_DISTANCE;
     for (let column = 0; column < width; column++, index += direction) {
+      const aboveRight =
+        row > 0 && column < width - 1 ? cells[index - rowStep + direction] : MAX_DISTANCE;
       let distance = cells[index];
-      if (distance === 0) continue;
-      if (column > 0) distance = minInt(distance, cells[index - direction] + CHAMFER_UNIT);
-      if (row > 0) {
-        const previous = index - direction * width;
-        distance = minInt(distance, cells[previous] + CHAMFER_UNIT);
-        if (column > 0) distance = minInt(distance, cells[previous - direction] + CHAMFER_DIAGONAL);
-        if (column < width - 1) {
-          distance = minInt(distance, cells[previous + direction] + CHAMFER_DIAGONAL);
-        }
+      if (distance > 0) {
+        distance = minInt(distance, minInt(aboveLeft, aboveRight) + CHAMFER_DIAGONAL);
+        distance = minInt(minInt(distance, above + CHAMFER_UNIT), left + CHAMFER_UNIT);
+        cells[index] = distance;
       }
-      cells[index] = distance;
+      left = distance;
+      aboveLeft = above;
+      above = aboveRight;
     }
   }
 }

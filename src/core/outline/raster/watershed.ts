@@ -32,6 +32,8 @@ function findRoot(basin: Basin): Basin {
 const getEnclosedRadius = ({ touchesBorder, radius }: Basin): number =>
   touchesBorder ? 0 : radius;
 
+const isOtherLabel = (label: number, ownLabel: number): boolean => label !== ownLabel && label >= 0;
+
 /** Grows basins from the distance maxima, and merges two that meet anywhere but in a gap. */
 export function computeWatershed(distances: DistanceMap, rule: GapRule): Watershed {
   const { cells, width } = distances;
@@ -57,9 +59,7 @@ export function computeWatershed(distances: DistanceMap, rule: GapRule): Watersh
   }
 
   function visitNeighbour(index: number, neighbour: number): void {
-    const label = labels[neighbour];
-    if (label < 0 || label === labels[index]) return;
-    if (labels[index] < 0) labels[index] = label;
+    if (labels[index] < 0) labels[index] = labels[neighbour];
     else mergeBasins(index, neighbour);
   }
 
@@ -73,11 +73,12 @@ export function computeWatershed(distances: DistanceMap, rule: GapRule): Watersh
     const below = index + width < cells.length ? index + width : index;
     const horizontal = cells[left] > cells[right] ? left : right;
     const vertical = cells[above] > cells[below] ? above : below;
-    labels[index] = labels[cells[horizontal] > cells[vertical] ? horizontal : vertical];
-    visitNeighbour(index, left);
-    visitNeighbour(index, above);
-    visitNeighbour(index, right);
-    visitNeighbour(index, below);
+    const label = labels[cells[horizontal] > cells[vertical] ? horizontal : vertical];
+    labels[index] = label;
+    if (isOtherLabel(labels[left], label)) visitNeighbour(index, left);
+    if (isOtherLabel(labels[above], label)) visitNeighbour(index, above);
+    if (isOtherLabel(labels[right], label)) visitNeighbour(index, right);
+    if (isOtherLabel(labels[below], label)) visitNeighbour(index, below);
     if (labels[index] < 0) {
       labels[index] = basins.length;
       basins.push({ centreIndex: index, radius: cells[index], touchesBorder: false, parent: null });
