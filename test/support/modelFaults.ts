@@ -12,7 +12,7 @@ export function findModelFaults(project: Project, focus?: Focus) {
     if (!holds) faults.push(invariant);
   };
   const surface = surfaceOf(project);
-  const isValidPosition = (position: Position) =>
+  const isPositionInRange = (position: Position) =>
     'lat' in position
       ? project.source === 'map' && Math.abs(position.lat) <= 90 && Math.abs(position.lng) <= 180
       : project.source === 'image' && Number.isFinite(position.x + position.y);
@@ -32,7 +32,7 @@ export function findModelFaults(project: Project, focus?: Focus) {
       materialId === null || materialIds.includes(materialId),
       `${name}: materialId exists`,
     );
-    checkInvariant(vertices.every(isValidPosition), `${name}: vertices are valid positions`);
+    checkInvariant(vertices.every(isPositionInRange), `${name}: vertices are valid positions`);
 
     segments.slice(0, sideCount).forEach(({ fromId, toId, kind, control, lockedLength }, index) => {
       const [from, to] = segmentEnds(layer, index);
@@ -40,7 +40,7 @@ export function findModelFaults(project: Project, focus?: Focus) {
       checkInvariant(fromId === from.id && toId === to.id, `${label}: joins its vertices`);
       checkInvariant(surface.distance(from, to) > 0, `${label}: has two different ends`);
       checkInvariant(
-        control ? kind === 'curve' && isValidPosition(control) : kind === 'line',
+        control ? kind === 'curve' && isPositionInRange(control) : kind === 'line',
         `${label}: kind matches control`,
       );
       if (lockedLength === null) return;

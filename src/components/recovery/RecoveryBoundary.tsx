@@ -14,20 +14,20 @@ interface BoundaryState {
 export class RecoveryBoundary extends React.Component<React.PropsWithChildren, BoundaryState> {
   static override contextType = ServicesContext;
   override state: BoundaryState = { fault: null };
-  private stopListening?: () => void;
+  private removeErrorListener?: () => void;
 
   static getDerivedStateFromError(error: unknown): BoundaryState {
     return { fault: String(error) };
   }
 
   override componentDidMount(): void {
-    this.stopListening = (this.context as Services).lifecycle.onUncaughtError((error) =>
+    this.removeErrorListener = (this.context as Services).lifecycle.onUncaughtError((error) =>
       this.setState(RecoveryBoundary.getDerivedStateFromError(error)),
     );
   }
 
   override componentWillUnmount(): void {
-    this.stopListening?.();
+    this.removeErrorListener?.();
   }
 
   override render(): React.ReactNode {
