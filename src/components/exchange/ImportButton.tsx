@@ -3,7 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { ActionButton, type ActionButtonProps } from '@/components/shared/ActionButton';
 import { useServices } from '@/contexts/ServicesContext';
-import { addImportedLayers, groundUnder } from '@/core/exchange/importedLayers';
+import { addImportedLayers, createImportGround } from '@/core/exchange/importedLayers';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useBeginProject } from '@/hooks/useBeginProject';
 import { editProject } from '@/store/editor/editProject';
@@ -34,7 +34,7 @@ export const ImportButton: React.FC<ImportButtonProps> = ({ name, style }) => {
 
   const handleImport = (layers: Layer[]): void => {
     const stage = { width: Math.min(width, height), height: height * STAGE_SHARE };
-    beginProject(name, groundUnder(layers, stage));
+    beginProject(name, createImportGround(layers, stage));
     dispatch(editProject(addImportedLayers(layers)));
   };
 

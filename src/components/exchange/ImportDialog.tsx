@@ -5,8 +5,7 @@ import { Notice } from '@/components/shared/Notice';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useWork } from '@/contexts/WorkContext';
 import { CLOSE_SHAPE_FIRST, focusedLayer, isUnfinished } from '@/core/drawing/workpiece';
-import { addImportedLayers } from '@/core/exchange/importedLayers';
-import { cameraAroundLayers } from '@/core/stage/projectView';
+import { addImportedLayers, getImportCamera } from '@/core/exchange/importedLayers';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
 import { editProject } from '@/store/editor/editProject';
@@ -22,7 +21,7 @@ export const ImportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => 
   const { view } = useCanvas();
 
   const handleImport = (layers: Layer[]): void => {
-    const camera = cameraAroundLayers(layers, view.live.get().size);
+    const camera = getImportCamera(layers, view.live.get().size);
     if (camera) view.jumpTo(camera);
     dispatch(editProject(addImportedLayers(layers)));
   };

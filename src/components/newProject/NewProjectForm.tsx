@@ -16,14 +16,16 @@ export const NewProjectForm: React.FC = () => {
   const sectionStyle = [styles.section, isLandscape && styles.column];
   return (
     <View style={[styles.form, !isLandscape && styles.narrowForm]}>
-      <TextField
-        label="Name"
-        value={typedName}
-        error={nameError}
-        selectTextOnFocus
-        returnKeyType="done"
-        onChangeText={handleName}
-      />
+      <View style={styles.narrowForm}>
+        <TextField
+          label="Name"
+          value={typedName}
+          error={nameError}
+          selectTextOnFocus
+          returnKeyType="done"
+          onChangeText={handleName}
+        />
+      </View>
       <ImportSteps flow={pictureImport} />
       <View style={[styles.sections, isLandscape && styles.row]}>
         <View style={sectionStyle}>

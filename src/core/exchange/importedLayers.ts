@@ -2,10 +2,13 @@ import { createLayer, shapeThrough } from '@/core/drawing/layers';
 import { focusOn, withLayers } from '@/core/drawing/workpiece';
 import { fitName } from '@/core/parsing/parseName';
 import { cameraAroundLayers, mapViewOf } from '@/core/stage/projectView';
+import { getCameraRevealingLayer } from '@/core/stage/revealLayer';
+import { mapSurfaceAround } from '@/core/surfaces/surfaceOf';
+import { createViewport } from '@/core/surfaces/viewport';
 import type { Layer, MapGround } from '@/types/drawing.types';
 import type { Edit } from '@/types/editing.types';
 import type { FoundShape } from '@/types/exchange.types';
-import type { Size } from '@/types/geometry.types';
+import type { Camera, LatLng, Size } from '@/types/geometry.types';
 
 const STEMS = { area: 'Layer', cutout: 'Cut-out', ruler: 'Ruler' } as const;
 
@@ -47,19 +50,28 @@ export function layersFor(
   });
 }
 
+const getLayerToFocus = (layers: readonly Layer[]): Layer =>
+  layers.find(({ role, visible }) => role === 'area' && visible) ?? layers[0];
+
 export const addImportedLayers =
   (layers: readonly Layer[]): Edit =>
   (work) => ({
     ...withLayers(work, [...layersInUse(work.project.layers), ...layers]),
-    focus: focusOn(
-      (layers.find(({ role, visible }) => role === 'area' && visible) ?? layers[0]).id,
-    ),
+    focus: focusOn(getLayerToFocus(layers).id),
   });
+
+/** Frames all of `layers`, or only the focused one if it would then be too small to see. */
+export function getImportCamera(layers: readonly Layer[], stage: Size): Camera | null {
+  const camera = cameraAroundLayers(layers, stage);
+  if (!camera) return null;
+  const viewport = createViewport(mapSurfaceAround((camera.center as LatLng).lng), camera, stage);
+  return getCameraRevealingLayer(getLayerToFocus(layers), viewport) ?? camera;
+}
 
 const WHOLE_WORLD = { center: { lat: 0, lng: 0 }, scale: 2 };
 
 /** A map that shows the layers on a stage of this size. */
-export function groundUnder(layers: readonly Layer[], stage: Size): MapGround {
-  const view = mapViewOf(cameraAroundLayers(layers, stage) ?? WHOLE_WORLD);
+export function createImportGround(layers: readonly Layer[], stage: Size): MapGround {
+  const view = mapViewOf(getImportCamera(layers, stage) ?? WHOLE_WORLD);
   return { source: 'map', map: { ...view, query: '', formattedAddress: null } };
 }

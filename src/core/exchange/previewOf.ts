@@ -5,7 +5,7 @@ import { areaFigure, inOneLine } from '@/core/results/wording';
 import type { Layer } from '@/types/drawing.types';
 import type { Notation } from '@/types/units.types';
 
-import { groundUnder } from './importedLayers';
+import { createImportGround } from './importedLayers';
 import { counted, kindOf } from './wording';
 
 const MOST_LINES = 5;
@@ -25,7 +25,7 @@ const restOf = ({ length }: readonly unknown[]): string | null =>
 /** What an import would add, in words. */
 export function previewOf(layers: Layer[], skipped: string[], notation: Notation): Preview {
   const { metric, decimalMark } = notation;
-  const ground = groundUnder(layers, { width: 1000, height: 1000 });
+  const ground = createImportGround(layers, { width: 1000, height: 1000 });
   const blank = createProject(ground, { name: '', ownerId: null, createdAt: '' }, () => '');
   const figures = measureProject({ ...blank, layers });
 
