@@ -1,11 +1,16 @@
 import React from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
+import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
+import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { metrics, palette } from '@/theme';
 
 import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
+import { KeyboardInsetView } from './KeyboardInsetView';
 
 interface DialogProps extends React.PropsWithChildren {
   title: string;
@@ -27,39 +32,50 @@ export const Dialog: React.FC<DialogProps> = ({
   children,
 }) => {
   const { top, bottom } = useSafeAreaInsets();
+  const isLandscape = useIsLandscape();
+  // Above a landscape keyboard there is no room for both a field and a fixed row of buttons.
+  const hasScrollingButtons = useIsKeyboardUp() && isLandscape;
+
+  const buttonRow = (
+    <View style={[styles.actions, !hasScrollingButtons && styles.footer]}>
+      <ActionButton label={closeLabel} look="outlined" onPress={onClose} style={styles.action} />
+      {actions.map((action) => (
+        <ActionButton key={action.label} {...action} style={styles.action} />
+      ))}
+    </View>
+  );
+
   return (
     <Modal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
-        {closesOnScrim && (
-          <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        )}
-        <View style={[styles.sheet, { marginTop: top + 12, marginBottom: bottom + 12 }]}>
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            <AppText variant="heading" role="heading">
-              {title}
-            </AppText>
-            {children}
-          </ScrollView>
-          <View style={styles.actions}>
-            <ActionButton
-              label={closeLabel}
-              look="outlined"
+      <MaxFontScaleContext value={MAX_FONT_SCALE.page}>
+        <KeyboardInsetView style={styles.scrim} onAccessibilityEscape={onClose}>
+          {closesOnScrim && (
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
               onPress={onClose}
-              style={styles.action}
+              style={StyleSheet.absoluteFill}
             />
-            {actions.map((action) => (
-              <ActionButton key={action.label} {...action} style={styles.action} />
-            ))}
+          )}
+          <View style={[styles.sheet, { marginTop: top + 12, marginBottom: bottom + 12 }]}>
+            <FormScrollView contentStyle={styles.content}>
+              <AppText variant="heading" role="heading">
+                {title}
+              </AppText>
+              {children}
+              {hasScrollingButtons && buttonRow}
+            </FormScrollView>
+            {!hasScrollingButtons && buttonRow}
           </View>
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardInsetView>
+      </MaxFontScaleContext>
     </Modal>
   );
 };
@@ -82,12 +98,7 @@ const styles = StyleSheet.create({
     backgroundColor: palette.navy,
   },
   content: { gap: metrics.gap, padding: 20, paddingBottom: 4 },
-  actions: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    gap: metrics.gap,
-    padding: 20,
-    paddingTop: 12,
-  },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: metrics.gap, paddingBottom: 20 },
+  footer: { paddingHorizontal: 20, paddingTop: 12 },
   action: { width: 'auto', minWidth: 110, flexGrow: 1 },
 });

@@ -1,8 +1,9 @@
 import React from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { metrics } from '@/theme';
 
+import { FormScrollView } from './FormScrollView';
 import { ScreenFrame } from './ScreenFrame';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
@@ -10,9 +11,7 @@ import { TitleBar, type TitleBarProps } from './TitleBar';
 export const Page: React.FC<React.PropsWithChildren<TitleBarProps>> = ({ children, ...bar }) => (
   <ScreenFrame>
     <TitleBar {...bar} />
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={pageStyles.column}>
-      {children}
-    </ScrollView>
+    <FormScrollView contentStyle={pageStyles.column}>{children}</FormScrollView>
   </ScreenFrame>
 );
 

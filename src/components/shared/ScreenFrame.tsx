@@ -1,16 +1,18 @@
 import React from 'react';
-import { KeyboardAvoidingView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { palette } from '@/theme';
 
+import { KeyboardInsetView } from './KeyboardInsetView';
+
 /** A navy screen whose content stays clear of the system's bars and the keyboard. */
 export const ScreenFrame: React.FC<React.PropsWithChildren> = ({ children }) => (
-  <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+  <KeyboardInsetView style={styles.screen}>
     <SafeAreaView role="main" style={styles.screen}>
       {children}
     </SafeAreaView>
-  </KeyboardAvoidingView>
+  </KeyboardInsetView>
 );
 
 const styles = StyleSheet.create({

@@ -1,6 +1,9 @@
-import React, { useState } from 'react';
+import React, { useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
+import { ScrollToFieldContext } from '@/contexts/ScrollToFieldContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { fonts, metrics, palette } from '@/theme';
 
 import { AppText } from './AppText';
@@ -24,8 +27,18 @@ export const TextField: React.FC<TextFieldProps> = ({
   ...rest
 }) => {
   const [isFocused, setFocused] = useState(false);
+  const fieldRef = useRef<View>(null);
+  const scrollToField = useContext(ScrollToFieldContext);
+  const maxFontScale = useContext(MaxFontScaleContext);
+  useAnnouncement(error);
+
+  // `error` and `note` are dependencies because they change the field's height.
+  useEffect(() => {
+    if (isFocused && fieldRef.current) scrollToField?.(fieldRef.current);
+  }, [isFocused, scrollToField, error, note]);
+
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <AppText variant="secondary" aria-hidden>
         {label}
       </AppText>
@@ -35,6 +48,7 @@ export const TextField: React.FC<TextFieldProps> = ({
           aria-invalid={Boolean(error)}
           autoCorrect={false}
           disableFullscreenUI
+          maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={palette.sky}
           selectionColor={palette.selection}
           {...rest}
