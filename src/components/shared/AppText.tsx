@@ -1,6 +1,7 @@
-import React from 'react';
-import { Text, type TextProps } from 'react-native';
+import React, { useContext } from 'react';
+import { PixelRatio, StyleSheet, Text, type TextProps } from 'react-native';
 
+import { MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
 import { palette, typeScale } from '@/theme';
 
 interface AppTextProps extends TextProps {
@@ -10,7 +11,21 @@ interface AppTextProps extends TextProps {
 }
 
 export const AppText: React.FC<AppTextProps> = ({ variant = 'body', color, style, ...rest }) => {
-  const isQuiet = variant === 'secondary' || variant === 'caption';
-  const ink = { color: color ?? (isQuiet ? palette.sky : palette.white) };
-  return <Text style={[typeScale[variant], ink, style]} {...rest} />;
+  const inheritedMaxScale = useContext(MaxFontScaleContext);
+  const maxScale = rest.maxFontSizeMultiplier ?? inheritedMaxScale;
+  const isScaleLimited = PixelRatio.getFontScale() > maxScale;
+  const isSecondary = variant === 'secondary' || variant === 'caption';
+  const colorStyle = { color: color ?? (isSecondary ? palette.sky : palette.white) };
+  return (
+    <Text
+      {...rest}
+      maxFontSizeMultiplier={maxScale}
+      style={[typeScale[variant], colorStyle, style, isScaleLimited && styles.naturalLineHeight]}
+    />
+  );
 };
+
+const styles = StyleSheet.create({
+  // Android applies `maxFontSizeMultiplier` to `fontSize` but not to `lineHeight`.
+  naturalLineHeight: { lineHeight: undefined },
+});

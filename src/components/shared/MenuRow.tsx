@@ -15,7 +15,7 @@ interface MenuRowProps extends TouchableProps {
 
 /** One action in a dialog or a card that lists several. */
 export const MenuRow: React.FC<MenuRowProps> = ({ icon, detail, danger, ...rest }) => (
-  <Touchable {...rest} style={styles.row}>
+  <Touchable accessibilityHint={detail} {...rest} style={styles.row}>
     <Icon name={icon} color={danger ? palette.errorOnNavy : palette.sky} />
     <View style={styles.words}>
       <AppText color={danger ? palette.errorOnNavy : palette.white}>{rest.label}</AppText>

@@ -19,6 +19,7 @@ export const ToggleRow: React.FC<ToggleRowProps> = ({ label, detail, value, onCh
     role="checkbox"
     aria-checked={value}
     label={label}
+    accessibilityHint={detail}
     onPress={() => onChange(!value)}
     style={styles.row}
   >

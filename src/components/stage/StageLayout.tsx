@@ -2,6 +2,7 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
 import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 
@@ -22,11 +23,13 @@ export const StageLayout: React.FC<StageLayoutProps> = ({ above, stage, below, t
   const under = makesWay ? styles.folded : styles.below;
   return (
     <ScreenFrame>
-      <View style={styles.fill}>
-        <View style={isLandscape && styles.side}>{above}</View>
-        <View style={isLandscape ? styles.stageBeside : styles.stageBetween}>{stage}</View>
-        <View style={isLandscape ? [styles.side, styles.fill] : under}>{below}</View>
-      </View>
+      <MaxFontScaleContext value={MAX_FONT_SCALE.stage}>
+        <View style={styles.fill}>
+          <View style={isLandscape && styles.side}>{above}</View>
+          <View style={isLandscape ? styles.stageBeside : styles.stageBetween}>{stage}</View>
+          <View style={isLandscape ? [styles.side, styles.fill] : under}>{below}</View>
+        </View>
+      </MaxFontScaleContext>
     </ScreenFrame>
   );
 };
