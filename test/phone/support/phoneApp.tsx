@@ -12,6 +12,8 @@ import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { startApp } from '@/app/startApp';
 
 jest.mock('@/app/startApp', () => ({ startApp: jest.fn() }));
+// The document picker preloads this DOM component, which needs Metro's dev server.
+jest.mock('@/services/pdf/PdfHost', () => ({ __esModule: true, default: () => null }));
 jest.mock('expo-document-picker');
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
