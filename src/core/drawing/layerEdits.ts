@@ -3,7 +3,7 @@ import type { Layer } from '@/types/drawing.types';
 import type { Edit } from '@/types/editing.types';
 
 import { createLayer, vertexAt } from './layers';
-import { focusOn, withAddedLayer, withLayer, withLayers } from './workpiece';
+import { focusEmptyLayer, focusOn, withAddedLayer, withLayer, withLayers } from './workpiece';
 
 export type LayerTraits = Pick<Layer, 'name' | 'color' | 'visible' | 'role' | 'cutFromId'>;
 
@@ -11,8 +11,8 @@ export type LayerTraits = Pick<Layer, 'name' | 'color' | 'visible' | 'role' | 'c
 export const allowsNextLayer = (current: Layer): boolean =>
   current.closed || current.role === 'ruler';
 
-export const addLayer: Edit = (work, { newId }) =>
-  withAddedLayer(work, createLayer(newId(), work.project.layers));
+/** Reuses an empty layer, so that returning to a closed shape leaves no unused layer behind. */
+export const addLayer: Edit = (work, { newId }) => focusEmptyLayer(work, newId);
 
 export const turnToLayer =
   (id: string): Edit =>

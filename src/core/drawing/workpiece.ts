@@ -33,10 +33,25 @@ export const CLOSE_SHAPE_FIRST = 'Close the current shape first';
 export const isUnfinished = (layer: Layer): boolean =>
   !layer.closed && layer.role !== 'ruler' && layer.vertices.length > 0;
 
+const isEmptyAreaLayer = (layer: Layer): boolean =>
+  layer.vertices.length === 0 && layer.role !== 'ruler';
+
+const showAndFocusLayer = (work: Workpiece, layer: Layer): Workpiece => ({
+  ...(layer.visible ? work : withLayer(work, { ...layer, visible: true })),
+  focus: focusOn(layer.id),
+});
+
+/** Focuses an empty area layer, preferring the focused one. Adds a layer only if none is empty. */
+export function focusEmptyLayer(work: Workpiece, newId: () => string): Workpiece {
+  const { layers } = work.project;
+  const emptyLayer = [focusedLayer(work), ...layers].find(isEmptyAreaLayer);
+  return emptyLayer
+    ? showAndFocusLayer(work, emptyLayer)
+    : withAddedLayer(work, createLayer(newId(), layers));
+}
+
 /** Gives a whole shape to the focused layer if that is empty, and otherwise to the next layer. */
 export function withPlacedShape(work: Workpiece, shape: Shape, newId: () => string): Workpiece {
-  const current = focusedLayer(work);
-  return current.vertices.length === 0 && current.role !== 'ruler'
-    ? { ...withLayer(work, { ...current, ...shape, visible: true }), focus: focusOn(current.id) }
-    : withAddedLayer(work, { ...createLayer(newId(), work.project.layers), ...shape });
+  const prepared = focusEmptyLayer(work, newId);
+  return withLayer(prepared, { ...focusedLayer(prepared), ...shape });
 }

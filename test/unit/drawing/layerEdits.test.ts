@@ -1,4 +1,11 @@
-import { addLayer, allowsNextLayer, deleteLayer, duplicateLayer } from '@/core/drawing/layerEdits';
+import {
+  addLayer,
+  allowsNextLayer,
+  deleteLayer,
+  duplicateLayer,
+  restyleLayer,
+  turnToLayer,
+} from '@/core/drawing/layerEdits';
 import { editProject, undo } from '@/store/editor/editProject';
 
 import { editorWith } from '../../support/editor';
@@ -32,6 +39,22 @@ test('a new layer repeats no name, also after a deletion', () => {
   const { layers, focus } = after(deleteLayer(lawn.id), addLayer);
   expect(layers.map(({ name }) => name)).toEqual(['Layer 2', 'Layer 3']);
   expect(focus.layerId).toBe(layers[1].id);
+});
+
+test('adding a layer reuses an empty one', () => {
+  const { layers, focus } = after(addLayer, turnToLayer(lawn.id), addLayer);
+
+  expect(layers).toHaveLength(3);
+  expect(focus.layerId).toBe(layers[2].id);
+});
+
+test('a hidden empty layer becomes visible when it is reused', () => {
+  const hideFocusedLayer = (work, kit) =>
+    restyleLayer(work.focus.layerId, { visible: false })(work, kit);
+
+  const { layers } = after(addLayer, hideFocusedLayer, turnToLayer(lawn.id), addLayer);
+
+  expect(layers[2].visible).toBe(true);
 });
 
 test('a cut-out of a deleted layer does not start to cut the others, and undo ties it again', () => {

@@ -1,36 +1,54 @@
 import { createLayer } from '@/core/drawing/layers';
-import { focusedLayer, withAddedLayer, withLayer } from '@/core/drawing/workpiece';
-import type { Edit, Tool } from '@/types/editing.types';
+import { focusedLayer, focusEmptyLayer, withLayer } from '@/core/drawing/workpiece';
+import { distanceBetween } from '@/core/geometry/vectors';
+import type { Edit, Stroke, Tool, ToolKit, Workpiece } from '@/types/editing.types';
+import type { Point } from '@/types/geometry.types';
 
 import { readyToDraw } from '../focus';
 import { betweenShapes } from '../touch/betweenShapes';
-import { dragsFirstSegment, drawStraight } from '../touch/tracer';
+import { dragsFirstSegment, drawStraight, following } from '../touch/tracer';
 
-/** Far enough that sliding the first point into place under the loupe doesn't count as a drag. */
-const RULER_SPAN = 44;
-const UNNAMED = /^Layer \d+$/;
+/** In screen points. A shorter drag only adjusts one point under the loupe. */
+const MIN_DRAG_DISTANCE = 44;
+const DEFAULT_LAYER_NAME = /^Layer \d+$/;
 
-const readyToRule: Edit = (work, kit) => {
-  const current = focusedLayer(work);
-  if (current.role === 'ruler') return readyToDraw(work, kit);
-  const ruler = {
-    ...createLayer(kit.newId(), work.project.layers, 'Ruler'),
+const addRuler: Edit = (work, { newId }) => {
+  const prepared = focusEmptyLayer(work, newId);
+  const { id, color, name } = focusedLayer(prepared);
+  const ruler = createLayer(id, prepared.project.layers, 'Ruler');
+  return withLayer(prepared, {
+    ...ruler,
     role: 'ruler',
-  } as const;
-  if (current.closed) return withAddedLayer(work, ruler);
-  const { id, color, name } = current;
-  return withLayer(work, { ...ruler, id, color, name: UNNAMED.test(name) ? ruler.name : name });
+    color,
+    name: DEFAULT_LAYER_NAME.test(name) ? ruler.name : name,
+  });
 };
+
+/** Extends the focused ruler, unless the touch is a drag that starts away from its last vertex. */
+function createRulerStroke(start: Point, work: Workpiece, kit: ToolKit): Stroke {
+  const createStroke = (prepare: Edit): Stroke =>
+    dragsFirstSegment(start, prepare(work, kit), kit, MIN_DRAG_DISTANCE, drawStraight);
+  const isFarFromStart = (point: Point): boolean =>
+    distanceBetween(start, point) > MIN_DRAG_DISTANCE;
+
+  const { role, vertices } = focusedLayer(work);
+  if (role !== 'ruler') return createStroke(addRuler);
+
+  const extendStroke = createStroke(readyToDraw);
+  const lastVertex = vertices[vertices.length - 1];
+  if (vertices.length < 2 || !isFarFromStart(kit.viewport.toScreen(lastVertex)))
+    return extendStroke;
+
+  const newRulerStroke = createStroke(addRuler);
+  return following((point) => (isFarFromStart(point) ? newRulerStroke : extendStroke).move(point));
+}
 
 export const rulerTool: Tool = betweenShapes({
   hint(work) {
     const { role, vertices } = focusedLayer(work);
     if (role !== 'ruler' || vertices.length === 0)
       return 'Tap or drag along what you want to measure';
-    return vertices.length === 1
-      ? 'Tap the next point'
-      : 'Tap to go on, or + Layer for a new ruler';
+    return vertices.length === 1 ? 'Tap the next point' : 'Tap to go on, or drag a new ruler';
   },
-  press: (start, work, kit) =>
-    dragsFirstSegment(start, readyToRule(work, kit), kit, RULER_SPAN, drawStraight),
+  press: createRulerStroke,
 });
