@@ -15,7 +15,7 @@ export interface Account {
 
 export interface Sessions {
   /** Rejects with status 401 if `token` is unknown, expired or revoked. */
-  validateToken(token: string): Promise<Account>;
+  authenticateSession(token: string): Promise<Account>;
   revokeToken(token: string): Promise<void>;
 }
 
@@ -37,7 +37,7 @@ export function createSessions({ db, pool }: DatabaseConnection): Sessions {
   type SessionRow = InferResult<typeof sessionQuery>[number];
 
   return {
-    async validateToken(token) {
+    async authenticateSession(token) {
       const tokenHash = hashSessionToken(token);
       // Planning the join costs more than executing it, and Kysely has no prepared statements.
       const { rows } = await pool.query<SessionRow>({

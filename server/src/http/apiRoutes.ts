@@ -35,7 +35,7 @@ export const apiRoutes: FastifyPluginAsync<Context> = async (app, context) => {
   });
 
   app.get('/session', async (request) => ({
-    user: await sessions.validateToken(getBearerToken(request)),
+    user: await sessions.authenticateSession(getBearerToken(request)),
   }));
 
   app.delete('/session', async (request, reply) => {
@@ -50,7 +50,7 @@ export const apiRoutes: FastifyPluginAsync<Context> = async (app, context) => {
       throw new Refusal(400, 'invalid_query', `q must be 1 to ${LONGEST_SEARCH} characters.`);
     }
     if (request.headers.authorization) {
-      const account = await sessions.validateToken(getBearerToken(request));
+      const account = await sessions.authenticateSession(getBearerToken(request));
       await limits.spend('searchesPerAccount', account.id);
     } else {
       await limits.spend('searchesPerClient', clientOf(request));
