@@ -3,6 +3,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { createBackendApi } from '@/api/backendApi';
 import { createBackendClient } from '@/api/backendClient';
 import { BackendFailure, failureKindOf } from '@/core/account/BackendFailure';
+import { waitForDismissal } from '@/services/device/waitForDismissal';
 import type {
   AccountEvent,
   AccountPlatform,
@@ -70,6 +71,7 @@ export function createAccountServices(device: Device, platform: AccountPlatform)
     async openPage(page) {
       if (!apiUrl) throw new BackendFailure('unreachable');
       await openBrowserAsync(api.addressOf(`/${page}`), BROWSER_LOOK);
+      await waitForDismissal();
       // On iOS the app never left the foreground, so nothing else would notice a deletion.
       if (page === 'account') void accounts.validate();
     },

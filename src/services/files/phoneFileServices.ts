@@ -2,6 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
+import { waitForDismissal } from '@/services/device/waitForDismissal';
 import type { FileServices, PickedFile } from '@/types/files.types';
 
 import { readFileBytes, writeFileBytes } from './phoneFileBytes';
@@ -23,7 +24,7 @@ export function createPhoneFileServices(): FileServices {
   return {
     files: createPhoneFileStore(),
     async pickDocument(mimeTypes) {
-      const { assets } = await getDocumentAsync({ type: mimeTypes });
+      const { assets } = await getDocumentAsync({ type: mimeTypes }).finally(waitForDismissal);
       return assets && pickedOnPhone(assets[0].uri, assets[0].name);
     },
     async shareFile({ name, mimeType, bytes }) {

@@ -7,6 +7,7 @@ import {
 } from 'expo-image-picker';
 
 import { PictureFault } from '@/core/pictures/PictureFault';
+import { waitForDismissal } from '@/services/device/waitForDismissal';
 import { pickedOnPhone } from '@/services/files/phoneFileServices';
 import type { PickedFile } from '@/types/files.types';
 
@@ -26,6 +27,7 @@ const choosePhoto = (): Promise<ImagePickerResult> =>
   });
 
 export async function pickPhonePhoto(origin: 'photos' | 'camera'): Promise<PickedFile | null> {
-  const { assets } = await (origin === 'camera' ? takePhoto() : choosePhoto());
+  const pendingResult = origin === 'camera' ? takePhoto() : choosePhoto();
+  const { assets } = await pendingResult.finally(waitForDismissal);
   return assets && pickedOnPhone(assets[0].uri, assets[0].fileName ?? '');
 }
