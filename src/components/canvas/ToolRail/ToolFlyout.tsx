@@ -20,7 +20,7 @@ interface ToolFlyoutProps {
 /** A touch beside the list closes it and draws nothing. */
 export const ToolFlyout: React.FC<ToolFlyoutProps> = ({ tools, current, onChoose, onClose }) => (
   <>
-    <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+    <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
     <View style={styles.place}>
       <ScrollView role="group" aria-label="More tools" style={styles.list}>
         {tools.map((id) => (
@@ -42,6 +42,8 @@ export const ToolFlyout: React.FC<ToolFlyoutProps> = ({ tools, current, onChoose
 );
 
 const styles = StyleSheet.create({
+  // On Android the stage's gesture receives touches through a view that has no background.
+  scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
   // Ends level with the rail's last button, or with the stage where that is shorter.
   place: {
     position: 'absolute',
