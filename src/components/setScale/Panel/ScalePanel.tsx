@@ -1,6 +1,7 @@
 import React from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { FormScrollView } from '@/components/shared/FormScrollView';
 import { TileChoice } from '@/components/shared/TileChoice';
 import { SCALE_WAY_NAMES } from '@/constants/scaleWays';
 import { waysFor } from '@/core/scale/openingEntries';
@@ -18,24 +19,22 @@ export const ScalePanel: React.FC<{ sheet: ScaleSheet; rectangle: KnownRectangle
   sheet,
   rectangle,
 }) => (
-  <ScrollView keyboardShouldPersistTaps="handled">
-    <View style={styles.panel}>
-      <TileChoice
-        label="Way to set the scale"
-        layout="row"
-        options={waysFor(sheet.image)}
-        value={sheet.way}
-        nameOf={(way) => SCALE_WAY_NAMES[way]}
-        onChange={sheet.handleWay}
-      />
-      <FoundScales sheet={sheet} />
-      {sheet.way === 'line' && <LengthForm sheet={sheet} label="Length" />}
-      {sheet.way === 'pixel' && <LengthForm sheet={sheet} label="Length of one pixel" />}
-      {sheet.way === 'printed' && <PrintedForm sheet={sheet} />}
-      {sheet.way === 'check' && <CheckForm sheet={sheet} />}
-      {sheet.way === 'straighten' && <StraightenForm sheet={sheet} rectangle={rectangle} />}
-    </View>
-  </ScrollView>
+  <FormScrollView contentStyle={styles.panel}>
+    <TileChoice
+      label="Way to set the scale"
+      layout="row"
+      options={waysFor(sheet.image)}
+      value={sheet.way}
+      nameOf={(way) => SCALE_WAY_NAMES[way]}
+      onChange={sheet.handleWay}
+    />
+    <FoundScales sheet={sheet} />
+    {sheet.way === 'line' && <LengthForm sheet={sheet} label="Length" />}
+    {sheet.way === 'pixel' && <LengthForm sheet={sheet} label="Length of one pixel" />}
+    {sheet.way === 'printed' && <PrintedForm sheet={sheet} />}
+    {sheet.way === 'check' && <CheckForm sheet={sheet} />}
+    {sheet.way === 'straighten' && <StraightenForm sheet={sheet} rectangle={rectangle} />}
+  </FormScrollView>
 );
 
 const styles = StyleSheet.create({
