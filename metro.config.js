@@ -7,8 +7,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 const config = getDefaultConfig(__dirname);
 
 // The web bundle inlines the app config, so a changed setting must not reuse cached output.
+// A DOM component's cached entry holds a path into the checkout, so neither must another checkout.
 const { extra } = getConfig(__dirname, { skipPlugins: true }).exp;
-config.cacheVersion = createHash('sha256').update(JSON.stringify(extra)).digest('hex');
+config.cacheVersion = createHash('sha256')
+  .update(JSON.stringify([extra, __dirname]))
+  .digest('hex');
 
 // pdf.js's image decoders, standard fonts and character maps.
 config.resolver.assetExts.push('wasm', 'pfb', 'bcmap');
