@@ -18,7 +18,7 @@ const formatPosition = (position: Position): string =>
   writePoint(IMAGE_SURFACE.toPlane(position), ROUNDING_STEPS_PER_PIXEL);
 
 /** Returns the SVG path data of an image project's `layer`, in image pixels. */
-export const getImagePath = (layer: Layer): string =>
+export const getLayerPathData = (layer: Layer): string =>
   remember(pathCache, layer, () => layerPath(IMAGE_SURFACE, layer, formatPosition));
 
 /** Tests the bounding box of an image project's `layer` against the area that `viewport` shows. */

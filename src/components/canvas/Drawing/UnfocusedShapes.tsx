@@ -2,7 +2,7 @@ import React, { useId } from 'react';
 import { G, Path } from 'react-native-svg';
 
 import { placementOfPlane, svgTransform } from '@/core/stage/camera';
-import { getImagePath, isLayerInViewport } from '@/core/stage/imagePaths';
+import { getLayerPathData, isLayerInViewport } from '@/core/stage/imagePaths';
 import { shapeStyle } from '@/theme';
 import type { Layer } from '@/types/drawing.types';
 import type { Viewport } from '@/types/geometry.types';
@@ -14,7 +14,7 @@ const UnfocusedShape = React.memo<{ layer: Layer; hatchId: string }>(function Un
   layer,
   hatchId,
 }) {
-  return <Path d={getImagePath(layer)} stroke={layer.color} {...fillOf(layer, hatchId)} />;
+  return <Path d={getLayerPathData(layer)} stroke={layer.color} {...fillOf(layer, hatchId)} />;
 });
 
 interface UnfocusedShapesProps {
