@@ -9,13 +9,15 @@ import {
 } from '@/core/drawing/workpiece';
 import { SENSITIVITY } from '@/core/outline/sensitivity';
 import { createSignal } from '@/core/signal';
+import { touchesOriginalBorder } from '@/core/straighten/originalBorder';
 import { notify } from '@/hooks/notify';
 import type { AppStore } from '@/store/createAppStore';
 import { editProject } from '@/store/editor/editProject';
 import { selectWorkpiece } from '@/store/editor/editorSelectors';
+import type { Project } from '@/types/drawing.types';
 import type { Edit } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
-import type { OutlineFailure, PixelServices } from '@/types/pixels.types';
+import type { Outline, OutlineFailure, PixelServices } from '@/types/pixels.types';
 import type { Signal } from '@/types/signal.types';
 
 /** `kept` is a redraw that found nothing, so that the outline stayed as it was. */
@@ -50,6 +52,12 @@ const placeOutline =
     return withLayer(focused, { ...focusedLayer(focused), ...shape });
   };
 
+/** The white padding around a straightened photo encloses regions that leak out of the photo. */
+const rejectPaddedLeak = (outline: Outline, project: Project): Outline =>
+  outline.ok && project.source === 'image' && touchesOriginalBorder(project.image, outline.corners)
+    ? { ok: false, failure: 'leak' }
+    : outline;
+
 /** Outlines taps one after another, and redraws the last one when the sensitivity changes. */
 export function createOutliner(
   store: AppStore,
@@ -82,10 +90,11 @@ export function createOutliner(
   async function processTap(tap: Tap, signal: AbortSignal): Promise<void> {
     const { localUri, seed, layerId } = tap;
     const { sensitivity } = state.get();
-    const outline = await findOutline({ localUri, seed, sensitivity }, { signal });
+    const result = await findOutline({ localUri, seed, sensitivity }, { signal });
     const work = selectWorkpiece(store.getState());
     if (!work || getPictureUri() !== localUri || (tap === last?.tap && !isRedrawable())) return;
 
+    const outline = rejectPaddedLeak(result, work.project);
     if (!outline.ok) updateState({ failure: layerId ? 'kept' : outline.failure });
     else if (isUnfinished(focusedLayer(work))) notify(CLOSE_SHAPE_FIRST, 'error');
     else {

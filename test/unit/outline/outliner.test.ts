@@ -89,6 +89,16 @@ test('a leak is reported and makes no layer', async () => {
   expect(getSquareSides()).toEqual([]);
 });
 
+test('a region that reaches the padding of a straightened photo is a leak', async () => {
+  const project = imageProject();
+  const fromOriginal = [1, 0, TAP.x, 0, 1, 0, 0, 0, 1];
+  const straightening = { original: project.image, originalScale: null, fromOriginal };
+  const { outliner } = createFixture({ ...project, image: { ...project.image, straightening } });
+  outliner.outlineAt(TAP);
+  await flushPromises();
+  expect(outliner.state.get().failure).toBe('leak');
+});
+
 test('the slider retries a tap that leaked', async () => {
   const { tapPicture, moveSlider, outliner, findOutline, getSquareSides } = createFixture();
   findOutline.mockResolvedValueOnce(LEAK);
