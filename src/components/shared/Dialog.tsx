@@ -54,7 +54,7 @@ export const Dialog: React.FC<DialogProps> = ({
       aria-label={title}
       onRequestClose={onClose}
     >
-      <MaxFontScaleContext value={MAX_FONT_SCALE.page}>
+      <MaxFontScaleContext value={MAX_FONT_SCALE.scrolling}>
         <KeyboardInsetView style={styles.scrim} onAccessibilityEscape={onClose}>
           {closesOnScrim && (
             <Pressable

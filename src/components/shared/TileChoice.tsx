@@ -1,7 +1,10 @@
 import React from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { Tile } from './Tile';
+
+/** Above this system font scale, a label such as "acres" overflows an equal-width tile. */
+const MAX_GRID_FONT_SCALE = 1.2;
 
 interface TileChoiceProps<Option> {
   /** The group's accessible name. */
@@ -23,6 +26,8 @@ export function TileChoice<Option>({
   nameOf = String,
   onChange,
 }: TileChoiceProps<Option>): React.ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const tileStyle = styles[fontScale > MAX_GRID_FONT_SCALE ? 'flow' : layout];
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
       {options.map((option, index) => (
@@ -34,7 +39,7 @@ export function TileChoice<Option>({
           selected={option === value}
           small={layout === 'row'}
           onPress={() => onChange(option)}
-          style={styles[layout]}
+          style={tileStyle}
         />
       ))}
     </View>

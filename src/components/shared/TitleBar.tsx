@@ -1,6 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
 import { metrics } from '@/theme';
 
 import { AppText } from './AppText';
@@ -15,16 +16,18 @@ export interface TitleBarProps {
 
 export const TitleBar: React.FC<TitleBarProps> = ({ title, onBack, trailing }) => (
   <View style={styles.bar}>
-    {onBack && <IconButton label="Back" icon="arrow-back" onPress={onBack} />}
-    <AppText
-      variant="title"
-      role="heading"
-      numberOfLines={1}
-      style={[styles.title, !onBack && styles.inset]}
-    >
-      {title}
-    </AppText>
-    {trailing}
+    <MaxFontScaleContext value={MAX_FONT_SCALE.fixed}>
+      {onBack && <IconButton label="Back" icon="arrow-back" onPress={onBack} />}
+      <AppText
+        variant="title"
+        role="heading"
+        numberOfLines={1}
+        style={[styles.title, !onBack && styles.inset]}
+      >
+        {title}
+      </AppText>
+      {trailing}
+    </MaxFontScaleContext>
   </View>
 );
 

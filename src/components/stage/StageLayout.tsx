@@ -23,7 +23,7 @@ export const StageLayout: React.FC<StageLayoutProps> = ({ above, stage, below, t
   const under = makesWay ? styles.folded : styles.below;
   return (
     <ScreenFrame>
-      <MaxFontScaleContext value={MAX_FONT_SCALE.stage}>
+      <MaxFontScaleContext value={MAX_FONT_SCALE.fixed}>
         <View style={styles.fill}>
           <View style={isLandscape && styles.side}>{above}</View>
           <View style={isLandscape ? styles.stageBeside : styles.stageBetween}>{stage}</View>
