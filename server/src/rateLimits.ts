@@ -5,7 +5,7 @@ import { Refusal } from './Refusal.js';
 import type { Hasher } from './secrets.js';
 
 // A client is an IP address, which a whole classroom or office may share.
-export const RATE_LIMITS = {
+const RATE_LIMITS = {
   sendsPerAddress: { most: 10, per: '1 hour', of: 'codes requested' },
   sendsPerClient: { most: 100, per: '1 hour', of: 'codes requested' },
   failuresPerAddress: { most: 20, per: '1 day', of: 'wrong codes' },

@@ -58,7 +58,7 @@ const alongLayer =
   };
 
 /** A segment as it is measured, with both ends. */
-export const sampleSegment = alongSegment(curveInterior);
+const sampleSegment = alongSegment(curveInterior);
 /** A layer as it is measured. A closed ring does not repeat its first point. */
 export const sampleLayer = alongLayer(curveInterior);
 /** A segment as it is drawn, with both ends. */

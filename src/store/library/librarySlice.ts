@@ -39,10 +39,8 @@ export const librarySlice = createSlice({
       .addCase(signedOut, () => initialState),
   selectors: {
     selectLibrary: (state): LibraryState => state,
-    selectProjectCount: ({ summaries, unread }): number =>
-      Object.keys(summaries).length + unread.length,
   },
 });
 
 export const { libraryRead, projectListed, projectUnlisted } = librarySlice.actions;
-export const { selectLibrary, selectProjectCount } = librarySlice.selectors;
+export const { selectLibrary } = librarySlice.selectors;

@@ -25,7 +25,7 @@ export interface Easel {
 }
 
 /** A drawing that stands alone is lettered as if its long side were this many points. */
-export const DRAWING_POINTS = 600;
+const DRAWING_POINTS = 600;
 
 export function easelFor(frame: Box, scale: number, corner: Point = { x: 0, y: 0 }): Easel {
   const { width, height } = sizeOf(frame);

@@ -9,7 +9,7 @@ export const TOO_LARGE = `It is larger than ${LIMITS.fileBytes / 2 ** 20} MB`;
 export const PROJECTED =
   'Ambit needs degrees, not projected coordinates. Save the file in WGS 84 (EPSG:4326).';
 
-export const TOO_MANY_VERTICES = `It has more than ${formatNumber(LIMITS.importedVertices, '.')} vertices. Simplify it or split it up.`;
+const TOO_MANY_VERTICES = `It has more than ${formatNumber(LIMITS.importedVertices, '.')} vertices. Simplify it or split it up.`;
 
 export function limitVertices(count: number): void {
   if (count > LIMITS.importedVertices) throw new Refusal(TOO_MANY_VERTICES);

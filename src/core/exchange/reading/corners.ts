@@ -8,15 +8,15 @@ import { PROJECTED, quote, Refusal } from './Refusal';
 
 export const FEWEST_CORNERS = 3;
 
-export const isSamePlace = (a: LatLng, b: LatLng): boolean => a.lat === b.lat && a.lng === b.lng;
+const isSamePosition = (a: LatLng, b: LatLng): boolean => a.lat === b.lat && a.lng === b.lng;
 
 export const withoutRepeats = (places: readonly LatLng[]): LatLng[] =>
-  places.filter((place, index) => index === 0 || !isSamePlace(place, places[index - 1]));
+  places.filter((place, index) => index === 0 || !isSamePosition(place, places[index - 1]));
 
 /** A closed area, whether or not its last place repeats the first. */
 export function areaThrough(places: readonly LatLng[], name: string): FoundShape {
   const corners = withoutRepeats(places);
-  if (corners.length > 1 && isSamePlace(corners[0], corners[corners.length - 1])) corners.pop();
+  if (corners.length > 1 && isSamePosition(corners[0], corners[corners.length - 1])) corners.pop();
   return { name, corners, role: 'area', closed: true };
 }
 
