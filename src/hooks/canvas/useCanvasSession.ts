@@ -1,40 +1,23 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import type { CanvasSession } from '@/contexts/CanvasContext';
 import { focusedLayer } from '@/core/drawing/workpiece';
 import { measureProject } from '@/core/measure/measureProject';
 import { createSignal } from '@/core/signal';
-import { cameraFitting, mapViewOf } from '@/core/stage/projectView';
+import { cameraFitting } from '@/core/stage/projectView';
 import { getCameraRevealingLayer } from '@/core/stage/revealLayer';
 import { useProjectView } from '@/hooks/stage/useProjectView';
 import { useAppStore } from '@/hooks/useAppStore';
 import { selectOpenProject, selectWorkpiece } from '@/store/editor/editorSelectors';
-import { mapViewMoved } from '@/store/editor/editorSlice';
 import type { Draft } from '@/types/editing.types';
 
 import { throttleByCost } from './throttleByCost';
-
-const REMEMBER_VIEW_AFTER_MS = 250;
+import { useMapViewSaving } from './useMapViewSaving';
 
 export function useCanvasSession(): CanvasSession {
   const store = useAppStore();
   const view = useProjectView();
-
-  // A map project reopens at its last view.
-  useEffect(() => {
-    if (view.live.get().surface.kind !== 'map') return;
-    let timer: ReturnType<typeof setTimeout>;
-    const remember = (): void =>
-      void store.dispatch(mapViewMoved(mapViewOf(view.live.get().camera)));
-    const stop = view.live.subscribe(() => {
-      clearTimeout(timer);
-      timer = setTimeout(remember, REMEMBER_VIEW_AFTER_MS);
-    });
-    return () => {
-      stop();
-      clearTimeout(timer);
-    };
-  }, [store, view]);
+  useMapViewSaving(view);
 
   return useMemo(() => {
     const draft = createSignal<Draft | null>(null);
