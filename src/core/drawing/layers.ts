@@ -11,15 +11,13 @@ function nextName(siblings: readonly Layer[], stem: string): string {
   return `${stem} ${highest + 1}`;
 }
 
-export const inkAt = (order: number): string => LAYER_INKS[order % LAYER_INKS.length].hex;
-
 /** An empty area layer with the name and the colour that come after its siblings'. */
 export function createLayer(id: string, siblings: readonly Layer[], stem = 'Layer'): Layer {
   const lastInk = LAYER_INKS.findIndex(({ hex }) => hex === siblings.at(-1)?.color);
   return {
     id,
     name: nextName(siblings, stem),
-    color: inkAt(lastInk + 1),
+    color: LAYER_INKS[(lastInk + 1) % LAYER_INKS.length].hex,
     visible: true,
     closed: false,
     role: 'area',

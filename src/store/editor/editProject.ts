@@ -16,12 +16,16 @@ const commit =
     dispatch(projectEdited({ project: { ...project, updatedAt }, focus, history }));
   };
 
-/**
- * The one way to change the open project: each call is one undo step, unless it only moves the
- * focus. With `amend`, the edit joins the previous step, as a slider's later values do.
- */
+interface EditOptions {
+  /** Merges the edit into the previous undo step, as for a slider's later values. */
+  amend?: boolean;
+  /** Makes the edited project the earliest state that undo can restore. */
+  clearHistory?: boolean;
+}
+
+/** The only way to change the open project. Each call is one undo step, unless it only moves the focus. */
 export const editProject =
-  (edit: Edit, { amend = false }: { amend?: boolean } = {}): AppThunk =>
+  (edit: Edit, { amend = false, clearHistory = false }: EditOptions = {}): AppThunk =>
   (dispatch, getState, { device: { newId } }) => {
     const { project, focus, history } = getState().editor;
     if (!project) return;
@@ -31,6 +35,7 @@ export const editProject =
       if (next.focus !== focus) dispatch(focusMoved(next.focus));
       return;
     }
+    if (clearHistory) return dispatch(commit(next, { past: [], future: [] }));
 
     const joined = amend ? history.past.at(-1) : undefined;
     const step = {

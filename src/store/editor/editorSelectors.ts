@@ -6,7 +6,7 @@ import type { Focus, ToolId, Workpiece } from '@/types/editing.types';
 
 export const selectOpenProject = (state: RootState): Project | null => state.editor.project;
 
-export const selectFocus = (state: RootState): Focus => state.editor.focus;
+const selectFocus = (state: RootState): Focus => state.editor.focus;
 
 export const selectTool = (state: RootState): ToolId => state.editor.tool;
 
