@@ -1,62 +1,83 @@
+import { useRef } from 'react';
+import { Keyboard } from 'react-native';
+
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { focusedLayer } from '@/core/drawing/workpiece';
 import { TOOLS } from '@/core/editing/toolTable';
+import { isDoubleTap, type TimedTouch } from '@/core/editing/touch/doubleTap';
 import { surfaceOf } from '@/core/surfaces/surfaceOf';
 import { createViewport } from '@/core/surfaces/viewport';
-import { notify } from '@/hooks/notify';
 import { useAutoOutline } from '@/hooks/outline/useAutoOutline';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
 import { editProject } from '@/store/editor/editProject';
-import { selectWorkpiece } from '@/store/editor/editorSelectors';
+import { selectTool, selectWorkpiece } from '@/store/editor/editorSelectors';
 import type { Draft, Stroke, Workpiece } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
 import type { StageTouch } from '@/types/stage.types';
 
-/** Hands a touch on the Canvas to the current tool, and commits its release as one edit. */
-export function useToolTouch(): (point: Point) => StageTouch {
+import { notifyRefusal } from './notifyRefusal';
+
+/** Passes a touch on the Canvas to the current tool, and commits its release as one edit. */
+export function useToolTouch(): (point: Point) => StageTouch | null {
   const store = useAppStore();
-  const { newId, hapticTick } = useServices().device;
+  const { newId, now, hapticTick } = useServices().device;
   const { view, draft } = useCanvas();
   const notation = useNotation();
   const outlineAt = useAutoOutline();
+  const closingRelease = useRef<TimedTouch & { workAfter: Workpiece | null }>(null);
+
+  /** The second tap of a double tap that closed a shape must not start the next layer. */
+  const repeatsClosingTap = (point: Point): boolean =>
+    closingRelease.current?.workAfter === selectWorkpiece(store.getState()) &&
+    isDoubleTap(closingRelease.current, { point, timeMs: now().getTime() });
+
+  function commitDraft({ work, refusal, outlineSeed }: Draft, point: Point): void {
+    store.dispatch(editProject(() => work));
+    if (selectTool(store.getState()) !== 'select' && focusedLayer(work).closed) {
+      const workAfter = selectWorkpiece(store.getState());
+      closingRelease.current = { point, timeMs: now().getTime(), workAfter };
+    }
+    if (refusal) notifyRefusal(store, refusal);
+    if (outlineSeed) outlineAt(outlineSeed);
+  }
 
   return (start) => {
-    let begun: { work: Workpiece; stroke: Stroke } | undefined;
+    // The stage dismisses the keyboard on any touch, and that touch must not also edit.
+    if (Keyboard.isVisible() || repeatsClosingTap(start)) return null;
 
-    // The drawing can change under a held finger, as when an outline arrives. The stroke then
-    // starts over on the new drawing, so that its release cannot drop that change.
-    function stroke(): Stroke | undefined {
+    const { camera, size } = view.live.get();
+    let active: { work: Workpiece; stroke: Stroke } | undefined;
+
+    // The workpiece can change during a touch, as when an outline arrives. The stroke then restarts
+    // on the new workpiece, so that its release cannot overwrite that change.
+    function getStroke(): Stroke | undefined {
+      // After a screen rotation, the touch's coordinates no longer match `start`.
+      if (view.live.get().size.width !== size.width) return undefined;
       const state = store.getState();
       const work = selectWorkpiece(state);
-      if (work && work !== begun?.work) {
+      if (work && work !== active?.work) {
         const surface = surfaceOf(work.project);
-        const { camera, size } = view.live.get();
         const { snapStepDeg, snapToShapes } = state.preferences;
         const viewport = createViewport(surface, camera, size);
         const kit = { surface, viewport, notation, snapStepDeg, snapToShapes, newId };
-        begun = { work, stroke: TOOLS[state.editor.tool].tool.press(start, work, kit) };
+        active = { work, stroke: TOOLS[selectTool(state)].tool.press(start, work, kit) };
       }
-      return begun?.stroke;
-    }
-
-    function commit({ work, refusal, outlineSeed }: Draft): void {
-      store.dispatch(editProject(() => work));
-      if (refusal) notify(refusal, 'error');
-      if (outlineSeed) outlineAt(outlineSeed);
+      return active?.stroke;
     }
 
     return {
-      pans: stroke()?.pans,
+      pans: getStroke()?.pans,
       move(point) {
-        const next = stroke()?.move(point) ?? null;
+        const next = getStroke()?.move(point) ?? null;
         if (next?.snappedTo && next.snappedTo !== draft.get()?.snappedTo) hapticTick();
         draft.set(next);
         return next?.cursor;
       },
       release(point) {
-        const last = stroke()?.release(point);
-        if (last) commit(last);
+        const finalDraft = getStroke()?.release(point);
+        if (finalDraft) commitDraft(finalDraft, point);
         draft.set(null);
       },
       cancel: () => draft.set(null),

@@ -35,7 +35,7 @@ const STAGE_LAYOUT = { x: 0, y: 0, width: 390, height: 600 };
 const IMAGE_ORIGIN = { x: 58, y: 140 };
 
 /** react-native-gesture-handler's `TouchEventType`, which the package does not export. */
-const TOUCH_EVENT_TYPE = { down: 1, move: 2, up: 3 };
+export const TOUCH_EVENT_TYPE = { down: 1, move: 2, up: 3 };
 const WAIT_OPTIONS = { timeout: 30_000 };
 
 /** Renders the app on the services that `index.ts` builds, with a new store. */
@@ -79,7 +79,7 @@ export async function layOutStage() {
   await screen.findByTestId('backdrop', {}, WAIT_OPTIONS);
 }
 
-function emitTouchEvent(eventType, [x, y]) {
+export function emitTouchEvent(eventType, [x, y]) {
   const { handlerTag } = getByGestureTestId('stage');
   const changedTouches = [{ id: 0, x: IMAGE_ORIGIN.x + x, y: IMAGE_ORIGIN.y + y }];
   const event = { handlerTag, eventType, changedTouches };

@@ -81,6 +81,7 @@ export const LayerChip = React.memo<LayerChipProps>(function LayerChip({
           label={`Delete ${name}`}
           icon="delete-outline"
           color={palette.navy}
+          disabled={actions.isDeleteDisabled}
           onPress={() => actions.handleDelete(id)}
         />
       )}

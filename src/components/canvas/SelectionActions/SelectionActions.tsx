@@ -19,13 +19,19 @@ const ICONS: Record<Exclude<OfferedAction['label'], 'Close'>, IconName> = {
 };
 
 export const SelectionActions: React.FC = () => {
-  const { actions, handleEdit } = useSelectionActions();
+  const { actions, handlePress } = useSelectionActions();
   if (useRoomBetweenRails().isCramped) return null;
-  return actions.map(({ label, edit }) =>
-    label === 'Close' ? (
-      <CloseButton key={label} onPress={() => handleEdit(edit)} />
+  return actions.map((action) => {
+    const { label } = action;
+    return label === 'Close' ? (
+      <CloseButton key={label} onPress={() => handlePress(action)} />
     ) : (
-      <RailButton key={label} label={label} icon={ICONS[label]} onPress={() => handleEdit(edit)} />
-    ),
-  );
+      <RailButton
+        key={label}
+        label={label}
+        icon={ICONS[label]}
+        onPress={() => handlePress(action)}
+      />
+    );
+  });
 };
