@@ -2,7 +2,7 @@ import React, { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/shared/ActionButton';
-import { AppText } from '@/components/shared/AppText';
+import { AlertText } from '@/components/shared/AlertText';
 import { SLOW_SIGN_IN } from '@/hooks/account/reportSignInFailure';
 import { useSignIn } from '@/hooks/account/useSignIn';
 import { palette } from '@/theme';
@@ -20,9 +20,12 @@ export const SignInButton: React.FC = () => {
     <>
       <ActionButton label="Sign in" look="outlined" busy={isSigningIn} onPress={handlePress} />
       {wasSlow && (
-        <AppText role="alert" variant="secondary" color={palette.errorOnNavy} style={styles.retry}>
-          {SLOW_SIGN_IN}
-        </AppText>
+        <AlertText
+          message={SLOW_SIGN_IN}
+          variant="secondary"
+          color={palette.errorOnNavy}
+          style={styles.retry}
+        />
       )}
     </>
   );

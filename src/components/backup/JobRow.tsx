@@ -1,6 +1,6 @@
 import React from 'react';
 
-import { AppText } from '@/components/shared/AppText';
+import { AlertText } from '@/components/shared/AlertText';
 import type { IconName } from '@/components/shared/Icon';
 import { MenuRow } from '@/components/shared/MenuRow';
 import { Progress } from '@/components/shared/Progress';
@@ -24,13 +24,11 @@ export const JobRow: React.FC<JobRowProps> = ({ job, busyLabel, ...row }) => (
       <MenuRow {...row} onPress={job.handleStart} />
     )}
     {job.outcome && (
-      <AppText
+      <AlertText
         variant="secondary"
-        role="alert"
+        message={job.outcome.message}
         color={job.outcome.isError ? palette.errorOnNavy : palette.successOnNavy}
-      >
-        {job.outcome.message}
-      </AppText>
+      />
     )}
   </>
 );

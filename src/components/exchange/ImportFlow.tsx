@@ -1,7 +1,7 @@
 import React, { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
-import { AppText } from '@/components/shared/AppText';
+import { AlertText } from '@/components/shared/AlertText';
 import { Dialog } from '@/components/shared/Dialog';
 import { MenuRow } from '@/components/shared/MenuRow';
 import { Progress } from '@/components/shared/Progress';
@@ -70,7 +70,7 @@ export const ImportFlow: React.FC<ImportFlowProps> = ({
       {step.kind === 'reading' && <Progress label="Reading…" />}
       {step.kind === 'asking' && (
         <>
-          <AppText role="alert">{step.question.text}</AppText>
+          <AlertText message={step.question.text} />
           {step.question.options.map(({ label, detail }, index) => (
             <MenuRow
               key={label}

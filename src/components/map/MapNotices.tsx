@@ -1,6 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AlertText } from '@/components/shared/AlertText';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { useServices } from '@/contexts/ServicesContext';
@@ -23,15 +24,18 @@ const Strip: React.FC<{ view: StageView }> = ({ view }) => {
   return (
     <View style={[styles.strip, imagery && styles.besideRail]}>
       {problem && (
-        <View role="alert" style={styles.notice}>
+        <View style={styles.notice}>
           <Icon
             name={problem === 'offline' ? 'cloud-off' : 'warning'}
             color={palette.navy}
             size={16}
           />
-          <AppText variant="caption" color={palette.navy} style={styles.words}>
-            {NOTICES[problem]}
-          </AppText>
+          <AlertText
+            message={NOTICES[problem]}
+            variant="caption"
+            color={palette.navy}
+            style={styles.words}
+          />
         </View>
       )}
       {imagery && (

@@ -1,7 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AppText } from '@/components/shared/AppText';
+import { AlertText } from '@/components/shared/AlertText';
 import { IconButton } from '@/components/shared/IconButton';
 import { Progress } from '@/components/shared/Progress';
 import type { OutlinerFailure } from '@/hooks/outline/createOutliner';
@@ -25,10 +25,8 @@ export const OutlinePanel: React.FC = () => {
   return (
     <View style={styles.column}>
       {failure !== null && (
-        <View role="alert" style={[styles.card, styles.failure]}>
-          <AppText variant="secondary" color={palette.navy}>
-            {MESSAGES[failure]}
-          </AppText>
+        <View style={[styles.card, styles.failure]}>
+          <AlertText message={MESSAGES[failure]} variant="secondary" color={palette.navy} />
         </View>
       )}
       {isSlow && (

@@ -4,6 +4,7 @@ import React, { useEffect, useState } from 'react';
 import { BackupRow } from '@/components/backup/BackupRow';
 import { DiscardTrialDialog } from '@/components/saving/DiscardTrialDialog';
 import { ActionButton } from '@/components/shared/ActionButton';
+import { AlertText } from '@/components/shared/AlertText';
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { MenuRow } from '@/components/shared/MenuRow';
@@ -51,7 +52,7 @@ export const RecoveryPage: React.FC<RecoveryPageProps> = ({ fault, onResume }) =
 
   return (
     <Page title="Something went wrong">
-      <AppText role="alert">Ambit ran into an unexpected error. {ASSURANCES[status]}</AppText>
+      <AlertText message={`Ambit ran into an unexpected error. ${ASSURANCES[status]}`} />
       <ActionButton label="Carry on" onPress={onResume} />
       {hasProject && (
         <Card title="If it happens again">

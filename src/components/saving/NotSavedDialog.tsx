@@ -1,6 +1,7 @@
 import React from 'react';
 
 import { BackupRow } from '@/components/backup/BackupRow';
+import { AlertText } from '@/components/shared/AlertText';
 import { AppText } from '@/components/shared/AppText';
 import { Dialog } from '@/components/shared/Dialog';
 import { useSaveRetry } from '@/hooks/saving/useSaveRetry';
@@ -12,7 +13,7 @@ interface NotSavedDialogProps {
 }
 
 export const NotSavedDialog: React.FC<NotSavedDialogProps> = ({ onLeave, onClose }) => {
-  const { isRetrying, hasRetried, handleRetry } = useSaveRetry();
+  const { isRetrying, hasRetryFailed, handleRetry } = useSaveRetry(onLeave);
   return (
     <Dialog
       title="Your latest changes aren't saved"
@@ -27,10 +28,8 @@ export const NotSavedDialog: React.FC<NotSavedDialogProps> = ({ onLeave, onClose
         retry, or make a backup.
       </AppText>
       <BackupRow scope="open" />
-      {hasRetried && (
-        <AppText variant="secondary" role="alert" color={palette.errorOnNavy}>
-          Still not saved.
-        </AppText>
+      {hasRetryFailed && (
+        <AlertText message="Still not saved." variant="secondary" color={palette.errorOnNavy} />
       )}
     </Dialog>
   );

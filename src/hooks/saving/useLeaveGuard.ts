@@ -8,43 +8,51 @@ import type { RootState } from '@/store/createAppStore';
 import { selectOpenProject } from '@/store/editor/editorSelectors';
 import { selectSaveStatus } from '@/store/persistence/savingSelectors';
 
-type Risk = 'trial' | 'failed' | null;
+type LeaveWarning = 'trial' | 'failed' | null;
 
-interface LeaveQuestion {
-  warning: Risk;
+interface BlockedNavigation {
+  action: NavigationAction;
+  /** The warning that is shown, or null once the user has confirmed. */
+  warning: LeaveWarning;
+}
+
+interface LeaveGuardState {
+  warning: LeaveWarning;
   handleLeave: () => void;
   handleStay: () => void;
 }
 
-/** A save that is merely under way is no risk: it goes on after the Canvas is gone. */
-function selectRisk(state: RootState): Risk {
+/** A save in progress needs no warning, because it continues after the Canvas unmounts. */
+function selectLeaveWarning(state: RootState): LeaveWarning {
   const status = selectSaveStatus(state);
   return status === 'trial' || status === 'failed' ? status : null;
 }
 
-/** Holds up every way off the screen, Android's back button and iOS's swipe included. */
-export function useLeaveGuard(): LeaveQuestion {
+/**
+ * Blocks navigation away from unsaved work, including Android's back button and iOS's swipe. Only
+ * the user dismisses the warning, because iOS freezes if a `Modal` unmounts under a share sheet.
+ */
+export function useLeaveGuard(): LeaveGuardState {
   const store = useAppStore();
   const navigation = useAppNavigation();
   const { id } = useWork().project;
-  const risk = useAppSelector(selectRisk);
-  const [exit, setExit] = useState<{ action: NavigationAction; isAgreed: boolean } | null>(null);
+  const warning = useAppSelector(selectLeaveWarning);
+  const [blocked, setBlocked] = useState<BlockedNavigation | null>(null);
 
-  usePreventRemove(risk !== null, ({ data: { action } }) => {
-    // "Next page" asks for itself, and has replaced the project by now.
+  usePreventRemove(warning !== null, ({ data: { action } }) => {
+    // "Next page" shows its own warning, and has already replaced the project.
     if (selectOpenProject(store.getState())?.id !== id) navigation.dispatch(action);
-    else setExit({ action, isAgreed: false });
+    else setBlocked({ action, warning });
   });
 
-  // As an effect, the screen goes only after its dialog has, and also once a retry has worked.
-  const clearedExit = exit && (exit.isAgreed || risk === null) ? exit.action : null;
+  // An effect, so that the dialog unmounts before the screen does.
   useEffect(() => {
-    if (clearedExit) navigation.dispatch(clearedExit);
-  }, [clearedExit, navigation]);
+    if (blocked?.warning === null) navigation.dispatch(blocked.action);
+  }, [blocked, navigation]);
 
   return {
-    warning: exit && !clearedExit ? risk : null,
-    handleLeave: () => setExit(exit && { ...exit, isAgreed: true }),
-    handleStay: () => setExit(null),
+    warning: blocked?.warning ?? null,
+    handleLeave: () => setBlocked((current) => current && { ...current, warning: null }),
+    handleStay: () => setBlocked(null),
   };
 }

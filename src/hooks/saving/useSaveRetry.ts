@@ -1,24 +1,28 @@
 import { useState } from 'react';
 
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import { retrySaves } from '@/store/persistence/saveChanges';
+import { selectSaveStatus } from '@/store/persistence/savingSelectors';
 
 interface SaveRetry {
   isRetrying: boolean;
-  hasRetried: boolean;
+  hasRetryFailed: boolean;
   handleRetry: () => Promise<void>;
 }
 
-export function useSaveRetry(): SaveRetry {
-  const dispatch = useAppDispatch();
-  const [stage, setStage] = useState<'idle' | 'retrying' | 'retried'>('idle');
+/** `hasRetryFailed` and `onSuccess` refer to the open project. */
+export function useSaveRetry(onSuccess?: () => void): SaveRetry {
+  const store = useAppStore();
+  const [status, setStatus] = useState<'idle' | 'retrying' | 'failed'>('idle');
   return {
-    isRetrying: stage === 'retrying',
-    hasRetried: stage === 'retried',
+    isRetrying: status === 'retrying',
+    hasRetryFailed: status === 'failed',
     async handleRetry() {
-      setStage('retrying');
-      await dispatch(retrySaves());
-      setStage('retried');
+      setStatus('retrying');
+      await store.dispatch(retrySaves());
+      const hasFailed = selectSaveStatus(store.getState()) === 'failed';
+      setStatus(hasFailed ? 'failed' : 'idle');
+      if (!hasFailed) onSuccess?.();
     },
   };
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { formatPanelNotes, getCrossingWarning } from '@/core/results/formatPanel';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useLiveWork } from '@/hooks/useLiveWork';
 import { useNotation } from '@/hooks/useNotation';
 import { palette } from '@/theme';
@@ -26,6 +27,7 @@ export const LiveNotes: React.FC = () => {
   const work = useLiveWork();
   const notes = formatPanelNotes(work, useNotation());
   const warning = getCrossingWarning(work);
+  useAnnouncement(warning);
   if (!warning && notes.length === 0) return null;
   return (
     <View style={styles.notes}>
