@@ -27,7 +27,7 @@ export const MaterialFields: React.FC<{ state: MaterialFormState }> = ({ state }
       <AppText variant="secondary">Sold by</AppText>
       <TileChoice
         label="Sold by"
-        layout="fives"
+        layout="fiveColumns"
         options={UNITS}
         value={form.unit}
         onChange={handleUnitChange}

@@ -12,7 +12,7 @@ interface TileChoiceProps<Option> {
   options: readonly Option[];
   value: Option | null;
   /** `flow` sizes each tile to its label. The other layouts give the tiles equal widths. */
-  layout?: 'flow' | 'row' | 'fourColumns' | 'fives';
+  layout?: 'flow' | 'row' | 'fourColumns' | 'fiveColumns';
   nameOf?: (option: Option) => string;
   onChange: (option: Option) => void;
 }
@@ -51,5 +51,5 @@ const styles = StyleSheet.create({
   flow: {},
   row: { flex: 1, paddingHorizontal: 3 },
   fourColumns: { flexGrow: 1, flexBasis: '22%', paddingHorizontal: 0 },
-  fives: { flexGrow: 1, flexBasis: '17%', paddingHorizontal: 0 },
+  fiveColumns: { flexGrow: 1, flexBasis: '17%', paddingHorizontal: 0 },
 });

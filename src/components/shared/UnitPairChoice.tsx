@@ -24,7 +24,7 @@ export const UnitPairChoice: React.FC<UnitPairChoiceProps> = ({ units, onChange 
     <AppText variant="secondary">Imperial unit</AppText>
     <TileChoice
       label="Imperial unit"
-      layout="fives"
+      layout="fiveColumns"
       options={IMPERIAL_UNITS}
       value={units.imperial}
       onChange={(imperialUnit) => onChange({ imperialUnit })}

@@ -7,7 +7,7 @@ import type { ScaleSheet } from '@/hooks/scale/useScaleSheet';
 export const UnitChoice: React.FC<{ sheet: ScaleSheet }> = ({ sheet }) => (
   <TileChoice
     label="Unit"
-    layout="fives"
+    layout="fiveColumns"
     options={LENGTH_UNITS}
     value={sheet.entry.unit}
     onChange={(unit) => sheet.handleEntry({ unit })}
