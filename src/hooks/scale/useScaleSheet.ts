@@ -1,12 +1,11 @@
 import { useState } from 'react';
 
-import { withScale } from '@/core/editing/edits';
 import { openingEntries } from '@/core/scale/openingEntries';
 import { PROPOSE_SCALE } from '@/core/scale/proposeScale';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
-import { editProject } from '@/store/editor/editProject';
+import { setProjectScale } from '@/store/editor/setProjectScale';
 import type { ImageProject, Scale, ScaleMethod } from '@/types/drawing.types';
 import type { ImageSource } from '@/types/pictures.types';
 import type { ScaleEntry, ScaleWay } from '@/types/scale.types';
@@ -65,7 +64,7 @@ export function useScaleSheet(project: ImageProject): ScaleSheet {
     },
     handleAccept(proposal) {
       if (!proposal.ok) return setRefusal(proposal.reason);
-      dispatch(editProject(withScale(proposal.value)));
+      dispatch(setProjectScale(proposal.value));
       handleLeave();
     },
     handleLeave,
