@@ -48,12 +48,15 @@ export function withinLimits(
 }
 
 /** Screen points that the hint and the rails cover on each side of a stage. */
-const CONTROL_INSETS = { left: 58, right: { image: 12, map: 58 }, top: 40, bottom: 40 } as const;
+const CONTROL_INSETS = {
+  // An image clears the right rail's Close button at the bottom, so that it can use the full width.
+  image: { left: 58, right: 12, top: 40, bottom: 86 },
+  map: { left: 58, right: 58, top: 40, bottom: 40 },
+} as const;
 
 /** Returns the camera that fits `box`, in plane units, into `size` less `CONTROL_INSETS`. */
 export function fitCameraToBox(surface: Surface, box: Box, size: Size): Camera {
-  const { left, top, bottom } = CONTROL_INSETS;
-  const right = CONTROL_INSETS.right[surface.kind];
+  const { left, right, top, bottom } = CONTROL_INSETS[surface.kind];
   const scale = Math.min(
     Math.max(size.width - left - right, size.width / 2, 1) / (box.maxX - box.minX),
     Math.max(size.height - top - bottom, size.height / 2, 1) / (box.maxY - box.minY),
