@@ -22,8 +22,9 @@ const countLayers = () => screen.getAllByTestId('layer-chip').length;
 const queryButton = (name) => screen.queryByRole('button', { name });
 const expireDoubleTapTimeout = () => act(() => jest.advanceTimersByTime(DOUBLE_TAP_TIMEOUT_MS + 1));
 
-// An open shape of three vertices. The clock then stops, so that all later taps are simultaneous.
+// An open shape of three vertices. Fake timers make consecutive taps simultaneous.
 beforeEach(async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   launchApp();
   mockPickedPhoto();
   await pressButton('Start trial');
@@ -31,7 +32,6 @@ beforeEach(async () => {
   await pressButton('Skip');
   await layOutStage();
   await tapOnImage(FIRST_VERTEX, [150, 50], [150, 250]);
-  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
 });
 
 afterEach(() => jest.useRealTimers());
