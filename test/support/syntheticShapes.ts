@@ -52,22 +52,27 @@ const COLOUR_PAIRS = [
 /** An 800 × 600 photo of one shape. Size, angle, colours, degradation and tap follow from `seed`. */
 export async function generateShapePhoto(createShape: ShapeFactory, seed: number) {
   const random = seededRandom(seed);
-  const sample = (min: number, max: number): number => min + random() * (max - min);
-  const { vertices, interior } = createShape(sample(0.35, 0.7));
-  const origin = { x: sample(300, 500), y: sample(280, 320) };
+  const sampleUniform = (min: number, max: number): number => min + random() * (max - min);
+  const { vertices, interior } = createShape(sampleUniform(0.35, 0.7));
+  const origin = { x: sampleUniform(300, 500), y: sampleUniform(280, 320) };
   const radius = 40 * 6 ** random();
-  const [centre, ...shape] = transformShape([interior, ...vertices], origin, radius, sample(0, 7));
-  const [foreground, background] = COLOUR_PAIRS[Math.floor(sample(0, COLOUR_PAIRS.length))];
+  const [centre, ...shape] = transformShape(
+    [interior, ...vertices],
+    origin,
+    radius,
+    sampleUniform(0, 7),
+  );
+  const [foreground, background] = COLOUR_PAIRS[Math.floor(sampleUniform(0, COLOUR_PAIRS.length))];
   const degradation = {
-    blurSigma: sample(0.5, 3),
-    noiseSigma: sample(2, 14),
-    falloff: sample(0.3, 0.9),
+    blurSigma: sampleUniform(0.5, 3),
+    noiseSigma: sampleUniform(2, 14),
+    falloff: sampleUniform(0.3, 0.9),
     seed,
   };
   const svg = `<rect width="100%" height="100%" fill="${background}"/>${drawPolygon(shape, `fill="${foreground}"`)}`;
 
-  const vertex = shape[Math.floor(sample(0, shape.length))];
-  const fraction = sample(0, 0.8);
+  const vertex = shape[Math.floor(sampleUniform(0, shape.length))];
+  const fraction = sampleUniform(0, 0.8);
   return {
     raster: await renderRaster(800, 600, svg, degradation),
     tap: {

@@ -1,7 +1,7 @@
 import type { Position } from '@/types/geometry.types';
 import type { Crossing, Ring, Space } from '@/types/measure.types';
 
-import { measureRing, runningTotals } from './ring';
+import { measureRing, computePrefixSums } from './ring';
 
 /**
  * The ground inside a ring that passes through itself at `places` and nowhere only touches.
@@ -31,7 +31,7 @@ export function enclosedArea(
     ...stops.flatMap(({ edge, place }) => [ring.points[edge], place]),
   ];
   const partShares = measureRing(space, partEdges).shares;
-  const totals = runningTotals(ring.shares);
+  const totals = computePrefixSums(ring.shares);
 
   let winding = stops.reduce(
     (number, { edge, step }) => (edge < anchor.edge ? number - step : number),

@@ -73,7 +73,7 @@ export function measureRing(space: Space, points: readonly Position[], earlier?:
 }
 
 /** Entry `i` is the sum of the values before index `i`, so there is one more than there are values. */
-export function runningTotals(values: readonly number[]): Float64Array {
+export function computePrefixSums(values: readonly number[]): Float64Array {
   const totals = new Float64Array(values.length + 1);
   for (let index = 0, sum = 0; index < values.length; index++) {
     sum += values[index];

@@ -20,7 +20,7 @@ const signedArea = (ring: Ring): number =>
   });
 
 /** Square metres on the ellipsoid, with geodesic edges. A hole runs the other way round. */
-const wgs84Area = (rings: readonly Ring[]): number =>
+const measureRingsOnWgs84 = (rings: readonly Ring[]): number =>
   Math.abs(rings.reduce((sum, ring) => sum + signedArea(ring), 0));
 
 /** Returns a map layer's net area on the ellipsoid, given its outline and its spherical figures. */
@@ -30,16 +30,18 @@ export function measureWgs84NetArea(
   { net, gross }: LayerFigures,
 ): number {
   if (net === 0) return 0;
-  if (!netRegion || net === gross) return wgs84Area([outline]);
+  if (!netRegion || net === gross) return measureRingsOnWgs84([outline]);
 
   // Disjoint cut-outs need no clipping, unless so little remains that subtraction loses precision.
   const { cutouts } = netRegion;
   const overlapArea = sumOf(cutouts, ({ area }) => area) - (gross - net);
   if (overlapArea < gross * ROUNDING && net > gross / 10) {
-    return wgs84Area([outline]) - sumOf(cutouts, ({ rings }) => wgs84Area(rings));
+    return (
+      measureRingsOnWgs84([outline]) - sumOf(cutouts, ({ rings }) => measureRingsOnWgs84(rings))
+    );
   }
 
   const remainder = subtractCutouts(SPHERE_SPACE, netRegion);
   // The ratio is 1 unless the outline intersects itself, where opposite lobes cancel in `net`.
-  return remainder ? wgs84Area(remainder.rings) * (net / remainder.area) : 0;
+  return remainder ? measureRingsOnWgs84(remainder.rings) * (net / remainder.area) : 0;
 }

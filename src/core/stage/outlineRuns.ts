@@ -10,10 +10,10 @@ import { positionLabel, type LabelSpot } from './segmentLabel';
 
 /** The screen length that one of a vertex's two segments needs for each size of marker. */
 export const MIN_MARKER_SPACING = { large: 24, small: 6 } as const;
-const SHORTEST_LABELLED = 44;
+const MIN_LABELLED_LENGTH = 44;
 const CULLING_MARGIN = 12;
 
-export interface RoomySegment extends LabelSpot {
+export interface LabelledSegment extends LabelSpot {
   index: number;
 }
 
@@ -23,7 +23,7 @@ export interface OutlineRun {
   commands: string;
   largeMarkers: string;
   smallMarkers: string;
-  roomy: RoomySegment[];
+  labelledSegments: LabelledSegment[];
 }
 
 function buildRun(layer: Layer, viewport: Viewport, first: number, end: number): OutlineRun {
@@ -58,8 +58,8 @@ function buildRun(layer: Layer, viewport: Viewport, first: number, end: number):
       .join(''),
     largeMarkers: dotsPath(largeMarkers),
     smallMarkers: dotsPath(smallMarkers),
-    roomy: lengths.flatMap((length, offset) => {
-      if (length < SHORTEST_LABELLED) return [];
+    labelledSegments: lengths.flatMap((length, offset) => {
+      if (length < MIN_LABELLED_LENGTH) return [];
       const index = first + offset;
       const middle = viewport.toScreen(segmentMiddle(viewport.surface, layer, index));
       return boxHolds(screenBounds, middle)
@@ -73,5 +73,5 @@ function buildRun(layer: Layer, viewport: Viewport, first: number, end: number):
 export const getOutlineRuns = inRuns(buildRun);
 
 /** The segments in view that are long enough on screen for a length or a handle. */
-export const roomySegments = (layer: Layer, viewport: Viewport): RoomySegment[] =>
-  getOutlineRuns(layer, viewport).flatMap(({ roomy }) => roomy);
+export const getLabelledSegments = (layer: Layer, viewport: Viewport): LabelledSegment[] =>
+  getOutlineRuns(layer, viewport).flatMap(({ labelledSegments }) => labelledSegments);

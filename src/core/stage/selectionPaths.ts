@@ -4,7 +4,7 @@ import type { Layer } from '@/types/drawing.types';
 import type { Selection } from '@/types/editing.types';
 import type { Position, Viewport } from '@/types/geometry.types';
 
-import { getOutlineRuns, roomySegments } from './outlineRuns';
+import { getOutlineRuns, getLabelledSegments } from './outlineRuns';
 
 export function segmentsPath(layer: Layer, indices: readonly number[], viewport: Viewport): string {
   const pen: Pen = (position) => writePoint(viewport.toScreen(position));
@@ -32,7 +32,7 @@ export function bendHandles(
   selection: Selection | null,
   viewport: Viewport,
 ): Position[] {
-  const curves = roomySegments(layer, viewport)
+  const curves = getLabelledSegments(layer, viewport)
     .map(({ index }) => index)
     .filter((index) => layer.segments[index].kind === 'curve');
   const indices = selection?.kind === 'segment' ? [...curves, selection.index] : curves;

@@ -11,26 +11,32 @@ import { points } from '../../support/projects';
 /** A reference implementation: tests every pair of edges in exact BigInt arithmetic. */
 function findIntersectingPairs(ring: Point[]) {
   const exact = ring.map(({ x, y }) => [BigInt(x * 2 ** 100), BigInt(y * 2 ** 100)]);
-  const subtract = (a: bigint[], b: bigint[]) => [a[0] - b[0], a[1] - b[1]];
-  const cross = (a: bigint[], b: bigint[]) => a[0] * b[1] - a[1] * b[0];
-  const dot = (a: bigint[], b: bigint[]) => a[0] * b[0] + a[1] * b[1];
+  const subtractVectors = (a: bigint[], b: bigint[]) => [a[0] - b[0], a[1] - b[1]];
+  const computeCrossProduct = (a: bigint[], b: bigint[]) => a[0] * b[1] - a[1] * b[0];
+  const computeDotProduct = (a: bigint[], b: bigint[]) => a[0] * b[0] + a[1] * b[1];
   const isInUnitInterval = (numerator: bigint, denominator: bigint) =>
     numerator * (denominator - numerator) >= 0n;
-  const getDirection = (edge: number) => subtract(exact[(edge + 1) % ring.length], exact[edge]);
+  const getDirection = (edge: number) =>
+    subtractVectors(exact[(edge + 1) % ring.length], exact[edge]);
 
   function doEdgesIntersect(i: number, j: number) {
-    const [r, s, offset] = [getDirection(i), getDirection(j), subtract(exact[j], exact[i])];
-    const determinant = cross(r, s);
+    const [r, s, offset] = [getDirection(i), getDirection(j), subtractVectors(exact[j], exact[i])];
+    const determinant = computeCrossProduct(r, s);
     const areAdjacent = j - i === 1 || j - i === ring.length - 1;
-    if (areAdjacent) return determinant === 0n && dot(r, s) < 0n;
+    if (areAdjacent) return determinant === 0n && computeDotProduct(r, s) < 0n;
     if (determinant !== 0n) {
-      return [s, r].every((direction) => isInUnitInterval(cross(offset, direction), determinant));
+      return [s, r].every((direction) =>
+        isInUnitInterval(computeCrossProduct(offset, direction), determinant),
+      );
     }
-    const projections = [dot(offset, r), dot(offset, r) + dot(s, r)];
+    const projections = [
+      computeDotProduct(offset, r),
+      computeDotProduct(offset, r) + computeDotProduct(s, r),
+    ];
     return (
-      cross(offset, r) === 0n &&
+      computeCrossProduct(offset, r) === 0n &&
       projections.some((projection) => projection >= 0n) &&
-      projections.some((projection) => projection <= dot(r, r))
+      projections.some((projection) => projection <= computeDotProduct(r, r))
     );
   }
   return ring.flatMap((_, i) =>

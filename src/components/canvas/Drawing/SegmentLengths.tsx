@@ -3,7 +3,7 @@ import React from 'react';
 import { LengthTag } from '@/components/stage/LengthTag';
 import { useWork } from '@/contexts/WorkContext';
 import { segmentLength } from '@/core/geometry/sampling';
-import { roomySegments } from '@/core/stage/outlineRuns';
+import { getLabelledSegments } from '@/core/stage/outlineRuns';
 import { spreadOut } from '@/core/stage/segmentLabel';
 import { surfaceOf } from '@/core/surfaces/surfaceOf';
 import { formatLength } from '@/core/units/format';
@@ -22,7 +22,7 @@ export const SegmentLengths: React.FC<{ layer: Layer; viewport: Viewport }> = ({
   if (!surface.hasScale) return null;
   const unit = leadingUnit(project, notation);
 
-  return spreadOut(roomySegments(layer, viewport)).map(({ index, ...spot }) => (
+  return spreadOut(getLabelledSegments(layer, viewport)).map(({ index, ...spot }) => (
     <LengthTag
       key={index}
       {...spot}

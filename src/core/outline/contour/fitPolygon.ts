@@ -85,10 +85,10 @@ function isDefect(a: Side, between: readonly Side[], b: Side, options: FitOption
 function removeDefects(sides: readonly Side[], options: FitOptions): Side[] {
   const first = findMaxIndex(sides, ({ length }) => length);
   const end = first + sides.length;
-  const kept: Side[] = [];
+  const retainedSides: Side[] = [];
   for (let index = first, nextIndex = index; index < end; index = nextIndex) {
     const side = getCyclic(sides, index);
-    kept.push(side);
+    retainedSides.push(side);
     nextIndex = index + 1;
     const between: Side[] = [];
     for (let candidate = index + 2; candidate <= end; candidate++) {
@@ -97,7 +97,7 @@ function removeDefects(sides: readonly Side[], options: FitOptions): Side[] {
       if (isDefect(side, between, getCyclic(sides, candidate), options)) nextIndex = candidate;
     }
   }
-  return kept.length < 3 ? [...sides] : kept;
+  return retainedSides.length < 3 ? [...sides] : retainedSides;
 }
 
 function findVertex(previous: Side, side: Side, tolerance: number): Point {
