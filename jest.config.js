@@ -7,7 +7,6 @@ const NEEDS_TRANSFORM = [
   '@maplibre',
   '@reduxjs',
   '@exodus',
-  '@tmcw',
   '@turf',
   'birpc',
   'clipper2-ts',
@@ -17,7 +16,6 @@ const NEEDS_TRANSFORM = [
   'flatqueue',
   'image-dimensions',
   'immer',
-  'internmap',
   'polylabel',
   'react-redux',
   'robust-predicates',
@@ -47,7 +45,8 @@ const phone = (platform) => ({
 
 module.exports = {
   passWithNoTests: false,
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a phone suite compiles most of React Native.
+  testTimeout: 300_000,
   projects: [
     {
       ...common,

@@ -14,8 +14,6 @@ import {
   TOUCH_EVENT_TYPE,
 } from './support/phoneApp';
 
-jest.setTimeout(300_000);
-
 const FIRST_VERTEX = [50, 50];
 
 const countLayers = () => screen.getAllByTestId('layer-chip').length;

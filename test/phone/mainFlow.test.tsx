@@ -1,5 +1,6 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { Directory, Paths } from 'expo-file-system';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 import { BackHandler, Platform } from 'react-native';
 
 import {
@@ -12,7 +13,7 @@ import {
   tapOnImage,
 } from './support/phoneApp';
 
-jest.setTimeout(300_000);
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
 
@@ -73,6 +74,16 @@ test('shows the packs of a material on Results', async () => {
   await pressButton('Save');
 
   expect(screen.getByTestId('results-material')).toHaveTextContent(/4 packs/);
+});
+
+test('hands an exported CSV file to the share sheet', async () => {
+  await pressButton('More');
+  await pressButton('Export');
+  await pressButton('CSV');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled(), { timeout: 60_000 });
+
+  const [uri] = jest.mocked(shareAsync).mock.lastCall;
+  expect(await new File(uri).text()).toContain('Layer 1,Area,Yes,,2,21.5278');
 });
 
 test("warns before the platform's back action discards the trial", async () => {
