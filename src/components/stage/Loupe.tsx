@@ -38,7 +38,7 @@ interface LoupeProps extends React.PropsWithChildren {
   Backdrop: React.FC<BackdropProps>;
 }
 
-/** It stays mounted between touches, so that its picture or map is there from the first frame. */
+/** `Backdrop` stays mounted between touches because it loads slowly. `children` do not. */
 export const Loupe: React.FC<LoupeProps> = ({ view, cursor, Backdrop, children }) => {
   const isShown = useSignalPart(cursor, Boolean);
   const [lens] = useState(() => {
@@ -71,9 +71,11 @@ export const Loupe: React.FC<LoupeProps> = ({ view, cursor, Backdrop, children }
       <View style={styles.glass}>
         <Backdrop live={lens} settled={view.settled} inLoupe />
         <Svg {...LOUPE_SIZE} style={styles.drawing}>
-          <Magnified live={lens} settled={view.settled}>
-            <MagnificationContext value={LOUPE.power}>{children}</MagnificationContext>
-          </Magnified>
+          {isShown && (
+            <Magnified live={lens} settled={view.settled}>
+              <MagnificationContext value={LOUPE.power}>{children}</MagnificationContext>
+            </Magnified>
+          )}
           {crosshair}
         </Svg>
       </View>

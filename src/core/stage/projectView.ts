@@ -17,7 +17,7 @@ export const sizeOfPicture = ({ widthPx, heightPx }: StoredPicture): Size => ({
   height: heightPx,
 });
 
-export const cameraOfMap = ({ centerLat, centerLng, zoom }: MapSource): Camera => ({
+const getMapCamera = ({ centerLat, centerLng, zoom }: MapSource): Camera => ({
   center: { lat: centerLat, lng: centerLng },
   scale: 2 ** zoom,
 });
@@ -33,7 +33,7 @@ export function mapViewOf({
 export const createProjectView = (project: Project): StageView =>
   project.source === 'image'
     ? createPictureView(sizeOfPicture(project.image))
-    : createMapView(cameraOfMap(project.map));
+    : createMapView(getMapCamera(project.map));
 
 /** The camera that shows these map layers, or null if they hold no vertex. */
 export function cameraAroundLayers(layers: readonly Layer[], size: Size): Camera | null {
