@@ -130,3 +130,15 @@ test('keys close, undo, redo, delete and deselect, on the Canvas only', async ({
   await person.press('Back');
   await reads(person, '1 m²');
 });
+
+test('a tap 4 points beside a tool button adds a vertex', async ({ person, page }) => {
+  const { x, y, width, height } = await person.button('Curve').boundingBox();
+  await person.tapScreen([x + width + 4, y + height / 2]);
+  await expect(page.getByTestId('layer-chip')).toContainText('Drawing');
+});
+
+test("a tap 2 points inside a tool button's edge selects the tool", async ({ person, page }) => {
+  const { x, y, width, height } = await person.button('Curve').boundingBox();
+  await person.tapScreen([x + width - 2, y + height / 2]);
+  await expect(page.getByTestId('hint')).toHaveText('Tap where the curve starts');
+});

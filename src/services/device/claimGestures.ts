@@ -10,6 +10,8 @@ export function claimGestures(view: unknown, onZoom: (point: Point, zoom: number
   element.addEventListener('touchstart', (event) => event.cancelable && event.preventDefault());
   // Otherwise the button that was pressed last would still take Enter.
   element.onpointerdown = () => (document.activeElement as HTMLElement | null)?.blur();
+  // Chromium retargets a touch to a nearby button unless the touched element handles clicks too.
+  element.onclick = () => undefined;
   element.onwheel = (event) => {
     event.preventDefault();
     const turn = event.deltaY * (event.ctrlKey ? PINCH_GAIN : 1);
