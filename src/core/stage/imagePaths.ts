@@ -1,6 +1,6 @@
 import { layerPath, writePoint } from '@/core/drawing/svgPath';
-import { boxAround, boxesMeet } from '@/core/geometry/boxes';
-import { traceLayer } from '@/core/geometry/sampling';
+import { boxesMeet } from '@/core/geometry/boxes';
+import { getLayerBounds } from '@/core/geometry/layerBounds';
 import { remember } from '@/core/measure/remember';
 import { createImageSurface } from '@/core/surfaces/imageSurface';
 import { visibleBox } from '@/core/surfaces/viewport';
@@ -23,8 +23,6 @@ export const getLayerPathData = (layer: Layer): string =>
 
 /** Tests the bounding box of an image project's `layer` against the area that `viewport` shows. */
 export function isLayerInViewport(layer: Layer, viewport: Viewport): boolean {
-  const bounds = remember(boundsCache, layer, () =>
-    boxAround(traceLayer(IMAGE_SURFACE, layer).map(IMAGE_SURFACE.toPlane)),
-  );
+  const bounds = remember(boundsCache, layer, () => getLayerBounds(IMAGE_SURFACE, layer));
   return boxesMeet(bounds, visibleBox(viewport));
 }

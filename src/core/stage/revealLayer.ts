@@ -1,5 +1,5 @@
-import { boxAround, boxesMeet } from '@/core/geometry/boxes';
-import { traceLayer } from '@/core/geometry/sampling';
+import { boxesMeet } from '@/core/geometry/boxes';
+import { getLayerBounds } from '@/core/geometry/layerBounds';
 import { visibleBox } from '@/core/surfaces/viewport';
 import type { Layer } from '@/types/drawing.types';
 import type { Camera, Viewport } from '@/types/geometry.types';
@@ -15,7 +15,7 @@ const FILL_RATIO = 0.7;
 export function getCameraRevealingLayer(layer: Layer, viewport: Viewport): Camera | null {
   if (layer.segments.length === 0) return null;
   const { surface, camera, size } = viewport;
-  const bounds = boxAround(traceLayer(surface, layer).map(surface.toPlane));
+  const bounds = getLayerBounds(surface, layer);
   const extent = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY) * camera.scale;
   if (extent >= MIN_VISIBLE_EXTENT && boxesMeet(bounds, visibleBox(viewport))) return null;
 
