@@ -11,7 +11,7 @@ import { CanvasScreen } from './CanvasScreen';
 import { HomeScreen } from './HomeScreen';
 import { MapSearchScreen } from './MapSearchScreen';
 import { NewProjectScreen } from './NewProjectScreen';
-import { OpenWork } from './OpenWork';
+import { EditorProvider } from './EditorProvider';
 import { ResultsScreen } from './ResultsScreen';
 import { SetScaleScreen } from './SetScaleScreen';
 import { SettingsScreen } from './SettingsScreen';
@@ -39,7 +39,7 @@ export const ScreenStack: React.FC = () => {
         {/* From iOS 26 a swipe anywhere goes back, which would take every rightward stroke. */}
         <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
           <Stack.Screen name="MapSearch" component={MapSearchScreen} />
-          <Stack.Group screenLayout={({ children }) => <OpenWork>{children}</OpenWork>}>
+          <Stack.Group screenLayout={({ children }) => <EditorProvider>{children}</EditorProvider>}>
             <Stack.Screen name="SetScale" component={SetScaleScreen} />
             <Stack.Screen name="Canvas" component={CanvasScreen} />
             <Stack.Screen name="Results" component={ResultsScreen} />

@@ -1,12 +1,10 @@
 import React from 'react';
 
-import { ScaleSheetView } from '@/components/setScale/ScaleSheetView';
-import { useWork } from '@/contexts/WorkContext';
+import { ScaleFormView } from '@/components/setScale/ScaleFormView';
+import { useEditState } from '@/contexts/EditorContext';
 
 export const SetScaleScreen: React.FC = () => {
-  const { project } = useWork();
+  const { sheet } = useEditState();
   // Marks belong to one picture, so a straightened or restored one starts the screen afresh.
-  return (
-    project.source === 'image' && <ScaleSheetView key={project.image.localUri} project={project} />
-  );
+  return sheet.source === 'image' && <ScaleFormView key={sheet.image.localUri} sheet={sheet} />;
 };

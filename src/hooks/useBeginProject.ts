@@ -1,11 +1,11 @@
 import { beginProject } from '@/store/editor/beginProject';
-import type { Ground } from '@/types/drawing.types';
+import type { SheetSource } from '@/types/drawing.types';
 
 import { useAppNavigation } from './useAppNavigation';
 import { useAppDispatch } from './useAppStore';
 
 /** Opens a new project and shows it: on Set Scale if it needs one, and otherwise on the Canvas. */
-export function useBeginProject(): (name: string, ground: Ground) => void {
+export function useBeginProject(): (name: string, ground: SheetSource) => void {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   return (name, ground) => {

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { useWork } from '@/contexts/WorkContext';
-import { unitsOf } from '@/core/units/projectUnits';
+import { useEditState, useOpenProject } from '@/contexts/EditorContext';
+import { getLeadingUnit, unitsOf } from '@/core/units/projectUnits';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 import type { Notation } from '@/types/units.types';
 
@@ -11,6 +11,17 @@ import { useAppSelector } from './useAppStore';
 /** The open project's units and the device's decimal mark. */
 export function useNotation(): Notation {
   const { decimalMark } = useServices().device;
-  const { metric, imperial } = unitsOf(useWork().project, useAppSelector(selectPreferences));
-  return useMemo(() => ({ metric, imperial, decimalMark }), [metric, imperial, decimalMark]);
+  const { metricUnit, imperialUnit } = useOpenProject();
+  const { sheet } = useEditState();
+  const choices = {
+    metricUnit,
+    imperialUnit,
+    scale: sheet.source === 'image' ? sheet.scale : null,
+  };
+  const { metric, imperial } = unitsOf(choices, useAppSelector(selectPreferences));
+  const leadingUnit = getLeadingUnit(choices, { metric, imperial });
+  return useMemo(
+    () => ({ metric, imperial, leadingUnit, decimalMark }),
+    [metric, imperial, leadingUnit, decimalMark],
+  );
 }

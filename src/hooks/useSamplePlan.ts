@@ -5,12 +5,12 @@ import planPicture from '@/assets/sample-plan.png';
 import { SAMPLE_PLAN } from '@/constants/samplePlan';
 import { useServices } from '@/contexts/ServicesContext';
 import { scaleFromLine } from '@/core/scale/scaleFromLine';
-import type { Ground } from '@/types/drawing.types';
+import type { SheetSource } from '@/types/drawing.types';
 
 import { notify } from './notify';
 import { useBeginProject } from './useBeginProject';
 
-function sampleGround(localUri: string): Ground {
+function sampleGround(localUri: string): SheetSource {
   const { widthPx, heightPx, pixelsPerMetre, scaleBar } = SAMPLE_PLAN;
   const { x, y, metres } = scaleBar;
   return {

@@ -27,7 +27,8 @@ export interface Layer {
   role: LayerRole;
   /** The one layer that this cut-out comes off, or null for every layer. */
   cutFromId: string | null;
-  materialId: string | null;
+  groupId: string | null;
+  materialIds: string[];
   vertices: Vertex[];
   /** `segments[i]` runs from `vertices[i]` to the next vertex, so an open layer has one fewer. */
   segments: Segment[];
@@ -53,37 +54,54 @@ export interface MapSource {
   formattedAddress: string | null;
 }
 
-export interface ImageGround {
+export interface ImageSheetSource {
   source: 'image';
   image: ImageSource;
   scale: Scale | null;
 }
 
-export interface MapGround {
+export interface MapSheetSource {
   source: 'map';
   map: MapSource;
 }
 
-/** What a project is drawn on. */
-export type Ground = ImageGround | MapGround;
+/** What a sheet is drawn on. */
+export type SheetSource = ImageSheetSource | MapSheetSource;
 
-interface Drawing {
+interface SheetContent {
+  id: string;
+  name: string;
+  /** The day that the picture was taken, as YYYY-MM-DD. */
+  date: string | null;
+  /** Bottom layer first. Never empty. */
+  layers: Layer[];
+}
+
+export type ImageSheet = SheetContent & ImageSheetSource;
+export type MapSheet = SheetContent & MapSheetSource;
+
+/** One source with its scales and layers. Tools see only the active sheet. */
+export type Sheet = ImageSheet | MapSheet;
+
+/** A named set of layers, from any sheets, with a subtotal. */
+export interface LayerGroup {
+  id: string;
+  name: string;
+}
+
+/** Immutable: an edit copies what it changes, and caches and the history rely on the rest. */
+export interface Project {
   id: string;
   /** Null in a trial. */
   ownerId: string | null;
   name: string;
   createdAt: string;
   updatedAt: string;
-  /** Bottom layer first. Never empty. */
-  layers: Layer[];
+  /** Never empty. */
+  sheets: Sheet[];
+  groups: LayerGroup[];
   materials: Material[];
   /** Units picked for this project alone, or null to follow Settings. */
   metricUnit: MetricUnit | null;
   imperialUnit: ImperialUnit | null;
 }
-
-export type ImageProject = Drawing & ImageGround;
-export type MapProject = Drawing & MapGround;
-
-/** Immutable: an edit copies what it changes, and caches and the history rely on the rest. */
-export type Project = ImageProject | MapProject;

@@ -1,4 +1,4 @@
-import type { Project } from './drawing.types';
+import type { Project, Sheet } from './drawing.types';
 import type { Point, Position, Surface, Viewport } from './geometry.types';
 import type { Notation } from './units.types';
 
@@ -24,20 +24,23 @@ export interface Focus {
   anchors: Position[];
 }
 
-export interface Workpiece {
-  project: Project;
+export interface EditState {
+  sheet: Sheet;
   focus: Focus;
 }
 
-export interface EditKit {
+export interface EditContext {
   surface: Surface;
   newId(): string;
 }
 
-/** A pure edit. What it leaves alone must keep its identity. */
-export type Edit = (work: Workpiece, kit: EditKit) => Workpiece;
+/** A pure edit of the active sheet. What it leaves alone must keep its identity. */
+export type Edit = (editState: EditState, context: EditContext) => EditState;
 
-export interface ToolKit extends EditKit {
+/** A pure edit of what the sheets share, or of several sheets. */
+export type ProjectEdit = (project: Project, context: Pick<EditContext, 'newId'>) => Project;
+
+export interface ToolContext extends EditContext {
   viewport: Viewport;
   notation: Notation;
   snapStepDeg: number;
@@ -46,7 +49,7 @@ export interface ToolKit extends EditKit {
 
 /** What the drawing would be if the finger lifted now. */
 export interface Draft {
-  work: Workpiece;
+  editState: EditState;
   /** Where the point lands on screen, for the loupe. Without it, the loupe stays hidden. */
   cursor?: Point;
   /** Names what the point has snapped to. A new name gives a haptic tick. */
@@ -71,6 +74,6 @@ export interface Stroke {
 
 export interface Tool {
   /** One line that says what the tool wants next. */
-  hint(work: Workpiece): string;
-  press(point: Point, work: Workpiece, kit: ToolKit): Stroke;
+  hint(editState: EditState): string;
+  press(point: Point, editState: EditState, context: ToolContext): Stroke;
 }

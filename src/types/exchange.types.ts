@@ -1,6 +1,6 @@
 import type { Feature, Geometry } from 'geojson';
 
-import type { Layer, Project } from './drawing.types';
+import type { Layer, Project, Sheet } from './drawing.types';
 import type { LatLng } from './geometry.types';
 import type { PixelServices } from './pixels.types';
 import type { Notation } from './units.types';
@@ -53,8 +53,10 @@ export interface ExchangeServices {
 }
 
 export interface ExportJob
-  extends ExchangeServices, Pick<PixelServices, 'paintSheet' | 'paintWords'> {
+  extends ExchangeServices, Pick<PixelServices, 'paintScene' | 'paintWords'> {
   project: Project;
+  /** The active sheet, which the drawing formats export. */
+  sheet: Sheet;
   notation: Notation;
   madeAt: Date;
 }

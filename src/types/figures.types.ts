@@ -16,7 +16,7 @@ export interface LayerFigures {
   crossings: Position[];
 }
 
-export interface ProjectFigures {
+export interface SheetFigures {
   layers: ReadonlyMap<string, LayerFigures>;
   /** The net areas of the closed, visible area layers. */
   total: number;
@@ -28,7 +28,7 @@ export interface LayerResult extends LayerFigures {
   layer: Layer;
   /** True for a closed, visible area layer: one that is part of the totals. */
   isCounted: boolean;
-  material: Material | null;
+  materials: Material[];
   /** 4π × gross area ÷ perimeter², which is 1 for a circle. Null for an open layer. */
   circularity: number | null;
   /** The distance between the outline's two farthest points. Null for an open layer. */

@@ -16,13 +16,18 @@ export interface ListChange {
 /** One reversible difference between two versions of a project. Plain JSON. */
 export type Change = ValueChange | ListChange;
 
+export interface LayerRef {
+  sheetId: string;
+  layerId: string;
+}
+
 export interface UndoStep {
   /** A step never changes once it has an id. */
   id: string;
   changes: Change[];
-  /** The layers to return to on undo and on redo. */
-  layerBefore: string;
-  layerAfter: string;
+  /** The layers to focus on undo and on redo. */
+  focusBefore: LayerRef;
+  focusAfter: LayerRef;
 }
 
 export interface UndoStack {

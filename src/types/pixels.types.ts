@@ -66,8 +66,8 @@ export interface TextMark extends Words, Point {
 
 export type Mark = PathMark | TextMark;
 
-/** Marks over a picture on white, all in the sheet's pixels. */
-export interface Sheet extends Size {
+/** Marks over a picture on white, all in the scene's pixels. */
+export interface PaintScene extends Size {
   picture: (Point & Size & { localUri: string }) | null;
   marks: Mark[];
   format: 'png' | 'jpeg';
@@ -86,6 +86,6 @@ export interface PixelServices {
   findOutline(request: OutlineRequest, options?: CallOptions): Promise<Outline>;
   /** The straightened picture as a JPEG. */
   warpPicture(warp: Warp, options?: CallOptions): Promise<Uint8Array>;
-  paintSheet(sheet: Sheet, options?: CallOptions): Promise<Uint8Array>;
+  paintScene(scene: PaintScene, options?: CallOptions): Promise<Uint8Array>;
   paintWords(lines: Words[], size: number): Promise<PaintedWords[]>;
 }

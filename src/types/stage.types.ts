@@ -8,7 +8,7 @@ export interface CameraMove {
   zoom: number;
 }
 
-/** A stage's camera. Its viewports place things on screen; measure with `surfaceOf` instead. */
+/** A stage's camera. Its viewports place things on screen; measure with `getSurface` instead. */
 export interface StageView {
   /** Follows the fingers on every frame. */
   live: Signal<Viewport>;

@@ -1,6 +1,5 @@
-import type { Layer, MapSource, Project, Scale } from './drawing.types';
+import type { Project, Scale, Sheet } from './drawing.types';
 import type { UndoStack } from './history.types';
-import type { ImageSource } from './pictures.types';
 
 /** Text by key: AsyncStorage on a phone, and IndexedDB in a browser. */
 export interface KeyValueStore {
@@ -11,7 +10,7 @@ export interface KeyValueStore {
   remove(keys: string[]): Promise<void>;
   keysUnder(prefix: string): Promise<string[]>;
   /** Runs jobs one at a time, in the order asked, across every tab. Jobs must not nest. */
-  inTurn<Result>(job: () => Promise<Result>): Promise<Result>;
+  runExclusive<Result>(job: () => Promise<Result>): Promise<Result>;
 }
 
 /** Each call returns the way to stop listening. */
@@ -30,19 +29,21 @@ export interface StorageServices {
   launchId: string;
 }
 
-/** What is saved together. */
-export interface ProjectWork {
+/** What is saved together. Storage and backups hold it as JSON. */
+export interface ProjectSnapshot {
   project: Project;
   history: UndoStack;
 }
 
-export type ProjectPlace = Pick<Project, 'id' | 'ownerId'>;
+export type ProjectRef = Pick<Project, 'id' | 'ownerId'>;
 
 /** What the list shows of a project without reading it. */
 export interface ProjectSummary extends Pick<
   Project,
-  'id' | 'ownerId' | 'name' | 'source' | 'updatedAt' | 'metricUnit' | 'imperialUnit'
+  'id' | 'ownerId' | 'name' | 'updatedAt' | 'metricUnit' | 'imperialUnit'
 > {
+  /** Of the first sheet, as is `scale`. */
+  source: Sheet['source'];
   scale: Pick<Scale, 'unit'> | null;
   /** Square metres, or null where there is no figure, as for an image without a scale. */
   totalArea: number | null;
@@ -58,7 +59,7 @@ export interface UnreadProject {
 /** The commit record of a save, written last. Every format version must keep these fields. */
 export interface Manifest {
   version: number;
-  /** The chunk whose single item is the `ProjectRecords` object. */
+  /** The chunk whose single item is the `ProjectSnapshot`. */
   rootChunkId: string;
   /** `StorageServices.launchId` of the process or tab that wrote the manifest. */
   launchId: string;
@@ -78,21 +79,7 @@ export interface Chunk {
 }
 
 /** What storage held for a project when this launch last read or wrote it. */
-export interface Receipt {
-  work: ProjectWork;
+export interface StoredRevision {
+  snapshot: ProjectSnapshot;
   root: Chunk;
-}
-
-type OfProject<Fields> = Fields & { projectId: string };
-
-export type LayerRecord = OfProject<Layer> & { order: number };
-
-/** A project as it is stored and backed up. */
-export interface ProjectRecords {
-  project: Omit<Project, 'layers'> & { layerIds: string[] };
-  imageSource: OfProject<ImageSource> | null;
-  mapSource: OfProject<MapSource> | null;
-  scale: OfProject<Scale> | null;
-  layers: LayerRecord[];
-  undo: UndoStack;
 }

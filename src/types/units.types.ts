@@ -15,6 +15,8 @@ export interface UnitPair {
 
 /** How figures are written for this user and project. */
 export interface Notation extends UnitPair {
+  /** The unit to use where only one fits. */
+  leadingUnit: DisplayUnit;
   decimalMark: DecimalMark;
 }
 

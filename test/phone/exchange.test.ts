@@ -4,7 +4,7 @@ import { createPhoneExchangeServices } from '@/services/exchange/phoneExchangeSe
 
 import { baseServices } from '../support/baseServices';
 import { ENCODINGS, imported } from '../support/boundaries';
-import { imageProject, layerOf, rectangle } from '../support/projects';
+import { createImageSheet, layerOf, rectangle } from '../support/projects';
 
 jest.mock('expo-asset', () => ({
   Asset: { loadAsync: async (ids) => ids.map((_, at) => ({ localUri: `file:///font-${at}.ttf` })) },
@@ -31,6 +31,6 @@ test("the report's fonts are read from the app's own files", async () => {
 test("a report is made with the libraries' phone builds", async () => {
   // As in the app, they load only once the services are there.
   const { exportedText } = jest.requireActual('../support/exports');
-  const project = imageProject([layerOf(rectangle(0, 0, 200, 100), { name: '庭' })]);
-  expect(await exportedText('pdf', project)).toMatch(/^%PDF[^]+%%EOF$/);
+  const sheet = createImageSheet([layerOf(rectangle(0, 0, 200, 100), { name: '庭' })]);
+  expect(await exportedText('pdf', sheet)).toMatch(/^%PDF[^]+%%EOF$/);
 });

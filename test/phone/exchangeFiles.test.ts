@@ -10,7 +10,7 @@ import type { ExportJob } from '@/types/exchange.types';
 
 import { baseServices } from '../support/baseServices';
 import { imported } from '../support/boundaries';
-import { layerOf, mapProject, places } from '../support/projects';
+import { layerOf, createMapSheet, createTestProject, places } from '../support/projects';
 
 jest.mock('expo-document-picker');
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
@@ -29,8 +29,10 @@ test.each([
   ['field.geojson', 'application/geo+json', writeGeoJson],
 ])('%s goes out by the share sheet and back in by the picker', async (name, mimeType, write) => {
   const { shareFile, pickDocument } = createPhoneFileServices();
-  const project = mapProject([layerOf(places(...CORNERS), { name: 'Pré 庭' })]);
-  const bytes = new TextEncoder().encode(write({ project } as ExportJob));
+  const sheet = createMapSheet([layerOf(places(...CORNERS), { name: 'Pré 庭' })]);
+  const bytes = new TextEncoder().encode(
+    write({ project: createTestProject(sheet), sheet } as ExportJob),
+  );
   await shareFile({ name, mimeType, bytes });
 
   const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;

@@ -3,11 +3,11 @@ import React from 'react';
 import { Platform } from 'react-native';
 
 import { MapNotices } from '@/components/map/MapNotices';
-import { ProjectMap } from '@/components/map/ProjectMap';
-import { withLayer } from '@/core/drawing/workpiece';
+import { SheetMap } from '@/components/map/SheetMap';
+import { withLayer } from '@/core/drawing/editState';
 import { createImageryFeeds } from '@/services/basemap/imageryFeeds';
 
-import { layerOf, mapProject, places } from '../support/projects';
+import { layerOf, createMapSheet, places } from '../support/projects';
 import { renderOnMapCanvas } from './support/mapCanvas';
 import { nativeMap } from './support/nativeMap';
 
@@ -27,10 +27,10 @@ const focusedFeatures = () =>
 async function showMap(inLoupe = false) {
   const source = { describe: async () => IMAGERY, probe: jest.fn() };
   const canvas = await renderOnMapCanvas(
-    mapProject([LAWN]),
+    createMapSheet([LAWN]),
     (view) => (
       <>
-        <ProjectMap live={view.live} settled={view.settled} inLoupe={inLoupe} />
+        <SheetMap live={view.live} settled={view.settled} inLoupe={inLoupe} />
         <MapNotices view={view} />
       </>
     ),
@@ -88,7 +88,7 @@ test('the camera follows the stage, but only once the map is ready', async () =>
 
 test('a dragged shape leaves the map, which then does nothing until the finger lifts', async () => {
   const { draft, editor } = await showMap();
-  const drag = () => act(() => draft.set({ work: withLayer(editor(), { ...LAWN }) }));
+  const drag = () => act(() => draft.set({ editState: withLayer(editor(), { ...LAWN }) }));
   drag();
   expect(focusedFeatures()).toEqual([]);
   const [atFirstFrame] = propsOf('MapView');
@@ -109,7 +109,7 @@ test('offline, the imagery goes and the shape stays', async () => {
 });
 
 test('a build without a tile key shows the missing-key notice', async () => {
-  await renderOnMapCanvas(mapProject([LAWN]), (view) => <MapNotices view={view} />);
+  await renderOnMapCanvas(createMapSheet([LAWN]), (view) => <MapNotices view={view} />);
   expect(screen.getByText('No imagery: this app has no map key')).toBeTruthy();
 });
 

@@ -3,7 +3,7 @@ import React from 'react';
 
 import { useMapViewSaving } from '@/hooks/canvas/useMapViewSaving';
 
-import { mapProject } from '../support/projects';
+import { createMapSheet } from '../support/projects';
 import { renderOnMapCanvas } from './support/mapCanvas';
 
 const mockNavigation = { addListener: jest.fn((_eventName, _listener) => () => {}) };
@@ -15,7 +15,7 @@ function MapViewSaver({ view }) {
 }
 
 test('saves a pending map view before the Canvas is removed', async () => {
-  const { view, editor } = await renderOnMapCanvas(mapProject(), (stageView) => (
+  const { view, editor } = await renderOnMapCanvas(createMapSheet(), (stageView) => (
     <MapViewSaver view={stageView} />
   ));
   const { beforeRemove } = Object.fromEntries(mockNavigation.addListener.mock.calls);
@@ -25,5 +25,5 @@ test('saves a pending map view before the Canvas is removed', async () => {
     beforeRemove();
   });
 
-  expect(editor().project).toMatchObject({ map: { zoom: 12 } });
+  expect(editor().sheet).toMatchObject({ map: { zoom: 12 } });
 });

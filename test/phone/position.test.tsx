@@ -5,7 +5,7 @@ import React from 'react';
 import { AccuracyChip } from '@/components/position/AccuracyChip';
 import { PositionCapture } from '@/components/position/PositionCapture';
 
-import { mapProject } from '../support/projects';
+import { createMapSheet } from '../support/projects';
 import { renderOnMapCanvas } from './support/mapCanvas';
 
 jest.mock('expo-location', () => ({
@@ -42,7 +42,7 @@ const receive = (latitude: number, accuracy: number) => act(() => report(latitud
 
 async function standInField() {
   const { editor, view } = await renderOnMapCanvas(
-    mapProject(),
+    createMapSheet(),
     () => (
       <>
         <PositionCapture />
@@ -53,7 +53,7 @@ async function standInField() {
   );
   expect(screen.queryByTestId('gps-accuracy')).toBeNull();
   await press('Add my position');
-  return { view, editor, corners: () => editor().project.layers[0].vertices.map(({ lat }) => lat) };
+  return { view, editor, corners: () => editor().sheet.layers[0].vertices.map(({ lat }) => lat) };
 }
 
 test('each press records one corner as one undo step, and brings it into view', async () => {

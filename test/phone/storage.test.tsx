@@ -3,7 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { BackHandler } from 'react-native';
 
-import { editProject } from '@/store/editor/editProject';
+import { editSheet } from '@/store/editor/editProject';
 
 import {
   ANN,
@@ -109,11 +109,11 @@ describe('the recovery screen', () => {
   test('undoes an edit that makes the Canvas throw', async () => {
     const consoleError = jest.spyOn(console, 'error').mockImplementation();
     const { store } = await renderAppWithProject(ANN);
-    const corruptLayer = ({ project, focus }) => ({
+    const corruptLayer = ({ sheet, focus }) => ({
       focus,
-      project: { ...project, layers: [{ ...project.layers[0], vertices: null }] },
+      sheet: { ...sheet, layers: [{ ...sheet.layers[0], vertices: null }] },
     });
-    await act(async () => store.dispatch(editProject(corruptLayer)));
+    await act(async () => store.dispatch(editSheet(corruptLayer)));
     await waitForText('Something went wrong');
     await pressButtons('Undo the last change');
     await waitForText('Saved');

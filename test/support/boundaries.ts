@@ -2,7 +2,7 @@ import { layersFor } from '@/core/exchange/importedLayers';
 import { readBoundaries } from '@/core/exchange/reading/readBoundaries';
 
 import { countingIds } from './baseServices';
-import { mapProject } from './projects';
+import { createMapSheet } from './projects';
 
 /** Reads typed text or a file's bytes, and answers each question with the next label. */
 export async function reading(source: string | Uint8Array, ...labels: string[]) {
@@ -22,12 +22,12 @@ export async function imported(source: string | Uint8Array, ...labels: string[])
   if (asked.length !== labels.length || asked.some((q, at) => !q.labels.includes(labels[at]))) {
     throw new Error(`Asked: ${JSON.stringify(asked)}`);
   }
-  const project = mapProject(layersFor(result.value.shapes, [], countingIds('imported')));
-  const corners = project.layers.map(({ vertices }) =>
+  const sheet = createMapSheet(layersFor(result.value.shapes, [], countingIds('imported')));
+  const corners = sheet.layers.map(({ vertices }) =>
     vertices.map((vertex) => ('lat' in vertex ? [vertex.lat, vertex.lng] : [])),
   );
-  const names = project.layers.map(({ name }) => name);
-  return { project, layers: project.layers, corners, names, skipped: result.value.skipped };
+  const names = sheet.layers.map(({ name }) => name);
+  return { sheet, layers: sheet.layers, corners, names, skipped: result.value.skipped };
 }
 
 const WINDOWS_1252_EXTRAS: Record<string, number> = { '€': 0x80, '’': 0x92, '–': 0x96 };

@@ -3,12 +3,20 @@ import { addImportedLayers } from '@/core/exchange/importedLayers';
 import { saveMaterial } from '@/core/materials/materialEdits';
 import { scaleFromLine } from '@/core/scale/scaleFromLine';
 import { withStraightened } from '@/core/straighten/swapPicture';
-import { editProject, undo } from '@/store/editor/editProject';
+import { editProject, editSheet, undo } from '@/store/editor/editProject';
 import { mapViewMoved, projectOpened } from '@/store/editor/editorSlice';
 
 import { countingIds } from './baseServices';
 import type { Launch } from './launch';
-import { imageProject, layerOf, mapProject, places, points, rectangle } from './projects';
+import {
+  createImageSheet,
+  createMapSheet,
+  createTestProject,
+  layerOf,
+  places,
+  points,
+  rectangle,
+} from './projects';
 
 const SCREED = {
   id: 'screed',
@@ -24,21 +32,21 @@ const SCREED = {
 const writeFile = (app: Launch, name: string) =>
   app.files.write(name, new TextEncoder().encode(name));
 
-function openNewProject(app: Launch, project, fields) {
-  app.dispatch(projectOpened({ project: { ...project, ownerId: 'ann', ...fields } }));
+function openNewProject(app: Launch, sheet, fields) {
+  app.dispatch(projectOpened({ project: createTestProject(sheet, { ownerId: 'ann', ...fields }) }));
 }
 
 async function openPdfPage(app: Launch, id: string, pdfPage: number, metersPerPixel) {
-  const project = imageProject([], metersPerPixel);
+  const sheet = createImageSheet([], metersPerPixel);
   const image = {
-    ...project.image,
+    ...sheet.image,
     localUri: `page-${pdfPage}.png`,
     mime: 'pdf',
     pdfPage,
     pdfUri: 'house.pdf',
     pageSize: { width: 0.42, height: 0.42 },
   };
-  openNewProject(app, project, { id, name: `Haus Müller, page ${pdfPage}`, image });
+  openNewProject(app, { ...sheet, image }, { id, name: `Haus Müller, page ${pdfPage}` });
   await writeFile(app, image.localUri);
   await writeFile(app, image.pdfUri);
 }
@@ -59,31 +67,31 @@ async function savePlan(app: Launch) {
   ];
   app.edit(() => ({ layers }));
   app.dispatch(editProject(saveMaterial(SCREED, new Set([room.id]))));
-  app.edit(() => ({ metricUnit: 'cm', imperialUnit: 'yd' }));
-  app.edit((project) => ({ layers: project.layers.slice(0, 1) }));
+  app.dispatch(editProject((project) => ({ ...project, metricUnit: 'cm', imperialUnit: 'yd' })));
+  app.edit((sheet) => ({ layers: sheet.layers.slice(0, 1) }));
   app.dispatch(undo());
   await app.close();
 }
 
 async function savePhoto(app: Launch) {
-  const project = imageProject([], 0.02);
-  const image = { ...project.image, localUri: 'photo.jpeg', mime: 'jpeg', reduction: 2 };
-  openNewProject(app, project, { id: 'photo', name: 'Patio 🌿', image });
+  const sheet = createImageSheet([], 0.02);
+  const image = { ...sheet.image, localUri: 'photo.jpeg', mime: 'jpeg', reduction: 2 };
+  openNewProject(app, { ...sheet, image }, { id: 'photo', name: 'Patio 🌿' });
   await writeFile(app, image.localUri);
   const warp = { width: 900, height: 800, fromOriginal: [1, 0.1, 0, 0, 1, 0, 0, 0.0001, 1] };
   const scale = scaleFromLine('straighten', points([0, 0], [100, 0]), 1, 'm');
   for (const localUri of ['straightened-1.jpeg', 'straightened-2.jpeg']) {
     await writeFile(app, localUri);
-    app.dispatch(editProject(withStraightened({ warp, scale }, localUri)));
+    app.dispatch(editSheet(withStraightened({ warp, scale }, localUri)));
   }
   app.edit(() => ({ layers: [layerOf(rectangle(0, 0, 200, 100))] }));
   await app.close();
 }
 
 async function saveField(app: Launch) {
-  openNewProject(app, mapProject(), { id: 'field', name: 'North field' });
+  openNewProject(app, createMapSheet(), { id: 'field', name: 'North field' });
   const corners = places([45, -93], [45, -92.999], [45.001, -92.999], [45.001, -93]);
-  app.dispatch(editProject(addImportedLayers([layerOf(corners)])));
+  app.dispatch(editSheet(addImportedLayers([layerOf(corners)])));
   const address = { query: 'farm', formattedAddress: '1 Farm Road' };
   app.dispatch(mapViewMoved({ centerLat: 45, centerLng: -93, zoom: 16.5, ...address }));
   await app.close();

@@ -40,7 +40,7 @@ export function createDisk(
         }
       },
       keysUnder: async (prefix: string) => disk.keys(prefix),
-      inTurn: createQueue(),
+      runExclusive: createQueue(),
     },
   };
   return disk;

@@ -7,8 +7,10 @@ import { writeCsv, writeGeoJson, writeKml, writeSvg } from '@/core/exchange/text
 import { writeDxf } from '@/core/exchange/writing/writeDxf';
 import { writePdf } from '@/core/exchange/writing/writePdf';
 import { writePng } from '@/core/exchange/writing/writePng';
-import type { Project } from '@/types/drawing.types';
+import type { Sheet } from '@/types/drawing.types';
 import type { ExportJob } from '@/types/exchange.types';
+
+import { createTestProject } from './projects';
 
 export const AWKWARD_NAMES = ['=1+1', '<b>"A" & \'B\'</b>, C; ]]>', 'Pré Κήπος Сад', '庭 حديقة 🐟'];
 
@@ -31,16 +33,17 @@ const blank = (width: number, height: number) =>
 const bytesOf = async (buffer: Promise<Buffer>) => new Uint8Array(await buffer);
 
 /** Exports with the real fonts. Blank pictures stand in for what a canvas would paint. */
-export const exported = (extension: Extension, project: Project, rest: Partial<ExportJob> = {}) =>
+export const exported = (extension: Extension, sheet: Sheet, rest: Partial<ExportJob> = {}) =>
   WRITERS[extension]({
-    project,
-    notation: { metric: 'm', imperial: 'ft', decimalMark: '.' },
+    project: createTestProject(sheet),
+    sheet,
+    notation: { metric: 'm', imperial: 'ft', leadingUnit: 'm', decimalMark: '.' },
     madeAt: new Date(2027, 2, 14, 12),
     readReportFonts: async () => ({
       regular: await bytesOf(font('400Regular')),
       bold: await bytesOf(font('700Bold')),
     }),
-    paintSheet: ({ format }) => bytesOf(blank(8, 8).toFormat(format).toBuffer()),
+    paintScene: ({ format }) => bytesOf(blank(8, 8).toFormat(format).toBuffer()),
     async paintWords(lines, size) {
       const png = await bytesOf(
         blank(4 * size, size)

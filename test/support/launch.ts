@@ -1,19 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import { createAppStore } from '@/store/createAppStore';
-import { editProject } from '@/store/editor/editProject';
+import { editSheet } from '@/store/editor/editProject';
 import { projectClosed, projectOpened } from '@/store/editor/editorSlice';
 import { openProject, readLibrary } from '@/store/library/projectActions';
-import { selectOpenWork, selectSaveStatus } from '@/store/persistence/savingSelectors';
+import { selectOpenSnapshot, selectSaveStatus } from '@/store/persistence/savingSelectors';
 import { startPersistence } from '@/store/persistence/startPersistence';
 import { switchUser } from '@/store/session/switchUser';
-import type { Project } from '@/types/drawing.types';
+import type { Sheet } from '@/types/drawing.types';
 import type { OutgoingFile } from '@/types/files.types';
 import type { Services } from '@/types/services.types';
-import type { ProjectWork } from '@/types/storage.types';
+import type { ProjectSnapshot } from '@/types/storage.types';
 
 import { baseServices, memoryFiles } from './baseServices';
 import type { Disk } from './disk';
+import { createTestProject } from './projects';
 
 /** One clock for every launch, so that a later one has later times. */
 const { now } = baseServices().device;
@@ -57,7 +58,7 @@ export async function launch(disk: Disk, userId: string | null = 'ann') {
     files,
     shared,
     state: getState,
-    work: () => selectOpenWork(getState()) as ProjectWork,
+    snapshot: () => selectOpenSnapshot(getState()) as ProjectSnapshot,
     status: () => selectSaveStatus(getState()),
     names: () =>
       Object.values(getState().library.summaries)
@@ -70,15 +71,14 @@ export async function launch(disk: Disk, userId: string | null = 'ann') {
     async open(id: string) {
       await dispatch(openProject(app.place(id), () => true));
       await app.save();
-      return app.work();
+      return app.snapshot();
     },
-    edit: (change: (project: Project) => object) =>
-      dispatch(
-        editProject((work) => ({ ...work, project: { ...work.project, ...change(work.project) } })),
-      ),
-    async begin(project: Project, name = project.name) {
-      dispatch(projectOpened({ project: { ...project, name, ownerId: ownerId() } }));
-      if (project.source === 'image') await files.write(project.image.localUri, PICTURE);
+    edit: (change: (sheet: Sheet) => object) =>
+      dispatch(editSheet(({ sheet, focus }) => ({ sheet: { ...sheet, ...change(sheet) }, focus }))),
+    async begin(sheet: Sheet, name = 'Untitled') {
+      const project = createTestProject(sheet, { name, ownerId: ownerId() });
+      dispatch(projectOpened({ project }));
+      if (sheet.source === 'image') await files.write(sheet.image.localUri, PICTURE);
       await app.save();
       return project.id;
     },

@@ -1,36 +1,37 @@
-import { focusedLayer } from '@/core/drawing/workpiece';
+import { focusedLayer } from '@/core/drawing/editState';
 import { segmentEnds, segmentLength } from '@/core/geometry/sampling';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
-import type { Project } from '@/types/drawing.types';
+import { getSurface } from '@/core/surfaces/getSurface';
+import type { Sheet } from '@/types/drawing.types';
 import type { Focus } from '@/types/editing.types';
 import type { Position } from '@/types/geometry.types';
+import type { Material } from '@/types/materials.types';
 
-/** Returns every invariant of the data model that `project` or `focus` violates. */
-export function findModelFaults(project: Project, focus?: Focus) {
+/** Returns every invariant of the data model that `sheet` or `focus` violates. */
+export function findModelFaults(sheet: Sheet, focus?: Focus, materials: Material[] = []) {
   const faults: string[] = [];
   const checkInvariant = (holds: boolean, invariant: string) => {
     if (!holds) faults.push(invariant);
   };
-  const surface = surfaceOf(project);
+  const surface = getSurface(sheet);
   const isPositionInRange = (position: Position) =>
     'lat' in position
-      ? project.source === 'map' && Math.abs(position.lat) <= 90 && Math.abs(position.lng) <= 180
-      : project.source === 'image' && Number.isFinite(position.x + position.y);
+      ? sheet.source === 'map' && Math.abs(position.lat) <= 90 && Math.abs(position.lng) <= 180
+      : sheet.source === 'image' && Number.isFinite(position.x + position.y);
 
-  const ids = project.layers.flatMap((layer) => [layer, ...layer.vertices].map(({ id }) => id));
-  const materialIds = project.materials.map(({ id }) => id);
-  checkInvariant(project.layers.length > 0, 'has a layer');
+  const ids = sheet.layers.flatMap((layer) => [layer, ...layer.vertices].map(({ id }) => id));
+  const materialIds = materials.map(({ id }) => id);
+  checkInvariant(sheet.layers.length > 0, 'has a layer');
   checkInvariant(new Set(ids).size === ids.length, 'ids are unique');
 
-  for (const layer of project.layers) {
-    const { name, vertices, segments, closed, role, cutFromId, materialId } = layer;
+  for (const layer of sheet.layers) {
+    const { name, vertices, segments, closed, role, cutFromId } = layer;
     const sideCount = closed ? vertices.length : Math.max(0, vertices.length - 1);
     checkInvariant(segments.length === sideCount, `${name}: one segment per side`);
     checkInvariant(!closed || (sideCount >= 3 && role !== 'ruler'), `${name}: may be closed`);
     checkInvariant(cutFromId === null || ids.includes(cutFromId), `${name}: cutFromId exists`);
     checkInvariant(
-      materialId === null || materialIds.includes(materialId),
-      `${name}: materialId exists`,
+      layer.materialIds.every((id) => materialIds.includes(id)),
+      `${name}: materialIds exist`,
     );
     checkInvariant(vertices.every(isPositionInRange), `${name}: vertices are valid positions`);
 
@@ -50,7 +51,7 @@ export function findModelFaults(project: Project, focus?: Focus) {
   }
 
   if (focus?.selection && focus.selection.kind !== 'shape') {
-    const { vertices, segments } = focusedLayer({ project, focus });
+    const { vertices, segments } = focusedLayer({ sheet, focus });
     const items = focus.selection.kind === 'vertex' ? vertices : segments;
     checkInvariant(focus.selection.index < items.length, 'the selection exists');
   }

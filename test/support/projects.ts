@@ -1,7 +1,15 @@
 import { createProject } from '@/core/drawing/createProject';
 import { createLayer, shapeThrough } from '@/core/drawing/layers';
+import { createSheet } from '@/core/drawing/sheets';
 import { scaleFromLine } from '@/core/scale/scaleFromLine';
-import type { Ground, ImageProject, Layer, MapProject } from '@/types/drawing.types';
+import type {
+  ImageSheet,
+  Layer,
+  MapSheet,
+  Project,
+  Sheet,
+  SheetSource,
+} from '@/types/drawing.types';
 import type { LatLng, Position } from '@/types/geometry.types';
 
 import { countingIds } from './baseServices';
@@ -21,15 +29,20 @@ export const layerOf = (corners: Position[], rest: Partial<Layer> = {}): Layer =
   ...rest,
 });
 
-function projectOn(ground: Ground, layers: Layer[]) {
+function createSheetWithLayers(source: SheetSource, layers: Layer[]) {
+  const sheet = createSheet(source, newId);
+  return layers.length > 0 ? { ...sheet, layers } : sheet;
+}
+
+/** A trial project that has the id of its only sheet, unless `fields` says otherwise. */
+export function createTestProject(sheet: Sheet, fields: Partial<Project> = {}): Project {
   const origin = { name: 'Untitled', ownerId: null, createdAt: '2027-01-01T00:00:00.000Z' };
-  const project = createProject(ground, origin, newId);
-  return layers.length > 0 ? { ...project, layers } : project;
+  return { ...createProject([sheet], origin, () => sheet.id), ...fields };
 }
 
 /** 100 px are 1 m, unless another scale, or null for none, is given. */
-export const imageProject = (layers: Layer[] = [], metersPerPixel: number | null = 0.01) =>
-  projectOn(
+export const createImageSheet = (layers: Layer[] = [], metersPerPixel: number | null = 0.01) =>
+  createSheetWithLayers(
     {
       source: 'image',
       image: {
@@ -49,10 +62,10 @@ export const imageProject = (layers: Layer[] = [], metersPerPixel: number | null
           : scaleFromLine('line', points([0, 0], [1, 0]), metersPerPixel, 'm'),
     },
     layers,
-  ) as ImageProject;
+  ) as ImageSheet;
 
-export function mapProject(layers: Layer[] = []) {
+export function createMapSheet(layers: Layer[] = []) {
   const { lat, lng } = (layers[0]?.vertices[0] ?? { lat: 51.5, lng: -0.12 }) as LatLng;
   const map = { centerLat: lat, centerLng: lng, zoom: 18, query: '', formattedAddress: null };
-  return projectOn({ source: 'map', map }, layers) as MapProject;
+  return createSheetWithLayers({ source: 'map', map }, layers) as MapSheet;
 }

@@ -8,7 +8,7 @@ import {
   restyleLayer,
   turnToLayer,
 } from '@/core/drawing/layerEdits';
-import { focusedLayer } from '@/core/drawing/workpiece';
+import { focusedLayer } from '@/core/drawing/editState';
 import { actionsFor, deleteSelected, letGo } from '@/core/editing/actions';
 import { appendVertex, closeLayer, withScale } from '@/core/editing/edits';
 import { workingOn } from '@/core/editing/focus';
@@ -17,17 +17,17 @@ import { sizableOf } from '@/core/editing/shapes/typedSize';
 import { segmentLength, segmentMiddle } from '@/core/geometry/sampling';
 import { scaleFromLine } from '@/core/scale/scaleFromLine';
 import type { Layer } from '@/types/drawing.types';
-import type { Edit, ToolId, ToolKit } from '@/types/editing.types';
+import type { Edit, ToolId, ToolContext } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
 
 import { points } from './projects';
-import { anyProjectEdit } from './randomProjectEdits';
-import { STAGE, toolKit, touch } from './touches';
+import { anyDialogEdit } from './randomProjectEdits';
+import { STAGE, createToolContext, touch } from './touches';
 
 const nth = <Item>(items: Item[], count: number): Item | undefined => items[count % items.length];
 
 /** Where a finger goes: anywhere, on a coarse grid so that points coincide, or on the layer. */
-type Spot = (layer: Layer, kit: ToolKit) => Point;
+type Spot = (layer: Layer, context: ToolContext) => Point;
 
 const spots = fc
   .tuple(fc.nat(4), fc.nat(STAGE.width), fc.nat(STAGE.height))
@@ -53,40 +53,40 @@ const touches = (tools: ToolId[], mostTouches: number, mostSpots: number) =>
       fc.boolean(),
     )
     .map(([tool, paths, snapToShapes]): Edit => (start, { newId }) => {
-      const kit = toolKit(start.project, newId, { snapToShapes });
+      const context = createToolContext(start.sheet, newId, { snapToShapes });
       return paths.reduce(
-        (work, path) => {
-          const fingers = path.map((spot) => spot(focusedLayer(work), kit));
-          return touch(tool, fingers, work, kit).work;
+        (editState, path) => {
+          const fingers = path.map((spot) => spot(focusedLayer(editState), context));
+          return touch(tool, fingers, editState, context).editState;
         },
-        letGo(start, kit),
+        letGo(start, context),
       );
     });
 
 const railActions = fc
   .tuple(fc.constantFrom('vertex', 'segment'), fc.nat(), fc.nat())
-  .map(([kind, part, choice]): Edit => (work, kit) => {
-    const layer = focusedLayer(work);
+  .map(([kind, part, choice]): Edit => (editState, context) => {
+    const layer = focusedLayer(editState);
     const count = (kind === 'vertex' ? layer.vertices : layer.segments).length;
-    if (count === 0) return work;
-    const selected = workingOn(work, layer, { kind, index: part % count });
-    return nth(actionsFor(selected), choice)!.edit(selected, kit);
+    if (count === 0) return editState;
+    const selected = workingOn(editState, layer, { kind, index: part % count });
+    return nth(actionsFor(selected), choice)!.edit(selected, context);
   });
 
 const factors = fc.integer({ min: 1, max: 8 }).map((quarters) => quarters / 4);
 
 const typedMeasures = fc
   .tuple(fc.nat(), factors, fc.boolean(), fc.boolean())
-  .map(([part, factor, keepsSquare, isWhole]): Edit => (work, { surface }) => {
-    const layer = focusedLayer(work);
-    if (layer.segments.length === 0 || !surface.hasScale) return work;
+  .map(([part, factor, keepsSquare, isWhole]): Edit => (editState, { surface }) => {
+    const layer = focusedLayer(editState);
+    if (layer.segments.length === 0 || !surface.hasScale) return editState;
     const index = part % layer.segments.length;
     const metres = segmentLength(surface, layer, index) * factor;
     const shape = isWhole && sizableOf(surface, layer);
     const result = shape
       ? shape.resized({ width: shape.height, height: shape.width * factor })
       : withTypedLength(surface, layer, index, metres, keepsSquare);
-    return result.ok ? workingOn(work, result.value) : work;
+    return result.ok ? workingOn(editState, result.value) : editState;
   });
 
 const layerChanges = fc
@@ -103,17 +103,20 @@ const layerChanges = fc
   )
   .map(
     ([which, change]): Edit =>
-      (work, kit) =>
-        change(nth(work.project.layers, which)!)(work, kit),
+      (editState, context) =>
+        change(nth(editState.sheet.layers, which)!)(editState, context),
   );
 
-const appended = spots.map((spot): Edit => (work, { newId }) => {
-  const kit = toolKit(work.project, newId);
-  return appendVertex(kit.viewport.toWorld(spot(focusedLayer(work), kit)))(work, kit);
+const appended = spots.map((spot): Edit => (editState, { newId }) => {
+  const context = createToolContext(editState.sheet, newId);
+  return appendVertex(context.viewport.toWorld(spot(focusedLayer(editState), context)))(
+    editState,
+    context,
+  );
 });
 
-const nextLayer: Edit = (work, kit) =>
-  allowsNextLayer(focusedLayer(work)) ? addLayer(work, kit) : work;
+const nextLayer: Edit = (editState, context) =>
+  allowsNextLayer(focusedLayer(editState)) ? addLayer(editState, context) : editState;
 
 /** Any edit, through the real tools. Each suits any project, and may change nothing. */
 export const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
@@ -124,7 +127,7 @@ export const anyEdit: fc.Arbitrary<Edit> = fc.oneof(
   { weight: 3, arbitrary: railActions },
   { weight: 3, arbitrary: typedMeasures },
   { weight: 3, arbitrary: layerChanges },
-  { weight: 4, arbitrary: anyProjectEdit },
+  { weight: 4, arbitrary: anyDialogEdit },
   { weight: 4, arbitrary: fc.constant(closeLayer) },
   fc.constantFrom(nextLayer, deleteSelected),
   appended,

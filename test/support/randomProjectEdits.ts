@@ -8,11 +8,11 @@ import { refusalToCarry } from '@/core/straighten/carryLayer';
 import { toOriginal } from '@/core/straighten/original';
 import { planStraightening } from '@/core/straighten/planStraightening';
 import { withOriginal, withStraightened } from '@/core/straighten/swapPicture';
-import type { Edit } from '@/types/editing.types';
+import type { Edit, ProjectEdit } from '@/types/editing.types';
 import type { FoundShape } from '@/types/exchange.types';
 
 import { points, rectangle } from './projects';
-import { toolKit } from './touches';
+import { createToolContext } from './touches';
 
 const anyMaterialId = fc.constantFrom('turf', 'mulch');
 
@@ -28,9 +28,9 @@ const anyMaterial = fc.record({
 
 const anyMaterialSave = fc
   .tuple(anyMaterial, fc.integer({ min: 1, max: 3 }))
-  .map(([material, layerStride]): Edit => (work, kit) => {
-    const layers = work.project.layers.filter((_, index) => index % layerStride === 0);
-    return saveMaterial({ ...material }, new Set(layers.map(({ id }) => id)))(work, kit);
+  .map(([material, layerStride]): ProjectEdit => (project, context) => {
+    const layers = project.sheets[0].layers.filter((_, index) => index % layerStride === 0);
+    return saveMaterial({ ...material }, new Set(layers.map(({ id }) => id)))(project, context);
   });
 
 const anyUnitChange = fc
@@ -38,48 +38,60 @@ const anyUnitChange = fc
     metricUnit: fc.constantFrom(null, ...METRIC_UNITS),
     imperialUnit: fc.constantFrom(null, ...IMPERIAL_UNITS),
   })
-  .map((units): Edit => (work) => ({ ...work, project: { ...work.project, ...units } }));
+  .map((units): ProjectEdit => (project) => ({ ...project, ...units }));
 
 const anyCutoutTarget = fc
   .tuple(fc.nat(), fc.nat())
-  .map(([cutoutIndex, areaIndex]): Edit => (work, kit) => {
-    const cutouts = work.project.layers.filter(({ role }) => role === 'cutout');
-    const areas = work.project.layers.filter(({ role }) => role === 'area');
-    if (cutouts.length === 0 || areas.length === 0) return work;
+  .map(([cutoutIndex, areaIndex]): Edit => (editState, context) => {
+    const cutouts = editState.sheet.layers.filter(({ role }) => role === 'cutout');
+    const areas = editState.sheet.layers.filter(({ role }) => role === 'area');
+    if (cutouts.length === 0 || areas.length === 0) return editState;
     const cutFromId = areas[areaIndex % areas.length].id;
-    return restyleLayer(cutouts[cutoutIndex % cutouts.length].id, { cutFromId })(work, kit);
+    return restyleLayer(cutouts[cutoutIndex % cutouts.length].id, { cutFromId })(
+      editState,
+      context,
+    );
   });
 
 /** Imports a polygon with a hole into a map project. */
-const anyImport = fc.tuple(fc.nat(200), fc.nat(400)).map(([x, y]): Edit => (work, kit) => {
-  if (work.project.source !== 'map') return work;
-  const { viewport } = toolKit(work.project, kit.newId);
+const anyImport = fc.tuple(fc.nat(200), fc.nat(400)).map(([x, y]): Edit => (editState, context) => {
+  if (editState.sheet.source !== 'map') return editState;
+  const { viewport } = createToolContext(editState.sheet, context.newId);
   const createSquare = (inset: number) =>
     rectangle(x + inset, y + inset, x + 150 - inset, y + 150 - inset).map(viewport.toWorld);
   const field = { name: 'Field', role: 'area', closed: true, corners: createSquare(0) };
   const pond = { ...field, name: '', role: 'cutout', corners: createSquare(50), cutFrom: field };
-  const layers = layersFor([field, pond] as FoundShape[], work.project.layers, kit.newId);
-  return addImportedLayers(layers)(work, kit);
+  const layers = layersFor([field, pond] as FoundShape[], editState.sheet.layers, context.newId);
+  return addImportedLayers(layers)(editState, context);
 });
 
-const anyStraightening = fc.integer({ min: 1, max: 15 }).map((skew): Edit => (work, kit) => {
-  if (work.project.source !== 'image') return work;
-  const corners = points([100 + skew, 100], [500 - skew, 100], [500, 400], [100, 400]);
-  const plan = planStraightening(work.project, corners, { width: 4, height: 3 }, 'm');
-  return plan.ok ? withStraightened(plan.value, `${kit.newId()}.jpeg`)(work, kit) : work;
-});
+const anyStraightening = fc
+  .integer({ min: 1, max: 15 })
+  .map((skew): Edit => (editState, context) => {
+    if (editState.sheet.source !== 'image') return editState;
+    const corners = points([100 + skew, 100], [500 - skew, 100], [500, 400], [100, 400]);
+    const plan = planStraightening(editState.sheet, corners, { width: 4, height: 3 }, 'm');
+    return plan.ok
+      ? withStraightened(plan.value, `${context.newId()}.jpeg`)(editState, context)
+      : editState;
+  });
 
-const restoreOriginalPicture: Edit = (work, kit) => {
-  const { project } = work;
-  if (project.source !== 'image') return work;
-  return refusalToCarry(project.layers, toOriginal(project.image)) ? work : withOriginal(work, kit);
+const restoreOriginalPicture: Edit = (editState, context) => {
+  const { sheet } = editState;
+  if (sheet.source !== 'image') return editState;
+  return refusalToCarry(sheet.layers, toOriginal(sheet.image))
+    ? editState
+    : withOriginal(editState, context);
 };
 
-/** The edits that are made in a dialog or on another screen than the Canvas. */
-export const anyProjectEdit: fc.Arbitrary<Edit> = fc.oneof(
+export const anyProjectEdit: fc.Arbitrary<ProjectEdit> = fc.oneof(
   anyMaterialSave,
   anyMaterialId.map(deleteMaterial),
   anyUnitChange,
+);
+
+/** The sheet edits that are made in a dialog or on another screen than the Canvas. */
+export const anyDialogEdit: fc.Arbitrary<Edit> = fc.oneof(
   anyCutoutTarget,
   anyImport,
   anyStraightening,

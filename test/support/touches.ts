@@ -1,39 +1,39 @@
-import { focusOn } from '@/core/drawing/workpiece';
+import { focusOn } from '@/core/drawing/editState';
 import { TOOLS } from '@/core/editing/toolTable';
 import { distanceBetween } from '@/core/geometry/vectors';
 import { TAP_SLOP } from '@/core/stage/createTouchRouter';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
+import { getSurface } from '@/core/surfaces/getSurface';
 import { createViewport } from '@/core/surfaces/viewport';
-import type { Project } from '@/types/drawing.types';
-import type { Draft, ToolId, ToolKit, Workpiece } from '@/types/editing.types';
+import type { Sheet } from '@/types/drawing.types';
+import type { Draft, ToolId, ToolContext, EditState } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
 
 export const STAGE = { width: 400, height: 600 };
 
-export const workOn = (project: Project): Workpiece => ({
-  project,
-  focus: focusOn(project.layers.at(-1)!.id),
+export const createEditState = (sheet: Sheet): EditState => ({
+  sheet,
+  focus: focusOn(sheet.layers.at(-1)!.id),
 });
 
 /** On a picture, screen points are its pixels. A map is shown as its project was left. */
-export function toolKit(
-  project: Project,
+export function createToolContext(
+  sheet: Sheet,
   newId: () => string,
-  rest: Partial<ToolKit> = {},
-): ToolKit {
-  const surface = surfaceOf(project);
+  rest: Partial<ToolContext> = {},
+): ToolContext {
+  const surface = getSurface(sheet);
   const camera =
-    project.source === 'map'
+    sheet.source === 'map'
       ? {
-          center: { lat: project.map.centerLat, lng: project.map.centerLng },
-          scale: 2 ** project.map.zoom,
+          center: { lat: sheet.map.centerLat, lng: sheet.map.centerLng },
+          scale: 2 ** sheet.map.zoom,
         }
       : { center: { x: STAGE.width / 2, y: STAGE.height / 2 }, scale: 1 };
   return {
     surface,
     newId,
     viewport: createViewport(surface, camera, STAGE),
-    notation: { metric: 'm', imperial: 'ft', decimalMark: '.' },
+    notation: { metric: 'm', imperial: 'ft', leadingUnit: 'm', decimalMark: '.' },
     snapStepDeg: 15,
     snapToShapes: true,
     ...rest,
@@ -41,9 +41,14 @@ export function toolKit(
 }
 
 /** One finger along a path, handed to a tool as the stage does. Gives what its release commits. */
-export function touch(tool: ToolId, path: Point[], work: Workpiece, kit: ToolKit): Draft {
-  const stroke = TOOLS[tool].tool.press(path[0], work, kit);
+export function touch(
+  tool: ToolId,
+  path: Point[],
+  editState: EditState,
+  context: ToolContext,
+): Draft {
+  const stroke = TOOLS[tool].tool.press(path[0], editState, context);
   if (!stroke.pans) path.forEach((finger) => stroke.move(finger));
-  else if (path.some((finger) => distanceBetween(path[0], finger) > TAP_SLOP)) return { work };
+  else if (path.some((finger) => distanceBetween(path[0], finger) > TAP_SLOP)) return { editState };
   return stroke.release(path.at(-1)!);
 }

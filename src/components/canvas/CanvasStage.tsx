@@ -1,19 +1,19 @@
 import React from 'react';
 
 import { MapNotices } from '@/components/map/MapNotices';
-import { ProjectMap } from '@/components/map/ProjectMap';
+import { SheetMap } from '@/components/map/SheetMap';
 import { OutlineControls } from '@/components/outline/OutlineControls';
 import { PositionCapture } from '@/components/position/PositionCapture';
 import { Rail } from '@/components/stage/Rail';
 import { Stage } from '@/components/stage/Stage';
 import { useCanvas } from '@/contexts/CanvasContext';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { useToolTouch } from '@/hooks/canvas/useToolTouch';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 
 import { FocusedLayer } from './Drawing/FocusedLayer';
-import { ProjectPicture } from './ProjectPicture';
+import { SheetPicture } from './SheetPicture';
 import { SelectionActions } from './SelectionActions/SelectionActions';
 import { SelectionEditor } from './SelectionEditor/SelectionEditor';
 import { ToolHint } from './ToolHint';
@@ -23,13 +23,13 @@ const drawing = <FocusedLayer />;
 
 export const CanvasStage: React.FC = () => {
   const { view } = useCanvas();
-  const onMap = useWork().project.source === 'map';
+  const onMap = useEditState().sheet.source === 'map';
   const { magnifier } = useAppSelector(selectPreferences);
   const handlePress = useToolTouch();
   return (
     <Stage
       view={view}
-      Backdrop={onMap ? ProjectMap : ProjectPicture}
+      Backdrop={onMap ? SheetMap : SheetPicture}
       drawing={drawing}
       magnifier={magnifier}
       onPress={handlePress}

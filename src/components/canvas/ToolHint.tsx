@@ -2,7 +2,7 @@ import React from 'react';
 
 import { StageHint } from '@/components/stage/StageHint';
 import { useCanvas } from '@/contexts/CanvasContext';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { TOOLS } from '@/core/editing/toolTable';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useSignalPart } from '@/hooks/useSignal';
@@ -10,6 +10,6 @@ import { selectTool } from '@/store/editor/editorSelectors';
 
 export const ToolHint: React.FC = () => {
   const readout = useSignalPart(useCanvas().draft, (draft) => draft?.readout);
-  const hint = TOOLS[useAppSelector(selectTool)].tool.hint(useWork());
+  const hint = TOOLS[useAppSelector(selectTool)].tool.hint(useEditState());
   return <StageHint text={readout ?? hint} />;
 };

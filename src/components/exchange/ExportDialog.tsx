@@ -7,9 +7,9 @@ import type { IconName } from '@/components/shared/Icon';
 import { MenuRow } from '@/components/shared/MenuRow';
 import { Notice } from '@/components/shared/Notice';
 import { Progress } from '@/components/shared/Progress';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { EXPORT_FORMATS, type Extension } from '@/core/exchange/exportFormats';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
+import { getSurface } from '@/core/surfaces/getSurface';
 import { useExport, type ExportStatus } from '@/hooks/exchange/useExport';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { metrics } from '@/theme';
@@ -54,16 +54,16 @@ const FormatRow: React.FC<FormatRowProps> = ({ extension, status, onExport }) =>
 };
 
 export const ExportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => {
-  const { project } = useWork();
+  const { sheet } = useEditState();
   const { status, handleExport } = useExport();
   const cellStyle = [styles.cell, useIsLandscape() && styles.halfCell];
   const extensions = (Object.keys(EXPORT_FORMATS) as Extension[]).filter(
-    (extension) => project.source === 'map' || !EXPORT_FORMATS[extension].needsMap,
+    (extension) => sheet.source === 'map' || !EXPORT_FORMATS[extension].needsMap,
   );
 
   return (
     <Dialog title="Export" closeLabel="Done" closesOnScrim onClose={onClose}>
-      {!surfaceOf(project).hasScale && (
+      {!getSurface(sheet).hasScale && (
         <Notice title="No scale is set" detail="CSV, SVG and DXF will be in pixels." />
       )}
       <View style={styles.grid}>

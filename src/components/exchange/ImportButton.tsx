@@ -6,7 +6,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { addImportedLayers, createImportGround } from '@/core/exchange/importedLayers';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useBeginProject } from '@/hooks/useBeginProject';
-import { editProject } from '@/store/editor/editProject';
+import { editSheet } from '@/store/editor/editProject';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 import type { Layer } from '@/types/drawing.types';
 
@@ -27,7 +27,7 @@ export const ImportButton: React.FC<ImportButtonProps> = ({ name, style }) => {
   const { decimalMark } = useServices().device;
   const { metricUnit: metric, imperialUnit: imperial } = useAppSelector(selectPreferences);
   const notation = useMemo(
-    () => ({ metric, imperial, decimalMark }),
+    () => ({ metric, imperial, leadingUnit: metric, decimalMark }),
     [metric, imperial, decimalMark],
   );
   const [isOpen, setOpen] = useState(false);
@@ -35,7 +35,7 @@ export const ImportButton: React.FC<ImportButtonProps> = ({ name, style }) => {
   const handleImport = (layers: Layer[]): void => {
     const stage = { width: Math.min(width, height), height: height * STAGE_SHARE };
     beginProject(name, createImportGround(layers, stage));
-    dispatch(editProject(addImportedLayers(layers)));
+    dispatch(editSheet(addImportedLayers(layers)));
   };
 
   return (

@@ -5,7 +5,7 @@ import { ImportButton } from '@/components/exchange/ImportButton';
 import { ImportSteps } from '@/components/pictures/ImportSteps';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
-import { mapViewOf } from '@/core/stage/projectView';
+import { mapViewOf } from '@/core/stage/sheetView';
 import type { MapSearch } from '@/hooks/map/useMapSearch';
 import { useSignal } from '@/hooks/useSignal';
 import { metrics } from '@/theme';

@@ -1,13 +1,13 @@
 import React from 'react';
 
 import { Dialog } from '@/components/shared/Dialog';
-import type { ImageGround } from '@/types/drawing.types';
+import type { ImageSheetSource } from '@/types/drawing.types';
 
 import { ChoiceCard } from './ChoiceCard';
 
 interface KeepScaleDialogProps {
-  offer: ImageGround;
-  onChoose: (ground: ImageGround) => void;
+  offer: ImageSheetSource;
+  onChoose: (ground: ImageSheetSource) => void;
   onClose: () => void;
 }
 

@@ -3,11 +3,11 @@ import React, { useState } from 'react';
 import { DiscardTrialDialog } from '@/components/saving/DiscardTrialDialog';
 import { AppText } from '@/components/shared/AppText';
 import { Dialog } from '@/components/shared/Dialog';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { useSibling } from '@/hooks/pictures/useSibling';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectIsTrial } from '@/store/editor/editorSelectors';
-import type { ImageProject } from '@/types/drawing.types';
+import type { ImageSheet } from '@/types/drawing.types';
 
 import { ImportSteps } from './ImportSteps';
 import { KeepScaleDialog } from './KeepScaleDialog';
@@ -17,14 +17,11 @@ interface SiblingDialogProps {
   onClose: () => void;
 }
 
-const SiblingSteps: React.FC<SiblingDialogProps & { project: ImageProject }> = ({
-  project,
-  onClose,
-}) => {
-  const { flow, offer, handlePick, handleBegin, handleClose } = useSibling(project, onClose);
+const SiblingSteps: React.FC<SiblingDialogProps & { sheet: ImageSheet }> = ({ sheet, onClose }) => {
+  const { flow, offer, handlePick, handleBegin, handleClose } = useSibling(sheet, onClose);
   if (offer) return <KeepScaleDialog offer={offer} onChoose={handleBegin} onClose={handleClose} />;
   if (flow.step) return <ImportSteps flow={flow} />;
-  const isPdf = project.image.mime === 'pdf';
+  const isPdf = sheet.image.mime === 'pdf';
   return (
     (!isPdf || flow.fault) && (
       <Dialog title={isPdf ? 'Next page' : 'Next image'} onClose={handleClose}>
@@ -38,10 +35,10 @@ const SiblingSteps: React.FC<SiblingDialogProps & { project: ImageProject }> = (
 
 /** Only one trial project exists, so a trial is warned first. It stays until its sibling opens. */
 export const SiblingDialog: React.FC<SiblingDialogProps> = ({ onClose }) => {
-  const { project } = useWork();
+  const { sheet } = useEditState();
   const [needsWarning, setNeedsWarning] = useState(useAppSelector(selectIsTrial));
   if (needsWarning) {
     return <DiscardTrialDialog onDiscard={() => setNeedsWarning(false)} onClose={onClose} />;
   }
-  return project.source === 'image' && <SiblingSteps project={project} onClose={onClose} />;
+  return sheet.source === 'image' && <SiblingSteps sheet={sheet} onClose={onClose} />;
 };

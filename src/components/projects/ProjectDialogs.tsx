@@ -6,14 +6,14 @@ import { RenameDialog } from '@/components/modals/RenameDialog';
 import { Dialog } from '@/components/shared/Dialog';
 import { MenuRow } from '@/components/shared/MenuRow';
 import type { ProjectActions } from '@/hooks/projects/useProjectActions';
-import type { ProjectPlace, ProjectSummary } from '@/types/storage.types';
+import type { ProjectRef, ProjectSummary } from '@/types/storage.types';
 
 export type DialogState =
   | { kind: 'menu' | 'rename'; project: ProjectSummary }
   | { kind: 'delete'; projects: DeleteTarget[] };
 
 /** An unreadable project has no `name`. */
-type DeleteTarget = ProjectPlace & { name?: string };
+type DeleteTarget = ProjectRef & { name?: string };
 
 function formatDeleteTitle(projects: DeleteTarget[]): string {
   if (projects.length > 1) return `Delete ${projects.length} projects?`;

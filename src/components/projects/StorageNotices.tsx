@@ -7,11 +7,11 @@ import type { Library } from '@/hooks/projects/useLibrary';
 import { useSaveRetry } from '@/hooks/saving/useSaveRetry';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectHasFailedSaves } from '@/store/persistence/savingSelectors';
-import type { ProjectPlace, ReadFault } from '@/types/storage.types';
+import type { ProjectRef, ReadFault } from '@/types/storage.types';
 
 interface StorageNoticesProps {
   library: Library;
-  onDelete: (projects: ProjectPlace[]) => void;
+  onDelete: (projects: ProjectRef[]) => void;
 }
 
 /** One notice for failed saves, and one for each kind of read fault. */

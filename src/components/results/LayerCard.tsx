@@ -2,7 +2,7 @@ import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Card } from '@/components/shared/Card';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { formatLayerResult, getLayerSubtitle } from '@/core/results/formatResults';
 import { useNotation } from '@/hooks/useNotation';
 import { palette } from '@/theme';
@@ -13,7 +13,7 @@ import { CrossingWarning } from './CrossingWarning';
 import { FigureGrid } from './FigureGrid';
 
 export const LayerCard = React.memo<{ result: LayerResult }>(function LayerCard({ result }) {
-  const { layers } = useWork().project;
+  const { layers } = useEditState().sheet;
   const notation = useNotation();
   return (
     <Card testID="results-layer">

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
 import { ToggleRow } from '@/components/shared/ToggleRow';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState, useOpenProject } from '@/contexts/EditorContext';
 
 const LAYERS_PER_PAGE = 50;
 
@@ -20,7 +20,8 @@ export const LayerPicker = React.memo<LayerPickerProps>(function LayerPicker({
   selectedIds,
   onChange,
 }) {
-  const { layers, materials } = useWork().project;
+  const { layers } = useEditState().sheet;
+  const { materials } = useOpenProject();
   const [visibleCount, setVisibleCount] = useState(LAYERS_PER_PAGE);
   const areaLayers = layers.filter(({ role, vertices }) => role === 'area' && vertices.length > 0);
 
@@ -47,7 +48,7 @@ export const LayerPicker = React.memo<LayerPickerProps>(function LayerPicker({
       )}
       {areaLayers.slice(0, visibleCount).map((layer) => {
         const otherMaterial = materials.find(
-          ({ id }) => id === layer.materialId && id !== materialId,
+          ({ id }) => layer.materialIds.includes(id) && id !== materialId,
         );
         const isSelected = selectedIds.has(layer.id);
         return (

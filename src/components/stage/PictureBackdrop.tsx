@@ -3,7 +3,7 @@ import React, { useCallback } from 'react';
 import { Image, PixelRatio, StyleSheet } from 'react-native';
 
 import { PageDetail } from '@/components/pictures/PageDetail';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { placementOfPlane } from '@/core/stage/camera';
 import { useFileUri } from '@/hooks/useFileUri';
 import { palette } from '@/theme';
@@ -67,8 +67,8 @@ const Picture = React.memo<BackdropProps & { image: ImageSource }>(function Pict
 });
 
 export const PictureBackdrop: React.FC<BackdropProps> = (props) => {
-  const { project } = useWork();
-  return project.source === 'image' && <Picture {...props} image={project.image} />;
+  const { sheet } = useEditState();
+  return sheet.source === 'image' && <Picture {...props} image={sheet.image} />;
 };
 
 const styles = StyleSheet.create({

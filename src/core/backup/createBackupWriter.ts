@@ -1,7 +1,7 @@
 import { buf as crc32 } from 'crc-32';
 import { strToU8, zipSync, type Zippable } from 'fflate';
 
-import { filesOf } from '@/core/storage/fileNames';
+import { listFileNames } from '@/core/storage/fileNames';
 import { toRecords, withoutHistory } from '@/core/storage/records';
 import { formatVersion } from '@/core/storage/versions';
 import type { Project } from '@/types/drawing.types';
@@ -41,11 +41,11 @@ export function createBackupWriter(readFile: (name: string) => Promise<Uint8Arra
 
   return {
     async add(project) {
-      const work = withoutHistory({ ...project, ownerId: null });
-      const json = strToU8(JSON.stringify(toRecords(work)));
+      const snapshot = withoutHistory({ ...project, ownerId: null });
+      const json = strToU8(JSON.stringify(toRecords(snapshot)));
       put(`${PROJECT_ENTRIES}${project.id}.json`, json, FASTEST);
       let isWhole = true;
-      for (const name of filesOf(work)) {
+      for (const name of listFileNames(snapshot)) {
         if (FILE_ENTRIES + name in contents) continue;
         const bytes = await readFile(name).catch(() => null);
         if (bytes) put(FILE_ENTRIES + name, bytes, STORED);

@@ -6,7 +6,7 @@ import { distanceBetween } from '@/core/geometry/vectors';
 import { polygonsOf } from '@/core/measure/netOutlines';
 import { outlineOf } from '@/core/measure/outline';
 import { fillRing } from '@/core/measure/regions';
-import { remember } from '@/core/measure/remember';
+import { getOrCompute } from '@/core/measure/getOrCompute';
 import { SPHERE_SPACE } from '@/core/measure/sphereSpace';
 import { MIN_MARKER_SPACING } from '@/core/stage/outlineRuns';
 import type { Layer } from '@/types/drawing.types';
@@ -48,7 +48,7 @@ function describeOutline(surface: Surface, layer: Layer): Feature[] {
 
 /** For a layer with at least one segment. */
 export const outlineFeatures = (surface: Surface, layer: Layer): Feature[] =>
-  remember(described, layer, () => describeOutline(surface, layer));
+  getOrCompute(described, layer, () => describeOutline(surface, layer));
 
 /** Returns `layer`'s vertices, grouped by the lowest zoom that shows each size of marker. */
 export function createVertexFeatures(surface: Surface, layer: Layer): Feature<MultiPoint>[] {

@@ -1,4 +1,4 @@
-import { mapViewOf } from '@/core/stage/projectView';
+import { mapViewOf } from '@/core/stage/sheetView';
 import { toMercator, WORLD_SIZE } from '@/core/surfaces/mercator';
 import type { Bounds, MapArea } from '@/types/basemap.types';
 import type { LatLng, Point, Viewport } from '@/types/geometry.types';

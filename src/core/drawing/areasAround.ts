@@ -1,21 +1,21 @@
 import { boxAround, boxesMeet } from '@/core/geometry/boxes';
 import { sampleLayer } from '@/core/geometry/sampling';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
-import type { Layer, Project } from '@/types/drawing.types';
+import { getSurface } from '@/core/surfaces/getSurface';
+import type { Layer, Sheet } from '@/types/drawing.types';
 import type { Box } from '@/types/geometry.types';
 
 /** A list longer than this is narrowed to the layers that the cut-out lies on. */
 const EASY_TO_SCAN = 12;
 
 /** The layers that a cut-out could be tied to. */
-export function areasAround(cutout: Layer, project: Project): Layer[] {
+export function areasAround(cutout: Layer, sheet: Sheet): Layer[] {
   const isTied = ({ id }: Layer): boolean => id === cutout.cutFromId;
-  const areas = project.layers.filter(
+  const areas = sheet.layers.filter(
     (layer) => isTied(layer) || (layer.role === 'area' && layer !== cutout),
   );
   if (areas.length <= EASY_TO_SCAN) return areas;
 
-  const surface = surfaceOf(project);
+  const surface = getSurface(sheet);
   const boxOf = (layer: Layer): Box => boxAround(sampleLayer(surface, layer).map(surface.toPlane));
   const reach = boxOf(cutout);
   return areas.filter((area) => isTied(area) || boxesMeet(reach, boxOf(area)));

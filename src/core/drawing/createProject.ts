@@ -1,6 +1,4 @@
-import type { Ground, Project } from '@/types/drawing.types';
-
-import { createLayer } from './layers';
+import type { Project, Sheet } from '@/types/drawing.types';
 
 interface Origin {
   name: string;
@@ -8,13 +6,13 @@ interface Origin {
   createdAt: string;
 }
 
-export function createProject(ground: Ground, origin: Origin, newId: () => string): Project {
+export function createProject(sheets: Sheet[], origin: Origin, newId: () => string): Project {
   return {
-    ...ground,
     ...origin,
     id: newId(),
     updatedAt: origin.createdAt,
-    layers: [createLayer(newId(), [])],
+    sheets,
+    groups: [],
     materials: [],
     metricUnit: null,
     imperialUnit: null,

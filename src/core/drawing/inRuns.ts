@@ -1,4 +1,4 @@
-import { remember } from '@/core/measure/remember';
+import { getOrCompute } from '@/core/measure/getOrCompute';
 import type { Layer, Segment, Vertex } from '@/types/drawing.types';
 
 const SEGMENTS_PER_RUN = 64;
@@ -29,7 +29,7 @@ export function inRuns<Setting extends object, Run>(
   const settings = new WeakMap<Setting, WeakMap<Vertex, Built<Run>>>();
   return (layer, setting) => {
     const { vertices, segments } = layer;
-    const known = remember(settings, setting, () => new WeakMap<Vertex, Built<Run>>());
+    const known = getOrCompute(settings, setting, () => new WeakMap<Vertex, Built<Run>>());
     const runs: Run[] = [];
     for (let first = 0; first < segments.length; first += SEGMENTS_PER_RUN) {
       const end = Math.min(first + SEGMENTS_PER_RUN, segments.length);

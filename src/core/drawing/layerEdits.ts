@@ -3,7 +3,7 @@ import type { Layer } from '@/types/drawing.types';
 import type { Edit } from '@/types/editing.types';
 
 import { createLayer, vertexAt } from './layers';
-import { focusEmptyLayer, focusOn, withAddedLayer, withLayer, withLayers } from './workpiece';
+import { focusEmptyLayer, focusOn, withAddedLayer, withLayer, withLayers } from './editState';
 
 export type LayerTraits = Pick<Layer, 'name' | 'color' | 'visible' | 'role' | 'cutFromId'>;
 
@@ -12,29 +12,29 @@ export const allowsNextLayer = (current: Layer): boolean =>
   current.closed || current.role === 'ruler';
 
 /** Reuses an empty layer, so that returning to a closed shape leaves no unused layer behind. */
-export const addLayer: Edit = (work, { newId }) => focusEmptyLayer(work, newId);
+export const addLayer: Edit = (editState, { newId }) => focusEmptyLayer(editState, newId);
 
 export const turnToLayer =
   (id: string): Edit =>
-  (work) => ({ ...work, focus: focusOn(id) });
+  (editState) => ({ ...editState, focus: focusOn(id) });
 
 /** Makes an edit of one layer, which does nothing if that layer is gone. */
 const editOfLayer =
   (id: string, edit: (layer: Layer) => Edit): Edit =>
-  (work, kit) => {
-    const layer = work.project.layers.find((each) => each.id === id);
-    return layer ? edit(layer)(work, kit) : work;
+  (editState, context) => {
+    const layer = editState.sheet.layers.find((each) => each.id === id);
+    return layer ? edit(layer)(editState, context) : editState;
   };
 
 export const restyleLayer = (id: string, traits: Partial<LayerTraits>): Edit =>
-  editOfLayer(id, (layer) => (work) => ({
-    ...withLayer(work, { ...layer, ...traits }),
-    focus: focusOn(work.focus.layerId),
+  editOfLayer(id, (layer) => (editState) => ({
+    ...withLayer(editState, { ...layer, ...traits }),
+    focus: focusOn(editState.focus.layerId),
   }));
 
 export const deleteLayer = (id: string): Edit =>
-  editOfLayer(id, (deleted) => (work, { newId }) => {
-    const { layers } = work.project;
+  editOfLayer(id, (deleted) => (editState, { newId }) => {
+    const { layers } = editState.sheet;
     // Left showing, a cut-out of this layer alone would start to come off all the others.
     const rest = layers
       .filter((layer) => layer !== deleted)
@@ -43,22 +43,22 @@ export const deleteLayer = (id: string): Edit =>
       );
     if (rest.length === 0) rest.push(createLayer(newId(), []));
     const neighbour = rest[Math.max(0, layers.indexOf(deleted) - 1)];
-    const focus = work.focus.layerId === id ? focusOn(neighbour.id) : work.focus;
-    return { ...withLayers(work, rest), focus };
+    const focus = editState.focus.layerId === id ? focusOn(neighbour.id) : editState.focus;
+    return { ...withLayers(editState, rest), focus };
   });
 
 /** The copy lies exactly on the original, selected and ready to be moved. */
 export const duplicateLayer = (id: string): Edit =>
-  editOfLayer(id, (original) => (work, { newId }) => {
+  editOfLayer(id, (original) => (editState, { newId }) => {
     const vertices = original.vertices.map((vertex) => vertexAt(vertex, newId()));
     const segments = original.segments.map((segment, index) => ({
       ...segment,
       fromId: vertices[index].id,
       toId: vertices[(index + 1) % vertices.length].id,
     }));
-    const { id: copyId, color } = createLayer(newId(), work.project.layers);
+    const { id: copyId, color } = createLayer(newId(), editState.sheet.layers);
     const name = fitName(original.name, ' copy');
     const copy = { ...original, id: copyId, name, color, visible: true, vertices, segments };
-    const next = withAddedLayer(work, copy);
+    const next = withAddedLayer(editState, copy);
     return { ...next, focus: { ...next.focus, selection: { kind: 'shape' } } };
   });

@@ -22,7 +22,8 @@ export function createLayer(id: string, siblings: readonly Layer[], stem = 'Laye
     closed: false,
     role: 'area',
     cutFromId: null,
-    materialId: null,
+    groupId: null,
+    materialIds: [],
     vertices: [],
     segments: [],
   };

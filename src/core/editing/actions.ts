@@ -1,7 +1,7 @@
 import { deleteLayer } from '@/core/drawing/layerEdits';
-import { focusedLayer } from '@/core/drawing/workpiece';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
-import type { Edit, Workpiece } from '@/types/editing.types';
+import { focusedLayer } from '@/core/drawing/editState';
+import { getSurface } from '@/core/surfaces/getSurface';
+import type { Edit, EditState } from '@/types/editing.types';
 
 import { closeLayer, deleteVertex, insertVertex, isClosable, toggleBend } from './edits';
 import { workingOn } from './focus';
@@ -21,16 +21,19 @@ export interface OfferedAction {
   edit: Edit;
 }
 
-const selectShape: Edit = (work) => workingOn(work, focusedLayer(work), { kind: 'shape' });
+const selectShape: Edit = (editState) =>
+  workingOn(editState, focusedLayer(editState), { kind: 'shape' });
 
 /** Lets go of the selection, and of any point that a tool holds. */
-export const letGo: Edit = (work) => workingOn(work, focusedLayer(work));
+export const letGo: Edit = (editState) => workingOn(editState, focusedLayer(editState));
 
 /** What can be done to the focused layer and its selection, the most wanted first. */
-export function actionsFor(work: Workpiece): OfferedAction[] {
-  const layer = focusedLayer(work);
-  const { selection, anchors } = work.focus;
-  const actions: OfferedAction[] = isClosable(work) ? [{ label: 'Close', edit: closeLayer }] : [];
+export function actionsFor(editState: EditState): OfferedAction[] {
+  const layer = focusedLayer(editState);
+  const { selection, anchors } = editState.focus;
+  const actions: OfferedAction[] = isClosable(editState)
+    ? [{ label: 'Close', edit: closeLayer }]
+    : [];
 
   if (selection?.kind === 'vertex') {
     actions.push({ label: 'Delete vertex', edit: deleteVertex(selection.index) });
@@ -41,19 +44,19 @@ export function actionsFor(work: Workpiece): OfferedAction[] {
       { label: layer.segments[index].control ? 'Straighten' : 'Bend', edit: toggleBend(index) },
     );
   } else if (!selection && anchors.length === 0 && layer.visible) {
-    const kind = sizableOf(surfaceOf(work.project), layer)?.kind;
+    const kind = sizableOf(getSurface(editState.sheet), layer)?.kind;
     if (kind) actions.push({ label: SIZE_LABELS[kind], edit: selectShape });
   }
   return selection ? [...actions, { label: 'Deselect', edit: letGo }] : actions;
 }
 
 /** What the Delete key does: removes the selected vertex or shape, or else an open layer's last. */
-export const deleteSelected: Edit = (work, kit) => {
-  const { id, closed, visible, vertices } = focusedLayer(work);
-  const { selection, anchors } = work.focus;
-  if (selection?.kind === 'vertex') return deleteVertex(selection.index)(work, kit);
-  if (selection?.kind === 'shape') return deleteLayer(id)(work, kit);
-  if (anchors.length > 0) return letGo(work, kit);
+export const deleteSelected: Edit = (editState, context) => {
+  const { id, closed, visible, vertices } = focusedLayer(editState);
+  const { selection, anchors } = editState.focus;
+  if (selection?.kind === 'vertex') return deleteVertex(selection.index)(editState, context);
+  if (selection?.kind === 'shape') return deleteLayer(id)(editState, context);
+  if (anchors.length > 0) return letGo(editState, context);
   const isDrawing = !selection && !closed && visible && vertices.length > 0;
-  return isDrawing ? deleteVertex(vertices.length - 1)(work, kit) : work;
+  return isDrawing ? deleteVertex(vertices.length - 1)(editState, context) : editState;
 };

@@ -1,7 +1,7 @@
-import { focusedLayer } from '@/core/drawing/workpiece';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
+import { focusedLayer } from '@/core/drawing/editState';
+import { getSurface } from '@/core/surfaces/getSurface';
 import type { Scale } from '@/types/drawing.types';
-import type { Edit, Workpiece } from '@/types/editing.types';
+import type { Edit, EditState } from '@/types/editing.types';
 import type { Position } from '@/types/geometry.types';
 
 import { readyToDraw, workingOn } from './focus';
@@ -13,41 +13,41 @@ import { withoutVertex, withVertexAt } from './shapes/vertices';
 /** Adds a corner to the focused layer or, if that is closed, starts the next layer with it. */
 export const appendVertex =
   (position: Position): Edit =>
-  (work, kit) => {
-    const ready = readyToDraw(work, kit);
-    return workingOn(ready, extended(kit, focusedLayer(ready), position));
+  (editState, context) => {
+    const ready = readyToDraw(editState, context);
+    return workingOn(ready, extended(context, focusedLayer(ready), position));
   };
 
-export const isClosable = (work: Workpiece): boolean =>
-  canClose(surfaceOf(work.project), focusedLayer(work), work.focus.anchors.at(0));
+export const isClosable = (editState: EditState): boolean =>
+  canClose(getSurface(editState.sheet), focusedLayer(editState), editState.focus.anchors.at(0));
 
 /** Closes the focused layer if it can be, by a curve if the Curve tool holds a point for one. */
-export const closeLayer: Edit = (work, kit) => {
-  if (!isClosable(work)) return work;
-  const shown = { ...focusedLayer(work), visible: true };
-  return workingOn(work, closedUp(kit, shown, work.focus.anchors.at(0)));
+export const closeLayer: Edit = (editState, context) => {
+  if (!isClosable(editState)) return editState;
+  const shown = { ...focusedLayer(editState), visible: true };
+  return workingOn(editState, closedUp(context, shown, editState.focus.anchors.at(0)));
 };
 
 /** Moves a vertex of the focused layer, and leaves it selected. */
 export const moveVertex =
   (index: number, position: Position): Edit =>
-  (work, { surface }) => {
-    const layer = focusedLayer(work);
+  (editState, { surface }) => {
+    const layer = focusedLayer(editState);
     const moved = withVertexAt(surface, layer, index, position);
     const hasMerged = moved.vertices.length < layer.vertices.length;
-    return workingOn(work, moved, hasMerged ? null : { kind: 'vertex', index });
+    return workingOn(editState, moved, hasMerged ? null : { kind: 'vertex', index });
   };
 
 export const deleteVertex =
   (index: number): Edit =>
-  (work, { surface }) =>
-    workingOn(work, withoutVertex(surface, focusedLayer(work), index));
+  (editState, { surface }) =>
+    workingOn(editState, withoutVertex(surface, focusedLayer(editState), index));
 
 /** Adds a vertex halfway along a segment, selected and ready to be dragged. */
 export const insertVertex =
   (index: number): Edit =>
-  (work, { surface, newId }) =>
-    workingOn(work, halved(surface, focusedLayer(work), index, newId()), {
+  (editState, { surface, newId }) =>
+    workingOn(editState, halved(surface, focusedLayer(editState), index, newId()), {
       kind: 'vertex',
       index: index + 1,
     });
@@ -55,18 +55,18 @@ export const insertVertex =
 /** Bends a straight segment, and straightens a curve. */
 export const toggleBend =
   (index: number): Edit =>
-  (work, { surface }) => {
-    const layer = focusedLayer(work);
+  (editState, { surface }) => {
+    const layer = focusedLayer(editState);
     const reshape = layer.segments[index].control ? bent : bowed;
-    return workingOn(work, reshape(surface, layer, index), { kind: 'segment', index });
+    return workingOn(editState, reshape(surface, layer, index), { kind: 'segment', index });
   };
 
 /** Sets a picture's scale, and clears the locks whose lengths it makes untrue. */
 export const withScale =
   (scale: Scale): Edit =>
-  (work) => {
-    if (work.project.source !== 'image') return work;
-    const project = { ...work.project, scale };
-    const layers = project.layers.map((layer) => withTrueLocks(surfaceOf(project), layer));
-    return { ...work, project: { ...project, layers } };
+  (editState) => {
+    if (editState.sheet.source !== 'image') return editState;
+    const sheet = { ...editState.sheet, scale };
+    const layers = sheet.layers.map((layer) => withTrueLocks(getSurface(sheet), layer));
+    return { ...editState, sheet: { ...sheet, layers } };
   };

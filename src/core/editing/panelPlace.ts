@@ -1,7 +1,7 @@
-import { focusedLayer } from '@/core/drawing/workpiece';
+import { focusedLayer } from '@/core/drawing/editState';
 import { boxAround } from '@/core/geometry/boxes';
 import { traceSegment } from '@/core/geometry/sampling';
-import type { Workpiece } from '@/types/editing.types';
+import type { EditState } from '@/types/editing.types';
 import type { Box, Point, Size, Surface, Viewport } from '@/types/geometry.types';
 
 import { outlineOf } from './touch/outline';
@@ -11,9 +11,9 @@ const CLEARANCE = 12;
 /** A strip of stage beside the panel is worth using from this width on. */
 const USEFUL_WIDTH = 140;
 
-function selectionBox(work: Workpiece, surface: Surface): Box {
-  const layer = focusedLayer(work);
-  const { selection } = work.focus;
+function selectionBox(editState: EditState, surface: Surface): Box {
+  const layer = focusedLayer(editState);
+  const { selection } = editState.focus;
   if (!selection || selection.kind === 'shape') return outlineOf(surface, layer).box;
   const { kind, index } = selection;
   const places = kind === 'vertex' ? [layer.vertices[index]] : traceSegment(surface, layer, index);
@@ -21,8 +21,11 @@ function selectionBox(work: Workpiece, surface: Surface): Box {
 }
 
 /** The middle, on screen, of what shows of the selection. */
-export function selectionSpot(work: Workpiece, { surface, origin, camera, size }: Viewport): Point {
-  const { minX, minY, maxX, maxY } = selectionBox(work, surface);
+export function selectionSpot(
+  editState: EditState,
+  { surface, origin, camera, size }: Viewport,
+): Point {
+  const { minX, minY, maxX, maxY } = selectionBox(editState, surface);
   const shown = (offset: number, most: number): number =>
     Math.max(0, Math.min(most, offset * camera.scale));
   return {

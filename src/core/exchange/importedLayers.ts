@@ -1,11 +1,11 @@
 import { createLayer, shapeThrough } from '@/core/drawing/layers';
-import { focusOn, withLayers } from '@/core/drawing/workpiece';
+import { focusOn, withLayers } from '@/core/drawing/editState';
 import { fitName } from '@/core/parsing/parseName';
-import { cameraAroundLayers, mapViewOf } from '@/core/stage/projectView';
+import { cameraAroundLayers, mapViewOf } from '@/core/stage/sheetView';
 import { getCameraRevealingLayer } from '@/core/stage/revealLayer';
-import { mapSurfaceAround } from '@/core/surfaces/surfaceOf';
+import { mapSurfaceAround } from '@/core/surfaces/getSurface';
 import { createViewport } from '@/core/surfaces/viewport';
-import type { Layer, MapGround } from '@/types/drawing.types';
+import type { Layer, MapSheetSource } from '@/types/drawing.types';
 import type { Edit } from '@/types/editing.types';
 import type { FoundShape } from '@/types/exchange.types';
 import type { Camera, LatLng, Size } from '@/types/geometry.types';
@@ -55,8 +55,8 @@ const getLayerToFocus = (layers: readonly Layer[]): Layer =>
 
 export const addImportedLayers =
   (layers: readonly Layer[]): Edit =>
-  (work) => ({
-    ...withLayers(work, [...layersInUse(work.project.layers), ...layers]),
+  (editState) => ({
+    ...withLayers(editState, [...layersInUse(editState.sheet.layers), ...layers]),
     focus: focusOn(getLayerToFocus(layers).id),
   });
 
@@ -71,7 +71,7 @@ export function getImportCamera(layers: readonly Layer[], stage: Size): Camera |
 const WHOLE_WORLD = { center: { lat: 0, lng: 0 }, scale: 2 };
 
 /** A map that shows the layers on a stage of this size. */
-export function createImportGround(layers: readonly Layer[], stage: Size): MapGround {
+export function createImportGround(layers: readonly Layer[], stage: Size): MapSheetSource {
   const view = mapViewOf(getImportCamera(layers, stage) ?? WHOLE_WORLD);
   return { source: 'map', map: { ...view, query: '', formattedAddress: null } };
 }

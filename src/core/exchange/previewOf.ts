@@ -1,6 +1,6 @@
-import { createProject } from '@/core/drawing/createProject';
 import { describeLayer } from '@/core/drawing/describeLayer';
-import { measureProject } from '@/core/measure/measureProject';
+import { createSheet } from '@/core/drawing/sheets';
+import { measureSheet } from '@/core/measure/measureSheet';
 import { areaFigure, inOneLine } from '@/core/results/wording';
 import type { Layer } from '@/types/drawing.types';
 import type { Notation } from '@/types/units.types';
@@ -26,8 +26,8 @@ const restOf = ({ length }: readonly unknown[]): string | null =>
 export function previewOf(layers: Layer[], skipped: string[], notation: Notation): Preview {
   const { metric, decimalMark } = notation;
   const ground = createImportGround(layers, { width: 1000, height: 1000 });
-  const blank = createProject(ground, { name: '', ownerId: null, createdAt: '' }, () => '');
-  const figures = measureProject({ ...blank, layers });
+  const blank = createSheet(ground, () => '');
+  const figures = measureSheet({ ...blank, layers });
 
   const kinds = layers.map((layer) => kindOf(layer).toLowerCase());
   const counts = [...new Set(kinds)].map((kind) =>

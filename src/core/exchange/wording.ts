@@ -2,6 +2,7 @@ import sanitize from 'sanitize-filename';
 
 import { formatNumber } from '@/core/units/format';
 import type { Layer } from '@/types/drawing.types';
+import type { Material } from '@/types/materials.types';
 
 const ALL_DIGITS = 15;
 
@@ -29,3 +30,6 @@ const ROLE_NAMES = { area: 'Area', cutout: 'Cut-out', ruler: 'Ruler' } as const;
 
 export const kindOf = ({ role, closed }: Layer): string =>
   closed || role === 'ruler' ? ROLE_NAMES[role] : 'Open shape';
+
+export const formatMaterialNames = (materials: readonly Material[]): string | null =>
+  materials.map(({ name }) => printable(name)).join('; ') || null;

@@ -1,7 +1,7 @@
 import type { Position } from '@/types/geometry.types';
 import type { Disc, Ring, Space } from '@/types/measure.types';
 
-import { remember } from './remember';
+import { getOrCompute } from './getOrCompute';
 import { computePrefixSums } from './ring';
 
 const distancesAlong = new WeakMap<Ring, Float64Array>();
@@ -25,7 +25,7 @@ function lastWithin(distances: Float64Array, first: number, limit: number): numb
 export function cropRing(space: Space, ring: Ring, { center, radius }: Disc): readonly Position[] {
   const { points } = ring;
   if (radius === Infinity) return points;
-  const distances = remember(distancesAlong, ring, () => computePrefixSums(ring.lengths));
+  const distances = getOrCompute(distancesAlong, ring, () => computePrefixSums(ring.lengths));
   const kept: Position[] = [];
   for (let index = 0; index < points.length;) {
     kept.push(points[index]);

@@ -6,7 +6,7 @@ import type { NetRegion, Region, Space } from '@/types/measure.types';
 import { outlineOf, spaceOf } from './outline';
 import { findOverlapCandidates, measureOverlapArea, toNetRegion } from './overlaps';
 import { intersectRegions } from './regions';
-import { remember } from './remember';
+import { getOrCompute } from './getOrCompute';
 
 const latestNetRegions = new WeakMap<Region, NetRegion>();
 const cutoutAreas = new WeakMap<NetRegion, number>();
@@ -75,7 +75,7 @@ export function createNetRegionLookup(
 export function measureCutoutArea(space: Space, netRegion: NetRegion): number {
   const { cutouts } = netRegion;
   if (cutouts.length === 0) return 0;
-  return remember(cutoutAreas, netRegion, () => {
+  return getOrCompute(cutoutAreas, netRegion, () => {
     const summedArea = cutouts.reduce((sum, { area }) => sum + area, 0);
     return summedArea - measureOverlapArea(space, cutouts.map(toNetRegion));
   });

@@ -3,7 +3,7 @@ import { boxInBoth } from '@/core/geometry/boxIndex';
 import type { Box, Position } from '@/types/geometry.types';
 import type { Region, Space } from '@/types/measure.types';
 
-import { remember } from './remember';
+import { getOrCompute } from './getOrCompute';
 import { measureRing, unchangedBetween } from './ring';
 
 /** One region's intersections, keyed by the other operand. Null means that they are disjoint. */
@@ -27,7 +27,7 @@ const areBoxesEqual = (a: Box, b: Box): boolean =>
 export function storeIntersection(region: Region, other: Region, result: Region | null): void {
   // A result that is the region itself is invalid after any edit of that region.
   if (result === region) return;
-  remember(intersectionsByRegion, region, () => new WeakMap()).set(other, result);
+  getOrCompute(intersectionsByRegion, region, () => new WeakMap()).set(other, result);
 }
 
 /** Records that an edit turned `previous` into `region`, for `findReusableIntersection`. */

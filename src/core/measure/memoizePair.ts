@@ -1,6 +1,6 @@
 import type { Space } from '@/types/measure.types';
 
-import { remember } from './remember';
+import { getOrCompute } from './getOrCompute';
 
 type PairOperation<Operand, Result> = (space: Space, a: Operand, b: Operand) => Result;
 
@@ -13,7 +13,7 @@ export function memoizePair<Operand extends object, Result>(
 ): PairOperation<Operand, Result> {
   const cache = new WeakMap<Operand, WeakMap<Operand, Result>>();
   return (space, a, b) => {
-    const resultsForA = remember(cache, a, () => new WeakMap());
-    return remember(resultsForA, b, () => operation(space, a, b));
+    const resultsForA = getOrCompute(cache, a, () => new WeakMap());
+    return getOrCompute(resultsForA, b, () => operation(space, a, b));
   };
 }

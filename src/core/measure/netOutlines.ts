@@ -1,6 +1,6 @@
 import { indexBoxes } from '@/core/geometry/boxIndex';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
-import type { Project } from '@/types/drawing.types';
+import { getSurface } from '@/core/surfaces/getSurface';
+import type { Sheet } from '@/types/drawing.types';
 import type { Position } from '@/types/geometry.types';
 import type { Region, Space } from '@/types/measure.types';
 
@@ -31,13 +31,13 @@ export function polygonsOf(space: Space, { rings }: Region): Polygon[] {
 }
 
 /** What is left of each layer that cut-outs reduce, by its id. Other layers are absent. */
-export function netOutlines(project: Project): ReadonlyMap<string, Polygon[]> {
-  const surface = surfaceOf(project);
+export function netOutlines(sheet: Sheet): ReadonlyMap<string, Polygon[]> {
+  const surface = getSurface(sheet);
   const space = spaceOf(surface);
-  const getNetRegion = createNetRegionLookup(surface, project.layers);
-  const findCutouts = createCutoutLookup(surface, project.layers);
+  const getNetRegion = createNetRegionLookup(surface, sheet.layers);
+  const findCutouts = createCutoutLookup(surface, sheet.layers);
   const outlines = new Map<string, Polygon[]>();
-  for (const layer of project.layers) {
+  for (const layer of sheet.layers) {
     const netRegion = getNetRegion(layer);
     if (!netRegion?.cutouts.length) continue;
     // A clipped cut-out runs along the area's edge, where rounding would leave zero-width spikes.

@@ -8,7 +8,7 @@ const SAME_SIZE = 0.001;
 /** A scale that was set by a line is never exactly the printed one. */
 const SAME_RATIO = 0.02;
 
-export interface Sheet {
+export interface PictureWithText {
   image: ImageSource;
   /** A PDF page's text. */
   lines: string[];
@@ -27,7 +27,7 @@ const sidesOf = ({ pageSize, widthPx, heightPx, reduction }: ImageSource): numbe
     pageSize ? [pageSize.width, pageSize.height] : [widthPx * reduction, heightPx * reduction],
   );
 
-const statedRatios = ({ lines }: Sheet): number[] =>
+const statedRatios = ({ lines }: PictureWithText): number[] =>
   ascending(
     findPrintedScales(lines).flatMap((text) => {
       const read = parsePrintedScale(text, '.');
@@ -35,7 +35,7 @@ const statedRatios = ({ lines }: Sheet): number[] =>
     }),
   );
 
-function statesAnotherScale(inUse: number, from: Sheet, to: Sheet): boolean {
+function statesAnotherScale(inUse: number, from: PictureWithText, to: PictureWithText): boolean {
   const stated = statedRatios(to);
   if (stated.length === 0 || stated.some((ratio) => isNear(ratio, inUse, SAME_RATIO))) return false;
   // A set that was saved at a reduced size states the same untrue scale on every sheet.
@@ -43,7 +43,11 @@ function statesAnotherScale(inUse: number, from: Sheet, to: Sheet): boolean {
 }
 
 /** One picture's scale as it holds for the next, or null where it no longer applies. */
-export function carryScale(scale: Scale | null, from: Sheet, to: Sheet): Scale | null {
+export function carryScale(
+  scale: Scale | null,
+  from: PictureWithText,
+  to: PictureWithText,
+): Scale | null {
   const paper = paperPerPixel(from.image);
   if (!scale || from.image.straightening || (paper === null) !== (to.image.pageSize === null)) {
     return null;

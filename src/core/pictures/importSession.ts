@@ -27,11 +27,11 @@ export const ask = <Answer>(
 /** Resolves to null if the user cancels. Only an import that succeeds leaves files behind. */
 export async function runImport<Result>(
   start: Omit<ImportSession, 'made'>,
-  work: ImportWork<Result>,
+  editState: ImportWork<Result>,
 ): Promise<Result | null> {
   const made: string[] = [];
   try {
-    const result = await work({ ...start, made });
+    const result = await editState({ ...start, made });
     if (start.signal.aborted) return null;
     made.length = 0;
     return result;

@@ -1,8 +1,8 @@
-import { focusedLayer } from '@/core/drawing/workpiece';
-import { measureLayer, measureProject } from '@/core/measure/measureProject';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
-import type { Workpiece } from '@/types/editing.types';
-import type { Figure, ProjectFigures } from '@/types/figures.types';
+import { focusedLayer } from '@/core/drawing/editState';
+import { measureLayer, measureSheet } from '@/core/measure/measureSheet';
+import { getSurface } from '@/core/surfaces/getSurface';
+import type { EditState } from '@/types/editing.types';
+import type { Figure, SheetFigures } from '@/types/figures.types';
 import type { Notation } from '@/types/units.types';
 
 import {
@@ -14,18 +14,18 @@ import {
 } from './wording';
 
 /** Returns the focused layer's area, the project's total and the focused layer's perimeter. */
-export function formatPanelFigures(work: Workpiece, notation: Notation): Figure[] {
-  const layer = focusedLayer(work);
-  const layerFigures = measureLayer(work.project, layer);
+export function formatPanelFigures(editState: EditState, notation: Notation): Figure[] {
+  const layer = focusedLayer(editState);
+  const layerFigures = measureLayer(editState.sheet, layer);
   return [
     formatLayerArea(layer, layerFigures, notation),
-    areaFigure('Total', measureProject(work.project).total, notation),
+    areaFigure('Total', measureSheet(editState.sheet).total, notation),
     formatLayerLength(layer, layerFigures, notation),
   ];
 }
 
 /** Returns false if the covered area is indistinguishable from the total at display precision. */
-function formatCovers({ covers, total }: ProjectFigures, notation: Notation): Figure | false {
+function formatCovers({ covers, total }: SheetFigures, notation: Notation): Figure | false {
   if (covers === null) return false;
   const figure = areaFigure('Covers', covers, notation);
   const totalValues = areaFigure('Total', total, notation).values;
@@ -33,22 +33,22 @@ function formatCovers({ covers, total }: ProjectFigures, notation: Notation): Fi
 }
 
 /** Returns the "Gross" and "Covers" lines, each only if it differs from the net figure. */
-export function formatPanelNotes(work: Workpiece, notation: Notation): string[] {
-  if (!surfaceOf(work.project).hasScale) return [];
-  const { net, gross } = measureLayer(work.project, focusedLayer(work));
+export function formatPanelNotes(editState: EditState, notation: Notation): string[] {
+  if (!getSurface(editState.sheet).hasScale) return [];
+  const { net, gross } = measureLayer(editState.sheet, focusedLayer(editState));
   return [
     net < gross && areaFigure('Gross', gross, notation),
-    formatCovers(measureProject(work.project), notation),
+    formatCovers(measureSheet(editState.sheet), notation),
   ]
     .filter((figure) => figure !== false)
     .map(inOneLine);
 }
 
 /** A self-intersection in any visible layer affects the total, so an unfocused layer is named. */
-export function getCrossingWarning(work: Workpiece): string | null {
-  const { layers } = measureProject(work.project);
-  if (layers.get(focusedLayer(work).id)?.crossesItself) return CROSSING_WARNING;
-  const crossingLayer = work.project.layers.find(
+export function getCrossingWarning(editState: EditState): string | null {
+  const { layers } = measureSheet(editState.sheet);
+  if (layers.get(focusedLayer(editState).id)?.crossesItself) return CROSSING_WARNING;
+  const crossingLayer = editState.sheet.layers.find(
     ({ id, visible }) => visible && layers.get(id)?.crossesItself,
   );
   return crossingLayer ? `${CROSSING_WARNING} (${crossingLayer.name})` : null;

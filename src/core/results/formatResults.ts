@@ -42,15 +42,15 @@ export function formatLayerResult(result: LayerResult, notation: Notation): Figu
   ].filter((figure) => figure !== false);
 }
 
-/** Returns why the layer is excluded from the totals or, if it is included, its material's name. */
+/** Returns why the layer is excluded from the totals or, if it is included, its materials' names. */
 export function getLayerSubtitle(
-  { layer, material }: LayerResult,
+  { layer, materials }: LayerResult,
   layers: readonly Layer[],
 ): string | null {
   if (!layer.visible) return 'Hidden, so not counted';
   if (layer.role === 'ruler') return 'Ruler';
   if (!layer.closed) return 'Not closed, so not counted';
-  if (layer.role === 'area') return material?.name ?? null;
+  if (layer.role === 'area') return materials.map(({ name }) => name).join(', ') || null;
   if (layer.cutFromId === null) return 'Cut out of every layer';
   return `Cut out of ${layers.find(({ id }) => id === layer.cutFromId)?.name ?? 'no layer'}`;
 }

@@ -2,7 +2,7 @@ import { Geodesic } from 'geographiclib-geodesic';
 
 import { subtractCutouts } from '@/core/measure/overlaps';
 import { ROUNDING } from '@/core/measure/regions';
-import { remember } from '@/core/measure/remember';
+import { getOrCompute } from '@/core/measure/getOrCompute';
 import { SPHERE_SPACE } from '@/core/measure/sphereSpace';
 import type { LayerFigures } from '@/types/figures.types';
 import type { LatLng } from '@/types/geometry.types';
@@ -13,7 +13,7 @@ import { sumOf } from './statisticsOf';
 const signedAreas = new WeakMap<Ring, number>();
 
 const signedArea = (ring: Ring): number =>
-  remember(signedAreas, ring, () => {
+  getOrCompute(signedAreas, ring, () => {
     const polygon = Geodesic.WGS84.Polygon(false);
     for (const { lat, lng } of ring.points as LatLng[]) polygon.AddPoint(lat, lng);
     return polygon.Compute(false, true).area ?? 0;

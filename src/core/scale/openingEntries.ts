@@ -1,6 +1,5 @@
 import { lengthUnitOf } from '@/core/units/convert';
-import { leadingUnit } from '@/core/units/projectUnits';
-import type { ImageProject, Scale } from '@/types/drawing.types';
+import type { ImageSheet, Scale } from '@/types/drawing.types';
 import type { ImageSource } from '@/types/pictures.types';
 import type { ScaleEntry, ScaleWay } from '@/types/scale.types';
 import type { DecimalMark, Notation } from '@/types/units.types';
@@ -27,14 +26,14 @@ function entryOf(scale: Scale, image: ImageSource, decimalMark: DecimalMark): Sc
 
 /** Every tab starts empty, except the one that set the present scale. */
 export function openingEntries(
-  project: ImageProject,
+  sheet: ImageSheet,
   notation: Notation,
 ): Record<ScaleWay, ScaleEntry> {
-  const { scale, image } = project;
+  const { scale, image } = sheet;
   const empty: ScaleEntry = {
     marks: [],
     text: '',
-    unit: lengthUnitOf(leadingUnit(project, notation)),
+    unit: lengthUnitOf(notation.leadingUnit),
   };
   return {
     line: empty,

@@ -1,6 +1,6 @@
 import { distanceBetween } from '@/core/geometry/vectors';
 import { createSignal } from '@/core/signal';
-import { mapSurfaceAround } from '@/core/surfaces/surfaceOf';
+import { mapSurfaceAround } from '@/core/surfaces/getSurface';
 import { createImageSurface } from '@/core/surfaces/imageSurface';
 import { createViewport } from '@/core/surfaces/viewport';
 import type { Camera, Size, Viewport } from '@/types/geometry.types';

@@ -1,7 +1,7 @@
 import { layerPath, writePoint } from '@/core/drawing/svgPath';
 import { boxesMeet } from '@/core/geometry/boxes';
 import { getLayerBounds } from '@/core/geometry/layerBounds';
-import { remember } from '@/core/measure/remember';
+import { getOrCompute } from '@/core/measure/getOrCompute';
 import { createImageSurface } from '@/core/surfaces/imageSurface';
 import { visibleBox } from '@/core/surfaces/viewport';
 import type { Layer } from '@/types/drawing.types';
@@ -19,10 +19,10 @@ const formatPosition = (position: Position): string =>
 
 /** Returns the SVG path data of an image project's `layer`, in image pixels. */
 export const getLayerPathData = (layer: Layer): string =>
-  remember(pathCache, layer, () => layerPath(IMAGE_SURFACE, layer, formatPosition));
+  getOrCompute(pathCache, layer, () => layerPath(IMAGE_SURFACE, layer, formatPosition));
 
 /** Tests the bounding box of an image project's `layer` against the area that `viewport` shows. */
 export function isLayerInViewport(layer: Layer, viewport: Viewport): boolean {
-  const bounds = remember(boundsCache, layer, () => getLayerBounds(IMAGE_SURFACE, layer));
+  const bounds = getOrCompute(boundsCache, layer, () => getLayerBounds(IMAGE_SURFACE, layer));
   return boxesMeet(bounds, visibleBox(viewport));
 }

@@ -1,9 +1,9 @@
-import type { Segment } from '@/types/drawing.types';
+import type { Layer, Segment, Sheet } from '@/types/drawing.types';
 import type { Position } from '@/types/geometry.types';
-import type { UndoStep } from '@/types/history.types';
-import type { LayerRecord, ProjectRecords } from '@/types/storage.types';
+import type { LayerRef, UndoStep } from '@/types/history.types';
+import type { ProjectSnapshot } from '@/types/storage.types';
 
-import { imageSchema, mapSchema, projectSchema, scaleSchema } from './recordSchemas';
+import { imageSchema, mapSchema, projectSchema, scaleSchema, sheetSchema } from './recordSchemas';
 import { expectIntact } from './UnreadableError';
 
 // Layers are checked without yup, which would take seconds over a few hundred thousand vertices.
@@ -41,14 +41,15 @@ function isListOf<Item>(list: Item[], isItem: (item: Item) => boolean): boolean 
   return soundLists.has(list);
 }
 
-function isLayer(layer: LayerRecord, isPosition: PositionCheck): boolean {
+function isLayer(layer: Layer, isPosition: PositionCheck): boolean {
   const { vertices, segments, closed } = layer;
   return (
     [layer.id, layer.name, layer.color].every(isText) &&
     HEX_COLOR.test(layer.color) &&
     ROLES.includes(layer.role) &&
     [layer.visible, closed].every((flag) => typeof flag === 'boolean') &&
-    [layer.cutFromId, layer.materialId].every(isLink) &&
+    [layer.cutFromId, layer.groupId].every(isLink) &&
+    layer.materialIds.every(isText) &&
     (!closed || vertices.length >= 3) &&
     segments.length === (closed ? vertices.length : Math.max(0, vertices.length - 1)) &&
     isListOf(vertices, (vertex) => isText(vertex.id) && isPosition(vertex)) &&
@@ -56,29 +57,47 @@ function isLayer(layer: LayerRecord, isPosition: PositionCheck): boolean {
   );
 }
 
-const isStep = ({ id, changes }: UndoStep): boolean =>
-  isText(id) && changes.every(({ path }) => Array.isArray(path));
+const isLayerRef = ({ sheetId, layerId }: LayerRef): boolean => isText(sheetId) && isText(layerId);
 
-/** Throws unless the app can work with these records. Fields that it does not know are kept. */
-export function checkRecords(value: unknown): ProjectRecords {
-  const records = value as ProjectRecords;
-  const { project, layers, undo } = records;
-  projectSchema.validateSync(project);
-  if (project.source === 'map') mapSchema.validateSync(records.mapSource);
+const isStep = ({ id, changes, focusBefore, focusAfter }: UndoStep): boolean =>
+  isText(id) &&
+  [focusBefore, focusAfter].every(isLayerRef) &&
+  changes.every(({ path }) => Array.isArray(path));
+
+const hasUniqueIds = (items: { id: string }[]): boolean =>
+  new Set(items.map(({ id }) => id)).size === items.length;
+
+const validSheets = new WeakSet<Sheet>();
+
+function checkSheet(sheet: Sheet): void {
+  if (validSheets.has(sheet)) return;
+  sheetSchema.validateSync(sheet);
+  if (sheet.source === 'map') mapSchema.validateSync(sheet.map);
   else {
-    imageSchema.validateSync(records.imageSource);
-    scaleSchema.validateSync(records.scale);
+    imageSchema.validateSync(sheet.image);
+    scaleSchema.validateSync(sheet.scale);
   }
-  const isPosition = project.source === 'map' ? isPlace : isPixel;
+  const { layers } = sheet;
+  const isPosition = sheet.source === 'map' ? isPlace : isPixel;
   expectIntact(
     layers.length > 0 &&
-      layers.length === project.layerIds.length &&
-      layers.length === new Set(project.layerIds).size &&
-      layers.every(
-        (layer, at) => layer.id === project.layerIds[at] && isLayer(layer, isPosition),
-      ) &&
-      undo.past.every(isStep) &&
-      undo.future.every(isStep),
+      hasUniqueIds(layers) &&
+      layers.every((layer) => isLayer(layer, isPosition)),
   );
-  return records;
+  validSheets.add(sheet);
+}
+
+/** Throws unless the app can work with these records. Fields that it does not know are kept. */
+export function checkRecords(value: unknown): ProjectSnapshot {
+  const snapshot = value as ProjectSnapshot;
+  const { project, history } = snapshot;
+  projectSchema.validateSync(project);
+  project.sheets.forEach(checkSheet);
+  expectIntact(
+    project.sheets.length > 0 &&
+      hasUniqueIds(project.sheets) &&
+      history.past.every(isStep) &&
+      history.future.every(isStep),
+  );
+  return snapshot;
 }

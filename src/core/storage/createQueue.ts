@@ -1,7 +1,7 @@
 import type { KeyValueStore } from '@/types/storage.types';
 
 /** Runs jobs one after another. One that fails does not stop the next. */
-export function createQueue(): KeyValueStore['inTurn'] {
+export function createQueue(): KeyValueStore['runExclusive'] {
   let last: Promise<unknown> = Promise.resolve();
   return (job) => {
     const result = last.then(job);

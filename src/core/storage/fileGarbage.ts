@@ -17,7 +17,7 @@ export async function unmarkGcCandidates(storage: KeyValueStore, names: string[]
 
 /**
  * Deletes each marked file, and each of `unmarkedNames`, unless a manifest of any account
- * references it or `isInUse` holds. Requires the `storage.inTurn` lock.
+ * references it or `isInUse` holds. Requires the `storage.runExclusive` lock.
  */
 export async function removeUnreferencedFiles(
   { storage, files }: Pick<Services, 'storage' | 'files'>,

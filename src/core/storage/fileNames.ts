@@ -1,32 +1,46 @@
-import type { Change } from '@/types/history.types';
-import type { ProjectWork } from '@/types/storage.types';
+import { getOrCompute } from '@/core/measure/getOrCompute';
+import type { Change, UndoStep } from '@/types/history.types';
+import type { ProjectSnapshot } from '@/types/storage.types';
 
 type Rename = (name: string) => string;
 
-/** Copies an image source, or a part of one. Each field whose name ends in "Uri" names a file. */
+/** Layers name no file, and can hold too many vertices to traverse. */
+const LAYERS_KEY = 'layers';
+
+/** Copies a project, or a part of one. Each field whose name ends in "Uri" names a file. */
 export function renameFiles<Value>(value: Value, rename: Rename, key = ''): Value {
   if (typeof value === 'string') return key.endsWith('Uri') ? (rename(value) as Value) : value;
-  if (typeof value !== 'object' || value === null || Array.isArray(value)) return value;
+  if (typeof value !== 'object' || value === null || key === LAYERS_KEY) return value;
+  if (Array.isArray(value)) return value.map((item) => renameFiles(item, rename)) as Value;
   return Object.fromEntries(
     Object.entries(value).map(([name, field]) => [name, renameFiles(field, rename, name)]),
   ) as Value;
 }
 
-/** The files that a project needs now, or would after any number of undos or redos. */
-export function filesOf({ project, history }: ProjectWork): string[] {
-  if (project.source === 'map') return [];
-  const names = new Set<string>();
-  const note: Rename = (name) => {
-    names.add(name);
+function findFileNames(value: unknown, key = ''): string[] {
+  const names: string[] = [];
+  const collectName: Rename = (name) => {
+    names.push(name);
     return name;
   };
-  const noteChange = (change: Change): void => {
-    if (change.path[0] !== 'image' || 'index' in change) return;
-    for (const side of [change.before, change.after]) {
-      renameFiles(side, note, String(change.path.at(-1)));
-    }
-  };
-  renameFiles(project.image, note);
-  for (const { changes } of [...history.past, ...history.future]) changes.forEach(noteChange);
-  return [...names];
+  renameFiles(value, collectName, key);
+  return names;
+}
+
+function findChangeFileNames(change: Change): string[] {
+  if (change.path.includes(LAYERS_KEY)) return [];
+  const key = String(change.path.at(-1));
+  const values =
+    'index' in change ? [change.removed, change.inserted] : [change.before, change.after];
+  return values.flatMap((value) => findFileNames(value, key));
+}
+
+const fileNamesByStep = new WeakMap<UndoStep, string[]>();
+
+/** The files that a project needs now, or would after any number of undos or redos. */
+export function listFileNames({ project, history }: ProjectSnapshot): string[] {
+  const historyNames = [...history.past, ...history.future].flatMap((step) =>
+    getOrCompute(fileNamesByStep, step, () => step.changes.flatMap(findChangeFileNames)),
+  );
+  return [...new Set([...findFileNames(project), ...historyNames])];
 }

@@ -1,4 +1,4 @@
-import type { ProjectPlace } from '@/types/storage.types';
+import type { ProjectRef } from '@/types/storage.types';
 
 export const KEY_PREFIX = 'ambit:';
 export const MANIFESTS = `${KEY_PREFIX}project:`;
@@ -11,9 +11,9 @@ const ownerPart = (ownerId: string | null): string =>
 
 export const manifestsOf = (ownerId: string | null): string => MANIFESTS + ownerPart(ownerId);
 
-export const manifestKey = ({ ownerId, id }: ProjectPlace): string => manifestsOf(ownerId) + id;
+export const manifestKey = ({ ownerId, id }: ProjectRef): string => manifestsOf(ownerId) + id;
 
-export const chunksOf = ({ ownerId, id }: ProjectPlace): string =>
+export const chunksOf = ({ ownerId, id }: ProjectRef): string =>
   `${CHUNKS}${ownerPart(ownerId)}${id}:`;
 
 export const manifestKeyOfChunk = (key: string): string =>

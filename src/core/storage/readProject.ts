@@ -1,4 +1,4 @@
-import type { KeyValueStore, Manifest, ProjectPlace, Receipt } from '@/types/storage.types';
+import type { KeyValueStore, Manifest, ProjectRef, StoredRevision } from '@/types/storage.types';
 
 import { chunksOf, manifestKey } from './keys';
 import { parseManifest } from './manifest';
@@ -9,7 +9,7 @@ import { expectKnownVersion } from './versions';
 
 export async function readManifest(
   storage: KeyValueStore,
-  projectRef: ProjectPlace,
+  projectRef: ProjectRef,
 ): Promise<Manifest> {
   const manifest = parseManifest((await storage.read([manifestKey(projectRef)]))[0]);
   expectIntact(manifest !== null);
@@ -20,16 +20,16 @@ export async function readManifest(
 /** Read-only and lock-free, so a slow or damaged project blocks no other. */
 export async function readProject(
   storage: KeyValueStore,
-  projectRef: ProjectPlace,
-): Promise<Receipt> {
+  projectRef: ProjectRef,
+): Promise<StoredRevision> {
   const manifest = await readManifest(storage, projectRef);
   try {
     const root = await unpackChunks(manifest.rootChunkId, (ids) =>
       storage.read(ids.map((id) => chunksOf(projectRef) + id)),
     );
-    const work = fromRecords(root.items[0], manifest.version);
-    expectIntact(manifestKey(work.project) === manifestKey(projectRef));
-    return { work, root };
+    const snapshot = fromRecords(root.items[0], manifest.version);
+    expectIntact(manifestKey(snapshot.project) === manifestKey(projectRef));
+    return { snapshot, root };
   } catch (error) {
     // A concurrent save deletes the chunks of the manifest that was read above.
     const currentManifest = await readManifest(storage, projectRef);

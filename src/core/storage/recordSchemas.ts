@@ -29,12 +29,21 @@ export const projectSchema = object({
   id: text.matches(/^[\w-]{1,64}$/).test((id) => !(id in Object.prototype)),
   ownerId: text.nullable(),
   name: text,
-  source: text.oneOf(['image', 'map']),
   createdAt: moment,
   updatedAt: moment,
+  groups: array(object({ id: text, name: text }).required()).required(),
   materials: array(material).required(),
   metricUnit: text.oneOf(METRIC_UNITS).nullable(),
   imperialUnit: text.oneOf(IMPERIAL_UNITS).nullable(),
+})
+  .required()
+  .strict();
+
+export const sheetSchema = object({
+  id: text,
+  name: text,
+  date: text.matches(/^\d{4}-\d{2}-\d{2}$/).nullable(),
+  source: text.oneOf(['image', 'map']),
 })
   .required()
   .strict();

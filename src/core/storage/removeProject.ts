@@ -1,13 +1,13 @@
-import type { KeyValueStore, ProjectPlace } from '@/types/storage.types';
+import type { KeyValueStore, ProjectRef } from '@/types/storage.types';
 
 import { markGcCandidates } from './fileGarbage';
 import { CHUNKS, chunksOf, KEY_PREFIX, manifestKey, manifestKeyOfChunk } from './keys';
 import { parseManifest } from './manifest';
 
-/** Requires the `storage.inTurn` lock. Resolves to the project's file names, which may be shared. */
+/** Requires the `storage.runExclusive` lock. Resolves to the project's file names, which may be shared. */
 export async function removeProject(
   storage: KeyValueStore,
-  projectRef: ProjectPlace,
+  projectRef: ProjectRef,
 ): Promise<string[]> {
   // Deletion must succeed with an unreadable manifest, and on a disk too full for the markers.
   const [text] = await storage.read([manifestKey(projectRef)]).catch(() => [null]);

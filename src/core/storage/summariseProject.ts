@@ -1,19 +1,24 @@
-import { measureProject } from '@/core/measure/measureProject';
+import { measureSheet } from '@/core/measure/measureSheet';
+import { getSurface } from '@/core/surfaces/getSurface';
 import type { Project } from '@/types/drawing.types';
 import type { ProjectSummary } from '@/types/storage.types';
 
 /** A drawing that cannot be measured must still be saved. */
-function measureTotalArea(project: Project): number | null {
+function measureTotalArea({ sheets }: Project): number | null {
+  const scaledSheets = sheets.filter((sheet) => getSurface(sheet).hasScale);
+  if (scaledSheets.length === 0) return null;
   try {
-    return measureProject(project).total;
+    return scaledSheets.reduce((total, sheet) => total + measureSheet(sheet).total, 0);
   } catch {
     return null;
   }
 }
 
 export function summariseProject(project: Project): ProjectSummary {
-  const { id, ownerId, name, source, updatedAt, metricUnit, imperialUnit } = project;
-  const scale = project.source === 'image' && project.scale ? { unit: project.scale.unit } : null;
-  const totalArea = source === 'map' || scale ? measureTotalArea(project) : null;
+  const { id, ownerId, name, updatedAt, metricUnit, imperialUnit } = project;
+  const [sheet] = project.sheets;
+  const { source } = sheet;
+  const scale = sheet.source === 'image' && sheet.scale ? { unit: sheet.scale.unit } : null;
+  const totalArea = measureTotalArea(project);
   return { id, ownerId, name, source, updatedAt, metricUnit, imperialUnit, scale, totalArea };
 }

@@ -1,10 +1,10 @@
 import type { FileStore } from '@/types/files.types';
 import type { Services } from '@/types/services.types';
-import type { Chunk, Manifest, ProjectWork, Receipt } from '@/types/storage.types';
+import type { Chunk, Manifest, ProjectSnapshot, StoredRevision } from '@/types/storage.types';
 
 import { allChunks, inBatches } from './chunks';
 import { markGcCandidates, unmarkGcCandidates } from './fileGarbage';
-import { filesOf } from './fileNames';
+import { listFileNames } from './fileNames';
 import { chunksOf, manifestKey } from './keys';
 import { parseManifest } from './manifest';
 import { packChunks } from './packChunks';
@@ -34,11 +34,11 @@ async function keepIfThere(files: FileStore, name: string): Promise<void> {
 
 async function writeChunks(
   services: WriteServices,
-  work: ProjectWork,
+  snapshot: ProjectSnapshot,
   stored: Chunk | null,
 ): Promise<Chunk> {
-  const prefix = chunksOf(work.project);
-  const { root, fresh } = packChunks(toRecords(work), stored, services.device.newId);
+  const prefix = chunksOf(snapshot.project);
+  const { root, fresh } = packChunks(toRecords(snapshot), stored, services.device.newId);
   try {
     for (const batch of inBatches(fresh)) {
       await services.storage.write(batch.map(({ id, json }) => [prefix + id, toValue(json)]));
@@ -52,40 +52,40 @@ async function writeChunks(
 }
 
 /**
- * Saves a project with its undo stack and files atomically. Requires the `storage.inTurn` lock.
- * Resolves to null, without writing, if the stored manifest is neither `receipt`'s nor this launch's.
+ * Saves a project with its undo stack and files atomically. Requires the `storage.runExclusive` lock.
+ * Resolves to null, without writing, if the stored manifest is neither `revision`'s nor this launch's.
  */
 export async function writeProject(
   services: WriteServices,
-  work: ProjectWork,
-  receipt: Receipt | null,
-): Promise<Receipt | null> {
+  snapshot: ProjectSnapshot,
+  revision: StoredRevision | null,
+): Promise<StoredRevision | null> {
   const { storage, launchId } = services;
-  const key = manifestKey(work.project);
+  const key = manifestKey(snapshot.project);
   const [text] = await storage.read([key]);
   const previous = parseManifest(text);
-  const storedRoot = receipt && receipt.root.id === previous?.rootChunkId ? receipt.root : null;
+  const storedRoot = revision && revision.root.id === previous?.rootChunkId ? revision.root : null;
   const isFromThisLaunch = previous?.launchId === launchId;
   if (text !== null && !storedRoot && !isFromThisLaunch) return null;
 
-  const fileNames = filesOf(work);
+  const fileNames = listFileNames(snapshot);
   const addedNames = fileNames.filter((name) => !previous?.fileNames.includes(name));
   const removedNames = previous?.fileNames.filter((name) => !fileNames.includes(name)) ?? [];
   await markGcCandidates(storage, [...addedNames, ...removedNames]);
   for (const name of addedNames) await keepIfThere(services.files, name);
 
-  const root = await writeChunks(services, work, storedRoot);
+  const root = await writeChunks(services, snapshot, storedRoot);
   const manifest: Manifest = {
     version: formatVersion(),
     rootChunkId: root.id,
     launchId,
     fileNames,
-    summary: summariseProject(work.project),
+    summary: summariseProject(snapshot.project),
   };
   await storage.write([[key, toValue(manifest)]]);
 
   async function removeObsoleteKeys(): Promise<void> {
-    const prefix = chunksOf(work.project);
+    const prefix = chunksOf(snapshot.project);
     const listChunkKeys = (chunk: Chunk): string[] =>
       [...allChunks(chunk)].map(({ id }) => prefix + id);
     // An earlier launch may have been killed during a save, leaving chunks that no receipt lists.
@@ -97,5 +97,5 @@ export async function writeProject(
   }
   // The save is already committed, and a later launch repeats a failed cleanup.
   await removeObsoleteKeys().catch(() => undefined);
-  return { work, root };
+  return { snapshot, root };
 }

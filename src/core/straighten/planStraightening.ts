@@ -2,7 +2,7 @@ import { boxAround } from '@/core/geometry/boxes';
 import { add, distanceBetween, multiply, subtract } from '@/core/geometry/vectors';
 import { WORKING_EDGE } from '@/core/pictures/workingSize';
 import { scaleFromLine } from '@/core/scale/scaleFromLine';
-import type { ImageProject, Scale } from '@/types/drawing.types';
+import type { ImageSheet, Scale } from '@/types/drawing.types';
 import type { Point, Size } from '@/types/geometry.types';
 import type { StoredPicture } from '@/types/pictures.types';
 import type { Homography, Warp } from '@/types/pixels.types';
@@ -53,7 +53,7 @@ function nearPart(photo: StoredPicture, toGround: Homography, leastWeight: numbe
 
 /** The picture and the scale that make `ring`, from `arrangeCorners`, a rectangle of `sides`. */
 export function planStraightening(
-  { image, layers }: ImageProject,
+  { image, layers }: ImageSheet,
   ring: readonly Point[],
   sides: Size,
   unit: LengthUnit,

@@ -1,7 +1,7 @@
-import { focusOn } from '@/core/drawing/workpiece';
+import { focusOn } from '@/core/drawing/editState';
 import { withScale } from '@/core/editing/edits';
-import type { ImageProject } from '@/types/drawing.types';
-import type { Edit, Workpiece } from '@/types/editing.types';
+import type { ImageSheet } from '@/types/drawing.types';
+import type { Edit, EditState } from '@/types/editing.types';
 import type { ImageSource } from '@/types/pictures.types';
 
 import { carryLayer } from './carryLayer';
@@ -10,22 +10,22 @@ import { originalOf, toOriginal } from './original';
 import type { StraighteningPlan } from './planStraightening';
 
 /** Puts another view of the same original under the shapes, with no scale as yet. */
-function withPicture(work: Workpiece, image: ImageSource, newId: () => string): Workpiece {
-  const project = work.project as ImageProject;
-  const mapping = chain(toOriginal(project.image), image.straightening?.fromOriginal ?? IDENTITY);
-  const layers = project.layers.map((layer) => carryLayer(layer, mapping, newId));
+function withPicture(editState: EditState, image: ImageSource, newId: () => string): EditState {
+  const sheet = editState.sheet as ImageSheet;
+  const mapping = chain(toOriginal(sheet.image), image.straightening?.fromOriginal ?? IDENTITY);
+  const layers = sheet.layers.map((layer) => carryLayer(layer, mapping, newId));
   return {
-    project: { ...project, image, layers, scale: null },
-    focus: focusOn(work.focus.layerId),
+    sheet: { ...sheet, image, layers, scale: null },
+    focus: focusOn(editState.focus.layerId),
   };
 }
 
 /** Swaps in the picture that was warped by a plan and stored as `localUri`. */
 export const withStraightened =
   ({ warp, scale }: StraighteningPlan, localUri: string): Edit =>
-  (work, kit) => {
-    if (work.project.source !== 'image') return work;
-    const { image, scale: shownScale } = work.project;
+  (editState, context) => {
+    if (editState.sheet.source !== 'image') return editState;
+    const { image, scale: shownScale } = editState.sheet;
     const straightening = {
       original: originalOf(image),
       originalScale: image.straightening ? image.straightening.originalScale : shownScale,
@@ -38,14 +38,14 @@ export const withStraightened =
       heightPx: warp.height,
       straightening,
     };
-    return withScale(scale)(withPicture(work, warped, kit.newId), kit);
+    return withScale(scale)(withPicture(editState, warped, context.newId), context);
   };
 
 /** Brings back the picture and the scale from before the first straightening. */
-export const withOriginal: Edit = (work, kit) => {
-  if (work.project.source !== 'image' || !work.project.image.straightening) return work;
-  const { original, originalScale } = work.project.image.straightening;
-  const image = { ...work.project.image, ...original, straightening: null };
-  const restored = withPicture(work, image, kit.newId);
-  return originalScale ? withScale(originalScale)(restored, kit) : restored;
+export const withOriginal: Edit = (editState, context) => {
+  if (editState.sheet.source !== 'image' || !editState.sheet.image.straightening) return editState;
+  const { original, originalScale } = editState.sheet.image.straightening;
+  const image = { ...editState.sheet.image, ...original, straightening: null };
+  const restored = withPicture(editState, image, context.newId);
+  return originalScale ? withScale(originalScale)(restored, context) : restored;
 };

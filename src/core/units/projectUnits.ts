@@ -20,7 +20,7 @@ export function unitsOf(
 }
 
 /** The unit for places with room for only one: that of the system the user is working in. */
-export function leadingUnit(choices: UnitChoices, units: UnitPair): DisplayUnit {
+export function getLeadingUnit(choices: UnitChoices, units: UnitPair): DisplayUnit {
   const worksInImperial = choices.scale
     ? isImperial(choices.scale.unit)
     : choices.imperialUnit !== null && choices.metricUnit === null;

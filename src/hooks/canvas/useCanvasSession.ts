@@ -1,14 +1,14 @@
 import { useMemo } from 'react';
 
 import type { CanvasSession } from '@/contexts/CanvasContext';
-import { focusedLayer } from '@/core/drawing/workpiece';
-import { measureProject } from '@/core/measure/measureProject';
+import { focusedLayer } from '@/core/drawing/editState';
+import { measureSheet } from '@/core/measure/measureSheet';
 import { createSignal } from '@/core/signal';
-import { cameraFitting } from '@/core/stage/projectView';
+import { cameraFitting } from '@/core/stage/sheetView';
 import { getCameraRevealingLayer } from '@/core/stage/revealLayer';
-import { useProjectView } from '@/hooks/stage/useProjectView';
+import { useSheetView } from '@/hooks/stage/useSheetView';
 import { useAppStore } from '@/hooks/useAppStore';
-import { selectOpenProject, selectWorkpiece } from '@/store/editor/editorSelectors';
+import { selectActiveSheet, selectEditState } from '@/store/editor/editorSelectors';
 import type { Draft } from '@/types/editing.types';
 
 import { throttleByCost } from './throttleByCost';
@@ -16,7 +16,7 @@ import { useMapViewSaving } from './useMapViewSaving';
 
 export function useCanvasSession(): CanvasSession {
   const store = useAppStore();
-  const view = useProjectView();
+  const view = useSheetView();
   useMapViewSaving(view);
 
   return useMemo(() => {
@@ -24,15 +24,16 @@ export function useCanvasSession(): CanvasSession {
     return {
       view,
       draft,
-      measuredDraft: throttleByCost(draft, ({ work }) => measureProject(work.project)),
+      measuredDraft: throttleByCost(draft, ({ editState }) => measureSheet(editState.sheet)),
       fitToScreen() {
-        const project = selectOpenProject(store.getState());
-        const camera = project && cameraFitting(project, view.live.get().size);
+        const sheet = selectActiveSheet(store.getState());
+        const camera = sheet && cameraFitting(sheet, view.live.get().size);
         if (camera) view.jumpTo(camera);
       },
       revealFocusedLayer() {
-        const work = selectWorkpiece(store.getState());
-        const camera = work && getCameraRevealingLayer(focusedLayer(work), view.live.get());
+        const editState = selectEditState(store.getState());
+        const camera =
+          editState && getCameraRevealingLayer(focusedLayer(editState), view.live.get());
         if (camera) view.jumpTo(camera);
       },
     };

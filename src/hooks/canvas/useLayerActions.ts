@@ -10,11 +10,11 @@ import {
   turnToLayer,
   type LayerTraits,
 } from '@/core/drawing/layerEdits';
-import { CLOSE_SHAPE_FIRST, focusedLayer } from '@/core/drawing/workpiece';
+import { CLOSE_SHAPE_FIRST, focusedLayer } from '@/core/drawing/editState';
 import { useRecentPress } from '@/hooks/editing/useRecentPress';
 import { useAppStore } from '@/hooks/useAppStore';
-import { editProject } from '@/store/editor/editProject';
-import { selectTool, selectWorkpiece } from '@/store/editor/editorSelectors';
+import { editSheet } from '@/store/editor/editProject';
+import { selectTool, selectEditState } from '@/store/editor/editorSelectors';
 import { toolChosen } from '@/store/editor/editorSlice';
 
 import { notifyRefusal } from './notifyRefusal';
@@ -37,24 +37,24 @@ export function useLayerActions(): LayerActions {
   return useMemo(
     () => ({
       handleAdd() {
-        const work = selectWorkpiece(getState());
-        if (!work || !allowsNextLayer(focusedLayer(work)))
+        const editState = selectEditState(getState());
+        if (!editState || !allowsNextLayer(focusedLayer(editState)))
           return notifyRefusal(store, CLOSE_SHAPE_FIRST);
         // An empty layer has nothing to select.
         if (selectTool(getState()) === 'select') dispatch(toolChosen('line'));
-        dispatch(editProject(addLayer));
+        dispatch(editSheet(addLayer));
       },
       handleSelect(id) {
-        dispatch(editProject(turnToLayer(id)));
+        dispatch(editSheet(turnToLayer(id)));
         revealFocusedLayer();
       },
-      handleRestyle: (id, traits) => dispatch(editProject(restyleLayer(id, traits))),
+      handleRestyle: (id, traits) => dispatch(editSheet(restyleLayer(id, traits))),
       handleDuplicate(id) {
         dispatch(toolChosen('select'));
-        dispatch(editProject(duplicateLayer(id)));
+        dispatch(editSheet(duplicateLayer(id)));
       },
       handleDelete(id) {
-        dispatch(editProject(deleteLayer(id)));
+        dispatch(editSheet(deleteLayer(id)));
         recordDeletion(id);
       },
       isDeleteDisabled: recentlyDeletedId !== null,

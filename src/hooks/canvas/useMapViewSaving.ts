@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 
-import { mapViewOf } from '@/core/stage/projectView';
+import { mapViewOf } from '@/core/stage/sheetView';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { mapViewMoved } from '@/store/editor/editorSlice';

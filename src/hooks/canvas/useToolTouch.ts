@@ -3,17 +3,17 @@ import { Keyboard } from 'react-native';
 
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { focusedLayer } from '@/core/drawing/workpiece';
+import { focusedLayer } from '@/core/drawing/editState';
 import { TOOLS } from '@/core/editing/toolTable';
 import { isDoubleTap, type TimedTouch } from '@/core/editing/touch/doubleTap';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
+import { getSurface } from '@/core/surfaces/getSurface';
 import { createViewport } from '@/core/surfaces/viewport';
 import { useAutoOutline } from '@/hooks/outline/useAutoOutline';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
-import { editProject } from '@/store/editor/editProject';
-import { selectTool, selectWorkpiece } from '@/store/editor/editorSelectors';
-import type { Draft, Stroke, Workpiece } from '@/types/editing.types';
+import { editSheet } from '@/store/editor/editProject';
+import { selectTool, selectEditState } from '@/store/editor/editorSelectors';
+import type { Draft, Stroke, EditState } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
 import type { StageTouch } from '@/types/stage.types';
 
@@ -26,18 +26,18 @@ export function useToolTouch(): (point: Point) => StageTouch | null {
   const { view, draft } = useCanvas();
   const notation = useNotation();
   const outlineAt = useAutoOutline();
-  const closingRelease = useRef<TimedTouch & { workAfter: Workpiece | null }>(null);
+  const closingRelease = useRef<TimedTouch & { editStateAfter: EditState | null }>(null);
 
   /** The second tap of a double tap that closed a shape must not start the next layer. */
   const repeatsClosingTap = (point: Point): boolean =>
-    closingRelease.current?.workAfter === selectWorkpiece(store.getState()) &&
+    closingRelease.current?.editStateAfter === selectEditState(store.getState()) &&
     isDoubleTap(closingRelease.current, { point, timeMs: now().getTime() });
 
-  function commitDraft({ work, refusal, outlineSeed }: Draft, point: Point): void {
-    store.dispatch(editProject(() => work));
-    if (selectTool(store.getState()) !== 'select' && focusedLayer(work).closed) {
-      const workAfter = selectWorkpiece(store.getState());
-      closingRelease.current = { point, timeMs: now().getTime(), workAfter };
+  function commitDraft({ editState, refusal, outlineSeed }: Draft, point: Point): void {
+    store.dispatch(editSheet(() => editState));
+    if (selectTool(store.getState()) !== 'select' && focusedLayer(editState).closed) {
+      const editStateAfter = selectEditState(store.getState());
+      closingRelease.current = { point, timeMs: now().getTime(), editStateAfter };
     }
     if (refusal) notifyRefusal(store, refusal);
     if (outlineSeed) outlineAt(outlineSeed);
@@ -48,7 +48,7 @@ export function useToolTouch(): (point: Point) => StageTouch | null {
     if (Keyboard.isVisible() || repeatsClosingTap(start)) return null;
 
     const { camera, size } = view.live.get();
-    let active: { work: Workpiece; stroke: Stroke } | undefined;
+    let active: { editState: EditState; stroke: Stroke } | undefined;
 
     // The workpiece can change during a touch, as when an outline arrives. The stroke then restarts
     // on the new workpiece, so that its release cannot overwrite that change.
@@ -56,13 +56,16 @@ export function useToolTouch(): (point: Point) => StageTouch | null {
       // After a screen rotation, the touch's coordinates no longer match `start`.
       if (view.live.get().size.width !== size.width) return undefined;
       const state = store.getState();
-      const work = selectWorkpiece(state);
-      if (work && work !== active?.work) {
-        const surface = surfaceOf(work.project);
+      const editState = selectEditState(state);
+      if (editState && editState !== active?.editState) {
+        const surface = getSurface(editState.sheet);
         const { snapStepDeg, snapToShapes } = state.preferences;
         const viewport = createViewport(surface, camera, size);
-        const kit = { surface, viewport, notation, snapStepDeg, snapToShapes, newId };
-        active = { work, stroke: TOOLS[selectTool(state)].tool.press(start, work, kit) };
+        const context = { surface, viewport, notation, snapStepDeg, snapToShapes, newId };
+        active = {
+          editState,
+          stroke: TOOLS[selectTool(state)].tool.press(start, editState, context),
+        };
       }
       return active?.stroke;
     }

@@ -2,7 +2,7 @@ import { Keyboard } from 'react-native';
 
 import { workingOn } from '@/core/editing/focus';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { editProject } from '@/store/editor/editProject';
+import { editSheet } from '@/store/editor/editProject';
 import type { Layer } from '@/types/drawing.types';
 import type { Parsed } from '@/types/units.types';
 
@@ -13,7 +13,9 @@ export function useApplyLayer(): (result: Parsed<Layer>, entries: LengthEntry[])
   const dispatch = useAppDispatch();
   return (result, entries) => {
     if (!result.ok) return entries[0].refuse(result.reason);
-    dispatch(editProject((work) => workingOn(work, result.value, work.focus.selection)));
+    dispatch(
+      editSheet((editState) => workingOn(editState, result.value, editState.focus.selection)),
+    );
     entries.forEach((entry) => entry.reset());
     Keyboard.dismiss();
   };

@@ -1,9 +1,7 @@
 import { useState } from 'react';
 
-import { useWork } from '@/contexts/WorkContext';
 import { parseLength } from '@/core/parsing/parseLength';
 import { metresPer } from '@/core/units/convert';
-import { leadingUnit } from '@/core/units/projectUnits';
 import { useNotation } from '@/hooks/useNotation';
 import type { DisplayUnit, Parsed } from '@/types/units.types';
 
@@ -27,7 +25,7 @@ export interface LengthEntry {
  */
 export function useLengthEntry(current: number, untouched: keyof typeof FIGURES): LengthEntry {
   const notation = useNotation();
-  const unit = leadingUnit(useWork().project, notation);
+  const unit = notation.leadingUnit;
   const [typed, setTyped] = useState<{ text: string; error: string | null } | null>(null);
   // Without thousands marks, which would be questioned when read back.
   const shown = String(Number((current / metresPer(unit)).toPrecision(FIGURES[untouched])));

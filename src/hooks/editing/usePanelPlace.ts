@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ViewStyle } from 'react-native';
 
 import { useCanvas } from '@/contexts/CanvasContext';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { endAwayFrom, selectionSpot, shiftToReveal } from '@/core/editing/panelPlace';
 import { ORIGIN } from '@/core/editing/shapes/directions';
 import { useSignal } from '@/hooks/useSignal';
@@ -15,7 +15,7 @@ interface PanelPlace {
 
 /** Keeps a panel off the selection, and the selection in view when a keyboard shrinks the stage. */
 export function usePanelPlace({ left, top }: { left: number; top: number }): PanelPlace {
-  const work = useWork();
+  const editState = useEditState();
   const { view } = useCanvas();
   const viewport = useSignal(view.settled);
   const { width, height } = viewport.size;
@@ -26,7 +26,7 @@ export function usePanelPlace({ left, top }: { left: number; top: number }): Pan
     const seen = { ...stage, height: Math.max(stage.height, heightBefore.current) };
     heightBefore.current = stage.height;
     const shift = shiftToReveal(
-      selectionSpot(work, { ...view.live.get(), size: seen }),
+      selectionSpot(editState, { ...view.live.get(), size: seen }),
       stage,
       taken,
     );
@@ -38,7 +38,7 @@ export function usePanelPlace({ left, top }: { left: number; top: number }): Pan
     if (panel) reveal({ width, height }, { width: left + panel.width, height: top + panel.height });
   }, [width, height, left, top, panel]);
 
-  const { x, y } = selectionSpot(work, viewport);
+  const { x, y } = selectionSpot(editState, viewport);
   return {
     corner: { alignItems: endAwayFrom(x, width), justifyContent: endAwayFrom(y, height) },
     // Only a new size counts: the panel also moves as the user pans, and must not push back.

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import { toolsIn } from '@/core/editing/toolTable';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { selectOpenProject, selectTool } from '@/store/editor/editorSelectors';
+import { selectActiveSheet, selectTool } from '@/store/editor/editorSelectors';
 import { toolChosen } from '@/store/editor/editorSlice';
 import type { ToolId } from '@/types/editing.types';
 
@@ -18,7 +18,7 @@ interface ToolChoice {
 
 export function useToolChoice(): ToolChoice {
   const dispatch = useAppDispatch();
-  const onPicture = useAppSelector((state) => selectOpenProject(state)?.source === 'image');
+  const onPicture = useAppSelector((state) => selectActiveSheet(state)?.source === 'image');
   const [isFlyoutOpen, setFlyoutOpen] = useState(false);
   useShortcuts({ cancel: () => setFlyoutOpen(false) });
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState, useOpenProject } from '@/contexts/EditorContext';
 import { exportFile, type Extension } from '@/core/exchange/exportFormats';
 import { useNotation } from '@/hooks/useNotation';
 
@@ -19,7 +19,8 @@ interface Exporter {
 
 export function useExport(): Exporter {
   const services = useServices();
-  const { project } = useWork();
+  const project = useOpenProject();
+  const { sheet } = useEditState();
   const notation = useNotation();
   const [status, setStatus] = useState<ExportStatus | null>(null);
 
@@ -27,7 +28,7 @@ export function useExport(): Exporter {
     setStatus({ extension, state: 'working' });
     try {
       await afterPaint();
-      const job = { ...services, project, notation, madeAt: services.device.now() };
+      const job = { ...services, project, sheet, notation, madeAt: services.device.now() };
       const file = await exportFile(extension, job);
       await services.shareFile(file);
       setStatus({ extension, state: 'made', fileName: file.name });

@@ -1,6 +1,6 @@
-import { useWork } from '@/contexts/WorkContext';
-import { measureProject } from '@/core/measure/measureProject';
-import type { ProjectFigures } from '@/types/figures.types';
+import { useEditState } from '@/contexts/EditorContext';
+import { measureSheet } from '@/core/measure/measureSheet';
+import type { SheetFigures } from '@/types/figures.types';
 
 /** The committed project's figures. They keep their identity until a layer or the scale changes. */
-export const useFigures = (): ProjectFigures => measureProject(useWork().project);
+export const useFigures = (): SheetFigures => measureSheet(useEditState().sheet);

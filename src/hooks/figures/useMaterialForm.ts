@@ -3,15 +3,14 @@ import type { TextInput } from 'react-native';
 
 import { isImperial } from '@/constants/units';
 import { useServices } from '@/contexts/ServicesContext';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { deleteMaterial, saveMaterial } from '@/core/materials/materialEdits';
 import {
   createEmptyMaterialForm,
   formatMaterialForm,
   parseMaterialForm,
 } from '@/core/materials/materialForm';
-import { isCounted } from '@/core/measure/measureProject';
-import { leadingUnit } from '@/core/units/projectUnits';
+import { isCounted } from '@/core/measure/measureSheet';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
 import { editProject } from '@/store/editor/editProject';
@@ -46,12 +45,14 @@ export interface MaterialFormState {
 export function useMaterialForm(existing: Material | null, onDone: () => void): MaterialFormState {
   const dispatch = useAppDispatch();
   const { newId, decimalMark } = useServices().device;
-  const { project } = useWork();
-  const defaultUnit = isImperial(leadingUnit(project, useNotation())) ? 'ft²' : 'm²';
+  const { sheet } = useEditState();
+  const defaultUnit = isImperial(useNotation().leadingUnit) ? 'ft²' : 'm²';
 
   const [initial] = useState(() => {
-    const layers = project.layers.filter((layer) =>
-      existing ? layer.materialId === existing.id : layer.materialId === null && isCounted(layer),
+    const layers = sheet.layers.filter((layer) =>
+      existing
+        ? layer.materialIds.includes(existing.id)
+        : layer.materialIds.length === 0 && isCounted(layer),
     );
     return {
       form: existing

@@ -1,4 +1,4 @@
-import { useWork } from '@/contexts/WorkContext';
+import { useOpenProject } from '@/contexts/EditorContext';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { editProject } from '@/store/editor/editProject';
 import type { Project } from '@/types/drawing.types';
@@ -13,9 +13,9 @@ interface ProjectUnits {
 
 export function useProjectUnits(): ProjectUnits {
   const dispatch = useAppDispatch();
-  const { metricUnit, imperialUnit } = useWork().project;
+  const { metricUnit, imperialUnit } = useOpenProject();
   const handleChange = (change: UnitChange): void =>
-    dispatch(editProject((work) => ({ ...work, project: { ...work.project, ...change } })));
+    dispatch(editProject((project) => ({ ...project, ...change })));
   return {
     usesDefaults: metricUnit === null && imperialUnit === null,
     handleChange,

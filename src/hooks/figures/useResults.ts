@@ -1,10 +1,11 @@
 import { useMemo } from 'react';
 
-import { useWork } from '@/contexts/WorkContext';
-import { resultsOf } from '@/core/results/resultsOf';
+import { useEditState, useOpenProject } from '@/contexts/EditorContext';
+import { getSheetResults } from '@/core/results/getSheetResults';
 import type { Results } from '@/types/figures.types';
 
 export function useResults(): Results {
-  const { project } = useWork();
-  return useMemo(() => resultsOf(project), [project]);
+  const { materials } = useOpenProject();
+  const { sheet } = useEditState();
+  return useMemo(() => getSheetResults(sheet, materials), [sheet, materials]);
 }

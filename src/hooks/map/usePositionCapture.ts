@@ -4,7 +4,7 @@ import { appendVertex } from '@/core/editing/edits';
 import { cameraShowing } from '@/core/position/cameraShowing';
 import { judgeFix } from '@/core/position/judgeFix';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { editProject } from '@/store/editor/editProject';
+import { editSheet } from '@/store/editor/editProject';
 import type { Fix } from '@/types/basemap.types';
 
 import { useFixRequest, type FixRequest } from './useFixRequest';
@@ -16,7 +16,7 @@ export function usePositionCapture(): FixRequest {
   const { hapticTick, now } = useServices().device;
 
   function addCorner({ lat, lng }: Fix): void {
-    dispatch(editProject(appendVertex({ lat, lng })));
+    dispatch(editSheet(appendVertex({ lat, lng })));
     view.jumpTo(cameraShowing({ lat, lng }, view.live.get()));
     hapticTick();
   }

@@ -6,15 +6,15 @@ import {
   isUnfinished,
   withLayer,
   withPlacedShape,
-} from '@/core/drawing/workpiece';
+} from '@/core/drawing/editState';
 import { SENSITIVITY } from '@/core/outline/sensitivity';
 import { createSignal } from '@/core/signal';
 import { touchesOriginalBorder } from '@/core/straighten/originalBorder';
 import { notify } from '@/hooks/notify';
 import type { AppStore } from '@/store/createAppStore';
-import { editProject } from '@/store/editor/editProject';
-import { selectWorkpiece } from '@/store/editor/editorSelectors';
-import type { Project } from '@/types/drawing.types';
+import { editSheet } from '@/store/editor/editProject';
+import { selectActiveSheet, selectEditState } from '@/store/editor/editorSelectors';
+import type { Sheet } from '@/types/drawing.types';
 import type { Edit } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
 import type { Outline, OutlineFailure, PixelServices } from '@/types/pixels.types';
@@ -45,16 +45,16 @@ interface Tap {
 
 const placeOutline =
   (corners: Point[], layerId?: string): Edit =>
-  (work, { newId }) => {
+  (editState, { newId }) => {
     const shape = shapeThrough(corners, true, newId);
-    if (!layerId) return withPlacedShape(work, shape, newId);
-    const focused = { ...work, focus: focusOn(layerId) };
+    if (!layerId) return withPlacedShape(editState, shape, newId);
+    const focused = { ...editState, focus: focusOn(layerId) };
     return withLayer(focused, { ...focusedLayer(focused), ...shape });
   };
 
 /** The white padding around a straightened photo encloses regions that leak out of the photo. */
-const rejectPaddedLeak = (outline: Outline, project: Project): Outline =>
-  outline.ok && project.source === 'image' && touchesOriginalBorder(project.image, outline.corners)
+const rejectPaddedLeak = (outline: Outline, sheet: Sheet): Outline =>
+  outline.ok && sheet.source === 'image' && touchesOriginalBorder(sheet.image, outline.corners)
     ? { ok: false, failure: 'leak' }
     : outline;
 
@@ -77,8 +77,8 @@ export function createOutliner(
   const getLastStepId = (): string | undefined => store.getState().editor.history.past.at(-1)?.id;
 
   function getPictureUri(): string | null {
-    const { project } = store.getState().editor;
-    return project?.source === 'image' ? project.image.localUri : null;
+    const sheet = selectActiveSheet(store.getState());
+    return sheet?.source === 'image' ? sheet.image.localUri : null;
   }
 
   const isRedrawable = (): boolean => last !== null && last.stepId === getLastStepId();
@@ -91,15 +91,16 @@ export function createOutliner(
     const { localUri, seed, layerId } = tap;
     const { sensitivity } = state.get();
     const result = await findOutline({ localUri, seed, sensitivity }, { signal });
-    const work = selectWorkpiece(store.getState());
-    if (!work || getPictureUri() !== localUri || (tap === last?.tap && !isRedrawable())) return;
+    const editState = selectEditState(store.getState());
+    if (!editState || getPictureUri() !== localUri || (tap === last?.tap && !isRedrawable()))
+      return;
 
-    const outline = rejectPaddedLeak(result, work.project);
+    const outline = rejectPaddedLeak(result, editState.sheet);
     if (!outline.ok) updateState({ failure: layerId ? 'kept' : outline.failure });
-    else if (isUnfinished(focusedLayer(work))) notify(CLOSE_SHAPE_FIRST, 'error');
+    else if (isUnfinished(focusedLayer(editState))) notify(CLOSE_SHAPE_FIRST, 'error');
     else {
       store.dispatch(
-        editProject(placeOutline(outline.corners, layerId), { amend: layerId !== undefined }),
+        editSheet(placeOutline(outline.corners, layerId), { amend: layerId !== undefined }),
       );
       tap.layerId = store.getState().editor.focus.layerId;
       if (tap === last?.tap) updateState({ failure: null });

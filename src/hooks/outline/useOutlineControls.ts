@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { useSignal } from '@/hooks/useSignal';
 
 import type { OutlinerState } from './createOutliner';
@@ -17,13 +17,13 @@ interface OutlineControlState extends OutlinerState {
 
 export function useOutlineControls(): OutlineControlState {
   const { prepareOutlines } = useServices();
-  const { project } = useWork();
+  const { sheet } = useEditState();
   const outliner = useOutliner();
   const state = useSignal(outliner.state);
   const [isSlow, setSlow] = useState(false);
 
   // The picture is decoded while the user aims. If that fails, the first tap says so.
-  const localUri = project.source === 'image' ? project.image.localUri : null;
+  const localUri = sheet.source === 'image' ? sheet.image.localUri : null;
   useEffect(() => {
     if (localUri !== null) prepareOutlines(localUri).catch(() => undefined);
   }, [prepareOutlines, localUri]);

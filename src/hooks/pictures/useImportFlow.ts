@@ -14,7 +14,7 @@ export interface ImportFlow {
 /** Runs one import at a time. `ImportSteps` shows its progress, questions and faults. */
 export function useImportFlow<Result>(
   onImported: (result: Result) => void,
-): ImportFlow & { handleStart: (work: ImportWork<Result>) => void } {
+): ImportFlow & { handleStart: (editState: ImportWork<Result>) => void } {
   const services = useServices();
   const [step, setStep] = useState<ImportStep | null>(null);
   const [fault, setFault] = useState<PictureFault | null>(null);
@@ -27,11 +27,11 @@ export function useImportFlow<Result>(
     setFault(null);
   }
 
-  async function handleStart(work: ImportWork<Result>): Promise<void> {
+  async function handleStart(editState: ImportWork<Result>): Promise<void> {
     running.current?.abort();
     const { signal } = (running.current = new AbortController());
     const show = (next: ImportStep | null): void => void (signal.aborted || setStep(next));
-    const result = await runImport({ services, signal, show }, work).catch((error: unknown) =>
+    const result = await runImport({ services, signal, show }, editState).catch((error: unknown) =>
       setFault(faultOf(error)),
     );
     show(null);

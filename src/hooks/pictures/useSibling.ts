@@ -1,13 +1,14 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 
+import { useOpenProject } from '@/contexts/EditorContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { carryScale, type Sheet } from '@/core/pictures/carryScale';
+import { carryScale, type PictureWithText } from '@/core/pictures/carryScale';
 import { importNextPage } from '@/core/pictures/importPdf';
 import { importPicture } from '@/core/pictures/importPicture';
 import type { ImportWork } from '@/core/pictures/importSession';
 import { siblingName } from '@/core/pictures/siblingName';
 import { useBeginProject } from '@/hooks/useBeginProject';
-import type { ImageGround, ImageProject } from '@/types/drawing.types';
+import type { ImageSheetSource, ImageSheet } from '@/types/drawing.types';
 import type { ImageSource, PictureOrigin } from '@/types/pictures.types';
 
 import { useImportFlow, type ImportFlow } from './useImportFlow';
@@ -15,19 +16,20 @@ import { useImportFlow, type ImportFlow } from './useImportFlow';
 interface Sibling {
   flow: ImportFlow;
   /** The new picture with this project's scale, while the user decides whether to keep that. */
-  offer: ImageGround | null;
+  offer: ImageSheetSource | null;
   handlePick: (origin: PictureOrigin) => void;
-  handleBegin: (ground: ImageGround) => void;
+  handleBegin: (ground: ImageSheetSource) => void;
   handleClose: () => void;
 }
 
 /** Starts a project on the next page or picture. A PDF goes to its page chooser at once. */
-export function useSibling({ name, image, scale }: ImageProject, onClose: () => void): Sibling {
+export function useSibling({ image, scale }: ImageSheet, onClose: () => void): Sibling {
+  const { name } = useOpenProject();
   const { files, readPageText } = useServices();
   const beginProject = useBeginProject();
-  const [offer, setOffer] = useState<ImageGround | null>(null);
+  const [offer, setOffer] = useState<ImageSheetSource | null>(null);
 
-  function handleBegin(ground: ImageGround): void {
+  function handleBegin(ground: ImageSheetSource): void {
     const { pdfUri, pdfPage } = ground.image;
     beginProject(siblingName(name, pdfUri === image.pdfUri ? pdfPage : null), ground);
   }
@@ -38,18 +40,18 @@ export function useSibling({ name, image, scale }: ImageProject, onClose: () => 
     onClose();
   }
 
-  const { handleStart, ...flow } = useImportFlow<ImageGround>((ground) =>
+  const { handleStart, ...flow } = useImportFlow<ImageSheetSource>((ground) =>
     ground.scale ? setOffer(ground) : handleBegin(ground),
   );
 
-  const sheetOf = async (picture: ImageSource): Promise<Sheet> => ({
+  const sheetOf = async (picture: ImageSource): Promise<PictureWithText> => ({
     image: picture,
     lines: scale ? await readPageText(picture).catch(() => []) : [],
   });
 
-  const importWith = (work: ImportWork<ImageSource>): void =>
+  const importWith = (editState: ImportWork<ImageSource>): void =>
     handleStart(async (session) => {
-      const next = await work(session);
+      const next = await editState(session);
       if (!next) return null;
       const carried = carryScale(scale, await sheetOf(image), await sheetOf(next));
       return { source: 'image', image: next, scale: carried };

@@ -10,7 +10,7 @@ import {
   openProject,
   renameProject,
 } from '@/store/library/projectActions';
-import type { ProjectPlace, ProjectSummary } from '@/types/storage.types';
+import type { ProjectRef, ProjectSummary } from '@/types/storage.types';
 
 import { READ_FAULTS } from './readFaults';
 
@@ -22,7 +22,7 @@ export interface ProjectActions {
   handleOpen: (project: ProjectSummary) => void;
   handleRename: (project: ProjectSummary, name: string) => void;
   handleDuplicate: (project: ProjectSummary) => void;
-  handleDelete: (project: ProjectPlace) => void;
+  handleDelete: (project: ProjectRef) => void;
 }
 
 export function useProjectActions(): ProjectActions {

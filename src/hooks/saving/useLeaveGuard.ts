@@ -1,7 +1,7 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
-import { useWork } from '@/contexts/WorkContext';
+import { useOpenProject } from '@/contexts/EditorContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppSelector, useAppStore } from '@/hooks/useAppStore';
 import type { RootState } from '@/store/createAppStore';
@@ -35,7 +35,7 @@ function selectLeaveWarning(state: RootState): LeaveWarning {
 export function useLeaveGuard(): LeaveGuardState {
   const store = useAppStore();
   const navigation = useAppNavigation();
-  const { id } = useWork().project;
+  const { id } = useOpenProject();
   const warning = useAppSelector(selectLeaveWarning);
   const [blocked, setBlocked] = useState<BlockedNavigation | null>(null);
 

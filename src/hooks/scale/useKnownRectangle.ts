@@ -7,7 +7,7 @@ import { arrangeCorners } from '@/core/straighten/arrangeCorners';
 import type { Point, Size } from '@/types/geometry.types';
 import type { LengthUnit, Parsed } from '@/types/units.types';
 
-import type { ScaleSheet } from './useScaleSheet';
+import type { ScaleForm } from './useScaleForm';
 
 export const TYPED_SIDES = 'Other size';
 
@@ -28,7 +28,7 @@ export interface KnownRectangle extends RectangleChoice {
 }
 
 /** The rectangle of known size that a photo is straightened by. */
-export function useKnownRectangle({ image, entry }: ScaleSheet): KnownRectangle {
+export function useKnownRectangle({ image, entry }: ScaleForm): KnownRectangle {
   const { decimalMark } = useServices().device;
   const [choice, setChoice] = useState<RectangleChoice>({
     kind: 'A4',

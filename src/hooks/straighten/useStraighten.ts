@@ -1,15 +1,15 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { arrangeCorners } from '@/core/straighten/arrangeCorners';
 import { refusalToCarry } from '@/core/straighten/carryLayer';
 import { toOriginal } from '@/core/straighten/original';
 import { planStraightening } from '@/core/straighten/planStraightening';
 import { withOriginal, withStraightened } from '@/core/straighten/swapPicture';
 import { useAppDispatch } from '@/hooks/useAppStore';
-import { editProject } from '@/store/editor/editProject';
-import type { ImageProject } from '@/types/drawing.types';
+import { editSheet } from '@/store/editor/editProject';
+import type { ImageSheet } from '@/types/drawing.types';
 import type { Point, Size } from '@/types/geometry.types';
 import type { LengthUnit } from '@/types/units.types';
 
@@ -33,8 +33,8 @@ export interface Straightener {
 export function useStraighten(): Straightener {
   const { warpPicture, files, device } = useServices();
   const dispatch = useAppDispatch();
-  const project = useWork().project as ImageProject;
-  const { image, layers } = project;
+  const sheet = useEditState().sheet as ImageSheet;
+  const { image, layers } = sheet;
   const [progress, setProgress] = useState<number | null>(null);
   const [error, setError] = useState<string | null>(null);
   const running = useRef<AbortController>(null);
@@ -45,7 +45,7 @@ export function useStraighten(): Straightener {
   const straighten: Straightener['straighten'] = async (corners, sides, unit, swapSides) => {
     if (running.current) return false;
     const ring = arrangeCorners(corners, image, sides, swapSides);
-    const plan = ring.ok ? planStraightening(project, ring.value, sides, unit) : ring;
+    const plan = ring.ok ? planStraightening(sheet, ring.value, sides, unit) : ring;
     setError(plan.ok ? null : plan.reason);
     if (!plan.ok) return false;
 
@@ -56,7 +56,7 @@ export function useStraighten(): Straightener {
       const jpeg = await warpPicture(plan.value.warp, { signal, onProgress: setProgress });
       await files.write(localUri, jpeg);
       if (signal.aborted) return false;
-      dispatch(editProject(withStraightened(plan.value, localUri)));
+      dispatch(editSheet(withStraightened(plan.value, localUri)));
       return true;
     } catch {
       if (!signal.aborted)
@@ -71,7 +71,7 @@ export function useStraighten(): Straightener {
   function restoreOriginal(): void {
     const refusal = refusalToCarry(layers, toOriginal(image));
     setError(refusal);
-    if (!refusal) dispatch(editProject(withOriginal));
+    if (!refusal) dispatch(editSheet(withOriginal));
   }
 
   return {

@@ -1,7 +1,7 @@
 import { JPEG_QUALITY } from '@/core/pictures/workingSize';
 import type { Job } from '@/types/bridge.types';
 import type { Size } from '@/types/geometry.types';
-import type { Raster, Sheet } from '@/types/pixels.types';
+import type { Raster, PaintScene } from '@/types/pixels.types';
 
 export type Brush = OffscreenCanvasRenderingContext2D;
 
@@ -19,7 +19,10 @@ export function whiteCanvas(size: Size): Brush {
   return brush;
 }
 
-export async function encodeCanvas(brush: Brush, format: Sheet['format']): Promise<Uint8Array> {
+export async function encodeCanvas(
+  brush: Brush,
+  format: PaintScene['format'],
+): Promise<Uint8Array> {
   const blob = await brush.canvas.convertToBlob({ type: `image/${format}`, quality: JPEG_QUALITY });
   return new Uint8Array(await blob.arrayBuffer());
 }

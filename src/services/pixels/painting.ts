@@ -1,5 +1,5 @@
 import type { Job } from '@/types/bridge.types';
-import type { PaintedWords, PathMark, Sheet, TextMark, Words } from '@/types/pixels.types';
+import type { PaintedWords, PathMark, PaintScene, TextMark, Words } from '@/types/pixels.types';
 
 import { clearCanvas, decodePicture, encodeCanvas, whiteCanvas, type Brush } from './canvas';
 
@@ -41,9 +41,9 @@ function paintText(brush: Brush, mark: TextMark): void {
   brush.fillText(text, x, y, maxWidth);
 }
 
-export async function paintSheet(sheet: Sheet, job: Job): Promise<Uint8Array> {
-  const { picture, marks, format } = sheet;
-  const brush = whiteCanvas(sheet);
+export async function paintScene(scene: PaintScene, job: Job): Promise<Uint8Array> {
+  const { picture, marks, format } = scene;
+  const brush = whiteCanvas(scene);
   if (picture) {
     const bitmap = await decodePicture(picture.localUri, job);
     brush.imageSmoothingQuality = 'high';

@@ -1,8 +1,8 @@
 import { outlinePicture, prepareOutlines } from './outlining';
-import { paintSheet, paintWords } from './painting';
+import { paintScene, paintWords } from './painting';
 import { warpPicture } from './warping';
 
 /** The pixel work of both platforms. It needs a canvas, and nothing else of a page. */
-export const PIXEL_JOBS = { prepareOutlines, outlinePicture, warpPicture, paintSheet, paintWords };
+export const PIXEL_JOBS = { prepareOutlines, outlinePicture, warpPicture, paintScene, paintWords };
 
 export type PixelJobs = typeof PIXEL_JOBS;

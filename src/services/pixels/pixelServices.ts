@@ -7,6 +7,6 @@ export const pixelServicesOver = (call: Caller<PixelJobs>): PixelServices => ({
   prepareOutlines: (localUri) => call('prepareOutlines', localUri),
   findOutline: (request, options) => call('outlinePicture', request, options),
   warpPicture: (warp, options) => call('warpPicture', warp, options),
-  paintSheet: (sheet, options) => call('paintSheet', sheet, options),
+  paintScene: (scene, options) => call('paintScene', scene, options),
   paintWords: (lines, size) => call('paintWords', { lines, size }),
 });

@@ -51,7 +51,7 @@ function createIndexedStore(): KeyValueStore {
         const range = IDBKeyRange.bound(prefix, `${prefix}\uFFFF`);
         return (await promisifyRequest(store.getAllKeys(range))) as string[];
       }),
-    inTurn: async (job) => navigator.locks.request('ambit-storage', job),
+    runExclusive: async (job) => navigator.locks.request('ambit-storage', job),
   };
 }
 

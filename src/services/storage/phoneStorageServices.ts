@@ -25,6 +25,6 @@ export const createPhoneStorageServices = ({ device }: BaseServices): StorageSer
     remove: (keys) => AsyncStorage.multiRemove(keys),
     keysUnder: async (prefix) =>
       (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
-    inTurn: createQueue(),
+    runExclusive: createQueue(),
   },
 });

@@ -1,20 +1,21 @@
 import { LIMITS } from '@/constants/limits';
-import { focusOn } from '@/core/drawing/workpiece';
+import { focusOn } from '@/core/drawing/editState';
+import { getInitialFocus, getSheet, replaceSheet } from '@/core/drawing/sheets';
 import { applyChanges, revertChanges } from '@/core/history/applyChanges';
 import { findChanges } from '@/core/history/findChanges';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
+import { getSurface } from '@/core/surfaces/getSurface';
 import type { AppThunk } from '@/store/createAppStore';
-import type { Edit, Workpiece } from '@/types/editing.types';
-import type { UndoStack } from '@/types/history.types';
+import type { Project } from '@/types/drawing.types';
+import type { Edit, Focus, ProjectEdit } from '@/types/editing.types';
+import type { LayerRef, UndoStack } from '@/types/history.types';
 
 import { focusMoved, projectEdited } from './editorSlice';
 
-const commit =
-  ({ project, focus }: Workpiece, history: UndoStack): AppThunk =>
-  (dispatch, _, { device }) => {
-    const updatedAt = device.now().toISOString();
-    dispatch(projectEdited({ project: { ...project, updatedAt }, focus, history }));
-  };
+interface EditResult {
+  project: Project;
+  activeSheetId: string;
+  focus: Focus;
+}
 
 interface EditOptions {
   /** Merges the edit into the previous undo step, as for a slider's later values. */
@@ -23,30 +24,72 @@ interface EditOptions {
   clearHistory?: boolean;
 }
 
-/** The only way to change the open project. Each call is one undo step, unless it only moves the focus. */
-export const editProject =
-  (edit: Edit, { amend = false, clearHistory = false }: EditOptions = {}): AppThunk =>
-  (dispatch, getState, { device: { newId } }) => {
-    const { project, focus, history } = getState().editor;
-    if (!project) return;
-    const next = edit({ project, focus }, { surface: surfaceOf(project), newId });
-    const changes = findChanges(project, next.project);
+const commitResult =
+  (result: EditResult, history: UndoStack): AppThunk =>
+  (dispatch, _, { device }) => {
+    const updatedAt = device.now().toISOString();
+    dispatch(projectEdited({ ...result, project: { ...result.project, updatedAt }, history }));
+  };
+
+/** Commits `result` as one undo step, unless it only moves the focus. */
+const recordEdit =
+  (project: Project, result: EditResult, { amend, clearHistory }: EditOptions): AppThunk =>
+  (dispatch, getState, { device }) => {
+    const { activeSheetId, focus, history } = getState().editor;
+    const changes = findChanges(project, result.project);
     if (changes.length === 0) {
-      if (next.focus !== focus) dispatch(focusMoved(next.focus));
+      if (result.focus !== focus) dispatch(focusMoved(result.focus));
       return;
     }
-    if (clearHistory) return dispatch(commit(next, { past: [], future: [] }));
+    if (clearHistory) return dispatch(commitResult(result, { past: [], future: [] }));
 
-    const joined = amend ? history.past.at(-1) : undefined;
+    const amendedStep = amend ? history.past.at(-1) : undefined;
     const step = {
-      id: newId(),
-      changes: joined ? findChanges(revertChanges(project, joined.changes), next.project) : changes,
-      layerBefore: joined?.layerBefore ?? focus.layerId,
-      layerAfter: next.focus.layerId,
+      id: device.newId(),
+      changes: amendedStep
+        ? findChanges(revertChanges(project, amendedStep.changes), result.project)
+        : changes,
+      focusBefore: amendedStep?.focusBefore ?? { sheetId: activeSheetId, layerId: focus.layerId },
+      focusAfter: { sheetId: result.activeSheetId, layerId: result.focus.layerId },
     };
-    const earlier = joined ? history.past.slice(0, -1) : history.past;
-    dispatch(commit(next, { past: [...earlier, step].slice(-LIMITS.undoSteps), future: [] }));
+    const earlierSteps = amendedStep ? history.past.slice(0, -1) : history.past;
+    const past = [...earlierSteps, step].slice(-LIMITS.undoSteps);
+    dispatch(commitResult(result, { past, future: [] }));
   };
+
+/** Applies `edit` to the active sheet as one undo step. */
+export const editSheet =
+  (edit: Edit, options: EditOptions = {}): AppThunk =>
+  (dispatch, getState, { device: { newId } }) => {
+    const { project, activeSheetId, focus } = getState().editor;
+    if (!project) return;
+    const sheet = getSheet(project, activeSheetId);
+    const next = edit({ sheet, focus }, { surface: getSurface(sheet), newId });
+    const result = { project: replaceSheet(project, next.sheet), activeSheetId, focus: next.focus };
+    dispatch(recordEdit(project, result, options));
+  };
+
+/** Applies `edit` to the whole open project as one undo step. */
+export const editProject =
+  (edit: ProjectEdit, options: EditOptions = {}): AppThunk =>
+  (dispatch, getState, { device: { newId } }) => {
+    const { project, activeSheetId, focus } = getState().editor;
+    if (!project) return;
+    const editedProject = edit(project, { newId });
+    const sheet = getSheet(editedProject, activeSheetId);
+    const result = {
+      project: editedProject,
+      activeSheetId: sheet.id,
+      focus: sheet.id === activeSheetId ? focus : getInitialFocus(sheet),
+    };
+    dispatch(recordEdit(project, result, options));
+  };
+
+const toEditResult = (project: Project, { sheetId, layerId }: LayerRef): EditResult => ({
+  project,
+  activeSheetId: sheetId,
+  focus: focusOn(layerId),
+});
 
 export const undo = (): AppThunk => (dispatch, getState) => {
   const { project, focus, history } = getState().editor;
@@ -55,10 +98,10 @@ export const undo = (): AppThunk => (dispatch, getState) => {
   if (focus.anchors.length > 0) dispatch(focusMoved(focusOn(focus.layerId)));
   else if (project && step) {
     dispatch(
-      commit(
-        { project: revertChanges(project, step.changes), focus: focusOn(step.layerBefore) },
-        { past: history.past.slice(0, -1), future: [...history.future, step] },
-      ),
+      commitResult(toEditResult(revertChanges(project, step.changes), step.focusBefore), {
+        past: history.past.slice(0, -1),
+        future: [...history.future, step],
+      }),
     );
   }
 };
@@ -68,9 +111,9 @@ export const redo = (): AppThunk => (dispatch, getState) => {
   const step = history.future.at(-1);
   if (!project || !step) return;
   dispatch(
-    commit(
-      { project: applyChanges(project, step.changes), focus: focusOn(step.layerAfter) },
-      { past: [...history.past, step], future: history.future.slice(0, -1) },
-    ),
+    commitResult(toEditResult(applyChanges(project, step.changes), step.focusAfter), {
+      past: [...history.past, step],
+      future: history.future.slice(0, -1),
+    }),
   );
 };

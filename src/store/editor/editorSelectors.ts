@@ -1,10 +1,14 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
+import { getSheet } from '@/core/drawing/sheets';
 import type { RootState } from '@/store/createAppStore';
-import type { Project } from '@/types/drawing.types';
-import type { Focus, ToolId, Workpiece } from '@/types/editing.types';
+import type { Project, Sheet } from '@/types/drawing.types';
+import type { Focus, ToolId, EditState } from '@/types/editing.types';
 
 export const selectOpenProject = (state: RootState): Project | null => state.editor.project;
+
+export const selectActiveSheet = ({ editor }: RootState): Sheet | null =>
+  editor.project && getSheet(editor.project, editor.activeSheetId);
 
 const selectFocus = (state: RootState): Focus => state.editor.focus;
 
@@ -17,8 +21,8 @@ export const selectCanUndo = ({ editor }: RootState): boolean =>
 
 export const selectCanRedo = ({ editor }: RootState): boolean => editor.history.future.length > 0;
 
-export const selectWorkpiece = createSelector(
-  [selectOpenProject, selectFocus],
-  (project, focus): Workpiece | null => project && { project, focus },
+export const selectEditState = createSelector(
+  [selectActiveSheet, selectFocus],
+  (sheet, focus): EditState | null => sheet && { sheet, focus },
   { memoize: lruMemoize },
 );

@@ -1,14 +1,16 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { focusOn, isUnfinished } from '@/core/drawing/workpiece';
+import { focusOn } from '@/core/drawing/editState';
+import { getInitialFocus, getSheet } from '@/core/drawing/sheets';
 import type { MapSource, Project } from '@/types/drawing.types';
-import type { Focus, ToolId, Workpiece } from '@/types/editing.types';
+import type { Focus, ToolId } from '@/types/editing.types';
 import type { UndoStack } from '@/types/history.types';
 
 export interface EditorState {
   /** The one open project. */
   project: Project | null;
   history: UndoStack;
+  activeSheetId: string;
   focus: Focus;
   tool: ToolId;
 }
@@ -16,6 +18,7 @@ export interface EditorState {
 const initialState: EditorState = {
   project: null,
   history: { past: [], future: [] },
+  activeSheetId: '',
   focus: focusOn(''),
   tool: 'line',
 };
@@ -26,11 +29,12 @@ export const editorSlice = createSlice({
   reducers: {
     projectOpened(_, { payload }: PayloadAction<{ project: Project; history?: UndoStack }>) {
       const { project, history = initialState.history } = payload;
-      const layer = project.layers.find(isUnfinished) ?? project.layers[project.layers.length - 1];
-      return { ...initialState, project, history, focus: focusOn(layer.id) };
+      const sheet = getSheet(project, history.past.at(-1)?.focusAfter.sheetId);
+      const focus = getInitialFocus(sheet);
+      return { ...initialState, project, history, activeSheetId: sheet.id, focus };
     },
     projectClosed: () => initialState,
-    projectEdited(state, { payload }: PayloadAction<Workpiece & { history: UndoStack }>) {
+    projectEdited(state, { payload }: PayloadAction<Omit<EditorState, 'tool'>>) {
       Object.assign(state, payload);
     },
     /** Changes that are saved but are no undo step. */
@@ -41,7 +45,8 @@ export const editorSlice = createSlice({
       if (state.project) Object.assign(state.project, payload);
     },
     mapViewMoved(state, { payload }: PayloadAction<Partial<MapSource>>) {
-      if (state.project?.source === 'map') Object.assign(state.project.map, payload);
+      const sheet = state.project && getSheet(state.project, state.activeSheetId);
+      if (sheet?.source === 'map') Object.assign(sheet.map, payload);
     },
     focusMoved(state, { payload }: PayloadAction<Focus>) {
       state.focus = payload;

@@ -2,7 +2,7 @@ import { createBackupWriter, type BackupWriter } from '@/core/backup/createBacku
 import { fileStemOf } from '@/core/exchange/wording';
 import type { AppThunk } from '@/store/createAppStore';
 import { selectOpenProject } from '@/store/editor/editorSelectors';
-import { loadWork } from '@/store/persistence/loadWork';
+import { loadSnapshot } from '@/store/persistence/loadSnapshot';
 import type { Project } from '@/types/drawing.types';
 import type { ProjectSummary } from '@/types/storage.types';
 
@@ -35,7 +35,9 @@ const contentsOf =
     const places = scope === 'all' ? await dispatch(allPlacesOf(ownerId)) : [scope];
     return {
       title: scope === 'all' ? 'Ambit' : scope.name,
-      readers: places.map((place) => async () => (await dispatch(loadWork(place))).work.project),
+      readers: places.map(
+        (place) => async () => (await dispatch(loadSnapshot(place))).snapshot.project,
+      ),
     };
   };
 

@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { Listing } from '@/core/storage/listProjects';
 import { signedIn, signedOut } from '@/store/session/sessionSlice';
-import type { ProjectPlace, ProjectSummary } from '@/types/storage.types';
+import type { ProjectRef, ProjectSummary } from '@/types/storage.types';
 
 /** The signed-in account's projects, in no order. */
 export interface LibraryState extends Listing {
@@ -13,7 +13,7 @@ export interface LibraryState extends Listing {
 const initialState: LibraryState = { ownerId: null, status: 'loading', summaries: {}, unread: [] };
 
 // A save or a listing can end after its account has signed out, so each says whose it is.
-const isShown = (state: LibraryState, { ownerId }: Pick<ProjectPlace, 'ownerId'>): boolean =>
+const isShown = (state: LibraryState, { ownerId }: Pick<ProjectRef, 'ownerId'>): boolean =>
   ownerId !== null && ownerId === state.ownerId;
 
 export const librarySlice = createSlice({
@@ -25,7 +25,7 @@ export const librarySlice = createSlice({
     projectListed(state, { payload }: PayloadAction<ProjectSummary>) {
       if (isShown(state, payload)) state.summaries[payload.id] = payload;
     },
-    projectUnlisted(state, { payload }: PayloadAction<ProjectPlace>) {
+    projectUnlisted(state, { payload }: PayloadAction<ProjectRef>) {
       if (!isShown(state, payload)) return;
       delete state.summaries[payload.id];
       state.unread = state.unread.filter(({ id }) => id !== payload.id);

@@ -5,17 +5,17 @@ import { summariseProject } from '@/core/storage/summariseProject';
 import type { AppThunk, RootState } from '@/store/createAppStore';
 import { projectOpened } from '@/store/editor/editorSlice';
 import { eraseProjects } from '@/store/persistence/eraseProjects';
-import { loadWork, showStored } from '@/store/persistence/loadWork';
+import { loadSnapshot, showStored } from '@/store/persistence/loadSnapshot';
 import { saveChanges } from '@/store/persistence/saveChanges';
-import { workChanged, workRead } from '@/store/persistence/savingState';
+import { snapshotChanged, revisionRead } from '@/store/persistence/savingState';
 import type { Project } from '@/types/drawing.types';
-import type { ProjectPlace } from '@/types/storage.types';
+import type { ProjectRef } from '@/types/storage.types';
 
 import { libraryRead, selectLibrary } from './librarySlice';
 
 const unsavedProjectsOf = ({ saving }: RootState, ownerId: string | null): Project[] =>
-  Object.values(saving.unsaved).flatMap((work) =>
-    work?.project.ownerId === ownerId ? [work.project] : [],
+  Object.values(saving.unsaved).flatMap((snapshot) =>
+    snapshot?.project.ownerId === ownerId ? [snapshot.project] : [],
   );
 
 export const readLibrary =
@@ -24,7 +24,7 @@ export const readLibrary =
     const { ownerId } = selectLibrary(getState());
     if (ownerId === null) return;
     try {
-      await storage.inTurn(async () => {
+      await storage.runExclusive(async () => {
         const { summaries, unread } = await listProjects(storage, ownerId);
         for (const project of unsavedProjectsOf(getState(), ownerId)) {
           summaries[project.id] = summariseProject(project);
@@ -38,39 +38,39 @@ export const readLibrary =
 
 /** Resolves to false, having opened nothing, if the user moved on during a slow read. */
 export const openProject =
-  (place: ProjectPlace, isStillWanted: () => boolean): AppThunk<Promise<boolean>> =>
+  (place: ProjectRef, isStillWanted: () => boolean): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
-    const { work, receipt } = await dispatch(loadWork(place));
+    const { snapshot, revision } = await dispatch(loadSnapshot(place));
     if (selectLibrary(getState()).ownerId !== place.ownerId || !isStillWanted()) return false;
-    if (receipt) dispatch(showStored(receipt));
-    else dispatch(projectOpened(work));
+    if (revision) dispatch(showStored(revision));
+    else dispatch(projectOpened(snapshot));
     return true;
   };
 
 export const renameProject =
-  (place: ProjectPlace, name: string): AppThunk<Promise<void>> =>
+  (place: ProjectRef, name: string): AppThunk<Promise<void>> =>
   async (dispatch, _, { device }) => {
-    const { work, receipt } = await dispatch(loadWork(place));
-    if (receipt) dispatch(workRead(receipt));
+    const { snapshot, revision } = await dispatch(loadSnapshot(place));
+    if (revision) dispatch(revisionRead(revision));
     const updatedAt = device.now().toISOString();
-    dispatch(workChanged({ ...work, project: { ...work.project, name, updatedAt } }));
+    dispatch(snapshotChanged({ ...snapshot, project: { ...snapshot.project, name, updatedAt } }));
     await dispatch(saveChanges());
   };
 
 /** The copy shares the original's files and starts with nothing to undo. */
 export const duplicateProject =
-  (place: ProjectPlace): AppThunk<Promise<void>> =>
+  (place: ProjectRef): AppThunk<Promise<void>> =>
   async (dispatch, _, { device }) => {
-    const { project } = (await dispatch(loadWork(place))).work;
+    const { project } = (await dispatch(loadSnapshot(place))).snapshot;
     const now = device.now().toISOString();
     const name = fitName(project.name, ' copy');
     const copy = { ...project, id: device.newId(), name, createdAt: now, updatedAt: now };
-    dispatch(workChanged(withoutHistory(copy)));
+    dispatch(snapshotChanged(withoutHistory(copy)));
     await dispatch(saveChanges());
   };
 
 export const deleteProject =
-  (place: ProjectPlace): AppThunk<Promise<void>> =>
+  (place: ProjectRef): AppThunk<Promise<void>> =>
   async (dispatch) => {
     await dispatch(eraseProjects([place]));
     // There may now be room for a save that failed.
@@ -78,7 +78,7 @@ export const deleteProject =
   };
 
 export const allPlacesOf =
-  (ownerId: string | null): AppThunk<Promise<ProjectPlace[]>> =>
+  (ownerId: string | null): AppThunk<Promise<ProjectRef[]>> =>
   async (_, getState, { storage }) => {
     const unsavedIds = unsavedProjectsOf(getState(), ownerId).map(({ id }) => id);
     const ids = new Set([...unsavedIds, ...(await projectIdsOf(storage, ownerId))]);

@@ -1,12 +1,12 @@
 import { readBackup, type Backup } from '@/core/backup/readBackup';
 import { fitName } from '@/core/parsing/parseName';
-import { filesOf, renameFiles } from '@/core/storage/fileNames';
+import { listFileNames, renameFiles } from '@/core/storage/fileNames';
 import { idOfManifestKey, manifestKey, MANIFESTS } from '@/core/storage/keys';
 import { withoutHistory } from '@/core/storage/records';
 import { writeProject } from '@/core/storage/writeProject';
 import type { AppThunk } from '@/store/createAppStore';
 import { eraseProjects } from '@/store/persistence/eraseProjects';
-import { loadWork } from '@/store/persistence/loadWork';
+import { loadSnapshot } from '@/store/persistence/loadSnapshot';
 import { selectUnsavedIds } from '@/store/persistence/savingSelectors';
 import type { Project } from '@/types/drawing.types';
 import type { PickedFile } from '@/types/files.types';
@@ -24,9 +24,9 @@ const isAlreadyHere =
   (project: Project): AppThunk<Promise<boolean>> =>
   async (dispatch, _, { files }) => {
     try {
-      const { work } = await dispatch(loadWork(project));
-      await Promise.all(filesOf(work).map((name) => files.locate(name)));
-      return work.project.updatedAt === project.updatedAt;
+      const { snapshot } = await dispatch(loadSnapshot(project));
+      await Promise.all(listFileNames(snapshot).map((name) => files.locate(name)));
+      return snapshot.project.updatedAt === project.updatedAt;
     } catch {
       return false;
     }
@@ -42,15 +42,14 @@ const addProjects =
 
     // Every file gets a new name, so a backup can neither replace nor point at one that is here.
     async function withOwnFiles(project: Project): Promise<Project> {
-      if (project.source === 'map') return project;
-      for (const name of filesOf(withoutHistory(project))) {
+      for (const name of listFileNames(withoutHistory(project))) {
         if (newNames.has(name)) continue;
         const newName = device.newId() + (/\.\w{1,4}$/.exec(name)?.[0] ?? '');
         newNames.set(name, newName);
         const bytes = backup.files.get(name);
         if (bytes) await files.write(newName, bytes);
       }
-      return { ...project, image: renameFiles(project.image, (name) => newNames.get(name) ?? '') };
+      return renameFiles(project, (name) => newNames.get(name) ?? '');
     }
 
     async function addEach(): Promise<void> {
@@ -66,7 +65,7 @@ const addProjects =
     }
 
     try {
-      await storage.inTurn(addEach);
+      await storage.runExclusive(addEach);
     } catch (error) {
       await dispatch(eraseProjects(added));
       throw error;

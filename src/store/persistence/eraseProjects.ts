@@ -2,10 +2,10 @@ import { removeUnreferencedFiles } from '@/core/storage/fileGarbage';
 import { removeProject, removeStrayChunks } from '@/core/storage/removeProject';
 import type { AppThunk } from '@/store/createAppStore';
 import { projectUnlisted } from '@/store/library/librarySlice';
-import type { ProjectPlace } from '@/types/storage.types';
+import type { ProjectRef } from '@/types/storage.types';
 
 import { selectNeedsFile } from './savingSelectors';
-import { workDropped } from './savingState';
+import { snapshotDropped } from './savingState';
 
 /** A file that cannot be removed stays marked for the next sweep. */
 const removeUnusedFiles =
@@ -17,10 +17,10 @@ const removeUnusedFiles =
 
 /** Deletes projects, their unsaved changes, and the files that nothing else needs. */
 export const eraseProjects =
-  (places: ProjectPlace[]): AppThunk<Promise<void>> =>
+  (places: ProjectRef[]): AppThunk<Promise<void>> =>
   async (dispatch, _, { storage }) => {
-    places.forEach(({ id }) => dispatch(workDropped(id)));
-    await storage.inTurn(async () => {
+    places.forEach(({ id }) => dispatch(snapshotDropped(id)));
+    await storage.runExclusive(async () => {
       const files: string[] = [];
       for (const { id, ownerId } of places) {
         files.push(...(await removeProject(storage, { id, ownerId })));
@@ -35,7 +35,7 @@ export const sweepStorage =
   (): AppThunk =>
   (dispatch, _, { storage }) =>
     void storage
-      .inTurn(async () => {
+      .runExclusive(async () => {
         await removeStrayChunks(storage);
         await dispatch(removeUnusedFiles());
       })

@@ -4,22 +4,22 @@ import { readProject } from '@/core/storage/readProject';
 import type { AppThunk } from '@/store/createAppStore';
 
 import { eraseProjects } from './eraseProjects';
-import { showStored } from './loadWork';
+import { showStored } from './loadSnapshot';
 import { saveChanges } from './saveChanges';
-import { selectOpenWork } from './savingSelectors';
-import { newsPosted, workChanged } from './savingState';
+import { selectOpenSnapshot } from './savingSelectors';
+import { newsPosted, snapshotChanged } from './savingState';
 
 /** Puts the open trial on disk, since a phone may end the app while the user reads their mail. */
 export const holdTrial = (): AppThunk => (dispatch, getState) => {
-  const work = selectOpenWork(getState());
-  if (work?.project.ownerId !== null) return;
-  dispatch(workChanged(work));
+  const snapshot = selectOpenSnapshot(getState());
+  if (snapshot?.project.ownerId !== null) return;
+  dispatch(snapshotChanged(snapshot));
   void dispatch(saveChanges());
 };
 
 /** Takes the open trial off the disk again, after a sign-in that did not make it an account's. */
 export const releaseTrial = (): AppThunk => (dispatch, getState) => {
-  const project = selectOpenWork(getState())?.project;
+  const project = selectOpenSnapshot(getState())?.project;
   if (project?.ownerId === null) dispatch(dropTrial(project.id));
 };
 

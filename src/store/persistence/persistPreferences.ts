@@ -33,7 +33,7 @@ export async function readPreferences(storage: KeyValueStore): Promise<Encoded |
  * before every write, and writes only what changed, which also keeps another tab's choices.
  */
 function guardedEngine(services: StorageServices): Storage {
-  const inTurn = createQueue();
+  const runExclusive = createQueue();
   let written: Encoded | null = null;
   return {
     async getItem() {
@@ -41,7 +41,7 @@ function guardedEngine(services: StorageServices): Storage {
       return stored && JSON.stringify(stored);
     },
     setItem: (key, text: string) =>
-      inTurn(async () => {
+      runExclusive(async () => {
         const next: Encoded = JSON.parse(text);
         // The first call only echoes the rehydrated state.
         const before = (written ??= next);

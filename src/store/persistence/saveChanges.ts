@@ -8,7 +8,13 @@ import { projectOpened } from '@/store/editor/editorSlice';
 import { projectListed } from '@/store/library/librarySlice';
 
 import { selectHasFailedSaves, selectUnsavedIds } from './savingSelectors';
-import { newsPosted, saveFailed, workChanged, workDropped, workSaved } from './savingState';
+import {
+  newsPosted,
+  saveFailed,
+  snapshotChanged,
+  snapshotDropped,
+  revisionSaved,
+} from './savingState';
 
 const NOT_SAVED = "Couldn't save. This device may be full: free some space, then retry.";
 
@@ -16,13 +22,13 @@ const NOT_SAVED = "Couldn't save. This device may be full: free some space, then
 const saveAsCopy =
   (id: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, { device }) => {
-    const work = getState().saving.unsaved[id];
-    if (!work) return;
-    const name = fitName(work.project.name, ' copy');
-    const copy = { ...work, project: { ...work.project, id: device.newId(), name } };
-    dispatch(workChanged(copy));
+    const snapshot = getState().saving.unsaved[id];
+    if (!snapshot) return;
+    const name = fitName(snapshot.project.name, ' copy');
+    const copy = { ...snapshot, project: { ...snapshot.project, id: device.newId(), name } };
+    dispatch(snapshotChanged(copy));
     if (selectOpenProject(getState())?.id === id) dispatch(projectOpened(copy));
-    dispatch(workDropped(id));
+    dispatch(snapshotDropped(id));
     dispatch(newsPosted(`Another tab changed this project. Your work here goes on as “${name}”.`));
     await dispatch(saveProject(copy.project.id));
   };
@@ -30,22 +36,22 @@ const saveAsCopy =
 const saveProject =
   (id: string): AppThunk<Promise<void>> =>
   async (dispatch, getState, services) => {
-    const { unsaved, receipts } = getState().saving;
-    const work = unsaved[id];
-    if (!work) return;
+    const { unsaved, revisions } = getState().saving;
+    const snapshot = unsaved[id];
+    if (!snapshot) return;
     try {
-      const saved = await writeProject(services, work, receipts[id] ?? null);
+      const saved = await writeProject(services, snapshot, revisions[id] ?? null);
       if (!saved) return await dispatch(saveAsCopy(id));
-      const earlier = receipts[id]?.work.project;
-      if (earlier && earlier.ownerId !== work.project.ownerId) {
+      const earlier = revisions[id]?.snapshot.project;
+      if (earlier && earlier.ownerId !== snapshot.project.ownerId) {
         await removeProject(services.storage, earlier);
       }
-      dispatch(workSaved(saved));
+      dispatch(revisionSaved(saved));
     } catch {
       if (!getState().saving.failed[id]) dispatch(newsPosted(NOT_SAVED));
       dispatch(saveFailed(id));
     }
-    dispatch(projectListed(summariseProject(work.project)));
+    dispatch(projectListed(summariseProject(snapshot.project)));
   };
 
 /** Saves everything that is unsaved, earlier failures too. The outcome is in the state. */
@@ -54,7 +60,7 @@ export const saveChanges =
   async (dispatch, getState, { storage }) => {
     if (selectUnsavedIds(getState()).length === 0) return;
     try {
-      await storage.inTurn(async () => {
+      await storage.runExclusive(async () => {
         for (const id of selectUnsavedIds(getState())) await dispatch(saveProject(id));
       });
     } catch {

@@ -1,15 +1,18 @@
-import { filesOf } from '@/core/storage/fileNames';
+import { listFileNames } from '@/core/storage/fileNames';
 import type { RootState } from '@/store/createAppStore';
-import type { ProjectWork } from '@/types/storage.types';
+import type { ProjectSnapshot } from '@/types/storage.types';
 
 export type SaveStatus = 'trial' | 'saving' | 'saved' | 'failed';
 
-export const selectOpenWork = ({ editor: { project, history } }: RootState): ProjectWork | null =>
-  project && { project, history };
+export const selectOpenSnapshot = ({
+  editor: { project, history },
+}: RootState): ProjectSnapshot | null => project && { project, history };
 
 /** The newest version of a project that was handed to storage or read from it. */
-export const selectTrackedWork = ({ saving }: RootState, id: string): ProjectWork | undefined =>
-  saving.unsaved[id] ?? saving.receipts[id]?.work;
+export const selectTrackedSnapshot = (
+  { saving }: RootState,
+  id: string,
+): ProjectSnapshot | undefined => saving.unsaved[id] ?? saving.revisions[id]?.snapshot;
 
 export const selectUnsavedIds = ({ saving }: RootState): string[] => Object.keys(saving.unsaved);
 
@@ -32,6 +35,6 @@ export function selectSaveStatus({ editor: { project }, saving }: RootState): Sa
 
 /** Whether work in memory needs a file, which no manifest may name yet. */
 export const selectNeedsFile = (state: RootState, name: string): boolean =>
-  [selectOpenWork(state), ...Object.values(state.saving.unsaved)].some(
-    (work) => work && filesOf(work).includes(name),
+  [selectOpenSnapshot(state), ...Object.values(state.saving.unsaved)].some(
+    (snapshot) => snapshot && listFileNames(snapshot).includes(name),
   );

@@ -1,26 +1,26 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
-import type { ProjectWork, Receipt } from '@/types/storage.types';
+import type { ProjectSnapshot, StoredRevision } from '@/types/storage.types';
 
 type ByProject<Value> = Record<string, Value | undefined>;
 
 export interface SavingState {
   /** Work stays here until it is on disk, whatever becomes of the open project meanwhile. */
-  unsaved: ByProject<ProjectWork>;
+  unsaved: ByProject<ProjectSnapshot>;
   failed: ByProject<true>;
-  receipts: ByProject<Receipt>;
+  revisions: ByProject<StoredRevision>;
   /** What the user has yet to be told. */
   news: string | null;
 }
 
-export const workChanged = createAction<ProjectWork>('saving/workChanged');
-export const workRead = createAction<Receipt>('saving/workRead');
-export const workSaved = createAction<Receipt>('saving/workSaved');
+export const snapshotChanged = createAction<ProjectSnapshot>('saving/workChanged');
+export const revisionRead = createAction<StoredRevision>('saving/workRead');
+export const revisionSaved = createAction<StoredRevision>('saving/workSaved');
 export const saveFailed = createAction<string>('saving/saveFailed');
-export const workDropped = createAction<string>('saving/workDropped');
+export const snapshotDropped = createAction<string>('saving/workDropped');
 export const newsPosted = createAction<string | null>('saving/newsPosted');
 
-const initialState: SavingState = { unsaved: {}, failed: {}, receipts: {}, news: null };
+const initialState: SavingState = { unsaved: {}, failed: {}, revisions: {}, news: null };
 
 function without<Value>(values: ByProject<Value>, id: string): ByProject<Value> {
   if (!values[id]) return values;
@@ -33,37 +33,37 @@ export function savingReducer(
   state: SavingState = initialState,
   action: UnknownAction,
 ): SavingState {
-  const { unsaved, failed, receipts } = state;
-  if (workChanged.match(action)) {
+  const { unsaved, failed, revisions } = state;
+  if (snapshotChanged.match(action)) {
     return { ...state, unsaved: { ...unsaved, [action.payload.project.id]: action.payload } };
   }
-  if (workRead.match(action)) {
+  if (revisionRead.match(action)) {
     return {
       ...state,
-      receipts: { ...receipts, [action.payload.work.project.id]: action.payload },
+      revisions: { ...revisions, [action.payload.snapshot.project.id]: action.payload },
     };
   }
-  if (workSaved.match(action)) {
-    const { work } = action.payload;
-    const { id } = work.project;
+  if (revisionSaved.match(action)) {
+    const { snapshot } = action.payload;
+    const { id } = snapshot.project;
     if (!unsaved[id]) return state;
     return {
       ...state,
-      unsaved: unsaved[id] === work ? without(unsaved, id) : unsaved,
+      unsaved: unsaved[id] === snapshot ? without(unsaved, id) : unsaved,
       failed: without(failed, id),
-      receipts: { ...receipts, [id]: action.payload },
+      revisions: { ...revisions, [id]: action.payload },
     };
   }
   if (saveFailed.match(action) && unsaved[action.payload]) {
     return { ...state, failed: { ...failed, [action.payload]: true } };
   }
-  if (workDropped.match(action)) {
+  if (snapshotDropped.match(action)) {
     const id = action.payload;
     return {
       ...state,
       unsaved: without(unsaved, id),
       failed: without(failed, id),
-      receipts: without(receipts, id),
+      revisions: without(revisions, id),
     };
   }
   return newsPosted.match(action) ? { ...state, news: action.payload } : state;

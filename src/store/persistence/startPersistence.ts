@@ -6,7 +6,7 @@ import type { Services } from '@/types/services.types';
 
 import { sweepStorage } from './eraseProjects';
 import { reopenHeldTrial } from './heldTrial';
-import { reloadStaleProject } from './loadWork';
+import { reloadStaleProject } from './loadSnapshot';
 import { saveChanges } from './saveChanges';
 import { selectUnsavedIds } from './savingSelectors';
 import { watchEditor } from './watchEditor';

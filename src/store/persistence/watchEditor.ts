@@ -1,4 +1,4 @@
-import { filesOf } from '@/core/storage/fileNames';
+import { listFileNames } from '@/core/storage/fileNames';
 import type { AppStore, AppThunk, RootState } from '@/store/createAppStore';
 import { projectRelabelled } from '@/store/editor/editorSlice';
 import { preferencesChanged, selectPreferences } from '@/store/preferences/preferencesSlice';
@@ -7,20 +7,20 @@ import type { FileStore } from '@/types/files.types';
 
 import { sweepStorage } from './eraseProjects';
 import { dropTrial } from './heldTrial';
-import { selectNeedsFile, selectOpenWork, selectTrackedWork } from './savingSelectors';
-import { workChanged, workDropped } from './savingState';
+import { selectNeedsFile, selectOpenSnapshot, selectTrackedSnapshot } from './savingSelectors';
+import { snapshotChanged, snapshotDropped } from './savingState';
 
 /** A trial is handed over only while it is held, and becomes the project of whoever signs in. */
 const trackOpenProject = (): AppThunk => (dispatch, getState) => {
   const state = getState();
-  const work = selectOpenWork(state);
-  if (!work) return;
-  const { id, ownerId } = work.project;
+  const snapshot = selectOpenSnapshot(state);
+  if (!snapshot) return;
+  const { id, ownerId } = snapshot.project;
   const user = selectUser(state);
-  const tracked = selectTrackedWork(state, id);
+  const tracked = selectTrackedSnapshot(state, id);
   if (ownerId === null && user) dispatch(projectRelabelled({ ownerId: user.id }));
-  else if (tracked ? tracked.project !== work.project : ownerId !== null) {
-    dispatch(workChanged(work));
+  else if (tracked ? tracked.project !== snapshot.project : ownerId !== null) {
+    dispatch(snapshotChanged(snapshot));
   }
 };
 
@@ -56,19 +56,19 @@ export function watchEditor(store: AppStore, files: FileStore): void {
     const before = last;
     const now = (last = getState());
     const closed = before.editor.project;
-    const work = selectOpenWork(now);
+    const snapshot = selectOpenSnapshot(now);
 
     if (now.editor.project !== closed || selectUser(now) !== selectUser(before)) {
-      if (work) filesOf(work).forEach((name) => seenFiles.add(name));
+      if (snapshot) listFileNames(snapshot).forEach((name) => seenFiles.add(name));
       dispatch(trackOpenProject());
       dispatch(markLastOpened());
     }
-    const isTrialOver = closed?.ownerId === null && closed.id !== work?.project.id;
-    if (isTrialOver && selectTrackedWork(now, closed.id)) dispatch(dropTrial(closed.id));
+    const isTrialOver = closed?.ownerId === null && closed.id !== snapshot?.project.id;
+    if (isTrialOver && selectTrackedSnapshot(now, closed.id)) dispatch(dropTrial(closed.id));
 
     const finished = finishedBetween(before, now);
     if (finished.length === 0) return;
-    finished.forEach((id) => dispatch(workDropped(id)));
+    finished.forEach((id) => dispatch(snapshotDropped(id)));
     releaseUnneededFiles();
     dispatch(sweepStorage());
   });

@@ -12,7 +12,7 @@ import { projectOpened } from '@/store/editor/editorSlice';
 import { startPersistence } from '@/store/persistence/startPersistence';
 
 import { baseServices } from '../../support/baseServices';
-import { imageProject, layerOf, rectangle } from '../../support/projects';
+import { createImageSheet, createTestProject, layerOf, rectangle } from '../../support/projects';
 
 export const ANN = { id: 'ann', email: 'ann@ambit.test', mode: 'account', signedInAt: '' };
 
@@ -53,7 +53,11 @@ export async function renderAppWithProject(user: typeof ANN | null) {
   const { services, store } = createApp(user);
   await startPersistence(store, services);
   await services.files.write('plan.png', Uint8Array.of(7));
-  store.dispatch(projectOpened({ project: imageProject([layerOf(rectangle(0, 0, 200, 100))]) }));
+  store.dispatch(
+    projectOpened({
+      project: createTestProject(createImageSheet([layerOf(rectangle(0, 0, 200, 100))])),
+    }),
+  );
   render(<Root services={services} store={store} />);
   await waitForText(user ? 'Saved' : 'Trial – sign in to save');
   return { services, store };

@@ -24,8 +24,8 @@ export const bearing = (token: string) => ({ headers: { authorization: `Bearer $
 
 export const otherThan = (code: string) => (code === '000000' ? '000001' : '000000');
 
-export const together = <Result>(count: number, work: (index: number) => Promise<Result>) =>
-  Promise.all(Array.from({ length: count }, (_, index) => work(index)));
+export const together = <Result>(count: number, editState: (index: number) => Promise<Result>) =>
+  Promise.all(Array.from({ length: count }, (_, index) => editState(index)));
 
 export const countOf = (replies: { status: number }[], status: number) =>
   replies.filter((reply) => reply.status === status).length;

@@ -1,9 +1,9 @@
 import { Geodesic } from 'geographiclib-geodesic';
 
 import { createShapeDescriber } from '@/core/basemap/shapeParts';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
+import { getSurface } from '@/core/surfaces/getSurface';
 
-import { layerOf, mapProject, places } from '../../support/projects';
+import { layerOf, createMapSheet, places } from '../../support/projects';
 
 const ring = (count: number, lng = 10) =>
   layerOf(
@@ -20,7 +20,7 @@ function partsOf(
   layers,
   { focused = layers[0], isDrafted = false, describe = createShapeDescriber() } = {},
 ) {
-  return describe(surfaceOf(mapProject(layers)), { layers, focusedId: focused.id, isDrafted });
+  return describe(getSurface(createMapSheet(layers)), { layers, focusedId: focused.id, isDrafted });
 }
 
 const drawn = (...corners: number[][]) => featuresOf(partsOf([layerOf(places(...corners))]).at(-1));

@@ -6,10 +6,10 @@ import {
   restyleLayer,
   turnToLayer,
 } from '@/core/drawing/layerEdits';
-import { editProject, undo } from '@/store/editor/editProject';
+import { editSheet, undo } from '@/store/editor/editProject';
 
 import { editorWith } from '../../support/editor';
-import { imageProject, layerOf, points, rectangle } from '../../support/projects';
+import { createImageSheet, layerOf, points, rectangle } from '../../support/projects';
 
 const lawn = layerOf(rectangle(0, 0, 900, 900), { name: 'Layer 1' });
 const patio = layerOf(rectangle(1, 1, 99, 99), {
@@ -19,9 +19,9 @@ const patio = layerOf(rectangle(1, 1, 99, 99), {
 });
 
 function after(...edits) {
-  const { dispatch, state } = editorWith(imageProject([lawn, patio]));
-  edits.forEach((edit) => dispatch(edit === undo ? undo() : editProject(edit)));
-  return { layers: state().project!.layers, focus: state().focus };
+  const { dispatch, state } = editorWith(createImageSheet([lawn, patio]));
+  edits.forEach((edit) => dispatch(edit === undo ? undo() : editSheet(edit)));
+  return { layers: state().sheet!.layers, focus: state().focus };
 }
 
 test('only a closed shape or a ruler lets the next layer start', () => {
@@ -49,8 +49,8 @@ test('adding a layer reuses an empty one', () => {
 });
 
 test('a hidden empty layer becomes visible when it is reused', () => {
-  const hideFocusedLayer = (work, kit) =>
-    restyleLayer(work.focus.layerId, { visible: false })(work, kit);
+  const hideFocusedLayer = (editState, context) =>
+    restyleLayer(editState.focus.layerId, { visible: false })(editState, context);
 
   const { layers } = after(addLayer, hideFocusedLayer, turnToLayer(lawn.id), addLayer);
 

@@ -3,10 +3,10 @@ import fc from 'fast-check';
 import { sizableOf } from '@/core/editing/shapes/typedSize';
 import { formatArea, formatLength } from '@/core/units/format';
 
-import { imageProject } from '../../support/projects';
+import { createImageSheet } from '../../support/projects';
 import { Desk, GROUNDS } from './Desk';
 
-const shapeOf = (desk: Desk) => sizableOf(desk.kit.surface, desk.layer);
+const shapeOf = (desk: Desk) => sizableOf(desk.context.surface, desk.layer);
 const resize = (desk: Desk, width, height) =>
   desk.accept(shapeOf(desk)!.resized({ width, height }));
 
@@ -25,7 +25,7 @@ const around = (radius: number, turns: number, drift = 0) =>
   );
 
 test('a 200 × 100 px ellipse at 0.25 µm per pixel reads 981.7 µm² and 121.1 µm', () => {
-  const { figures } = new Desk(imageProject([], 0.25e-6)).drag('ellipse', [0, 0], [200, 100]);
+  const { figures } = new Desk(createImageSheet([], 0.25e-6)).drag('ellipse', [0, 0], [200, 100]);
   expect(formatArea(figures.gross, 'µm', '.')).toBe('981.7 µm²');
   expect(formatLength(figures.perimeter, 'µm', '.')).toBe('121.1 µm');
 });
@@ -33,7 +33,7 @@ test('a 200 × 100 px ellipse at 0.25 µm per pixel reads 981.7 µm² and 121.1 
 describe.each(GROUNDS)('on %s', (_, ground) => {
   test('three taps, or a drag along one side and a tap, draw a rectangle', () => {
     const desk = new Desk(ground).tap('rectangle', [100, 100], [100, 100], [180, 160]);
-    expect(desk.work.project).toBe(ground);
+    expect(desk.editState.sheet).toBe(ground);
     expect(desk.tap('rectangle', [110, 170]).corners).toBe('100,100 180,160 150,200 70,140');
     desk.drag('rectangle', [0, 300], [100, 300]).tap('rectangle', [40, 350]);
     expect(desk.corners).toBe('0,300 100,300 100,350 0,350');

@@ -1,7 +1,7 @@
 import { Desk, GROUNDS } from './Desk';
 
-describe.each(GROUNDS)('the Ruler on %s', (_, project) => {
-  const drawRuler = () => new Desk(project).drag('ruler', [0, 0], [100, 0]);
+describe.each(GROUNDS)('the Ruler on %s', (_, sheet) => {
+  const drawRuler = () => new Desk(sheet).drag('ruler', [0, 0], [100, 0]);
 
   test('a drag that starts away from the last vertex adds a second ruler', () => {
     const desk = drawRuler().drag('ruler', [0, 60], [100, 60]);

@@ -7,19 +7,22 @@ describe.each(GROUNDS)('on %s', (_, ground) => {
 
   test('a tap picks a corner before a side before the fill, and changes nothing', () => {
     const desk = room();
-    const { project } = desk.work;
-    const pickAt = (x, y) => desk.drag('select', [x, y], [x + 3, y - 3]).work.focus.selection;
+    const { sheet } = desk.editState;
+    const pickAt = (x, y) => desk.drag('select', [x, y], [x + 3, y - 3]).editState.focus.selection;
     expect(pickAt(288, 104)).toEqual({ kind: 'vertex', index: 1 });
     expect(pickAt(83, 200)).toEqual({ kind: 'segment', index: 3 });
     expect(pickAt(200, 200)).toEqual({ kind: 'shape' });
     expect(pickAt(20, 20)).toBeNull();
-    expect(desk.work.project).toBe(project);
+    expect(desk.editState.sheet).toBe(sheet);
   });
 
   test('a shape far smaller than a fingertip still has sides and a fill to tap', () => {
     const desk = new Desk(ground).drag('rectangle', [0, 0], [20, 10]);
-    expect(desk.tap('select', [20, 5]).work.focus.selection).toEqual({ kind: 'segment', index: 1 });
-    expect(desk.tap('select', [10, 5]).work.focus.selection).toEqual({ kind: 'shape' });
+    expect(desk.tap('select', [20, 5]).editState.focus.selection).toEqual({
+      kind: 'segment',
+      index: 1,
+    });
+    expect(desk.tap('select', [10, 5]).editState.focus.selection).toEqual({ kind: 'shape' });
   });
 
   test('a grabbed corner moves as far as the finger, and all else keeps its identity', () => {
@@ -61,9 +64,9 @@ describe.each(GROUNDS)('on %s', (_, ground) => {
 
   test('a tap turns to the smallest shape under it, and only that layer can be dragged', () => {
     const desk = room().drag('rectangle', [50, 50], [350, 500]);
-    const { project } = desk.work;
-    expect(desk.tap('select', [200, 200]).layer).toBe(project.layers[0]);
-    expect(desk.drag('select', [200, 400], [240, 440]).work.project).toBe(project);
+    const { sheet } = desk.editState;
+    expect(desk.tap('select', [200, 200]).layer).toBe(sheet.layers[0]);
+    expect(desk.drag('select', [200, 400], [240, 440]).editState.sheet).toBe(sheet);
     expect(desk.drag('select', [200, 200], [220, 230]).corners).toMatch(/^120,130 320,130/);
   });
 

@@ -17,7 +17,7 @@ describe.each(GROUNDS)('beside a room on %s', (_, ground) => {
 
   test('a corner near its wall lands on the wall', () => {
     const desk = room().tap('line', [204, 150]);
-    const { distance } = desk.kit.surface;
+    const { distance } = desk.context.surface;
     const [, top, bottom] = desk.layers[0].vertices;
     const [corner] = desk.layer.vertices;
     expect(desk.corners).toBe('200,150');

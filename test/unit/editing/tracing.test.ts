@@ -41,15 +41,15 @@ test('a path that was led back to its start closes without a doubled corner', ()
 describe.each(GROUNDS)('on %s', (_, ground) => {
   test('a point lands where the finger lifts, and the same point twice is one vertex', () => {
     const desk = new Desk(ground).drag('line', [10, 10], [80, 90]);
-    const { project } = desk.work;
-    expect(desk.tap('line', [81, 91]).work.project).toBe(project);
+    const { sheet } = desk.editState;
+    expect(desk.tap('line', [81, 91]).editState.sheet).toBe(sheet);
     expect(desk.corners).toBe('80,90');
   });
 
   test('two corners cannot close, and the user is told', () => {
     const desk = new Desk(ground).tap('line', [0, 0], [100, 0], [0, 0]);
     expect(desk.draft?.refusal).toMatch('3 corners');
-    expect(isClosable(desk.work)).toBe(false);
+    expect(isClosable(desk.editState)).toBe(false);
   });
 
   test('the last corner of a narrow strip does not close it early', () => {
@@ -83,7 +83,7 @@ describe.each(GROUNDS)('on %s', (_, ground) => {
       fc.property(angles, fc.constantFrom(15, 30, 45), (degrees, snapStepDeg) => {
         const end = [Math.cos, Math.sin].map((part) => 150 * part((degrees * Math.PI) / 180));
         const desk = new Desk(ground, { snapStepDeg }).drag('constrained', [0, 0], end);
-        const { x, y } = desk.kit.viewport.toScreen(desk.layer.vertices[1]);
+        const { x, y } = desk.context.viewport.toScreen(desk.layer.vertices[1]);
         const drawn = Math.abs((Math.atan2(y, x) * 180) / Math.PI);
         expect(drawn / snapStepDeg).toBeCloseTo(Math.round(drawn / snapStepDeg), 6);
         expect(Math.abs(drawn - Math.abs(degrees))).toBeLessThan(snapStepDeg / 2 + 1e-6);
@@ -114,9 +114,9 @@ describe.each(GROUNDS)('on %s', (_, ground) => {
     'the %s tool waits for an unfinished shape',
     (tool) => {
       const desk = triangle(new Desk(ground));
-      const { work } = desk;
+      const { editState } = desk;
       expect(desk.drag(tool, [20, 200], [90, 300]).draft).toEqual({
-        work,
+        editState,
         refusal: 'Close the current shape first',
       });
     },

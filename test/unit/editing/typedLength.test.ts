@@ -13,7 +13,7 @@ import { points } from '../../support/projects';
 import { Desk, GROUNDS, mapAt } from './Desk';
 
 const attempt = (desk: Desk, side: number, metres: number, keepsSquare = true) =>
-  withTypedLength(desk.kit.surface, desk.layer, side, metres, keepsSquare);
+  withTypedLength(desk.context.surface, desk.layer, side, metres, keepsSquare);
 const type = (...given: Parameters<typeof attempt>) => given[0].accept(attempt(...given));
 const locks = (desk: Desk) => desk.layer.segments.map(({ lockedLength }) => lockedLength);
 const room = () => new Desk().drag('rectangle', [0, 0], [200, 100]);
@@ -30,7 +30,8 @@ test.each([
 });
 
 test('corners count as square within 3°, between straight sides that exist', () => {
-  const isSquare = (desk: Desk, side = 0) => hasSquareCorners(desk.kit.surface, desk.layer, side);
+  const isSquare = (desk: Desk, side = 0) =>
+    hasSquareCorners(desk.context.surface, desk.layer, side);
   const leaning = (by) => new Desk().tap('line', [0, 0], [200, 0], [200 + by, 100], [0, 100]);
   expect(isSquare(leaning(5.1))).toBe(true);
   expect(isSquare(leaning(5.4))).toBe(false);
@@ -57,7 +58,7 @@ test.each([...GROUNDS, ['a continent', mapAt(50, 10, 3)] as const])(
   (_, ground) => {
     const desk = new Desk(ground).tap('curve', [0, 0], [40, 70], [100, 50]);
     const wanted = desk.sides[0] * 1.5;
-    const { x, y } = desk.kit.viewport.toScreen(type(desk, 0, wanted).layer.vertices[1]);
+    const { x, y } = desk.context.viewport.toScreen(type(desk, 0, wanted).layer.vertices[1]);
     expect(desk.figures.perimeter / wanted).toBeCloseTo(1, 8);
     expect(x / y).toBeCloseTo(2, 6);
   },

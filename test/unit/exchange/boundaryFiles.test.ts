@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import { zipSync } from 'fflate';
 
 import { addImportedLayers, layersFor } from '@/core/exchange/importedLayers';
-import { measureProject } from '@/core/measure/measureProject';
-import { focusOn } from '@/core/drawing/workpiece';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
+import { measureSheet } from '@/core/measure/measureSheet';
+import { focusOn } from '@/core/drawing/editState';
+import { getSurface } from '@/core/surfaces/getSurface';
 
 import { countingIds } from '../../support/baseServices';
 import { ENCODINGS, imported, reading } from '../../support/boundaries';
-import { layerOf, mapProject, places } from '../../support/projects';
+import { layerOf, createMapSheet, places } from '../../support/projects';
 
 const box = (west, south, east, north) => [
   [west, south],
@@ -53,14 +53,14 @@ describe.each(Object.entries(ENCODINGS))('saved as %s', (_, encode) => {
       CSV: encode(['name;lng;lat', ...FIELD.map((at) => [name, ...at].join(';'))].join('\r\n')),
     }),
   )('%s keeps its name and corners', async (_format, bytes) => {
-    const { names, corners, project } = await imported(bytes);
+    const { names, corners, sheet } = await imported(bytes);
     expect({ names, corners }).toEqual({ names: [name], corners: [CORNERS] });
-    expect(measureProject(project).total).toBeCloseTo(8742.8365, 3);
+    expect(measureSheet(sheet).total).toBeCloseTo(8742.8365, 3);
   });
 });
 
 test("a multi-polygon's hole comes off its own polygon, not off the island in it", async () => {
-  const { layers, project } = await imported(
+  const { layers, sheet } = await imported(
     geoJson(feature('MultiPolygon', [[FIELD, HOLE], [HOLE]], { FIELD_NAME: 'Farm' })),
   );
   expect(layers).toMatchObject([
@@ -68,7 +68,7 @@ test("a multi-polygon's hole comes off its own polygon, not off the island in it
     { name: 'Farm 1 hole', role: 'cutout', cutFromId: layers[0].id },
     { name: 'Farm 2', role: 'area' },
   ]);
-  expect(measureProject(project).total).toBeCloseTo(8742.8365, 3);
+  expect(measureSheet(sheet).total).toBeCloseTo(8742.8365, 3);
 });
 
 test('what cannot be measured is listed as skipped', async () => {
@@ -172,14 +172,14 @@ test('a KMZ that unpacks to more than 50 MB is refused', async () => {
 
 test('imported layers follow the drawn ones, and an empty layer makes way', () => {
   const corners = places(...CORNERS);
-  const project = mapProject([layerOf(corners), layerOf([], { name: 'Layer 2', closed: false })]);
+  const sheet = createMapSheet([layerOf(corners), layerOf([], { name: 'Layer 2', closed: false })]);
   const shape = { name: '', corners, role: 'area', closed: true } as const;
   const newId = countingIds();
-  const layers = layersFor([shape, { ...shape }], project.layers, newId);
-  const kit = { newId, surface: surfaceOf(project) };
-  const after = addImportedLayers(layers)({ project, focus: focusOn(project.layers[1].id) }, kit);
-  expect(after.project.layers.map(({ name }) => name)).toEqual(['Layer 1', 'Layer 2', 'Layer 3']);
-  expect(new Set(after.project.layers.map(({ color }) => color)).size).toBe(3);
+  const layers = layersFor([shape, { ...shape }], sheet.layers, newId);
+  const context = { newId, surface: getSurface(sheet) };
+  const after = addImportedLayers(layers)({ sheet, focus: focusOn(sheet.layers[1].id) }, context);
+  expect(after.sheet.layers.map(({ name }) => name)).toEqual(['Layer 1', 'Layer 2', 'Layer 3']);
+  expect(new Set(after.sheet.layers.map(({ color }) => color)).size).toBe(3);
   expect(after.focus.layerId).toBe(layers[0].id);
 });
 

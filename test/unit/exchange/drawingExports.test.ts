@@ -11,9 +11,10 @@ import { fileStemOf } from '@/core/exchange/wording';
 import { countingIds } from '../../support/baseServices';
 import { AWKWARD_NAMES, elementsIn, exported, exportedText } from '../../support/exports';
 import {
-  imageProject,
+  createImageSheet,
   layerOf,
-  mapProject,
+  createMapSheet,
+  createTestProject,
   places,
   points,
   rectangle,
@@ -46,24 +47,24 @@ const arch = () => ({
 });
 /** 644,989.8579 m² on the sphere and 647,478.8969 m² on WGS84, by GeographicLib. */
 const quarterSection = () =>
-  mapProject([
+  createMapSheet([
     layerOf(places([52, -106], [52, -105.988283], [52.007232, -105.988283], [52.007232, -106])),
   ]);
 const named = (names = AWKWARD_NAMES) =>
-  imageProject(
+  createImageSheet(
     names.map((name, at) => layerOf(rectangle(0, at * 200, 900, at * 200 + 100), { name })),
   );
 
 describe('CSV', () => {
-  const rowsOf = async (project, decimalMark: '.' | ',' = '.') => {
-    const notation = { metric: 'm', imperial: 'acres', decimalMark } as const;
+  const rowsOf = async (sheet, decimalMark: '.' | ',' = '.') => {
+    const notation = { metric: 'm', imperial: 'acres', leadingUnit: 'm', decimalMark } as const;
     const delimiter = decimalMark === ',' ? ';' : ',';
-    const text = await exportedText('csv', project, { notation });
+    const text = await exportedText('csv', sheet, { notation });
     return parseCsv<Record<string, string>>(text, { bom: true, columns: true, delimiter });
   };
 
   test('has full figures, and a net area only where it counts', async () => {
-    const rows = await rowsOf(imageProject([...cutRoom(), room({ visible: false })]));
+    const rows = await rowsOf(createImageSheet([...cutRoom(), room({ visible: false })]));
     expect(rows.map((row) => row['Net area (m²)'])).toEqual(['81', '', '', '', '']);
     expect(rows.map((row) => row['Gross area (m²)'])).toEqual(['100', '9', '9', '4', '100']);
     expect(Number(rows[0]['Net area (acres)'])).toBeCloseTo(81 / 4046.8564224, 14);
@@ -77,7 +78,7 @@ describe('CSV', () => {
   });
 
   test('says that figures without a scale are pixels', async () => {
-    const [row] = await rowsOf(imageProject([room()], null));
+    const [row] = await rowsOf(createImageSheet([room()], null));
     expect(row['Net area (px²)']).toBe('1000000');
     expect(Object.keys(row).join()).not.toContain('m²');
   });
@@ -89,14 +90,14 @@ describe('CSV', () => {
 });
 
 const TRUE_SCALE = [
-  ['a plan', imageProject([arch()]), 1.33203125],
-  ['a micrograph', imageProject([arch()], 0.107e-6), 13_320.3125 * 0.107e-6 ** 2],
+  ['a plan', createImageSheet([arch()]), 1.33203125],
+  ['a micrograph', createImageSheet([arch()], 0.107e-6), 13_320.3125 * 0.107e-6 ** 2],
   ['a map', quarterSection(), 644_989.8579],
 ] as const;
 
 describe('SVG', () => {
-  test.each(TRUE_SCALE)('of %s has the true area', async (_, project, squareMetres) => {
-    const [svg] = elementsIn(await exportedText('svg', project), 'svg');
+  test.each(TRUE_SCALE)('of %s has the true area', async (_, sheet, squareMetres) => {
+    const [svg] = elementsIn(await exportedText('svg', sheet), 'svg');
     const { width, height, viewBox } = svg.attributes;
     const [, , across, down] = viewBox.split(' ').map(Number);
     const metres = (size) => Number(/^(.*)mm$/.exec(size)![1]) / 1000;
@@ -120,8 +121,8 @@ describe('DXF', () => {
     return { units: header.$INSUNITS, outlines: ofType('LWPOLYLINE'), labels: ofType('TEXT') };
   };
 
-  test.each(TRUE_SCALE)('of %s has the true area', async (_, project, squareMetres) => {
-    const { units, outlines } = await read('dxf', project);
+  test.each(TRUE_SCALE)('of %s has the true area', async (_, sheet, squareMetres) => {
+    const { units, outlines } = await read('dxf', sheet);
     const area = Math.abs(polygonArea(outlines[0].vertices.map(({ x, y }) => [x, y])));
     expect(area / squareMetres).toBeCloseTo(1, 8);
     expect(outlines).toMatchObject([{ shape: true, layer: 'Areas', color: 0xfa8400 }]);
@@ -130,8 +131,8 @@ describe('DXF', () => {
 
   test("is upright, in the project's unit", async () => {
     const ruler = layerOf(points([0, 1200], [100, 0]), { closed: false, role: 'ruler' });
-    const notation = { metric: 'mm', imperial: 'ft', decimalMark: '.' } as const;
-    const { units, outlines } = await read('dxf', imageProject([ruler]), { notation });
+    const notation = { metric: 'mm', imperial: 'ft', leadingUnit: 'mm', decimalMark: '.' } as const;
+    const { units, outlines } = await read('dxf', createImageSheet([ruler]), { notation });
     expect(units).toBe(4);
     expect(outlines).toMatchObject([{ shape: false, vertices: points([0, 0], [1000, 12_000]) }]);
   });
@@ -143,8 +144,8 @@ describe('DXF', () => {
 });
 
 describe('the PDF report', () => {
-  async function pagesOf(project, rest = {}) {
-    const bytes = (await exported('pdf', project, rest)) as Uint8Array;
+  async function pagesOf(sheet, rest = {}) {
+    const bytes = (await exported('pdf', sheet, rest)) as Uint8Array;
     return new Promise<string[][]>((resolve, reject) => {
       const parser = new PdfParser();
       parser.on('pdfParser_dataError', reject);
@@ -165,11 +166,8 @@ describe('the PDF report', () => {
       packSize: 2,
       price: 30,
     };
-    const project = {
-      ...imageProject(cutRoom({ materialId: 't' })),
-      name: 'Hall',
-      materials: [tiles],
-    };
+    const sheet = createImageSheet(cutRoom({ materialIds: ['t'] }));
+    const project = createTestProject(sheet, { name: 'Hall', materials: [tiles] });
     const figures = [
       '81 m²',
       '871.9 ft²',
@@ -180,16 +178,16 @@ describe('the PDF report', () => {
       '45 packs',
       '1,350.00',
     ];
-    expect(await pagesOf(project)).toEqual([
+    expect(await pagesOf(sheet, { project })).toEqual([
       expect.arrayContaining(['Hall', '14 March 2027', 'Room', 'Cut-out', 'Tiles', ...figures]),
     ]);
   });
 
   test('gives a map its WGS84 area and no picture', async () => {
-    const paintSheet = jest.fn();
-    const [page] = await pagesOf(quarterSection(), { paintSheet });
+    const paintScene = jest.fn();
+    const [page] = await pagesOf(quarterSection(), { paintScene });
     expect(page).toEqual(expect.arrayContaining(['645,000 m²', 'WGS84 area', '647,500 m²', 'N']));
-    expect(paintSheet).not.toHaveBeenCalled();
+    expect(paintScene).not.toHaveBeenCalled();
   });
 
   test('lists each of 200 layers, under a head on every page', async () => {
@@ -217,7 +215,7 @@ describe('the PDF report', () => {
   });
 
   test('shows no figure without a scale', async () => {
-    const [page] = await pagesOf(imageProject([room()], null));
+    const [page] = await pagesOf(createImageSheet([room()], null));
     expect(page).toContain('Set scale to see area');
     expect(page.join()).not.toMatch(/\d (m|ft)/);
   });
@@ -229,10 +227,10 @@ test.each([
   ['a level line', [layerOf(places([0, 2], [0, 3], [0, 4]))]],
   ['a hidden layer', [layerOf(places([0, 2], [1, 3], [0, 4]), { visible: false })]],
 ])('every format copes with %s', async (_, layers) => {
-  const project = mapProject(layers);
-  const paintSheet = async (sheet) => Buffer.from(inspect(sheet, { depth: null }));
+  const sheet = createMapSheet(layers);
+  const paintScene = async (scene) => Buffer.from(inspect(scene, { depth: null }));
   for (const extension of Object.keys(EXPORT_FORMATS) as Extension[]) {
-    const text = await exportedText(extension, project, { paintSheet });
+    const text = await exportedText(extension, sheet, { paintScene });
     if (extension === 'pdf') expect(text).toMatch(/^%PDF/);
     else expect(text).not.toMatch(/^$|NaN|Infinity/);
   }

@@ -3,7 +3,7 @@ import { polygonArea, polygonLength } from 'd3-polygon';
 import DxfParser, { type ILwpolylineEntity } from 'dxf-parser';
 
 import { elementsIn, exportedText } from '../../support/exports';
-import { imageProject } from '../../support/projects';
+import { createImageSheet } from '../../support/projects';
 import { Desk } from '../editing/Desk';
 
 const EXPECTED_AREA_UM2 = 981.7;
@@ -36,13 +36,13 @@ test.each([
 ] as const)(
   'a 200 × 100 px ellipse at 0.25 µm/px keeps its size in %s',
   async (format, measure) => {
-    const { project } = new Desk(imageProject([], 0.25e-6)).drag(
+    const { sheet } = new Desk(createImageSheet([], 0.25e-6)).drag(
       'ellipse',
       [0, 0],
       [200, 100],
-    ).work;
-    const notation = { metric: 'µm', imperial: 'in', decimalMark: '.' } as const;
-    const [area, perimeter] = measure(await exportedText(format, project, { notation }));
+    ).editState;
+    const notation = { metric: 'µm', imperial: 'in', leadingUnit: 'µm', decimalMark: '.' } as const;
+    const [area, perimeter] = measure(await exportedText(format, sheet, { notation }));
     expect(Math.abs(area / EXPECTED_AREA_UM2 - 1)).toBeLessThan(TOLERANCE);
     expect(Math.abs(perimeter / EXPECTED_PERIMETER_UM - 1)).toBeLessThan(TOLERANCE);
   },

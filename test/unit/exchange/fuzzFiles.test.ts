@@ -7,11 +7,11 @@ import { previewOf } from '@/core/exchange/previewOf';
 import { countingIds } from '../../support/baseServices';
 import { reading } from '../../support/boundaries';
 import { exportedText } from '../../support/exports';
-import { layerOf, mapProject, places } from '../../support/projects';
+import { layerOf, createMapSheet, places } from '../../support/projects';
 
-const NOTATION = { metric: 'm', imperial: 'ft', decimalMark: '.' } as const;
+const NOTATION = { metric: 'm', imperial: 'ft', leadingUnit: 'm', decimalMark: '.' } as const;
 
-const PROJECT = mapProject([
+const PROJECT = createMapSheet([
   layerOf(places([45, -93], [45, -92.9], [45.1, -92.9], [45.1, -93])),
   layerOf(places([45.02, -92.98], [45.02, -92.95], [45.05, -92.95]), { role: 'cutout' }),
   layerOf(places([45, -93], [45.2, -93.1]), { role: 'ruler', closed: false }),

@@ -1,5 +1,5 @@
 import { exportedText } from '../../support/exports';
-import { layerOf, mapProject } from '../../support/projects';
+import { layerOf, createMapSheet } from '../../support/projects';
 
 const CUTOUT_RADIUS_DEGREES = 0.001;
 
@@ -13,11 +13,11 @@ test('an exported outline has no spike inside a cut-out that overhangs its edge'
   for (let angle = 0; angle < 20; angle++) {
     const lat = 52 + 0.002 * Math.sin(angle);
     const lng = 7 + 0.002 * Math.cos(angle);
-    const project = mapProject([
+    const sheet = createMapSheet([
       layerOf(createCircle(52, 7, 0.002)),
       layerOf(createCircle(lat, lng, CUTOUT_RADIUS_DEGREES), { role: 'cutout' }),
     ]);
-    const [{ geometry }] = JSON.parse(await exportedText('geojson', project)).features;
+    const [{ geometry }] = JSON.parse(await exportedText('geojson', sheet)).features;
     const distances = geometry.coordinates.flat().map(([x, y]) => Math.hypot(x - lng, y - lat));
     expect(Math.min(...distances)).toBeGreaterThan(0.99 * CUTOUT_RADIUS_DEGREES);
   }

@@ -3,12 +3,12 @@ import { polygonArea } from 'd3-polygon';
 import fc from 'fast-check';
 
 import { shapeThrough } from '@/core/drawing/layers';
-import { resultsOf } from '@/core/results/resultsOf';
+import { getSheetResults } from '@/core/results/getSheetResults';
 
 import { countingIds } from '../../support/baseServices';
 import { imported } from '../../support/boundaries';
 import { AWKWARD_NAMES, elementsIn, exportedText } from '../../support/exports';
-import { layerOf, mapProject, points, rectangle } from '../../support/projects';
+import { layerOf, createMapSheet, points, rectangle } from '../../support/projects';
 
 const newId = countingIds('trip');
 const LONDON = { lat: 51.5, lng: -0.12 };
@@ -29,7 +29,7 @@ function garden(origin) {
   const bed = shapeThrough(points([12, 0], [16, 0], [16, 4]).map(at), true, newId, [
     at({ x: 14, y: -3 }),
   ]);
-  return mapProject([
+  return createMapSheet([
     box([1, 7, 3, 9], { role: 'cutout', cutFromId: lawn.id }),
     lawn,
     box([1, 7, 3, 9], { name: AWKWARD_NAMES[1] }),
@@ -49,7 +49,7 @@ function garden(origin) {
 }
 
 function expectSameFigures(copy, original) {
-  const [after, before] = [resultsOf(copy), resultsOf(original)];
+  const [after, before] = [getSheetResults(copy), getSheetResults(original)];
   const expectClose = (a, b) => expect(Math.abs(a - b)).toBeLessThanOrEqual(Math.max(b, 1) * 1e-9);
   const traits = ({ layers }) =>
     layers.map(({ name, role, color, visible, closed, vertices, cutFromId }) => {
@@ -65,12 +65,12 @@ function expectSameFigures(copy, original) {
 }
 
 describe.each(['geojson', 'kml'] as const)('%s', (extension) => {
-  const roundTrip = async (project) =>
-    (await imported(Buffer.from(await exportedText(extension, project)))).project;
+  const roundTrip = async (sheet) =>
+    (await imported(Buffer.from(await exportedText(extension, sheet)))).sheet;
 
   test.each([LONDON, FIJI])('brings a garden at %j back whole', async (origin) => {
-    const project = garden(origin);
-    expectSameFigures(await roundTrip(project), project);
+    const sheet = garden(origin);
+    expectSameFigures(await roundTrip(sheet), sheet);
   });
 
   test('brings any drawing back whole', async () => {
@@ -94,12 +94,12 @@ describe.each(['geojson', 'kml'] as const)('%s', (extension) => {
           });
         });
         const cutFromId = layers.find(({ role }) => role === 'area')?.id ?? null;
-        const project = mapProject(
+        const sheet = createMapSheet(
           layers.map((layer, index) =>
             layer.role === 'cutout' && drawn[index].isTied ? { ...layer, cutFromId } : layer,
           ),
         );
-        expectSameFigures(await roundTrip(project), project);
+        expectSameFigures(await roundTrip(sheet), sheet);
       }),
       { seed: 7, numRuns: 100 },
     );
@@ -107,8 +107,8 @@ describe.each(['geojson', 'kml'] as const)('%s', (extension) => {
 });
 
 describe.each([LONDON, FIJI])('to other tools, a garden at %j', (origin) => {
-  const project = garden(origin);
-  const { net } = resultsOf(project).totals;
+  const sheet = garden(origin);
+  const { net } = getSheetResults(sheet).totals;
 
   function expectSensible(polygons) {
     expect(turfArea({ type: 'MultiPolygon', coordinates: polygons }) / net).toBeCloseTo(1, 4);
@@ -126,7 +126,7 @@ describe.each([LONDON, FIJI])('to other tools, a garden at %j', (origin) => {
   }
 
   test('is GeoJSON polygons that add up to the total, wound and cut as RFC 7946 says', async () => {
-    const { features } = JSON.parse(await exportedText('geojson', project));
+    const { features } = JSON.parse(await exportedText('geojson', sheet));
     expectSensible(
       features.flatMap(({ geometry }) => {
         if (geometry?.type === 'Polygon') return [geometry.coordinates];
@@ -136,7 +136,7 @@ describe.each([LONDON, FIJI])('to other tools, a garden at %j', (origin) => {
   });
 
   test('is the same in KML, with its names and colours', async () => {
-    const [kml] = elementsIn(await exportedText('kml', project), 'kml');
+    const [kml] = elementsIn(await exportedText('kml', sheet), 'kml');
     const ringOf = ({ text }) => text.split(' ').map((tuple) => tuple.split(',').map(Number));
     expectSensible(
       elementsIn(kml, 'Polygon').map((each) => elementsIn(each, 'coordinates').map(ringOf)),
@@ -152,14 +152,14 @@ test('an export that was edited in another tool is read as it now looks', async 
   const collection = JSON.parse(
     await exportedText(
       'geojson',
-      mapProject([
+      createMapSheet([
         layerOf(rectangle(0, 0, 10, 10).map(at)),
         layerOf(rectangle(1, 1, 4, 4).map(at), { role: 'cutout' }),
       ]),
     ),
   );
   collection.features[0].geometry.coordinates.pop();
-  const { project, skipped } = await imported(JSON.stringify(collection));
-  expect(resultsOf(project).totals.net / turfArea(collection)).toBeCloseTo(1, 6);
+  const { sheet, skipped } = await imported(JSON.stringify(collection));
+  expect(getSheetResults(sheet).totals.net / turfArea(collection)).toBeCloseTo(1, 6);
   expect(skipped).toEqual(['1 cut-out that the areas already leave out']);
 });

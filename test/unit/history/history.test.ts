@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
-import { withLayer } from '@/core/drawing/workpiece';
+import { withLayer } from '@/core/drawing/editState';
 import { applyChanges, revertChanges } from '@/core/history/applyChanges';
 import { findChanges } from '@/core/history/findChanges';
 import { restyleLayer, turnToLayer } from '@/core/drawing/layerEdits';
-import { editProject, redo, undo } from '@/store/editor/editProject';
+import { editSheet, redo, undo } from '@/store/editor/editProject';
 
 import { editorWith } from '../../support/editor';
-import { imageProject, layerOf, rectangle } from '../../support/projects';
+import { createImageSheet, layerOf, rectangle } from '../../support/projects';
 
 const throughJson = (value) => JSON.parse(JSON.stringify(value));
 
@@ -30,21 +30,21 @@ describe('changes', () => {
 
   test('hold only the vertices that moved, however far apart in the ring', () => {
     const layer = layerOf(Array.from({ length: 5000 }, (_, x) => ({ x, y: x % 7 })));
-    const { dispatch, state } = editorWith(imageProject([layer]));
+    const { dispatch, state } = editorWith(createImageSheet([layer]));
     const vertices = layer.vertices.map((vertex, at) =>
       at % 4999 ? vertex : { ...vertex, y: -1 },
     );
-    dispatch(editProject((work) => withLayer(work, { ...layer, vertices })));
+    dispatch(editSheet((editState) => withLayer(editState, { ...layer, vertices })));
     expect(JSON.stringify(state().history).length).toBeLessThan(500);
   });
 });
 
 describe('the undo stack', () => {
   const [first, second] = [layerOf(rectangle(0, 0, 1, 1)), layerOf(rectangle(2, 2, 3, 3))];
-  const rename = (name, options?) => editProject(restyleLayer(first.id, { name }), options);
+  const rename = (name, options?) => editSheet(restyleLayer(first.id, { name }), options);
   const open = () => {
-    const editor = editorWith(imageProject([first, second]));
-    return { ...editor, name: () => editor.state().project?.layers[0].name };
+    const editor = editorWith(createImageSheet([first, second]));
+    return { ...editor, name: () => editor.state().sheet?.layers[0].name };
   };
 
   test('keeps the last 100 edits', () => {
@@ -70,7 +70,7 @@ describe('the undo stack', () => {
 
   test('spends no step on turning to a layer, or on an edit that changes nothing', () => {
     const { dispatch, state } = open();
-    [editProject(turnToLayer(first.id)), rename(first.name)].forEach(dispatch);
+    [editSheet(turnToLayer(first.id)), rename(first.name)].forEach(dispatch);
     expect(state().focus.layerId).toBe(first.id);
     expect(state().history.past).toEqual([]);
   });

@@ -1,13 +1,13 @@
 import { alongGreatCircle, haversine } from '@/core/geometry/sphere';
 import { measureOnSphere } from '@/core/measure/measureOnSphere';
-import { measureProject } from '@/core/measure/measureProject';
+import { measureSheet } from '@/core/measure/measureSheet';
 import { netOutlines } from '@/core/measure/netOutlines';
 import type { Point } from '@/types/geometry.types';
 
 import {
-  imageProject,
+  createImageSheet,
   layerOf,
-  mapProject,
+  createMapSheet,
   places,
   points,
   rectangle,
@@ -23,7 +23,7 @@ describe('on an image', () => {
     (metresPerPixel) => {
       const cutouts = [patio, rectangle(300, 300, 600, 600), rectangle(900, 0, 1100, 200)];
       const layers = [room, ...cutouts.map((ring) => createCutout(ring))];
-      const { gross, net } = measureFirstLayer(imageProject(layers, metresPerPixel));
+      const { gross, net } = measureFirstLayer(createImageSheet(layers, metresPerPixel));
       const unitArea = (100 * metresPerPixel) ** 2;
       expectClose(gross, 100 * unitArea, { relative: 1e-14 });
       expectClose(net, 81 * unitArea, { relative: 1e-14 });
@@ -31,14 +31,14 @@ describe('on an image', () => {
   );
 
   test('a cut-out is subtracted from every layer, including those above it', () => {
-    const project = imageProject([createCutout(patio), room, layerOf(patio)]);
-    expect(measureProject(project)).toMatchObject({ total: 91, covers: null });
+    const sheet = createImageSheet([createCutout(patio), room, layerOf(patio)]);
+    expect(measureSheet(sheet)).toMatchObject({ total: 91, covers: null });
   });
 
   test('a cut-out with a cutFromId is subtracted from that layer only', () => {
     const paving = layerOf(patio);
-    const project = imageProject([room, paving, createCutout(patio, { cutFromId: room.id })]);
-    const { layers, covers } = measureProject(project);
+    const sheet = createImageSheet([room, paving, createCutout(patio, { cutFromId: room.id })]);
+    const { layers, covers } = measureSheet(sheet);
     expect([layers.get(room.id)?.net, layers.get(paving.id)?.net, covers]).toEqual([91, 9, null]);
   });
 
@@ -46,12 +46,12 @@ describe('on an image', () => {
     ['a hidden', { visible: false }],
     ['an open', { closed: false }],
   ])('%s cut-out subtracts nothing', (_, overrides) => {
-    expect(measureProject(imageProject([room, createCutout(patio, overrides)])).total).toBe(100);
+    expect(measureSheet(createImageSheet([room, createCutout(patio, overrides)])).total).toBe(100);
   });
 
   test('a bow-tie cut-out subtracts both of its lobes', () => {
     const bowTie = createCutout(points([100, 100], [300, 300], [300, 100], [100, 300]));
-    expect(measureProject(imageProject([room, bowTie])).total).toBe(98);
+    expect(measureSheet(createImageSheet([room, bowTie])).total).toBe(98);
   });
 
   test('cut-outs that cover a layer leave exactly 0', () => {
@@ -59,7 +59,7 @@ describe('on an image', () => {
       createCutout(points([-7, -3], [1011, -9], [1003, 1013])),
       createCutout(points([-7, -3], [1003, 1013], [-5, 1001])),
     ];
-    expect(measureProject(imageProject([room, ...halves])).total).toBe(0);
+    expect(measureSheet(createImageSheet([room, ...halves])).total).toBe(0);
   });
 
   test('a neighbour that is snapped onto a slanted edge does not overlap', () => {
@@ -67,13 +67,13 @@ describe('on an image', () => {
     const interpolateEdge = (fraction: number) => [1000.1 * fraction, 333.3 * fraction];
     for (let step = 1; step < 30; step++) {
       const ring = points(interpolateEdge(step / 71), interpolateEdge(step / 31), [700, -500]);
-      expect(measureProject(imageProject([triangle, layerOf(ring)])).covers).toBeNull();
+      expect(measureSheet(createImageSheet([triangle, layerOf(ring)])).covers).toBeNull();
     }
   });
 
   test('300 stacked layers cover the area of their union', () => {
     const layers = Array.from({ length: 300 }, (_, x) => layerOf(rectangle(x, 0, x + 100, 100)));
-    expectClose(measureProject(imageProject(layers)).covers, 3.99);
+    expectClose(measureSheet(createImageSheet(layers)).covers, 3.99);
   });
 });
 
@@ -102,21 +102,21 @@ describe('on a map', () => {
       createQuadrangle(-5, 95, 5, 105),
     ],
   ])('a hole is subtracted from %s', (_, outer, hole) => {
-    const { gross, net } = measureFirstLayer(mapProject([layerOf(outer), createCutout(hole)]));
+    const { gross, net } = measureFirstLayer(createMapSheet([layerOf(outer), createCutout(hole)]));
     expectClose(gross - net, measureOnSphere(hole).area, { relative: 1e-6 });
   });
 
   test.each([0.0001, 0.1, 4, 40])('a cut along a meridian halves a shape %d° wide', (width) => {
     const shape = layerOf(createQuadrangle(20, -width / 2, 20 + width, width / 2));
     const eastHalf = createCutout(createQuadrangle(20 - width / 2, 0, 20 + width * 1.3, width));
-    const { gross, net } = measureFirstLayer(mapProject([shape, eastHalf]));
+    const { gross, net } = measureFirstLayer(createMapSheet([shape, eastHalf]));
     expectClose(net, gross / 2, { relative: 1e-7 });
   });
 
   test('a cut along the antimeridian halves a field that spans it', () => {
     const field = layerOf(createQuadrangle(-16.801, 179.999, -16.8, -179.999));
     const eastHalf = createCutout(createQuadrangle(-16.802, 180, -16.799, -179.998));
-    const { gross, net } = measureFirstLayer(mapProject([field, eastHalf]));
+    const { gross, net } = measureFirstLayer(createMapSheet([field, eastHalf]));
     expectClose(net, gross / 2, { relative: 1e-8 });
   });
 
@@ -124,8 +124,8 @@ describe('on a map', () => {
     const colorado = layerOf(createQuadrangle(37, -109, 41, -102));
     const outside = createQuadrangle(37.01, -105.6, 37.03, -105.4);
     const inside = createQuadrangle(41.01, -105.6, 41.03, -105.4);
-    const project = mapProject([colorado, createCutout(outside), createCutout(inside)]);
-    const { gross, net } = measureFirstLayer(project);
+    const sheet = createMapSheet([colorado, createCutout(outside), createCutout(inside)]);
+    const { gross, net } = measureFirstLayer(sheet);
     expectClose(gross - net, measureOnSphere(inside).area, { relative: 1e-8 });
   });
 
@@ -134,7 +134,7 @@ describe('on a map', () => {
       layerOf(createQuadrangle(-30, 150, 30, -150)),
       layerOf(createQuadrangle(-10, -10, 10, 10)),
     ];
-    expect(measureProject(mapProject(layers)).covers).toBeNull();
+    expect(measureSheet(createMapSheet(layers)).covers).toBeNull();
   });
 
   test.each([0.0001, 0.005, 3])('neighbours that share an edge of %d° do not overlap', (size) => {
@@ -147,7 +147,7 @@ describe('on a map', () => {
         layerOf([from, to, apex]),
         layerOf([interpolateEdge(0.2), interpolateEdge(0.7), oppositeApex]),
       ];
-      expect(measureProject(mapProject(layers)).covers).toBeNull();
+      expect(measureSheet(createMapSheet(layers)).covers).toBeNull();
     }
   });
 });
@@ -158,7 +158,7 @@ describe('netOutlines', () => {
   const untouched = layerOf(rectangle(0, 800, 9, 809));
   const strip = createCutout(rectangle(300, -50, 400, 500));
   const hole = createCutout(rectangle(100, 100, 200, 200));
-  const outlines = netOutlines(imageProject([split, removed, untouched, strip, hole]));
+  const outlines = netOutlines(createImageSheet([split, removed, untouched, strip, hole]));
 
   test('assigns each hole to the polygon that contains it', () => {
     const polygons = outlines.get(split.id) as Point[][][];

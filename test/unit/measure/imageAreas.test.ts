@@ -1,20 +1,20 @@
 import { shapeThrough } from '@/core/drawing/layers';
-import { measureProject } from '@/core/measure/measureProject';
+import { measureSheet } from '@/core/measure/measureSheet';
 import type { Point } from '@/types/geometry.types';
 
 import { placeOnImage, unitShape } from '../../../bench/support/shapes';
 import { countingIds } from '../../support/baseServices';
-import { imageProject, layerOf, points, rectangle } from '../../support/projects';
+import { createImageSheet, layerOf, points, rectangle } from '../../support/projects';
 import { expectClose, measureFirstLayer } from './support';
 
 describe.each([
   ['forwards', (ring: Point[]) => ring],
   ['in reverse', (ring: Point[]) => [...ring].reverse()],
 ])('drawn %s', (_, orderVertices) => {
-  const createProject = (...pairs: number[][]) =>
-    imageProject([layerOf(orderVertices(points(...pairs)))]);
-  const measurePolygon = (...pairs: number[][]) => measureFirstLayer(createProject(...pairs));
-  const bowTie = createProject([0, 0], [200, 200], [200, 0], [0, 200]);
+  const createSheet = (...pairs: number[][]) =>
+    createImageSheet([layerOf(orderVertices(points(...pairs)))]);
+  const measurePolygon = (...pairs: number[][]) => measureFirstLayer(createSheet(...pairs));
+  const bowTie = createSheet([0, 0], [200, 200], [200, 0], [0, 200]);
   const triangleFigures = { gross: 6, net: 6, perimeter: 12, crossesItself: false, crossings: [] };
 
   test('a 3-4-5 triangle is 6 m² with a perimeter of 12 m', () => {
@@ -22,7 +22,7 @@ describe.each([
   });
 
   test('a bow-tie is 0 m² and covers 2 m²', () => {
-    expect(measureProject(bowTie)).toMatchObject({ total: 0, covers: 2 });
+    expect(measureSheet(bowTie)).toMatchObject({ total: 0, covers: 2 });
   });
 
   test('a bow-tie has one crossing, at its centre', () => {
@@ -56,24 +56,26 @@ describe.each([
 });
 
 test('a ring of one repeated point measures 0, not NaN', () => {
-  const project = imageProject([layerOf(points([5, 5], [5, 5], [5, 5]))]);
-  expect(measureFirstLayer(project)).toMatchObject({ gross: 0, perimeter: 0 });
+  const sheet = createImageSheet([layerOf(points([5, 5], [5, 5], [5, 5]))]);
+  expect(measureFirstLayer(sheet)).toMatchObject({ gross: 0, perimeter: 0 });
 });
 
 test('a curve is sampled into 32 segments', () => {
   const controls = [undefined, undefined, { x: 100, y: 200 }];
   const shape = shapeThrough(points([0, 0], [100, 0], [200, 0]), true, countingIds('v'), controls);
-  const { gross } = measureFirstLayer(imageProject([layerOf([], shape)]));
+  const { gross } = measureFirstLayer(createImageSheet([layerOf([], shape)]));
   expectClose(gross, 1.33203125, { relative: 1e-14 });
 });
 
 test('an open layer has a length and no area', () => {
-  const project = imageProject([layerOf(points([0, 0], [300, 0], [300, 400]), { closed: false })]);
-  expect(measureFirstLayer(project)).toMatchObject({ gross: 0, net: 0, perimeter: 7 });
+  const sheet = createImageSheet([
+    layerOf(points([0, 0], [300, 0], [300, 400]), { closed: false }),
+  ]);
+  expect(measureFirstLayer(sheet)).toMatchObject({ gross: 0, net: 0, perimeter: 7 });
 });
 
 test('an empty layer measures 0', () => {
-  expect(measureFirstLayer(imageProject())).toMatchObject({ gross: 0, perimeter: 0 });
+  expect(measureFirstLayer(createImageSheet())).toMatchObject({ gross: 0, perimeter: 0 });
 });
 
 test.each([
@@ -85,26 +87,26 @@ test.each([
     layerOf(rectangle(0, 0, 200, 100), overrides),
     layerOf(rectangle(0, 200, 300, 300)),
   ];
-  expect(measureProject(imageProject(layers))).toMatchObject({ total, covers: null });
+  expect(measureSheet(createImageSheet(layers))).toMatchObject({ total, covers: null });
 });
 
 test('the same layers are measured again when the scale changes', () => {
   const layers = [layerOf(rectangle(0, 0, 200, 100))];
   const totals = [null, 0.01, 0.02].map(
-    (scale) => measureProject(imageProject(layers, scale)).total,
+    (scale) => measureSheet(createImageSheet(layers, scale)).total,
   );
   expect(totals).toEqual([20_000, 2, 8]);
 });
 
 describe('a scribble with millions of crossings', () => {
   const scribble = placeOnImage(unitShape('scribble', 10_000), { x: 500, y: 500 }, 400);
-  const project = imageProject([layerOf(scribble)]);
+  const sheet = createImageSheet([layerOf(scribble)]);
 
   test('crosses itself', () => {
-    expect(measureFirstLayer(project).crossesItself).toBe(true);
+    expect(measureFirstLayer(sheet).crossesItself).toBe(true);
   });
 
   test('has no covered area', () => {
-    expect(measureProject(project).covers).toBeNull();
+    expect(measureSheet(sheet).covers).toBeNull();
   });
 });

@@ -2,17 +2,17 @@ import fc from 'fast-check';
 import { Geodesic } from 'geographiclib-geodesic';
 
 import { measureOnSphere } from '@/core/measure/measureOnSphere';
-import { measureProject } from '@/core/measure/measureProject';
+import { measureSheet } from '@/core/measure/measureSheet';
 import type { LatLng } from '@/types/geometry.types';
 
 import { realBoundaries } from '../../../bench/support/shapes';
-import { layerOf, mapProject, places } from '../../support/projects';
+import { layerOf, createMapSheet, places } from '../../support/projects';
 import { expectClose, measureFirstLayer, PLANIMETER_CASES } from './support';
 
 const SPHERE_RADIUS = 6_371_008.8;
 const sphere = new Geodesic.Geodesic(SPHERE_RADIUS, 0);
 
-const measurePolygon = (ring: LatLng[]) => measureFirstLayer(mapProject([layerOf(ring)]));
+const measurePolygon = (ring: LatLng[]) => measureFirstLayer(createMapSheet([layerOf(ring)]));
 
 function expectToMatchGeographicLib(ring: LatLng[]) {
   const polygon = sphere.Polygon(false);
@@ -92,18 +92,20 @@ test.each([
 
 describe.each([10, 179.9995])('a bow-tie at longitude %d', (west) => {
   const east = ((west + 180.001) % 360) - 180;
-  const project = mapProject([layerOf(places([0, west], [0.001, east], [0, east], [0.001, west]))]);
+  const sheet = createMapSheet([
+    layerOf(places([0, west], [0.001, east], [0, east], [0.001, west])),
+  ]);
   const center = { lat: 0.0005, lng: west + 0.0005 };
 
   test('has its crossing at its centre', () => {
-    const [crossing] = measureFirstLayer(project).crossings as LatLng[];
+    const [crossing] = measureFirstLayer(sheet).crossings as LatLng[];
     expect(crossing.lat).toBeCloseTo(center.lat, 8);
     expect(Math.abs(crossing.lng)).toBeCloseTo(center.lng, 8);
   });
 
   test('covers both of its lobes', () => {
     const lobeArea = measureOnSphere([...places([0, west], [0.001, west]), center]).area;
-    expectClose(measureProject(project).covers, 2 * lobeArea, { relative: 1e-6 });
+    expectClose(measureSheet(sheet).covers, 2 * lobeArea, { relative: 1e-6 });
   });
 });
 

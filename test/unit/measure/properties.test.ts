@@ -1,13 +1,13 @@
 import fc from 'fast-check';
 
 import { add } from '@/core/geometry/vectors';
-import { measureProject } from '@/core/measure/measureProject';
+import { measureSheet } from '@/core/measure/measureSheet';
 import type { Layer } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
 
 import { placeOnImage, placeOnMap, unitShape, type Family } from '../../../bench/support/shapes';
 import { moveVertex } from '../../support/moveVertex';
-import { imageProject, layerOf, mapProject } from '../../support/projects';
+import { createImageSheet, layerOf, createMapSheet } from '../../support/projects';
 import { measureBySlabs, type Polygon } from './measureBySlabs';
 import { expectClose } from './support';
 
@@ -47,7 +47,7 @@ const polygonLists = fc.oneof(
 const createMapCase = (name: string, lng: number) => ({
   name,
   toPositions: (ring: Point[]) => placeOnMap(ring, { lat: 47, lng }, 1),
-  createProject: mapProject,
+  createSheet: createMapSheet,
   // Overlaps thinner than the snap tolerance are ignored, and that tolerance is wider on a map.
   tolerance: { relative: 1e-6, absolute: 0.02 },
 });
@@ -56,12 +56,12 @@ describe.each([
   {
     name: 'on an image',
     toPositions: (ring: Point[]) => ring,
-    createProject: (layers: Layer[]) => imageProject(layers, 1),
+    createSheet: (layers: Layer[]) => createImageSheet(layers, 1),
     tolerance: { relative: 1e-6, absolute: 1e-4 },
   },
   createMapCase('on a map', 11),
   createMapCase('on the antimeridian', 179.9995),
-])('$name', ({ toPositions, createProject, tolerance }) => {
+])('$name', ({ toPositions, createSheet, tolerance }) => {
   const toLayers = (polygons: Polygon[]) =>
     polygons.map(({ vertices, role }) => layerOf(toPositions(vertices), { role }));
   const layerLists = polygonLists.map(toLayers);
@@ -69,7 +69,7 @@ describe.each([
   test('the covered area agrees with a slab decomposition', () => {
     fc.assert(
       fc.property(polygonLists, (polygons) => {
-        const { covers, total } = measureProject(createProject(toLayers(polygons)));
+        const { covers, total } = measureSheet(createSheet(toLayers(polygons)));
         expectClose(covers ?? total, measureBySlabs(polygons), tolerance);
       }),
       { seed: 4 },
@@ -79,7 +79,7 @@ describe.each([
   test('the net area is between 0 and the gross area', () => {
     fc.assert(
       fc.property(layerLists, (layers) => {
-        for (const { net, gross } of measureProject(createProject(layers)).layers.values()) {
+        for (const { net, gross } of measureSheet(createSheet(layers)).layers.values()) {
           expect(net).toBeGreaterThanOrEqual(0);
           expect(net).toBeLessThanOrEqual(gross);
         }
@@ -94,8 +94,8 @@ describe.each([
     );
     fc.assert(
       fc.property(permutations, ([layers, shuffledLayers]) => {
-        const expected = measureProject(createProject(layers));
-        const actual = measureProject(createProject(structuredClone(shuffledLayers)));
+        const expected = measureSheet(createSheet(layers));
+        const actual = measureSheet(createSheet(structuredClone(shuffledLayers)));
         for (const [id, { net, gross }] of expected.layers) {
           expectClose(actual.layers.get(id)!.net, net, { absolute: gross * 1e-6 });
         }
@@ -110,7 +110,7 @@ describe.each([
       fc.property(simpleRing, simpleRing, (lawnRing, patioRing) => {
         const lawn = layerOf(lawnRing);
         const cutout = layerOf(patioRing, { role: 'cutout', cutFromId: lawn.id });
-        expect(measureProject(createProject([lawn, layerOf(patioRing), cutout])).covers).toBeNull();
+        expect(measureSheet(createSheet([lawn, layerOf(patioRing), cutout])).covers).toBeNull();
       }),
       { seed: 8 },
     );
@@ -123,15 +123,15 @@ describe.each([
         polygonLists,
         fc.array(move, { minLength: 1, maxLength: 5 }),
         (polygons, moves) => {
-          let project = createProject(toLayers(polygons));
-          measureProject(project);
+          let sheet = createSheet(toLayers(polygons));
+          measureSheet(sheet);
           for (const [layerSeed, vertexSeed, offset] of moves) {
             const layerIndex = layerSeed % polygons.length;
             const { vertices } = polygons[layerIndex];
             const vertexIndex = vertexSeed % vertices.length;
             const [position] = toPositions([add(vertices[vertexIndex], offset)]);
-            project = moveVertex(project, layerIndex, vertexIndex, position);
-            expect(measureProject(project)).toEqual(measureProject(structuredClone(project)));
+            sheet = moveVertex(sheet, layerIndex, vertexIndex, position);
+            expect(measureSheet(sheet)).toEqual(measureSheet(structuredClone(sheet)));
           }
         },
       ),

@@ -1,5 +1,5 @@
-import { measureLayer } from '@/core/measure/measureProject';
-import type { Layer, Project } from '@/types/drawing.types';
+import { measureLayer } from '@/core/measure/measureSheet';
+import type { Layer, Sheet } from '@/types/drawing.types';
 import type { Position } from '@/types/geometry.types';
 
 import { layerOf, places } from '../../support/projects';
@@ -7,7 +7,7 @@ import { layerOf, places } from '../../support/projects';
 export const createCutout = (vertices: Position[], overrides: Partial<Layer> = {}) =>
   layerOf(vertices, { role: 'cutout', ...overrides });
 
-export const measureFirstLayer = (project: Project) => measureLayer(project, project.layers[0]);
+export const measureFirstLayer = (sheet: Sheet) => measureLayer(sheet, sheet.layers[0]);
 
 export const createQuadrangle = (south: number, west: number, north: number, east: number) =>
   places([south, west], [south, east], [north, east], [north, west]);

@@ -1,11 +1,11 @@
 import { createOutliner } from '@/hooks/outline/createOutliner';
 import { undo } from '@/store/editor/editProject';
-import type { Project } from '@/types/drawing.types';
+import type { Sheet } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
 import type { PixelServices } from '@/types/pixels.types';
 
 import { editorWith } from '../../support/editor';
-import { imageProject, mapProject, rectangle } from '../../support/projects';
+import { createImageSheet, createMapSheet, rectangle } from '../../support/projects';
 
 jest.mock('@/hooks/notify', () => ({ notify: jest.fn() }));
 
@@ -15,8 +15,8 @@ const TAP = { x: 10, y: 10 };
 const flushPromises = () => new Promise(setImmediate);
 
 /** Its stub service returns a square at the tap, whose side equals the sensitivity. */
-function createFixture(project: Project = imageProject()) {
-  const { dispatch, state } = editorWith(project);
+function createFixture(sheet: Sheet = createImageSheet()) {
+  const { dispatch, state } = editorWith(sheet);
   const findOutline = jest.fn<
     ReturnType<PixelServices['findOutline']>,
     Parameters<PixelServices['findOutline']>
@@ -31,7 +31,7 @@ function createFixture(project: Project = imageProject()) {
   );
   const getSquareSides = () =>
     state()
-      .project!.layers.filter(({ closed }) => closed)
+      .sheet!.layers.filter(({ closed }) => closed)
       .map(({ vertices }) => (vertices[1] as Point).x - (vertices[0] as Point).x);
 
   async function tapPicture(count = 1) {
@@ -90,10 +90,10 @@ test('a leak is reported and makes no layer', async () => {
 });
 
 test('a region that reaches the padding of a straightened photo is a leak', async () => {
-  const project = imageProject();
+  const sheet = createImageSheet();
   const fromOriginal = [1, 0, TAP.x, 0, 1, 0, 0, 0, 1];
-  const straightening = { original: project.image, originalScale: null, fromOriginal };
-  const { outliner } = createFixture({ ...project, image: { ...project.image, straightening } });
+  const straightening = { original: sheet.image, originalScale: null, fromOriginal };
+  const { outliner } = createFixture({ ...sheet, image: { ...sheet.image, straightening } });
   outliner.outlineAt(TAP);
   await flushPromises();
   expect(outliner.state.get().failure).toBe('leak');
@@ -128,7 +128,7 @@ test('cancel drops the running tap and the queued ones', async () => {
 });
 
 test('map imagery is never analysed', async () => {
-  const { tapPicture, findOutline } = createFixture(mapProject());
+  const { tapPicture, findOutline } = createFixture(createMapSheet());
   await tapPicture();
   expect(findOutline).not.toHaveBeenCalled();
 });

@@ -103,8 +103,8 @@ describe('an import', () => {
       makeWorkingCopy: (uri) => storePicture(base, 'png', { uri, width: 4096, height: 3072 }),
     };
     const show = (step) => react(step, () => job.abort());
-    const run = (work = (session) => importPicture(session, 'files')) =>
-      runImport({ services, signal: job.signal, show }, work);
+    const run = (editState = (session) => importPicture(session, 'files')) =>
+      runImport({ services, signal: job.signal, show }, editState);
     return { run, files: base.files };
   }
 

@@ -9,7 +9,7 @@ import { createPageDetail } from '@/hooks/pictures/createPageDetail';
 import { storePicture } from '@/services/pictures/storePicture';
 
 import { baseServices } from '../../support/baseServices';
-import { imageProject } from '../../support/projects';
+import { createImageSheet } from '../../support/projects';
 
 describe("a page's text", () => {
   const run = (text: string, x: number, y: number, angle = 0) => {
@@ -44,7 +44,7 @@ describe("a page's text", () => {
 
 describe('sharp detail', () => {
   const page = {
-    ...imageProject().image,
+    ...createImageSheet().image,
     widthPx: 2048,
     heightPx: 1463,
     pdfUri: 'a.pdf',

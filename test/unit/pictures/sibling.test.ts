@@ -2,12 +2,12 @@ import { carryScale } from '@/core/pictures/carryScale';
 import { siblingName } from '@/core/pictures/siblingName';
 import { scaleFromLine } from '@/core/scale/scaleFromLine';
 
-import { imageProject, points } from '../../support/projects';
+import { createImageSheet, points } from '../../support/projects';
 
 const A3 = { width: 0.42, height: 0.297 };
 
 const photo = (widthPx: number, heightPx: number, rest = {}) => ({
-  image: { ...imageProject().image, widthPx, heightPx, ...rest },
+  image: { ...createImageSheet().image, widthPx, heightPx, ...rest },
   lines: [],
 });
 const page = (text: string, pageSize = A3) => ({

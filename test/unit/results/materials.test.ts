@@ -6,13 +6,13 @@ import {
   parseMaterialForm,
 } from '@/core/materials/materialForm';
 import { formatCost } from '@/core/materials/quantityUnits';
-import { resultsOf } from '@/core/results/resultsOf';
+import { getSheetResults } from '@/core/results/getSheetResults';
 import { editProject, undo } from '@/store/editor/editProject';
 import type { Layer } from '@/types/drawing.types';
 import type { MaterialForm } from '@/types/materials.types';
 
 import { editorWith } from '../../support/editor';
-import { imageProject, layerOf, rectangle } from '../../support/projects';
+import { createImageSheet, layerOf, rectangle } from '../../support/projects';
 import { createCutout } from '../measure/support';
 
 const METRES_PER_FOOT = 0.3048;
@@ -27,13 +27,21 @@ const createMaterial = (fields: Partial<MaterialForm> = {}) => ({
 
 describe('quantities', () => {
   const createPlot = (widthFeet: number, heightFeet: number, overrides: Partial<Layer> = {}) =>
-    layerOf(rectangle(0, 0, widthFeet, heightFeet), { materialId: 'turf', ...overrides });
+    layerOf(rectangle(0, 0, widthFeet, heightFeet), { materialIds: ['turf'], ...overrides });
 
   /** Returns the imperial values that Results shows for the material, keyed by caption. */
   function formatQuantities(layers: Layer[], fields: Partial<MaterialForm> = {}) {
     const materials = [createMaterial(fields)];
-    const [quantity] = resultsOf({ ...imageProject(layers, METRES_PER_FOOT), materials }).materials;
-    const figures = quantityFigures(quantity, { metric: 'm', imperial: 'ft', decimalMark: '.' });
+    const [quantity] = getSheetResults(
+      createImageSheet(layers, METRES_PER_FOOT),
+      materials,
+    ).materials;
+    const figures = quantityFigures(quantity, {
+      metric: 'm',
+      imperial: 'ft',
+      leadingUnit: 'm',
+      decimalMark: '.',
+    });
     return Object.fromEntries(figures.map(({ caption, values }) => [caption, values.at(-1)]));
   }
 
@@ -160,14 +168,14 @@ describe.each(['.', ','] as const)('with the decimal mark "%s"', (decimalMark) =
 
 describe('edits', () => {
   const layers = [
-    layerOf(rectangle(0, 0, 9, 9), { materialId: 'turf' }),
+    layerOf(rectangle(0, 0, 9, 9), { materialIds: ['turf'] }),
     layerOf(rectangle(10, 0, 19, 9)),
   ];
-  const project = { ...imageProject(layers), materials: [createMaterial()] };
+  const materials = [createMaterial()];
   const moveToSecondLayer = saveMaterial(createMaterial({ price: '2' }), new Set([layers[1].id]));
 
   function dispatchActions(...actions) {
-    const editor = editorWith(project);
+    const editor = editorWith(createImageSheet(layers), { materials });
     actions.forEach(editor.dispatch);
     return editor.state().project!;
   }
@@ -175,14 +183,14 @@ describe('edits', () => {
   test('saveMaterial replaces the material and assigns it to exactly the given layers', () => {
     expect(dispatchActions(editProject(moveToSecondLayer))).toMatchObject({
       materials: [{ id: 'turf', price: 2 }],
-      layers: [{ materialId: null }, { materialId: 'turf' }],
+      sheets: [{ layers: [{ materialIds: [] }, { materialIds: ['turf'] }] }],
     });
   });
 
   test('deleteMaterial also clears the material from its layers', () => {
     expect(dispatchActions(editProject(deleteMaterial('turf')))).toMatchObject({
       materials: [],
-      layers: [{ materialId: null }, { materialId: null }],
+      sheets: [{ layers: [{ materialIds: [] }, { materialIds: [] }] }],
     });
   });
 
@@ -191,8 +199,8 @@ describe('edits', () => {
     ['deleteMaterial', deleteMaterial('turf')],
   ])('%s is one undo step', (_, edit) => {
     expect(dispatchActions(editProject(edit), undo())).toMatchObject({
-      materials: project.materials,
-      layers,
+      materials,
+      sheets: [{ layers }],
     });
   });
 });

@@ -1,4 +1,4 @@
-import { focusOn } from '@/core/drawing/workpiece';
+import { focusOn } from '@/core/drawing/editState';
 import {
   formatPanelFigures,
   formatPanelNotes,
@@ -7,17 +7,17 @@ import {
 import { inOneLine } from '@/core/results/wording';
 import type { Layer } from '@/types/drawing.types';
 
-import { imageProject, layerOf, points, rectangle } from '../../support/projects';
+import { createImageSheet, layerOf, points, rectangle } from '../../support/projects';
 import { createCutout } from '../measure/support';
 
-const NOTATION = { metric: 'm', imperial: 'ft', decimalMark: '.' } as const;
+const NOTATION = { metric: 'm', imperial: 'ft', leadingUnit: 'm', decimalMark: '.' } as const;
 
 const room = layerOf(rectangle(0, 0, 300, 200));
 const cutout = createCutout(rectangle(0, 0, 100, 100));
 const bowTie = layerOf(points([0, 300], [200, 500], [200, 300], [0, 500]), { name: 'Bed' });
 
 const focusFirstLayer = (layers: Layer[], metresPerPixel?: number | null) => ({
-  project: imageProject(layers, metresPerPixel),
+  sheet: createImageSheet(layers, metresPerPixel),
   focus: focusOn(layers[0].id),
 });
 

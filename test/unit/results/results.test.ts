@@ -2,15 +2,21 @@ import fc from 'fast-check';
 
 import { ellipseBetween, ellipseShape } from '@/core/editing/shapes/ellipse';
 import { formatLayerResult, getLayerSubtitle } from '@/core/results/formatResults';
-import { resultsOf } from '@/core/results/resultsOf';
+import { getSheetResults } from '@/core/results/getSheetResults';
 import { inOneLine } from '@/core/results/wording';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
+import { getSurface } from '@/core/surfaces/getSurface';
 import { unitsOf } from '@/core/units/projectUnits';
-import type { Layer, Project } from '@/types/drawing.types';
+import type { Layer, Sheet } from '@/types/drawing.types';
 
 import { placeOnMap, realBoundaries, unitShape } from '../../../bench/support/shapes';
 import { countingIds } from '../../support/baseServices';
-import { imageProject, layerOf, mapProject, points, rectangle } from '../../support/projects';
+import {
+  createImageSheet,
+  layerOf,
+  createMapSheet,
+  points,
+  rectangle,
+} from '../../support/projects';
 import { createCutout, createQuadrangle, expectClose, PLANIMETER_CASES } from '../measure/support';
 
 describe('a project with every kind of layer', () => {
@@ -26,7 +32,7 @@ describe('a project with every kind of layer', () => {
     layerOf(points([0, 0], [300, 400]), { closed: false }),
     layerOf([], { closed: false }),
   ];
-  const { rows, totals, statistics } = resultsOf(imageProject(layers));
+  const { rows, totals, statistics } = getSheetResults(createImageSheet(layers));
 
   test('sums only the closed, visible areas', () => {
     expect(totals).toEqual({ net: 15, gross: 16, perimeter: 38, covers: null, wgs84: null });
@@ -48,25 +54,25 @@ describe('a project with every kind of layer', () => {
 });
 
 test('an empty project has no mean', () => {
-  const { statistics } = resultsOf(imageProject());
+  const { statistics } = getSheetResults(createImageSheet());
   expect(statistics).toEqual({ count: 0, mean: null, standardDeviation: null });
 });
 
 test('a single layer has no standard deviation', () => {
-  const { statistics } = resultsOf(imageProject([layerOf(rectangle(0, 0, 100, 100))]));
+  const { statistics } = getSheetResults(createImageSheet([layerOf(rectangle(0, 0, 100, 100))]));
   expect(statistics).toEqual({ count: 1, mean: 1, standardDeviation: null });
 });
 
 test('a 200 × 100 px ellipse at 0.25 µm per pixel is shown in µm', () => {
-  const surface = surfaceOf(imageProject([], 0.25e-6));
+  const surface = getSurface(createImageSheet([], 0.25e-6));
   const ellipse = ellipseBetween(surface, points([0, 50], [100, 0], [200, 50], [100, 100]));
   const layer = layerOf([], ellipseShape({ surface, newId: countingIds('v') }, ellipse));
-  const project = imageProject([layer], 0.25e-6);
+  const sheet = createImageSheet([layer], 0.25e-6);
   const units = unitsOf(
-    { ...project, scale: { unit: 'µm' } },
+    { ...sheet, scale: { unit: 'µm' } },
     { metricUnit: 'm', imperialUnit: 'in' },
   );
-  const [result] = resultsOf(project).rows;
+  const [result] = getSheetResults(sheet).rows;
   expect(formatLayerResult(result, { ...units, decimalMark: '.' }).map(inOneLine)).toEqual([
     'Area 981.7 µm² · 1.522 × 10⁻⁶ in²',
     'Perimeter 121.1 µm · 0.004768 in',
@@ -77,10 +83,12 @@ test('a 200 × 100 px ellipse at 0.25 µm per pixel is shown in µm', () => {
 
 describe('the WGS84 area', () => {
   test.each(PLANIMETER_CASES)('of $name matches Planimeter', ({ ring, wgs84Area }) => {
-    expectClose(resultsOf(mapProject([layerOf(ring)])).totals.wgs84, wgs84Area, { absolute: 1e-3 });
+    expectClose(getSheetResults(createMapSheet([layerOf(ring)])).totals.wgs84, wgs84Area, {
+      absolute: 1e-3,
+    });
   });
 
-  const measureWgs84 = (layers: Layer[]) => resultsOf(mapProject(layers)).totals.wgs84!;
+  const measureWgs84 = (layers: Layer[]) => getSheetResults(createMapSheet(layers)).totals.wgs84!;
   const field = layerOf(createQuadrangle(52, -106, 52.01, -105.98));
   const hole = createQuadrangle(52.002, -105.995, 52.009, -105.99);
   const nestedHole = createQuadrangle(52.003, -105.994, 52.008, -105.991);
@@ -95,22 +103,24 @@ describe('the WGS84 area', () => {
 });
 
 describe('the greatest width matches a brute-force search', () => {
-  function expectFarthestPairDistance(project: Project) {
-    const { vertices } = project.layers[0];
-    const { distance } = surfaceOf(project);
+  function expectFarthestPairDistance(sheet: Sheet) {
+    const { vertices } = sheet.layers[0];
+    const { distance } = getSurface(sheet);
     const expected = Math.max(
       ...vertices.map((from) => Math.max(...vertices.map((to) => distance(from, to)))),
     );
-    expectClose(resultsOf(project).rows[0].greatestWidth ?? 0, expected, { relative: 1e-6 });
+    expectClose(getSheetResults(sheet).rows[0].greatestWidth ?? 0, expected, { relative: 1e-6 });
   }
 
   const rings = fc.array(fc.record({ x: fc.nat(12), y: fc.nat(12) }), { minLength: 3 });
 
   test.each([
-    ['an image', rings.map((ring) => imageProject([layerOf(ring)]))],
+    ['an image', rings.map((ring) => createImageSheet([layerOf(ring)]))],
     [
       'a map',
-      rings.map((ring) => mapProject([layerOf(placeOnMap(ring, { lat: -40, lng: 179.999 }, 20))])),
+      rings.map((ring) =>
+        createMapSheet([layerOf(placeOnMap(ring, { lat: -40, lng: 179.999 }, 20))]),
+      ),
     ],
   ])('for random polygons on %s', (_, projects) => {
     fc.assert(fc.property(projects, expectFarthestPairDistance), { seed: 7, numRuns: 200 });
@@ -118,12 +128,12 @@ describe('the greatest width matches a brute-force search', () => {
 
   test('for real boundaries', () => {
     for (const ring of realBoundaries(150, 3)) {
-      expectFarthestPairDistance(mapProject([layerOf(ring)]));
+      expectFarthestPairDistance(createMapSheet([layerOf(ring)]));
     }
   });
 
   test('for a polar cap', () => {
     const ring = placeOnMap(unitShape('smooth', 60), { lat: -85, lng: 0 }, 2e6);
-    expectFarthestPairDistance(mapProject([layerOf(ring)]));
+    expectFarthestPairDistance(createMapSheet([layerOf(ring)]));
   });
 });

@@ -2,9 +2,9 @@ import { compareScales } from '@/core/scale/compareScales';
 import { PROPOSE_SCALE } from '@/core/scale/proposeScale';
 import { scaleFromLine } from '@/core/scale/scaleFromLine';
 
-import { imageProject, points } from '../../support/projects';
+import { createImageSheet, points } from '../../support/projects';
 
-const { image } = imageProject();
+const { image } = createImageSheet();
 const line = points([10, 10], [70, 90]);
 const perPixel = (metres: number) => ({
   ok: true,

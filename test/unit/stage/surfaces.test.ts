@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { Geodesic } from 'geographiclib-geodesic';
 
 import { traceSegment } from '@/core/geometry/sampling';
-import { mapSurfaceAround } from '@/core/surfaces/surfaceOf';
+import { mapSurfaceAround } from '@/core/surfaces/getSurface';
 import { createViewport } from '@/core/surfaces/viewport';
 import type { LatLng } from '@/types/geometry.types';
 

@@ -28,5 +28,7 @@ test('a part restores by itself, with the PDF that an earlier part shares', asyn
   const app = await launch(createDisk());
   await app.dispatch(restoreBackup(picked(siblingPart.bytes), 'ann'));
   const { project } = await app.open('sibling');
-  expect(new TextDecoder().decode(await app.files.read(project.image.pdfUri))).toBe('house.pdf');
+  expect(new TextDecoder().decode(await app.files.read(project.sheets[0].image.pdfUri))).toBe(
+    'house.pdf',
+  );
 });

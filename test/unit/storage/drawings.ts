@@ -1,8 +1,8 @@
 import { appendVertex } from '@/core/editing/edits';
-import { editProject } from '@/store/editor/editProject';
+import { editSheet } from '@/store/editor/editProject';
 
 import type { Launch } from '../../support/launch';
-import { imageProject, layerOf, rectangle } from '../../support/projects';
+import { createImageSheet, layerOf, rectangle } from '../../support/projects';
 
 export const ring = (count: number, left = 0) =>
   Array.from({ length: count }, (_, at) => ({
@@ -11,10 +11,10 @@ export const ring = (count: number, left = 0) =>
   }));
 
 /** 2 m². */
-export const room = () => imageProject([layerOf(rectangle(0, 0, 200, 100))]);
+export const room = () => createImageSheet([layerOf(rectangle(0, 0, 200, 100))]);
 
 export function draw(app: Launch, count: number) {
-  for (const corner of ring(count, 1000)) app.dispatch(editProject(appendVertex(corner)));
+  for (const corner of ring(count, 1000)) app.dispatch(editSheet(appendVertex(corner)));
 }
 
 export async function swapPicture(app: Launch, localUri: string) {

@@ -1,7 +1,7 @@
 // Released data must open in every later release. Never regenerate these fixtures: add a migration.
 import { readFileSync } from 'node:fs';
 
-import { measureProject } from '@/core/measure/measureProject';
+import { measureSheet } from '@/core/measure/measureSheet';
 import { renameFiles } from '@/core/storage/fileNames';
 import { redo, undo } from '@/store/editor/editProject';
 import { restoreBackup } from '@/store/library/restoreBackup';
@@ -34,6 +34,8 @@ describe.each([
     return renameFiles(project, (name) => new TextDecoder().decode(app.files.kept.get(name)));
   }
 
+  const openFixtureSheet = async (id: string) => (await openFixtureProject(id)).sheets[0];
+
   test('lists every project with its total area', async () => {
     expect((await launchFromFixture()).state().library.summaries).toMatchObject({
       plan: { name: 'Haus Müller, page 1', totalArea: expect.closeTo(100 - 9 + 1.33203125, 9) },
@@ -48,13 +50,13 @@ describe.each([
     ['photo', 2],
     ['field', 8742.8365],
   ])('measures the %s project as %f m²', async (id, expectedArea) => {
-    expect(measureProject(await openFixtureProject(id)).total).toBeCloseTo(expectedArea, 3);
+    expect(measureSheet(await openFixtureSheet(id)).total).toBeCloseTo(expectedArea, 3);
   });
 
   test('keeps every kind of layer', async () => {
-    const { layers } = await openFixtureProject('plan');
+    const { layers } = await openFixtureSheet('plan');
     expect(layers).toMatchObject([
-      { name: 'Room', materialId: 'screed', segments: [{ lockedLength: 10 }, {}, {}, {}] },
+      { name: 'Room', materialIds: ['screed'], segments: [{ lockedLength: 10 }, {}, {}, {}] },
       { name: 'Stairs', role: 'cutout', cutFromId: layers[0].id },
       { name: 'Bay', segments: [{}, {}, { kind: 'curve', control: { x: 100, y: 1200 } }] },
       { name: 'Porch', visible: false },
@@ -72,7 +74,7 @@ describe.each([
   });
 
   test('keeps a PDF page with its original', async () => {
-    expect((await openFixtureProject('sibling')).image).toMatchObject({
+    expect((await openFixtureSheet('sibling')).image).toMatchObject({
       localUri: 'page-2.png',
       pdfUri: 'house.pdf',
       pdfPage: 2,
@@ -81,7 +83,7 @@ describe.each([
   });
 
   test('keeps a straightened photo with its original', async () => {
-    expect((await openFixtureProject('photo')).image).toMatchObject({
+    expect((await openFixtureSheet('photo')).image).toMatchObject({
       localUri: 'straightened-2.jpeg',
       reduction: 2,
       straightening: {
@@ -93,7 +95,7 @@ describe.each([
   });
 
   test('keeps the map view', async () => {
-    expect((await openFixtureProject('field')).map).toMatchObject({
+    expect((await openFixtureSheet('field')).map).toMatchObject({
       centerLat: 45,
       centerLng: -93,
       zoom: 16.5,
@@ -117,7 +119,7 @@ test('a version 1 undo stack leads back to the empty project', async () => {
   const app = await launchFromStorage();
   const { history } = await app.open('photo');
   history.past.forEach(() => app.dispatch(undo()));
-  expect(app.work().project).toMatchObject({
+  expect(app.snapshot().project.sheets[0]).toMatchObject({
     image: { localUri: 'photo.jpeg', straightening: null },
     scale: { metersPerPixel: 0.02 },
     layers: [{ vertices: [] }],
@@ -129,6 +131,6 @@ test('a version 1 redo step is applied and saved', async () => {
   await app.open('plan');
   app.dispatch(redo());
   await app.close();
-  expect(measureProject((await app.open('plan')).project).total).toBeCloseTo(100, 9);
+  expect(measureSheet((await app.open('plan')).project.sheets[0]).total).toBeCloseTo(100, 9);
   expect(app.status()).toBe('saved');
 });

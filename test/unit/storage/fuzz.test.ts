@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
 
-import { resultsOf } from '@/core/results/resultsOf';
+import { getSheetResults } from '@/core/results/getSheetResults';
 import { faultOf } from '@/core/storage/UnreadableError';
 import { formatArea } from '@/core/units/format';
 import { unitsOf } from '@/core/units/projectUnits';
@@ -47,7 +47,7 @@ function mutateJson(text: string, { fieldIndex, replacement }) {
 }
 
 function expectFiniteResults(project) {
-  const nonFiniteKeys = listFields(resultsOf(project))
+  const nonFiniteKeys = listFields(getSheetResults(project.sheets[0], project.materials))
     .filter(([parent, key]) => typeof parent[key] === 'number' && !Number.isFinite(parent[key]))
     .map(([, key]) => key);
   expect(nonFiniteKeys).toEqual([]);

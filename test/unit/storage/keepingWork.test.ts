@@ -1,10 +1,10 @@
 import { appendVertex, deleteVertex, moveVertex } from '@/core/editing/edits';
-import { editProject, undo } from '@/store/editor/editProject';
+import { editSheet, undo } from '@/store/editor/editProject';
 import { projectClosed } from '@/store/editor/editorSlice';
 
 import { createDisk, cutOffAfter, fillUp, mend, leftBehindOn } from '../../support/disk';
 import { launch, PICTURE } from '../../support/launch';
-import { imageProject, layerOf } from '../../support/projects';
+import { createImageSheet, layerOf } from '../../support/projects';
 import { draw, ring, room, swapPicture } from './drawings';
 
 describe('60 vertices of an open shape', () => {
@@ -20,40 +20,44 @@ describe('60 vertices of an open shape', () => {
   ])('remain after %s and being killed, and drawing continues', async (_, leave) => {
     const disk = createDisk();
     const app = await launch(disk);
-    const id = await app.begin(imageProject());
+    const id = await app.begin(createImageSheet());
     draw(app, 60);
-    const drawn = app.work();
+    const drawn = app.snapshot();
     expect(app.status()).toBe('saving');
     await leave(app);
 
     const next = await launch(disk);
     expect(await next.open(id)).toEqual(drawn);
     expect(await next.files.read('plan.png')).toEqual(PICTURE);
-    next.dispatch(editProject(appendVertex({ x: 5, y: 5 })));
-    expect(next.work().project.layers.map(({ vertices }) => vertices.length)).toEqual([61]);
+    next.dispatch(editSheet(appendVertex({ x: 5, y: 5 })));
+    expect(next.snapshot().project.sheets[0].layers.map(({ vertices }) => vertices.length)).toEqual(
+      [61],
+    );
   });
 });
 
 test('40 layers and 100 undo steps come back from a store that cannot read over 2 MB', async () => {
   const disk = createDisk();
   const app = await launch(disk);
-  const start = imageProject(Array.from({ length: 40 }, (_, at) => layerOf(ring(20, at * 300))));
+  const start = createImageSheet(
+    Array.from({ length: 40 }, (_, at) => layerOf(ring(20, at * 300))),
+  );
   await app.begin(start);
   draw(app, 100);
   await app.save();
 
   const next = await launch(disk);
-  expect(await next.open(start.id)).toEqual(app.work());
-  expect(next.work().history.past).toHaveLength(100);
+  expect(await next.open(start.id)).toEqual(app.snapshot());
+  expect(next.snapshot().history.past).toHaveLength(100);
   for (let step = 0; step < 100; step++) next.dispatch(undo());
-  expect(next.work().project.layers).toEqual(start.layers);
+  expect(next.snapshot().project.sheets[0].layers).toEqual(start.layers);
 });
 
 test('a shape of 30,000 vertices is stored in small values, and an edit writes few', async () => {
   const disk = createDisk();
   const app = await launch(disk);
   const other = await app.begin(room());
-  const id = await app.begin(imageProject());
+  const id = await app.begin(createImageSheet());
   app.edit(() => ({ layers: [layerOf(ring(30_000))] }));
   await app.save();
   const lengths = [...disk.values.values()].map(({ length }) => length);
@@ -65,17 +69,17 @@ test('a shape of 30,000 vertices is stored in small values, and an edit writes f
   await next.open(id);
   const written = new Map<string, string>();
   disk.beforeWrite = (key, value) => written.set(key, value);
-  next.dispatch(editProject(moveVertex(10_000, { x: 0, y: 0 })));
-  next.dispatch(editProject(deleteVertex(20)));
+  next.dispatch(editSheet(moveVertex(10_000, { x: 0, y: 0 })));
+  next.dispatch(editSheet(deleteVertex(20)));
   await next.save();
   expect([...written.values()].join('').length).toBeLessThan(total / 15);
   expect([...written.keys()].filter((key) => !key.includes(id))).toEqual([]);
 
   const last = await launch(disk);
-  expect(JSON.stringify((await last.open(id)).project.layers)).toBe(
-    JSON.stringify(next.work().project.layers),
+  expect(JSON.stringify((await last.open(id)).project.sheets[0].layers)).toBe(
+    JSON.stringify(next.snapshot().project.sheets[0].layers),
   );
-  expect((await last.open(other)).project.layers).toHaveLength(1);
+  expect((await last.open(other)).project.sheets[0].layers).toHaveLength(1);
 });
 
 test('a save that is cut off at any step leaves the old work or the new, and no litter', async () => {
@@ -83,11 +87,11 @@ test('a save that is cut off at any step leaves the old work or the new, and no 
   for (let steps = 0, wasCut = true; wasCut; steps++) {
     const disk = createDisk();
     const app = await launch(disk);
-    const id = await app.begin(imageProject([layerOf(ring(900))]));
-    const before = app.work();
+    const id = await app.begin(createImageSheet([layerOf(ring(900))]));
+    const before = app.snapshot();
     await swapPicture(app, 'straight.png');
     app.edit(() => ({ layers: [layerOf(ring(1000))] }));
-    const after = app.work();
+    const after = app.snapshot();
     const cut = cutOffAfter(disk, steps);
     await app.save();
     wasCut = cut.wasReached;
@@ -103,7 +107,7 @@ test('a save that is cut off at any step leaves the old work or the new, and no 
     for (let step = 0; step <= 100; step++) next.edit(() => ({ layers: [layerOf(ring(3))] }));
     await next.close();
     expect([...survivor.values.values()].join()).not.toContain(
-      before.project.layers[0].vertices[0].id,
+      before.project.sheets[0].layers[0].vertices[0].id,
     );
     expect(survivor.keys('ambit:chunk:').length).toBeLessThanOrEqual(5);
     expect(survivor.keys('ambit:gc-candidate:')).toEqual([]);
@@ -121,7 +125,7 @@ test('a first save that is cut off leaves the whole project or nothing', async (
 
     const survivor = leftBehindOn(disk);
     const next = await launch(survivor);
-    if (next.names().length > 0) expect(await next.open(id)).toEqual(app.work());
+    if (next.names().length > 0) expect(await next.open(id)).toEqual(app.snapshot());
     else expect([...survivor.keys('ambit:chunk'), ...survivor.files.keys()]).toEqual([]);
   }
 });
@@ -135,7 +139,7 @@ describe('on a full disk', () => {
     fillUp(disk);
     draw(app, 5);
     await app.save();
-    return { disk, app, id, stored, drawn: app.work() };
+    return { disk, app, id, stored, drawn: app.snapshot() };
   }
 
   test('the user is told, the stored project stays whole, and a retry saves', async () => {
@@ -153,7 +157,7 @@ describe('on a full disk', () => {
   test('unsaved work and its new picture outlast closing and signing out', async () => {
     const { disk, app, id } = await failToSave();
     await swapPicture(app, 'straight.png');
-    const drawn = app.work();
+    const drawn = app.snapshot();
     await app.close();
     expect(await app.open(id)).toEqual(drawn);
 
@@ -186,14 +190,14 @@ describe('on a full disk', () => {
 test('edits made during a slow save, and just before another project opens, are saved', async () => {
   const disk = createDisk();
   const app = await launch(disk);
-  const id = await app.begin(imageProject());
+  const id = await app.begin(createImageSheet());
   let finishWrite;
   disk.beforeWrite = () => new Promise((resolve) => (finishWrite = resolve));
   draw(app, 3);
   const slowSave = app.save();
   await app.settle();
-  app.dispatch(editProject(appendVertex({ x: 1, y: 1 })));
-  const drawn = app.work();
+  app.dispatch(editSheet(appendVertex({ x: 1, y: 1 })));
+  const drawn = app.snapshot();
   mend(disk);
   finishWrite();
   await slowSave;
@@ -201,14 +205,14 @@ test('edits made during a slow save, and just before another project opens, are 
   await app.begin(room());
 
   expect(await (await launch(disk)).open(id)).toEqual(drawn);
-  expect(Object.keys(app.state().saving.receipts)).not.toContain(id);
+  expect(Object.keys(app.state().saving.revisions)).not.toContain(id);
 });
 
 test('work that could not be read back never replaces a good save', async () => {
   const disk = createDisk();
   const app = await launch(disk);
   const id = await app.begin(room());
-  const good = app.work();
+  const good = app.snapshot();
   app.edit(() => ({ layers: [layerOf([...ring(3), { x: NaN, y: 0 }])] }));
   await app.save();
   expect(app.status()).toBe('failed');

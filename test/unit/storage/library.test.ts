@@ -9,7 +9,7 @@ import {
 
 import { createDisk, cutOffAfter, fillUp, leftBehindOn } from '../../support/disk';
 import { launch } from '../../support/launch';
-import { imageProject, layerOf, rectangle } from '../../support/projects';
+import { createImageSheet, layerOf, rectangle } from '../../support/projects';
 import { draw, room, swapPicture } from './drawings';
 
 async function oneProject() {
@@ -17,9 +17,9 @@ async function oneProject() {
   const app = await launch(disk);
   const id = await app.begin(room(), 'Lawn');
   draw(app, 2);
-  const work = app.work();
+  const snapshot = app.snapshot();
   await app.close();
-  return { disk, app, id, work };
+  return { disk, app, id, snapshot };
 }
 
 const traces = (disk) => [
@@ -29,7 +29,7 @@ const traces = (disk) => [
 
 test('the list gives each total, and the last opened project, without reading a chunk', async () => {
   const { disk, app, id } = await oneProject();
-  const unscaled = await app.begin(imageProject([layerOf(rectangle(0, 0, 9, 9))], null));
+  const unscaled = await app.begin(createImageSheet([layerOf(rectangle(0, 0, 9, 9))], null));
   const keysRead = [];
   disk.beforeRead = (key) => keysRead.push(key);
   const { library, preferences } = (await launch(disk)).state();
@@ -50,20 +50,22 @@ test('signing out hides projects, and another account never sees them', async ()
 });
 
 test('renaming keeps the undo stack', async () => {
-  const { disk, app, id, work } = await oneProject();
+  const { disk, app, id, snapshot } = await oneProject();
   await app.dispatch(renameProject(app.place(id), 'Back lawn'));
   const next = await launch(disk);
   expect([app.names(), next.names()]).toEqual([['Back lawn'], ['Back lawn']]);
-  expect((await next.open(id)).history).toEqual(work.history);
+  expect((await next.open(id)).history).toEqual(snapshot.history);
 });
 
 test('a shared picture goes only with the last project that uses it', async () => {
-  const { disk, app, id, work } = await oneProject();
+  const { disk, app, id, snapshot } = await oneProject();
   await app.dispatch(duplicateProject(app.place(id)));
   await app.dispatch(deleteProject(app.place(id)));
   const [copy] = Object.values(app.state().library.summaries);
   expect(app.names()).toEqual(['Lawn copy']);
-  expect((await app.open(copy.id)).project.layers).toEqual(work.project.layers);
+  expect((await app.open(copy.id)).project.sheets[0].layers).toEqual(
+    snapshot.project.sheets[0].layers,
+  );
   expect(disk.files.has('plan.png')).toBe(true);
   await app.close();
   await app.dispatch(deleteProject(copy));
@@ -99,14 +101,14 @@ test('deleting works on a full disk', async () => {
 
 test('a deletion that is cut off is either undone or finished by the next launch', async () => {
   for (let steps = 0, wasCut = true; wasCut; steps++) {
-    const { disk, app, id, work } = await oneProject();
+    const { disk, app, id, snapshot } = await oneProject();
     const cut = cutOffAfter(disk, steps);
     await app.dispatch(deleteProject(app.place(id))).catch(() => undefined);
     wasCut = cut.wasReached;
     const survivor = leftBehindOn(disk);
     const next = await launch(survivor);
     if (next.names().length === 0) expect(traces(survivor)).toEqual([]);
-    else expect([await next.open(id), survivor.files.size]).toEqual([work, 1]);
+    else expect([await next.open(id), survivor.files.size]).toEqual([snapshot, 1]);
   }
 });
 
@@ -139,8 +141,8 @@ describe('two tabs with one project open', () => {
 
     const next = await launch(disk);
     expect(next.names()).toEqual(['Lawn', 'Lawn copy']);
-    expect(await next.open(id)).toEqual(app.work());
-    expect(await next.open(other.work().project.id)).toEqual(other.work());
+    expect(await next.open(id)).toEqual(app.snapshot());
+    expect(await next.open(other.snapshot().project.id)).toEqual(other.snapshot());
   });
 
   test('need no copy when they are used in turn', async () => {
@@ -148,7 +150,7 @@ describe('two tabs with one project open', () => {
     draw(app, 5);
     await app.setForeground(false);
     await other.setForeground(true);
-    expect(other.work()).toEqual(app.work());
+    expect(other.snapshot()).toEqual(app.snapshot());
     draw(other, 7);
     await other.save();
     expect((await launch(disk)).names()).toEqual(['Lawn']);
@@ -160,7 +162,7 @@ describe('two tabs with one project open', () => {
     await app.dispatch(deleteProject(app.place(id)));
     draw(other, 7);
     await other.save();
-    expect(await (await launch(disk)).open(id)).toEqual(other.work());
+    expect(await (await launch(disk)).open(id)).toEqual(other.snapshot());
   });
 });
 

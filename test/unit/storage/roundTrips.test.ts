@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { shapeThrough } from '@/core/drawing/layers';
 import { addImportedLayers } from '@/core/exchange/importedLayers';
 import { renameFiles } from '@/core/storage/fileNames';
-import { editProject, redo, undo } from '@/store/editor/editProject';
+import { editSheet, redo, undo } from '@/store/editor/editProject';
 import { exportBackup } from '@/store/library/exportBackup';
 import { deleteProject, duplicateProject } from '@/store/library/projectActions';
 import { restoreBackup } from '@/store/library/restoreBackup';
@@ -11,45 +11,45 @@ import { restoreBackup } from '@/store/library/restoreBackup';
 import { PROJECT_IDS, saveCompleteLibrary } from '../../support/completeLibrary';
 import { createDisk } from '../../support/disk';
 import { launch, picked } from '../../support/launch';
-import { layerOf, mapProject } from '../../support/projects';
+import { layerOf, createMapSheet } from '../../support/projects';
 
-/** `savedWork` is each project as it was in memory when it was closed. */
+/** `savedSnapshots` is each project as it was in memory when it was closed. */
 async function createLibrary() {
   const disk = createDisk();
   const app = await launch(disk);
-  const savedWork = {};
+  const savedSnapshots = {};
   const recordAndClose = () => {
-    savedWork[app.work().project.id] = app.work();
+    savedSnapshots[app.snapshot().project.id] = app.snapshot();
     return app.close();
   };
   await saveCompleteLibrary({ ...app, close: recordAndClose });
-  return { disk, app, savedWork };
+  return { disk, app, savedSnapshots };
 }
 
 describe.each(PROJECT_IDS)('every field of the %s project', (id) => {
   test('survives a restart, with the undo stack', async () => {
-    const { disk, savedWork } = await createLibrary();
+    const { disk, savedSnapshots } = await createLibrary();
     const restarted = await launch(disk);
-    expect(await restarted.open(id)).toEqual(savedWork[id]);
+    expect(await restarted.open(id)).toEqual(savedSnapshots[id]);
   });
 
   test('is copied to a duplicate', async () => {
-    const { disk, app, savedWork } = await createLibrary();
+    const { disk, app, savedSnapshots } = await createLibrary();
     await app.dispatch(duplicateProject(app.place(id)));
     const restarted = await launch(disk);
     const listedIds = Object.keys(restarted.state().library.summaries);
     const copyId = listedIds.find((listedId) => !PROJECT_IDS.includes(listedId));
     expect((await restarted.open(copyId)).project).toEqual({
-      ...savedWork[id].project,
+      ...savedSnapshots[id].project,
       id: copyId,
-      name: `${savedWork[id].project.name} copy`,
+      name: `${savedSnapshots[id].project.name} copy`,
       createdAt: expect.any(String),
       updatedAt: expect.any(String),
     });
   });
 
   test('is restored from a backup on another device, with its files', async () => {
-    const { app, savedWork } = await createLibrary();
+    const { app, savedSnapshots } = await createLibrary();
     await app.dispatch(exportBackup('all'));
     const otherDisk = createDisk();
     const otherApp = await launch(otherDisk);
@@ -57,7 +57,7 @@ describe.each(PROJECT_IDS)('every field of the %s project', (id) => {
 
     const { project } = await otherApp.open(id);
     const readOriginalName = (name) => new TextDecoder().decode(otherDisk.files.get(name));
-    expect(renameFiles(project, readOriginalName)).toEqual(savedWork[id].project);
+    expect(renameFiles(project, readOriginalName)).toEqual(savedSnapshots[id].project);
   });
 });
 
@@ -82,7 +82,7 @@ test('deleting every project leaves only the settings', async () => {
 describe('an import of 200,000 vertices', () => {
   const VERTEX_COUNT = 200_000;
   const disk = createDisk();
-  const project = mapProject();
+  const project = createMapSheet();
   let layersJson: string;
 
   beforeAll(async () => {
@@ -94,7 +94,7 @@ describe('an import of 200,000 vertices', () => {
     layersJson = JSON.stringify(layers);
     const app = await launch(disk);
     await app.begin(project);
-    app.dispatch(editProject(addImportedLayers(layers)));
+    app.dispatch(editSheet(addImportedLayers(layers)));
     await app.close();
   });
 
@@ -112,10 +112,10 @@ describe('an import of 200,000 vertices', () => {
     const app = await launch(disk);
     await app.open(project.id);
     app.dispatch(undo());
-    expect(app.work().project.layers).toEqual(project.layers);
+    expect(app.snapshot().project.sheets[0].layers).toEqual(project.layers);
     app.dispatch(redo());
     // Compared as a boolean, because a diff of two 40 MB strings would not finish.
-    expect(JSON.stringify(app.work().project.layers) === layersJson).toBe(true);
+    expect(JSON.stringify(app.snapshot().project.sheets[0].layers) === layersJson).toBe(true);
     await app.close();
   });
 });

@@ -33,7 +33,7 @@ test('a trial writes nothing, and its files go when it closes', async () => {
 
 test('signing in makes the trial a saved project, with its undo stack', async () => {
   const { disk, app } = await heldTrial();
-  const drawn = app.work();
+  const drawn = app.snapshot();
   await app.signIn('ann');
   app.dispatch(releaseTrial());
   await app.save();
@@ -48,12 +48,12 @@ test('signing in makes the trial a saved project, with its undo stack', async ()
 test('a trial comes back after the app is killed during sign-in', async () => {
   const { disk, app } = await heldTrial();
   const next = await launch(disk, null);
-  expect(next.work()).toEqual(app.work());
+  expect(next.snapshot()).toEqual(app.snapshot());
   expect(next.status()).toBe('trial');
 
   await next.signIn('ann');
   await next.close();
-  expect((await launch(disk, null)).work()).toBeNull();
+  expect((await launch(disk, null)).snapshot()).toBeNull();
   expect((await launch(disk)).names()).toEqual(['Untitled']);
   expect(disk.files.get('plan.png')).toEqual(PICTURE);
 });
@@ -63,13 +63,13 @@ test('a damaged stored trial does not hide a later one', async () => {
   disk.values.set('ambit:project:trial:damaged', '{');
   app.dispatch(holdTrial());
   await app.settle();
-  expect((await launch(disk, null)).work()).toEqual(app.work());
+  expect((await launch(disk, null)).snapshot()).toEqual(app.snapshot());
 });
 
 test('killed at any step of being taken over, a trial ends as exactly one project', async () => {
   for (let steps = 0, wasCut = true; wasCut; steps++) {
     const { disk, app } = await heldTrial();
-    const drawn = app.work();
+    const drawn = app.snapshot();
     const cut = cutOffAfter(disk, steps);
     await app.signIn('ann');
     await app.save();
@@ -91,7 +91,7 @@ test('a cancelled sign-in takes the trial off the disk and leaves it on screen',
   expect(await app.files.read('plan.png')).toEqual(PICTURE);
 
   const afterKill = leftBehindOn(disk);
-  expect((await launch(afterKill, null)).work()).toBeNull();
+  expect((await launch(afterKill, null)).snapshot()).toBeNull();
   expect([...afterKill.keys(), ...afterKill.files.keys()]).toEqual([]);
   await app.close();
   expect(traces()).toEqual([]);

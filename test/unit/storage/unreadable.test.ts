@@ -78,7 +78,7 @@ test('a slow read holds up no other project, and ends in the whole project', asy
   await app.save();
   expect(app.status()).toBe('saved');
   answer();
-  expect((await opening).project.layers[0].vertices).toHaveLength(4);
+  expect((await opening).project.sheets[0].layers[0].vertices).toHaveLength(4);
 });
 
 test('storage that does not answer at launch is not taken for empty', async () => {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { formatArea, formatLength, formatNumber } from '@/core/units/format';
-import { leadingUnit, unitsOf } from '@/core/units/projectUnits';
+import { getLeadingUnit, unitsOf } from '@/core/units/projectUnits';
 
 test.each([
   [2, 'm', '2 m²'],
@@ -68,7 +68,7 @@ describe("a project's units", () => {
 
   test('lead with the system that the scale was typed in', () => {
     const units = { metric: 'm', imperial: 'ft' } as const;
-    expect([leadingUnit(project('in'), units), leadingUnit(project('cm'), units)]).toEqual([
+    expect([getLeadingUnit(project('in'), units), getLeadingUnit(project('cm'), units)]).toEqual([
       'ft',
       'm',
     ]);

@@ -7,7 +7,7 @@ import { SnappingToggle } from '@/components/settings/SnappingToggle';
 import { Dialog } from '@/components/shared/Dialog';
 import { IconButton } from '@/components/shared/IconButton';
 import { MenuRow } from '@/components/shared/MenuRow';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState, useOpenProject } from '@/contexts/EditorContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { palette } from '@/theme';
 
@@ -15,7 +15,8 @@ type Opened = 'menu' | 'import' | 'export' | 'sibling' | null;
 
 export const MoreMenu: React.FC = () => {
   const navigation = useAppNavigation();
-  const { project } = useWork();
+  const project = useOpenProject();
+  const { sheet } = useEditState();
   const [opened, setOpened] = useState<Opened>(null);
   const handleClose = (): void => setOpened(null);
 
@@ -34,7 +35,7 @@ export const MoreMenu: React.FC = () => {
       />
       {opened === 'menu' && (
         <Dialog title={project.name} closeLabel="Done" closesOnScrim onClose={handleClose}>
-          {project.source === 'image' ? (
+          {sheet.source === 'image' ? (
             <>
               <MenuRow
                 label="Set Scale"
@@ -42,7 +43,7 @@ export const MoreMenu: React.FC = () => {
                 onPress={() => handleVisit('SetScale')}
               />
               <MenuRow
-                label={project.image.mime === 'pdf' ? 'Next page' : 'Next image'}
+                label={sheet.image.mime === 'pdf' ? 'Next page' : 'Next image'}
                 icon="library-add"
                 onPress={() => setOpened('sibling')}
               />

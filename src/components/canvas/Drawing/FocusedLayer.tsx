@@ -5,9 +5,9 @@ import { Dots } from '@/components/stage/Dots';
 import { Line } from '@/components/stage/Line';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { usePointSize } from '@/contexts/MagnificationContext';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { dotsPath } from '@/core/drawing/svgPath';
-import { focusedLayer } from '@/core/drawing/workpiece';
+import { focusedLayer } from '@/core/drawing/editState';
 import { bendHandles, segmentsPath, selectedPath } from '@/core/stage/selectionPaths';
 import { useDraftedLayerId } from '@/hooks/canvas/useDraftedLayerId';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -28,7 +28,7 @@ export const FocusedLayer: React.FC = () => {
   const canvas = useCanvas();
   const draft = useSignal(canvas.draft);
   const viewport = useSignal(canvas.view.settled);
-  const committed = useWork();
+  const committed = useEditState();
   const tool = useAppSelector(selectTool);
   const inLoupe = usePointSize() < 1;
   // A map draws its own shapes, except the one that a finger is changing.
@@ -36,11 +36,11 @@ export const FocusedLayer: React.FC = () => {
   const isDrafted = useDraftedLayerId() !== null;
   const isHandingOver = useLingering(isDrafted, MAP_HANDOVER_MS);
 
-  const work = draft?.work ?? committed;
-  const layer = focusedLayer(work);
+  const editState = draft?.editState ?? committed;
+  const layer = focusedLayer(editState);
   if (!layer.visible) return null;
 
-  const { selection, anchors } = work.focus;
+  const { selection, anchors } = editState.focus;
   const dots = (positions: Position[]): string => dotsPath(positions.map(viewport.toScreen));
   const halo = selectedPath(layer, selection, viewport);
   const preview = segmentsPath(layer, draft?.previewSegments ?? [], viewport);

@@ -1,13 +1,12 @@
 import React from 'react';
 
 import { LengthTag } from '@/components/stage/LengthTag';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { segmentLength } from '@/core/geometry/sampling';
 import { getLabelledSegments } from '@/core/stage/outlineRuns';
 import { spreadOut } from '@/core/stage/segmentLabel';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
+import { getSurface } from '@/core/surfaces/getSurface';
 import { formatLength } from '@/core/units/format';
-import { leadingUnit } from '@/core/units/projectUnits';
 import { useNotation } from '@/hooks/useNotation';
 import type { Layer } from '@/types/drawing.types';
 import type { Viewport } from '@/types/geometry.types';
@@ -16,11 +15,11 @@ export const SegmentLengths: React.FC<{ layer: Layer; viewport: Viewport }> = ({
   layer,
   viewport,
 }) => {
-  const { project } = useWork();
+  const { sheet } = useEditState();
   const notation = useNotation();
-  const surface = surfaceOf(project);
+  const surface = getSurface(sheet);
   if (!surface.hasScale) return null;
-  const unit = leadingUnit(project, notation);
+  const unit = notation.leadingUnit;
 
   return spreadOut(getLabelledSegments(layer, viewport)).map(({ index, ...spot }) => (
     <LengthTag

@@ -5,8 +5,8 @@ import { Line } from '@/components/stage/Line';
 import { usePointSize } from '@/contexts/MagnificationContext';
 import { writePoint } from '@/core/drawing/svgPath';
 import { boxHolds } from '@/core/geometry/boxes';
-import { measureProject } from '@/core/measure/measureProject';
-import { useLiveWork } from '@/hooks/useLiveWork';
+import { measureSheet } from '@/core/measure/measureSheet';
+import { useLiveEditState } from '@/hooks/useLiveEditState';
 import { palette } from '@/theme';
 import type { Viewport } from '@/types/geometry.types';
 
@@ -16,8 +16,8 @@ const MAX_MARK_COUNT = 50;
 
 /** Draws a circle at each self-intersection of the visible layers, including during a drag. */
 export const CrossingMarks: React.FC<{ viewport: Viewport }> = ({ viewport }) => {
-  const { project } = useLiveWork();
-  const { layers } = measureProject(project);
+  const { sheet } = useLiveEditState();
+  const { layers } = measureSheet(sheet);
   const radius = RADIUS * usePointSize();
   const viewportBounds = {
     minX: 0,
@@ -27,7 +27,7 @@ export const CrossingMarks: React.FC<{ viewport: Viewport }> = ({ viewport }) =>
   };
   const formatSemicircle = (deltaX: number): string => `a${radius} ${radius} 0 1 0 ${deltaX} 0`;
 
-  const path = project.layers
+  const path = sheet.layers
     .flatMap(({ id, visible }) => (visible && layers.get(id)?.crossings) || [])
     .map(viewport.toScreen)
     .filter((point) => boxHolds(viewportBounds, point))

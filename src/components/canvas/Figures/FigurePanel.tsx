@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { AccuracyChip } from '@/components/position/AccuracyChip';
 import { UnitsButton } from '@/components/results/UnitsButton';
 import { ActionButton } from '@/components/shared/ActionButton';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { formatPanelFigures } from '@/core/results/formatPanel';
 import { NEEDS_SCALE } from '@/core/results/wording';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
+import { getSurface } from '@/core/surfaces/getSurface';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useNotation } from '@/hooks/useNotation';
 import { palette } from '@/theme';
@@ -18,7 +18,7 @@ import { LiveNotes } from './LiveNotes';
 
 /** Only `LiveNotes` and `LiveChips` re-render during a drag. */
 export const FigurePanel: React.FC = () => {
-  const work = useWork();
+  const editState = useEditState();
   const notation = useNotation();
   const navigation = useAppNavigation();
 
@@ -26,10 +26,10 @@ export const FigurePanel: React.FC = () => {
     <DragHeightLock>
       <View style={styles.panel}>
         <LiveNotes />
-        {surfaceOf(work.project).hasScale ? (
-          <UnitsButton figures={formatPanelFigures(work, notation)} style={styles.chips}>
+        {getSurface(editState.sheet).hasScale ? (
+          <UnitsButton figures={formatPanelFigures(editState, notation)} style={styles.chips}>
             <LiveChips />
-            {work.project.source === 'map' && <AccuracyChip />}
+            {editState.sheet.source === 'map' && <AccuracyChip />}
           </UnitsButton>
         ) : (
           <ActionButton

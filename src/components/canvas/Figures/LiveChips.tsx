@@ -2,7 +2,7 @@ import React from 'react';
 
 import { ValueChip } from '@/components/shared/ValueChip';
 import { formatPanelFigures } from '@/core/results/formatPanel';
-import { useLiveWork } from '@/hooks/useLiveWork';
+import { useLiveEditState } from '@/hooks/useLiveEditState';
 import { useNotation } from '@/hooks/useNotation';
 
 const TEST_IDS = ['layer-area', 'total-area', 'perimeter'];
@@ -16,6 +16,6 @@ const Chip = React.memo<{ caption: string; text: string; testID: string }>(funct
 });
 
 export const LiveChips: React.FC = () =>
-  formatPanelFigures(useLiveWork(), useNotation()).map(({ caption, values }, index) => (
+  formatPanelFigures(useLiveEditState(), useNotation()).map(({ caption, values }, index) => (
     <Chip key={index} caption={caption} text={values.join('\n')} testID={TEST_IDS[index]} />
   ));

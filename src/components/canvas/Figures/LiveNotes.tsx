@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { formatPanelNotes, getCrossingWarning } from '@/core/results/formatPanel';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useLiveWork } from '@/hooks/useLiveWork';
+import { useLiveEditState } from '@/hooks/useLiveEditState';
 import { useNotation } from '@/hooks/useNotation';
 import { palette } from '@/theme';
 
@@ -24,9 +24,9 @@ const Note = React.memo<{ text: string; isWarning?: boolean }>(function Note({ t
 
 /** Renders the self-intersection warning and the "Gross" and "Covers" notes, if any apply. */
 export const LiveNotes: React.FC = () => {
-  const work = useLiveWork();
-  const notes = formatPanelNotes(work, useNotation());
-  const warning = getCrossingWarning(work);
+  const editState = useLiveEditState();
+  const notes = formatPanelNotes(editState, useNotation());
+  const warning = getCrossingWarning(editState);
   useAnnouncement(warning);
   if (!warning && notes.length === 0) return null;
   return (

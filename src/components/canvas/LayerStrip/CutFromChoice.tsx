@@ -2,7 +2,7 @@ import React, { useMemo } from 'react';
 
 import { AppText } from '@/components/shared/AppText';
 import { TileChoice } from '@/components/shared/TileChoice';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { areasAround } from '@/core/drawing/areasAround';
 import type { Layer } from '@/types/drawing.types';
 
@@ -13,8 +13,8 @@ interface CutFromChoiceProps {
 }
 
 export const CutFromChoice: React.FC<CutFromChoiceProps> = ({ cutout, value, onChange }) => {
-  const { project } = useWork();
-  const areas = useMemo(() => areasAround(cutout, project), [cutout, project]);
+  const { sheet } = useEditState();
+  const areas = useMemo(() => areasAround(cutout, sheet), [cutout, sheet]);
   return (
     <>
       <AppText variant="secondary">Comes off</AppText>

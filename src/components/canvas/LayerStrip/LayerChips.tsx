@@ -1,11 +1,10 @@
 import React, { useEffect, useRef } from 'react';
 import { FlatList } from 'react-native';
 
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { describeLayer } from '@/core/drawing/describeLayer';
-import { focusedLayer } from '@/core/drawing/workpiece';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
-import { leadingUnit } from '@/core/units/projectUnits';
+import { focusedLayer } from '@/core/drawing/editState';
+import { getSurface } from '@/core/surfaces/getSurface';
 import type { LayerActions } from '@/hooks/canvas/useLayerActions';
 import { useFigures } from '@/hooks/figures/useFigures';
 import { useNotation } from '@/hooks/useNotation';
@@ -21,15 +20,15 @@ interface LayerChipsProps {
 
 /** Only the chips in view are rendered, so any number of layers costs the same. */
 export const LayerChips: React.FC<LayerChipsProps> = ({ isColumn, actions, onEditing }) => {
-  const work = useWork();
+  const editState = useEditState();
   const figures = useFigures();
   const notation = useNotation();
   const list = useRef<FlatList<Layer>>(null);
 
-  const { project } = work;
-  const { hasScale } = surfaceOf(project);
-  const unit = leadingUnit(project, notation);
-  const focusedIndex = project.layers.indexOf(focusedLayer(work));
+  const { sheet } = editState;
+  const { hasScale } = getSurface(sheet);
+  const unit = notation.leadingUnit;
+  const focusedIndex = sheet.layers.indexOf(focusedLayer(editState));
   const pitch = isColumn ? CHIP_PITCH.down : CHIP_PITCH.across;
   const focusedExtra = isColumn ? 0 : CHIP_PITCH.focusedExtra;
 
@@ -42,7 +41,7 @@ export const LayerChips: React.FC<LayerChipsProps> = ({ isColumn, actions, onEdi
       ref={list}
       horizontal={!isColumn}
       showsHorizontalScrollIndicator={false}
-      data={project.layers}
+      data={sheet.layers}
       initialNumToRender={4}
       windowSize={5}
       onLayout={scrollToFocusedChip}

@@ -2,9 +2,9 @@ import React, { useState } from 'react';
 
 import { RenameDialog } from '@/components/modals/RenameDialog';
 import { ToggleRow } from '@/components/shared/ToggleRow';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { allowsNextLayer } from '@/core/drawing/layerEdits';
-import { focusedLayer } from '@/core/drawing/workpiece';
+import { focusedLayer } from '@/core/drawing/editState';
 import type { LayerActions } from '@/hooks/canvas/useLayerActions';
 
 import { CutFromChoice } from './CutFromChoice';
@@ -14,7 +14,7 @@ export const LayerDialog: React.FC<{ actions: LayerActions; onClose: () => void 
   actions,
   onClose,
 }) => {
-  const layer = focusedLayer(useWork());
+  const layer = focusedLayer(useEditState());
   const [color, setColor] = useState(layer.color);
   const [role, setRole] = useState(layer.role);
   const [cutFromId, setCutFromId] = useState(layer.cutFromId);

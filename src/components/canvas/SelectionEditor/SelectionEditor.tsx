@@ -1,10 +1,10 @@
 import React from 'react';
 
-import { useWork } from '@/contexts/WorkContext';
-import { focusedLayer } from '@/core/drawing/workpiece';
+import { useEditState } from '@/contexts/EditorContext';
+import { focusedLayer } from '@/core/drawing/editState';
 import { sizableOf } from '@/core/editing/shapes/typedSize';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
-import type { Workpiece } from '@/types/editing.types';
+import { getSurface } from '@/core/surfaces/getSurface';
+import type { EditState } from '@/types/editing.types';
 
 import { ScaleOffer } from './ScaleOffer';
 import { SegmentEditor } from './SegmentEditor';
@@ -12,10 +12,10 @@ import { SizeEditor } from './SizeEditor';
 import { StagePanel } from './StagePanel';
 import { VertexEditor } from './VertexEditor';
 
-function editorFor(work: Workpiece): React.ReactNode {
-  const { selection } = work.focus;
-  const surface = surfaceOf(work.project);
-  const layer = focusedLayer(work);
+function editorFor(editState: EditState): React.ReactNode {
+  const { selection } = editState.focus;
+  const surface = getSurface(editState.sheet);
+  const layer = focusedLayer(editState);
 
   switch (selection?.kind) {
     case 'vertex': {
@@ -49,6 +49,6 @@ function editorFor(work: Workpiece): React.ReactNode {
 
 /** Where the selection's measures are typed. */
 export const SelectionEditor: React.FC = () => {
-  const editor = editorFor(useWork());
+  const editor = editorFor(useEditState());
   return editor && <StagePanel>{editor}</StagePanel>;
 };

@@ -5,7 +5,7 @@ import { toolsIn } from '@/core/editing/toolTable';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useSignalPart } from '@/hooks/useSignal';
 import type { RootState } from '@/store/createAppStore';
-import { selectWorkpiece } from '@/store/editor/editorSelectors';
+import { selectEditState } from '@/store/editor/editorSelectors';
 import { metrics } from '@/theme';
 
 const PITCH = metrics.target + RAIL.gap;
@@ -17,9 +17,9 @@ export const TOOL_RAIL_END = RAIL.top + TOOL_BUTTONS * PITCH;
 
 /** Zero without a selection. A map adds its position button. */
 function selectActionButtons(state: RootState): number {
-  const work = selectWorkpiece(state);
-  if (!work?.focus.selection) return 0;
-  return actionsFor(work).length + (work.project.source === 'map' ? 1 : 0);
+  const editState = selectEditState(state);
+  if (!editState?.focus.selection) return 0;
+  return actionsFor(editState).length + (editState.sheet.source === 'map' ? 1 : 0);
 }
 
 interface Room {

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { SaveIndicator } from '@/components/saving/SaveIndicator';
 import { AppText } from '@/components/shared/AppText';
 import { Touchable } from '@/components/shared/Touchable';
-import { useWork } from '@/contexts/WorkContext';
+import { useOpenProject } from '@/contexts/EditorContext';
 import { metrics } from '@/theme';
 
 import { AboutProjectDialog } from './AboutProjectDialog';
 
 export const TitleStrip: React.FC = () => {
-  const { name } = useWork().project;
+  const { name } = useOpenProject();
   const [showsDetails, setShowsDetails] = useState(false);
   return (
     <View style={styles.strip}>

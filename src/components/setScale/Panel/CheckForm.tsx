@@ -6,14 +6,14 @@ import { AppText } from '@/components/shared/AppText';
 import { Notice } from '@/components/shared/Notice';
 import { useServices } from '@/contexts/ServicesContext';
 import { compareScales } from '@/core/scale/compareScales';
-import type { ScaleSheet } from '@/hooks/scale/useScaleSheet';
+import type { ScaleForm } from '@/hooks/scale/useScaleForm';
 import { palette } from '@/theme';
 
 import { LengthForm } from './LengthForm';
 
-export const CheckForm: React.FC<{ sheet: ScaleSheet }> = ({ sheet }) => {
+export const CheckForm: React.FC<{ form: ScaleForm }> = ({ form }) => {
   const { decimalMark } = useServices().device;
-  if (!sheet.proposal.ok) {
+  if (!form.proposal.ok) {
     return (
       <Notice
         icon="info"
@@ -23,10 +23,10 @@ export const CheckForm: React.FC<{ sheet: ScaleSheet }> = ({ sheet }) => {
     );
   }
 
-  const second = sheet.propose('line');
-  const verdict = second.ok ? compareScales(sheet.proposal.value, second.value, decimalMark) : null;
+  const second = form.propose('line');
+  const verdict = second.ok ? compareScales(form.proposal.value, second.value, decimalMark) : null;
   return (
-    <LengthForm sheet={sheet} label="Length">
+    <LengthForm form={form} label="Length">
       {verdict && (
         <View role="status">
           <AppText variant="strong" color={verdict.agrees ? palette.successOnNavy : palette.action}>
@@ -39,7 +39,7 @@ export const CheckForm: React.FC<{ sheet: ScaleSheet }> = ({ sheet }) => {
         <ActionButton
           label="Use this line as the scale"
           look="outlined"
-          onPress={() => sheet.handleAccept(second)}
+          onPress={() => form.handleAccept(second)}
         />
       )}
     </LengthForm>

@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Tile } from '@/components/shared/Tile';
 import { usePrintedScales } from '@/hooks/scale/usePrintedScales';
-import type { ScaleSheet } from '@/hooks/scale/useScaleSheet';
+import type { ScaleForm } from '@/hooks/scale/useScaleForm';
 import { palette } from '@/theme';
 
 /** The scales that the page states. One tap confirms one. */
-export const FoundScales: React.FC<{ sheet: ScaleSheet }> = ({ sheet }) => {
-  const found = usePrintedScales(sheet.image);
-  if (found.length === 0 || sheet.way === 'check') return null;
+export const FoundScales: React.FC<{ form: ScaleForm }> = ({ form }) => {
+  const found = usePrintedScales(form.image);
+  if (found.length === 0 || form.way === 'check') return null;
   return (
     <View style={styles.offers}>
       <AppText variant="secondary">The page says</AppText>
@@ -19,7 +19,7 @@ export const FoundScales: React.FC<{ sheet: ScaleSheet }> = ({ sheet }) => {
           key={text}
           label={`Use ${text}`}
           icon="check"
-          onPress={() => sheet.handleAccept(sheet.propose('printed', { text }))}
+          onPress={() => form.handleAccept(form.propose('printed', { text }))}
           style={styles.offer}
         />
       ))}

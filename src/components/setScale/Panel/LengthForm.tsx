@@ -1,31 +1,31 @@
 import React from 'react';
 
 import { LengthField } from '@/components/shared/LengthField';
-import type { ScaleSheet } from '@/hooks/scale/useScaleSheet';
+import type { ScaleForm } from '@/hooks/scale/useScaleForm';
 
 import { FieldWithDone } from './FieldWithDone';
 import { UnitChoice } from './UnitChoice';
 
 interface LengthFormProps extends React.PropsWithChildren {
-  sheet: ScaleSheet;
+  form: ScaleForm;
   label: string;
 }
 
-export const LengthForm: React.FC<LengthFormProps> = ({ sheet, label, children }) => {
-  const handleDone = (): void => sheet.handleAccept(sheet.proposal);
+export const LengthForm: React.FC<LengthFormProps> = ({ form, label, children }) => {
+  const handleDone = (): void => form.handleAccept(form.proposal);
   return (
     <>
       <FieldWithDone onDone={handleDone}>
         <LengthField
           label={label}
-          value={sheet.entry.text}
-          unit={sheet.entry.unit}
-          error={sheet.refusal}
-          onChangeText={(text) => sheet.handleEntry({ text })}
+          value={form.entry.text}
+          unit={form.entry.unit}
+          error={form.refusal}
+          onChangeText={(text) => form.handleEntry({ text })}
         />
       </FieldWithDone>
       {children}
-      <UnitChoice sheet={sheet} />
+      <UnitChoice form={form} />
     </>
   );
 };

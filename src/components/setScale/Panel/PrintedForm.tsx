@@ -7,20 +7,20 @@ import { useServices } from '@/contexts/ServicesContext';
 import { parsePrintedScale } from '@/core/scale/parsePrintedScale';
 import { metresPer } from '@/core/units/convert';
 import { formatLength, formatNumber } from '@/core/units/format';
-import type { ScaleSheet } from '@/hooks/scale/useScaleSheet';
+import type { ScaleForm } from '@/hooks/scale/useScaleForm';
 import type { LengthUnit } from '@/types/units.types';
 
 import { FieldWithDone } from './FieldWithDone';
 
 const COMMON_SCALES = ['1:50', '1:100', `1/4" = 1'-0"`, `1" = 20'`];
 
-export const PrintedForm: React.FC<{ sheet: ScaleSheet }> = ({ sheet }) => {
+export const PrintedForm: React.FC<{ form: ScaleForm }> = ({ form }) => {
   const { decimalMark } = useServices().device;
-  const { text } = sheet.entry;
-  const { width = 0, height = 0 } = sheet.image.pageSize ?? {};
+  const { text } = form.entry;
+  const { width = 0, height = 0 } = form.image.pageSize ?? {};
   const read = parsePrintedScale(text, decimalMark);
-  const handleText = (typed: string): void => sheet.handleEntry({ text: typed });
-  const handleDone = (): void => sheet.handleAccept(sheet.proposal);
+  const handleText = (typed: string): void => form.handleEntry({ text: typed });
+  const handleDone = (): void => form.handleAccept(form.proposal);
   const sizeIn = (unit: LengthUnit): string =>
     `${formatNumber(width / metresPer(unit), decimalMark)} × ${formatLength(height, unit, decimalMark)}`;
 
@@ -34,7 +34,7 @@ export const PrintedForm: React.FC<{ sheet: ScaleSheet }> = ({ sheet }) => {
           keyboardType="numbers-and-punctuation"
           returnKeyType="done"
           note={read.ok ? `= 1:${formatNumber(read.value.ratio, decimalMark, 7)}` : null}
-          error={!read.ok && text !== '' ? read.reason : sheet.refusal}
+          error={!read.ok && text !== '' ? read.reason : form.refusal}
           onChangeText={handleText}
           onSubmitEditing={handleDone}
         />

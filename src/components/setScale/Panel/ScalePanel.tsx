@@ -6,7 +6,7 @@ import { TileChoice } from '@/components/shared/TileChoice';
 import { SCALE_WAY_NAMES } from '@/constants/scaleWays';
 import { waysFor } from '@/core/scale/openingEntries';
 import type { KnownRectangle } from '@/hooks/scale/useKnownRectangle';
-import type { ScaleSheet } from '@/hooks/scale/useScaleSheet';
+import type { ScaleForm } from '@/hooks/scale/useScaleForm';
 import { metrics } from '@/theme';
 
 import { CheckForm } from './CheckForm';
@@ -15,25 +15,25 @@ import { LengthForm } from './LengthForm';
 import { PrintedForm } from './PrintedForm';
 import { StraightenForm } from './StraightenForm';
 
-export const ScalePanel: React.FC<{ sheet: ScaleSheet; rectangle: KnownRectangle }> = ({
-  sheet,
+export const ScalePanel: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }> = ({
+  form,
   rectangle,
 }) => (
   <FormScrollView contentStyle={styles.panel}>
     <TileChoice
       label="Way to set the scale"
       layout="row"
-      options={waysFor(sheet.image)}
-      value={sheet.way}
+      options={waysFor(form.image)}
+      value={form.way}
       nameOf={(way) => SCALE_WAY_NAMES[way]}
-      onChange={sheet.handleWay}
+      onChange={form.handleWay}
     />
-    <FoundScales sheet={sheet} />
-    {sheet.way === 'line' && <LengthForm sheet={sheet} label="Length" />}
-    {sheet.way === 'pixel' && <LengthForm sheet={sheet} label="Length of one pixel" />}
-    {sheet.way === 'printed' && <PrintedForm sheet={sheet} />}
-    {sheet.way === 'check' && <CheckForm sheet={sheet} />}
-    {sheet.way === 'straighten' && <StraightenForm sheet={sheet} rectangle={rectangle} />}
+    <FoundScales form={form} />
+    {form.way === 'line' && <LengthForm form={form} label="Length" />}
+    {form.way === 'pixel' && <LengthForm form={form} label="Length of one pixel" />}
+    {form.way === 'printed' && <PrintedForm form={form} />}
+    {form.way === 'check' && <CheckForm form={form} />}
+    {form.way === 'straighten' && <StraightenForm form={form} rectangle={rectangle} />}
   </FormScrollView>
 );
 

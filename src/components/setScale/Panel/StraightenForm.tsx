@@ -8,7 +8,7 @@ import { LengthField } from '@/components/shared/LengthField';
 import { Progress } from '@/components/shared/Progress';
 import { TileChoice } from '@/components/shared/TileChoice';
 import { TYPED_SIDES, type KnownRectangle } from '@/hooks/scale/useKnownRectangle';
-import type { ScaleSheet } from '@/hooks/scale/useScaleSheet';
+import type { ScaleForm } from '@/hooks/scale/useScaleForm';
 import { useStraighten } from '@/hooks/straighten/useStraighten';
 import { palette } from '@/theme';
 
@@ -16,24 +16,23 @@ import { UnitChoice } from './UnitChoice';
 
 const KINDS = ['A4', 'Letter', 'Bank card', TYPED_SIDES] as const;
 
-export const StraightenForm: React.FC<{ sheet: ScaleSheet; rectangle: KnownRectangle }> = ({
-  sheet,
+export const StraightenForm: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }> = ({
+  form,
   rectangle,
 }) => {
   const photo = useStraighten();
   const [hasTried, setTried] = useState(false);
-  const { marks, unit } = sheet.entry;
+  const { marks, unit } = form.entry;
   const { sides, isSwapped, handleChange } = rectangle;
   const arranged = rectangle.arrange(marks);
   const problem =
     !arranged.ok && (hasTried || (marks.length === 4 && sides.ok)) ? arranged.reason : photo.error;
 
   async function handleDone(): Promise<void> {
-    if (photo.isStraightened && marks.length === 0) return sheet.handleLeave();
+    if (photo.isStraightened && marks.length === 0) return form.handleLeave();
     setTried(true);
     if (!arranged.ok || !sides.ok) return;
-    if (await photo.straighten(marks, sides.value, sides.value.unit, isSwapped))
-      sheet.handleLeave();
+    if (await photo.straighten(marks, sides.value, sides.value.unit, isSwapped)) form.handleLeave();
   }
 
   return (
@@ -78,7 +77,7 @@ export const StraightenForm: React.FC<{ sheet: ScaleSheet; rectangle: KnownRecta
         />
         <ActionButton label="Done" onPress={handleDone} style={styles.half} />
       </View>
-      {rectangle.kind === TYPED_SIDES && <UnitChoice sheet={sheet} />}
+      {rectangle.kind === TYPED_SIDES && <UnitChoice form={form} />}
       {photo.isStraightened && (
         <ActionButton label="Restore original photo" look="plain" onPress={photo.restoreOriginal} />
       )}

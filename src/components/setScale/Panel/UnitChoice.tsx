@@ -2,14 +2,14 @@ import React from 'react';
 
 import { TileChoice } from '@/components/shared/TileChoice';
 import { LENGTH_UNITS } from '@/constants/units';
-import type { ScaleSheet } from '@/hooks/scale/useScaleSheet';
+import type { ScaleForm } from '@/hooks/scale/useScaleForm';
 
-export const UnitChoice: React.FC<{ sheet: ScaleSheet }> = ({ sheet }) => (
+export const UnitChoice: React.FC<{ form: ScaleForm }> = ({ form }) => (
   <TileChoice
     label="Unit"
     layout="fiveColumns"
     options={LENGTH_UNITS}
-    value={sheet.entry.unit}
-    onChange={(unit) => sheet.handleEntry({ unit })}
+    value={form.entry.unit}
+    onChange={(unit) => form.handleEntry({ unit })}
   />
 );

@@ -8,10 +8,10 @@ import { StageHint } from '@/components/stage/StageHint';
 import { cornersTool, lineTool, type MarkTool } from '@/core/scale/marks';
 import { createSignal } from '@/core/signal';
 import { wholePicture } from '@/core/stage/createStageView';
-import { sizeOfPicture } from '@/core/stage/projectView';
+import { sizeOfPicture } from '@/core/stage/sheetView';
 import type { KnownRectangle } from '@/hooks/scale/useKnownRectangle';
-import type { ScaleSheet } from '@/hooks/scale/useScaleSheet';
-import { useProjectView } from '@/hooks/stage/useProjectView';
+import type { ScaleForm } from '@/hooks/scale/useScaleForm';
+import { useSheetView } from '@/hooks/stage/useSheetView';
 import type { Point } from '@/types/geometry.types';
 import type { ScaleWay } from '@/types/scale.types';
 import type { StageTouch } from '@/types/stage.types';
@@ -37,15 +37,15 @@ const MARKING: Partial<Record<ScaleWay, { tool: MarkTool; hints: string[] }>> = 
   },
 };
 
-export const MarkStage: React.FC<{ sheet: ScaleSheet; rectangle: KnownRectangle }> = ({
-  sheet,
+export const MarkStage: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }> = ({
+  form,
   rectangle,
 }) => {
-  const view = useProjectView();
+  const view = useSheetView();
   const [draft] = useState(() => createSignal<Point[] | null>(null));
-  const hasNothingToCheck = sheet.way === 'check' && !sheet.proposal.ok;
-  const marking = hasNothingToCheck ? undefined : MARKING[sheet.way];
-  const { marks } = sheet.entry;
+  const hasNothingToCheck = form.way === 'check' && !form.proposal.ok;
+  const marking = hasNothingToCheck ? undefined : MARKING[form.way];
+  const { marks } = form.entry;
 
   const handlePress = (start: Point): StageTouch | null => {
     const stroke = marking?.tool(marks, start, view.live.get());
@@ -57,7 +57,7 @@ export const MarkStage: React.FC<{ sheet: ScaleSheet; rectangle: KnownRectangle 
         return view.live.get().toScreen(next.held);
       },
       release(finger) {
-        sheet.handleEntry({ marks: stroke(finger).marks });
+        form.handleEntry({ marks: stroke(finger).marks });
         draft.set(null);
       },
       cancel: () => draft.set(null),
@@ -65,7 +65,7 @@ export const MarkStage: React.FC<{ sheet: ScaleSheet; rectangle: KnownRectangle 
   };
 
   const handleFit = (): void =>
-    view.jumpTo(wholePicture(sizeOfPicture(sheet.image), view.live.get().size));
+    view.jumpTo(wholePicture(sizeOfPicture(form.image), view.live.get().size));
 
   return (
     <Stage
@@ -84,7 +84,7 @@ export const MarkStage: React.FC<{ sheet: ScaleSheet; rectangle: KnownRectangle 
           <RailButton
             label="Clear marks"
             icon="close"
-            onPress={() => sheet.handleEntry({ marks: [] })}
+            onPress={() => form.handleEntry({ marks: [] })}
           />
         )}
       </Rail>

@@ -2,7 +2,7 @@ import { shapeThrough, type Shape } from '@/core/drawing/layers';
 import { CURVE_PIECES } from '@/core/geometry/bezier';
 import { segmentMiddle } from '@/core/geometry/sampling';
 import type { Layer } from '@/types/drawing.types';
-import type { EditKit } from '@/types/editing.types';
+import type { EditContext } from '@/types/editing.types';
 import type { Position, Surface } from '@/types/geometry.types';
 
 import { chartAt } from './chart';
@@ -48,7 +48,7 @@ function arcsOf(surface: Surface, ellipse: Ellipse): { start: Position; middle: 
   }));
 }
 
-export function ellipseShape({ surface, newId }: EditKit, ellipse: Ellipse): Shape {
+export function ellipseShape({ surface, newId }: EditContext, ellipse: Ellipse): Shape {
   const arcs = arcsOf(surface, ellipse);
   const corners = arcs.map(({ start }) => start);
   const controls = arcs.map(({ start, middle }, arc) =>

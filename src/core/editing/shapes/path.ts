@@ -1,6 +1,6 @@
 import { joinVertices, vertexAt } from '@/core/drawing/layers';
 import type { Layer } from '@/types/drawing.types';
-import type { EditKit } from '@/types/editing.types';
+import type { EditContext } from '@/types/editing.types';
 import type { Position, Surface } from '@/types/geometry.types';
 
 import { controlFor, halved } from './segments';
@@ -8,7 +8,7 @@ import { isSamePlace } from './vertices';
 
 /** Carries an open layer on to a place, by a curve if there is a place to pass `through`. */
 export function extended(
-  { surface, newId }: EditKit,
+  { surface, newId }: EditContext,
   layer: Layer,
   position: Position,
   through?: Position,
@@ -37,12 +37,12 @@ export function canClose(surface: Surface, layer: Layer, through?: Position): bo
 }
 
 /** Closes a layer that `canClose`. One with two corners gains the third that a shape must have. */
-export function closedUp(kit: EditKit, layer: Layer, through?: Position): Layer {
-  const loop = extended(kit, layer, layer.vertices[0], through);
+export function closedUp(context: EditContext, layer: Layer, through?: Position): Layer {
+  const loop = extended(context, layer, layer.vertices[0], through);
   const closing = { ...loop.segments[loop.segments.length - 1], toId: layer.vertices[0].id };
   const segments = loop.segments.slice(0, -1).concat(closing);
   const ring = { ...layer, closed: true, vertices: loop.vertices.slice(0, -1), segments };
   return segments.length > 2
     ? ring
-    : halved(kit.surface, ring, closing.control ? 0 : 1, kit.newId());
+    : halved(context.surface, ring, closing.control ? 0 : 1, context.newId());
 }

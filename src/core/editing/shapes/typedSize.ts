@@ -72,8 +72,8 @@ function asEllipse(surface: Surface, layer: Layer): Sizable | null {
     const isWanted = (found: number, at: number): boolean => isSameLength(found, diameters[at]);
     if (was.every(isWanted)) return { ok: true, value: layer };
     let reused = 0;
-    const kit = { surface, newId: () => layer.vertices[reused++].id };
-    const value = { ...layer, ...ellipseShape(kit, { ...ellipse, diameters }) };
+    const context = { surface, newId: () => layer.vertices[reused++].id };
+    const value = { ...layer, ...ellipseShape(context, { ...ellipse, diameters }) };
     const fits = ellipseOf(surface, value)?.diameters.every(isWanted);
     return fits ? { ok: true, value } : misfit(diameters[0] * diameters[1], was[0] * was[1]);
   });

@@ -1,14 +1,14 @@
-import { focusedLayer } from '@/core/drawing/workpiece';
+import { focusedLayer } from '@/core/drawing/editState';
 import { RADIANS_PER_DEGREE } from '@/core/geometry/sphere';
 import { add, distanceBetween, dot, multiply, subtract } from '@/core/geometry/vectors';
-import type { Tool, ToolKit } from '@/types/editing.types';
+import type { Tool, ToolContext } from '@/types/editing.types';
 import type { Point, Position } from '@/types/geometry.types';
 
 import { isClosable } from '../edits';
 import { readyToDraw } from '../focus';
 import { stepsToLine } from '../shapes/directions';
 import { liveLength } from '../touch/readout';
-import { EDGE_PULL, ROUNDING_GAP, type Landing } from '../touch/snap';
+import { EDGE_PULL, ROUNDING_GAP, type SnapResult } from '../touch/snap';
 import { DRAG_SPAN, dragsFirstSegment, type Tracer } from '../touch/tracer';
 
 /** The nearest allowed angle to the horizontal, from −180° to 180°. */
@@ -29,8 +29,8 @@ function landOnRay(
   last: Position,
   heading: Point,
   finger: Point,
-  { surface, viewport, snapToShapes }: ToolKit,
-): Landing {
+  { surface, viewport, snapToShapes }: ToolContext,
+): SnapResult {
   const from = viewport.toScreen(last);
   const along = (point: Point): number => dot(subtract(point, from), heading);
   const placeAt = (reach: number): Position =>
@@ -58,21 +58,31 @@ function landOnRay(
 }
 
 export const constrainedTool: Tool = {
-  hint(work) {
-    const { closed, vertices } = focusedLayer(work);
+  hint(editState) {
+    const { closed, vertices } = focusedLayer(editState);
     if (closed || vertices.length === 0) return 'Drag the first side: its angle snaps';
-    return isClosable(work)
+    return isClosable(editState)
       ? 'Drag the next side, or tap the start to close'
       : 'Drag the next side';
   },
-  press: (start, work, kit) =>
-    dragsFirstSegment(start, readyToDraw(work, kit), kit, DRAG_SPAN, (tracer, finger) => {
-      const { last } = tracer;
-      const plain = tracer.land(finger);
-      if (!last || tracer.isOnEnd(plain)) return tracer.drawTo(plain);
-      const degrees = angleTowards(kit.viewport.toScreen(last), finger, kit.snapStepDeg);
-      const landing = landOnRay(tracer, last, headingAt(degrees), finger, kit);
-      const length = liveLength(kit.surface.distance(last, landing.position), work, kit);
-      return { ...tracer.drawTo(landing), readout: `${Math.abs(degrees)}° · ${length}` };
-    }),
+  press: (start, editState, context) =>
+    dragsFirstSegment(
+      start,
+      readyToDraw(editState, context),
+      context,
+      DRAG_SPAN,
+      (tracer, finger) => {
+        const { last } = tracer;
+        const plain = tracer.land(finger);
+        if (!last || tracer.isOnEnd(plain)) return tracer.drawTo(plain);
+        const degrees = angleTowards(context.viewport.toScreen(last), finger, context.snapStepDeg);
+        const snapResult = landOnRay(tracer, last, headingAt(degrees), finger, context);
+        const length = liveLength(
+          context.surface.distance(last, snapResult.position),
+          editState,
+          context,
+        );
+        return { ...tracer.drawTo(snapResult), readout: `${Math.abs(degrees)}° · ${length}` };
+      },
+    ),
 };

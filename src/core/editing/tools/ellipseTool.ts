@@ -1,5 +1,5 @@
 import { add, distanceBetween, midpoint, subtract } from '@/core/geometry/vectors';
-import type { Tool, ToolKit } from '@/types/editing.types';
+import type { Tool, ToolContext } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
 
 import { ellipseBetween, ellipseShape } from '../shapes/ellipse';
@@ -10,8 +10,8 @@ import { EDGE_PULL } from '../touch/snap';
 const NEARLY_ROUND = 0.04;
 
 /** `ends` are those of the two diameters, on the plane and in order around. */
-function between(ends: Point[], kit: ToolKit): Framed {
-  const { surface, viewport, snapToShapes } = kit;
+function between(ends: Point[], context: ToolContext): Framed {
+  const { surface, viewport, snapToShapes } = context;
   const ellipse = ellipseBetween(surface, ends.map(surface.fromPlane));
   const [first, second] = [0, 1].map(
     (end) => distanceBetween(ends[end], ends[end + 2]) * viewport.camera.scale,
@@ -20,7 +20,7 @@ function between(ends: Point[], kit: ToolKit): Framed {
     snapToShapes && Math.abs(first - second) <= Math.min(EDGE_PULL, first * NEARLY_ROUND);
   const diameters: [number, number] = [ellipse.diameters[0], ellipse.diameters[isRound ? 0 : 1]];
   return {
-    shape: ellipseShape(kit, { ...ellipse, diameters }),
+    shape: ellipseShape(context, { ...ellipse, diameters }),
     measures: diameters,
     snappedTo: isRound ? 'circle' : undefined,
   };
@@ -33,18 +33,18 @@ export const ellipseTool: Tool = createFrameTool({
     'Tap its side to set the width',
   ],
   snapsCorners: false,
-  upright(from, to, kit) {
-    const [a, b] = [from, to].map(kit.surface.toPlane);
+  upright(from, to, context) {
+    const [a, b] = [from, to].map(context.surface.toPlane);
     const { x, y } = midpoint(a, b);
     const ends = [a, b].flatMap((corner) => [
       { x: corner.x, y },
       { x, y: corner.y },
     ]);
-    return between(ends, kit);
+    return between(ends, context);
   },
-  turned(taps, depth, kit) {
-    const [a, b] = taps.map(kit.surface.toPlane);
+  turned(taps, depth, context) {
+    const [a, b] = taps.map(context.surface.toPlane);
     const centre = midpoint(a, b);
-    return between([a, add(centre, depth), b, subtract(centre, depth)], kit);
+    return between([a, add(centre, depth), b, subtract(centre, depth)], context);
   },
 });

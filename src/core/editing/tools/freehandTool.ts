@@ -1,7 +1,7 @@
-import { focusedLayer, isUnfinished } from '@/core/drawing/workpiece';
+import { focusedLayer, isUnfinished } from '@/core/drawing/editState';
 import { distanceBetween } from '@/core/geometry/vectors';
 import type { Layer } from '@/types/drawing.types';
-import type { Tool, ToolKit } from '@/types/editing.types';
+import type { Tool, ToolContext } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
 
 import { readyToEnclose, workingOn } from '../focus';
@@ -15,9 +15,9 @@ const LEAST_STEP = 4;
 /** A stroke was meant as a loop if its ends are no farther apart than this part of its length. */
 const LOOP_GAP = 0.35;
 
-function sketched(layer: Layer, points: Point[], travel: number, kit: ToolKit): Layer {
+function sketched(layer: Layer, points: Point[], travel: number, context: ToolContext): Layer {
   const first = layer.vertices.at(0);
-  const home = first ? kit.viewport.toScreen(first) : points[0];
+  const home = first ? context.viewport.toScreen(first) : points[0];
   const widestGap = travel * LOOP_GAP;
   const isLoop = distanceBetween(home, points[points.length - 1]) <= widestGap;
   const ring = first
@@ -30,42 +30,42 @@ function sketched(layer: Layer, points: Point[], travel: number, kit: ToolKit): 
     ? simplified([...ring, first ? home : ring[0]]).slice(0, -1)
     : simplified(points);
   const path = corners.reduce(
-    (drawn, point) => extended(kit, drawn, kit.viewport.toWorld(point)),
+    (drawn, point) => extended(context, drawn, context.viewport.toWorld(point)),
     layer,
   );
-  return ring && canClose(kit.surface, path) ? closedUp(kit, path) : path;
+  return ring && canClose(context.surface, path) ? closedUp(context, path) : path;
 }
 
 export const freehandTool: Tool = {
-  hint: (work) =>
-    isUnfinished(focusedLayer(work))
+  hint: (editState) =>
+    isUnfinished(focusedLayer(editState))
       ? 'Trace on, back to the start'
       : 'Trace around the shape with one finger',
-  press(start, before, kit) {
-    const work = readyToEnclose(before, kit);
-    const layer = focusedLayer(work);
+  press(start, before, context) {
+    const editState = readyToEnclose(before, context);
+    const layer = focusedLayer(editState);
     const points = [start];
     let travel = 0;
-    let trail = extended(kit, layer, kit.viewport.toWorld(start));
+    let trail = extended(context, layer, context.viewport.toWorld(start));
 
     function follow(finger: Point): void {
       const step = distanceBetween(points[points.length - 1], finger);
       if (step < LEAST_STEP) return;
       points.push(finger);
       travel += step;
-      trail = extended(kit, trail, kit.viewport.toWorld(finger));
+      trail = extended(context, trail, context.viewport.toWorld(finger));
     }
 
     return {
       move(finger) {
         follow(finger);
-        return { work: workingOn(work, trail), cursor: finger };
+        return { editState: workingOn(editState, trail), cursor: finger };
       },
       release(finger) {
         follow(finger);
         return travel > DRAG_SPAN
-          ? { work: workingOn(work, sketched(layer, points, travel, kit)) }
-          : { work: before, refusal: 'Keep your finger down and trace the outline' };
+          ? { editState: workingOn(editState, sketched(layer, points, travel, context)) }
+          : { editState: before, refusal: 'Keep your finger down and trace the outline' };
       },
     };
   },

@@ -1,12 +1,12 @@
 import { shapeThrough } from '@/core/drawing/layers';
 import { add, distanceBetween } from '@/core/geometry/vectors';
-import type { Tool, ToolKit } from '@/types/editing.types';
+import type { Tool, ToolContext } from '@/types/editing.types';
 import type { Position } from '@/types/geometry.types';
 
 import { createFrameTool, type Framed } from '../touch/frameTool';
 import { ROUNDING_GAP } from '../touch/snap';
 
-const through = (corners: Position[], { surface, newId }: ToolKit): Framed => ({
+const through = (corners: Position[], { surface, newId }: ToolContext): Framed => ({
   shape: shapeThrough(corners, true, newId),
   measures: [0, 1].map((side) => surface.distance(corners[side], corners[side + 1])),
 });
@@ -23,14 +23,15 @@ export const rectangleTool: Tool = createFrameTool({
     'Tap the opposite side',
   ],
   snapsCorners: true,
-  upright: (from, to, kit) => through([from, cornerOf(from, to), to, cornerOf(to, from)], kit),
-  turned([a, b, third], depth, kit) {
-    const { surface, viewport } = kit;
+  upright: (from, to, context) =>
+    through([from, cornerOf(from, to), to, cornerOf(to, from)], context),
+  turned([a, b, third], depth, context) {
+    const { surface, viewport } = context;
     const opposite = [b, a].map((end) => {
       const corner = surface.fromPlane(add(surface.toPlane(end), depth));
       const gap = distanceBetween(viewport.toScreen(corner), viewport.toScreen(third));
       return gap <= ROUNDING_GAP ? third : corner;
     });
-    return through([a, b, ...opposite], kit);
+    return through([a, b, ...opposite], context);
   },
 });

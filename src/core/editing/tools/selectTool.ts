@@ -1,9 +1,9 @@
-import { focusedLayer } from '@/core/drawing/workpiece';
+import { focusedLayer } from '@/core/drawing/editState';
 import { segmentMiddle } from '@/core/geometry/sampling';
 import { distanceBetween, subtract } from '@/core/geometry/vectors';
 import { TAP_SLOP } from '@/core/stage/createTouchRouter';
 import { bendHandles } from '@/core/stage/selectionPaths';
-import type { Selection, Tool, ToolKit, Workpiece } from '@/types/editing.types';
+import type { Selection, Tool, ToolContext, EditState } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
 
 import { workingOn } from '../focus';
@@ -26,13 +26,18 @@ interface Grip {
 }
 
 /** `part` is what the finger is on, if that belongs to the focused layer. No other is dragged. */
-function gripAt(start: Point, part: Selection | null, work: Workpiece, kit: ToolKit): Grip | null {
-  const { surface, viewport } = kit;
-  const layer = focusedLayer(work);
-  const { selection } = work.focus;
+function gripAt(
+  start: Point,
+  part: Selection | null,
+  editState: EditState,
+  context: ToolContext,
+): Grip | null {
+  const { surface, viewport } = context;
+  const layer = focusedLayer(editState);
+  const { selection } = editState.focus;
   const byVertex = (index: number): Grip => ({
     cursor: viewport.toScreen(layer.vertices[index]),
-    begin: () => dragVertex(work, kit, index),
+    begin: () => dragVertex(editState, context, index),
   });
 
   if (part?.kind === 'vertex') return byVertex(part.index);
@@ -42,7 +47,7 @@ function gripAt(start: Point, part: Selection | null, work: Workpiece, kit: Tool
     const isOnHandle =
       distanceBetween(cursor, start) <= REACH &&
       bendHandles(layer, selection, viewport).some((at) => isSamePlace(surface, at, middle));
-    if (isOnHandle) return { cursor, begin: () => dragHandle(work, kit, part.index) };
+    if (isOnHandle) return { cursor, begin: () => dragHandle(editState, context, part.index) };
     const { vertex } = nearestIn([layer], viewport, start, REACH);
     if (vertex && selection?.kind !== 'shape') return byVertex(vertex.index);
   }
@@ -52,32 +57,37 @@ function gripAt(start: Point, part: Selection | null, work: Workpiece, kit: Tool
   const { width, height } = sizeOnScreen(layer, viewport);
   const fitsInView = width <= viewport.size.width && height <= viewport.size.height;
   return fitsInView || selection?.kind === 'shape'
-    ? { begin: () => dragShape(work, kit, start) }
+    ? { begin: () => dragShape(editState, context, start) }
     : null;
 }
 
 export const selectTool: Tool = {
-  hint(work) {
-    const { selection } = work.focus;
+  hint(editState) {
+    const { selection } = editState.focus;
     if (selection) return HINTS[selection.kind];
-    const hasShapes = work.project.layers.some(
+    const hasShapes = editState.sheet.layers.some(
       (layer) => layer.visible && layer.vertices.length > 0,
     );
     return hasShapes
       ? 'Tap a corner, a side or a shape'
       : 'Nothing to select: draw or show a shape';
   },
-  press(start, work, kit) {
-    const layer = focusedLayer(work);
-    const picked = pick(work, kit.viewport, start);
-    const tapped = workingOn(work, picked?.layer ?? layer, picked?.selection);
-    const grip = gripAt(start, picked?.layer === layer ? picked.selection : null, work, kit);
-    if (!grip) return { ...following(() => ({ work: tapped })), pans: true };
+  press(start, editState, context) {
+    const layer = focusedLayer(editState);
+    const picked = pick(editState, context.viewport, start);
+    const tapped = workingOn(editState, picked?.layer ?? layer, picked?.selection);
+    const grip = gripAt(
+      start,
+      picked?.layer === layer ? picked.selection : null,
+      editState,
+      context,
+    );
+    if (!grip) return { ...following(() => ({ editState: tapped })), pans: true };
 
     let drag: Drag | undefined;
     return following((finger) => {
       if (distanceBetween(start, finger) > TAP_SLOP) drag ??= grip.begin();
-      return drag ? drag(subtract(finger, start)) : { work: tapped, cursor: grip.cursor };
+      return drag ? drag(subtract(finger, start)) : { editState: tapped, cursor: grip.cursor };
     });
   },
 };

@@ -1,8 +1,8 @@
-import { focusedLayer } from '@/core/drawing/workpiece';
+import { focusedLayer } from '@/core/drawing/editState';
 import { segmentEnds, segmentMiddle } from '@/core/geometry/sampling';
 import { add, distanceBetween } from '@/core/geometry/vectors';
 import type { Layer } from '@/types/drawing.types';
-import type { Draft, ToolKit, Workpiece } from '@/types/editing.types';
+import type { Draft, ToolContext, EditState } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
 
 import { moveVertex } from '../edits';
@@ -20,25 +20,25 @@ const MOST_SNAPPING_CORNERS = 16;
 /** The drawing once what was grabbed has moved by `shift` screen points, as the finger has. */
 export type Drag = (shift: Point) => Draft;
 
-export function dragVertex(work: Workpiece, kit: ToolKit, index: number): Drag {
-  const layer = focusedLayer(work);
+export function dragVertex(editState: EditState, context: ToolContext, index: number): Drag {
+  const layer = focusedLayer(editState);
   const vertex = layer.vertices[index];
-  const from = kit.viewport.toScreen(vertex);
+  const from = context.viewport.toScreen(vertex);
   const neighbours = segmentsAt(layer, index)
     .flatMap((at) => segmentEnds(layer, at))
     .filter((end) => end !== vertex);
-  const snap = createSnap(work, kit);
+  const snap = createSnap(editState, context);
 
   return (shift) => {
     const { position, snappedTo } = snap(add(from, shift), neighbours);
-    const cursor = kit.viewport.toScreen(position);
+    const cursor = context.viewport.toScreen(position);
     const twin = neighbours.find(
       (neighbour) =>
-        distanceBetween(kit.viewport.toScreen(neighbour), cursor) <=
-        Math.min(SAME_POINT, distanceBetween(kit.viewport.toScreen(neighbour), from) / 4),
+        distanceBetween(context.viewport.toScreen(neighbour), cursor) <=
+        Math.min(SAME_POINT, distanceBetween(context.viewport.toScreen(neighbour), from) / 4),
     );
     return {
-      work: moveVertex(index, twin ?? position)(work, kit),
+      editState: moveVertex(index, twin ?? position)(editState, context),
       cursor,
       snappedTo: twin?.id ?? snappedTo,
     };
@@ -46,31 +46,31 @@ export function dragVertex(work: Workpiece, kit: ToolKit, index: number): Drag {
 }
 
 /** Drags a segment by its middle. Back on the straight way between its ends, it is a line again. */
-export function dragHandle(work: Workpiece, kit: ToolKit, index: number): Drag {
-  const { surface, viewport } = kit;
-  const layer = focusedLayer(work);
+export function dragHandle(editState: EditState, context: ToolContext, index: number): Drag {
+  const { surface, viewport } = context;
+  const layer = focusedLayer(editState);
   const straight = layer.segments[index].control ? bent(surface, layer, index) : layer;
   const [from, rest] = [layer, straight].map((each) =>
     viewport.toScreen(segmentMiddle(surface, each, index)),
   );
-  const snap = createSnap(work, kit);
-  const showing = (next: Layer): Workpiece => workingOn(work, next, work.focus.selection);
+  const snap = createSnap(editState, context);
+  const showing = (next: Layer): EditState => workingOn(editState, next, editState.focus.selection);
 
   return (shift) => {
     const handle = add(from, shift);
     if (distanceBetween(handle, rest) <= SAME_POINT) {
-      return { work: showing(straight), cursor: rest, snappedTo: 'straight' };
+      return { editState: showing(straight), cursor: rest, snappedTo: 'straight' };
     }
     const { position, snappedTo } = snap(handle, segmentEnds(layer, index));
     const cursor = viewport.toScreen(position);
-    return { work: showing(bent(surface, layer, index, position)), cursor, snappedTo };
+    return { editState: showing(bent(surface, layer, index, position)), cursor, snappedTo };
   };
 }
 
-export function dragShape(work: Workpiece, kit: ToolKit, start: Point): Drag {
-  const { surface, viewport } = kit;
-  const layer = focusedLayer(work);
-  const snap = createSnap(work, kit);
+export function dragShape(editState: EditState, context: ToolContext, start: Point): Drag {
+  const { surface, viewport } = context;
+  const layer = focusedLayer(editState);
+  const snap = createSnap(editState, context);
   const all = layer.vertices.map((vertex) => ({ vertex, from: viewport.toScreen(vertex) }));
   const nearest = leastBy(all, ({ from }) => distanceBetween(from, start)) ?? all[0];
   const corners = (all.length > MOST_SNAPPING_CORNERS ? [nearest] : [nearest, ...all]).map(
@@ -81,11 +81,11 @@ export function dragShape(work: Workpiece, kit: ToolKit, start: Point): Drag {
   return (shift) => {
     const landings = corners.map(({ from, putDown }) => {
       const free = add(from, shift);
-      const landing = snap(free);
+      const snapResult = snap(free);
       return {
-        ...landing,
+        ...snapResult,
         putDown,
-        gap: distanceBetween(free, viewport.toScreen(landing.position)),
+        gap: distanceBetween(free, viewport.toScreen(snapResult.position)),
       };
     });
     const snapped = landings.filter(({ snappedTo }) => snappedTo);
@@ -93,6 +93,6 @@ export function dragShape(work: Workpiece, kit: ToolKit, start: Point): Drag {
     const { position, putDown, snappedTo } =
       leastBy(onVertices.length > 0 ? onVertices : snapped, ({ gap }) => gap) ?? landings[0];
     placed = putDown(position) ?? placed;
-    return { work: workingOn(work, placed, work.focus.selection), snappedTo };
+    return { editState: workingOn(editState, placed, editState.focus.selection), snappedTo };
   };
 }

@@ -1,8 +1,8 @@
-import { focusedLayer } from '@/core/drawing/workpiece';
+import { focusedLayer } from '@/core/drawing/editState';
 import { segmentEnds } from '@/core/geometry/sampling';
 import { distanceBetween } from '@/core/geometry/vectors';
 import type { Layer } from '@/types/drawing.types';
-import type { Selection, Workpiece } from '@/types/editing.types';
+import type { Selection, EditState } from '@/types/editing.types';
 import type { Point, Size, Viewport } from '@/types/geometry.types';
 
 import { leastBy } from '../shapes/lists';
@@ -41,9 +41,9 @@ function partOf({ vertex, edge }: Nearest, viewport: Viewport): Picked | null {
 }
 
 /** What is under the finger: points before lines before fills, and small fills before large. */
-export function pick(work: Workpiece, viewport: Viewport, finger: Point): Picked | null {
-  const shown = work.project.layers.filter(({ visible }) => visible);
-  const focused = focusedLayer(work);
+export function pick(editState: EditState, viewport: Viewport, finger: Point): Picked | null {
+  const shown = editState.sheet.layers.filter(({ visible }) => visible);
+  const focused = focusedLayer(editState);
   const own = shown.filter((layer) => layer === focused);
   const others = shown.filter((layer) => layer !== focused);
 

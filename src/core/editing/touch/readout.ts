@@ -1,13 +1,12 @@
 import { formatLength, formatNumber } from '@/core/units/format';
-import { leadingUnit } from '@/core/units/projectUnits';
-import type { ToolKit, Workpiece } from '@/types/editing.types';
+import type { ToolContext, EditState } from '@/types/editing.types';
 
 /** A length under the finger, which is in pixels until the picture has a scale. */
 export const liveLength = (
   length: number,
-  { project }: Workpiece,
-  { surface, notation }: ToolKit,
+  { sheet }: EditState,
+  { surface, notation }: ToolContext,
 ): string =>
   surface.hasScale
-    ? formatLength(length, leadingUnit(project, notation), notation.decimalMark)
+    ? formatLength(length, notation.leadingUnit, notation.decimalMark)
     : `${formatNumber(length, notation.decimalMark)} px`;

@@ -1,5 +1,5 @@
 import { distanceBetween } from '@/core/geometry/vectors';
-import type { ToolKit, Workpiece } from '@/types/editing.types';
+import type { ToolContext, EditState } from '@/types/editing.types';
 import type { Point, Position } from '@/types/geometry.types';
 
 import { nearestIn } from './nearest';
@@ -13,7 +13,7 @@ export const ROUNDING_GAP = 1e-4;
 const PART_OF_STEP = 1 / 3;
 
 /** Where a touch puts its point. */
-export interface Landing {
+export interface SnapResult {
   position: Position;
   /** The id of the vertex, or of the layer whose edge it is on. */
   snappedTo?: string;
@@ -22,12 +22,12 @@ export interface Landing {
 }
 
 /** `neighbours` are the places that the point will be joined to. */
-export type Snap = (finger: Point, neighbours?: readonly Position[]) => Landing;
+export type Snap = (finger: Point, neighbours?: readonly Position[]) => SnapResult;
 
 /** Snaps to every visible layer but the focused one, which would only come to touch itself. */
-export function createSnap({ project, focus }: Workpiece, kit: ToolKit): Snap {
-  const { surface, viewport, snapToShapes } = kit;
-  const targets = project.layers.filter(
+export function createSnap({ sheet, focus }: EditState, context: ToolContext): Snap {
+  const { surface, viewport, snapToShapes } = context;
+  const targets = sheet.layers.filter(
     ({ id, visible }) => snapToShapes && visible && id !== focus.layerId,
   );
 

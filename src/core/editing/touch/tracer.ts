@@ -1,12 +1,12 @@
-import { focusedLayer } from '@/core/drawing/workpiece';
+import { focusedLayer } from '@/core/drawing/editState';
 import { distanceBetween } from '@/core/geometry/vectors';
 import type { Layer, Vertex } from '@/types/drawing.types';
-import type { Draft, Stroke, ToolKit, Workpiece } from '@/types/editing.types';
+import type { Draft, Stroke, ToolContext, EditState } from '@/types/editing.types';
 import type { Point, Position } from '@/types/geometry.types';
 
 import { workingOn } from '../focus';
 import { canClose, closedUp, extended } from '../shapes/path';
-import { createSnap, type Landing, type Snap } from './snap';
+import { createSnap, type SnapResult, type Snap } from './snap';
 
 /** Two touches this near on screen mean the same point. */
 export const SAME_POINT = 3;
@@ -21,13 +21,13 @@ export interface Tracer {
   layer: Layer;
   last: Vertex | undefined;
   snap: Snap;
-  land(finger: Point): Landing;
+  land(finger: Point): SnapResult;
   /** Whether a landing is on the layer's own first or last vertex. */
-  isOnEnd(landing: Landing): boolean;
-  drawTo(landing: Landing): Draft;
+  isOnEnd(snapResult: SnapResult): boolean;
+  drawTo(snapResult: SnapResult): Draft;
 }
 
-function closingReach({ vertices }: Layer, { viewport, snapToShapes }: ToolKit): number {
+function closingReach({ vertices }: Layer, { viewport, snapToShapes }: ToolContext): number {
   const around = [...vertices.slice(-2), ...vertices.slice(0, 2)].map(viewport.toScreen);
   const steps = around.slice(1).map((point, at) => distanceBetween(around[at], point));
   const most = CLOSING_REACH[snapToShapes ? 'snapping' : 'free'];
@@ -35,15 +35,19 @@ function closingReach({ vertices }: Layer, { viewport, snapToShapes }: ToolKit):
 }
 
 /** For a workpiece that is ready to draw on. With `through`, the next segment is a curve. */
-export function createTracer(work: Workpiece, kit: ToolKit, through?: Position): Tracer {
-  const { viewport, surface } = kit;
-  const layer = focusedLayer(work);
+export function createTracer(
+  editState: EditState,
+  context: ToolContext,
+  through?: Position,
+): Tracer {
+  const { viewport, surface } = context;
+  const layer = focusedLayer(editState);
   const last = layer.vertices.at(-1);
   const first = layer.vertices.length > 1 ? layer.vertices[0] : undefined;
   const closes = canClose(surface, layer, through);
   const loops = layer.role === 'ruler' && layer.vertices.length > 2;
-  const reachOfFirst = closes || loops ? closingReach(layer, kit) : SAME_POINT;
-  const snap = createSnap(work, kit);
+  const reachOfFirst = closes || loops ? closingReach(layer, context) : SAME_POINT;
+  const snap = createSnap(editState, context);
   const gapTo = (place: Position | undefined, point: Point): number =>
     place ? distanceBetween(viewport.toScreen(place), point) : Infinity;
 
@@ -66,13 +70,13 @@ export function createTracer(work: Workpiece, kit: ToolKit, through?: Position):
       const cursor = viewport.toScreen(position);
       const isClosing = position === first && layer.role !== 'ruler';
       if (isClosing && !closes)
-        return { work, cursor, refusal: 'A shape needs at least 3 corners' };
+        return { editState, cursor, refusal: 'A shape needs at least 3 corners' };
       const next = isClosing
-        ? closedUp(kit, layer, through)
-        : extended(kit, layer, position, through);
-      if (next === layer) return { work, cursor };
+        ? closedUp(context, layer, through)
+        : extended(context, layer, position, through);
+      if (next === layer) return { editState, cursor };
       return {
-        work: workingOn(work, next),
+        editState: workingOn(editState, next),
         cursor,
         snappedTo,
         previewSegments: last && [next.segments.length - 1],
@@ -91,13 +95,13 @@ export const following = (move: Stroke['move']): Stroke => ({ move, release: mov
  */
 export function dragsFirstSegment(
   start: Point,
-  work: Workpiece,
-  kit: ToolKit,
+  editState: EditState,
+  context: ToolContext,
   span: number,
   draw: (tracer: Tracer, finger: Point) => Draft,
 ): Stroke {
-  const tracer = createTracer(work, kit);
-  const begun = tracer.last ? tracer : createTracer(draw(tracer, start).work, kit);
+  const tracer = createTracer(editState, context);
+  const begun = tracer.last ? tracer : createTracer(draw(tracer, start).editState, context);
   return following((finger) =>
     draw(distanceBetween(start, finger) > span ? begun : tracer, finger),
   );

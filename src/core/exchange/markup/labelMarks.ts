@@ -3,9 +3,8 @@ import { polygonContains } from 'd3-polygon';
 import { describeLayer } from '@/core/drawing/describeLayer';
 import { segmentEnds, segmentLength, segmentMiddle } from '@/core/geometry/sampling';
 import { distanceBetween } from '@/core/geometry/vectors';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
+import { getSurface } from '@/core/surfaces/getSurface';
 import { formatLength } from '@/core/units/format';
-import { leadingUnit } from '@/core/units/projectUnits';
 import { palette } from '@/theme';
 import type { Box, Point, Size } from '@/types/geometry.types';
 import type { TextMark } from '@/types/pixels.types';
@@ -99,11 +98,11 @@ function otherSpots({ anchor, box, points }: PlanShape): Point[] {
 
 /** Each shape gets as much as there is room for: its name and figure, its name, or its number. */
 export function createLabelMarks(plan: Plan, easel: Easel, notation: Notation): TextMark[] {
-  const { project, shapes, flatten } = plan;
-  const { toSheet, scale, point } = easel;
+  const { sheet, shapes, flatten } = plan;
+  const { toScene, scale, point } = easel;
   const { marks, placeLabel } = createLabeller(easel);
-  const surface = surfaceOf(project);
-  const unit = leadingUnit(project, notation);
+  const surface = getSurface(sheet);
+  const unit = notation.leadingUnit;
   const lengthOf = (metres: number): string => formatLength(metres, unit, notation.decimalMark);
 
   function getSheetSize({ box }: PlanShape): Size {
@@ -131,17 +130,17 @@ export function createLabelMarks(plan: Plan, easel: Easel, notation: Notation): 
   const unlabelled = bySize.filter((shape) => {
     const label = createFullLabel(shape);
     const maxSize = isSparse && !shape.row.layer.closed ? undefined : getSheetSize(shape);
-    const placeAt = (spot: Point): boolean => placeLabel(label, toSheet(spot), maxSize);
+    const placeAt = (spot: Point): boolean => placeLabel(label, toScene(spot), maxSize);
     return !placeAt(shape.anchor) && !(isSparse && otherSpots(shape).some(placeAt));
   });
 
   // Largest first, so that an area's number is not displaced by its cut-out's.
   for (const shape of unlabelled.reverse()) {
     const label = createFullLabel(shape);
-    const centre = toSheet(shape.anchor);
+    const centre = toScene(shape.anchor);
     const offset = (label.lines.length * NAME_SIZE * LINE_HEIGHT + 2 * CELL) * (point / 2);
-    const below = toSheet({ x: 0, y: shape.box.maxY }).y + offset;
-    const above = toSheet({ x: 0, y: shape.box.minY }).y - offset;
+    const below = toScene({ x: 0, y: shape.box.maxY }).y + offset;
+    const above = toScene({ x: 0, y: shape.box.minY }).y - offset;
     const isNamed =
       (isSparse && [below, above].some((y) => placeLabel(label, { x: centre.x, y }))) ||
       placeLabel(createSmallLabel(...wrapName(shape)), centre, getSheetSize(shape));
@@ -154,7 +153,7 @@ export function createLabelMarks(plan: Plan, easel: Easel, notation: Notation): 
       const [from, to] = segmentEnds(layer, index).map(flatten);
       placeLabel(
         createSmallLabel(lengthOf(segmentLength(surface, layer, index))),
-        toSheet(flatten(segmentMiddle(surface, layer, index))),
+        toScene(flatten(segmentMiddle(surface, layer, index))),
         { width: distanceBetween(from, to) * scale * 0.55, height: Infinity },
       );
     }

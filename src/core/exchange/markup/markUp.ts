@@ -1,9 +1,9 @@
 import { boxAround } from '@/core/geometry/boxes';
 import { boxAroundBoth, boxInBoth } from '@/core/geometry/boxIndex';
-import { sizeOfPicture } from '@/core/stage/projectView';
+import { sizeOfPicture } from '@/core/stage/sheetView';
 import { palette, shapeStyle } from '@/theme';
 import type { Box, Point } from '@/types/geometry.types';
-import type { Mark, PathMark, Sheet } from '@/types/pixels.types';
+import type { Mark, PathMark, PaintScene } from '@/types/pixels.types';
 import type { Notation } from '@/types/units.types';
 
 import { printable } from '../wording';
@@ -21,7 +21,7 @@ export interface Easel {
   scale: number;
   /** Sheet units per point, which lines and text are sized in. */
   point: number;
-  toSheet(point: Point): Point;
+  toScene(point: Point): Point;
 }
 
 /** A drawing that stands alone is lettered as if its long side were this many points. */
@@ -33,7 +33,7 @@ export function easelFor(frame: Box, scale: number, corner: Point = { x: 0, y: 0
     area: boxAt(corner, { width: width * scale, height: height * scale }),
     scale,
     point: (longSide(frame) * scale) / DRAWING_POINTS,
-    toSheet: ({ x, y }) => ({
+    toScene: ({ x, y }) => ({
       x: corner.x + (x - frame.minX) * scale,
       y: corner.y + (y - frame.minY) * scale,
     }),
@@ -45,17 +45,17 @@ export const frameOfShapes = ({ box }: Plan, margin = 0.1): Box =>
 
 /** The shapes, and as much of the picture as lies within `reach` times their size of them. */
 export function frameWithPicture(plan: Plan, reach = Infinity): Box {
-  if (plan.project.source === 'map') return frameOfShapes(plan);
-  const picture = boxAt({ x: 0, y: 0 }, sizeOfPicture(plan.project.image));
+  if (plan.sheet.source === 'map') return frameOfShapes(plan);
+  const picture = boxAt({ x: 0, y: 0 }, sizeOfPicture(plan.sheet.image));
   if (plan.shapes.length === 0) return picture;
   return boxInBoth(boxAroundBoth(picture, plan.box), frameOfShapes(plan, reach));
 }
 
 /** Map imagery is never exported. */
-export function pictureOn({ toSheet, scale }: Easel, { project }: Plan): Sheet['picture'] {
-  if (project.source === 'map') return null;
-  const { localUri, widthPx, heightPx } = project.image;
-  return { localUri, ...toSheet({ x: 0, y: 0 }), width: widthPx * scale, height: heightPx * scale };
+export function pictureOn({ toScene, scale }: Easel, { sheet }: Plan): PaintScene['picture'] {
+  if (sheet.source === 'map') return null;
+  const { localUri, widthPx, heightPx } = sheet.image;
+  return { localUri, ...toScene({ x: 0, y: 0 }), width: widthPx * scale, height: heightPx * scale };
 }
 
 /** A layer's outline carries its name. */
@@ -76,7 +76,7 @@ function hatchPath({ minX, minY, maxX, maxY }: Box, gap: number): string {
 }
 
 function shapeMarks({ row: { layer }, points }: PlanShape, easel: Easel, steps: number) {
-  const placed = points.map(easel.toSheet);
+  const placed = points.map(easel.toScene);
   const d = pathThrough(placed, layer.closed, steps);
   const outline: PathMark & DrawingMark = {
     kind: 'path',

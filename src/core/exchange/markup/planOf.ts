@@ -5,9 +5,9 @@ import { boxAroundBoth } from '@/core/geometry/boxIndex';
 import { traceLayer } from '@/core/geometry/sampling';
 import { midpoint } from '@/core/geometry/vectors';
 import { netOutlines } from '@/core/measure/netOutlines';
-import { resultsOf } from '@/core/results/resultsOf';
-import { mapSurfaceAround, surfaceOf } from '@/core/surfaces/surfaceOf';
-import type { Project } from '@/types/drawing.types';
+import { getSheetResults } from '@/core/results/getSheetResults';
+import { mapSurfaceAround, getSurface } from '@/core/surfaces/getSurface';
+import type { Sheet } from '@/types/drawing.types';
 import type { LayerResult } from '@/types/figures.types';
 import type { Box, LatLng, Point, Position } from '@/types/geometry.types';
 
@@ -26,7 +26,7 @@ export interface PlanShape {
 
 /** The visible layers laid flat with y down: in pixels on a picture, and in metres on a map. */
 export interface Plan {
-  project: Project;
+  sheet: Sheet;
   shapes: PlanShape[];
   /** Around the shapes, and never empty. */
   box: Box;
@@ -59,8 +59,8 @@ function deepestPoint(
   return { x, y };
 }
 
-function flattenerFor(project: Project, outlines: readonly Position[][]): Plan['flatten'] {
-  if (project.source === 'image' || outlines.length === 0) return surfaceOf(project).toPlane;
+function flattenerFor(sheet: Sheet, outlines: readonly Position[][]): Plan['flatten'] {
+  if (sheet.source === 'image' || outlines.length === 0) return getSurface(sheet).toPlane;
   const { toPlane, fromPlane } = mapSurfaceAround((outlines[0][0] as LatLng).lng);
   const box = boxAround(outlines.flatMap((outline) => thinned(outline, toPlane)));
   const flatten = equalAreaAround(fromPlane(centreOf(box)) as LatLng);
@@ -69,14 +69,14 @@ function flattenerFor(project: Project, outlines: readonly Position[][]): Plan['
 
 const NO_SHAPES = { minX: 0, minY: 0, maxX: 100, maxY: 50 };
 
-export function planOf(project: Project): Plan {
-  const surface = surfaceOf(project);
-  const remainders = netOutlines(project);
-  const shown = resultsOf(project)
+export function planOf(sheet: Sheet): Plan {
+  const surface = getSurface(sheet);
+  const remainders = netOutlines(sheet);
+  const shown = getSheetResults(sheet)
     .rows.map((row, index) => ({ row, number: index + 1 }))
     .filter(({ row }) => row.layer.visible);
   const outlines = shown.map(({ row }) => traceLayer(surface, row.layer));
-  const flatten = flattenerFor(project, outlines);
+  const flatten = flattenerFor(sheet, outlines);
 
   const shapes = shown.map(({ row, number }, index) => {
     const points = outlines[index].map(flatten);
@@ -92,10 +92,10 @@ export function planOf(project: Project): Plan {
   const box =
     shapes.length > 0 ? shapes.map((shape) => shape.box).reduce(boxAroundBoth) : NO_SHAPES;
   return {
-    project,
+    sheet,
     shapes,
     box: longSide(box) > 0 ? box : padded(box, 1),
-    metresPerUnit: project.source === 'map' ? 1 : (project.scale?.metersPerPixel ?? null),
+    metresPerUnit: sheet.source === 'map' ? 1 : (sheet.scale?.metersPerPixel ?? null),
     flatten,
   };
 }

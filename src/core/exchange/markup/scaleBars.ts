@@ -51,7 +51,7 @@ export function scaleBars(plan: Plan, easel: Easel, notation: Notation): Mark[] 
       caption(formatLength(metres, unit, notation.decimalMark), at(15 + length, top + 5)),
     ];
   });
-  if (plan.project.source === 'image') return bars;
+  if (plan.sheet.source === 'image') return bars;
   const arrow = pathThrough([at(-16, 8), at(-10, 26), at(-16, 22), at(-22, 26)], true);
   return [...bars, { kind: 'path', d: arrow, fill: palette.navy }, caption('N', at(-31, 20))];
 }

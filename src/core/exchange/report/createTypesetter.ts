@@ -21,7 +21,7 @@ import {
   type PDFPage,
 } from '@cantoo/pdf-lib';
 
-import { remember } from '@/core/measure/remember';
+import { getOrCompute } from '@/core/measure/getOrCompute';
 import { sumOf } from '@/core/results/statisticsOf';
 import type { ExportJob } from '@/types/exchange.types';
 import type { TextMark, Words } from '@/types/pixels.types';
@@ -56,7 +56,7 @@ const glyphs = new WeakMap<PDFFont, Map<string, Glyph>>();
 
 /** Letter by letter, which is far quicker than laying out each line and makes no ligatures. */
 function glyphsOf(text: string, font: PDFFont): Glyph[] {
-  const known = remember(glyphs, font, () => new Map<string, Glyph>());
+  const known = getOrCompute(glyphs, font, () => new Map<string, Glyph>());
   return [...text].map((letter) => {
     const glyph = known.get(letter) ?? {
       code: font.encodeText(letter).asString(),

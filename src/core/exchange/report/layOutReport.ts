@@ -1,14 +1,13 @@
 import { isImperial } from '@/constants/units';
-import { describeGround } from '@/core/drawing/describeGround';
-import { resultsOf } from '@/core/results/resultsOf';
+import { describeSource } from '@/core/drawing/describeSource';
+import { getSheetResults } from '@/core/results/getSheetResults';
 import { areaFigure, inOneLine, lengthFigure, NEEDS_SCALE } from '@/core/results/wording';
-import { leadingUnit } from '@/core/units/projectUnits';
 import { palette } from '@/theme';
-import type { Ground, Project } from '@/types/drawing.types';
+import type { SheetSource, Sheet } from '@/types/drawing.types';
 import type { ExportJob } from '@/types/exchange.types';
 import type { Figure, Results } from '@/types/figures.types';
 import type { Box, Size } from '@/types/geometry.types';
-import type { Mark, Sheet } from '@/types/pixels.types';
+import type { Mark, PaintScene } from '@/types/pixels.types';
 import type { Notation } from '@/types/units.types';
 
 import { longSide, sizeOf } from '../markup/frames';
@@ -22,7 +21,7 @@ import { addLayerTable, addMaterialTable } from './tables';
 
 /** The picture under the drawing on the first page. */
 export interface Backdrop {
-  sheet: Sheet;
+  scene: PaintScene;
   area: Box;
 }
 
@@ -46,16 +45,16 @@ const PICTURE_REACH = 0.35;
 const BACKDROP_PIXELS = 2100;
 
 /** A map project keeps the last place that was looked at, which may be far from its shapes. */
-function siteOf(project: Project): Ground {
-  const corner = project.layers.find(({ vertices }) => vertices.length > 0)?.vertices[0];
-  if (project.source === 'image' || !corner || !('lat' in corner)) return project;
-  return { source: 'map', map: { ...project.map, centerLat: corner.lat, centerLng: corner.lng } };
+function siteOf(sheet: Sheet): SheetSource {
+  const corner = sheet.layers.find(({ vertices }) => vertices.length > 0)?.vertices[0];
+  if (sheet.source === 'image' || !corner || !('lat' in corner)) return sheet;
+  return { source: 'map', map: { ...sheet.map, centerLat: corner.lat, centerLng: corner.lng } };
 }
 
-function addBanner(flow: PageFlow, { project, notation, madeAt }: ExportJob): void {
+function addBanner(flow: PageFlow, { project, sheet, notation, madeAt }: ExportJob): void {
   const { width } = flow;
   const title = wrapText(project.name, TEXT_SIZES.title, width);
-  const ground = describeGround(siteOf(project), notation.decimalMark).join(' · ');
+  const ground = describeSource(siteOf(sheet), notation.decimalMark).join(' · ');
   const details = wrapText(ground, TEXT_SIZES.body, width);
   const height = 56 + (2 * title.length + details.length) * LINE;
   flow.box(-MARGIN, 0, { width: flow.paper.width, height }, { fill: palette.navy });
@@ -107,8 +106,8 @@ function addChips(flow: PageFlow, figures: readonly Figure[]): void {
   flow.top += 55 + GAP;
 }
 
-function addDrawing(flow: PageFlow, height: number, { project, notation }: ExportJob) {
-  const plan = planOf(project);
+function addDrawing(flow: PageFlow, height: number, { sheet, notation }: ExportJob) {
+  const plan = planOf(sheet);
   const wanted = frameWithPicture(plan, PICTURE_REACH);
   const whole = sizeOf(wanted);
   const scale = Math.min(flow.width / whole.width, (height - LEGEND_HEIGHT) / whole.height);
@@ -126,8 +125,8 @@ function addDrawing(flow: PageFlow, height: number, { project, notation }: Expor
   const raster = easelFor(frame, BACKDROP_PIXELS / longSide(frame));
   const picture = pictureOn(raster, plan);
   const pixels = { width: Math.ceil(raster.area.maxX), height: Math.ceil(raster.area.maxY) };
-  const sheet: Sheet = { ...pixels, picture, marks: [], format: 'jpeg' };
-  return picture && { sheet, area: easel.area };
+  const scene: PaintScene = { ...pixels, picture, marks: [], format: 'jpeg' };
+  return picture && { scene, area: easel.area };
 }
 
 function addFigures(flow: PageFlow, results: Results, notation: Notation): void {
@@ -169,9 +168,9 @@ function addFooters({ pages, paper }: PageFlow, name: string): void {
 }
 
 export function layOutReport(job: ExportJob): Report {
-  const { project, notation } = job;
-  const results = resultsOf(project);
-  const paper = isImperial(leadingUnit(project, notation)) ? LETTER : A4;
+  const { project, sheet, notation } = job;
+  const results = getSheetResults(sheet, project.materials);
+  const paper = isImperial(notation.leadingUnit) ? LETTER : A4;
   const flow = new PageFlow(paper);
   addBanner(flow, job);
   addChips(flow, totalFigures(results, notation));

@@ -34,12 +34,12 @@ export function addLayerTable(
     ].filter((figure) => figure !== false);
   }
 
-  function noteOn({ layer, material, crossesItself }: LayerResult): string {
+  function noteOn({ layer, materials, crossesItself }: LayerResult): string {
     const target = layer.role === 'cutout' && names.get(layer.cutFromId ?? '');
     return listed(
       kindOf(layer) !== 'Area' && `${kindOf(layer)}${target ? ` of ${target}` : ''}`,
       !layer.visible && 'Hidden, not counted',
-      material?.name,
+      ...materials.map(({ name }) => name),
       crossesItself && CROSSING_WARNING,
     );
   }

@@ -2,14 +2,15 @@ import type { Feature, Geometry, Position as LngLat } from 'geojson';
 
 import { sampleLayer } from '@/core/geometry/sampling';
 import { netOutlines } from '@/core/measure/netOutlines';
-import { resultsOf } from '@/core/results/resultsOf';
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
-import type { Layer, Project } from '@/types/drawing.types';
+import { getSheetResults } from '@/core/results/getSheetResults';
+import { getSurface } from '@/core/surfaces/getSurface';
+import type { Layer, Sheet } from '@/types/drawing.types';
 import type { LatLng, Position } from '@/types/geometry.types';
+import type { Material } from '@/types/materials.types';
 
 import { layersInUse } from '../importedLayers';
 import { positionsOf, RECIPE_PROPERTY, sealOf, type Recipe } from '../recipe';
-import { printable } from '../wording';
+import { formatMaterialNames, printable } from '../wording';
 import { lineGeometry, polygonGeometry } from './geometries';
 
 export interface LayerProperties extends Pick<Layer, 'name' | 'role' | 'visible'> {
@@ -38,11 +39,14 @@ const isJustCorners = (geometry: Geometry | null, layer: Layer): boolean =>
  * A feature for each layer of a map project. An area is the polygon that its cut-outs leave, and
  * a cut-out is only a line, so that the polygons add up to the total in any tool.
  */
-export function featuresOf(project: Project): Feature<Geometry | null, LayerProperties>[] {
-  const surface = surfaceOf(project);
-  const remainders = netOutlines(project);
-  const rows = new Map(resultsOf(project).rows.map((row) => [row.layer, row]));
-  const layers = layersInUse(project.layers);
+export function featuresOf(
+  sheet: Sheet,
+  materials: readonly Material[],
+): Feature<Geometry | null, LayerProperties>[] {
+  const surface = getSurface(sheet);
+  const remainders = netOutlines(sheet);
+  const rows = new Map(getSheetResults(sheet, materials).rows.map((row) => [row.layer, row]));
+  const layers = layersInUse(sheet.layers);
   const orders = new Map(layers.map(({ id }, order) => [id, order]));
 
   const drawn = layers.map((layer) => {
@@ -70,7 +74,7 @@ export function featuresOf(project: Project): Feature<Geometry | null, LayerProp
       name: printable(layer.name),
       role,
       visible,
-      material: row?.material ? printable(row.material.name) : null,
+      material: formatMaterialNames(row?.materials ?? []),
       area_m2: isArea && row ? row.net : null,
       wgs84_area_m2: isArea && row ? row.wgs84 : null,
       perimeter_m: row?.perimeter ?? null,

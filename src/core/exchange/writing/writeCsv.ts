@@ -1,12 +1,12 @@
 import { unparse } from 'papaparse';
 
-import { resultsOf } from '@/core/results/resultsOf';
+import { getSheetResults } from '@/core/results/getSheetResults';
 import { CROSSING_WARNING } from '@/core/results/wording';
 import { areaSymbol, lengthUnitOf, metresPer, squareMetresPer } from '@/core/units/convert';
 import type { ExportJob } from '@/types/exchange.types';
 import type { LayerResult } from '@/types/figures.types';
 
-import { kindOf, printable } from '../wording';
+import { formatMaterialNames, kindOf, printable } from '../wording';
 
 type Column = [
   heading: string,
@@ -31,9 +31,9 @@ const inUnits =
     ]);
 
 /** A row for each layer. Only counted layers have a net area, so that column sums to the total. */
-export function writeCsv({ project, notation }: ExportJob): string {
+export function writeCsv({ project, sheet, notation }: ExportJob): string {
   const { metric, imperial, decimalMark } = notation;
-  const { rows, hasScale } = resultsOf(project);
+  const { rows, hasScale } = getSheetResults(sheet, project.materials);
   const areas = inUnits(
     hasScale
       ? [metric, imperial].map((unit) => ({
@@ -53,10 +53,10 @@ export function writeCsv({ project, notation }: ExportJob): string {
     ['Layer', ({ layer }) => printable(layer.name)],
     ['Type', ({ layer }) => kindOf(layer)],
     ['Visible', ({ layer }) => (layer.visible ? 'Yes' : 'No')],
-    ['Material', ({ material }) => material && printable(material.name)],
+    ['Material', ({ materials }) => formatMaterialNames(materials)],
     ...areas('Net area', ({ isCounted, net }) => (isCounted ? net : null)),
     ...areas('Gross area', ({ layer, gross }) => (layer.closed ? gross : null)),
-    ...(project.source === 'map'
+    ...(sheet.source === 'map'
       ? areas('WGS84 net area', ({ isCounted, wgs84 }) => (isCounted ? wgs84 : null))
       : []),
     ...lengths('Perimeter', ({ perimeter }) => perimeter),

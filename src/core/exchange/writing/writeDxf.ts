@@ -7,7 +7,6 @@ import {
 } from '@tarikjabiri/dxf';
 
 import { lengthUnitOf, metresPer } from '@/core/units/convert';
-import { leadingUnit } from '@/core/units/projectUnits';
 import type { ExportJob } from '@/types/exchange.types';
 import type { Point } from '@/types/geometry.types';
 import type { LengthUnit } from '@/types/units.types';
@@ -43,12 +42,12 @@ const literally = (text: string): string =>
     .replace(/\\(?=[UM]\+)/gi, '\\U+005C');
 
 /** In the project's leading unit, with y up from the picture's or the shapes' bottom left corner. */
-export function writeDxf({ project, notation }: ExportJob): string {
-  const { shapes, box, metresPerUnit } = planOf(project);
-  const unit = lengthUnitOf(leadingUnit(project, notation));
+export function writeDxf({ sheet, notation }: ExportJob): string {
+  const { shapes, box, metresPerUnit } = planOf(sheet);
+  const unit = lengthUnitOf(notation.leadingUnit);
   const scale = metresPerUnit === null ? 1 : metresPerUnit / metresPer(unit);
   const origin =
-    project.source === 'image' ? { x: 0, y: project.image.heightPx } : { x: box.minX, y: box.maxY };
+    sheet.source === 'image' ? { x: 0, y: sheet.image.heightPx } : { x: box.minX, y: box.maxY };
   const toCad = ({ x, y }: Point): Point => ({
     x: (x - origin.x) * scale,
     y: (origin.y - y) * scale,

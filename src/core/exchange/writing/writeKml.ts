@@ -64,13 +64,13 @@ function placemark({ geometry, properties }: Feature<Geometry | null, LayerPrope
   ]);
 }
 
-export const writeKml = ({ project }: ExportJob): string =>
+export const writeKml = ({ project, sheet }: ExportJob): string =>
   writeXml(
     'http://www.opengis.net/kml/2.2',
     tag('kml', [
       tag('Document', [
         tag('name', printable(project.name)),
-        ...featuresOf(project).map(placemark),
+        ...featuresOf(sheet, project.materials).map(placemark),
       ]),
     ]),
   );

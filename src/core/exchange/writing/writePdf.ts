@@ -15,8 +15,8 @@ import { drawPath } from '../report/drawPath';
 import { layOutReport, type Backdrop } from '../report/layOutReport';
 import { printable } from '../wording';
 
-async function drawBackdrop(page: PDFPage, { sheet, area }: Backdrop, job: ExportJob) {
-  const picture = await page.doc.embedJpg(await job.paintSheet(sheet));
+async function drawBackdrop(page: PDFPage, { scene, area }: Backdrop, job: ExportJob) {
+  const picture = await page.doc.embedJpg(await job.paintScene(scene));
   page.drawImage(picture, { x: area.minX, y: page.getHeight() - area.maxY, ...sizeOf(area) });
 }
 

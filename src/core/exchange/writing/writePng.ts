@@ -11,15 +11,15 @@ const FEWEST_PIXELS = 1400;
 const MOST_PIXELS = 3960;
 const MAP_PIXELS = 2048;
 
-export function writePng({ project, notation, paintSheet }: ExportJob): Promise<Uint8Array> {
-  const plan = planOf(project);
+export function writePng({ sheet, notation, paintScene }: ExportJob): Promise<Uint8Array> {
+  const plan = planOf(sheet);
   const frame = frameWithPicture(plan);
   const pixels =
-    project.source === 'map'
+    sheet.source === 'map'
       ? MAP_PIXELS
       : Math.min(MOST_PIXELS, Math.max(FEWEST_PIXELS, longSide(frame)));
   const easel = easelFor(frame, pixels / longSide(frame));
-  return paintSheet({
+  return paintScene({
     width: Math.max(1, Math.round(easel.area.maxX)),
     height: Math.round(easel.area.maxY + LEGEND_HEIGHT * easel.point),
     picture: pictureOn(easel, plan),

@@ -1,12 +1,12 @@
 /** The value that `cache` holds for `key`, which is worked out the first time. */
-export function remember<Key extends object, Value>(
+export function getOrCompute<Key extends object, Value>(
   cache: WeakMap<Key, Value>,
   key: Key,
-  workOut: () => Value,
+  compute: () => Value,
 ): Value {
   let value = cache.get(key);
   if (value === undefined) {
-    value = workOut();
+    value = compute();
     cache.set(key, value);
   }
   return value;

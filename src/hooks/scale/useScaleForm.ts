@@ -5,13 +5,13 @@ import { PROPOSE_SCALE } from '@/core/scale/proposeScale';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
-import { setProjectScale } from '@/store/editor/setProjectScale';
-import type { ImageProject, Scale, ScaleMethod } from '@/types/drawing.types';
+import { setSheetScale } from '@/store/editor/setSheetScale';
+import type { ImageSheet, Scale, ScaleMethod } from '@/types/drawing.types';
 import type { ImageSource } from '@/types/pictures.types';
 import type { ScaleEntry, ScaleWay } from '@/types/scale.types';
 import type { Parsed } from '@/types/units.types';
 
-export interface ScaleSheet {
+export interface ScaleForm {
   image: ImageSource;
   way: ScaleWay;
   entry: ScaleEntry;
@@ -27,12 +27,12 @@ export interface ScaleSheet {
   handleLeave: () => void;
 }
 
-export function useScaleSheet(project: ImageProject): ScaleSheet {
-  const { image, scale } = project;
+export function useScaleForm(sheet: ImageSheet): ScaleForm {
+  const { image, scale } = sheet;
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const notation = useNotation();
-  const [opening] = useState(() => openingEntries(project, notation));
+  const [opening] = useState(() => openingEntries(sheet, notation));
   const [entries, setEntries] = useState(opening);
   const [method, setMethod] = useState<ScaleMethod>(scale?.method ?? 'line');
   const [isChecking, setChecking] = useState(false);
@@ -64,7 +64,7 @@ export function useScaleSheet(project: ImageProject): ScaleSheet {
     },
     handleAccept(proposal) {
       if (!proposal.ok) return setRefusal(proposal.reason);
-      dispatch(setProjectScale(proposal.value));
+      dispatch(setSheetScale(proposal.value));
       handleLeave();
     },
     handleLeave,

@@ -1,7 +1,7 @@
 import { boxAround } from '@/core/geometry/boxes';
 import { traceLayer } from '@/core/geometry/sampling';
-import { mapSurfaceAround } from '@/core/surfaces/surfaceOf';
-import type { Layer, MapSource, Project } from '@/types/drawing.types';
+import { mapSurfaceAround } from '@/core/surfaces/getSurface';
+import type { Layer, MapSource, Sheet } from '@/types/drawing.types';
 import type { Camera, LatLng, Size } from '@/types/geometry.types';
 import type { StoredPicture } from '@/types/pictures.types';
 import type { StageView } from '@/types/stage.types';
@@ -30,10 +30,10 @@ export function mapViewOf({
   return { centerLat: lat, centerLng: lng, zoom: Math.log2(scale) };
 }
 
-export const createProjectView = (project: Project): StageView =>
-  project.source === 'image'
-    ? createPictureView(sizeOfPicture(project.image))
-    : createMapView(getMapCamera(project.map));
+export const createSheetView = (sheet: Sheet): StageView =>
+  sheet.source === 'image'
+    ? createPictureView(sizeOfPicture(sheet.image))
+    : createMapView(getMapCamera(sheet.map));
 
 /** The camera that shows these map layers, or null if they hold no vertex. */
 export function cameraAroundLayers(layers: readonly Layer[], size: Size): Camera | null {
@@ -45,10 +45,10 @@ export function cameraAroundLayers(layers: readonly Layer[], size: Size): Camera
   return { center, scale: Math.min(scale, CLOSEST_FIT) };
 }
 
-export const cameraFitting = (project: Project, size: Size): Camera | null =>
-  project.source === 'image'
-    ? wholePicture(sizeOfPicture(project.image), size)
+export const cameraFitting = (sheet: Sheet, size: Size): Camera | null =>
+  sheet.source === 'image'
+    ? wholePicture(sizeOfPicture(sheet.image), size)
     : cameraAroundLayers(
-        project.layers.filter(({ visible }) => visible),
+        sheet.layers.filter(({ visible }) => visible),
         size,
       );

@@ -5,25 +5,25 @@ import { ActionButton } from '@/components/shared/ActionButton';
 import { TitleBar } from '@/components/shared/TitleBar';
 import { StageLayout } from '@/components/stage/StageLayout';
 import { useKnownRectangle } from '@/hooks/scale/useKnownRectangle';
-import { useScaleSheet } from '@/hooks/scale/useScaleSheet';
+import { useScaleForm } from '@/hooks/scale/useScaleForm';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import type { ImageProject } from '@/types/drawing.types';
+import type { ImageSheet } from '@/types/drawing.types';
 
 import { ScalePanel } from './Panel/ScalePanel';
 import { MarkStage } from './Stage/MarkStage';
 
-export const ScaleSheetView: React.FC<{ project: ImageProject }> = ({ project }) => {
+export const ScaleFormView: React.FC<{ sheet: ImageSheet }> = ({ sheet }) => {
   const navigation = useAppNavigation();
-  const sheet = useScaleSheet(project);
-  const rectangle = useKnownRectangle(sheet);
-  const skip = !project.scale && (
-    <ActionButton label="Skip" look="plain" onPress={sheet.handleLeave} style={styles.skip} />
+  const form = useScaleForm(sheet);
+  const rectangle = useKnownRectangle(form);
+  const skip = !sheet.scale && (
+    <ActionButton label="Skip" look="plain" onPress={form.handleLeave} style={styles.skip} />
   );
   return (
     <StageLayout
       above={<TitleBar title="Set Scale" onBack={navigation.goBack} trailing={skip} />}
-      stage={<MarkStage sheet={sheet} rectangle={rectangle} />}
-      below={<ScalePanel sheet={sheet} rectangle={rectangle} />}
+      stage={<MarkStage form={form} rectangle={rectangle} />}
+      below={<ScalePanel form={form} rectangle={rectangle} />}
     />
   );
 };

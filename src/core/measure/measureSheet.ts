@@ -1,6 +1,6 @@
-import { surfaceOf } from '@/core/surfaces/surfaceOf';
-import type { Layer, Project } from '@/types/drawing.types';
-import type { LayerFigures, ProjectFigures } from '@/types/figures.types';
+import { getSurface } from '@/core/surfaces/getSurface';
+import type { Layer, Sheet } from '@/types/drawing.types';
+import type { LayerFigures, SheetFigures } from '@/types/figures.types';
 import type { Surface } from '@/types/geometry.types';
 import type { NetRegion } from '@/types/measure.types';
 
@@ -16,7 +16,7 @@ export const isCounted = (layer: Layer): boolean =>
 const subtractArea = (area: number, removedArea: number): number =>
   removedArea < area * (1 - ROUNDING) ? area - removedArea : 0;
 
-function measureLayers(surface: Surface, layers: readonly Layer[]): ProjectFigures {
+function measureLayers(surface: Surface, layers: readonly Layer[]): SheetFigures {
   const space = spaceOf(surface);
   const unit = metresPerUnit(surface);
   const toSquareMetres = (area: number): number => area * unit * unit;
@@ -60,20 +60,20 @@ function measureLayers(surface: Surface, layers: readonly Layer[]): ProjectFigur
   };
 }
 
-const measured = new WeakMap<Layer[], { surface: Surface; figures: ProjectFigures }>();
+const measured = new WeakMap<Layer[], { surface: Surface; figures: SheetFigures }>();
 
 /** The figures keep their identity until a layer or the scale changes. */
-export function measureProject(project: Project): ProjectFigures {
-  const surface = surfaceOf(project);
-  const known = measured.get(project.layers);
+export function measureSheet(sheet: Sheet): SheetFigures {
+  const surface = getSurface(sheet);
+  const known = measured.get(sheet.layers);
   if (known?.surface === surface) return known.figures;
-  const figures = measureLayers(surface, project.layers);
-  measured.set(project.layers, { surface, figures });
+  const figures = measureLayers(surface, sheet.layers);
+  measured.set(sheet.layers, { surface, figures });
   return figures;
 }
 
-export function measureLayer(project: Project, { id }: Layer): LayerFigures {
-  const figures = measureProject(project).layers.get(id);
+export function measureLayer(sheet: Sheet, { id }: Layer): LayerFigures {
+  const figures = measureSheet(sheet).layers.get(id);
   if (!figures) throw new Error('The layer is not part of the project');
   return figures;
 }

@@ -1,4 +1,4 @@
-import type { Ground } from '@/types/drawing.types';
+import type { SheetSource } from '@/types/drawing.types';
 import type { Surface } from '@/types/geometry.types';
 
 import { createImageSurface } from './imageSurface';
@@ -19,9 +19,9 @@ export function mapSurfaceAround(lng: number): Surface {
   return once(`map ${reference}`, () => createMapSurface(reference));
 }
 
-/** Equal grounds give the same object, so a surface can key a cache. */
-export function surfaceOf(ground: Ground): Surface {
-  if (ground.source === 'map') return mapSurfaceAround(ground.map.centerLng);
-  const metersPerPixel = ground.scale?.metersPerPixel ?? null;
+/** Equal sources give the same object, so a surface can key a cache. */
+export function getSurface(sheet: SheetSource): Surface {
+  if (sheet.source === 'map') return mapSurfaceAround(sheet.map.centerLng);
+  const metersPerPixel = sheet.scale?.metersPerPixel ?? null;
   return once(`image ${metersPerPixel}`, () => createImageSurface(metersPerPixel));
 }

@@ -3,7 +3,7 @@ import React from 'react';
 import { Overlay } from '@/components/stage/Overlay';
 import { PictureBackdrop } from '@/components/stage/PictureBackdrop';
 import { useCanvas } from '@/contexts/CanvasContext';
-import { useWork } from '@/contexts/WorkContext';
+import { useEditState } from '@/contexts/EditorContext';
 import { useOverscanViewport } from '@/hooks/stage/useOverscanViewport';
 import { useSignal, useSignalPart } from '@/hooks/useSignal';
 import type { BackdropProps } from '@/types/stage.types';
@@ -11,13 +11,13 @@ import type { BackdropProps } from '@/types/stage.types';
 import { UnfocusedShapes } from './Drawing/UnfocusedShapes';
 
 const ShapesOverlay: React.FC<Omit<BackdropProps, 'inLoupe'>> = (view) => {
-  const { project, focus } = useWork();
-  const draftLayerId = useSignalPart(useCanvas().draft, (draft) => draft?.work.focus.layerId);
+  const { sheet, focus } = useEditState();
+  const draftLayerId = useSignalPart(useCanvas().draft, (draft) => draft?.editState.focus.layerId);
   const viewport = useSignal(view.settled);
   return (
     <Overlay view={view}>
       <UnfocusedShapes
-        layers={project.layers}
+        layers={sheet.layers}
         focusedLayerId={draftLayerId ?? focus.layerId}
         viewport={viewport}
       />
@@ -34,7 +34,7 @@ const LoupeShapesOverlay: React.FC<Pick<BackdropProps, 'live'>> = ({ live }) => 
  * The image with every layer except the focused one. These layers have their own `Svg`, because
  * react-native-svg rasterises a whole `Svg` again when one of its paths changes during a drag.
  */
-export const ProjectPicture: React.FC<BackdropProps> = (props) => (
+export const SheetPicture: React.FC<BackdropProps> = (props) => (
   <>
     <PictureBackdrop {...props} />
     {props.inLoupe ? <LoupeShapesOverlay live={props.live} /> : <ShapesOverlay {...props} />}

@@ -2,31 +2,31 @@ import { readManifest, readProject } from '@/core/storage/readProject';
 import type { AppThunk } from '@/store/createAppStore';
 import { selectOpenProject } from '@/store/editor/editorSelectors';
 import { projectOpened } from '@/store/editor/editorSlice';
-import type { ProjectPlace, ProjectWork, Receipt } from '@/types/storage.types';
+import type { ProjectRef, ProjectSnapshot, StoredRevision } from '@/types/storage.types';
 
-import { workRead } from './savingState';
+import { revisionRead } from './savingState';
 
 interface Loaded {
-  work: ProjectWork;
+  snapshot: ProjectSnapshot;
   /** Null where the work came from memory. */
-  receipt: Receipt | null;
+  revision: StoredRevision | null;
 }
 
 /** A project as the user last saw it: with its unsaved changes, if it has any. */
-export const loadWork =
-  (place: ProjectPlace): AppThunk<Promise<Loaded>> =>
+export const loadSnapshot =
+  (place: ProjectRef): AppThunk<Promise<Loaded>> =>
   async (_, getState, { storage }) => {
     const unsaved = getState().saving.unsaved[place.id];
-    if (unsaved?.project.ownerId === place.ownerId) return { work: unsaved, receipt: null };
-    const receipt = await readProject(storage, place);
-    return { work: receipt.work, receipt };
+    if (unsaved?.project.ownerId === place.ownerId) return { snapshot: unsaved, revision: null };
+    const revision = await readProject(storage, place);
+    return { snapshot: revision.snapshot, revision };
   };
 
 export const showStored =
-  (receipt: Receipt): AppThunk =>
+  (revision: StoredRevision): AppThunk =>
   (dispatch) => {
-    dispatch(workRead(receipt));
-    dispatch(projectOpened(receipt.work));
+    dispatch(revisionRead(revision));
+    dispatch(projectOpened(revision.snapshot));
   };
 
 /** Reloads the open project if another tab has saved it and this tab has no unsaved changes. */
@@ -34,11 +34,11 @@ export const reloadStaleProject =
   (): AppThunk<Promise<void>> =>
   async (dispatch, getState, { storage }) => {
     const project = selectOpenProject(getState());
-    const receipt = project && getState().saving.receipts[project.id];
-    if (!project || receipt?.work.project !== project) return;
+    const revision = project && getState().saving.revisions[project.id];
+    if (!project || revision?.snapshot.project !== project) return;
     try {
       const { rootChunkId } = await readManifest(storage, project);
-      if (rootChunkId === receipt.root.id) return;
+      if (rootChunkId === revision.root.id) return;
       const latest = await readProject(storage, project);
       if (selectOpenProject(getState()) === project) dispatch(showStored(latest));
     } catch {

@@ -1,0 +1,27 @@
+import type { Project, Sheet, SheetSource } from '@/types/drawing.types';
+import type { Focus } from '@/types/editing.types';
+
+import { focusOn, isUnfinished } from './editState';
+import { createLayer } from './layers';
+
+export const createSheet = (source: SheetSource, newId: () => string, name = 'Sheet 1'): Sheet => ({
+  ...source,
+  id: newId(),
+  name,
+  date: null,
+  layers: [createLayer(newId(), [])],
+});
+
+/** Returns the first sheet if none has `sheetId`. */
+export const getSheet = ({ sheets }: Project, sheetId: string | undefined): Sheet =>
+  sheets.find(({ id }) => id === sheetId) ?? sheets[0];
+
+/** Replaces the sheet that has the same id. */
+export const replaceSheet = (project: Project, sheet: Sheet): Project => ({
+  ...project,
+  sheets: project.sheets.map((current) => (current.id === sheet.id ? sheet : current)),
+});
+
+/** Focuses the unfinished layer or, if there is none, the top layer. */
+export const getInitialFocus = ({ layers }: Sheet): Focus =>
+  focusOn((layers.find(isUnfinished) ?? layers[layers.length - 1]).id);
