@@ -1,0 +1,79 @@
+import type { CallOptions } from './bridge.types';
+import type { ImageSheet } from './drawing.types';
+import type { Box, Point } from './geometry.types';
+
+/** A simple closed ring in the sheet's picture pixels, in either direction. */
+export interface OutlineRing {
+  corners: Point[];
+  /** `controls[i]` is the quadratic Bézier control point of the segment from `corners[i]`. */
+  controls?: (Point | null)[];
+}
+
+export interface FoundOutline extends OutlineRing {
+  /** Each becomes a cut-out of the outline's layer. */
+  holes?: OutlineRing[];
+  /** The layer's name, such as a room's printed one. */
+  name?: string;
+  /** The area that the drawing states, in m². */
+  printedArea?: number;
+  /** Shown dashed, and made a layer only if the user confirms it. */
+  isUnsure?: boolean;
+  /** The object continues beyond the picture. */
+  isCutByBorder?: boolean;
+}
+
+/** `border` is an object that is enclosed only by the picture's border. */
+export type OutlineFailure = 'leak' | 'tiny' | 'outside' | 'border';
+
+export type OutlineResult =
+  | { ok: true; outline: FoundOutline }
+  | {
+      ok: false;
+      failure: OutlineFailure;
+      /** A sensitivity at which the same tap was tried and gave an outline. */
+      workingSensitivity?: number;
+    };
+
+export interface OutlineSettings {
+  /** From 0, where only bold edges stop the outline, to 100, where faint ones do. */
+  sensitivity: number;
+  findsHoles: boolean;
+  /** Lets the picture's border close a region. */
+  isBorderEdge: boolean;
+}
+
+export interface OutlineQuery extends OutlineSettings {
+  seed: Point;
+  /** A `piece` is the smallest enclosed region at `seed`, to add to or remove from an outline. */
+  extent: 'whole' | 'piece';
+}
+
+export interface RoomsQuery extends OutlineSettings {
+  /** The part of the picture that is in view. */
+  box: Box;
+}
+
+export interface SimilarQuery extends OutlineSettings {
+  /** The object to match, which may be on another sheet's picture. */
+  example: { localUri: string; corners: Point[] };
+}
+
+/** One method of outlining. The outliner asks its providers in order, until one gives a result. */
+export interface OutlineProvider {
+  /** Loads `sheet` ahead of the first tap. Resolves to false if this provider cannot read it. */
+  prepare(sheet: ImageSheet): Promise<boolean>;
+  /** Resolves to null to leave `query` to the next provider. */
+  findOutline(
+    sheet: ImageSheet,
+    query: OutlineQuery,
+    options: CallOptions,
+  ): Promise<OutlineResult | null>;
+  /** "Find all rooms". Offered if this is the first provider whose `prepare` resolved to true. */
+  findRooms?(sheet: ImageSheet, query: RoomsQuery, options: CallOptions): Promise<FoundOutline[]>;
+  /** "Find all like this", at any size. The outliner filters by size. */
+  findSimilar?(
+    sheet: ImageSheet,
+    query: SimilarQuery,
+    options: CallOptions,
+  ): Promise<FoundOutline[]>;
+}
