@@ -1,103 +1,128 @@
 import type { Layer, Segment, Sheet } from '@/types/drawing.types';
-import type { Position } from '@/types/geometry.types';
+import type { LatLng, Point, Position } from '@/types/geometry.types';
 import type { LayerRef, UndoStep } from '@/types/history.types';
 import type { ProjectSnapshot } from '@/types/storage.types';
 
+import { checkField, checkItems, expectField } from './InvalidFieldError';
 import { imageSchema, mapSchema, projectSchema, scaleSchema, sheetSchema } from './recordSchemas';
-import { expectIntact } from './UnreadableError';
 
 // Layers are checked without yup, which would take seconds over a few hundred thousand vertices.
 
 const ROLES = ['area', 'cutout', 'ruler'];
 const HEX_COLOR = /^#[0-9a-f]{6}$/i;
 /** Far past any picture, and small enough that no area overflows. */
-const FARTHEST = 1e50;
+const MAX_MAGNITUDE = 1e50;
+const BOUNDED_NUMBER = `a number within ±${MAX_MAGNITUDE}`;
 
-type PositionCheck = (position: Position) => boolean;
+type PositionCheck = (position: Position) => void;
 
-const isText = (value: unknown): boolean => typeof value === 'string';
-const isLink = (value: unknown): boolean => value === null || isText(value);
+const isString = (value: unknown): boolean => typeof value === 'string';
+const isNullableString = (value: unknown): boolean => value === null || isString(value);
 const isWithin = (value: unknown, limit: number): boolean =>
   typeof value === 'number' && Math.abs(value) <= limit;
 
-const isPixel: PositionCheck = (at) =>
-  !('lat' in at) && isWithin(at.x, FARTHEST) && isWithin(at.y, FARTHEST);
-const isPlace: PositionCheck = (at) =>
-  !('x' in at) && isWithin(at.lat, 90) && isWithin(at.lng, FARTHEST);
-
-const isSegment = (segment: Segment, isPosition: PositionCheck): boolean =>
-  isText(segment.fromId) &&
-  isText(segment.toId) &&
-  (segment.lockedLength === null || isWithin(segment.lockedLength, FARTHEST)) &&
-  (segment.control
-    ? segment.kind === 'curve' && isPosition(segment.control)
-    : segment.kind === 'line');
-
-// Each save is checked, and an edit leaves most lists as they were.
-const soundLists = new WeakSet<unknown[]>();
-
-function isListOf<Item>(list: Item[], isItem: (item: Item) => boolean): boolean {
-  if (!soundLists.has(list) && list.every(isItem)) soundLists.add(list);
-  return soundLists.has(list);
-}
-
-function isLayer(layer: Layer, isPosition: PositionCheck): boolean {
-  const { vertices, segments, closed } = layer;
-  return (
-    [layer.id, layer.name, layer.color].every(isText) &&
-    HEX_COLOR.test(layer.color) &&
-    ROLES.includes(layer.role) &&
-    [layer.visible, closed].every((flag) => typeof flag === 'boolean') &&
-    [layer.cutFromId, layer.groupId].every(isLink) &&
-    layer.materialIds.every(isText) &&
-    (!closed || vertices.length >= 3) &&
-    segments.length === (closed ? vertices.length : Math.max(0, vertices.length - 1)) &&
-    isListOf(vertices, (vertex) => isText(vertex.id) && isPosition(vertex)) &&
-    isListOf(segments, (segment) => isSegment(segment, isPosition))
-  );
-}
-
-const isLayerRef = ({ sheetId, layerId }: LayerRef): boolean => isText(sheetId) && isText(layerId);
-
-const isStep = ({ id, changes, focusBefore, focusAfter }: UndoStep): boolean =>
-  isText(id) &&
-  [focusBefore, focusAfter].every(isLayerRef) &&
-  changes.every(({ path }) => Array.isArray(path));
-
 const hasUniqueIds = (items: { id: string }[]): boolean =>
   new Set(items.map(({ id }) => id)).size === items.length;
+
+const checkPixel: PositionCheck = (position) => {
+  const { x, y } = position as Point;
+  expectField('lat', !('lat' in position), 'no latitude on an image');
+  expectField('x', isWithin(x, MAX_MAGNITUDE), BOUNDED_NUMBER);
+  expectField('y', isWithin(y, MAX_MAGNITUDE), BOUNDED_NUMBER);
+};
+
+const checkLatLng: PositionCheck = (position) => {
+  const { lat, lng } = position as LatLng;
+  expectField('x', !('x' in position), 'no pixel coordinate on a map');
+  expectField('lat', isWithin(lat, 90), 'a number within ±90');
+  expectField('lng', isWithin(lng, MAX_MAGNITUDE), BOUNDED_NUMBER);
+};
+
+function checkSegment(segment: Segment, checkPosition: PositionCheck): void {
+  const { fromId, toId, kind, control, lockedLength } = segment;
+  expectField('fromId', isString(fromId), 'a string');
+  expectField('toId', isString(toId), 'a string');
+  expectField('kind', kind === (control ? 'curve' : 'line'), 'curve with a control, else line');
+  if (lockedLength !== null) {
+    expectField('lockedLength', isWithin(lockedLength, MAX_MAGNITUDE), BOUNDED_NUMBER);
+  }
+  if (control) checkField('control', () => checkPosition(control));
+}
+
+// Each save is checked, and an edit leaves most lists as they were.
+const validLists = new WeakSet<unknown[]>();
+
+function checkItemsOnce<Item>(path: string, items: Item[], checkItem: (item: Item) => void): void {
+  if (validLists.has(items)) return;
+  checkItems(path, items, checkItem);
+  validLists.add(items);
+}
+
+function checkLayer(layer: Layer, checkPosition: PositionCheck): void {
+  const { vertices, segments, closed } = layer;
+  expectField('id', isString(layer.id), 'a string');
+  expectField('name', isString(layer.name), 'a string');
+  expectField('color', isString(layer.color) && HEX_COLOR.test(layer.color), '#rrggbb');
+  expectField('role', ROLES.includes(layer.role), 'a layer role');
+  expectField('visible', typeof layer.visible === 'boolean', 'a boolean');
+  expectField('closed', typeof closed === 'boolean', 'a boolean');
+  expectField('cutFromId', isNullableString(layer.cutFromId), 'a string or null');
+  expectField('groupId', isNullableString(layer.groupId), 'a string or null');
+  expectField('materialIds', layer.materialIds?.every(isString), 'an array of strings');
+  checkItemsOnce('vertices', vertices, (vertex) => {
+    expectField('id', isString(vertex.id), 'a string');
+    checkPosition(vertex);
+  });
+  checkItemsOnce('segments', segments, (segment) => checkSegment(segment, checkPosition));
+  expectField('vertices', !closed || vertices.length >= 3, 'at least 3 in a closed layer');
+  const segmentCount = closed ? vertices.length : Math.max(0, vertices.length - 1);
+  expectField('segments', segments.length === segmentCount, 'one for each pair of vertices');
+}
+
+const isLayerRef = ({ sheetId, layerId }: LayerRef): boolean =>
+  isString(sheetId) && isString(layerId);
+
+function checkStep({ id, changes, focusBefore, focusAfter }: UndoStep): void {
+  expectField('id', isString(id), 'a string');
+  expectField('focusBefore', isLayerRef(focusBefore), 'a sheetId and a layerId');
+  expectField('focusAfter', isLayerRef(focusAfter), 'a sheetId and a layerId');
+  checkItems('changes', changes, ({ path }) =>
+    expectField('path', Array.isArray(path), 'an array'),
+  );
+}
 
 const validSheets = new WeakSet<Sheet>();
 
 function checkSheet(sheet: Sheet): void {
   if (validSheets.has(sheet)) return;
   sheetSchema.validateSync(sheet);
-  if (sheet.source === 'map') mapSchema.validateSync(sheet.map);
+  if (sheet.source === 'map') checkField('map', () => mapSchema.validateSync(sheet.map));
   else {
-    imageSchema.validateSync(sheet.image);
-    scaleSchema.validateSync(sheet.scale);
+    checkField('image', () => imageSchema.validateSync(sheet.image));
+    checkField('scale', () => scaleSchema.validateSync(sheet.scale));
   }
   const { layers } = sheet;
-  const isPosition = sheet.source === 'map' ? isPlace : isPixel;
-  expectIntact(
-    layers.length > 0 &&
-      hasUniqueIds(layers) &&
-      layers.every((layer) => isLayer(layer, isPosition)),
-  );
+  const checkPosition = sheet.source === 'map' ? checkLatLng : checkPixel;
+  checkItems('layers', layers, (layer) => checkLayer(layer, checkPosition));
+  expectField('layers', layers.length > 0 && hasUniqueIds(layers), 'one or more, with unique ids');
   validSheets.add(sheet);
 }
 
-/** Throws unless the app can work with these records. Fields that it does not know are kept. */
+/** Throws an `InvalidFieldError` unless the app can use these records. Unknown fields are kept. */
 export function checkRecords(value: unknown): ProjectSnapshot {
   const snapshot = value as ProjectSnapshot;
   const { project, history } = snapshot;
-  projectSchema.validateSync(project);
-  project.sheets.forEach(checkSheet);
-  expectIntact(
-    project.sheets.length > 0 &&
-      hasUniqueIds(project.sheets) &&
-      history.past.every(isStep) &&
-      history.future.every(isStep),
+  checkField('project', () => projectSchema.validateSync(project));
+  const { sheets } = project;
+  checkItems('project.sheets', sheets, checkSheet);
+  expectField(
+    'project.sheets',
+    sheets.length > 0 && hasUniqueIds(sheets),
+    'one or more, with unique ids',
   );
+  checkField('history', () => {
+    checkItems('past', history.past, checkStep);
+    checkItems('future', history.future, checkStep);
+  });
   return snapshot;
 }
