@@ -1,7 +1,10 @@
-import type { Point, Position } from './geometry.types';
+import type { Box, Position } from './geometry.types';
 import type { Material } from './materials.types';
 import type { ImageSource } from './pictures.types';
-import type { ImperialUnit, LengthUnit, MetricUnit } from './units.types';
+import type { Scale } from './scale.types';
+import type { ImperialUnit, MetricUnit } from './units.types';
+
+export type { Scale, ScaleMethod } from './scale.types';
 
 export type Vertex = Position & { id: string };
 
@@ -34,16 +37,12 @@ export interface Layer {
   segments: Segment[];
 }
 
-export type ScaleMethod = 'line' | 'printed' | 'pixel' | 'straighten';
-
-/** Every method is stored as a line of known length on the working picture. */
-export interface Scale {
-  method: ScaleMethod;
-  p1: Point;
-  p2: Point;
-  knownLength: number;
-  unit: LengthUnit;
-  metersPerPixel: number;
+/** A part of a picture that is drawn at another scale than the rest, such as a detail. */
+export interface ScaleRegion {
+  id: string;
+  /** In pixels of the working picture. */
+  box: Box;
+  scale: Scale;
 }
 
 export interface MapSource {
@@ -77,7 +76,15 @@ interface SheetContent {
   layers: Layer[];
 }
 
-export type ImageSheet = SheetContent & ImageSheetSource;
+export interface ImageSheet extends SheetContent, ImageSheetSource {
+  /** Empty while `scale` is null. */
+  scaleRegions: ScaleRegion[];
+  /** The name of the picked file. */
+  fileName: string | null;
+  /** A small copy of the picture in the file store, or null until one is needed. */
+  thumbnailUri: string | null;
+}
+
 export type MapSheet = SheetContent & MapSheetSource;
 
 /** One source with its scales and layers. Tools see only the active sheet. */

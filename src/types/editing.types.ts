@@ -30,6 +30,7 @@ export interface EditState {
 }
 
 export interface EditContext {
+  /** Of the sheet. A layer's lengths need `getLayerSurface`, as it may lie in a scale region. */
   surface: Surface;
   newId(): string;
 }

@@ -1,12 +1,21 @@
 import type { PickedFile } from './files.types';
 import type { Box, Size } from './geometry.types';
-import type { Straightening } from './pixels.types';
+import type { Homography } from './pixels.types';
+import type { Scale } from './scale.types';
 
 export interface StoredPicture {
   /** A name in the file store. */
   localUri: string;
   widthPx: number;
   heightPx: number;
+}
+
+export interface Straightening {
+  /** The working picture as it was before its perspective was corrected. */
+  original: StoredPicture;
+  originalScale: Scale | null;
+  /** Takes a point of the original to the straightened picture. */
+  fromOriginal: Homography;
 }
 
 /** The upright working picture that a project's coordinates refer to. */

@@ -1,7 +1,5 @@
 import type { CallOptions } from './bridge.types';
-import type { Scale } from './drawing.types';
 import type { Point, Size } from './geometry.types';
-import type { StoredPicture } from './pictures.types';
 
 /** Opaque RGBA pixels, row by row. The pixel (x, y) covers x to x + 1 and y to y + 1. */
 export interface Raster extends Size {
@@ -10,14 +8,6 @@ export interface Raster extends Size {
 
 /** A perspective mapping as a 3 × 3 matrix, row by row. */
 export type Homography = readonly number[];
-
-export interface Straightening {
-  /** The working picture as it was before its perspective was corrected. */
-  original: StoredPicture;
-  originalScale: Scale | null;
-  /** Takes a point of the original to the straightened picture. */
-  fromOriginal: Homography;
-}
 
 export interface Warp extends Size {
   /** The original's name in the file store. */

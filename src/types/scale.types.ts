@@ -1,6 +1,17 @@
-import type { ScaleMethod } from './drawing.types';
 import type { Point } from './geometry.types';
 import type { LengthUnit } from './units.types';
+
+export type ScaleMethod = 'line' | 'printed' | 'pixel' | 'straighten';
+
+/** Every method is stored as a line of known length on the working picture. */
+export interface Scale {
+  method: ScaleMethod;
+  p1: Point;
+  p2: Point;
+  knownLength: number;
+  unit: LengthUnit;
+  metersPerPixel: number;
+}
 
 /** A tab of Set Scale. */
 export type ScaleWay = ScaleMethod | 'check';

@@ -4,13 +4,12 @@ import type { Focus } from '@/types/editing.types';
 import { focusOn, isUnfinished } from './editState';
 import { createLayer } from './layers';
 
-export const createSheet = (source: SheetSource, newId: () => string, name = 'Sheet 1'): Sheet => ({
-  ...source,
-  id: newId(),
-  name,
-  date: null,
-  layers: [createLayer(newId(), [])],
-});
+export function createSheet(source: SheetSource, newId: () => string, name = 'Sheet 1'): Sheet {
+  const content = { id: newId(), name, date: null, layers: [createLayer(newId(), [])] };
+  return source.source === 'image'
+    ? { ...source, ...content, scaleRegions: [], fileName: null, thumbnailUri: null }
+    : { ...source, ...content };
+}
 
 /** Returns the first sheet if none has `sheetId`. */
 export const getSheet = ({ sheets }: Project, sheetId: string | undefined): Sheet =>

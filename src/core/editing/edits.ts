@@ -1,11 +1,13 @@
 import { focusedLayer } from '@/core/drawing/editState';
 import { getSurface } from '@/core/surfaces/getSurface';
-import type { Scale } from '@/types/drawing.types';
+import { getLayerSurface } from '@/core/surfaces/layerScale';
+import type { ScaleRegion } from '@/types/drawing.types';
 import type { Edit, EditState } from '@/types/editing.types';
 import type { Position } from '@/types/geometry.types';
+import type { Scale } from '@/types/scale.types';
 
 import { readyToDraw, workingOn } from './focus';
-import { withTrueLocks } from './shapes/locks';
+import { clearStaleLocks } from './shapes/locks';
 import { canClose, closedUp, extended } from './shapes/path';
 import { bent, bowed, halved } from './shapes/segments';
 import { withoutVertex, withVertexAt } from './shapes/vertices';
@@ -31,9 +33,9 @@ export const closeLayer: Edit = (editState, context) => {
 /** Moves a vertex of the focused layer, and leaves it selected. */
 export const moveVertex =
   (index: number, position: Position): Edit =>
-  (editState, { surface }) => {
+  (editState) => {
     const layer = focusedLayer(editState);
-    const moved = withVertexAt(surface, layer, index, position);
+    const moved = withVertexAt(getLayerSurface(editState.sheet, layer), layer, index, position);
     const hasMerged = moved.vertices.length < layer.vertices.length;
     return workingOn(editState, moved, hasMerged ? null : { kind: 'vertex', index });
   };
@@ -66,7 +68,13 @@ export const withScale =
   (scale: Scale): Edit =>
   (editState) => {
     if (editState.sheet.source !== 'image') return editState;
-    const sheet = { ...editState.sheet, scale };
-    const layers = sheet.layers.map((layer) => withTrueLocks(getSurface(sheet), layer));
-    return { ...editState, sheet: { ...sheet, layers } };
+    return { ...editState, sheet: clearStaleLocks({ ...editState.sheet, scale }) };
+  };
+
+/** Replaces the scale regions of a picture that has a scale. */
+export const setScaleRegions =
+  (scaleRegions: ScaleRegion[]): Edit =>
+  (editState) => {
+    if (editState.sheet.source !== 'image' || !editState.sheet.scale) return editState;
+    return { ...editState, sheet: clearStaleLocks({ ...editState.sheet, scaleRegions }) };
   };

@@ -1,5 +1,6 @@
 import { getSurface } from '@/core/surfaces/getSurface';
-import type { Layer, Sheet } from '@/types/drawing.types';
+import { getLayerScale } from '@/core/surfaces/layerScale';
+import type { Layer, ScaleRegion, Sheet } from '@/types/drawing.types';
 import type { LayerFigures, SheetFigures } from '@/types/figures.types';
 import type { Surface } from '@/types/geometry.types';
 import type { NetRegion } from '@/types/measure.types';
@@ -16,26 +17,33 @@ export const isCounted = (layer: Layer): boolean =>
 const subtractArea = (area: number, removedArea: number): number =>
   removedArea < area * (1 - ROUNDING) ? area - removedArea : 0;
 
-function measureLayers(surface: Surface, layers: readonly Layer[]): SheetFigures {
+interface CountedRegions {
+  regions: NetRegion[];
+  /** Unlike the total, this counts every lobe of a self-intersecting outline as positive. */
+  enclosedArea: number;
+}
+
+function measureLayers(sheet: Sheet): SheetFigures {
+  const { layers } = sheet;
+  const surface = getSurface(sheet);
   const space = spaceOf(surface);
-  const unit = metresPerUnit(surface);
-  const toSquareMetres = (area: number): number => area * unit * unit;
+  const sheetUnit = metresPerUnit(surface);
   const getNetRegion = createNetRegionLookup(surface, layers);
 
   const figures = new Map<string, LayerFigures>();
-  const countedRegions: NetRegion[] = [];
+  // Only layers at the same scale can cover the same ground.
+  const countedByUnit = new Map<number, CountedRegions>();
   let total = 0;
-  // Unlike `total`, this counts every lobe of a self-intersecting outline as positive.
-  let enclosedArea = 0;
   let isCoverageKnown = true;
   for (const layer of layers) {
     const { area, length, crossings, checked } = outlineOf(surface, layer);
     const hasTooManyCrossings = checked?.crossings === null;
     const netRegion = getNetRegion(layer);
     const cutoutArea = netRegion ? measureCutoutArea(space, netRegion) : 0;
-    const net = toSquareMetres(subtractArea(area, cutoutArea));
+    const unit = getLayerScale(sheet, layer).scaleRegion?.scale.metersPerPixel ?? sheetUnit;
+    const net = subtractArea(area, cutoutArea) * unit * unit;
     figures.set(layer.id, {
-      gross: toSquareMetres(area),
+      gross: area * unit * unit,
       net,
       perimeter: length * unit,
       crossesItself: hasTooManyCrossings || crossings.length > 0,
@@ -46,13 +54,17 @@ function measureLayers(surface: Surface, layers: readonly Layer[]): SheetFigures
     total += net;
     if (hasTooManyCrossings) isCoverageKnown = false;
     if (!netRegion) continue;
-    countedRegions.push(netRegion);
-    enclosedArea += subtractArea(netRegion.region.area, cutoutArea);
+    const counted = countedByUnit.get(unit) ?? { regions: [], enclosedArea: 0 };
+    counted.regions.push(netRegion);
+    counted.enclosedArea += subtractArea(netRegion.region.area, cutoutArea);
+    countedByUnit.set(unit, counted);
   }
   if (!isCoverageKnown) return { layers: figures, total, covers: null };
 
-  const overlapArea = measureOverlapArea(space, countedRegions);
-  const covers = toSquareMetres(subtractArea(enclosedArea, overlapArea));
+  let covers = 0;
+  for (const [unit, { regions, enclosedArea }] of countedByUnit) {
+    covers += subtractArea(enclosedArea, measureOverlapArea(space, regions)) * unit * unit;
+  }
   return {
     layers: figures,
     total,
@@ -60,15 +72,22 @@ function measureLayers(surface: Surface, layers: readonly Layer[]): SheetFigures
   };
 }
 
-const measured = new WeakMap<Layer[], { surface: Surface; figures: SheetFigures }>();
+interface CacheEntry {
+  surface: Surface;
+  scaleRegions: ScaleRegion[] | null;
+  figures: SheetFigures;
+}
 
-/** The figures keep their identity until a layer or the scale changes. */
+const measured = new WeakMap<Layer[], CacheEntry>();
+
+/** The figures keep their identity until a layer or a scale changes. */
 export function measureSheet(sheet: Sheet): SheetFigures {
   const surface = getSurface(sheet);
+  const scaleRegions = sheet.source === 'image' ? sheet.scaleRegions : null;
   const known = measured.get(sheet.layers);
-  if (known?.surface === surface) return known.figures;
-  const figures = measureLayers(surface, sheet.layers);
-  measured.set(sheet.layers, { surface, figures });
+  if (known?.surface === surface && known.scaleRegions === scaleRegions) return known.figures;
+  const figures = measureLayers(sheet);
+  measured.set(sheet.layers, { surface, scaleRegions, figures });
   return figures;
 }
 

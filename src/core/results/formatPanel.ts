@@ -1,6 +1,8 @@
 import { focusedLayer } from '@/core/drawing/editState';
 import { measureLayer, measureSheet } from '@/core/measure/measureSheet';
 import { getSurface } from '@/core/surfaces/getSurface';
+import { getLayerScale } from '@/core/surfaces/layerScale';
+import type { Layer } from '@/types/drawing.types';
 import type { EditState } from '@/types/editing.types';
 import type { Figure, SheetFigures } from '@/types/figures.types';
 import type { Notation } from '@/types/units.types';
@@ -10,7 +12,9 @@ import {
   CROSSING_WARNING,
   formatLayerArea,
   formatLayerLength,
+  formatLayerScale,
   inOneLine,
+  MIXED_SCALE_WARNING,
 } from './wording';
 
 /** Returns the focused layer's area, the project's total and the focused layer's perimeter. */
@@ -32,11 +36,13 @@ function formatCovers({ covers, total }: SheetFigures, notation: Notation): Figu
   return figure.values.every((value, index) => value !== totalValues[index]) && figure;
 }
 
-/** Returns the "Gross" and "Covers" lines, each only if it differs from the net figure. */
+/** Returns those of the "Scale", "Gross" and "Covers" lines that add information. */
 export function formatPanelNotes(editState: EditState, notation: Notation): string[] {
   if (!getSurface(editState.sheet).hasScale) return [];
   const { net, gross } = measureLayer(editState.sheet, focusedLayer(editState));
+  const scale = formatLayerScale(editState.sheet, focusedLayer(editState), notation.decimalMark);
   return [
+    scale !== null && { caption: 'Scale', values: [scale] },
     net < gross && areaFigure('Gross', gross, notation),
     formatCovers(measureSheet(editState.sheet), notation),
   ]
@@ -44,12 +50,19 @@ export function formatPanelNotes(editState: EditState, notation: Notation): stri
     .map(inOneLine);
 }
 
-/** A self-intersection in any visible layer affects the total, so an unfocused layer is named. */
+/**
+ * Warns of a layer that crosses itself or the border of a scale region. Any visible layer affects
+ * the total, so an unfocused one is named.
+ */
 export function getCrossingWarning(editState: EditState): string | null {
-  const { layers } = measureSheet(editState.sheet);
-  if (layers.get(focusedLayer(editState).id)?.crossesItself) return CROSSING_WARNING;
-  const crossingLayer = editState.sheet.layers.find(
-    ({ id, visible }) => visible && layers.get(id)?.crossesItself,
-  );
-  return crossingLayer ? `${CROSSING_WARNING} (${crossingLayer.name})` : null;
+  const { sheet } = editState;
+  const figures = measureSheet(sheet).layers;
+  function getWarning(layer: Layer): string | null {
+    if (figures.get(layer.id)?.crossesItself) return CROSSING_WARNING;
+    return getLayerScale(sheet, layer).spansScales ? MIXED_SCALE_WARNING : null;
+  }
+  const focusedWarning = getWarning(focusedLayer(editState));
+  if (focusedWarning) return focusedWarning;
+  const otherLayer = sheet.layers.find((layer) => layer.visible && getWarning(layer));
+  return otherLayer ? `${getWarning(otherLayer)} (${otherLayer.name})` : null;
 }

@@ -1,10 +1,24 @@
+import { formatScale } from '@/core/scale/formatScale';
+import { getLayerScale } from '@/core/surfaces/layerScale';
 import { formatArea, formatLength } from '@/core/units/format';
-import type { Layer } from '@/types/drawing.types';
+import type { Layer, Sheet } from '@/types/drawing.types';
 import type { Figure, LayerFigures } from '@/types/figures.types';
-import type { Notation } from '@/types/units.types';
+import type { DecimalMark, Notation } from '@/types/units.types';
 
 export const CROSSING_WARNING = 'Shape crosses itself; area may be wrong';
+export const MIXED_SCALE_WARNING = 'Shape spans two scales; area may be wrong';
 export const NEEDS_SCALE = 'Set scale to see area';
+
+/** Returns the scale that measures `layer`, or null if `sheet` has only one. */
+export function formatLayerScale(
+  sheet: Sheet,
+  layer: Layer,
+  decimalMark: DecimalMark,
+): string | null {
+  if (sheet.source !== 'image' || sheet.scaleRegions.length === 0) return null;
+  const { scale } = getLayerScale(sheet, layer).scaleRegion ?? sheet;
+  return scale && layer.vertices.length > 0 ? formatScale(scale, sheet.image, decimalMark) : null;
+}
 
 const inBothSystems =
   (format: typeof formatArea) =>

@@ -9,13 +9,13 @@ import { chain, IDENTITY } from './homography';
 import { originalOf, toOriginal } from './original';
 import type { StraighteningPlan } from './planStraightening';
 
-/** Puts another view of the same original under the shapes, with no scale as yet. */
+/** Puts another view of the same original under the shapes, with no scale or scale regions. */
 function withPicture(editState: EditState, image: ImageSource, newId: () => string): EditState {
   const sheet = editState.sheet as ImageSheet;
   const mapping = chain(toOriginal(sheet.image), image.straightening?.fromOriginal ?? IDENTITY);
   const layers = sheet.layers.map((layer) => carryLayer(layer, mapping, newId));
   return {
-    sheet: { ...sheet, image, layers, scale: null },
+    sheet: { ...sheet, image, layers, scale: null, scaleRegions: [] },
     focus: focusOn(editState.focus.layerId),
   };
 }

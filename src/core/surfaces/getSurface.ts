@@ -19,9 +19,14 @@ export function mapSurfaceAround(lng: number): Surface {
   return once(`map ${reference}`, () => createMapSurface(reference));
 }
 
-/** Equal sources give the same object, so a surface can key a cache. */
+export const getImageSurface = (metersPerPixel: number | null): Surface =>
+  once(`image ${metersPerPixel}`, () => createImageSurface(metersPerPixel));
+
+/**
+ * Returns the surface at the sheet's own scale. Measure a layer with `getLayerSurface` instead.
+ * Equal sources give the same object, so a surface can key a cache.
+ */
 export function getSurface(sheet: SheetSource): Surface {
   if (sheet.source === 'map') return mapSurfaceAround(sheet.map.centerLng);
-  const metersPerPixel = sheet.scale?.metersPerPixel ?? null;
-  return once(`image ${metersPerPixel}`, () => createImageSurface(metersPerPixel));
+  return getImageSurface(sheet.scale?.metersPerPixel ?? null);
 }

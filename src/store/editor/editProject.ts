@@ -1,6 +1,7 @@
 import { LIMITS } from '@/constants/limits';
 import { focusOn } from '@/core/drawing/editState';
 import { getInitialFocus, getSheet, replaceSheet } from '@/core/drawing/sheets';
+import { clearStaleLocks } from '@/core/editing/shapes/locks';
 import { applyChanges, revertChanges } from '@/core/history/applyChanges';
 import { findChanges } from '@/core/history/findChanges';
 import { getSurface } from '@/core/surfaces/getSurface';
@@ -65,7 +66,16 @@ export const editSheet =
     if (!project) return;
     const sheet = getSheet(project, activeSheetId);
     const next = edit({ sheet, focus }, { surface: getSurface(sheet), newId });
-    const result = { project: replaceSheet(project, next.sheet), activeSheetId, focus: next.focus };
+    // An edit can move the focused layer into or out of a scale region.
+    const editedSheet =
+      next.sheet.source === 'image' && next.sheet.scaleRegions.length > 0
+        ? clearStaleLocks(next.sheet, ({ id }) => id === next.focus.layerId)
+        : next.sheet;
+    const result = {
+      project: replaceSheet(project, editedSheet),
+      activeSheetId,
+      focus: next.focus,
+    };
     dispatch(recordEdit(project, result, options));
   };
 

@@ -5,7 +5,7 @@ import { useEditState } from '@/contexts/EditorContext';
 import { segmentLength } from '@/core/geometry/sampling';
 import { getLabelledSegments } from '@/core/stage/outlineRuns';
 import { spreadOut } from '@/core/stage/segmentLabel';
-import { getSurface } from '@/core/surfaces/getSurface';
+import { getLayerSurface } from '@/core/surfaces/layerScale';
 import { formatLength } from '@/core/units/format';
 import { useNotation } from '@/hooks/useNotation';
 import type { Layer } from '@/types/drawing.types';
@@ -17,7 +17,7 @@ export const SegmentLengths: React.FC<{ layer: Layer; viewport: Viewport }> = ({
 }) => {
   const { sheet } = useEditState();
   const notation = useNotation();
-  const surface = getSurface(sheet);
+  const surface = getLayerSurface(sheet, layer);
   if (!surface.hasScale) return null;
   const unit = notation.leadingUnit;
 

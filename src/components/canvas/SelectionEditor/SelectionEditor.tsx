@@ -3,7 +3,7 @@ import React from 'react';
 import { useEditState } from '@/contexts/EditorContext';
 import { focusedLayer } from '@/core/drawing/editState';
 import { sizableOf } from '@/core/editing/shapes/typedSize';
-import { getSurface } from '@/core/surfaces/getSurface';
+import { getLayerSurface } from '@/core/surfaces/layerScale';
 import type { EditState } from '@/types/editing.types';
 
 import { ScaleOffer } from './ScaleOffer';
@@ -14,8 +14,8 @@ import { VertexEditor } from './VertexEditor';
 
 function editorFor(editState: EditState): React.ReactNode {
   const { selection } = editState.focus;
-  const surface = getSurface(editState.sheet);
   const layer = focusedLayer(editState);
+  const surface = getLayerSurface(editState.sheet, layer);
 
   switch (selection?.kind) {
     case 'vertex': {

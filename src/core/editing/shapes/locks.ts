@@ -1,5 +1,6 @@
 import { segmentLength } from '@/core/geometry/sampling';
-import type { Layer } from '@/types/drawing.types';
+import { getLayerSurface } from '@/core/surfaces/layerScale';
+import type { Layer, Sheet } from '@/types/drawing.types';
 import type { Surface } from '@/types/geometry.types';
 
 /** Wide enough for a centimetre stored in degrees, and far below the four figures shown. */
@@ -20,4 +21,17 @@ export function withTrueLocks(surface: Surface, layer: Layer, suspects?: number[
   const segments = layer.segments.slice();
   for (const index of stale) segments[index] = { ...segments[index], lockedLength: null };
   return { ...layer, segments };
+}
+
+/** Clears the locks that a change of scale has made untrue, in each layer that `isAffected`. */
+export function clearStaleLocks<Target extends Sheet>(
+  sheet: Target,
+  isAffected: (layer: Layer) => boolean = () => true,
+): Target {
+  const layers = sheet.layers.map((layer) =>
+    isAffected(layer) ? withTrueLocks(getLayerSurface(sheet, layer), layer) : layer,
+  );
+  return layers.every((layer, index) => layer === sheet.layers[index])
+    ? sheet
+    : { ...sheet, layers };
 }

@@ -77,12 +77,13 @@ export const constrainedTool: Tool = {
         if (!last || tracer.isOnEnd(plain)) return tracer.drawTo(plain);
         const degrees = angleTowards(context.viewport.toScreen(last), finger, context.snapStepDeg);
         const snapResult = landOnRay(tracer, last, headingAt(degrees), finger, context);
+        const draft = tracer.drawTo(snapResult);
         const length = liveLength(
           context.surface.distance(last, snapResult.position),
-          editState,
+          draft.editState,
           context,
         );
-        return { ...tracer.drawTo(snapResult), readout: `${Math.abs(degrees)}° · ${length}` };
+        return { ...draft, readout: `${Math.abs(degrees)}° · ${length}` };
       },
     ),
 };

@@ -1,6 +1,7 @@
 import { focusedLayer } from '@/core/drawing/editState';
 import { segmentEnds, segmentMiddle } from '@/core/geometry/sampling';
 import { add, distanceBetween } from '@/core/geometry/vectors';
+import { getLayerSurface } from '@/core/surfaces/layerScale';
 import type { Layer } from '@/types/drawing.types';
 import type { Draft, ToolContext, EditState } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
@@ -68,8 +69,9 @@ export function dragHandle(editState: EditState, context: ToolContext, index: nu
 }
 
 export function dragShape(editState: EditState, context: ToolContext, start: Point): Drag {
-  const { surface, viewport } = context;
+  const { viewport } = context;
   const layer = focusedLayer(editState);
+  const surface = getLayerSurface(editState.sheet, layer);
   const snap = createSnap(editState, context);
   const all = layer.vertices.map((vertex) => ({ vertex, from: viewport.toScreen(vertex) }));
   const nearest = leastBy(all, ({ from }) => distanceBetween(from, start)) ?? all[0];

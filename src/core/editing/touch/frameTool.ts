@@ -92,9 +92,10 @@ function frameStroke(
   function preview(outcome: Outcome): Draft {
     const { position, snappedTo } = outcome.snapResult;
     const framed = 'framed' in outcome ? outcome.framed : openFrame(outcome.anchors, context);
-    const lengths = framed.measures.map((length) => liveLength(length, editState, context));
+    const draftState = workingOn(ready, { ...focusedLayer(ready), ...framed.shape });
+    const lengths = framed.measures.map((length) => liveLength(length, draftState, context));
     return {
-      editState: workingOn(ready, { ...focusedLayer(ready), ...framed.shape }),
+      editState: draftState,
       cursor: viewport.toScreen(position),
       snappedTo: framed.snappedTo ?? snappedTo,
       previewSegments: framed.shape.segments.flatMap(({ control }, at) => (control ? [] : at)),

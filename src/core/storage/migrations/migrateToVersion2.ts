@@ -71,7 +71,9 @@ function migrateProject({ source, image, map, scale, layers, ...fields }: Projec
     id: fields.id,
     name: 'Sheet 1',
     date: null,
-    ...(source === 'map' ? { source, map } : { source, image, scale }),
+    ...(source === 'map'
+      ? { source, map }
+      : { source, image, scale, scaleRegions: [], fileName: null, thumbnailUri: null }),
     layers: layers.map((layer) => getOrCompute(migratedLayers, layer, () => migrateLayer(layer))),
   };
   return { ...fields, sheets: [sheet], groups: [] };
