@@ -4,18 +4,21 @@ import { readFileSync } from 'node:fs';
 import { measureSheet } from '@/core/measure/measureSheet';
 import { renameFiles } from '@/core/storage/fileNames';
 import { redo, undo } from '@/store/editor/editProject';
+import { renameProject } from '@/store/library/projectActions';
 import { restoreBackup } from '@/store/library/restoreBackup';
 
-import { createDisk } from '../../support/disk';
+import { createDisk, cutOffAfter, leftBehindOn } from '../../support/disk';
 import { launch, picked } from '../../support/launch';
 
 const FIXTURE_DIRECTORY = 'test/fixtures/format-version-1';
 
-function launchFromStorage() {
+function createFixtureDisk() {
   const { values, fileNames } = JSON.parse(readFileSync(`${FIXTURE_DIRECTORY}/storage.json`));
   const files = fileNames.map((name) => [name, new TextEncoder().encode(name)]);
-  return launch(createDisk(new Map(Object.entries(values)), new Map(files)));
+  return createDisk(new Map(Object.entries(values)), new Map(files));
 }
+
+const launchFromStorage = () => launch(createFixtureDisk());
 
 async function launchFromBackup() {
   const app = await launch(createDisk());
@@ -133,4 +136,70 @@ test('a version 1 redo step is applied and saved', async () => {
   await app.close();
   expect(measureSheet((await app.open('plan')).project.sheets[0]).total).toBeCloseTo(100, 9);
   expect(app.status()).toBe('saved');
+});
+
+describe('a straightened version 1 project that is saved as version 2 and reopened', () => {
+  async function reopenMigratedProject() {
+    const disk = createFixtureDisk();
+    const app = await launch(disk);
+    await app.dispatch(renameProject(app.place('photo'), 'Patio'));
+    await app.settle();
+    expect(JSON.parse(disk.values.get('ambit:project:ann:photo')).version).toBeGreaterThan(1);
+    const restartedApp = await launch(leftBehindOn(disk));
+    await restartedApp.open('photo');
+    return restartedApp;
+  }
+
+  /** Returns the stored picture and the scale after each of three dispatches of `createAction`. */
+  const listPicturesAndScales = (app, createAction) =>
+    [1, 2, 3].map(() => {
+      app.dispatch(createAction());
+      const [{ image, scale }] = app.snapshot().project.sheets;
+      return [new TextDecoder().decode(app.files.kept.get(image.localUri)), scale.metersPerPixel];
+    });
+
+  test('undoes each picture and scale', async () => {
+    expect(listPicturesAndScales(await reopenMigratedProject(), undo)).toEqual([
+      ['straightened-2.jpeg', 0.01],
+      ['straightened-1.jpeg', 0.01],
+      ['photo.jpeg', 0.02],
+    ]);
+  });
+
+  test('redoes each picture and scale', async () => {
+    const app = await reopenMigratedProject();
+    listPicturesAndScales(app, undo);
+    expect(listPicturesAndScales(app, redo)).toEqual([
+      ['straightened-1.jpeg', 0.01],
+      ['straightened-2.jpeg', 0.01],
+      ['straightened-2.jpeg', 0.01],
+    ]);
+  });
+});
+
+test('a migration that is interrupted at any write loses no layer, step or picture', async () => {
+  const expected = await (await launchFromStorage()).open('photo');
+  for (let writeCount = 0, isInterrupted = true; isInterrupted; writeCount++) {
+    const disk = createFixtureDisk();
+    const app = await launch(disk);
+    const interruption = cutOffAfter(disk, writeCount);
+    await app.dispatch(renameProject(app.place('photo'), 'Patio'));
+    isInterrupted = interruption.wasReached;
+
+    const restartedApp = await launch(leftBehindOn(disk));
+    const { project, history } = await restartedApp.open('photo');
+    expect([project.sheets, history]).toEqual([expected.project.sheets, expected.history]);
+    expect(restartedApp.files.kept).toEqual(createFixtureDisk().files);
+  }
+});
+
+test('a version 1 trial that was held for sign-in reopens with its undo stack', async () => {
+  const { values, files } = createFixtureDisk();
+  const trialValues = [...values]
+    .filter(([key]) => key.includes(':ann:photo'))
+    .map(([key, value]) => [key.replace(':ann:', ':trial:'), value.replace('"ann"', 'null')]);
+  const trialApp = await launch(createDisk(new Map(trialValues), files), null);
+
+  const { project, history } = await (await launchFromStorage()).open('photo');
+  expect(trialApp.snapshot()).toEqual({ project: { ...project, ownerId: null }, history });
 });
