@@ -13,8 +13,15 @@ export interface ListChange {
   inserted: unknown[];
 }
 
+/** Consecutive vertices, from `index`, that keep their ids and change their positions. */
+export interface MoveChange {
+  path: ChangePath;
+  index: number;
+  blocks: { count: number; deltas: [horizontal: string, vertical: string] }[];
+}
+
 /** One reversible difference between two versions of a project. Plain JSON. */
-export type Change = ValueChange | ListChange;
+export type Change = ValueChange | ListChange | MoveChange;
 
 export interface LayerRef {
   sheetId: string;

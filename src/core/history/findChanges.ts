@@ -1,5 +1,7 @@
 import type { Change, ChangePath } from '@/types/history.types';
 
+import { toMoveChange } from './vertexMoves';
+
 type Fields = Record<string, unknown>;
 
 const hasFields = (value: unknown): value is Fields =>
@@ -19,12 +21,13 @@ function compareRun(run: Run, path: ChangePath, changes: Change[]): void {
     compare(removed[paired], inserted[paired], [...path, index + paired], changes);
   }
   if (paired === removed.length && paired === inserted.length) return;
-  changes.push({
+  const change = {
     path,
     index: index + paired,
     removed: removed.slice(paired),
     inserted: inserted.slice(paired),
-  });
+  };
+  changes.push(toMoveChange(change) ?? change);
 }
 
 interface Run {

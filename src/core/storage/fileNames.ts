@@ -1,4 +1,5 @@
 import { getOrCompute } from '@/core/measure/getOrCompute';
+import type { Sheet } from '@/types/drawing.types';
 import type { Change, UndoStep } from '@/types/history.types';
 import type { ProjectSnapshot } from '@/types/storage.types';
 
@@ -28,19 +29,24 @@ function findFileNames(value: unknown, key = ''): string[] {
 }
 
 function findChangeFileNames(change: Change): string[] {
-  if (change.path.includes(LAYERS_KEY)) return [];
+  if ('blocks' in change || change.path.includes(LAYERS_KEY)) return [];
   const key = String(change.path.at(-1));
   const values =
     'index' in change ? [change.removed, change.inserted] : [change.before, change.after];
   return values.flatMap((value) => findFileNames(value, key));
 }
 
-const fileNamesByStep = new WeakMap<UndoStep, string[]>();
+// Every edit lists the files, and leaves most sheets and steps as they were.
+const cachedFileNames = new WeakMap<Sheet | UndoStep, string[]>();
 
 /** The files that a project needs now, or would after any number of undos or redos. */
 export function listFileNames({ project, history }: ProjectSnapshot): string[] {
-  const historyNames = [...history.past, ...history.future].flatMap((step) =>
-    getOrCompute(fileNamesByStep, step, () => step.changes.flatMap(findChangeFileNames)),
+  const { sheets, ...sharedFields } = project;
+  const sheetNames = sheets.flatMap((sheet) =>
+    getOrCompute(cachedFileNames, sheet, () => findFileNames(sheet)),
   );
-  return [...new Set([...findFileNames(project), ...historyNames])];
+  const historyNames = [...history.past, ...history.future].flatMap((step) =>
+    getOrCompute(cachedFileNames, step, () => step.changes.flatMap(findChangeFileNames)),
+  );
+  return [...new Set([...sheetNames, ...findFileNames(sharedFields), ...historyNames])];
 }
