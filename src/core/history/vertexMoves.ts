@@ -37,7 +37,10 @@ export function toMoveChange(change: ListChange): MoveChange | null {
   for (let offset = 0; offset < before.length; offset += VERTICES_PER_BLOCK) {
     const from = getCoordinates(before.slice(offset, offset + VERTICES_PER_BLOCK));
     const to = getCoordinates(after.slice(offset, offset + VERTICES_PER_BLOCK));
-    blocks.push({ count: from[0].length, deltas: [encodeDeltas(from[0], to[0]), encodeDeltas(from[1], to[1])] });
+    blocks.push({
+      count: from[0].length,
+      deltas: [encodeDeltas(from[0], to[0]), encodeDeltas(from[1], to[1])],
+    });
   }
   return { path: change.path, index: change.index, blocks };
 }

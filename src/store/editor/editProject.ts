@@ -1,9 +1,9 @@
-import { LIMITS } from '@/constants/limits';
 import { focusOn } from '@/core/drawing/editState';
 import { getInitialFocus, getSheet, replaceSheet } from '@/core/drawing/sheets';
 import { clearStaleLocks } from '@/core/editing/shapes/locks';
 import { applyChanges, revertChanges } from '@/core/history/applyChanges';
 import { findChanges } from '@/core/history/findChanges';
+import { limitSteps } from '@/core/history/limitSteps';
 import { getSurface } from '@/core/surfaces/getSurface';
 import type { AppThunk } from '@/store/createAppStore';
 import type { Project } from '@/types/drawing.types';
@@ -54,7 +54,7 @@ const recordEdit =
       focusAfter: { sheetId: result.activeSheetId, layerId: result.focus.layerId },
     };
     const earlierSteps = amendedStep ? history.past.slice(0, -1) : history.past;
-    const past = [...earlierSteps, step].slice(-LIMITS.undoSteps);
+    const past = limitSteps([...earlierSteps, step]);
     dispatch(commitResult(result, { past, future: [] }));
   };
 

@@ -20,8 +20,16 @@ const createCircle = (toPosition) =>
   );
 
 describe.each([
-  ['an image', createImageSheet([createCircle((x, y) => ({ x: 600 + 400 * x, y: 600 + 400 * y }))]), { x: 1017.3, y: 588.1 }],
-  ['a map', createMapSheet([createCircle((x, y) => ({ lat: 45 + y / 500, lng: 7 + x / 500 }))]), { lat: 45.0003, lng: 7.0024 }],
+  [
+    'an image',
+    createImageSheet([createCircle((x, y) => ({ x: 600 + 400 * x, y: 600 + 400 * y }))]),
+    { x: 1017.3, y: 588.1 },
+  ],
+  [
+    'a map',
+    createMapSheet([createCircle((x, y) => ({ lat: 45 + y / 500, lng: 7 + x / 500 }))]),
+    { lat: 45.0003, lng: 7.0024 },
+  ],
 ])('moving a large shape on %s', (_, sheet, target) => {
   const [layer] = sheet.layers;
   const movedLayer = pickUp(getSurface(sheet), layer, layer.vertices[0])(target);
@@ -41,7 +49,10 @@ describe.each([
 });
 
 test('a move between any finite coordinates is undone exactly after being stored', () => {
-  const anyCoordinate = fc.oneof(fc.double({ noNaN: true, noDefaultInfinity: true }), fc.constant(-0));
+  const anyCoordinate = fc.oneof(
+    fc.double({ noNaN: true, noDefaultInfinity: true }),
+    fc.constant(-0),
+  );
   const anyShape = fc
     .array(fc.tuple(anyCoordinate, anyCoordinate), { minLength: 70, maxLength: 70 })
     .map((pairs) => ({ vertices: pairs.map(([x, y], index) => ({ id: `${index}`, x, y })) }));
@@ -58,7 +69,14 @@ describe('the size limit of the undo stack', () => {
   const { vertices, segments } = createCircle((x, y) => ({ x, y }));
   const createDeletionStep = (id: string, layerCount: number) => ({
     id,
-    changes: [{ path: ['layers'], index: 0, removed: Array(layerCount).fill({ vertices, segments }), inserted: [] }],
+    changes: [
+      {
+        path: ['layers'],
+        index: 0,
+        removed: Array(layerCount).fill({ vertices, segments }),
+        inserted: [],
+      },
+    ],
   });
 
   test('drops the oldest steps', () => {
