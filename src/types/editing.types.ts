@@ -1,5 +1,6 @@
 import type { Project, Sheet } from './drawing.types';
 import type { Point, Position, Surface, Viewport } from './geometry.types';
+import type { SnapSource } from './snap.types';
 import type { Notation } from './units.types';
 
 export type ToolId =
@@ -46,6 +47,8 @@ export interface ToolContext extends EditContext {
   notation: Notation;
   snapStepDeg: number;
   snapToShapes: boolean;
+  /** Highest rank first. A point snaps to the first source that has a target. */
+  snapSources: readonly SnapSource[];
 }
 
 /** What the drawing would be if the finger lifted now. */

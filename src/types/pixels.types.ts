@@ -1,5 +1,6 @@
 import type { CallOptions } from './bridge.types';
 import type { Point, Size } from './geometry.types';
+import type { LuminanceLevel } from './snap.types';
 
 /** Opaque RGBA pixels, row by row. The pixel (x, y) covers x to x + 1 and y to y + 1. */
 export interface Raster extends Size {
@@ -74,6 +75,8 @@ export interface PixelServices {
   /** Decodes a picture ahead of the first `findOutline` on it. */
   prepareOutlines(localUri: string): Promise<void>;
   findOutline(request: OutlineRequest, options?: CallOptions): Promise<Outline>;
+  /** The picture in greyscale, from fine to coarse. Snapping looks for walls in it. */
+  readLuminanceLevels(localUri: string, options?: CallOptions): Promise<LuminanceLevel[]>;
   /** The straightened picture as a JPEG. */
   warpPicture(warp: Warp, options?: CallOptions): Promise<Uint8Array>;
   paintScene(scene: PaintScene, options?: CallOptions): Promise<Uint8Array>;

@@ -1,4 +1,5 @@
 import { focusOn } from '@/core/drawing/editState';
+import { createLayerSource } from '@/core/editing/snapping/layerSource';
 import { TOOLS } from '@/core/editing/toolTable';
 import { distanceBetween } from '@/core/geometry/vectors';
 import { TAP_SLOP } from '@/core/stage/createTouchRouter';
@@ -36,6 +37,7 @@ export function createToolContext(
     notation: { metric: 'm', imperial: 'ft', leadingUnit: 'm', decimalMark: '.' },
     snapStepDeg: 15,
     snapToShapes: true,
+    snapSources: [createLayerSource()],
     ...rest,
   };
 }

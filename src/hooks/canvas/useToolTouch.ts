@@ -18,6 +18,7 @@ import type { Point } from '@/types/geometry.types';
 import type { StageTouch } from '@/types/stage.types';
 
 import { notifyRefusal } from './notifyRefusal';
+import { useSnapSources } from './useSnapSources';
 
 /** Passes a touch on the Canvas to the current tool, and commits its release as one edit. */
 export function useToolTouch(): (point: Point) => StageTouch | null {
@@ -25,6 +26,7 @@ export function useToolTouch(): (point: Point) => StageTouch | null {
   const { newId, now, hapticTick } = useServices().device;
   const { view, draft } = useCanvas();
   const notation = useNotation();
+  const snapSources = useSnapSources();
   const outlineAt = useAutoOutline();
   const closingRelease = useRef<TimedTouch & { editStateAfter: EditState | null }>(null);
 
@@ -61,7 +63,15 @@ export function useToolTouch(): (point: Point) => StageTouch | null {
         const surface = getSurface(editState.sheet);
         const { snapStepDeg, snapToShapes } = state.preferences;
         const viewport = createViewport(surface, camera, size);
-        const context = { surface, viewport, notation, snapStepDeg, snapToShapes, newId };
+        const context = {
+          surface,
+          viewport,
+          notation,
+          snapStepDeg,
+          snapToShapes,
+          snapSources,
+          newId,
+        };
         active = {
           editState,
           stroke: TOOLS[selectTool(state)].tool.press(start, editState, context),

@@ -1,8 +1,16 @@
+import { readLuminanceLevels } from './luminance';
 import { outlinePicture, prepareOutlines } from './outlining';
 import { paintScene, paintWords } from './painting';
 import { warpPicture } from './warping';
 
 /** The pixel work of both platforms. It needs a canvas, and nothing else of a page. */
-export const PIXEL_JOBS = { prepareOutlines, outlinePicture, warpPicture, paintScene, paintWords };
+export const PIXEL_JOBS = {
+  prepareOutlines,
+  outlinePicture,
+  readLuminanceLevels,
+  warpPicture,
+  paintScene,
+  paintWords,
+};
 
 export type PixelJobs = typeof PIXEL_JOBS;

@@ -44,7 +44,13 @@ export function launchApp() {
   const [services] = jest.mocked(startApp).mock.lastCall;
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   // The mocked web view never loads, so a preload's 60 s timeout would delay Jest's exit.
-  jest.requireActual('@/app/startApp').startApp({ ...services, preloadPdfReader() {} });
+  jest
+    .requireActual('@/app/startApp')
+    .startApp({
+      ...services,
+      preloadPdfReader() {},
+      readLuminanceLevels: () => new Promise(() => {}),
+    });
   const [, getRootComponent] = registerComponent.mock.lastCall;
   const App = getRootComponent();
   render(<App />);

@@ -37,7 +37,12 @@ function createApp(user: typeof ANN | null) {
     ...createPhoneFileServices(),
   };
   const accounts = { restore: async () => user, validate: jest.fn(), watch: () => jest.fn() };
-  const services = { ...base, accounts, ...createPhoneStorageServices(base) };
+  const services = {
+    ...base,
+    accounts,
+    readLuminanceLevels: () => new Promise(() => {}),
+    ...createPhoneStorageServices(base),
+  };
   return { services, store: createAppStore(services) };
 }
 

@@ -102,6 +102,21 @@ test.each([
   },
 );
 
+test.each([
+  ['at its end', 150, 200],
+  ['14 pt behind its end', 147, 200],
+  ['47 pt behind its end', 140, 200],
+  ['14 pt ahead of its end', 153, 200],
+  ['at its end, with a long overshoot', 150, 230],
+])('three quarters of a freehand circle, resumed %s, give one circle', (_, resume, stop) => {
+  const circle = around(150, 1.2);
+  const desk = new Desk().drag('freehand', ...circle.slice(0, 151));
+  desk.drag('freehand', ...circle.slice(resume, stop + 1));
+  expect(desk.layers).toMatchObject([{ closed: true }]);
+  expect(desk.figures.crossings).toEqual([]);
+  expect(desk.figures.gross / (Math.PI * 1.5 ** 2)).toBeCloseTo(0.995, 2);
+});
+
 test('a freehand stroke that crosses its start loses both loose ends', () => {
   const stroke = [
     [-20, 0],

@@ -1,4 +1,5 @@
 import { restyleLayer } from '@/core/drawing/layerEdits';
+import { createLayerSource } from '@/core/editing/snapping/layerSource';
 
 import { Desk, GROUNDS } from './Desk';
 
@@ -36,6 +37,35 @@ describe.each(GROUNDS)('beside a room on %s', (_, ground) => {
     expect(traced.corners).toBe('208,130 204,136 208,142 204,148');
     const strip = room().drag('rectangle', [200, 100], [205, 180]);
     expect(strip.corners).toBe('200,100 205,100 205,180 200,180');
+  });
+
+  test('a slow slide away from its corner escapes the snap, also after sliding back', () => {
+    const path = [203, 204, 205, 206, 207, 206, 205, 204].map((x) => [x, 100]);
+    expect(room().drag('line', ...path).corners).toBe('204,100');
+  });
+
+  test('a slow slide towards its corner snaps', () => {
+    const path = [212, 211, 210, 209, 208, 207, 206, 205].map((x) => [x, 100]);
+    expect(room().drag('line', ...path).corners).toBe('200,100');
+  });
+
+  test('a finger that rolls as it lifts stays snapped', () => {
+    expect(room().drag('line', [204, 100], [205, 100], [206, 101]).corners).toBe('200,100');
+  });
+
+  test('a point that escaped one corner snaps to the next', () => {
+    const path = [203, 204, 205, 206, 207].map((x) => [x, 100]);
+    expect(room().drag('line', ...path, [205, 203]).corners).toBe('200,200');
+  });
+
+  test('an earlier source outranks its corner', () => {
+    const source = ({ viewport }) => ({
+      position: viewport.toWorld({ x: 206, y: 100 }),
+      snappedTo: 'drawing',
+    });
+    const desk = new Desk(ground, { snapSources: [source, createLayerSource()] });
+    desk.editState = room().editState;
+    expect(desk.tap('line', [201, 100]).corners).toBe('206,100');
   });
 
   test('a constrained line meets its wall without leaving its angle', () => {

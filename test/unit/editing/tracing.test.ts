@@ -58,6 +58,22 @@ describe.each(GROUNDS)('on %s', (_, ground) => {
     expect(desk.layer.closed).toBe(true);
   });
 
+  test.each([
+    [9, 0],
+    [-9, 0],
+    [0, -9],
+    [9, 9],
+  ])('a tap %i, %i pt from the first corner closes a room whose first side is short', (x, y) => {
+    const desk = new Desk(ground).tap('line', [0, 0], [15, 0], [80, -30], [160, 0], [160, 130]);
+    desk.tap('line', [0, 130], [x, y]);
+    expect(desk.layer).toMatchObject({ closed: true, vertices: { length: 6 } });
+  });
+
+  test('a slow slide away from the first corner places a corner beside it', () => {
+    const path = [6, 7, 8, 9, 10].map((y) => [0, y]);
+    expect(triangle(new Desk(ground)).drag('line', ...path).corners).toBe('0,0 300,0 300,400 0,10');
+  });
+
   test('drawing on a closed layer starts the next, and on a hidden one shows it', () => {
     const desk = triangle(new Desk(ground)).press('Close');
     const [first] = desk.layers;

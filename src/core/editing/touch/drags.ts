@@ -72,16 +72,19 @@ export function dragShape(editState: EditState, context: ToolContext, start: Poi
   const { viewport } = context;
   const layer = focusedLayer(editState);
   const surface = getLayerSurface(editState.sheet, layer);
-  const snap = createSnap(editState, context);
   const all = layer.vertices.map((vertex) => ({ vertex, from: viewport.toScreen(vertex) }));
   const nearest = leastBy(all, ({ from }) => distanceBetween(from, start)) ?? all[0];
   const corners = (all.length > MOST_SNAPPING_CORNERS ? [nearest] : [nearest, ...all]).map(
-    ({ vertex, from }) => ({ from, putDown: pickUp(surface, layer, vertex) }),
+    ({ vertex, from }) => ({
+      from,
+      putDown: pickUp(surface, layer, vertex),
+      snap: createSnap(editState, context),
+    }),
   );
   let placed = layer;
 
   return (shift) => {
-    const landings = corners.map(({ from, putDown }) => {
+    const landings = corners.map(({ from, putDown, snap }) => {
       const free = add(from, shift);
       const snapResult = snap(free);
       return {

@@ -45,18 +45,18 @@ function frameStroke(
   const { surface, viewport } = context;
   const ready = readyToEnclose(editState, context);
   const snap = createSnap(ready, context);
-  const snapCorner = createSnap(ready, {
-    ...context,
-    snapToShapes: context.snapToShapes && framing.snapsCorners,
-  });
+  const snapRepeat = createSnap(ready, context);
+  const cornerContext = { ...context, snapToShapes: context.snapToShapes && framing.snapsCorners };
+  const snapStart = createSnap(ready, cornerContext);
+  const snapEnd = createSnap(ready, cornerContext);
   const held = editState.focus.anchors;
   const offset = (from: Position, to: Position): Point =>
     subtract(surface.toPlane(to), surface.toPlane(from));
   const isSlight = (span: number): boolean => Math.abs(span) * viewport.camera.scale <= SAME_POINT;
 
   function dragged(finger: Point): Outcome {
-    const from = snapCorner(start, [viewport.toWorld(finger)]).position;
-    const snapped = snapCorner(finger, [from]);
+    const from = snapStart(start, [viewport.toWorld(finger)]).position;
+    const snapped = snapEnd(finger, [from]);
     // A narrow strip along a wall must not be flattened onto it.
     const snapResult = [snapped, { position: viewport.toWorld(finger) }].find(({ position }) => {
       const { x, y } = offset(from, position);
@@ -82,7 +82,7 @@ function frameStroke(
     if (held.length === 0 && distanceBetween(start, finger) > DRAG_SPAN) return dragged(finger);
     const snapResult = snap(finger, held);
     const isRepeat = held.some((anchor) =>
-      [snapResult, snap(finger)].some(({ position }) =>
+      [snapResult, snapRepeat(finger)].some(({ position }) =>
         isSlight(distanceBetween(surface.toPlane(anchor), surface.toPlane(position))),
       ),
     );

@@ -1,10 +1,12 @@
 import { boxesMeet, boxHolds } from '@/core/geometry/boxes';
+import { indexBoxes, type BoxSearch } from '@/core/geometry/boxIndex';
 import { add, distanceBetween, multiply, subtract } from '@/core/geometry/vectors';
 import { windingAtOrigin } from '@/core/geometry/winding';
+import { getOrCompute } from '@/core/measure/getOrCompute';
 import type { Layer } from '@/types/drawing.types';
-import type { Point, Position, Viewport } from '@/types/geometry.types';
+import type { Box, Point, Position, Viewport } from '@/types/geometry.types';
 
-import { outlineOf } from './outline';
+import { outlineOf, type Outline, type Stretch } from './outline';
 
 export interface Hit {
   layer: Layer;
@@ -29,6 +31,35 @@ export interface Nearest {
 const onPlane = ({ origin, camera }: Viewport, finger: Point): Point =>
   add(origin, multiply(finger, 1 / camera.scale));
 
+/** The square on the plane that reaches `radius` screen points to each side of `point`. */
+export function getSearchBox(viewport: Viewport, point: Point, radius: number): Box {
+  const { x, y } = onPlane(viewport, point);
+  const margin = radius / viewport.camera.scale;
+  return { minX: x - margin, minY: y - margin, maxX: x + margin, maxY: y + margin };
+}
+
+const getBoxDistance = ({ minX, minY, maxX, maxY }: Box, { x, y }: Point): number =>
+  Math.hypot(Math.max(minX - x, 0, x - maxX), Math.max(minY - y, 0, y - maxY));
+
+const stretchIndexes = new WeakMap<Outline, BoxSearch>();
+
+/** The stretches that meet `box`, nearest to `point` first, with their boxes' distances. */
+function findStretches(
+  outline: Outline,
+  box: Box,
+  point: Point,
+): { stretch: Stretch; distance: number }[] {
+  if (!boxesMeet(outline.box, box)) return [];
+  const { stretches } = outline;
+  const searchStretches = getOrCompute(stretchIndexes, outline, () =>
+    indexBoxes(stretches.map((stretch) => stretch.box)),
+  );
+  return searchStretches(box)
+    .map((index) => stretches[index])
+    .map((stretch) => ({ stretch, distance: getBoxDistance(stretch.box, point) }))
+    .sort((a, b) => a.distance - b.distance);
+}
+
 /** The nearest vertex and the nearest edge within `reach` screen points. Upper layers win a tie. */
 export function nearestIn(
   layers: readonly Layer[],
@@ -38,20 +69,14 @@ export function nearestIn(
 ): Nearest {
   const { scale } = viewport.camera;
   const at = onPlane(viewport, finger);
-  const around = reach / scale;
-  const near = {
-    minX: at.x - around,
-    minY: at.y - around,
-    maxX: at.x + around,
-    maxY: at.y + around,
-  };
+  const searchBox = getSearchBox(viewport, finger, reach);
   const found: Nearest = { vertex: null, edge: null };
 
   for (const layer of layers) {
-    const { box, stretches } = outlineOf(viewport.surface, layer);
-    if (!boxesMeet(box, near)) continue;
-    for (const stretch of stretches) {
-      if (!boxesMeet(stretch.box, near)) continue;
+    const outline = outlineOf(viewport.surface, layer);
+    for (const { stretch, distance } of findStretches(outline, searchBox, at)) {
+      // The nearest edge is never farther than the nearest vertex.
+      if (distance * scale > (found.vertex?.gap ?? reach)) break;
       const { points, positions, owners } = stretch;
       for (let step = 0; step < points.length; step++) {
         const index = owners[step];

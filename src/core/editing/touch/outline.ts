@@ -5,7 +5,7 @@ import type { Layer } from '@/types/drawing.types';
 import type { Box, Point, Position, Surface } from '@/types/geometry.types';
 
 /** A run of segments as it is drawn, in straight pieces, with both of its ends. */
-interface Stretch {
+export interface Stretch {
   positions: Position[];
   /** The same places on the plane. */
   points: Point[];
@@ -15,7 +15,7 @@ interface Stretch {
 }
 
 /** A layer in stretches, so that a search skips most of a long one. */
-interface Outline {
+export interface Outline {
   surface: Surface;
   stretches: Stretch[];
   box: Box;

@@ -1,7 +1,7 @@
 import simplify from 'simplify-js';
 
 import { boxAround } from '@/core/geometry/boxes';
-import { add, distanceBetween, multiply, subtract } from '@/core/geometry/vectors';
+import { add, distanceBetween, dot, multiply, subtract } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 
 import { stepsToLine } from '../shapes/directions';
@@ -22,9 +22,28 @@ export function simplified(points: Point[]): Point[] {
 const overshootOf = (points: Point[]): number =>
   Math.min(MOST_OVERSHOT_POINTS, Math.ceil(points.length * OVERSHOOT));
 
-/** Ends a stroke just before it comes nearest to `home`. Null if it never comes within `reach`. */
-export function endedAt(points: Point[], home: Point, reach: number): Point[] | null {
-  const tail = points.slice(-overshootOf(points));
+/** Drops the start of a stroke that retraces a path up to `end`, where that path stopped. */
+export function trimRetracedStart(points: Point[], end: Point, reach: number): Point[] {
+  const distances = points.map((point) => distanceBetween(point, end));
+  let nearest = distances.findIndex((distance) => distance <= reach);
+  if (nearest < 0) return points;
+  while (nearest < points.length - 1 && distances[nearest + 1] < distances[nearest]) nearest++;
+  const next = points.at(nearest + 1);
+  const isAhead = next && dot(subtract(points[nearest], end), subtract(next, points[nearest])) > 0;
+  return points.slice(isAhead ? nearest : nearest + 1);
+}
+
+/**
+ * Ends a stroke just before its last `tailLength` points come nearest to `home`. Null if they never
+ * come within `reach`.
+ */
+export function endedAt(
+  points: Point[],
+  home: Point,
+  reach: number,
+  tailLength = overshootOf(points),
+): Point[] | null {
+  const tail = points.slice(-tailLength);
   const nearest = leastBy(tail, (point) => distanceBetween(point, home));
   if (!nearest || distanceBetween(nearest, home) > reach) return null;
   return nearest === points.at(-1) && distanceBetween(nearest, home) > TOLERANCE.most

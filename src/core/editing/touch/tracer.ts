@@ -1,3 +1,5 @@
+import { polygonArea, polygonLength } from 'd3-polygon';
+
 import { focusedLayer } from '@/core/drawing/editState';
 import { distanceBetween } from '@/core/geometry/vectors';
 import type { Layer, Vertex } from '@/types/drawing.types';
@@ -6,6 +8,7 @@ import type { Point, Position } from '@/types/geometry.types';
 
 import { workingOn } from '../focus';
 import { canClose, closedUp, extended } from '../shapes/path';
+import { createSnapEscape } from '../snapping/snapEscape';
 import { createSnap, type SnapResult, type Snap } from './snap';
 
 /** Two touches this near on screen mean the same point. */
@@ -13,13 +16,16 @@ export const SAME_POINT = 3;
 /** A touch that travels this far draws from where it began. A shorter one adjusts its point. */
 export const DRAG_SPAN = 12;
 const CLOSING_REACH = { snapping: 18, free: 8 } as const;
-/** Of the steps around the gap, so that a narrow shape's last corner doesn't close it. */
+/** Of the shape's width, so that a narrow shape's last corner doesn't close it. */
 const CLOSING_SHARE = 0.45;
+/** Of a tap's distance to the last vertex, so that a finely traced outline doesn't close early. */
+const MAX_CLOSING_RATIO = 0.8;
 
 /** What the tools that draw a layer corner by corner have in common. */
 export interface Tracer {
   layer: Layer;
   last: Vertex | undefined;
+  /** For a point that a tool derives from the finger. */
   snap: Snap;
   land(finger: Point): SnapResult;
   /** Whether a landing is on the layer's own first or last vertex. */
@@ -27,11 +33,23 @@ export interface Tracer {
   drawTo(snapResult: SnapResult): Draft;
 }
 
-function closingReach({ vertices }: Layer, { viewport, snapToShapes }: ToolContext): number {
-  const around = [...vertices.slice(-2), ...vertices.slice(0, 2)].map(viewport.toScreen);
-  const steps = around.slice(1).map((point, at) => distanceBetween(around[at], point));
-  const most = CLOSING_REACH[snapToShapes ? 'snapping' : 'free'];
-  return Math.max(SAME_POINT, Math.min(most, Math.min(...steps) * CLOSING_SHARE));
+/** In screen points. A strip's mean width is its area over half of its perimeter. */
+function getMeanWidth({ vertices }: Layer, { viewport }: ToolContext): number {
+  const ring = vertices.map(viewport.toScreen).map(({ x, y }): [number, number] => [x, y]);
+  return (2 * Math.abs(polygonArea(ring))) / polygonLength(ring);
+}
+
+/** Short sides near the gap shrink the radius only if the whole shape is narrow too. */
+function getClosingRadius(layer: Layer, context: ToolContext): number {
+  const { vertices } = layer;
+  const maxRadius = CLOSING_REACH[context.snapToShapes ? 'snapping' : 'free'];
+  const ends = [...vertices.slice(-2), ...vertices.slice(0, 2)].map(context.viewport.toScreen);
+  const shortestSide = Math.min(
+    ...ends.slice(1).map((point, index) => distanceBetween(ends[index], point)),
+  );
+  if (shortestSide * CLOSING_SHARE >= maxRadius) return maxRadius;
+  const width = Math.max(shortestSide, getMeanWidth(layer, context));
+  return Math.max(SAME_POINT, Math.min(maxRadius, width * CLOSING_SHARE));
 }
 
 /** For a workpiece that is ready to draw on. With `through`, the next segment is a curve. */
@@ -46,20 +64,27 @@ export function createTracer(
   const first = layer.vertices.length > 1 ? layer.vertices[0] : undefined;
   const closes = canClose(surface, layer, through);
   const loops = layer.role === 'ruler' && layer.vertices.length > 2;
-  const reachOfFirst = closes || loops ? closingReach(layer, context) : SAME_POINT;
+  const reachOfFirst = closes || loops ? getClosingRadius(layer, context) : SAME_POINT;
   const snap = createSnap(editState, context);
+  const snapRepeat = createSnap(editState, context);
+  const hasEscapedFirst = createSnapEscape();
   const gapTo = (place: Position | undefined, point: Point): number =>
     place ? distanceBetween(viewport.toScreen(place), point) : Infinity;
+
+  function isOnFirst(finger: Point): boolean {
+    if (!first) return false;
+    const radius = Math.min(reachOfFirst, gapTo(last, finger) * MAX_CLOSING_RATIO);
+    const target = gapTo(first, finger) <= radius ? viewport.toScreen(first) : null;
+    return !hasEscapedFirst(finger, target) && target !== null;
+  }
 
   return {
     layer,
     last,
-    snap,
+    snap: createSnap(editState, context),
     land(finger) {
-      if (first && gapTo(first, finger) <= Math.min(reachOfFirst, gapTo(last, finger))) {
-        return { position: first, snappedTo: first.id };
-      }
-      const pulled = snap(finger);
+      if (first && isOnFirst(finger)) return { position: first, snappedTo: first.id };
+      const pulled = snapRepeat(finger);
       if (!last) return pulled;
       // The last touch may have snapped away from under the finger, and so would its repeat.
       const gap = Math.min(gapTo(last, finger), gapTo(last, viewport.toScreen(pulled.position)));
