@@ -1,12 +1,28 @@
+/** Each call is a write to disk, so chunks should be 64 KB to 1 MB. */
+export type WriteChunk = (chunk: Uint8Array) => void;
+
+/** A whole file, or a function that streams it. If the function rejects, no file remains. */
+export type FileBytes = Uint8Array | ((writeChunk: WriteChunk) => Promise<void>);
+
+/** A file that can be read in ranges. */
+export interface ByteSource {
+  /** Measured, not taken on a document provider's word. */
+  size: number;
+  /** Up to `limit` bytes from `offset`. By default, the whole file. */
+  read(limit?: number, offset?: number): Promise<Uint8Array>;
+}
+
 /**
  * Pictures and PDFs by name. A new file is scratch, and gone by the next launch, until `keep` makes
  * it durable. So a trial or an abandoned import leaves nothing behind. Files never change.
  */
 export interface FileStore {
-  write(name: string, bytes: Uint8Array): Promise<void>;
+  write(name: string, bytes: FileBytes): Promise<void>;
   /** Copies in the file at a picker's or an image library's URI, without reading it into memory. */
   adopt(name: string, uri: string): Promise<void>;
   read(name: string): Promise<Uint8Array>;
+  /** Rejects if there is no such file. */
+  open(name: string): Promise<ByteSource>;
   /** A URI that an `Image` can show during this launch. Rejects if there is no such file. */
   locate(name: string): Promise<string>;
   /** Makes a file durable. Does nothing for one that already is. */
@@ -16,13 +32,9 @@ export interface FileStore {
   release(name: string): Promise<void>;
 }
 
-export interface PickedFile {
+export interface PickedFile extends ByteSource {
   uri: string;
   name: string;
-  /** Measured, not taken on the provider's word. */
-  size: number;
-  /** The file's first `limit` bytes, or all of them. */
-  read(limit?: number): Promise<Uint8Array>;
   /** Deletes the picker's copy. */
   discard(): void;
 }
@@ -30,13 +42,22 @@ export interface PickedFile {
 export interface OutgoingFile {
   name: string;
   mimeType: string;
-  bytes: Uint8Array;
+  bytes: FileBytes;
 }
+
+/** A share sheet is `unconfirmed`: it reports a cancellation in the same way as a success. */
+export type DeliveryStatus = 'saved' | 'unconfirmed';
+
+export type SendFile = (file: OutgoingFile) => Promise<DeliveryStatus>;
+
+export type FileDestination = 'share' | 'folder';
 
 export interface FileServices {
   files: FileStore;
   /** Resolves to null if the user cancels. */
   pickDocument(mimeTypes: string[]): Promise<PickedFile | null>;
   /** The share sheet on a phone, and a download in a browser. */
-  shareFile(file: OutgoingFile): Promise<void>;
+  shareFile: SendFile;
+  /** Only on Android, whose share sheet may offer no way to save. Null if the user cancels. */
+  pickFolder?: () => Promise<SendFile | null>;
 }

@@ -1,4 +1,17 @@
 import { createSignal } from '@/core/signal';
+import type { FileBytes } from '@/types/files.types';
+
+export async function collectBytes(bytes: FileBytes) {
+  if (typeof bytes !== 'function') return bytes;
+  const chunks: Uint8Array[] = [];
+  await bytes((chunk) => chunks.push(chunk));
+  return new Uint8Array(Buffer.concat(chunks));
+}
+
+export const createMemorySource = (bytes: Uint8Array) => ({
+  size: bytes.length,
+  read: async (limit = bytes.length, offset = 0) => bytes.subarray(offset, offset + limit),
+});
 
 export function countingIds(prefix = 'id') {
   let count = 0;
@@ -17,7 +30,9 @@ export function memoryFiles(kept = new Map<string, Uint8Array>()) {
     kept,
     scratch,
     read,
-    write: async (name: string, bytes: Uint8Array) => void scratch.set(name, bytes),
+    write: async (name: string, bytes: FileBytes) =>
+      void scratch.set(name, await collectBytes(bytes)),
+    open: (name: string) => read(name).then(createMemorySource),
     adopt: async (name: string, uri: string) => void scratch.set(name, Buffer.from(uri)),
     locate: (name: string) => read(name).then(() => `memory://${name}`),
     keep: async (name: string) => void kept.set(name, await read(name)),
@@ -48,6 +63,6 @@ export function baseServices() {
     files: memoryFiles(),
     hiddenViews: [],
     pickDocument: async () => null,
-    async shareFile() {},
+    shareFile: async () => 'saved' as const,
   };
 }

@@ -12,7 +12,7 @@ import type { OutgoingFile } from '@/types/files.types';
 import type { Services } from '@/types/services.types';
 import type { ProjectSnapshot } from '@/types/storage.types';
 
-import { baseServices, memoryFiles } from './baseServices';
+import { baseServices, collectBytes, createMemorySource, memoryFiles } from './baseServices';
 import type { Disk } from './disk';
 import { createTestProject } from './projects';
 
@@ -38,13 +38,16 @@ function filesOn(disk: Disk) {
 export async function launch(disk: Disk, userId: string | null = 'ann') {
   const base = baseServices();
   const files = filesOn(disk);
-  const shared: OutgoingFile[] = [];
+  const shared: (OutgoingFile & { bytes: Uint8Array })[] = [];
   const foregroundListeners: ((isInForeground: boolean) => void)[] = [];
   const services = {
     ...base,
     device: { ...base.device, newId: () => randomUUID(), now },
     files,
-    shareFile: async (file: OutgoingFile) => void shared.push(file),
+    async shareFile(file: OutgoingFile) {
+      shared.push({ ...file, bytes: await collectBytes(file.bytes) });
+      return 'saved';
+    },
     storage: disk.storage,
     launchId: randomUUID(),
     lifecycle: { onForegroundChange: (listener: () => void) => foregroundListeners.push(listener) },
@@ -110,7 +113,6 @@ export const PICTURE = Uint8Array.from({ length: 64 }, (_, at) => at * 3);
 export const picked = (bytes: Uint8Array) => ({
   uri: '',
   name: 'backup.zip',
-  size: bytes.length,
-  read: async (limit?: number) => bytes.subarray(0, limit),
+  ...createMemorySource(bytes),
   discard() {},
 });

@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BackupRow } from '@/components/backup/BackupRow';
@@ -6,13 +6,16 @@ import { Dialog } from '@/components/shared/Dialog';
 import type { IconName } from '@/components/shared/Icon';
 import { MenuRow } from '@/components/shared/MenuRow';
 import { Notice } from '@/components/shared/Notice';
-import { Progress } from '@/components/shared/Progress';
+import { TaskProgress } from '@/components/shared/TaskProgress';
+import { ToggleRow } from '@/components/shared/ToggleRow';
 import { useEditState } from '@/contexts/EditorContext';
+import { useServices } from '@/contexts/ServicesContext';
 import { EXPORT_FORMATS, type Extension } from '@/core/exchange/exportFormats';
 import { getSurface } from '@/core/surfaces/getSurface';
-import { useExport, type ExportStatus } from '@/hooks/exchange/useExport';
+import { useExport, type Exporter, type ExportStatus } from '@/hooks/exchange/useExport';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { metrics } from '@/theme';
+import type { FileDestination } from '@/types/files.types';
 
 const ICONS: Record<Extension, IconName> = {
   pdf: 'picture-as-pdf',
@@ -26,22 +29,30 @@ const ICONS: Record<Extension, IconName> = {
 
 interface FormatRowProps {
   extension: Extension;
-  status: ExportStatus | null;
-  onExport: (extension: Extension) => void;
+  exporter: Exporter;
 }
 
-const FormatRow: React.FC<FormatRowProps> = ({ extension, status, onExport }) => {
+function describeDelivery(status: ExportStatus | null): string | null {
+  if (status?.state === 'saved') return `Made ${status.fileName}`;
+  if (status?.state === 'unconfirmed') return `Check that ${status.fileName} was saved or sent`;
+  return null;
+}
+
+const FormatRow: React.FC<FormatRowProps> = ({ extension, exporter }) => {
+  const { status, runningTask, handleExport } = exporter;
   const { label, detail } = EXPORT_FORMATS[extension];
   const rowStatus = status?.extension === extension ? status : null;
-  if (rowStatus?.state === 'working') return <Progress label={`Making the ${label}…`} />;
+  if (rowStatus && runningTask) {
+    return <TaskProgress label={`Making the ${label}…`} {...runningTask} />;
+  }
   return (
     <>
       <MenuRow
         label={label}
-        detail={rowStatus?.state === 'made' ? `Made ${rowStatus.fileName}` : detail}
-        icon={rowStatus?.state === 'made' ? 'check' : ICONS[extension]}
-        disabled={status?.state === 'working'}
-        onPress={() => onExport(extension)}
+        detail={describeDelivery(rowStatus) ?? detail}
+        icon={rowStatus?.state === 'saved' ? 'check' : ICONS[extension]}
+        disabled={runningTask !== null}
+        onPress={() => handleExport(extension)}
       />
       {rowStatus?.state === 'failed' && (
         <Notice
@@ -55,7 +66,9 @@ const FormatRow: React.FC<FormatRowProps> = ({ extension, status, onExport }) =>
 
 export const ExportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => {
   const { sheet } = useEditState();
-  const { status, handleExport } = useExport();
+  const { pickFolder } = useServices();
+  const [destination, setDestination] = useState<FileDestination>('share');
+  const exporter = useExport(destination);
   const cellStyle = [styles.cell, useIsLandscape() && styles.halfCell];
   const extensions = (Object.keys(EXPORT_FORMATS) as Extension[]).filter(
     (extension) => sheet.source === 'map' || !EXPORT_FORMATS[extension].needsMap,
@@ -66,10 +79,18 @@ export const ExportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => 
       {!getSurface(sheet).hasScale && (
         <Notice title="No scale is set" detail="CSV, SVG and DXF will be in pixels." />
       )}
+      {pickFolder && (
+        <ToggleRow
+          label="Save to folder"
+          detail="Instead of sending to another app"
+          value={destination === 'folder'}
+          onChange={(isOn) => setDestination(isOn ? 'folder' : 'share')}
+        />
+      )}
       <View style={styles.grid}>
         {extensions.map((extension) => (
           <View key={extension} style={cellStyle}>
-            <FormatRow extension={extension} status={status} onExport={handleExport} />
+            <FormatRow extension={extension} exporter={exporter} />
           </View>
         ))}
         <View style={cellStyle}>

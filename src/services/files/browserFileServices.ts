@@ -2,15 +2,14 @@ import { getDocumentAsync } from 'expo-document-picker';
 
 import type { FileServices, PickedFile } from '@/types/files.types';
 
-import { createBrowserFileStore } from './browserFileStore';
+import { createBlob, createBlobSource, createBrowserFileStore } from './browserFileStore';
 
 const DOWNLOAD_GRACE_MS = 60_000;
 
 export const pickedInBrowser = (uri: string, file: File): PickedFile => ({
   uri,
   name: file.name,
-  size: file.size,
-  read: async (limit) => new Uint8Array(await file.slice(0, limit).arrayBuffer()),
+  ...createBlobSource(file),
   discard: () => URL.revokeObjectURL(uri),
 });
 
@@ -23,10 +22,11 @@ export function createBrowserFileServices(): FileServices {
     },
     async shareFile({ name, mimeType, bytes }) {
       const link = document.createElement('a');
-      link.href = URL.createObjectURL(new Blob([bytes as BlobPart], { type: mimeType }));
+      link.href = URL.createObjectURL(await createBlob(bytes, mimeType));
       link.download = name;
       link.click();
       setTimeout(() => URL.revokeObjectURL(link.href), DOWNLOAD_GRACE_MS);
+      return 'saved';
     },
   };
 }

@@ -1,6 +1,20 @@
 import { createStore, del, get, set } from 'idb-keyval';
 
-import type { FileStore } from '@/types/files.types';
+import type { ByteSource, FileBytes, FileStore } from '@/types/files.types';
+
+/** Each chunk becomes a `Blob` at once, which moves it off the JavaScript heap. */
+export async function createBlob(bytes: FileBytes, type?: string): Promise<Blob> {
+  if (typeof bytes !== 'function') return new Blob([bytes as BlobPart], { type });
+  const parts: Blob[] = [];
+  await bytes((chunk) => parts.push(new Blob([chunk as BlobPart])));
+  return new Blob(parts, { type });
+}
+
+export const createBlobSource = (blob: Blob): ByteSource => ({
+  size: blob.size,
+  read: async (limit = blob.size, offset = 0) =>
+    new Uint8Array(await blob.slice(offset, offset + limit).arrayBuffer()),
+});
 
 export function createBrowserFileStore(): FileStore {
   const kept = createStore('ambit-files', 'files');
@@ -20,9 +34,10 @@ export function createBrowserFileStore(): FileStore {
   }
 
   return {
-    write: async (name, bytes) => void scratch.set(name, new Blob([bytes as BlobPart])),
+    write: async (name, bytes) => void scratch.set(name, await createBlob(bytes)),
     adopt: async (name, uri) => void scratch.set(name, await (await fetch(uri)).blob()),
     read: async (name) => new Uint8Array(await (await find(name)).arrayBuffer()),
+    open: async (name) => createBlobSource(await find(name)),
     async locate(name) {
       const blob = await find(name);
       // Held while it is shown, so that it can be kept again if another tab deletes it.

@@ -1,15 +1,18 @@
 import { FileMode, type File } from 'expo-file-system';
 
+import type { ByteSource, FileBytes, WriteChunk } from '@/types/files.types';
+
 const READ_BLOCK_BYTES = 4 * 1024 * 1024;
 
 /**
- * Reads the first `limit` bytes of `file` in blocks. On Android, `File.bytes` buffers the file
- * twice on the Java heap, which a large backup would exhaust.
+ * Reads up to `limit` bytes of `file` from `start`, in blocks. On Android, `File.bytes` buffers the
+ * file twice on the Java heap, which a large file would exhaust.
  */
-export function readFileBytes(file: File, limit = Infinity): Uint8Array {
-  const bytes = new Uint8Array(Math.min(limit, file.size));
+export function readFileBytes(file: File, limit = Infinity, start = 0): Uint8Array {
+  const bytes = new Uint8Array(Math.max(0, Math.min(limit, file.size - start)));
   const handle = file.open(FileMode.ReadOnly);
   try {
+    handle.offset = start;
     for (let offset = 0; offset < bytes.length; offset += READ_BLOCK_BYTES) {
       bytes.set(handle.readBytes(Math.min(READ_BLOCK_BYTES, bytes.length - offset)), offset);
     }
@@ -19,10 +22,27 @@ export function readFileBytes(file: File, limit = Infinity): Uint8Array {
   return bytes;
 }
 
-/** Throws after a short write. On Android, `File.write` ignores the count of bytes written. */
-export function writeFileBytes(file: File, bytes: Uint8Array): void {
-  file.write(bytes);
-  if (file.size !== bytes.length) {
-    throw new Error(`Wrote ${file.size} of ${bytes.length} bytes to ${file.uri}`);
+export const createFileSource = (file: File): ByteSource => ({
+  size: file.size,
+  read: async (limit, offset) => readFileBytes(file, limit, offset),
+});
+
+/** Replaces the content of `file`. After a failure, deletes `file` and rejects. */
+export async function writeFileBytes(file: File, bytes: FileBytes): Promise<void> {
+  let byteCount = 0;
+  const writeChunk: WriteChunk = (chunk) => {
+    file.write(chunk, { append: byteCount > 0 });
+    byteCount += chunk.length;
+  };
+  try {
+    if (typeof bytes === 'function') await bytes(writeChunk);
+    else writeChunk(bytes);
+    // On Android, `File.write` ignores the short write that a full disk causes.
+    if (file.size !== byteCount) {
+      throw new Error(`ENOSPC: Wrote ${file.size} of ${byteCount} bytes to ${file.uri}`);
+    }
+  } catch (error) {
+    if (file.exists) file.delete();
+    throw error;
   }
 }

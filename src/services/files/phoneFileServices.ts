@@ -1,11 +1,12 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { Directory, File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 import { waitForDismissal } from '@/services/device/waitForDismissal';
-import type { FileServices, PickedFile } from '@/types/files.types';
+import type { FileServices, PickedFile, SendFile } from '@/types/files.types';
 
-import { readFileBytes, writeFileBytes } from './phoneFileBytes';
+import { createFileSource, writeFileBytes } from './phoneFileBytes';
 import { createPhoneFileStore, freshCacheFolder } from './phoneFileStore';
 
 export function pickedOnPhone(uri: string, name: string): PickedFile {
@@ -13,9 +14,21 @@ export function pickedOnPhone(uri: string, name: string): PickedFile {
   return {
     uri,
     name,
-    size: file.size,
-    read: async (limit) => readFileBytes(file, limit),
+    ...createFileSource(file),
     discard: () => file.delete(),
+  };
+}
+
+async function pickFolder(): Promise<SendFile | null> {
+  const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
+    if (error.code === 'ERR_PICKER_CANCELLED') return null;
+    throw error;
+  });
+  if (!folder) return null;
+  return async ({ name, mimeType, bytes }) => {
+    // The document provider numbers a name that is taken, so no file is replaced.
+    await writeFileBytes(folder.createFile(name, mimeType), bytes);
+    return 'saved';
   };
 }
 
@@ -29,8 +42,10 @@ export function createPhoneFileServices(): FileServices {
     },
     async shareFile({ name, mimeType, bytes }) {
       const file = new File(outbox, name);
-      writeFileBytes(file, bytes);
+      await writeFileBytes(file, bytes);
       await shareAsync(file.uri, { mimeType, dialogTitle: name });
+      return 'unconfirmed';
     },
+    pickFolder: Platform.OS === 'android' ? pickFolder : undefined,
   };
 }

@@ -2,7 +2,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 
 import type { FileStore } from '@/types/files.types';
 
-import { writeFileBytes } from './phoneFileBytes';
+import { createFileSource, writeFileBytes } from './phoneFileBytes';
 
 /** A folder in the cache that starts every launch empty. */
 export function freshCacheFolder(name: string): Directory {
@@ -33,6 +33,7 @@ export function createPhoneFileStore(): FileStore {
     write: async (name, bytes) => writeFileBytes(getScratchFile(name), bytes),
     adopt: (name, uri) => new File(uri).copy(getScratchFile(name)),
     read: async (name) => findFile(name).bytes(),
+    open: async (name) => createFileSource(findFile(name)),
     locate: async (name) => findFile(name).uri,
     async keep(name) {
       if (getDurableFile(name).exists) return;
