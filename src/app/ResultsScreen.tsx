@@ -11,7 +11,7 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 export const ResultsScreen: React.FC = () => {
   const navigation = useAppNavigation();
   const results = useResults();
-  const hasFigures = results.hasScale && results.rows.length > 0;
+  const hasFigures = results.sheets.some(({ hasScale, rows }) => hasScale && rows.length > 0);
   return (
     <ScreenFrame>
       <TitleBar
@@ -19,7 +19,7 @@ export const ResultsScreen: React.FC = () => {
         onBack={navigation.goBack}
         trailing={hasFigures && <ExportButton />}
       />
-      {hasFigures ? <ResultsList results={results} /> : <NoResults hasScale={results.hasScale} />}
+      {hasFigures ? <ResultsList results={results} /> : <NoResults results={results} />}
     </ScreenFrame>
   );
 };

@@ -1,4 +1,4 @@
-import type { Layer } from './drawing.types';
+import type { Layer, LayerGroup, Sheet } from './drawing.types';
 import type { Position } from './geometry.types';
 import type { Material, MaterialQuantity } from './materials.types';
 
@@ -28,7 +28,13 @@ export interface LayerResult extends LayerFigures {
   layer: Layer;
   /** True for a closed, visible area layer: one that is part of the totals. */
   isCounted: boolean;
+  /** True if it covers parts of the picture that have different scales. */
+  spansScales: boolean;
   materials: Material[];
+}
+
+/** The figures that are too costly to compute for layers that are not shown. */
+export interface ShapeFigures {
   /** 4π × gross area ÷ perimeter², which is 1 for a circle. Null for an open layer. */
   circularity: number | null;
   /** The distance between the outline's two farthest points. Null for an open layer. */
@@ -43,7 +49,6 @@ export interface Totals {
   gross: number;
   perimeter: number;
   covers: number | null;
-  wgs84: number | null;
 }
 
 /** Of the counted layers' net areas. */
@@ -54,14 +59,43 @@ export interface Statistics {
   standardDeviation: number | null;
 }
 
-export interface Results {
-  /** Without a scale, every figure but the circularity is in pixels and must not be shown. */
+export interface SheetResults {
+  sheet: Sheet;
+  /** Without a scale, every figure is in pixels and must not be shown. */
   hasScale: boolean;
   /** Every layer that has a vertex, bottom layer first. */
   rows: LayerResult[];
   totals: Totals;
   statistics: Statistics;
+}
+
+export interface GroupResult {
+  group: LayerGroup;
+  /** Of the counted layers, as is `net`. */
+  layerCount: number;
+  net: number;
+}
+
+/** Every figure outside `sheets` covers only the sheets that have a scale. */
+export interface ProjectResults {
+  sheets: SheetResults[];
+  /** True if any sheet has a scale. */
+  hasScale: boolean;
+  /** The sheets whose layers are left out for lack of a scale. */
+  unscaledSheets: Sheet[];
+  totals: Totals;
+  statistics: Statistics;
+  groups: GroupResult[];
   materials: MaterialQuantity[];
+}
+
+/** One sheet in a series, such as the photos of a wound. */
+export interface SheetComparison {
+  sheet: Sheet;
+  area: number;
+  /** Fractions of the previous and of the first area. Null where that is missing or zero. */
+  changeFromPrevious: number | null;
+  changeFromFirst: number | null;
 }
 
 /** A figure as it is shown: one line for each unit system. */

@@ -56,6 +56,8 @@ export interface FileServices {
   files: FileStore;
   /** Resolves to null if the user cancels. */
   pickDocument(mimeTypes: string[]): Promise<PickedFile | null>;
+  /** As `pickDocument`, for any number of files. Resolves to none if the user cancels. */
+  pickDocuments(mimeTypes: string[]): Promise<PickedFile[]>;
   /** The share sheet on a phone, and a download in a browser. */
   shareFile: SendFile;
   /** Only on Android, whose share sheet may offer no way to save. Null if the user cancels. */

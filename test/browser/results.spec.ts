@@ -30,6 +30,8 @@ test.describe('layers of 2 m² and 3 m²', () => {
 
   test('have statistics and shape figures on Results', async ({ person, page }) => {
     await person.press('Results');
+    await page.getByTestId('results-layer').first().tap();
+    await page.getByTestId('results-statistics').tap();
     await expect(page.getByTestId('results-statistics')).toContainText(
       /Count2Mean2.5 m².*deviation0.7071 m²/s,
     );

@@ -4,26 +4,33 @@ import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
 import { ToggleRow } from '@/components/shared/ToggleRow';
-import { useEditState, useOpenProject } from '@/contexts/EditorContext';
+import { useOpenProject } from '@/contexts/EditorContext';
+import type { Layer } from '@/types/drawing.types';
 
 const LAYERS_PER_PAGE = 50;
 
 interface LayerPickerProps {
-  /** The id of the edited material. Undefined for a new material. */
-  materialId: string | undefined;
+  /** Returns the name of what `layer` loses if it is selected, such as its other group. */
+  getReplacedName: (layer: Layer) => string | undefined;
   selectedIds: ReadonlySet<string>;
   onChange: (selectedIds: ReadonlySet<string>) => void;
 }
 
 export const LayerPicker = React.memo<LayerPickerProps>(function LayerPicker({
-  materialId,
+  getReplacedName,
   selectedIds,
   onChange,
 }) {
-  const { layers } = useEditState().sheet;
-  const { materials } = useOpenProject();
+  const { sheets } = useOpenProject();
   const [visibleCount, setVisibleCount] = useState(LAYERS_PER_PAGE);
-  const areaLayers = layers.filter(({ role, vertices }) => role === 'area' && vertices.length > 0);
+  const entries = sheets.flatMap((sheet) =>
+    sheet.layers
+      .filter(({ role, vertices }) => role === 'area' && vertices.length > 0)
+      .map((layer, index) => ({
+        layer,
+        heading: index === 0 && sheets.length > 1 ? sheet.name : null,
+      })),
+  );
 
   const handleToggle = (id: string, isChecked: boolean): void =>
     onChange(
@@ -37,31 +44,31 @@ export const LayerPicker = React.memo<LayerPickerProps>(function LayerPicker({
   return (
     <View style={styles.list}>
       <AppText variant="secondary">Layers</AppText>
-      {areaLayers.length > 2 && (
+      {entries.length > 2 && (
         <ToggleRow
           label="All layers"
-          value={areaLayers.every(({ id }) => selectedIds.has(id))}
+          value={entries.every(({ layer }) => selectedIds.has(layer.id))}
           onChange={(isChecked) =>
-            onChange(new Set(isChecked ? areaLayers.map(({ id }) => id) : []))
+            onChange(new Set(isChecked ? entries.map(({ layer }) => layer.id) : []))
           }
         />
       )}
-      {areaLayers.slice(0, visibleCount).map((layer) => {
-        const otherMaterial = materials.find(
-          ({ id }) => layer.materialIds.includes(id) && id !== materialId,
-        );
+      {entries.slice(0, visibleCount).map(({ layer, heading }) => {
+        const replacedName = getReplacedName(layer);
         const isSelected = selectedIds.has(layer.id);
         return (
-          <ToggleRow
-            key={layer.id}
-            label={layer.name}
-            detail={otherMaterial && `${isSelected ? 'In place of' : 'Has'} ${otherMaterial.name}`}
-            value={isSelected}
-            onChange={(isChecked) => handleToggle(layer.id, isChecked)}
-          />
+          <React.Fragment key={layer.id}>
+            {heading !== null && <AppText variant="caption">{heading}</AppText>}
+            <ToggleRow
+              label={layer.name}
+              detail={replacedName && `${isSelected ? 'In place of' : 'Has'} ${replacedName}`}
+              value={isSelected}
+              onChange={(isChecked) => handleToggle(layer.id, isChecked)}
+            />
+          </React.Fragment>
         );
       })}
-      {areaLayers.length > visibleCount && (
+      {entries.length > visibleCount && (
         <ActionButton
           label="Show more layers"
           look="plain"

@@ -1,8 +1,10 @@
-import React from 'react';
+import React, { useCallback } from 'react';
 
 import { Dialog } from '@/components/shared/Dialog';
 import { MenuRow } from '@/components/shared/MenuRow';
+import { useOpenProject } from '@/contexts/EditorContext';
 import { useMaterialForm } from '@/hooks/figures/useMaterialForm';
+import type { Layer } from '@/types/drawing.types';
 import type { Material } from '@/types/materials.types';
 
 import { LayerPicker } from './LayerPicker';
@@ -16,6 +18,12 @@ interface MaterialDialogProps {
 
 export const MaterialDialog: React.FC<MaterialDialogProps> = ({ material, onClose }) => {
   const state = useMaterialForm(material, onClose);
+  const { materials } = useOpenProject();
+  const getOtherMaterialName = useCallback(
+    ({ materialIds }: Layer) =>
+      materials.find(({ id }) => materialIds.includes(id) && id !== material?.id)?.name,
+    [materials, material],
+  );
   return (
     <Dialog
       title={material ? 'Edit material' : 'New material'}
@@ -24,7 +32,7 @@ export const MaterialDialog: React.FC<MaterialDialogProps> = ({ material, onClos
     >
       <MaterialFields state={state} />
       <LayerPicker
-        materialId={material?.id}
+        getReplacedName={getOtherMaterialName}
         selectedIds={state.layerIds}
         onChange={state.handleLayersChange}
       />

@@ -1,4 +1,4 @@
-import type { Project, Sheet, SheetSource } from '@/types/drawing.types';
+import type { Layer, Project, Sheet, SheetSource } from '@/types/drawing.types';
 import type { Focus } from '@/types/editing.types';
 
 import { focusOn, isUnfinished } from './editState';
@@ -20,6 +20,16 @@ export const replaceSheet = (project: Project, sheet: Sheet): Project => ({
   ...project,
   sheets: project.sheets.map((current) => (current.id === sheet.id ? sheet : current)),
 });
+
+/** Applies `transform` to every layer. A sheet whose layers are all unchanged keeps its identity. */
+export function mapProjectLayers(project: Project, transform: (layer: Layer) => Layer): Project {
+  const sheets = project.sheets.map((sheet) => {
+    const layers = sheet.layers.map(transform);
+    const isUnchanged = layers.every((layer, index) => layer === sheet.layers[index]);
+    return isUnchanged ? sheet : { ...sheet, layers };
+  });
+  return { ...project, sheets };
+}
 
 /** Focuses the unfinished layer or, if there is none, the top layer. */
 export const getInitialFocus = ({ layers }: Sheet): Focus =>

@@ -8,6 +8,8 @@ interface ExportFormat {
   detail: string;
   mimeType: string;
   needsMap?: boolean;
+  /** The other formats export only the active sheet. */
+  coversProject?: boolean;
   loadWriter(): Promise<Writer>;
 }
 
@@ -17,12 +19,14 @@ const FORMATS = {
     label: 'PDF report',
     detail: 'Drawing and figures',
     mimeType: 'application/pdf',
+    coversProject: true,
     loadWriter: async () => (await import('./writing/writePdf')).writePdf,
   },
   csv: {
     label: 'CSV',
     detail: 'For spreadsheets',
     mimeType: 'text/csv',
+    coversProject: true,
     loadWriter: async () => (await import('./textFormats')).writeCsv,
   },
   png: {
@@ -64,8 +68,11 @@ export type Extension = keyof typeof FORMATS;
 export const EXPORT_FORMATS: Record<Extension, ExportFormat> = FORMATS;
 
 export async function exportFile(extension: Extension, job: ExportJob): Promise<OutgoingFile> {
-  const { mimeType, loadWriter } = EXPORT_FORMATS[extension];
+  const { mimeType, coversProject, loadWriter } = EXPORT_FORMATS[extension];
   const content = await (await loadWriter())(job);
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  return { name: `${fileStemOf(job.project.name)}.${extension}`, mimeType, bytes };
+  const { project, sheet } = job;
+  const isWholeProject = coversProject || project.sheets.length === 1;
+  const title = isWholeProject ? project.name : `${project.name} - ${sheet.name}`;
+  return { name: `${fileStemOf(title)}.${extension}`, mimeType, bytes };
 }

@@ -1,16 +1,34 @@
+import { counted } from '@/core/exchange/wording';
+import { formatSheetDate } from '@/core/sheets/sheetDate';
 import { formatNumber } from '@/core/units/format';
-import type { Layer } from '@/types/drawing.types';
-import type { Figure, LayerResult, Statistics, Totals } from '@/types/figures.types';
+import type { Layer, Sheet } from '@/types/drawing.types';
+import type {
+  Figure,
+  LayerResult,
+  ProjectResults,
+  ShapeFigures,
+  SheetResults,
+  Statistics,
+  Totals,
+} from '@/types/figures.types';
 import type { Notation } from '@/types/units.types';
 
-import { areaFigure, formatLayerArea, formatLayerLength, lengthFigure } from './wording';
+import {
+  areaFigure,
+  CROSSING_WARNING,
+  formatLayerArea,
+  formatLayerLength,
+  lengthFigure,
+  MIXED_SCALE_WARNING,
+} from './wording';
 
-export const formatTotals = (
-  { net, gross, perimeter, covers, wgs84 }: Totals,
+/** Returns the figures that accompany the net total. */
+export const formatTotalDetails = (
+  { net, gross, perimeter, covers }: Totals,
+  wgs84: number | null,
   notation: Notation,
 ): Figure[] =>
   [
-    areaFigure(net < gross ? 'Net area' : 'Area', net, notation),
     wgs84 !== null && areaFigure('WGS84 area', wgs84, notation),
     net < gross && areaFigure('Gross area', gross, notation),
     covers !== null && areaFigure('Covers', covers, notation),
@@ -27,8 +45,12 @@ export const formatStatistics = (
     standardDeviation !== null && areaFigure('Standard deviation', standardDeviation, notation),
   ].filter((figure) => figure !== false);
 
-export function formatLayerResult(result: LayerResult, notation: Notation): Figure[] {
-  const { layer, net, gross, wgs84, circularity, greatestWidth } = result;
+export function formatLayerResult(
+  result: LayerResult,
+  { wgs84, circularity, greatestWidth }: ShapeFigures,
+  notation: Notation,
+): Figure[] {
+  const { layer, net, gross } = result;
   return [
     layer.closed && formatLayerArea(layer, result, notation),
     wgs84 !== null && areaFigure('WGS84 area', wgs84, notation),
@@ -40,6 +62,36 @@ export function formatLayerResult(result: LayerResult, notation: Notation): Figu
       values: [formatNumber(circularity, notation.decimalMark)],
     },
   ].filter((figure) => figure !== false);
+}
+
+export const getLayerWarnings = ({ crossesItself, spansScales }: LayerResult): string[] =>
+  [crossesItself && CROSSING_WARNING, spansScales && MIXED_SCALE_WARNING].filter(
+    (warning) => warning !== false,
+  );
+
+/** Such as "14 Mar 2027 · 3 areas". */
+export function formatSheetSummary({ sheet, hasScale, statistics }: SheetResults): string {
+  const content = hasScale ? counted(statistics.count, 'area') : 'No scale, so not counted';
+  return sheet.date ? `${formatSheetDate(sheet.date)} · ${content}` : content;
+}
+
+const MAX_NAMED_SHEETS = 5;
+
+function formatUnscaledWarning(sheets: readonly Sheet[]): string {
+  const names = sheets.slice(0, MAX_NAMED_SHEETS).map(({ name }) => name);
+  const others = sheets.length > names.length ? ` and ${sheets.length - names.length} more` : '';
+  return `No scale, so not in the total: ${names.join(', ')}${others}`;
+}
+
+/** Returns each reason why the project's total may be wrong or incomplete. */
+export function getTotalWarnings({ sheets, unscaledSheets }: ProjectResults): string[] {
+  const suspectRows = sheets.flatMap(({ rows }) =>
+    rows.filter((row) => row.layer.visible && (row.crossesItself || row.spansScales)),
+  );
+  const warnings = [...new Set(suspectRows.flatMap(getLayerWarnings))];
+  return unscaledSheets.length > 0
+    ? [formatUnscaledWarning(unscaledSheets), ...warnings]
+    : warnings;
 }
 
 /** Returns why the layer is excluded from the totals or, if it is included, its materials' names. */

@@ -1,3 +1,4 @@
+import { isImperial } from '@/constants/units';
 import { formatScale } from '@/core/scale/formatScale';
 import { getLayerScale } from '@/core/surfaces/layerScale';
 import { formatArea, formatLength } from '@/core/units/format';
@@ -29,6 +30,10 @@ const inBothSystems =
 
 export const areaFigure = inBothSystems(formatArea);
 export const lengthFigure = inBothSystems(formatLength);
+
+/** Returns the two values of `figure` with that of the leading unit first. */
+export const getLeadingValues = ({ values }: Figure, { leadingUnit }: Notation): string[] =>
+  isImperial(leadingUnit) ? [...values].reverse() : values;
 
 /** Such as "Covers 2 m² · 21.53 ft²". */
 export const inOneLine = ({ caption, values }: Figure): string =>

@@ -1,4 +1,4 @@
-import type { Layer, Segment, Sheet } from '@/types/drawing.types';
+import type { Layer, ScaleRegion, Segment, Sheet } from '@/types/drawing.types';
 import type { LatLng, Point, Position } from '@/types/geometry.types';
 import type { LayerRef, UndoStep } from '@/types/history.types';
 import type { ProjectSnapshot } from '@/types/storage.types';
@@ -91,6 +91,15 @@ function checkStep({ id, changes, focusBefore, focusAfter }: UndoStep): void {
   );
 }
 
+function checkScaleRegion({ id, box, scale }: ScaleRegion): void {
+  expectField('id', typeof id === 'string', 'a string');
+  checkField('box', () => {
+    checkPixel({ x: box.minX, y: box.minY });
+    checkPixel({ x: box.maxX, y: box.maxY });
+  });
+  checkField('scale', () => scaleSchema.nonNullable().validateSync(scale));
+}
+
 const validSheets = new WeakSet<Sheet>();
 
 function checkSheet(sheet: Sheet): void {
@@ -100,6 +109,15 @@ function checkSheet(sheet: Sheet): void {
   else {
     checkField('image', () => imageSchema.validateSync(sheet.image));
     checkField('scale', () => scaleSchema.validateSync(sheet.scale));
+    checkItems('scaleRegions', sheet.scaleRegions, checkScaleRegion);
+    expectField(
+      'scaleRegions',
+      sheet.scale !== null || sheet.scaleRegions.length === 0,
+      'empty without a scale',
+    );
+    for (const key of ['fileName', 'thumbnailUri'] as const) {
+      expectField(key, sheet[key] === null || typeof sheet[key] === 'string', 'a string or null');
+    }
   }
   const { layers } = sheet;
   const checkPosition = sheet.source === 'map' ? checkLatLng : checkPixel;

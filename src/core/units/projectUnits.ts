@@ -1,12 +1,19 @@
 import { isImperial } from '@/constants/units';
-import type { Project } from '@/types/drawing.types';
+import type { Project, Sheet } from '@/types/drawing.types';
 import type { Preferences } from '@/types/preferences.types';
+import type { Scale } from '@/types/scale.types';
 import type { DisplayUnit, LengthUnit, UnitPair } from '@/types/units.types';
 
 /** The parts of a project that decide its units. */
 export type UnitChoices = Pick<Project, 'metricUnit' | 'imperialUnit'> & {
   scale?: { unit: LengthUnit } | null;
 };
+
+/** Returns the scale of the first of `sheets` that has one. */
+export function findFirstScale(sheets: readonly Sheet[]): Scale | null {
+  for (const sheet of sheets) if (sheet.source === 'image' && sheet.scale) return sheet.scale;
+  return null;
+}
 
 export function unitsOf(
   { metricUnit, imperialUnit, scale }: UnitChoices,

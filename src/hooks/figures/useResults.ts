@@ -1,11 +1,10 @@
 import { useMemo } from 'react';
 
-import { useEditState, useOpenProject } from '@/contexts/EditorContext';
-import { getSheetResults } from '@/core/results/getSheetResults';
-import type { Results } from '@/types/figures.types';
+import { useOpenProject } from '@/contexts/EditorContext';
+import { getProjectResults } from '@/core/results/getProjectResults';
+import type { ProjectResults } from '@/types/figures.types';
 
-export function useResults(): Results {
-  const { materials } = useOpenProject();
-  const { sheet } = useEditState();
-  return useMemo(() => getSheetResults(sheet, materials), [sheet, materials]);
+export function useResults(): ProjectResults {
+  const project = useOpenProject();
+  return useMemo(() => getProjectResults(project), [project]);
 }

@@ -13,13 +13,16 @@ export const pickedInBrowser = (uri: string, file: File): PickedFile => ({
   discard: () => URL.revokeObjectURL(uri),
 });
 
+async function pickFiles(mimeTypes: string[], multiple: boolean): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type: mimeTypes, base64: false, multiple });
+  return (assets ?? []).flatMap(({ uri, file }) => (file ? pickedInBrowser(uri, file) : []));
+}
+
 export function createBrowserFileServices(): FileServices {
   return {
     files: createBrowserFileStore(),
-    async pickDocument(mimeTypes) {
-      const [asset] = (await getDocumentAsync({ type: mimeTypes, base64: false })).assets ?? [];
-      return asset?.file ? pickedInBrowser(asset.uri, asset.file) : null;
-    },
+    pickDocument: async (mimeTypes) => (await pickFiles(mimeTypes, false)).at(0) ?? null,
+    pickDocuments: (mimeTypes) => pickFiles(mimeTypes, true),
     async shareFile({ name, mimeType, bytes }) {
       const link = document.createElement('a');
       link.href = URL.createObjectURL(await createBlob(bytes, mimeType));

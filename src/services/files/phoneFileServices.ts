@@ -19,6 +19,13 @@ export function pickedOnPhone(uri: string, name: string): PickedFile {
   };
 }
 
+async function pickFiles(mimeTypes: string[], multiple: boolean): Promise<PickedFile[]> {
+  const { assets } = await getDocumentAsync({ type: mimeTypes, multiple }).finally(
+    waitForDismissal,
+  );
+  return (assets ?? []).map(({ uri, name }) => pickedOnPhone(uri, name));
+}
+
 async function pickFolder(): Promise<SendFile | null> {
   const folder = await Directory.pickDirectoryAsync().catch((error: { code?: string }) => {
     if (error.code === 'ERR_PICKER_CANCELLED') return null;
@@ -36,10 +43,8 @@ export function createPhoneFileServices(): FileServices {
   const outbox = freshCacheFolder('outbox');
   return {
     files: createPhoneFileStore(),
-    async pickDocument(mimeTypes) {
-      const { assets } = await getDocumentAsync({ type: mimeTypes }).finally(waitForDismissal);
-      return assets && pickedOnPhone(assets[0].uri, assets[0].name);
-    },
+    pickDocument: async (mimeTypes) => (await pickFiles(mimeTypes, false)).at(0) ?? null,
+    pickDocuments: (mimeTypes) => pickFiles(mimeTypes, true),
     async shareFile({ name, mimeType, bytes }) {
       const file = new File(outbox, name);
       await writeFileBytes(file, bytes);

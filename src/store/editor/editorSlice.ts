@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { focusOn } from '@/core/drawing/editState';
 import { getInitialFocus, getSheet } from '@/core/drawing/sheets';
-import type { MapSource, Project } from '@/types/drawing.types';
+import type { MapSource, Project, Sheet } from '@/types/drawing.types';
 import type { Focus, ToolId } from '@/types/editing.types';
 import type { UndoStack } from '@/types/history.types';
 
@@ -48,6 +48,18 @@ export const editorSlice = createSlice({
       const sheet = state.project && getSheet(state.project, state.activeSheetId);
       if (sheet?.source === 'map') Object.assign(sheet.map, payload);
     },
+    thumbnailStored(state, { payload }: PayloadAction<{ localUri: string; thumbnailUri: string }>) {
+      for (const sheet of state.project?.sheets ?? []) {
+        if (sheet.source === 'image' && sheet.image.localUri === payload.localUri) {
+          sheet.thumbnailUri = payload.thumbnailUri;
+        }
+      }
+    },
+    sheetActivated(state, { payload }: PayloadAction<Sheet>) {
+      if (payload.id === state.activeSheetId) return;
+      state.activeSheetId = payload.id;
+      state.focus = getInitialFocus(payload);
+    },
     focusMoved(state, { payload }: PayloadAction<Focus>) {
       state.focus = payload;
     },
@@ -64,6 +76,8 @@ export const {
   projectEdited,
   projectRelabelled,
   mapViewMoved,
+  thumbnailStored,
+  sheetActivated,
   focusMoved,
   toolChosen,
 } = editorSlice.actions;

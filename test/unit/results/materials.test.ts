@@ -6,13 +6,13 @@ import {
   parseMaterialForm,
 } from '@/core/materials/materialForm';
 import { formatCost } from '@/core/materials/quantityUnits';
-import { getSheetResults } from '@/core/results/getSheetResults';
+import { getProjectResults } from '@/core/results/getProjectResults';
 import { editProject, undo } from '@/store/editor/editProject';
 import type { Layer } from '@/types/drawing.types';
 import type { MaterialForm } from '@/types/materials.types';
 
 import { editorWith } from '../../support/editor';
-import { createImageSheet, layerOf, rectangle } from '../../support/projects';
+import { createImageSheet, createTestProject, layerOf, rectangle } from '../../support/projects';
 import { createCutout } from '../measure/support';
 
 const METRES_PER_FOOT = 0.3048;
@@ -32,9 +32,8 @@ describe('quantities', () => {
   /** Returns the imperial values that Results shows for the material, keyed by caption. */
   function formatQuantities(layers: Layer[], fields: Partial<MaterialForm> = {}) {
     const materials = [createMaterial(fields)];
-    const [quantity] = getSheetResults(
-      createImageSheet(layers, METRES_PER_FOOT),
-      materials,
+    const [quantity] = getProjectResults(
+      createTestProject(createImageSheet(layers, METRES_PER_FOOT), { materials }),
     ).materials;
     const figures = quantityFigures(quantity, {
       metric: 'm',

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { crc32 } from 'node:zlib';
 
-import { getSheetResults } from '@/core/results/getSheetResults';
+import { getProjectResults } from '@/core/results/getProjectResults';
+import { getShapeFigures } from '@/core/results/shapeFigures';
 import { faultOf } from '@/core/storage/UnreadableError';
 import { formatArea } from '@/core/units/format';
 import { unitsOf } from '@/core/units/projectUnits';
@@ -47,7 +48,10 @@ function mutateJson(text: string, { fieldIndex, replacement }) {
 }
 
 function expectFiniteResults(project) {
-  const nonFiniteKeys = listFields(getSheetResults(project.sheets[0], project.materials))
+  const shapeFigures = project.sheets.flatMap((sheet) =>
+    sheet.layers.map((layer) => getShapeFigures(sheet, layer)),
+  );
+  const nonFiniteKeys = listFields([getProjectResults(project), shapeFigures])
     .filter(([parent, key]) => typeof parent[key] === 'number' && !Number.isFinite(parent[key]))
     .map(([, key]) => key);
   expect(nonFiniteKeys).toEqual([]);

@@ -1,5 +1,16 @@
 import type { Box, Point, Size } from '@/types/geometry.types';
 
+/** Where and how large a plan is drawn in a scene. */
+export interface Easel {
+  /** The drawing's part of the scene. The scale bars go under it. */
+  area: Box;
+  /** Scene units per plan unit. */
+  scale: number;
+  /** Scene units per point, which lines and text are sized in. */
+  point: number;
+  toScene(point: Point): Point;
+}
+
 export const sizeOf = (box: Box): Size => ({
   width: box.maxX - box.minX,
   height: box.maxY - box.minY,

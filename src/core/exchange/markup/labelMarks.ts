@@ -4,6 +4,7 @@ import { describeLayer } from '@/core/drawing/describeLayer';
 import { segmentEnds, segmentLength, segmentMiddle } from '@/core/geometry/sampling';
 import { distanceBetween } from '@/core/geometry/vectors';
 import { getSurface } from '@/core/surfaces/getSurface';
+import { getLayerSurface } from '@/core/surfaces/layerScale';
 import { formatLength } from '@/core/units/format';
 import { palette } from '@/theme';
 import type { Box, Point, Size } from '@/types/geometry.types';
@@ -11,9 +12,8 @@ import type { TextMark } from '@/types/pixels.types';
 import type { Notation } from '@/types/units.types';
 
 import { printable } from '../wording';
-import { boxAt, sizeOf } from './frames';
+import { boxAt, sizeOf, type Easel } from './frames';
 import { roughWidth, wrapText } from './marks';
-import type { Easel } from './markUp';
 import type { Plan, PlanShape } from './planOf';
 
 // In points.
@@ -98,7 +98,7 @@ function otherSpots({ anchor, box, points }: PlanShape): Point[] {
 
 /** Each shape gets as much as there is room for: its name and figure, its name, or its number. */
 export function createLabelMarks(plan: Plan, easel: Easel, notation: Notation): TextMark[] {
-  const { sheet, shapes, flatten } = plan;
+  const { sheet, shapes } = plan;
   const { toScene, scale, point } = easel;
   const { marks, placeLabel } = createLabeller(easel);
   const surface = getSurface(sheet);
@@ -147,12 +147,13 @@ export function createLabelMarks(plan: Plan, easel: Easel, notation: Notation): 
     if (!isNamed) placeLabel(createSmallLabel(String(shape.number)), centre);
   }
 
-  for (const { layer } of isSparse && surface.hasScale ? shapes.map(({ row }) => row) : []) {
+  for (const { row, flatten } of isSparse && surface.hasScale ? shapes : []) {
+    const { layer } = row;
     const count = layer.segments.length;
     for (let index = 0; index < count && count > 1 && count <= FEW; index++) {
       const [from, to] = segmentEnds(layer, index).map(flatten);
       placeLabel(
-        createSmallLabel(lengthOf(segmentLength(surface, layer, index))),
+        createSmallLabel(lengthOf(segmentLength(getLayerSurface(sheet, layer), layer, index))),
         toScene(flatten(segmentMiddle(surface, layer, index))),
         { width: distanceBetween(from, to) * scale * 0.55, height: Infinity },
       );

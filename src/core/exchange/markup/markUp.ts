@@ -7,22 +7,11 @@ import type { Mark, PathMark, PaintScene } from '@/types/pixels.types';
 import type { Notation } from '@/types/units.types';
 
 import { printable } from '../wording';
-import { boxAt, longSide, padded, sizeOf } from './frames';
+import { boxAt, longSide, padded, sizeOf, type Easel } from './frames';
 import { createLabelMarks } from './labelMarks';
 import { linePath, pathThrough } from './marks';
 import type { Plan, PlanShape } from './planOf';
-import { scaleBars } from './scaleBars';
-
-/** Where and how large a plan is drawn on a sheet. */
-export interface Easel {
-  /** The drawing's part of the sheet. The scale bars go under it. */
-  area: Box;
-  /** Sheet units per plan unit. */
-  scale: number;
-  /** Sheet units per point, which lines and text are sized in. */
-  point: number;
-  toScene(point: Point): Point;
-}
+import { createScaleRegionMarks, scaleBars } from './scaleBars';
 
 /** A drawing that stands alone is lettered as if its long side were this many points. */
 const DRAWING_POINTS = 600;
@@ -108,6 +97,7 @@ export function markUp(plan: Plan, easel: Easel, notation: Notation, steps = 10)
   );
   return [
     ...shapes.flatMap((shape) => shapeMarks(shape, easel, steps)),
+    ...createScaleRegionMarks(plan, easel, notation),
     ...createLabelMarks(plan, easel, notation),
     ...scaleBars(plan, easel, notation),
   ];

@@ -1,3 +1,6 @@
+import { boxAround, boxesMeet } from '@/core/geometry/boxes';
+import { boxInBoth } from '@/core/geometry/boxIndex';
+import { formatScale } from '@/core/scale/formatScale';
 import { metresPer } from '@/core/units/convert';
 import { formatLength } from '@/core/units/format';
 import { palette } from '@/theme';
@@ -5,9 +8,8 @@ import type { Point } from '@/types/geometry.types';
 import type { Mark, TextMark } from '@/types/pixels.types';
 import type { Notation } from '@/types/units.types';
 
-import { boxAt, sizeOf } from './frames';
+import { boxAt, sizeOf, type Easel } from './frames';
 import { boxPath, pathThrough } from './marks';
-import type { Easel } from './markUp';
 import type { Plan } from './planOf';
 
 /** The strip under a drawing that holds its scale bars, in points. */
@@ -18,6 +20,40 @@ const LONGEST_BAR = 0.4;
 function roundFigureUpTo(most: number): number {
   const power = 10 ** Math.floor(Math.log10(most));
   return power * ([5, 2].find((step) => step * power <= most) ?? 1);
+}
+
+/** Outlines and captions each part of the picture to which the scale bars do not apply. */
+export function createScaleRegionMarks(plan: Plan, easel: Easel, notation: Notation): Mark[] {
+  const { sheet, isTrueScale } = plan;
+  const { area, point, toScene } = easel;
+  if (sheet.source !== 'image' || isTrueScale) return [];
+  return sheet.scaleRegions.flatMap(({ box, scale }): Mark[] => {
+    const corners = [
+      { x: box.minX, y: box.minY },
+      { x: box.maxX, y: box.maxY },
+    ];
+    const sceneBox = boxAround(corners.map(toScene));
+    if (!boxesMeet(sceneBox, area)) return [];
+    const visibleBox = boxInBoth(sceneBox, area);
+    return [
+      {
+        kind: 'path',
+        d: boxPath(visibleBox),
+        stroke: palette.navy,
+        strokeWidth: 0.8 * point,
+        dash: [4 * point, 3 * point],
+      },
+      {
+        kind: 'text',
+        text: formatScale(scale, sheet.image, notation.decimalMark),
+        x: visibleBox.minX + 4 * point,
+        y: visibleBox.minY + 11 * point,
+        size: 8 * point,
+        color: palette.navy,
+        halo: palette.white,
+      },
+    ];
+  });
 }
 
 /** A bar for each system of units and, for a map, a north arrow. */

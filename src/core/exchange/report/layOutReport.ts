@@ -1,61 +1,44 @@
 import { isImperial } from '@/constants/units';
-import { describeSource } from '@/core/drawing/describeSource';
-import { getSheetResults } from '@/core/results/getSheetResults';
-import { areaFigure, inOneLine, lengthFigure, NEEDS_SCALE } from '@/core/results/wording';
+import { getProjectResults } from '@/core/results/getProjectResults';
+import { getWgs84Total } from '@/core/results/shapeFigures';
+import { areaFigure, lengthFigure, NEEDS_SCALE } from '@/core/results/wording';
 import { palette } from '@/theme';
-import type { SheetSource, Sheet } from '@/types/drawing.types';
 import type { ExportJob } from '@/types/exchange.types';
-import type { Figure, Results } from '@/types/figures.types';
-import type { Box, Size } from '@/types/geometry.types';
-import type { Mark, PaintScene } from '@/types/pixels.types';
+import type { Figure, ProjectResults } from '@/types/figures.types';
+import type { Size } from '@/types/geometry.types';
+import type { Mark } from '@/types/pixels.types';
 import type { Notation } from '@/types/units.types';
 
-import { longSide, sizeOf } from '../markup/frames';
 import { wrapText } from '../markup/marks';
-import { easelFor, frameWithPicture, markUp, pictureOn } from '../markup/markUp';
-import { planOf } from '../markup/planOf';
-import { LEGEND_HEIGHT } from '../markup/scaleBars';
 import { counted, printable } from '../wording';
 import { LINE, MARGIN, PageFlow, TEXT_SIZES } from './PageFlow';
-import { addLayerTable, addMaterialTable } from './tables';
-
-/** The picture under the drawing on the first page. */
-export interface Backdrop {
-  scene: PaintScene;
-  area: Box;
-}
+import {
+  addDrawingWithTables,
+  addSheetFigures,
+  addSheetPages,
+  formatSheetDetails,
+  type Backdrop,
+} from './sheetPages';
+import { addGroupTable, addMaterialTable, addSheetTable } from './tables';
 
 interface Report {
   paper: Size;
   pages: Mark[][];
-  backdrop: Backdrop | null;
+  backdrops: Backdrop[];
 }
 
 // In points.
 const A4 = { width: 595.28, height: 841.89 };
 const LETTER = { width: 612, height: 792 };
 const GAP = 10;
-/** The drawing shrinks this far to keep the tables on its page. */
-const LOWEST_DRAWING = 300;
-const LOWEST_TABLE = 160;
-
-/** How far around the shapes the picture is shown, as a part of their size. */
-const PICTURE_REACH = 0.35;
-/** About 300 dots to the inch. */
-const BACKDROP_PIXELS = 2100;
-
-/** A map project keeps the last place that was looked at, which may be far from its shapes. */
-function siteOf(sheet: Sheet): SheetSource {
-  const corner = sheet.layers.find(({ vertices }) => vertices.length > 0)?.vertices[0];
-  if (sheet.source === 'image' || !corner || !('lat' in corner)) return sheet;
-  return { source: 'map', map: { ...sheet.map, centerLat: corner.lat, centerLng: corner.lng } };
-}
 
 function addBanner(flow: PageFlow, { project, sheet, notation, madeAt }: ExportJob): void {
   const { width } = flow;
   const title = wrapText(project.name, TEXT_SIZES.title, width);
-  const ground = describeSource(siteOf(sheet), notation.decimalMark).join(' · ');
-  const details = wrapText(ground, TEXT_SIZES.body, width);
+  const sheetCount = project.sheets.length;
+  const subtitle =
+    sheetCount > 1 ? counted(sheetCount, 'sheet') : formatSheetDetails(sheet, notation);
+  const details = wrapText(subtitle, TEXT_SIZES.body, width);
   const height = 56 + (2 * title.length + details.length) * LINE;
   flow.box(-MARGIN, 0, { width: flow.paper.width, height }, { fill: palette.navy });
   flow.box(-MARGIN, height, { width: flow.paper.width, height: 3 }, { fill: palette.action });
@@ -76,9 +59,13 @@ function addBanner(flow: PageFlow, { project, sheet, notation, madeAt }: ExportJ
   flow.top = height + 3 + GAP;
 }
 
-function totalFigures({ hasScale, totals }: Results, notation: Notation): Figure[] {
+function formatTotalFigures(
+  { hasScale, totals, sheets }: ProjectResults,
+  notation: Notation,
+): Figure[] {
   if (!hasScale) return [{ caption: 'Total area', values: [NEEDS_SCALE] }];
-  const { net, gross, wgs84, covers, perimeter } = totals;
+  const { net, gross, covers, perimeter } = totals;
+  const wgs84 = getWgs84Total(sheets);
   return [
     areaFigure('Total area', net, notation),
     wgs84 !== null && areaFigure('WGS84 area', wgs84, notation),
@@ -106,56 +93,6 @@ function addChips(flow: PageFlow, figures: readonly Figure[]): void {
   flow.top += 55 + GAP;
 }
 
-function addDrawing(flow: PageFlow, height: number, { sheet, notation }: ExportJob) {
-  const plan = planOf(sheet);
-  const wanted = frameWithPicture(plan, PICTURE_REACH);
-  const whole = sizeOf(wanted);
-  const scale = Math.min(flow.width / whole.width, (height - LEGEND_HEIGHT) / whole.height);
-  const slack = (flow.width / scale - whole.width) / 2;
-  const frame = { ...wanted, minX: wanted.minX - slack, maxX: wanted.maxX + slack };
-  const easel = { ...easelFor(frame, scale, { x: MARGIN, y: flow.top }), point: 1 };
-  for (const mark of markUp(plan, easel, notation)) flow.add(mark);
-
-  const size = sizeOf(easel.area);
-  const border = { stroke: palette.stage, strokeWidth: 0.75 };
-  flow.box(0, 0, size, border);
-  flow.box(0, size.height, { ...size, height: LEGEND_HEIGHT }, border);
-  flow.top += size.height + LEGEND_HEIGHT;
-
-  const raster = easelFor(frame, BACKDROP_PIXELS / longSide(frame));
-  const picture = pictureOn(raster, plan);
-  const pixels = { width: Math.ceil(raster.area.maxX), height: Math.ceil(raster.area.maxY) };
-  const scene: PaintScene = { ...pixels, picture, marks: [], format: 'jpeg' };
-  return picture && { scene, area: easel.area };
-}
-
-function addFigures(flow: PageFlow, results: Results, notation: Notation): void {
-  addLayerTable(flow, results, notation);
-  if (!results.hasScale) return;
-  const { count, mean, standardDeviation } = results.statistics;
-  const { covers, wgs84 } = results.totals;
-  flow.top += 2;
-  if (mean !== null && standardDeviation !== null) {
-    const spread = [
-      areaFigure('mean', mean, notation),
-      areaFigure('standard deviation', standardDeviation, notation),
-    ];
-    flow.note(`${counted(count, 'area')}: ${spread.map(inOneLine).join('; ')}.`);
-  }
-  if (results.rows.some(({ layer }) => layer.role === 'cutout')) {
-    flow.note(
-      'A cut-out is deducted only where it lies on an area, and once where cut-outs overlap.',
-    );
-  }
-  if (covers !== null) flow.note('“Covers” counts ground once where shapes overlap or cross.');
-  if (wgs84 !== null) {
-    flow.note(
-      'Areas are measured on a sphere. WGS84 is the net area on the ellipsoid that GPS uses.',
-    );
-  }
-  addMaterialTable(flow, results, notation);
-}
-
 function addFooters({ pages, paper }: PageFlow, name: string): void {
   const look = { y: paper.height - 28, size: TEXT_SIZES.small, color: palette.grey };
   pages.forEach((marks, index) => {
@@ -167,20 +104,46 @@ function addFooters({ pages, paper }: PageFlow, name: string): void {
   });
 }
 
+function addProjectTables(flow: PageFlow, results: ProjectResults, notation: Notation): void {
+  addGroupTable(flow, results, notation);
+  addMaterialTable(flow, results, notation);
+}
+
+function addSingleSheetBody(
+  flow: PageFlow,
+  results: ProjectResults,
+  notation: Notation,
+): Backdrop[] {
+  const [sheetResults] = results.sheets;
+  const backdrop = addDrawingWithTables(flow, sheetResults.sheet, notation, (target) => {
+    addSheetFigures(target, sheetResults, notation);
+    addProjectTables(target, results, notation);
+  });
+  return backdrop ? [backdrop] : [];
+}
+
+/** A summary of the project, and then the pages of each sheet that has a drawing. */
+function addMultiSheetBody(
+  flow: PageFlow,
+  results: ProjectResults,
+  notation: Notation,
+): Backdrop[] {
+  addSheetTable(flow, results, notation);
+  addProjectTables(flow, results, notation);
+  return results.sheets
+    .filter(({ rows }) => rows.length > 0)
+    .flatMap((sheetResults) => addSheetPages(flow, sheetResults, notation) ?? []);
+}
+
 export function layOutReport(job: ExportJob): Report {
-  const { project, sheet, notation } = job;
-  const results = getSheetResults(sheet, project.materials);
+  const { project, notation } = job;
+  const results = getProjectResults(project);
   const paper = isImperial(notation.leadingUnit) ? LETTER : A4;
   const flow = new PageFlow(paper);
   addBanner(flow, job);
-  addChips(flow, totalFigures(results, notation));
-
-  const rehearsal = new PageFlow({ ...paper, height: Infinity });
-  addFigures(rehearsal, results, notation);
-  const spare = flow.room - rehearsal.top - 1;
-  const backdrop = addDrawing(flow, spare >= LOWEST_DRAWING ? spare : flow.room, job);
-  flow.turnFor(Math.min(rehearsal.top, LOWEST_TABLE));
-  addFigures(flow, results, notation);
+  addChips(flow, formatTotalFigures(results, notation));
+  const addBody = project.sheets.length > 1 ? addMultiSheetBody : addSingleSheetBody;
+  const backdrops = addBody(flow, results, notation);
   addFooters(flow, project.name);
-  return { paper, pages: flow.pages, backdrop };
+  return { paper, pages: flow.pages, backdrops };
 }

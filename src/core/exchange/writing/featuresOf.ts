@@ -3,6 +3,7 @@ import type { Feature, Geometry, Position as LngLat } from 'geojson';
 import { sampleLayer } from '@/core/geometry/sampling';
 import { netOutlines } from '@/core/measure/netOutlines';
 import { getSheetResults } from '@/core/results/getSheetResults';
+import { getWgs84Area } from '@/core/results/shapeFigures';
 import { getSurface } from '@/core/surfaces/getSurface';
 import type { Layer, Sheet } from '@/types/drawing.types';
 import type { LatLng, Position } from '@/types/geometry.types';
@@ -76,7 +77,7 @@ export function featuresOf(
       visible,
       material: formatMaterialNames(row?.materials ?? []),
       area_m2: isArea && row ? row.net : null,
-      wgs84_area_m2: isArea && row ? row.wgs84 : null,
+      wgs84_area_m2: isArea ? getWgs84Area(sheet, layer) : null,
       perimeter_m: row?.perimeter ?? null,
       stroke: color,
       fill: color,

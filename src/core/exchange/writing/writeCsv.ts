@@ -1,79 +1,146 @@
 import { unparse } from 'papaparse';
 
+import { metresPerUnit } from '@/core/measure/outline';
+import { getLayerWarnings } from '@/core/results/formatResults';
 import { getSheetResults } from '@/core/results/getSheetResults';
-import { CROSSING_WARNING } from '@/core/results/wording';
+import { getCentroid, getShapeFigures } from '@/core/results/shapeFigures';
+import { formatLayerScale } from '@/core/results/wording';
+import { getSurface } from '@/core/surfaces/getSurface';
 import { areaSymbol, lengthUnitOf, metresPer, squareMetresPer } from '@/core/units/convert';
+import type { Project, Sheet } from '@/types/drawing.types';
 import type { ExportJob } from '@/types/exchange.types';
-import type { LayerResult } from '@/types/figures.types';
+import type { LayerResult, ShapeFigures } from '@/types/figures.types';
+import type { Position } from '@/types/geometry.types';
+import type { DisplayUnit, Notation } from '@/types/units.types';
 
 import { formatMaterialNames, kindOf, printable } from '../wording';
 
-type Column = [
-  heading: string,
-  cellOf: (row: LayerResult, index: number) => string | number | null,
-];
+interface CsvRow extends LayerResult, ShapeFigures {
+  sheet: Sheet;
+  hasScale: boolean;
+  /** The layer's number on its sheet's drawing, from 1. */
+  number: number;
+  centroid: Position | null;
+}
+
+type Column = [heading: string, getCell: (row: CsvRow) => string | number | null];
 type Unit = { symbol: string; size: number };
 
 /** Without this mark, Excel takes UTF-8 for a local encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
 /** As many as a spreadsheet keeps. More would only show rounding, as in 2.0000000000000004. */
 const DIGITS = 15;
+/** Matches a cell that a spreadsheet would run. A negative number, such as a longitude, is none. */
+const FORMULA_START = /^(?!-[\d.,]+(e[+-]\d+)?$)[=+\-@\t\r]/;
 
-const inUnits =
-  (units: Unit[]) =>
-  (caption: string, valueOf: (row: LayerResult) => number | null): Column[] =>
-    units.map(({ symbol, size }) => [
-      `${caption} (${symbol})`,
-      (row) => {
-        const value = valueOf(row);
+function getSheetRows(sheet: Sheet, { materials }: Project): CsvRow[] {
+  const { rows, hasScale } = getSheetResults(sheet, materials);
+  return rows.map((row, index) => ({
+    ...row,
+    ...getShapeFigures(sheet, row.layer),
+    sheet,
+    hasScale,
+    number: index + 1,
+    centroid: getCentroid(sheet, row.layer),
+  }));
+}
+
+/** Returns a factory of one column for each of `units`, in which null stands for pixels. */
+const createColumnFactory =
+  (units: (DisplayUnit | null)[], describeUnit: (unit: DisplayUnit | null) => Unit) =>
+  (caption: string, getValue: (row: CsvRow) => number | null): Column[] =>
+    units.map((unit) => {
+      const { symbol, size } = describeUnit(unit);
+      const getCell = (row: CsvRow): number | null => {
+        const value = row.hasScale === (unit !== null) ? getValue(row) : null;
         return value === null ? null : value / size;
-      },
-    ]);
+      };
+      return [`${caption} (${symbol})`, getCell];
+    });
 
-/** A row for each layer. Only counted layers have a net area, so that column sums to the total. */
-export function writeCsv({ project, sheet, notation }: ExportJob): string {
-  const { metric, imperial, decimalMark } = notation;
-  const { rows, hasScale } = getSheetResults(sheet, project.materials);
-  const areas = inUnits(
-    hasScale
-      ? [metric, imperial].map((unit) => ({
-          symbol: areaSymbol(unit),
-          size: squareMetresPer(unit),
-        }))
-      : [{ symbol: 'px²', size: 1 }],
+/** From the picture's top left corner, at the sheet's own scale. */
+const getCentroidOffset = ({ centroid, sheet }: CsvRow, axis: 'x' | 'y'): number | null =>
+  centroid && 'x' in centroid ? centroid[axis] * metresPerUnit(getSurface(sheet)) : null;
+
+const getCentroidDegrees = ({ centroid }: CsvRow, axis: 'lat' | 'lng'): number | null =>
+  centroid && 'lat' in centroid ? centroid[axis] : null;
+
+const includeIf = (condition: boolean, ...columns: Column[]): Column[] =>
+  condition ? columns : [];
+
+function createColumns(project: Project, { metric, imperial, decimalMark }: Notation): Column[] {
+  const drawnSheets = project.sheets.filter(({ layers }) =>
+    layers.some(({ vertices }) => vertices.length > 0),
   );
-  const lengths = inUnits(
-    hasScale
-      ? [metric, imperial].map((unit) => ({ symbol: lengthUnitOf(unit), size: metresPer(unit) }))
-      : [{ symbol: 'px', size: 1 }],
+  const sheets = drawnSheets.length > 0 ? drawnSheets : project.sheets;
+  const units = [
+    ...(sheets.some((sheet) => getSurface(sheet).hasScale) ? [metric, imperial] : []),
+    ...(sheets.some((sheet) => !getSurface(sheet).hasScale) ? [null] : []),
+  ];
+  const areas = createColumnFactory(units, (unit) =>
+    unit ? { symbol: areaSymbol(unit), size: squareMetresPer(unit) } : { symbol: 'px²', size: 1 },
+  );
+  const lengths = createColumnFactory(units, (unit) =>
+    unit ? { symbol: lengthUnitOf(unit), size: metresPer(unit) } : { symbol: 'px', size: 1 },
+  );
+  const hasMap = sheets.some(({ source }) => source === 'map');
+  const groupNames = new Map<string | null, string>(
+    project.groups.map(({ id, name }) => [id, printable(name)]),
   );
 
-  const columns: Column[] = [
-    ['No.', (_, index) => index + 1],
+  return [
+    ['Sheet', ({ sheet }) => printable(sheet.name)],
+    ['File', ({ sheet }) => (sheet.source === 'image' ? printable(sheet.fileName ?? '') : null)],
+    ['Date', ({ sheet }) => sheet.date],
+    ['No.', ({ number }) => number],
     ['Layer', ({ layer }) => printable(layer.name)],
     ['Type', ({ layer }) => kindOf(layer)],
     ['Visible', ({ layer }) => (layer.visible ? 'Yes' : 'No')],
+    ['Group', ({ layer }) => groupNames.get(layer.groupId) ?? null],
     ['Material', ({ materials }) => formatMaterialNames(materials)],
     ...areas('Net area', ({ isCounted, net }) => (isCounted ? net : null)),
     ...areas('Gross area', ({ layer, gross }) => (layer.closed ? gross : null)),
-    ...(sheet.source === 'map'
-      ? areas('WGS84 net area', ({ isCounted, wgs84 }) => (isCounted ? wgs84 : null))
-      : []),
+    ...includeIf(
+      hasMap,
+      ...areas('WGS84 net area', ({ isCounted, wgs84 }) => (isCounted ? wgs84 : null)),
+    ),
     ...lengths('Perimeter', ({ perimeter }) => perimeter),
+    ...includeIf(
+      sheets.some(({ source }) => source !== 'map'),
+      ...lengths('Centroid X', (row) => getCentroidOffset(row, 'x')),
+      ...lengths('Centroid Y', (row) => getCentroidOffset(row, 'y')),
+    ),
+    ...includeIf(
+      hasMap,
+      ['Centroid latitude', (row) => getCentroidDegrees(row, 'lat')],
+      ['Centroid longitude', (row) => getCentroidDegrees(row, 'lng')],
+    ),
     ...lengths('Greatest width', ({ greatestWidth }) => greatestWidth),
     ['Circularity', ({ circularity }) => circularity],
-    ['Warning', ({ crossesItself }) => (crossesItself ? CROSSING_WARNING : null)],
+    ...includeIf(
+      sheets.some((sheet) => sheet.source === 'image' && sheet.scaleRegions.length > 0),
+      ['Scale', ({ sheet, layer }) => formatLayerScale(sheet, layer, decimalMark)],
+    ),
+    [
+      'Warning',
+      (row) => [...(row.hasScale ? [] : ['No scale']), ...getLayerWarnings(row)].join('. '),
+    ],
   ];
+}
 
-  const data = rows.map((row, index) =>
-    columns.map(([, cellOf]) => {
-      const cell = cellOf(row, index);
+/** A row for each layer of each sheet. Only counted layers have a net area, so it sums to the total. */
+export function writeCsv({ project, notation }: ExportJob): string {
+  const { decimalMark } = notation;
+  const columns = createColumns(project, notation);
+  const formatRow = (row: CsvRow): (string | null)[] =>
+    columns.map(([, getCell]) => {
+      const cell = getCell(row);
       if (typeof cell !== 'number') return cell;
       return String(Number(cell.toPrecision(DIGITS))).replace('.', decimalMark);
-    }),
-  );
+    });
+  const data = project.sheets.flatMap((sheet) => getSheetRows(sheet, project).map(formatRow));
   // Where the decimal mark is a comma, spreadsheets expect semicolons between cells.
-  const options = { delimiter: decimalMark === ',' ? ';' : ',', escapeFormulae: true };
+  const options = { delimiter: decimalMark === ',' ? ';' : ',', escapeFormulae: FORMULA_START };
   const fields = columns.map(([heading]) => heading);
   return `${BYTE_ORDER_MARK}${unparse({ fields, data }, options)}\r\n`;
 }

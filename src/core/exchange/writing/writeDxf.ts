@@ -43,7 +43,7 @@ const literally = (text: string): string =>
 
 /** In the project's leading unit, with y up from the picture's or the shapes' bottom left corner. */
 export function writeDxf({ sheet, notation }: ExportJob): string {
-  const { shapes, box, metresPerUnit } = planOf(sheet);
+  const { shapes, box, metresPerUnit } = planOf(sheet, { isTrueScale: true });
   const unit = lengthUnitOf(notation.leadingUnit);
   const scale = metresPerUnit === null ? 1 : metresPerUnit / metresPer(unit);
   const origin =

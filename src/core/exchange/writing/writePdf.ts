@@ -12,7 +12,8 @@ import type { ExportJob } from '@/types/exchange.types';
 import { sizeOf } from '../markup/frames';
 import { createTypesetter } from '../report/createTypesetter';
 import { drawPath } from '../report/drawPath';
-import { layOutReport, type Backdrop } from '../report/layOutReport';
+import { layOutReport } from '../report/layOutReport';
+import type { Backdrop } from '../report/sheetPages';
 import { printable } from '../wording';
 
 async function drawBackdrop(page: PDFPage, { scene, area }: Backdrop, job: ExportJob) {
@@ -21,7 +22,7 @@ async function drawBackdrop(page: PDFPage, { scene, area }: Backdrop, job: Expor
 }
 
 export async function writePdf(job: ExportJob): Promise<Uint8Array> {
-  const { paper, pages, backdrop } = layOutReport(job);
+  const { paper, pages, backdrops } = layOutReport(job);
   const pdf = await PDFDocument.create({ updateMetadata: false });
   pdf.setTitle(printable(job.project.name), { showInWindowTitleBar: true });
   pdf.setCreator('Ambit');
@@ -29,9 +30,10 @@ export async function writePdf(job: ExportJob): Promise<Uint8Array> {
 
   const texts = pages.flat().filter((mark) => mark.kind === 'text');
   const drawText = await createTypesetter(pdf, texts, job);
-  for (const marks of pages) {
+  for (const [pageIndex, marks] of pages.entries()) {
     const page = pdf.addPage([paper.width, paper.height]);
-    if (backdrop && marks === pages[0]) await drawBackdrop(page, backdrop, job);
+    const backdrop = backdrops.find((candidate) => candidate.pageIndex === pageIndex);
+    if (backdrop) await drawBackdrop(page, backdrop, job);
     page.pushOperators(setLineCap(LineCapStyle.Round), setLineJoin(LineJoinStyle.Round));
     for (const mark of marks) {
       if (mark.kind === 'path') drawPath(page, mark);

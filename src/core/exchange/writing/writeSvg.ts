@@ -44,7 +44,7 @@ const textTag = (mark: TextMark): Tag =>
 
 /** The document is as large as what it shows, and a user unit is a power of ten of a metre. */
 export function writeSvg({ project, sheet, notation }: ExportJob): string {
-  const plan = planOf(sheet);
+  const plan = planOf(sheet, { isTrueScale: true });
   const frame = frameOfShapes(plan);
   const [perPlanUnit, unit] = plan.metresPerUnit ? [plan.metresPerUnit * 1000, 'mm'] : [1, 'px'];
   const userUnit = 10 ** Math.floor(Math.log10((longSide(frame) * perPlanUnit) / FEWEST_UNITS));

@@ -1,11 +1,10 @@
 import React from 'react';
 
 import { AppText } from '@/components/shared/AppText';
-import { CROSSING_WARNING } from '@/core/results/wording';
 import { palette } from '@/theme';
 
-export const CrossingWarning: React.FC = () => (
+export const WarningText: React.FC<{ text: string }> = ({ text }) => (
   <AppText variant="secondary" color={palette.action}>
-    {CROSSING_WARNING}
+    {text}
   </AppText>
 );

@@ -1,0 +1,29 @@
+import type { LayerGroup, Project } from '@/types/drawing.types';
+import type { ProjectEdit } from '@/types/editing.types';
+
+import { mapProjectLayers } from './sheets';
+
+const assignGroup = (project: Project, groupId: string, layerIds: ReadonlySet<string>): Project =>
+  mapProjectLayers(project, (layer) => {
+    const isSelected = layerIds.has(layer.id);
+    if (isSelected === (layer.groupId === groupId)) return layer;
+    return { ...layer, groupId: isSelected ? groupId : null };
+  });
+
+/** Inserts or replaces `group`, and makes exactly the layers in `layerIds` its members. */
+export const saveGroup =
+  (group: LayerGroup, layerIds: ReadonlySet<string>): ProjectEdit =>
+  (project) => ({
+    ...assignGroup(project, group.id, layerIds),
+    groups: project.groups.some(({ id }) => id === group.id)
+      ? project.groups.map((existing) => (existing.id === group.id ? group : existing))
+      : [...project.groups, group],
+  });
+
+/** Keeps the group's layers. */
+export const deleteGroup =
+  (groupId: string): ProjectEdit =>
+  (project) => ({
+    ...assignGroup(project, groupId, new Set()),
+    groups: project.groups.filter(({ id }) => id !== groupId),
+  });

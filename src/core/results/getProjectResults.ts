@@ -1,0 +1,58 @@
+import { quantityOf } from '@/core/materials/quantityOf';
+import type { LayerGroup, Project } from '@/types/drawing.types';
+import type { GroupResult, LayerResult, ProjectResults, Totals } from '@/types/figures.types';
+import type { Material, MaterialQuantity } from '@/types/materials.types';
+
+import { getSheetResults } from './getSheetResults';
+import { statisticsOf, sumOf } from './statisticsOf';
+
+/** Layers overlap only within a sheet, so the covered areas add up like the others. */
+const sumTotals = (subtotals: readonly Totals[]): Totals => ({
+  net: sumOf(subtotals, ({ net }) => net),
+  gross: sumOf(subtotals, ({ gross }) => gross),
+  perimeter: sumOf(subtotals, ({ perimeter }) => perimeter),
+  covers: subtotals.some(({ covers }) => covers !== null)
+    ? sumOf(subtotals, ({ covers, net }) => covers ?? net)
+    : null,
+});
+
+function getGroupResults(
+  groups: readonly LayerGroup[],
+  rows: readonly LayerResult[],
+): GroupResult[] {
+  const results = new Map<string | null, GroupResult>(
+    groups.map((group) => [group.id, { group, layerCount: 0, net: 0 }]),
+  );
+  for (const { layer, net } of rows) {
+    const result = results.get(layer.groupId);
+    if (!result) continue;
+    result.layerCount += 1;
+    result.net += net;
+  }
+  return [...results.values()];
+}
+
+/** Sums the areas of all sheets first, so that packs are rounded up once. */
+function getMaterialQuantity(material: Material, rows: readonly LayerResult[]): MaterialQuantity {
+  const materialRows = rows.filter((row) => row.materials.includes(material));
+  const netArea = sumOf(materialRows, ({ net }) => net);
+  return { ...quantityOf(material, netArea), layerCount: materialRows.length };
+}
+
+/** Returns what the Results screen, the report and the CSV show, except for `ShapeFigures`. */
+export function getProjectResults(project: Project): ProjectResults {
+  const sheets = project.sheets.map((sheet) => getSheetResults(sheet, project.materials));
+  const scaledSheets = sheets.filter(({ hasScale }) => hasScale);
+  const countedRows = scaledSheets.flatMap(({ rows }) => rows.filter((row) => row.isCounted));
+  return {
+    sheets,
+    hasScale: scaledSheets.length > 0,
+    unscaledSheets: sheets
+      .filter(({ hasScale, rows }) => !hasScale && rows.length > 0)
+      .map(({ sheet }) => sheet),
+    totals: sumTotals(scaledSheets.map(({ totals }) => totals)),
+    statistics: statisticsOf(countedRows.map(({ net }) => net)),
+    groups: getGroupResults(project.groups, countedRows),
+    materials: project.materials.map((material) => getMaterialQuantity(material, countedRows)),
+  };
+}

@@ -1,0 +1,72 @@
+import { polygonCentroid } from 'd3-polygon';
+
+import { createNetRegionLookup } from '@/core/measure/cutouts';
+import { getOrCompute } from '@/core/measure/getOrCompute';
+import { measureLayer } from '@/core/measure/measureSheet';
+import { metresPerUnit, outlineOf, spaceOf } from '@/core/measure/outline';
+import { getSurface } from '@/core/surfaces/getSurface';
+import { getLayerSurface } from '@/core/surfaces/layerScale';
+import type { Layer, Sheet } from '@/types/drawing.types';
+import type { ShapeFigures, SheetResults } from '@/types/figures.types';
+import type { Position } from '@/types/geometry.types';
+import type { NetRegion, Ring } from '@/types/measure.types';
+
+import { greatestWidth } from './greatestWidth';
+import { measureWgs84NetArea } from './wgs84Area';
+
+const widths = new WeakMap<Ring, number>();
+const netRegionLookups = new WeakMap<Layer[], (layer: Layer) => NetRegion | null>();
+
+function getClosedRing(sheet: Sheet, layer: Layer): Ring | undefined {
+  const { length, sampled } = outlineOf(getSurface(sheet), layer);
+  return layer.closed && length > 0 ? sampled : undefined;
+}
+
+/** Returns the net area on the WGS84 ellipsoid, or null on an image and for an open layer. */
+export function getWgs84Area(sheet: Sheet, layer: Layer): number | null {
+  const ring = sheet.source === 'map' && getClosedRing(sheet, layer);
+  if (!ring) return null;
+  const getNetRegion = getOrCompute(netRegionLookups, sheet.layers, () =>
+    createNetRegionLookup(getSurface(sheet), sheet.layers),
+  );
+  return measureWgs84NetArea(ring, getNetRegion(layer), measureLayer(sheet, layer));
+}
+
+/** Yields each counted layer's share of the WGS84 total. A layer on a picture gives its net area. */
+export function* iterateWgs84Areas(sheets: readonly SheetResults[]): Generator<number, void> {
+  for (const { sheet, rows } of sheets.filter(({ hasScale }) => hasScale)) {
+    for (const { layer, isCounted, net } of rows) {
+      if (isCounted) yield getWgs84Area(sheet, layer) ?? net;
+    }
+  }
+}
+
+export const includesMap = (sheets: readonly SheetResults[]): boolean =>
+  sheets.some(({ sheet }) => sheet.source === 'map');
+
+/** Returns the total with the maps measured on WGS84, or null if none of `sheets` is a map. */
+export const getWgs84Total = (sheets: readonly SheetResults[]): number | null =>
+  includesMap(sheets) ? [...iterateWgs84Areas(sheets)].reduce((sum, area) => sum + area, 0) : null;
+
+export function getShapeFigures(sheet: Sheet, layer: Layer): ShapeFigures {
+  const ring = getClosedRing(sheet, layer);
+  if (!ring) return { circularity: null, greatestWidth: null, wgs84: null };
+  const { gross, perimeter } = measureLayer(sheet, layer);
+  const surface = getLayerSurface(sheet, layer);
+  const width = getOrCompute(widths, ring, () => greatestWidth(spaceOf(surface), ring));
+  return {
+    circularity: (4 * Math.PI * gross) / perimeter ** 2,
+    greatestWidth: width * metresPerUnit(surface),
+    wgs84: getWgs84Area(sheet, layer),
+  };
+}
+
+/** Returns the centroid of the gross area, or null if the outline is open or crosses itself. */
+export function getCentroid(sheet: Sheet, layer: Layer): Position | null {
+  const ring = getClosedRing(sheet, layer);
+  if (!ring || measureLayer(sheet, layer).crossesItself) return null;
+  const space = spaceOf(getSurface(sheet));
+  const chart = space.chartAround(space.discAround(ring.box, ring.points[0]).center);
+  const [x, y] = polygonCentroid(ring.points.map(chart.toPlane).map((point) => [point.x, point.y]));
+  return Number.isFinite(x + y) ? chart.fromPlane({ x, y }) : null;
+}
