@@ -30,6 +30,15 @@ function findingsOf(
 ): React.ReactNode {
   const { outcome } = search;
   if (outcome.status === 'searching') return <Progress label="Searching…" />;
+  if (outcome.status === 'opaqueLink') {
+    return (
+      <Notice
+        icon="link-off"
+        title="This link holds no position"
+        detail="Open it in a browser, then copy the full link or the coordinates."
+      />
+    );
+  }
   if (outcome.status === 'answered') {
     return outcome.places.length === 0 ? (
       <Notice

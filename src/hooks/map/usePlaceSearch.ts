@@ -4,11 +4,13 @@ import { Keyboard } from 'react-native';
 import { useServices } from '@/contexts/ServicesContext';
 import { failureKindOf } from '@/core/account/BackendFailure';
 import { parseCoordinates } from '@/core/parsing/parseCoordinates';
+import { parseMapLink } from '@/core/parsing/parseMapLink';
+import { writePlace } from '@/core/parsing/writePlace';
 import type { FailureKind, GeocodedPlace } from '@/types/account.types';
 import type { FoundPlace } from '@/types/basemap.types';
 
 type SearchOutcome =
-  | { status: 'idle' | 'searching' }
+  | { status: 'idle' | 'searching' | 'opaqueLink' }
   | { status: 'answered'; places: GeocodedPlace[] }
   | { status: 'failed'; kind: FailureKind | null };
 
@@ -42,9 +44,19 @@ export function usePlaceSearch(onFound: (place: FoundPlace) => void): PlaceSearc
     const coordinates = parseCoordinates(query);
     if (coordinates.ok) return onFound({ ...coordinates.value, query, formattedAddress: null });
 
+    const link = parseMapLink(query);
+    if (link?.kind === 'opaque') return setOutcome({ status: 'opaqueLink' });
+    if (link?.kind === 'position') {
+      return onFound({
+        ...link.position,
+        query: writePlace(link.position),
+        formattedAddress: null,
+      });
+    }
+
     const thisSearch = latestSearch.current;
     setOutcome({ status: 'searching' });
-    const answer = await geocode(query).then(
+    const answer = await geocode(link?.address ?? query).then(
       (places): SearchOutcome => ({ status: 'answered', places }),
       (error: unknown): SearchOutcome => ({ status: 'failed', kind: failureKindOf(error) }),
     );
