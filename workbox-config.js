@@ -4,9 +4,13 @@ const output = process.env.WEB_OUTPUT ?? 'dist/web';
 module.exports = {
   globDirectory: output,
   swDest: `${output}/sw.js`,
-  globPatterns: ['index.html', '_expo/**/*.js', 'assets/**/*.{png,ttf}'],
+  globPatterns: ['index.html', '_expo/**/*.js', 'assets/**/*.{png,ttf,wasm}'],
   // pdf.js and the map are kept once they have been used, so that the first visit stays small.
-  globIgnores: ['**/{inPageCaller,maplibre-gl}-*', '**/pdfjs-dist/**'],
+  // pdf.js's image decoders are kept from the start, because only some PDFs load them.
+  globIgnores: [
+    '**/{inPageCaller,structureWorker,maplibre-gl}-*',
+    '**/pdfjs-dist/standard_fonts/**',
+  ],
   dontCacheBustURLsMatching: /[0-9a-f]{32}/,
   maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
   // Online, the page itself always comes from the network, so a release shows at the next load.

@@ -1,6 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
 import { SAMPLE_PLAN } from '@/constants/samplePlan';
+import { findPrintedScales } from '@/core/scale/findPrintedScales';
 import { storePicture } from '@/services/pictures/storePicture';
 import type { PdfServices } from '@/types/pictures.types';
 import type { BaseServices } from '@/types/services.types';
@@ -11,6 +12,8 @@ const PRINTED_RATIO = 50;
 export function createFixedPdf(base: BaseServices, pageCount = 1): PdfServices {
   const { widthPx: width, heightPx: height, pixelsPerMetre } = SAMPLE_PLAN;
   const onPaper = (pixels: number): number => pixels / pixelsPerMetre / PRINTED_RATIO;
+  const pageSize = { width: onPaper(width), height: onPaper(height) };
+  const note = { text: `Scale 1:${PRINTED_RATIO}`, box: { minX: 0, minY: 0, maxX: 80, maxY: 16 } };
   return {
     preloadPdfReader() {},
     openPdf: async () => pageCount,
@@ -18,9 +21,12 @@ export function createFixedPdf(base: BaseServices, pageCount = 1): PdfServices {
       const bytes = await readFile('src/assets/sample-plan.png');
       return {
         ...(await storePicture(base, 'png', { width, height, bytes })),
-        pageSize: { width: onPaper(width), height: onPaper(height) },
+        pageSize,
+        isIncomplete: false,
       };
     },
-    readPageText: async () => [`Scale 1:${PRINTED_RATIO}`],
+    readPageText: async () => [note.text],
+    readPageScales: async ({ pdfUri }) =>
+      findPrintedScales({ lines: pdfUri ? [note] : [], viewports: [], pageSize }),
   };
 }

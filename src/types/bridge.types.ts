@@ -4,8 +4,8 @@ export interface Job {
   report(fraction: number): void;
   /** Lets a cancellation arrive in the middle of long work, and throws if one has. */
   checkpoint(): Promise<void>;
-  /** The bytes of a file in the app's file store. */
-  readFile(name: string): Promise<Uint8Array>;
+  /** The bytes of a file in the app's file store. A read that `signal` stops resumes at the next call. */
+  readFile(name: string, signal?: AbortSignal): Promise<Uint8Array>;
 }
 
 /** Inputs and outputs are JSON, which may hold a `Uint8Array` anywhere. */
@@ -15,6 +15,8 @@ export interface CallOptions {
   /** Cancels the call, which then rejects at once with an error named "AbortError". */
   signal?: AbortSignal;
   onProgress?: (fraction: number) => void;
+  /** Reports how much of a large file has been sent to a web view. */
+  onTransfer?: (fraction: number) => void;
 }
 
 /** Runs a job elsewhere. An error that it throws keeps its name and its message. */
@@ -29,17 +31,31 @@ export interface Channel {
   on(listener: (message: unknown) => void): void;
 }
 
+/** The app's end of the channel to a worker or a web view. */
+export interface HostChannel extends Channel {
+  /** The most bytes of a file that one message carries. */
+  sliceBytes: number;
+  /** Ends the host, which is then reported as lost. */
+  terminate(): void;
+}
+
+export interface FileSlice {
+  bytes: Uint8Array;
+  fileSize: number;
+}
+
 export type JobOutcome = { output: unknown } | { error: { name: string; message: string } };
 
 export interface HostSide {
   run(id: number, name: string, input: unknown): Promise<JobOutcome>;
   cancel(id: number): void;
+  ping(): null;
 }
 
 export interface AppSide {
   report(id: number, fraction: number): void;
   /** Null if there is no such file. */
-  readFile(name: string): Promise<Uint8Array | null>;
+  readSlice(id: number, name: string, offset: number): Promise<FileSlice | null>;
 }
 
 /** What crosses to or from a web view: each slice of a message's bytes, and then the message. */

@@ -1,7 +1,16 @@
+import type { CallOptions } from './bridge.types';
 import type { PickedFile } from './files.types';
 import type { Box, Size } from './geometry.types';
 import type { Homography } from './pixels.types';
-import type { Scale } from './scale.types';
+import type { PageScales, Scale } from './scale.types';
+
+export type PictureType = 'png' | 'jpeg' | 'gif' | 'tiff' | 'webp' | 'heic' | 'avif';
+
+export interface StatedPixelSize {
+  metres: number;
+  /** A microscope's calibration, or a scanner's dots per inch. */
+  kind: 'calibration' | 'resolution';
+}
 
 export interface StoredPicture {
   /** A name in the file store. */
@@ -21,7 +30,7 @@ export interface Straightening {
 /** The upright working picture that a project's coordinates refer to. */
 export interface ImageSource extends StoredPicture {
   /** The type of the file that was picked. */
-  mime: 'png' | 'jpeg' | 'gif' | 'pdf';
+  mime: PictureType | 'pdf';
   pdfPage: number | null;
   /** The original PDF's name in the file store. */
   pdfUri: string | null;
@@ -30,6 +39,10 @@ export interface ImageSource extends StoredPicture {
   /** Pixels of the picked picture per working pixel: above 1 where import reduced it. */
   reduction: number;
   straightening: Straightening | null;
+  /** The size of a picked pixel, where the file's metadata states one. */
+  pixelSize?: StatedPixelSize;
+  /** Multiplies the brightness on the stage only. */
+  displayGain?: number;
 }
 
 export type PictureOrigin = 'files' | 'photos' | 'camera';
@@ -49,6 +62,14 @@ export interface PageCrop {
 
 export interface PageRaster extends StoredPicture {
   pageSize: Size;
+  /** Damage in the file kept part of the page from being drawn. */
+  isIncomplete: boolean;
+}
+
+export interface TextLine {
+  text: string;
+  /** In the raster's pixels. */
+  box: Box;
 }
 
 /** A `uri` is a name in the file store. Every call rejects while the PDF lacks its password. */
@@ -56,7 +77,7 @@ export interface PdfServices {
   /** Starts loading pdf.js. If that fails, the next call retries and reports the error. */
   preloadPdfReader(): void;
   /** Resolves to the number of pages. The right password holds until the app closes. */
-  openPdf(uri: string, options?: { password?: string; signal?: AbortSignal }): Promise<number>;
+  openPdf(uri: string, options?: CallOptions & { password?: string }): Promise<number>;
   /** Stores the page as a picture, 2048 px on its long edge unless it is cropped. */
   rasterisePdf(
     uri: string,
@@ -65,6 +86,8 @@ export interface PdfServices {
   ): Promise<PageRaster>;
   /** The lines of the page that a picture was made from, in reading order. */
   readPageText(image: ImageSource): Promise<string[]>;
+  /** The scales that the page states. A picture that is no PDF page states none. */
+  readPageScales(image: ImageSource, options?: CallOptions): Promise<PageScales>;
 }
 
 export interface PageQuestion {
@@ -76,7 +99,8 @@ export interface PageQuestion {
 
 /** What an import is doing, or what it waits to be told. */
 export type ImportStep =
-  | { kind: 'working'; label: string }
+  | { kind: 'working'; label: string; fraction?: number }
+  | { kind: 'incomplete'; page: number; onAnswer: (isAccepted: true) => void }
   | { kind: 'password'; pdfUri: string; onAnswer: (pageCount: number) => void }
   | ({ kind: 'page' } & PageQuestion);
 

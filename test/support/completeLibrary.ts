@@ -75,11 +75,29 @@ async function savePlan(app: Launch) {
 
 async function savePhoto(app: Launch) {
   const sheet = createImageSheet([], 0.02);
-  const image = { ...sheet.image, localUri: 'photo.jpeg', mime: 'jpeg', reduction: 2 };
+  const image = {
+    ...sheet.image,
+    localUri: 'photo.jpeg',
+    mime: 'tiff',
+    reduction: 2,
+    pixelSize: { metres: 0.0254 / 300, kind: 'resolution' },
+    displayGain: 2,
+  };
   openNewProject(app, { ...sheet, image }, { id: 'photo', name: 'Patio 🌿' });
   await writeFile(app, image.localUri);
   const warp = { width: 900, height: 800, fromOriginal: [1, 0.1, 0, 0, 1, 0, 0, 0.0001, 1] };
-  const scale = scaleFromLine('straighten', points([0, 0], [100, 0]), 1, 'm');
+  const corners = rectangle(0, 0, 100, 50);
+  const scale = {
+    ...scaleFromLine('straighten', corners, 1, 'm'),
+    rectangle: {
+      corners,
+      kind: 'Other size',
+      width: '1',
+      height: '50 cm',
+      unit: 'm',
+      isSwapped: false,
+    },
+  };
   for (const localUri of ['straightened-1.jpeg', 'straightened-2.jpeg']) {
     await writeFile(app, localUri);
     app.dispatch(editSheet(withStraightened({ warp, scale }, localUri)));

@@ -1,6 +1,7 @@
 import React from 'react';
 
 import { ActionButton } from '@/components/shared/ActionButton';
+import { AppText } from '@/components/shared/AppText';
 import { Dialog } from '@/components/shared/Dialog';
 import { Notice } from '@/components/shared/Notice';
 import { Progress } from '@/components/shared/Progress';
@@ -19,7 +20,20 @@ export const ImportSteps: React.FC<{ flow: ImportFlow }> = ({ flow }) => {
     case 'working':
       return (
         <Dialog title="Opening file" onClose={handleCancel}>
-          <Progress label={step.label} />
+          <Progress label={step.label} fraction={step.fraction} />
+        </Dialog>
+      );
+    case 'incomplete':
+      return (
+        <Dialog
+          title="Part of the page is missing"
+          actions={[{ label: 'Open anyway', onPress: () => step.onAnswer(true) }]}
+          onClose={handleCancel}
+        >
+          <AppText>
+            The file is damaged, so page {step.page} may lack lines, dimensions or pictures. Try
+            another copy of it before you measure.
+          </AppText>
         </Dialog>
       );
     case 'password':

@@ -20,6 +20,9 @@ export class PictureFault extends Error {
 export const damagedFile = (): PictureFault =>
   new PictureFault('unopened', 'It may be damaged or incomplete. Try another copy of it.');
 
+export const createOfflineFault = (): PictureFault =>
+  new PictureFault('unopened', 'The PDF reader did not load. Check your connection.');
+
 export const faultOf = (error: unknown): PictureFault =>
   error instanceof PictureFault ? error : damagedFile();
 

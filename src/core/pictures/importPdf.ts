@@ -5,9 +5,11 @@ import { needsPassword, PictureFault, refuseForRoom } from './PictureFault';
 
 async function countPages(session: ImportSession, pdfUri: string): Promise<number> {
   const { services, signal, show } = session;
-  show({ kind: 'working', label: 'Reading the PDF…' });
+  const showProgress = (fraction?: number): void =>
+    show({ kind: 'working', label: 'Reading the PDF…', fraction });
+  showProgress();
   try {
-    return await services.openPdf(pdfUri, { signal });
+    return await services.openPdf(pdfUri, { signal, onTransfer: showProgress });
   } catch (error) {
     if (!needsPassword(error)) throw error;
     return ask(session, (onAnswer) => ({ kind: 'password', pdfUri, onAnswer }));
@@ -26,8 +28,10 @@ async function importPage(
     pageCount === 1 ? 1 : await ask<number>(session, (onAnswer) => ({ ...question, onAnswer }));
 
   show({ kind: 'working', label: `Drawing page ${pdfPage}…` });
-  const raster = await services.rasterisePdf(pdfUri, pdfPage, { signal });
+  const { isIncomplete, ...raster } = await services.rasterisePdf(pdfUri, pdfPage, { signal });
   made.push(raster.localUri);
+  if (isIncomplete)
+    await ask(session, (onAnswer) => ({ kind: 'incomplete', page: pdfPage, onAnswer }));
   return { ...raster, mime: 'pdf', pdfPage, pdfUri, reduction: 1, straightening: null };
 }
 

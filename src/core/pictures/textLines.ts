@@ -1,3 +1,7 @@
+import { boxAround } from '@/core/geometry/boxes';
+import type { Point } from '@/types/geometry.types';
+import type { TextLine } from '@/types/pictures.types';
+
 /** A piece of a page's text. It starts at `x`, `y` on its baseline, with y down. */
 export interface TextRun {
   text: string;
@@ -60,17 +64,31 @@ const byColumn = (runs: PlacedRun[]): PlacedRun[][] =>
     (before, run) => gapBetween(before, run) > COLUMN_GAP,
   );
 
-const wordsOf = (line: PlacedRun[]): string =>
+/** Some programs write a run twice at one position, for bold type or from two layers. */
+const isDuplicate: Pairing<boolean> = (before, run) =>
+  run.text === before.text && run.along - before.along < WORD_GAP * run.height;
+
+const joinRuns = (line: PlacedRun[]): string =>
   line
-    .map((run, at) => (at > 0 && gapBetween(line[at - 1], run) > WORD_GAP ? ' ' : '') + run.text)
+    .filter((run, index) => index === 0 || !isDuplicate(line[index - 1], run))
+    .map((run, index, runs) =>
+      index > 0 && gapBetween(runs[index - 1], run) > WORD_GAP ? ` ${run.text}` : run.text,
+    )
     .join('');
 
+function getRunCorners({ x, y, angle, width, height }: TextRun): Point[] {
+  const [cos, sin] = [Math.cos(angle), Math.sin(angle)];
+  return [0, width].flatMap((along) =>
+    [0, height].map((up) => ({ x: x + along * cos + up * sin, y: y + along * sin - up * cos })),
+  );
+}
+
 /** Joins runs by where they stand, since drawing programs write them in any order. */
-export const textLines = (runs: readonly TextRun[]): string[] =>
+export const groupTextLines = (runs: readonly TextRun[]): TextLine[] =>
   byBaseline(runs.filter(({ text }) => text.trim() !== '').map(placed))
     .flatMap(byColumn)
     // On a busy sheet, labels far to the side chain neighbouring baselines into one band.
     .flatMap(byBaseline)
     .flatMap(byColumn)
     .sort(([a], [b]) => Math.round(a.y) - Math.round(b.y) || a.x - b.x)
-    .map(wordsOf);
+    .map((line) => ({ text: joinRuns(line), box: boxAround(line.flatMap(getRunCorners)) }));

@@ -3,8 +3,8 @@ import { readLength } from '@/core/parsing/parseLength';
 import type { Scale, ScaleMethod } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
 import type { ImageSource } from '@/types/pictures.types';
-import type { ScaleEntry } from '@/types/scale.types';
-import type { DecimalMark, Parsed } from '@/types/units.types';
+import type { PrintedScale, ScaleEntry } from '@/types/scale.types';
+import type { DecimalMark, LengthUnit, Parsed } from '@/types/units.types';
 
 import { parsePrintedScale } from './parsePrintedScale';
 import { scaleFromLine } from './scaleFromLine';
@@ -44,16 +44,23 @@ const pixel: Proposer = ({ text, unit }, { reduction }, decimalMark) => {
   };
 };
 
-const printed: Proposer = ({ text, unit }, image, decimalMark) => {
-  const read = parsePrintedScale(text, decimalMark);
+/** The scale of a PDF page at a printed ratio. `defaultUnit` applies if the ratio names none. */
+export function createPrintedScale(
+  { ratio, unit, text }: PrintedScale & { text: string },
+  image: ImageSource,
+  defaultUnit: LengthUnit,
+): Scale {
   const paper = paperPerPixel(image);
+  if (paper === null) throw new Error(`Picture ${image.localUri} has no pageSize`);
+  const metres = paper * image.widthPx * ratio;
+  return { ...scaleFromLine('printed', across(image.widthPx), metres, unit ?? defaultUnit), text };
+}
+
+const printed: Proposer = ({ text, unit }, image, decimalMark) => {
+  const read = parsePrintedScale(text, decimalMark, image.pageSize);
   if (!read.ok) return read;
-  if (paper === null) return { ok: false, reason: 'Only a PDF knows its printed size' };
-  const metres = paper * image.widthPx * read.value.ratio;
-  return {
-    ok: true,
-    value: scaleFromLine('printed', across(image.widthPx), metres, read.value.unit ?? unit),
-  };
+  if (!image.pageSize) return { ok: false, reason: 'Only a PDF knows its printed size' };
+  return { ok: true, value: createPrintedScale({ ...read.value, text }, image, unit) };
 };
 
 /** Straightening makes its scale together with its picture, so it has none to propose. */

@@ -48,6 +48,15 @@ export const sheetSchema = object({
   .required()
   .strict();
 
+const rectangleEntry = object({
+  corners: array(point).required().length(4),
+  kind: text.oneOf(['A4', 'Letter', 'Bank card', 'Other size']),
+  width: text,
+  height: text,
+  unit: text.oneOf(LENGTH_UNITS),
+  isSwapped: boolean().required(),
+});
+
 export const scaleSchema = object({
   method: text.oneOf(['line', 'printed', 'pixel', 'straighten']),
   p1: point,
@@ -55,6 +64,8 @@ export const scaleSchema = object({
   knownLength: positive,
   unit: text.oneOf(LENGTH_UNITS),
   metersPerPixel: amount.min(MIN_METERS_PER_PIXEL),
+  text: string(),
+  rectangle: rectangleEntry,
 })
   .defined()
   .nullable()
@@ -68,12 +79,14 @@ const straightening = object({
 
 export const imageSchema = picture
   .shape({
-    mime: text.oneOf(['png', 'jpeg', 'gif', 'pdf']),
+    mime: text.oneOf(['png', 'jpeg', 'gif', 'tiff', 'webp', 'heic', 'avif', 'pdf']),
     pdfPage: positive.integer().nullable(),
     pdfUri: text.nullable(),
     pageSize: object({ width: positive, height: positive }).defined().nullable(),
     reduction: positive,
     straightening: straightening.defined().nullable(),
+    pixelSize: object({ metres: positive, kind: text.oneOf(['calibration', 'resolution']) }),
+    displayGain: positive.optional(),
   })
   .strict();
 

@@ -2,11 +2,12 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { useOpenProject } from '@/contexts/EditorContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { carryScale, type PictureWithText } from '@/core/pictures/carryScale';
+import { carryScale, type PictureWithScales } from '@/core/pictures/carryScale';
 import { importNextPage } from '@/core/pictures/importPdf';
 import { importPicture } from '@/core/pictures/importPicture';
 import type { ImportWork } from '@/core/pictures/importSession';
 import { siblingName } from '@/core/pictures/siblingName';
+import { NO_SCALES } from '@/core/scale/findPrintedScales';
 import { useBeginProject } from '@/hooks/useBeginProject';
 import type { ImageSheetSource, ImageSheet } from '@/types/drawing.types';
 import type { ImageSource, PictureOrigin } from '@/types/pictures.types';
@@ -25,7 +26,7 @@ interface Sibling {
 /** Starts a project on the next page or picture. A PDF goes to its page chooser at once. */
 export function useSibling({ image, scale }: ImageSheet, onClose: () => void): Sibling {
   const { name } = useOpenProject();
-  const { files, readPageText } = useServices();
+  const { files, readPageScales } = useServices();
   const beginProject = useBeginProject();
   const [offer, setOffer] = useState<ImageSheetSource | null>(null);
 
@@ -44,16 +45,20 @@ export function useSibling({ image, scale }: ImageSheet, onClose: () => void): S
     ground.scale ? setOffer(ground) : handleBegin(ground),
   );
 
-  const sheetOf = async (picture: ImageSource): Promise<PictureWithText> => ({
+  const addPrintedScales = async (picture: ImageSource): Promise<PictureWithScales> => ({
     image: picture,
-    lines: scale ? await readPageText(picture).catch(() => []) : [],
+    printed: scale ? await readPageScales(picture).catch(() => NO_SCALES) : NO_SCALES,
   });
 
   const importWith = (editState: ImportWork<ImageSource>): void =>
     handleStart(async (session) => {
       const next = await editState(session);
       if (!next) return null;
-      const carried = carryScale(scale, await sheetOf(image), await sheetOf(next));
+      const carried = carryScale(
+        scale,
+        await addPrintedScales(image),
+        await addPrintedScales(next),
+      );
       return { source: 'image', image: next, scale: carried };
     });
 

@@ -1,10 +1,10 @@
-import { fromByteArray, toByteArray } from 'base64-js';
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 
 import type { Channel, Frame } from '@/types/bridge.types';
 
 import { nextTask } from './nextTask';
 
-const SLICE_BYTES = 192 * 1024;
+export const SLICE_BYTES = 384 * 1024;
 
 interface FrameChannel extends Channel {
   receive(frame: Frame): void;
@@ -22,9 +22,9 @@ export function createFrameChannel(send: (frame: Frame) => Promise<void>): Frame
   async function transmit(json: string, attachments: Uint8Array[]): Promise<void> {
     for (const bytes of attachments) {
       for (let offset = 0; offset === 0 || offset < bytes.length; offset += SLICE_BYTES) {
-        const base64 = fromByteArray(bytes.subarray(offset, offset + SLICE_BYTES));
+        if (offset > 0) await nextTask();
+        const base64 = toBase64(bytes.subarray(offset, offset + SLICE_BYTES));
         await send({ size: bytes.length, offset, base64 });
-        await nextTask();
       }
     }
     await send({ json });
@@ -46,7 +46,7 @@ export function createFrameChannel(send: (frame: Frame) => Promise<void>): Frame
         deliver(JSON.parse(frame.json, (_, value) => attachments[value?.$bytes] ?? value));
       } else {
         if (frame.offset === 0) arrived.push(new Uint8Array(frame.size));
-        arrived[arrived.length - 1].set(toByteArray(frame.base64), frame.offset);
+        arrived[arrived.length - 1].set(fromBase64(frame.base64), frame.offset);
       }
     },
   };

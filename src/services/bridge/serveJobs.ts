@@ -2,6 +2,7 @@ import { createBirpc } from 'birpc';
 
 import type { AppSide, Channel, HostSide, Job, JobTable } from '@/types/bridge.types';
 
+import { createFileReceiver } from './fileReceiver';
 import { nextTask } from './nextTask';
 
 /** Answers the app's calls, inside a worker or a web view. */
@@ -15,11 +16,7 @@ export function serveJobs(jobs: JobTable, channel: Channel): void {
       await nextTask();
       if (signal.aborted) throw new Error('Cancelled');
     },
-    async readFile(name) {
-      const bytes = await app.readFile(name);
-      if (!bytes) throw new Error(`The stored file ${name} could not be read`);
-      return bytes;
-    },
+    readFile: (name, readSignal) => receiveFile(id, name, readSignal),
   });
 
   const host: HostSide = {
@@ -36,7 +33,9 @@ export function serveJobs(jobs: JobTable, channel: Channel): void {
       }
     },
     cancel: (id) => running.get(id)?.abort(),
+    ping: () => null,
   };
 
   const app = createBirpc<AppSide, HostSide>(host, { ...channel, timeout: -1 });
+  const receiveFile = createFileReceiver(app.readSlice);
 }

@@ -6,10 +6,22 @@ import type { Caller, JobTable } from '@/types/bridge.types';
 import type { BaseServices } from '@/types/services.types';
 
 import { createCaller } from './createCaller';
-import { createFrameChannel } from './frameChannel';
+import { createFrameChannel, SLICE_BYTES } from './frameChannel';
 import type { WebViewHostProps } from './useJobHost';
 
-const LONGEST_START_MS = 60_000;
+const START_TIMEOUT_MS = 60_000;
+/** Time for the system to end the process of the unmounted web views. */
+export const RESTART_DELAY_MS = 500;
+
+const mountedHosts = new Set<{ unmount: () => void; onLost: () => void }>();
+
+/** On Android all web views share one thread, whose process ends only with the last of them. */
+function terminateWebViews(): void {
+  for (const { unmount, onLost } of mountedHosts) {
+    unmount();
+    setTimeout(onLost, RESTART_DELAY_MS);
+  }
+}
 
 /** Calls the jobs of a DOM component that uses `useJobHost`. It is mounted at the first call. */
 export function createWebViewCaller<Jobs extends JobTable>(
@@ -30,14 +42,22 @@ export function createWebViewCaller<Jobs extends JobTable>(
       view.current?.receive(frame);
     });
 
+    const host = {
+      onLost,
+      unmount(): void {
+        clearTimeout(deadline);
+        mountedHosts.delete(host);
+        mounted.set(null);
+      },
+    };
     // Android cannot reload a web view whose process is gone, so the next call mounts a new one.
     function handleLost(): void {
-      clearTimeout(deadline);
-      mounted.set(null);
+      host.unmount();
       onLost();
     }
-    const deadline = setTimeout(handleLost, LONGEST_START_MS);
+    const deadline = setTimeout(handleLost, START_TIMEOUT_MS);
 
+    mountedHosts.add(host);
     mounted.set(
       <Host
         key={++starts}
@@ -50,6 +70,6 @@ export function createWebViewCaller<Jobs extends JobTable>(
         }}
       />,
     );
-    return channel;
+    return { ...channel, sliceBytes: SLICE_BYTES, terminate: terminateWebViews };
   });
 }

@@ -11,9 +11,10 @@ export const createWorkerCaller = <Jobs extends JobTable>(
 ): Caller<Jobs> =>
   createCaller(files, (onLost) => {
     const worker = startWorker();
-    worker.addEventListener('error', () => {
+    function terminate(): void {
       worker.terminate();
       onLost();
-    });
-    return workerChannel(worker);
+    }
+    worker.addEventListener('error', terminate);
+    return { ...workerChannel(worker), sliceBytes: Infinity, terminate };
   });

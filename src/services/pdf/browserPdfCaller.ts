@@ -1,4 +1,4 @@
-import { PictureFault } from '@/core/pictures/PictureFault';
+import { createOfflineFault } from '@/core/pictures/PictureFault';
 import type { Caller } from '@/types/bridge.types';
 import type { FileStore } from '@/types/files.types';
 
@@ -10,7 +10,7 @@ const PARSER_URL = '/vendor/pdf.worker.mjs';
 const RENDERER_URL = '/vendor/pdf.renderer.mjs';
 
 function refuseOffline(): never {
-  throw new PictureFault('unopened', 'The PDF reader did not load. Check your connection.');
+  throw createOfflineFault();
 }
 
 /** Resolves at the worker's first message, which pdf.js sends once it is ready. */

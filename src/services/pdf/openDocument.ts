@@ -3,10 +3,12 @@ import {
   GlobalWorkerOptions,
   PDFWorker,
   VerbosityLevel,
+  type PageViewport,
   type PDFDocumentProxy,
   type PDFPageProxy,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
+import { RASTER_EDGE } from '@/core/pictures/workingSize';
 import type { Job } from '@/types/bridge.types';
 
 export interface PdfWorkers {
@@ -28,15 +30,17 @@ export interface PageAccess extends PdfAccess {
   page: number;
 }
 
-interface OpenDocument extends PdfAccess {
+export interface OpenDocument extends PdfAccess {
   document: Promise<PDFDocumentProxy>;
+  /** A decoder or a character map failed to load. pdf.js omits what needs it, and does not retry. */
+  isDataMissing: boolean;
   lastPage?: PDFPageProxy;
   idleTimer?: ReturnType<typeof setTimeout>;
-  close(): void;
+  destroy(): void;
 }
 
 /** The one on the stage, and one that is being imported over it. */
-const MOST_OPEN = 2;
+const MAX_OPEN_DOCUMENTS = 2;
 const IDLE_MS = 3 * 60_000;
 const CLOSING_MS = 1000;
 const DATA_FOLDERS = { cMapUrl: 'cmaps', standardFontDataUrl: 'standard_fonts', wasmUrl: 'wasm' };
@@ -48,17 +52,26 @@ function terminateWorkers(workers?: PdfWorkers): void {
 
 function loadDocument(
   { uri, password }: PdfAccess,
+  data: Uint8Array,
   { readFile, startWorkers }: PdfJob,
 ): OpenDocument {
-  // Without its decoders, pdf.js draws a scanned page blank and reports nothing.
   class BinaryDataFactory {
-    fetch(wanted: { kind: keyof typeof DATA_FOLDERS; filename: string }): Promise<Uint8Array> {
-      return readFile(`./${DATA_FOLDERS[wanted.kind]}/${wanted.filename}`);
+    async fetch(request: {
+      kind: keyof typeof DATA_FOLDERS;
+      filename: string;
+    }): Promise<Uint8Array> {
+      try {
+        return await readFile(`./${DATA_FOLDERS[request.kind]}/${request.filename}`);
+      } catch (error) {
+        // A system font replaces a missing standard font.
+        if (request.kind !== 'standardFontDataUrl') opened.isDataMissing = true;
+        throw error;
+      }
     }
   }
   const verbosity = VerbosityLevel.ERRORS;
   const starting = Promise.resolve(startWorkers?.());
-  const loading = Promise.all([readFile(uri), starting]).then(([data, workers]) => {
+  const loading = starting.then((workers) => {
     const worker = PDFWorker.create({ port: workers?.parser, verbosity });
     if (workers) GlobalWorkerOptions.rendererPorts = [workers.renderer];
     return getDocument({
@@ -70,43 +83,58 @@ function loadDocument(
       useWorkerFetch: false,
     });
   });
-  return {
+  const opened: OpenDocument = {
     uri,
     password,
+    isDataMissing: false,
     document: loading.then((task) => task.promise),
-    close() {
+    destroy() {
       loading.then((task) => task.destroy()).catch(() => null);
       // A parser that is stuck in a bad file never answers, so its answer is not waited for.
       setTimeout(() => starting.then(terminateWorkers, () => null), CLOSING_MS);
     },
   };
+  return opened;
 }
 
 /** The one used longest ago is first. */
 const documents = new Set<OpenDocument>();
 
-function forget(opened: OpenDocument): void {
+export function closeDocument(opened: OpenDocument): void {
   clearTimeout(opened.idleTimer);
-  if (documents.delete(opened)) opened.close();
+  if (documents.delete(opened)) opened.destroy();
 }
 
-/** A document stays open for a while, because each zoom draws its page again. */
-export function openDocument(access: PdfAccess, job: PdfJob): OpenDocument {
-  const opened =
-    [...documents].find(
-      ({ uri, password }) => uri === access.uri && password === access.password,
-    ) ?? loadDocument(access, job);
+const findDocument = (access: PdfAccess): OpenDocument | undefined =>
+  [...documents].find(({ uri, password }) => uri === access.uri && password === access.password);
+
+/** A document stays open, because each zoom draws its page again and a phone sends files slowly. */
+export async function openDocument(access: PdfAccess, job: PdfJob): Promise<OpenDocument> {
+  const found = findDocument(access);
+  if (found) return markUsed(found);
+  const data = await job.readFile(access.uri, job.signal);
+  // Another job may have opened it during the read.
+  return markUsed(findDocument(access) ?? loadDocument(access, data, job));
+}
+
+function markUsed(opened: OpenDocument): OpenDocument {
   documents.delete(opened);
-  [...documents.add(opened)].slice(0, -MOST_OPEN).forEach(forget);
+  [...documents.add(opened)].slice(0, -MAX_OPEN_DOCUMENTS).forEach(closeDocument);
 
   clearTimeout(opened.idleTimer);
-  opened.idleTimer = setTimeout(() => forget(opened), IDLE_MS);
-  opened.document.catch(() => forget(opened));
+  opened.idleTimer = setTimeout(() => opened.lastPage?.cleanup(), IDLE_MS);
+  opened.document.catch(() => closeDocument(opened));
   return opened;
 }
 
+/** Maps the page's user space to the pixels of its raster, with rotation and /UserUnit applied. */
+export function getRasterViewport(page: PDFPageProxy): PageViewport {
+  const { width, height } = page.getViewport({ scale: 1 });
+  return page.getViewport({ scale: RASTER_EDGE / Math.max(width, height) });
+}
+
 export async function openPage(access: PageAccess, job: PdfJob): Promise<PDFPageProxy> {
-  const opened = openDocument(access, job);
+  const opened = await openDocument(access, job);
   const page = await (await opened.document).getPage(access.page);
   // Leafing through a scanned set would otherwise hold every decoded page.
   if (opened.lastPage !== page) opened.lastPage?.cleanup();

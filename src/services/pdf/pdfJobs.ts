@@ -1,35 +1,56 @@
-import { Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
-import { textLines } from '@/core/pictures/textLines';
-import { RASTER_EDGE, scaledSize } from '@/core/pictures/workingSize';
+import { createOfflineFault, damagedFile } from '@/core/pictures/PictureFault';
+import { scaledSize } from '@/core/pictures/workingSize';
+import { findPrintedScales } from '@/core/scale/findPrintedScales';
 import type { Size } from '@/types/geometry.types';
 import type { PageCrop } from '@/types/pictures.types';
+import type { PageScales } from '@/types/scale.types';
 
 import {
+  closeDocument,
+  getRasterViewport,
   openDocument,
   openPage,
   type PageAccess,
   type PdfAccess,
   type PdfJob,
 } from './openDocument';
+import { getRasterBox, readTextLines } from './readTextLines';
+import type { ViewportMeasure } from './structure/readMeasures';
 
 const METRES_PER_POINT = 0.0254 / 72;
+const BLANK_SAMPLE = { width: 256, height: 256 };
 
 const countPages = async (access: PdfAccess, job: PdfJob): Promise<number> =>
-  (await openDocument(access, job).document).numPages;
+  (await (await openDocument(access, job)).document).numPages;
+
+/** In metres, with the page's rotation and /UserUnit applied. */
+function getPageSize(page: PDFPageProxy): Size {
+  const { width, height } = page.getViewport({ scale: 1 });
+  return { width: width * METRES_PER_POINT, height: height * METRES_PER_POINT };
+}
+
+function isBlank(canvas: HTMLCanvasElement): boolean {
+  const { width, height } = BLANK_SAMPLE;
+  const context = Object.assign(document.createElement('canvas'), BLANK_SAMPLE).getContext('2d');
+  if (!context) return false;
+  context.drawImage(canvas, 0, 0, width, height);
+  return context.getImageData(0, 0, width, height).data.every((value) => value === 255);
+}
 
 async function drawPage(
   { crop: { zoom, box } = { zoom: 1 }, ...access }: PageAccess & { crop?: PageCrop },
   job: PdfJob,
-): Promise<Size & { bytes: Uint8Array; pageSize: Size }> {
+): Promise<Size & { bytes: Uint8Array; pageSize: Size; isImageMissing: boolean }> {
+  const opened = await openDocument(access, job);
   const page = await openPage(access, job);
   job.signal.throwIfAborted();
-  // A viewport has the page's rotation and /UserUnit applied.
-  const paper = page.getViewport({ scale: 1 });
-  const scale = (zoom * RASTER_EDGE) / Math.max(paper.width, paper.height);
+  const raster = getRasterViewport(page);
+  const scale = zoom * raster.scale;
   const size = box
     ? scaledSize({ width: box.maxX - box.minX, height: box.maxY - box.minY }, zoom)
-    : scaledSize(paper, scale);
+    : scaledSize(raster, zoom);
   const offset = box && { offsetX: -box.minX * zoom, offsetY: -box.minY * zoom };
 
   const canvas = Object.assign(document.createElement('canvas'), size);
@@ -37,12 +58,21 @@ async function drawPage(
     const rendering = page.render({ canvas, viewport: page.getViewport({ scale, ...offset }) });
     job.signal.onabort = () => rendering.cancel();
     await rendering.promise.finally(() => (job.signal.onabort = null));
+    if (opened.isDataMissing) {
+      closeDocument(opened);
+      throw createOfflineFault();
+    }
+    // pdf.js stores null for an image that it could not decode, and draws the rest.
+    const isImageMissing = [...page.objs].some(([, data]) => data === null);
+    if (isImageMissing && !box && isBlank(canvas)) throw damagedFile();
+
     const png = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve));
     if (!png) throw new Error('The page could not be saved as a picture');
     return {
       ...size,
       bytes: new Uint8Array(await png.arrayBuffer()),
-      pageSize: { width: paper.width * METRES_PER_POINT, height: paper.height * METRES_PER_POINT },
+      pageSize: getPageSize(page),
+      isImageMissing,
     };
   } finally {
     // Safari limits the memory of all canvases together, and is slow to collect unused ones.
@@ -50,25 +80,27 @@ async function drawPage(
   }
 }
 
-async function readText(access: PageAccess, job: PdfJob): Promise<string[]> {
+const readText = async (access: PageAccess, job: PdfJob): Promise<string[]> =>
+  (await readTextLines(access, job)).map(({ text }) => text);
+
+async function readScales(
+  { measures, ...access }: PageAccess & { measures: ViewportMeasure[] },
+  job: PdfJob,
+): Promise<PageScales> {
+  const lines = await readTextLines(access, job);
   const page = await openPage(access, job);
-  const upright = page.getViewport({ scale: 1 / page.userUnit }).transform;
-  const [{ items }, notes] = await Promise.all([page.getTextContent(), page.getAnnotations()]);
-  const runs = items
-    .filter((item) => 'str' in item)
-    .map(({ str, transform, width, height }) => {
-      const [a, b, , , x, y] = Util.transform(upright, transform);
-      return { text: str, x, y, angle: Math.atan2(b, a), width, height };
-    });
-  // AutoCAD draws its own fonts as strokes, and keeps their words in annotations.
-  const noted: string[] = notes.flatMap(({ contentsObj }) => contentsObj?.str.match(/.+/g) ?? []);
-  return [...textLines(runs), ...noted];
+  const viewports = measures.map(({ rectangle, metresPerUnit, unit }) => ({
+    box: getRasterBox(page, rectangle),
+    ratio: metresPerUnit / (METRES_PER_POINT * page.userUnit),
+    unit,
+  }));
+  return findPrintedScales({ lines, viewports, pageSize: getPageSize(page) });
 }
 
 /** Calling any job loads pdf.js, so this one has no work of its own. */
 const preloadReader = async (): Promise<null> => null;
 
 /** All that needs pdf.js. It runs in the browser's page, or in a phone's hidden web view. */
-export const pdfJobs = { preloadReader, countPages, drawPage, readText };
+export const pdfJobs = { preloadReader, countPages, drawPage, readText, readScales };
 
 export type PdfJobs = typeof pdfJobs;

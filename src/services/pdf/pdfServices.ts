@@ -1,3 +1,4 @@
+import { NO_SCALES } from '@/core/scale/findPrintedScales';
 import { storePicture } from '@/services/pictures/storePicture';
 import type { Caller } from '@/types/bridge.types';
 import type { PdfServices } from '@/types/pictures.types';
@@ -5,22 +6,45 @@ import type { BaseServices } from '@/types/services.types';
 
 import type { PdfAccess } from './openDocument';
 import type { PdfJobs } from './pdfJobs';
+import type { StructureJobs } from './structure/structureJobs';
 
-export function createPdfServices(base: BaseServices, call: Caller<PdfJobs>): PdfServices {
+/** pdf.js opens files that pdf-lib refuses, so a failure of `callStructure` fails no request. */
+export function createPdfServices(
+  base: BaseServices,
+  call: Caller<PdfJobs>,
+  callStructure: Caller<StructureJobs>,
+): PdfServices {
   // Never written down, so a password is in no saved project and no backup.
   const passwords = new Map<string, string | undefined>();
   const accessTo = (uri: string): PdfAccess => ({ uri, password: passwords.get(uri) });
 
   return {
-    preloadPdfReader: () => void call('preloadReader', undefined).catch(() => null),
-    async openPdf(uri, { password = passwords.get(uri), signal } = {}) {
-      const pageCount = await call('countPages', { uri, password }, { signal });
+    preloadPdfReader() {
+      call('preloadReader', undefined).catch(() => null);
+      callStructure('preloadStructureReader', undefined).catch(() => null);
+    },
+    async openPdf(uri, { password = passwords.get(uri), ...options } = {}) {
+      const pageCount = await call('countPages', { uri, password }, options);
       passwords.set(uri, password);
       return pageCount;
     },
     async rasterisePdf(uri, page, { crop, signal } = {}) {
-      const drawn = await call('drawPage', { ...accessTo(uri), page, crop }, { signal });
-      return { ...(await storePicture(base, 'png', drawn)), pageSize: drawn.pageSize };
+      const access = { ...accessTo(uri), page };
+      const [drawn, isIntact] = await Promise.all([
+        call('drawPage', { ...access, crop }, { signal }),
+        crop ? true : callStructure('checkPage', access, { signal }).catch(() => true),
+      ]);
+      return {
+        ...(await storePicture(base, 'png', drawn)),
+        pageSize: drawn.pageSize,
+        isIncomplete: drawn.isImageMissing || !isIntact,
+      };
+    },
+    async readPageScales({ pdfUri, pdfPage }, options) {
+      if (pdfUri === null || pdfPage === null) return NO_SCALES;
+      const access = { ...accessTo(pdfUri), page: pdfPage };
+      const measures = await callStructure('readMeasures', access, options).catch(() => []);
+      return call('readScales', { ...access, measures }, options);
     },
     readPageText: async ({ pdfUri, pdfPage }) =>
       pdfUri === null || pdfPage === null

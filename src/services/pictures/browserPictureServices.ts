@@ -5,6 +5,7 @@ import { createWorkerCaller } from '@/services/bridge/workerCaller';
 import { pickedInBrowser } from '@/services/files/browserFileServices';
 import { createBrowserPdfCaller } from '@/services/pdf/browserPdfCaller';
 import { createPdfServices } from '@/services/pdf/pdfServices';
+import type { StructureJobs } from '@/services/pdf/structure/structureJobs';
 import type { PictureServices } from '@/types/pictures.types';
 import type { BaseServices } from '@/types/services.types';
 
@@ -19,8 +20,13 @@ export function createBrowserPictureServices(base: BaseServices): PictureService
   // Fetched now, so that a picture still imports after the connection drops.
   call('wake', undefined).catch(() => null);
 
+  const callStructure = createWorkerCaller<StructureJobs>(
+    base.files,
+    () => new Worker(new URL('../pdf/structure/structureWorker', window.location.href)),
+  );
+
   return {
-    ...createPdfServices(base, createBrowserPdfCaller(base.files)),
+    ...createPdfServices(base, createBrowserPdfCaller(base.files), callStructure),
     async pickPhoto(origin) {
       const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
       const [asset] = (await launch({ cameraType: CameraType.back })).assets ?? [];

@@ -16,8 +16,9 @@ const MODULE_FOLDERS = ['DocumentPicker', 'ImagePicker', 'ImageManipulator'];
 
 export function createPhonePictureServices(base: BaseServices): PictureServices {
   MODULE_FOLDERS.forEach(freshCacheFolder);
+  const callPdfHost = createPhonePdfCaller(base);
   return {
-    ...createPdfServices(base, createPhonePdfCaller(base)),
+    ...createPdfServices(base, callPdfHost, callPdfHost),
     pickPhoto: pickPhonePhoto,
     async makeWorkingCopy(uri, header) {
       const format = workingFormat(header);

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 
 import { detailCrop } from '@/core/pictures/detailCrop';
-import { textLines } from '@/core/pictures/textLines';
+import { groupTextLines } from '@/core/pictures/textLines';
 import { createSignal } from '@/core/signal';
 import { createImageSurface } from '@/core/surfaces/imageSurface';
 import { createViewport } from '@/core/surfaces/viewport';
@@ -12,6 +12,7 @@ import { baseServices } from '../../support/baseServices';
 import { createImageSheet } from '../../support/projects';
 
 describe("a page's text", () => {
+  const readLines = (runs) => groupTextLines(runs).map(({ text }) => text);
   const run = (text: string, x: number, y: number, angle = 0) => {
     return { text, x, y, angle, width: text.length * 5, height: 10 };
   };
@@ -29,15 +30,24 @@ describe("a page's text", () => {
     ];
     fc.assert(
       fc.property(fc.shuffledSubarray(runs, { minLength: runs.length }), (shuffled) => {
-        expect(textLines(shuffled)).toEqual(['SCALE 1:50', '2', 'KITCHEN', `12'-8"`]);
+        expect(readLines(shuffled)).toEqual(['SCALE 1:50', '2', 'KITCHEN', `12'-8"`]);
       }),
       { seed: 1 },
     );
   });
 
+  test('reads an overprinted run once', () => {
+    expect(readLines([run('1:50', 0, 0), run('1:50', 0.3, 0)])).toEqual(['1:50']);
+  });
+
+  test('gives each line the box around its runs', () => {
+    const [{ box }] = groupTextLines([run('SCALE', 0, 20), run('1:50', 29, 20)]);
+    expect(box).toEqual({ minX: 0, minY: 10, maxX: 49, maxY: 20 });
+  });
+
   test('keeps two lines apart when far labels stand at every height between them', () => {
     const labels = [3, 6, 9].map((y) => run('x', y * 100, y));
-    const lines = textLines([run('1:20', 0, 0), run('0 doors', 0, 12), ...labels]);
+    const lines = readLines([run('1:20', 0, 0), run('0 doors', 0, 12), ...labels]);
     expect(lines).toEqual(['1:20', 'x', 'x', 'x', '0 doors']);
   });
 });

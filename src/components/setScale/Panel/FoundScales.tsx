@@ -9,12 +9,12 @@ import { palette } from '@/theme';
 
 /** The scales that the page states. One tap confirms one. */
 export const FoundScales: React.FC<{ form: ScaleForm }> = ({ form }) => {
-  const found = usePrintedScales(form.image);
+  const found = usePrintedScales(form.image).scales;
   if (found.length === 0 || form.way === 'check') return null;
   return (
     <View style={styles.offers}>
       <AppText variant="secondary">The page says</AppText>
-      {found.map((text) => (
+      {found.map(({ text }) => (
         <Tile
           key={text}
           label={`Use ${text}`}
