@@ -13,6 +13,8 @@ import { Provider } from 'react-redux';
 import { SessionGate } from '@/components/account/SessionGate';
 import { RecoveryBoundary } from '@/components/recovery/RecoveryBoundary';
 import { StorageGate } from '@/components/recovery/StorageGate';
+import { clearShieldOnOutsideTouch } from '@/components/shared/tapShield/shieldState';
+import { TapShield } from '@/components/shared/tapShield/TapShield';
 import { Toasts } from '@/components/shared/Toasts';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import type { AppStore } from '@/store/createAppStore';
@@ -38,7 +40,7 @@ export const Root: React.FC<RootProps> = ({ services, store }) => {
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <GestureHandlerRootView style={styles.root}>
+        <GestureHandlerRootView style={styles.root} onTouchStart={clearShieldOnOutsideTouch}>
           <View aria-hidden style={styles.outOfSight}>
             {services.hiddenViews.map((HiddenView, index) => (
               <HiddenView key={index} />
@@ -52,6 +54,7 @@ export const Root: React.FC<RootProps> = ({ services, store }) => {
               </StorageGate>
             </RecoveryBoundary>
             <Toasts />
+            <TapShield />
           </SafeAreaProvider>
         </GestureHandlerRootView>
       </Provider>

@@ -3,6 +3,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
 import React from 'react';
 
+import { recordScreenChange } from '@/components/shared/tapShield/shieldState';
 import { useScreenFlow } from '@/hooks/useScreenFlow';
 import { palette } from '@/theme';
 import type { Routes } from '@/types/navigation.types';
@@ -32,7 +33,10 @@ export const ScreenStack: React.FC = () => {
       onReady={hideSplash}
       onStateChange={handleStateChange}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenListeners={{ state: recordScreenChange }}
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

@@ -1,5 +1,5 @@
 import React from 'react';
-import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
@@ -11,6 +11,13 @@ import { ActionButton, type ActionButtonProps } from './ActionButton';
 import { AppText } from './AppText';
 import { FormScrollView } from './FormScrollView';
 import { KeyboardInsetView } from './KeyboardInsetView';
+import { Scrim } from './Scrim';
+import { recordInput } from './tapShield/shieldState';
+import { TapShield } from './tapShield/TapShield';
+import { useDialogShield } from './tapShield/useDialogShield';
+
+const SHEET_PADDING = 20;
+const FOOTER_HEIGHT = metrics.gap + metrics.controlHeight + SHEET_PADDING;
 
 interface DialogProps extends React.PropsWithChildren {
   title: string;
@@ -35,6 +42,12 @@ export const Dialog: React.FC<DialogProps> = ({
   const isLandscape = useIsLandscape();
   // Above a landscape keyboard there is no room for both a field and a fixed row of buttons.
   const hasScrollingButtons = useIsKeyboardUp() && isLandscape;
+  const handleSheetLayout = useDialogShield(FOOTER_HEIGHT);
+
+  const handleRequestClose = (): void => {
+    recordInput();
+    onClose();
+  };
 
   const buttonRow = (
     <View style={[styles.actions, !hasScrollingButtons && styles.footer]}>
@@ -52,19 +65,15 @@ export const Dialog: React.FC<DialogProps> = ({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={title}
-      onRequestClose={onClose}
+      onRequestClose={handleRequestClose}
     >
       <MaxFontScaleContext value={MAX_FONT_SCALE.scrolling}>
         <KeyboardInsetView style={styles.scrim} onAccessibilityEscape={onClose}>
-          {closesOnScrim && (
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={onClose}
-              style={StyleSheet.absoluteFill}
-            />
-          )}
-          <View style={[styles.sheet, { marginTop: top + 12, marginBottom: bottom + 12 }]}>
+          {closesOnScrim && <Scrim onPress={onClose} />}
+          <View
+            onLayout={handleSheetLayout}
+            style={[styles.sheet, { marginTop: top + 12, marginBottom: bottom + 12 }]}
+          >
             <FormScrollView contentStyle={styles.content}>
               <AppText variant="heading" role="heading">
                 {title}
@@ -76,6 +85,7 @@ export const Dialog: React.FC<DialogProps> = ({
           </View>
         </KeyboardInsetView>
       </MaxFontScaleContext>
+      <TapShield />
     </Modal>
   );
 };
@@ -97,8 +107,13 @@ const styles = StyleSheet.create({
     borderColor: palette.cardBorder,
     backgroundColor: palette.navy,
   },
-  content: { gap: metrics.gap, padding: 20, paddingBottom: 4 },
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: metrics.gap, paddingBottom: 20 },
-  footer: { paddingHorizontal: 20, paddingTop: 12 },
+  content: { gap: metrics.gap, padding: SHEET_PADDING, paddingBottom: 4 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: metrics.gap,
+    paddingBottom: SHEET_PADDING,
+  },
+  footer: { paddingHorizontal: SHEET_PADDING, paddingTop: metrics.gap },
   action: { width: 'auto', minWidth: 110, flexGrow: 1 },
 });

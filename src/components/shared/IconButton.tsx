@@ -15,6 +15,7 @@ interface IconButtonProps extends TouchableProps {
 
 export const IconButton: React.FC<IconButtonProps> = ({ icon, color, active, style, ...rest }) => (
   <Touchable
+    repeatable
     {...rest}
     aria-pressed={active}
     accessibilityState={{ selected: active }}

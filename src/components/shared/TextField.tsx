@@ -7,6 +7,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { fonts, metrics, palette } from '@/theme';
 
 import { AppText } from './AppText';
+import { clearShield, recordInput } from './tapShield/shieldState';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -59,6 +60,14 @@ export const TextField: React.FC<TextFieldProps> = ({
           onBlur={(event) => {
             setFocused(false);
             rest.onBlur?.(event);
+          }}
+          onChangeText={(text) => {
+            clearShield();
+            rest.onChangeText?.(text);
+          }}
+          onSubmitEditing={(event) => {
+            recordInput();
+            rest.onSubmitEditing?.(event);
           }}
           style={[styles.input, style]}
         />

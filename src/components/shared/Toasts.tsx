@@ -3,18 +3,30 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
+import type { ToastAction } from '@/hooks/notify';
 import { effects, metrics, palette } from '@/theme';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Touchable } from './Touchable';
 
-const renderToast = ({ type, text1 }: ToastConfigParams<unknown>): React.ReactNode =>
+const renderToast = ({
+  type,
+  text1,
+  isVisible,
+  props: { action },
+}: ToastConfigParams<{ action?: ToastAction }>): React.ReactNode =>
   text1 ? (
     <View role="alert" style={[styles.toast, type === 'error' && styles.error]}>
       <Icon name={type === 'error' ? 'warning' : 'info'} color={palette.navy} />
       <AppText variant="strong" color={palette.navy} style={styles.words}>
         {text1}
       </AppText>
+      {isVisible && action && (
+        <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
+          <AppText variant="strong">{action.text}</AppText>
+        </Touchable>
+      )}
     </View>
   ) : null;
 
@@ -40,4 +52,13 @@ const styles = StyleSheet.create({
   },
   error: { backgroundColor: palette.action },
   words: { flex: 1 },
+  action: {
+    minHeight: metrics.target,
+    justifyContent: 'center',
+    marginVertical: -6,
+    marginRight: -6,
+    paddingHorizontal: metrics.padding,
+    borderRadius: metrics.radius,
+    backgroundColor: palette.navy,
+  },
 });

@@ -3,7 +3,9 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 
 import { effects } from '@/theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+import { useShieldedPress, type DoubleTapProps } from './tapShield/useShieldedPress';
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'>, DoubleTapProps {
   /** The accessible name. */
   label: string;
   onPress: () => void;
@@ -11,11 +13,18 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'
 }
 
 /** Anything that can be tapped: it has a name, and shows when it is pressed or disabled. */
-export const Touchable: React.FC<TouchableProps> = ({ label, onPress, style, ...rest }) => (
+export const Touchable: React.FC<TouchableProps> = ({
+  label,
+  onPress,
+  repeatable,
+  onSecondTap,
+  style,
+  ...rest
+}) => (
   <Pressable
     role="button"
     aria-label={label}
-    onPress={() => onPress()}
+    onPress={useShieldedPress(onPress, { repeatable, onSecondTap })}
     style={({ pressed }) => [style, pressed && effects.pressed, rest.disabled && effects.disabled]}
     {...rest}
   />

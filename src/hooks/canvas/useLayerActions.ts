@@ -11,7 +11,7 @@ import {
   type LayerTraits,
 } from '@/core/drawing/layerEdits';
 import { CLOSE_SHAPE_FIRST, focusedLayer } from '@/core/drawing/editState';
-import { useRecentPress } from '@/hooks/editing/useRecentPress';
+import { notifyDeletion } from '@/hooks/notifyDeletion';
 import { useAppStore } from '@/hooks/useAppStore';
 import { editSheet } from '@/store/editor/editProject';
 import { selectTool, selectEditState } from '@/store/editor/editorSelectors';
@@ -25,21 +25,25 @@ export interface LayerActions {
   handleRestyle: (id: string, traits: Partial<LayerTraits>) => void;
   handleDuplicate: (id: string) => void;
   handleDelete: (id: string) => void;
-  /** True just after a deletion, when a double tap would delete the neighbouring layer too. */
-  isDeleteDisabled: boolean;
 }
 
 export function useLayerActions(): LayerActions {
   const store = useAppStore();
   const { dispatch, getState } = store;
   const { revealFocusedLayer } = useCanvas();
-  const [recentlyDeletedId, recordDeletion] = useRecentPress<string>();
   return useMemo(
     () => ({
       handleAdd() {
         const editState = selectEditState(getState());
-        if (!editState || !allowsNextLayer(focusedLayer(editState)))
-          return notifyRefusal(store, CLOSE_SHAPE_FIRST);
+        if (!editState) return;
+        const layer = focusedLayer(editState);
+        if (!allowsNextLayer(layer)) {
+          const isEmpty = layer.vertices.length === 0;
+          return notifyRefusal(
+            store,
+            isEmpty ? `Draw a shape on ${layer.name} first` : CLOSE_SHAPE_FIRST,
+          );
+        }
         // An empty layer has nothing to select.
         if (selectTool(getState()) === 'select') dispatch(toolChosen('line'));
         dispatch(editSheet(addLayer));
@@ -54,11 +58,12 @@ export function useLayerActions(): LayerActions {
         dispatch(editSheet(duplicateLayer(id)));
       },
       handleDelete(id) {
+        const layer = selectEditState(getState())?.sheet.layers.find((each) => each.id === id);
+        if (!layer) return;
         dispatch(editSheet(deleteLayer(id)));
-        recordDeletion(id);
+        notifyDeletion(store, layer.name);
       },
-      isDeleteDisabled: recentlyDeletedId !== null,
     }),
-    [store, dispatch, getState, revealFocusedLayer, recentlyDeletedId, recordDeletion],
+    [store, dispatch, getState, revealFocusedLayer],
   );
 }

@@ -11,7 +11,8 @@ import {
   parseMaterialForm,
 } from '@/core/materials/materialForm';
 import { isCounted } from '@/core/measure/measureSheet';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { notifyDeletion } from '@/hooks/notifyDeletion';
+import { useAppStore } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
 import { editProject } from '@/store/editor/editProject';
 import type {
@@ -43,7 +44,8 @@ export interface MaterialFormState {
 
 /** If `existing` is null, creates a material and preselects the counted layers that have none. */
 export function useMaterialForm(existing: Material | null, onDone: () => void): MaterialFormState {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const { dispatch } = store;
   const { newId, decimalMark } = useServices().device;
   const { sheet } = useEditState();
   const defaultUnit = isImperial(useNotation().leadingUnit) ? 'ft²' : 'm²';
@@ -83,7 +85,10 @@ export function useMaterialForm(existing: Material | null, onDone: () => void): 
   }
 
   function handleDelete(): void {
-    if (existing) dispatch(editProject(deleteMaterial(existing.id)));
+    if (existing) {
+      dispatch(editProject(deleteMaterial(existing.id)));
+      notifyDeletion(store, existing.name);
+    }
     onDone();
   }
 

@@ -51,6 +51,7 @@ export const LayerChip = React.memo<LayerChipProps>(function LayerChip({
         label={`${isFocused ? 'Edit' : 'Select'} ${name}`}
         accessibilityHint={figure}
         onPress={handlePress}
+        onSecondTap={() => onEditing(true)}
         style={styles.face}
       >
         <View style={[isFocused ? styles.pencil : styles.swatch, { backgroundColor: color }]}>
@@ -81,7 +82,6 @@ export const LayerChip = React.memo<LayerChipProps>(function LayerChip({
           label={`Delete ${name}`}
           icon="delete-outline"
           color={palette.navy}
-          disabled={actions.isDeleteDisabled}
           onPress={() => actions.handleDelete(id)}
         />
       )}

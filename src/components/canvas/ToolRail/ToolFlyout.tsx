@@ -1,9 +1,10 @@
 import React from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { TOOL_RAIL_END } from '@/components/canvas/SelectionEditor/useRoomBetweenRails';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
+import { Scrim } from '@/components/shared/Scrim';
 import { Touchable } from '@/components/shared/Touchable';
 import { RAIL } from '@/components/stage/Rail';
 import { TOOLS } from '@/core/editing/toolTable';
@@ -20,7 +21,7 @@ interface ToolFlyoutProps {
 /** A touch beside the list closes it and draws nothing. */
 export const ToolFlyout: React.FC<ToolFlyoutProps> = ({ tools, current, onChoose, onClose }) => (
   <>
-    <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={styles.scrim} />
+    <Scrim onPress={onClose} style={styles.scrim} />
     <View style={styles.place}>
       <ScrollView role="group" aria-label="More tools" style={styles.list}>
         {tools.map((id) => (
@@ -43,7 +44,7 @@ export const ToolFlyout: React.FC<ToolFlyoutProps> = ({ tools, current, onChoose
 
 const styles = StyleSheet.create({
   // On Android the stage's gesture receives touches through a view that has no background.
-  scrim: { position: 'absolute', inset: 0, backgroundColor: palette.scrim },
+  scrim: { backgroundColor: palette.scrim },
   // Ends level with the rail's last button, or with the stage where that is shorter.
   place: {
     position: 'absolute',

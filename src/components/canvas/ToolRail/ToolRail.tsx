@@ -36,6 +36,7 @@ export const ToolRail = React.memo(function ToolRail() {
           label="More tools"
           icon={isOnRail ? 'more-horiz' : TOOLS[tool].icon}
           active={!isOnRail}
+          repeatable={false}
           aria-expanded={isFlyoutOpen}
           onPress={handleToggleFlyout}
         />

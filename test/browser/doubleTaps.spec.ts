@@ -1,0 +1,157 @@
+import { expect, test, type Backend } from './support/backend';
+import { doubleTap, installClock } from './support/doubleTap';
+import type { Person } from './support/Person';
+import { pdfUpload } from './support/pictures';
+import { drawRoom, projectCards } from './support/saved';
+import { startTrial, TRIAL_PX } from './support/trial';
+
+const CORNERS = '45, -93\n45, -92.999\n45.001, -92.999\n45.001, -93';
+
+async function saveProject(person: Person, backend: Backend) {
+  await person.button(/^(Sign in|New project)$/).waitFor();
+  if (await person.button('Sign in').isVisible()) await backend.signIn(person);
+  await startTrial(person);
+  await person.press('Back');
+}
+
+async function openProjectMenu(person: Person, backend: Backend) {
+  await saveProject(person, backend);
+  await person
+    .button(/^More for /)
+    .first()
+    .tap();
+}
+
+async function previewCorners(person: Person) {
+  await person.press('Start trial', 'Map', 'Import');
+  await person.type('Corners', CORNERS);
+  await person.press('Preview');
+  await person.button('Add to map').waitFor();
+}
+
+async function pickTwoPagePdf(person: Person) {
+  await person.press('Start trial');
+  await person.pick('Image', await pdfUpload([{}, {}]));
+  await person.page.getByRole('dialog').getByRole('textbox').waitFor();
+}
+
+const denyLocation = ({ page }: Person) => page.context().grantPermissions([]);
+
+type Step = string | RegExp | ((person: Person, backend: Backend) => Promise<void>);
+
+const waitForCanvas = (person: Person) => person.button('Undo').waitFor();
+
+/** Each dialog, with the steps that open it from the first screen. A name is a button to press. */
+const DIALOGS: Record<string, Step[]> = {
+  More: ['Try a sample', 'More'],
+  Export: ['Try a sample', 'More', 'Export'],
+  Layer: ['Try a sample', 'Edit Layer 1'],
+  'Project details': ['Try a sample', /project details$/],
+  Units: ['Try a sample', /Change units$/],
+  'Discard trial': ['Try a sample', waitForCanvas, 'Back'],
+  Material: [drawRoom, 'Results', 'Add material'],
+  'PDF page': [pickTwoPagePdf],
+  Import: ['Start trial', 'Map', 'Import'],
+  'Import preview': [previewCorners],
+  Location: [denyLocation, 'Start trial', 'Map', 'My location'],
+  'Account menu': [saveProject, 'Menu'],
+  'Delete account': [saveProject, 'Menu', 'Settings', 'Delete account'],
+  'Project menu': [openProjectMenu],
+  'Rename project': [openProjectMenu, 'Rename'],
+  'Delete project': [openProjectMenu, 'Delete'],
+};
+
+test.beforeEach(async ({ person: { page } }) => {
+  page.on('dialog', (unloadWarning) => unloadWarning.accept());
+  page.on('filechooser', () => {});
+  await installClock(page);
+});
+
+for (const [name, steps] of Object.entries(DIALOGS)) {
+  test(`no double tap in the ${name} dialog reaches another control`, async ({
+    person,
+    page,
+    backend,
+  }) => {
+    const buttons = page.getByRole('dialog').getByRole('button', { disabled: false });
+    let buttonCount = 1;
+    for (let index = 0; index < buttonCount; index++) {
+      if (index > 0) await page.reload();
+      for (const step of steps) {
+        await (typeof step === 'function' ? step(person, backend) : person.press(step));
+      }
+      const label = await buttons.nth(index).getAttribute('aria-label');
+      const isIconButton = !/\w/.test(await buttons.nth(index).innerText());
+      buttonCount = await buttons.count();
+
+      const secondTarget = await doubleTap(person, buttons.nth(index));
+
+      // An icon button, such as a page stepper, repeats on purpose.
+      expect(secondTarget, label!).toMatch(isIconButton ? /tap-shield|same control/ : 'tap-shield');
+    }
+  });
+}
+
+test('a double tap on "Add to map" adds no corner', async ({ person, page }) => {
+  await previewCorners(person);
+  await doubleTap(person, person.button('Add to map'));
+  await expect(page.getByTestId('layer-area')).toContainText('8,743 m²');
+  await expect(page.getByTestId('layer-chip')).toHaveCount(1);
+});
+
+test('a double tap on "Use 1:100" only sets the scale', async ({ person, page }) => {
+  await person.press('Start trial');
+  await person.pick('Image', await pdfUpload([{ lines: ['Scale 1:100'] }]));
+  expect(await doubleTap(person, person.button(/^Use 1:100/))).toBe('tap-shield');
+  await expect(person.button('Undo')).toBeDisabled();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
+test('a double tap on a tool in More tools places no point', async ({ person, page }) => {
+  await person.press('Try a sample', 'More tools');
+  await doubleTap(person, person.button('Ruler'));
+  await expect(page.getByText('Tap or drag along what you want to measure')).toBeVisible();
+  await expect(person.button('Undo')).toBeDisabled();
+});
+
+test('a double tap on a project card only opens the project', async ({ person, backend }) => {
+  await saveProject(person, backend);
+  expect(await doubleTap(person, projectCards(person))).toBe('tap-shield');
+  await expect(person.button('Undo')).toBeDisabled();
+});
+
+test("a double tap on Delete in a project's menu asks first", async ({ person, page, backend }) => {
+  await openProjectMenu(person, backend);
+  await doubleTap(person, person.button('Delete'));
+  await expect(page.getByRole('dialog')).toContainText('Delete “Untitled”?');
+});
+
+test("a double tap on another layer's name opens its dialog", async ({ person, page }) => {
+  await startTrial(person);
+  for (const x of [100, 220, 340]) {
+    await person.tapPicture(TRIAL_PX, [x, 100], [x + 90, 100], [x, 200], [x, 100]);
+  }
+  await doubleTap(person, person.button('Select Layer 2'));
+  await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Layer 2');
+  await person.press('Cancel');
+  await expect(person.button('Hide Layer 2')).toBeVisible();
+});
+
+test("a double tap on a layer's delete button deletes one layer, with Undo", async ({
+  person,
+  page,
+}) => {
+  await drawRoom(person);
+  await person.tapPicture(TRIAL_PX, [100, 300], [200, 300], [100, 400], [100, 300]);
+  await doubleTap(person, person.button('Delete Layer 2'));
+  await expect(page.getByText('Layer 2 deleted')).toBeVisible();
+  await person.press('Undo deletion');
+  await expect(page.getByTestId('total-area')).toContainText('2.5 m²');
+});
+
+test('both taps of a double tap on Undo count', async ({ person }) => {
+  await startTrial(person);
+  await person.tapPicture(TRIAL_PX, [100, 100], [200, 100]);
+  await doubleTap(person, person.button('Undo'));
+  await expect(person.button('Undo')).toBeDisabled();
+});
