@@ -3,7 +3,9 @@ import { randomUUID } from 'node:crypto';
 import { createAppStore } from '@/store/createAppStore';
 import { editSheet } from '@/store/editor/editProject';
 import { projectClosed, projectOpened } from '@/store/editor/editorSlice';
+import { exportBackup, type BackupScope } from '@/store/library/exportBackup';
 import { openProject, readLibrary } from '@/store/library/projectActions';
+import { restoreBackup } from '@/store/library/restoreBackup';
 import { selectOpenSnapshot, selectSaveStatus } from '@/store/persistence/savingSelectors';
 import { startPersistence } from '@/store/persistence/startPersistence';
 import { switchUser } from '@/store/session/switchUser';
@@ -15,6 +17,7 @@ import type { ProjectSnapshot } from '@/types/storage.types';
 import { baseServices, collectBytes, createMemorySource, memoryFiles } from './baseServices';
 import type { Disk } from './disk';
 import { createTestProject } from './projects';
+import { createTestTask } from './tasks';
 
 /** One clock for every launch, so that a later one has later times. */
 const { now } = baseServices().device;
@@ -85,6 +88,10 @@ export async function launch(disk: Disk, userId: string | null = 'ann') {
       await app.save();
       return project.id;
     },
+    exportBackup: (scope: BackupScope, task = createTestTask()) =>
+      dispatch(exportBackup(scope, services.shareFile, task)),
+    restoreBackup: (zip: Uint8Array, task = createTestTask()) =>
+      dispatch(restoreBackup(createMemorySource(zip), ownerId() ?? '', task)),
     async close() {
       dispatch(projectClosed());
       await app.save();
@@ -109,10 +116,3 @@ export async function launch(disk: Disk, userId: string | null = 'ann') {
 export type Launch = Awaited<ReturnType<typeof launch>>;
 
 export const PICTURE = Uint8Array.from({ length: 64 }, (_, at) => at * 3);
-
-export const picked = (bytes: Uint8Array) => ({
-  uri: '',
-  name: 'backup.zip',
-  ...createMemorySource(bytes),
-  discard() {},
-});

@@ -3,9 +3,15 @@ import React from 'react';
 import { AlertText } from '@/components/shared/AlertText';
 import type { IconName } from '@/components/shared/Icon';
 import { MenuRow } from '@/components/shared/MenuRow';
-import { Progress } from '@/components/shared/Progress';
+import { TaskProgress } from '@/components/shared/TaskProgress';
 import type { BackupJob } from '@/hooks/backup/useBackupJobs';
 import { palette } from '@/theme';
+
+const SEVERITY_COLORS = {
+  success: palette.successOnNavy,
+  warning: palette.action,
+  error: palette.errorOnNavy,
+} as const;
 
 interface JobRowProps {
   job: BackupJob;
@@ -18,8 +24,8 @@ interface JobRowProps {
 /** Reports in place, since a phone hides toasts behind an open dialog. */
 export const JobRow: React.FC<JobRowProps> = ({ job, busyLabel, ...row }) => (
   <>
-    {job.progress ? (
-      <Progress label={busyLabel} {...job.progress} />
+    {job.runningTask ? (
+      <TaskProgress label={busyLabel} {...job.runningTask} />
     ) : (
       <MenuRow {...row} onPress={job.handleStart} />
     )}
@@ -27,7 +33,7 @@ export const JobRow: React.FC<JobRowProps> = ({ job, busyLabel, ...row }) => (
       <AlertText
         variant="secondary"
         message={job.outcome.message}
-        color={job.outcome.isError ? palette.errorOnNavy : palette.successOnNavy}
+        color={SEVERITY_COLORS[job.outcome.severity]}
       />
     )}
   </>

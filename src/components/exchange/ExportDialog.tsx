@@ -94,7 +94,7 @@ export const ExportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => 
           </View>
         ))}
         <View style={cellStyle}>
-          <BackupRow scope="open" />
+          <BackupRow scope="open" destination={destination} />
         </View>
       </View>
     </Dialog>

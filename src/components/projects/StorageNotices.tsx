@@ -2,11 +2,12 @@ import React from 'react';
 
 import { ActionButton } from '@/components/shared/ActionButton';
 import { Notice } from '@/components/shared/Notice';
+import { describeSaveFailure } from '@/core/storage/saveFailure';
 import { READ_FAULTS } from '@/hooks/projects/readFaults';
 import type { Library } from '@/hooks/projects/useLibrary';
 import { useSaveRetry } from '@/hooks/saving/useSaveRetry';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { selectHasFailedSaves } from '@/store/persistence/savingSelectors';
+import { selectSaveFailure } from '@/store/persistence/savingSelectors';
 import type { ProjectRef, ReadFault } from '@/types/storage.types';
 
 interface StorageNoticesProps {
@@ -17,7 +18,7 @@ interface StorageNoticesProps {
 /** One notice for failed saves, and one for each kind of read fault. */
 export const StorageNotices: React.FC<StorageNoticesProps> = ({ library, onDelete }) => {
   const { ownerId, status, unread, handleReload } = library;
-  const hasFailedSaves = useAppSelector(selectHasFailedSaves);
+  const saveFailure = useAppSelector(selectSaveFailure);
   const { isRetrying, handleRetry } = useSaveRetry();
   const reloadButton = <ActionButton label="Try again" look="outlined" onPress={handleReload} />;
 
@@ -46,10 +47,10 @@ export const StorageNotices: React.FC<StorageNoticesProps> = ({ library, onDelet
 
   return (
     <>
-      {hasFailedSaves && (
+      {saveFailure && (
         <Notice
           title="Some changes aren't saved"
-          detail="This device may be full. Free some space and retry before you close Ambit."
+          detail={`${describeSaveFailure(saveFailure)} Closing Ambit loses them.`}
         >
           <ActionButton label="Retry" look="outlined" busy={isRetrying} onPress={handleRetry} />
         </Notice>

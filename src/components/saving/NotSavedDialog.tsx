@@ -4,7 +4,10 @@ import { BackupRow } from '@/components/backup/BackupRow';
 import { AlertText } from '@/components/shared/AlertText';
 import { AppText } from '@/components/shared/AppText';
 import { Dialog } from '@/components/shared/Dialog';
+import { describeSaveFailure } from '@/core/storage/saveFailure';
 import { useSaveRetry } from '@/hooks/saving/useSaveRetry';
+import { useAppSelector } from '@/hooks/useAppStore';
+import { selectSaveFailure } from '@/store/persistence/savingSelectors';
 import { palette } from '@/theme';
 
 interface NotSavedDialogProps {
@@ -14,6 +17,7 @@ interface NotSavedDialogProps {
 
 export const NotSavedDialog: React.FC<NotSavedDialogProps> = ({ onLeave, onClose }) => {
   const { isRetrying, hasRetryFailed, handleRetry } = useSaveRetry(onLeave);
+  const failure = useAppSelector(selectSaveFailure);
   return (
     <Dialog
       title="Your latest changes aren't saved"
@@ -23,11 +27,9 @@ export const NotSavedDialog: React.FC<NotSavedDialogProps> = ({ onLeave, onClose
       ]}
       onClose={onClose}
     >
-      <AppText>
-        This device may be full. Ambit holds your changes until it is closed, so free some space and
-        retry, or make a backup.
-      </AppText>
-      <BackupRow scope="open" />
+      {failure && <AppText>{describeSaveFailure(failure)}</AppText>}
+      <AppText variant="secondary">Ambit holds your changes until it is closed.</AppText>
+      {failure?.kind !== 'invalid' && <BackupRow scope="open" />}
       {hasRetryFailed && (
         <AlertText message="Still not saved." variant="secondary" color={palette.errorOnNavy} />
       )}

@@ -6,7 +6,7 @@ import { Icon } from '@/components/shared/Icon';
 import { useSignIn } from '@/hooks/account/useSignIn';
 import { useSaveRetry } from '@/hooks/saving/useSaveRetry';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { selectSaveStatus } from '@/store/persistence/savingSelectors';
+import { selectSaveFailure, selectSaveStatus } from '@/store/persistence/savingSelectors';
 import { palette } from '@/theme';
 
 import { StripButton } from './StripButton';
@@ -14,6 +14,13 @@ import { StripButton } from './StripButton';
 const CALM_LOOKS = {
   saving: { label: 'Saving…', icon: 'sync', color: palette.sky },
   saved: { label: 'Saved', icon: 'check-circle', color: palette.successOnNavy },
+} as const;
+
+const FAILURE_ICONS = {
+  full: 'disc-full',
+  unavailable: 'sync-problem',
+  invalid: 'error',
+  tooLarge: 'error',
 } as const;
 
 const TrialBanner: React.FC = () => {
@@ -30,10 +37,11 @@ const TrialBanner: React.FC = () => {
 
 const RetryBanner: React.FC = () => {
   const { isRetrying, handleRetry } = useSaveRetry();
+  const failure = useAppSelector(selectSaveFailure);
   return (
     <StripButton
       label="Not saved – retry"
-      icon="sync-problem"
+      icon={FAILURE_ICONS[failure?.kind ?? 'unavailable']}
       color={palette.warning}
       busy={isRetrying}
       onPress={handleRetry}

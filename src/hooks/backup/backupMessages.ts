@@ -1,35 +1,64 @@
+import { BackupError, type BackupErrorKind } from '@/core/backup/backupFormat';
 import { counted } from '@/core/exchange/wording';
+import { classifySaveError, describeSaveFailure } from '@/core/storage/saveFailure';
 import type { BackupReport } from '@/store/library/exportBackup';
 import type { RestoreReport } from '@/store/library/restoreBackup';
 
 export interface Outcome {
   message: string;
-  isError: boolean;
+  severity: 'success' | 'warning' | 'error';
 }
+
+const RESTORE_ERRORS: Record<BackupErrorKind, string> = {
+  foreign: "This file isn't an Ambit backup.",
+  tooLarge: 'This file is larger than a backup can be.',
+  newer: 'This backup is from a newer version of Ambit. Update the app to restore it.',
+  damaged: 'This backup is damaged or incomplete. Try another copy of it.',
+};
 
 const formatProjectCount = (count: number): string => counted(count, 'project');
 
-const sentences = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' ');
+const joinSentences = (...parts: (string | false)[]): string => parts.filter(Boolean).join(' ');
+
+function describeDelivery({ projectCount, fileCount, delivery }: BackupReport): string {
+  const projects = formatProjectCount(projectCount);
+  if (delivery === 'unconfirmed') {
+    const files = fileCount === 1 ? 'the file' : `all ${fileCount} files`;
+    return `Check that ${files} arrived: Ambit can't tell. If you cancelled, there is no backup of your ${projects}.`;
+  }
+  return fileCount === 1
+    ? `The backup holds ${projects}. Keep it somewhere other than this device.`
+    : `The backup holds ${projects}. It is in ${fileCount} files, so keep them all.`;
+}
 
 export function describeBackup(report: BackupReport): Outcome {
-  const { projectCount, fileCount, unreadCount, withoutPictureCount } = report;
-  const message = sentences(
+  const { projectCount, unreadCount, withoutPictureCount, delivery } = report;
+  const message = joinSentences(
     projectCount + unreadCount === 0 && 'There are no projects to back up yet.',
-    projectCount > 0 && `The backup holds ${formatProjectCount(projectCount)}.`,
-    fileCount === 1 && 'Keep it somewhere other than this device.',
-    fileCount > 1 && `It is in ${fileCount} files, so keep them all.`,
+    projectCount > 0 && describeDelivery(report),
     unreadCount > 0 && `It leaves out ${formatProjectCount(unreadCount)} that couldn't be read.`,
     withoutPictureCount > 0 &&
       `A picture is missing from ${formatProjectCount(withoutPictureCount)}.`,
   );
-  return { message, isError: unreadCount + withoutPictureCount > 0 };
+  if (unreadCount + withoutPictureCount > 0) return { message, severity: 'error' };
+  return { message, severity: delivery === 'saved' ? 'success' : 'warning' };
 }
 
 export function describeRestore({ restoredCount, alreadyHereCount }: RestoreReport): Outcome {
-  const message = sentences(
+  const message = joinSentences(
     restoredCount > 0 && `Restored ${formatProjectCount(restoredCount)}.`,
     alreadyHereCount > 0 &&
       `Skipped ${formatProjectCount(alreadyHereCount)} that you already have.`,
   );
-  return { message, isError: false };
+  return { message, severity: 'success' };
 }
+
+export const describeBackupError = (error: unknown): string =>
+  error instanceof BackupError
+    ? "Couldn't make the backup. A project is larger than a backup can be."
+    : `Couldn't make the backup. ${describeSaveFailure(classifySaveError(error))}`;
+
+export const describeRestoreError = (error: unknown): string =>
+  error instanceof BackupError
+    ? `${RESTORE_ERRORS[error.kind]} Nothing was changed.`
+    : `Couldn't restore the backup. ${describeSaveFailure(classifySaveError(error))}`;

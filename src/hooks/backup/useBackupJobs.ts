@@ -1,65 +1,69 @@
 import { useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { afterPaint } from '@/hooks/exchange/afterPaint';
+import { useFileDestination } from '@/hooks/exchange/useFileDestination';
 import { useAppDispatch } from '@/hooks/useAppStore';
+import { useTask, type RunningTask } from '@/hooks/useTask';
 import { exportBackup, type BackupScope } from '@/store/library/exportBackup';
 import { restoreBackup } from '@/store/library/restoreBackup';
+import type { FileDestination } from '@/types/files.types';
 
-import { describeBackup, describeRestore, type Outcome } from './backupMessages';
+import {
+  describeBackup,
+  describeBackupError,
+  describeRestore,
+  describeRestoreError,
+  type Outcome,
+} from './backupMessages';
 
 /** Mail apps and cloud drives label a zip in any of these ways. */
 const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'];
 
 export interface BackupJob {
-  /** Null while nothing runs. */
-  progress: { fraction?: number } | null;
+  runningTask: RunningTask | null;
+  /** Null before the first run, and after a cancellation. */
   outcome: Outcome | null;
   handleStart: () => Promise<void>;
 }
 
-type Run = (showProgress: (fraction?: number) => void) => Promise<Outcome | null>;
-
-function useJob(failure: string, run: Run): BackupJob {
-  const [progress, setProgress] = useState<BackupJob['progress']>(null);
+function useOutcome(
+  run: () => Promise<Outcome | null>,
+  describeError: (error: unknown) => string,
+): Omit<BackupJob, 'runningTask'> {
   const [outcome, setOutcome] = useState<Outcome | null>(null);
-
   async function handleStart(): Promise<void> {
     setOutcome(null);
-    const running = run((fraction) => setProgress({ fraction }));
-    setOutcome(await running.catch(() => ({ message: failure, isError: true })));
-    setProgress(null);
+    try {
+      setOutcome(await run());
+    } catch (error) {
+      setOutcome({ message: describeError(error), severity: 'error' });
+    }
   }
-
-  return { progress, outcome, handleStart };
+  return { outcome, handleStart };
 }
 
-export function useBackup(scope: BackupScope): BackupJob {
+export function useBackup(scope: BackupScope, destination: FileDestination): BackupJob {
   const dispatch = useAppDispatch();
-  return useJob(
-    "Couldn't make the backup. Free some space and try again.",
-    async (showProgress) => {
-      showProgress();
-      await afterPaint();
-      return describeBackup(await dispatch(exportBackup(scope, showProgress)));
-    },
-  );
+  const openDestination = useFileDestination();
+  const { runningTask, runTask } = useTask();
+  const runBackup = (): Promise<Outcome | null> =>
+    runTask(async (task) => {
+      const sendFile = await openDestination(destination);
+      return sendFile && describeBackup(await dispatch(exportBackup(scope, sendFile, task)));
+    });
+  return { runningTask, ...useOutcome(runBackup, describeBackupError) };
 }
 
 export function useRestore(ownerId: string): BackupJob {
   const dispatch = useAppDispatch();
   const { pickDocument } = useServices();
-  return useJob(
-    "Couldn't restore the backup. Free some space and try again.",
-    async (showProgress) => {
-      const file = await pickDocument(ZIP_TYPES);
-      if (!file) return null;
-      showProgress();
-      await afterPaint();
-      const restored = await dispatch(restoreBackup(file, ownerId)).finally(file.discard);
-      return restored.ok
-        ? describeRestore(restored.value)
-        : { message: `${restored.reason} Nothing was changed.`, isError: true };
-    },
-  );
+  const { runningTask, runTask } = useTask();
+  async function runRestore(): Promise<Outcome | null> {
+    const file = await pickDocument(ZIP_TYPES);
+    if (!file) return null;
+    const restoring = runTask((task) => dispatch(restoreBackup(file, ownerId, task)));
+    const report = await restoring.finally(file.discard);
+    return report && describeRestore(report);
+  }
+  return { runningTask, ...useOutcome(runRestore, describeRestoreError) };
 }

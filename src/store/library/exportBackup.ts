@@ -1,70 +1,75 @@
-import { createBackupWriter, type BackupWriter } from '@/core/backup/createBackupWriter';
+import { planBackup, type ProjectLoader } from '@/core/backup/planBackup';
+import { writeVolume } from '@/core/backup/writeVolume';
 import { fileStemOf } from '@/core/exchange/wording';
+import { toRecords, withoutHistory } from '@/core/storage/records';
+import { createSubtask } from '@/core/tasks';
 import type { AppThunk } from '@/store/createAppStore';
 import { selectOpenProject } from '@/store/editor/editorSelectors';
 import { loadSnapshot } from '@/store/persistence/loadSnapshot';
-import type { Project } from '@/types/drawing.types';
-import type { ProjectSummary } from '@/types/storage.types';
+import type { DeliveryStatus, SendFile } from '@/types/files.types';
+import type { ProjectRef, ProjectSummary } from '@/types/storage.types';
+import type { TaskContext } from '@/types/tasks.types';
 
 import { selectLibrary } from './librarySlice';
 import { allPlacesOf } from './projectActions';
 
-/** The open project, all of the account's, or one from the list. */
-export type BackupScope = 'open' | 'all' | ProjectSummary;
+/** The open project, all of the account's, one from the list, or all of a deleted account's. */
+export type BackupScope = 'open' | 'all' | ProjectSummary | { deletedOwnerId: string };
 
 export interface BackupReport {
   projectCount: number;
   fileCount: number;
   unreadCount: number;
   withoutPictureCount: number;
+  delivery: DeliveryStatus;
 }
 
-interface Contents {
-  title: string;
-  readers: (() => Promise<Project>)[];
-}
+/** The share of the progress that planning takes. */
+const PLANNING_FRACTION = 0.05;
 
-const contentsOf =
-  (scope: BackupScope): AppThunk<Promise<Contents>> =>
+const resolveScope =
+  (scope: BackupScope): AppThunk<Promise<{ title: string; loaders: ProjectLoader[] }>> =>
   async (dispatch, getState) => {
+    const createLoader =
+      (projectRef: ProjectRef): ProjectLoader =>
+      async () =>
+        (await dispatch(loadSnapshot(projectRef))).snapshot.project;
     if (scope === 'open') {
-      const open = selectOpenProject(getState());
-      return { title: open?.name ?? '', readers: open ? [async () => open] : [] };
+      const project = selectOpenProject(getState());
+      if (!project) return { title: '', loaders: [] };
+      // Throws the error that names an invalid field, which `planBackup` would only count.
+      toRecords(withoutHistory(project));
+      return { title: project.name, loaders: [async () => project] };
     }
-    const { ownerId } = selectLibrary(getState());
-    const places = scope === 'all' ? await dispatch(allPlacesOf(ownerId)) : [scope];
-    return {
-      title: scope === 'all' ? 'Ambit' : scope.name,
-      readers: places.map(
-        (place) => async () => (await dispatch(loadSnapshot(place))).snapshot.project,
-      ),
-    };
+    if (scope !== 'all' && 'id' in scope) {
+      return { title: scope.name, loaders: [createLoader(scope)] };
+    }
+    const ownerId = scope === 'all' ? selectLibrary(getState()).ownerId : scope.deletedOwnerId;
+    return { title: 'Ambit', loaders: (await dispatch(allPlacesOf(ownerId))).map(createLoader) };
   };
 
-/** Skips an unreadable project and counts it in `unreadCount`, so the others are still exported. */
+/** YYYY-MM-DD in the device's time zone. */
+const formatLocalDate = (date: Date): string =>
+  new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
+
 export const exportBackup =
-  (scope: BackupScope, onProgress?: (fraction: number) => void): AppThunk<Promise<BackupReport>> =>
-  async (dispatch, _, { device, files, shareFile }) => {
-    const { title, readers } = await dispatch(contentsOf(scope));
-    const stem = `${fileStemOf(title)} backup ${device.now().toISOString().slice(0, 10)}`;
-    const report = { projectCount: 0, fileCount: 0, unreadCount: 0, withoutPictureCount: 0 };
-    let writer: BackupWriter | null = null;
+  (scope: BackupScope, sendFile: SendFile, task: TaskContext): AppThunk<Promise<BackupReport>> =>
+  async (dispatch, _, { device, files }) => {
+    const { title, loaders } = await dispatch(resolveScope(scope));
+    const stem = `${fileStemOf(title)} backup ${formatLocalDate(device.now())}`;
+    const planningTask = createSubtask(task, 0, PLANNING_FRACTION);
+    const { volumes, ...counts } = await planBackup(loaders, files, planningTask);
+    const fileCount = volumes.length;
 
-    for (const [index, readProject] of readers.entries()) {
-      const project = await readProject().catch(() => null);
-      if (project) {
-        writer ??= createBackupWriter(files.read);
-        report.projectCount++;
-        if (!(await writer.add(project))) report.withoutPictureCount++;
-      } else report.unreadCount++;
-      onProgress?.((index + 1) / readers.length);
-
-      const isLast = index === readers.length - 1;
-      if (!writer || !(isLast || writer.isFull())) continue;
-      report.fileCount++;
-      const name = isLast && report.fileCount === 1 ? stem : `${stem} part ${report.fileCount}`;
-      await shareFile({ name: `${name}.zip`, mimeType: 'application/zip', bytes: writer.finish() });
-      writer = null;
+    const writingTask = createSubtask(task, PLANNING_FRACTION, 1);
+    let delivery: DeliveryStatus = 'saved';
+    for (const [index, volume] of volumes.entries()) {
+      const volumeTask = createSubtask(writingTask, index / fileCount, (index + 1) / fileCount);
+      delivery = await sendFile({
+        name: fileCount === 1 ? `${stem}.zip` : `${stem} part ${index + 1}.zip`,
+        mimeType: 'application/zip',
+        bytes: (writeChunk) => writeVolume(volume, writeChunk, volumeTask),
+      });
     }
-    return report;
+    return { ...counts, projectCount: loaders.length - counts.unreadCount, fileCount, delivery };
   };

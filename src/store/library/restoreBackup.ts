@@ -1,7 +1,8 @@
-import { readBackup, type Backup } from '@/core/backup/readBackup';
+import { openBackup, type BackupReader } from '@/core/backup/openBackup';
 import { fitName } from '@/core/parsing/parseName';
 import { listFileNames, renameFiles } from '@/core/storage/fileNames';
 import { idOfManifestKey, manifestKey, MANIFESTS } from '@/core/storage/keys';
+import { listProjects } from '@/core/storage/listProjects';
 import { withoutHistory } from '@/core/storage/records';
 import { writeProject } from '@/core/storage/writeProject';
 import type { AppThunk } from '@/store/createAppStore';
@@ -9,8 +10,9 @@ import { eraseProjects } from '@/store/persistence/eraseProjects';
 import { loadSnapshot } from '@/store/persistence/loadSnapshot';
 import { selectUnsavedIds } from '@/store/persistence/savingSelectors';
 import type { Project } from '@/types/drawing.types';
-import type { PickedFile } from '@/types/files.types';
-import type { Parsed } from '@/types/units.types';
+import type { ByteSource } from '@/types/files.types';
+import type { ProjectRef } from '@/types/storage.types';
+import type { TaskContext } from '@/types/tasks.types';
 
 import { readLibrary } from './projectActions';
 
@@ -19,75 +21,97 @@ export interface RestoreReport {
   alreadyHereCount: number;
 }
 
-/** The same version, and whole: a backup must still be able to replace a damaged project. */
-const isAlreadyHere =
-  (project: Project): AppThunk<Promise<boolean>> =>
+const listProjectFiles = (project: Project): string[] => listFileNames(withoutHistory(project));
+
+/** Identifies one version of a project by the fields that a restore leaves unchanged. */
+const getVersionKey = ({ createdAt, updatedAt, sheets }: Project): string =>
+  [createdAt, updatedAt, sheets[0].layers[0].id].join();
+
+/** False for a damaged copy, or one that lacks a file of the backup, which a restore must replace. */
+const isIntactCopy =
+  (candidate: ProjectRef, original: Project, backup: BackupReader): AppThunk<Promise<boolean>> =>
   async (dispatch, _, { files }) => {
+    const loaded = await dispatch(loadSnapshot(candidate)).catch(() => null);
+    const copy = loaded?.snapshot.project;
+    if (!copy || getVersionKey(copy) !== getVersionKey(original)) return false;
+    const results = await Promise.allSettled(listProjectFiles(copy).map(files.open));
+    const fileCount = results.filter(({ status }) => status === 'fulfilled').length;
+    return fileCount >= listProjectFiles(original).filter(backup.hasFile).length;
+  };
+
+/**
+ * Every file gets a new name, so a backup can neither replace nor reference one on the device.
+ * `storedNames` maps the backup's file names to them, across projects that share a file.
+ */
+const addProject =
+  (
+    project: Project,
+    backup: BackupReader,
+    storedNames: Map<string, string>,
+  ): AppThunk<Promise<void>> =>
+  async (_dispatch, _getState, services) => {
+    const { storage, files, device } = services;
+    const scratchNames: string[] = [];
     try {
-      const { snapshot } = await dispatch(loadSnapshot(project));
-      await Promise.all(listFileNames(snapshot).map((name) => files.locate(name)));
-      return snapshot.project.updatedAt === project.updatedAt;
-    } catch {
+      for (const name of listProjectFiles(project)) {
+        if (storedNames.has(name)) continue;
+        const storedName = device.newId() + (/\.\w{1,4}$/.exec(name)?.[0] ?? '');
+        storedNames.set(name, storedName);
+        if (!backup.hasFile(name)) continue;
+        scratchNames.push(storedName);
+        await files.write(storedName, (writeChunk) => backup.readFile(name, writeChunk));
+      }
+      const snapshot = withoutHistory(renameFiles(project, (name) => storedNames.get(name) ?? ''));
+      await storage.runExclusive(() => writeProject(services, snapshot, null));
+    } finally {
+      await Promise.allSettled(scratchNames.map((name) => files.release(name)));
+    }
+  };
+
+/** Adds all of the missing projects or none. Rejects with a `BackupError` for an unusable file. */
+export const restoreBackup =
+  (file: ByteSource, ownerId: string, task: TaskContext): AppThunk<Promise<RestoreReport>> =>
+  async (dispatch, getState, { storage, device }) => {
+    const backup = await openBackup(file, task);
+    const summaries = Object.values((await listProjects(storage, ownerId)).summaries);
+    const keys = new Set(await storage.keysUnder(MANIFESTS));
+    const usedIds = new Set([...keys].map(idOfManifestKey).concat(selectUnsavedIds(getState())));
+    const storedNames = new Map<string, string>();
+    const addedRefs: ProjectRef[] = [];
+
+    async function hasCopy(original: Project): Promise<boolean> {
+      for (const candidate of summaries.filter(
+        ({ updatedAt }) => updatedAt === original.updatedAt,
+      )) {
+        await task.checkpoint();
+        if (await dispatch(isIntactCopy(candidate, original, backup))) return true;
+      }
       return false;
     }
-  };
 
-/** Adds all of the projects or none. */
-const addProjects =
-  (backup: Backup): AppThunk<Promise<void>> =>
-  async (dispatch, getState, services) => {
-    const { storage, files, device } = services;
-    const added: Project[] = [];
-    const newNames = new Map<string, string>();
-
-    // Every file gets a new name, so a backup can neither replace nor point at one that is here.
-    async function withOwnFiles(project: Project): Promise<Project> {
-      for (const name of listFileNames(withoutHistory(project))) {
-        if (newNames.has(name)) continue;
-        const newName = device.newId() + (/\.\w{1,4}$/.exec(name)?.[0] ?? '');
-        newNames.set(name, newName);
-        const bytes = backup.files.get(name);
-        if (bytes) await files.write(newName, bytes);
-      }
-      return renameFiles(project, (name) => newNames.get(name) ?? '');
-    }
-
-    async function addEach(): Promise<void> {
-      const keys = new Set(await storage.keysUnder(MANIFESTS));
-      const taken = new Set([...keys].map(idOfManifestKey).concat(selectUnsavedIds(getState())));
-      for (const original of backup.projects) {
-        const id = taken.has(original.id) ? device.newId() : original.id;
-        const name = fitName(original.name, keys.has(manifestKey(original)) ? ' restored' : '');
-        const project = await withOwnFiles({ ...original, id, name });
-        added.push(project);
-        await writeProject(services, withoutHistory(project), null);
-      }
+    function resolveIdConflict(original: Project): Project {
+      if (!usedIds.has(original.id)) return original;
+      const isListed =
+        keys.has(manifestKey(original)) || summaries.some(({ name }) => name === original.name);
+      const name = fitName(original.name, isListed ? ' restored' : '');
+      return { ...original, id: device.newId(), name };
     }
 
     try {
-      await storage.runExclusive(addEach);
+      for (const path of backup.projectPaths) {
+        const original = { ...(await backup.readProject(path)), ownerId };
+        await task.checkpoint();
+        if (await hasCopy(original)) continue;
+        const project = resolveIdConflict(original);
+        usedIds.add(project.id);
+        addedRefs.push({ id: project.id, ownerId });
+        await dispatch(addProject(project, backup, storedNames));
+      }
     } catch (error) {
-      await dispatch(eraseProjects(added));
+      await dispatch(eraseProjects(addedRefs));
       throw error;
-    } finally {
-      await Promise.allSettled([...newNames.values()].map((name) => files.release(name)));
     }
-  };
-
-/** Refuses a file that is unfit, and rejects if the device cannot take one that is fit. */
-export const restoreBackup =
-  (file: PickedFile, ownerId: string): AppThunk<Promise<Parsed<RestoreReport>>> =>
-  async (dispatch) => {
-    const backup = await readBackup(file);
-    if (!backup.ok) return backup;
-
-    const projects: Project[] = [];
-    for (const project of backup.value.projects) {
-      const owned = { ...project, ownerId };
-      if (!(await dispatch(isAlreadyHere(owned)))) projects.push(owned);
-    }
-    await dispatch(addProjects({ ...backup.value, projects }));
     await dispatch(readLibrary());
-    const alreadyHereCount = backup.value.projects.length - projects.length;
-    return { ok: true, value: { restoredCount: projects.length, alreadyHereCount } };
+    const restoredCount = addedRefs.length;
+    return { restoredCount, alreadyHereCount: backup.projectPaths.length - restoredCount };
   };

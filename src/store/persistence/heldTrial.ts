@@ -1,6 +1,7 @@
 import { idOfManifestKey, manifestKey, MANIFESTS } from '@/core/storage/keys';
 import { projectIdsOf } from '@/core/storage/listProjects';
 import { readProject } from '@/core/storage/readProject';
+import { faultOf } from '@/core/storage/UnreadableError';
 import type { AppThunk } from '@/store/createAppStore';
 
 import { eraseProjects } from './eraseProjects';
@@ -33,7 +34,7 @@ export const dropTrial =
 export const reopenHeldTrial =
   (): AppThunk<Promise<void>> =>
   async (dispatch, _, { storage }) => {
-    // An unreadable trial stays in storage, and must not hide a later one.
+    // An unreadable trial must not hide a later one.
     for (const id of await projectIdsOf(storage, null).catch(() => [])) {
       const trialRef = { id, ownerId: null };
       try {
@@ -42,8 +43,11 @@ export const reopenHeldTrial =
         );
         if (!isSavedToAccount) return dispatch(showStored(await readProject(storage, trialRef)));
         dispatch(dropTrial(id));
-      } catch {
-        dispatch(newsPosted("Couldn't read your trial drawing. Ambit will try again next time."));
+      } catch (error) {
+        const isDamaged = faultOf(error) === 'damaged';
+        if (isDamaged) dispatch(dropTrial(id));
+        const detail = isDamaged ? 'It was damaged.' : 'Ambit will try again next time.';
+        dispatch(newsPosted(`Couldn't read your trial drawing. ${detail}`));
       }
     }
   };

@@ -1,5 +1,10 @@
 import { fitName } from '@/core/parsing/parseName';
 import { removeProject } from '@/core/storage/removeProject';
+import {
+  classifySaveError,
+  describeSaveFailure,
+  type SaveFailure,
+} from '@/core/storage/saveFailure';
 import { summariseProject } from '@/core/storage/summariseProject';
 import { writeProject } from '@/core/storage/writeProject';
 import type { AppThunk } from '@/store/createAppStore';
@@ -7,7 +12,7 @@ import { selectOpenProject } from '@/store/editor/editorSelectors';
 import { projectOpened } from '@/store/editor/editorSlice';
 import { projectListed } from '@/store/library/librarySlice';
 
-import { selectHasFailedSaves, selectUnsavedIds } from './savingSelectors';
+import { selectSaveFailure, selectUnsavedIds } from './savingSelectors';
 import {
   newsPosted,
   saveFailed,
@@ -16,7 +21,18 @@ import {
   revisionSaved,
 } from './savingState';
 
-const NOT_SAVED = "Couldn't save. This device may be full: free some space, then retry.";
+const formatFailureMessage = (failure: SaveFailure): string =>
+  `Couldn't save. ${describeSaveFailure(failure)}`;
+
+/** Tells the user once for each cause, however many autosaves fail. */
+const recordSaveError =
+  (id: string, error: unknown): AppThunk =>
+  (dispatch, getState) => {
+    const failure = classifySaveError(error);
+    const isNewCause = getState().saving.failed[id]?.kind !== failure.kind;
+    if (isNewCause) dispatch(newsPosted(formatFailureMessage(failure)));
+    dispatch(saveFailed({ id, failure }));
+  };
 
 /** Another tab has saved this project since, so the work here goes on as a project of its own. */
 const saveAsCopy =
@@ -47,9 +63,8 @@ const saveProject =
         await removeProject(services.storage, earlier);
       }
       dispatch(revisionSaved(saved));
-    } catch {
-      if (!getState().saving.failed[id]) dispatch(newsPosted(NOT_SAVED));
-      dispatch(saveFailed(id));
+    } catch (error) {
+      dispatch(recordSaveError(id, error));
     }
     dispatch(projectListed(summariseProject(snapshot.project)));
   };
@@ -63,12 +78,13 @@ export const saveChanges =
       await storage.runExclusive(async () => {
         for (const id of selectUnsavedIds(getState())) await dispatch(saveProject(id));
       });
-    } catch {
-      selectUnsavedIds(getState()).forEach((id) => dispatch(saveFailed(id)));
+    } catch (error) {
+      selectUnsavedIds(getState()).forEach((id) => dispatch(recordSaveError(id, error)));
     }
   };
 
 export const retrySaves = (): AppThunk<Promise<void>> => async (dispatch, getState) => {
   await dispatch(saveChanges());
-  if (selectHasFailedSaves(getState())) dispatch(newsPosted(NOT_SAVED));
+  const failure = selectSaveFailure(getState());
+  if (failure) dispatch(newsPosted(formatFailureMessage(failure)));
 };

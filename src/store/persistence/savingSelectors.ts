@@ -1,4 +1,5 @@
 import { listFileNames } from '@/core/storage/fileNames';
+import type { SaveFailure } from '@/core/storage/saveFailure';
 import type { RootState } from '@/store/createAppStore';
 import type { ProjectSnapshot } from '@/types/storage.types';
 
@@ -17,11 +18,15 @@ export const selectTrackedSnapshot = (
 export const selectUnsavedIds = ({ saving }: RootState): string[] => Object.keys(saving.unsaved);
 
 export const selectHasFailedSave = ({ saving }: RootState, id: string): boolean =>
-  saving.failed[id] === true;
+  saving.failed[id] !== undefined;
 
-/** Among the signed-in account's projects. */
-export const selectHasFailedSaves = ({ saving, session }: RootState): boolean =>
-  Object.keys(saving.failed).some((id) => saving.unsaved[id]?.project.ownerId === session.user?.id);
+/** The open project's failure, or else the first among the signed-in account's projects. */
+export function selectSaveFailure({ editor, saving, session }: RootState): SaveFailure | undefined {
+  const failedIds = Object.keys(saving.failed).filter(
+    (id) => saving.unsaved[id]?.project.ownerId === session.user?.id,
+  );
+  return saving.failed[failedIds.find((id) => id === editor.project?.id) ?? failedIds[0]];
+}
 
 export const selectStorageNews = ({ saving }: RootState): string | null => saving.news;
 

@@ -1,5 +1,6 @@
 import { createAction, type UnknownAction } from '@reduxjs/toolkit';
 
+import type { SaveFailure } from '@/core/storage/saveFailure';
 import type { ProjectSnapshot, StoredRevision } from '@/types/storage.types';
 
 type ByProject<Value> = Record<string, Value | undefined>;
@@ -7,7 +8,7 @@ type ByProject<Value> = Record<string, Value | undefined>;
 export interface SavingState {
   /** Work stays here until it is on disk, whatever becomes of the open project meanwhile. */
   unsaved: ByProject<ProjectSnapshot>;
-  failed: ByProject<true>;
+  failed: ByProject<SaveFailure>;
   revisions: ByProject<StoredRevision>;
   /** What the user has yet to be told. */
   news: string | null;
@@ -16,7 +17,7 @@ export interface SavingState {
 export const snapshotChanged = createAction<ProjectSnapshot>('saving/workChanged');
 export const revisionRead = createAction<StoredRevision>('saving/workRead');
 export const revisionSaved = createAction<StoredRevision>('saving/workSaved');
-export const saveFailed = createAction<string>('saving/saveFailed');
+export const saveFailed = createAction<{ id: string; failure: SaveFailure }>('saving/saveFailed');
 export const snapshotDropped = createAction<string>('saving/workDropped');
 export const newsPosted = createAction<string | null>('saving/newsPosted');
 
@@ -54,8 +55,8 @@ export function savingReducer(
       revisions: { ...revisions, [id]: action.payload },
     };
   }
-  if (saveFailed.match(action) && unsaved[action.payload]) {
-    return { ...state, failed: { ...failed, [action.payload]: true } };
+  if (saveFailed.match(action) && unsaved[action.payload.id]) {
+    return { ...state, failed: { ...failed, [action.payload.id]: action.payload.failure } };
   }
   if (snapshotDropped.match(action)) {
     const id = action.payload;

@@ -1,9 +1,6 @@
-import { exportBackup } from '@/store/library/exportBackup';
-import { restoreBackup } from '@/store/library/restoreBackup';
-
 import { saveCompleteLibrary } from '../../support/completeLibrary';
 import { createDisk } from '../../support/disk';
-import { launch, picked } from '../../support/launch';
+import { launch } from '../../support/launch';
 
 // Every project fills a part.
 jest.mock('@/core/backup/backupFormat', () => ({
@@ -11,10 +8,13 @@ jest.mock('@/core/backup/backupFormat', () => ({
   VOLUME_BYTES: 1,
 }));
 
+// File names have the local date.
+jest.spyOn(Date.prototype, 'getTimezoneOffset').mockReturnValue(0);
+
 async function exportParts() {
   const app = await launch(createDisk());
   await saveCompleteLibrary(app);
-  await app.dispatch(exportBackup('all'));
+  await app.exportBackup('all');
   return app.shared;
 }
 
@@ -26,7 +26,7 @@ test('a large backup is split into numbered parts', async () => {
 test('a part restores by itself, with the PDF that an earlier part shares', async () => {
   const [, siblingPart] = await exportParts();
   const app = await launch(createDisk());
-  await app.dispatch(restoreBackup(picked(siblingPart.bytes), 'ann'));
+  await app.restoreBackup(siblingPart.bytes);
   const { project } = await app.open('sibling');
   expect(new TextDecoder().decode(await app.files.read(project.sheets[0].image.pdfUri))).toBe(
     'house.pdf',

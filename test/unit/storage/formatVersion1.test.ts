@@ -5,10 +5,9 @@ import { measureSheet } from '@/core/measure/measureSheet';
 import { renameFiles } from '@/core/storage/fileNames';
 import { redo, undo } from '@/store/editor/editProject';
 import { renameProject } from '@/store/library/projectActions';
-import { restoreBackup } from '@/store/library/restoreBackup';
 
 import { createDisk, cutOffAfter, leftBehindOn } from '../../support/disk';
-import { launch, picked } from '../../support/launch';
+import { launch } from '../../support/launch';
 
 const FIXTURE_DIRECTORY = 'test/fixtures/format-version-1';
 
@@ -22,7 +21,7 @@ const launchFromStorage = () => launch(createFixtureDisk());
 
 async function launchFromBackup() {
   const app = await launch(createDisk());
-  await app.dispatch(restoreBackup(picked(readFileSync(`${FIXTURE_DIRECTORY}/backup.zip`)), 'ann'));
+  await app.restoreBackup(readFileSync(`${FIXTURE_DIRECTORY}/backup.zip`));
   return app;
 }
 

@@ -7,12 +7,10 @@ import { getShapeFigures } from '@/core/results/shapeFigures';
 import { faultOf } from '@/core/storage/UnreadableError';
 import { formatArea } from '@/core/units/format';
 import { unitsOf } from '@/core/units/projectUnits';
-import { exportBackup } from '@/store/library/exportBackup';
-import { restoreBackup } from '@/store/library/restoreBackup';
 
 import { PROJECT_IDS, saveCompleteLibrary } from '../../support/completeLibrary';
 import { createDisk, leftBehindOn } from '../../support/disk';
-import { launch, picked } from '../../support/launch';
+import { launch } from '../../support/launch';
 
 // Small chunks put `$chunks` references into these small projects.
 jest.mock('@/core/storage/chunks', () => ({
@@ -63,7 +61,7 @@ let intactZip: Uint8Array;
 beforeAll(async () => {
   const app = await launch(intactDisk);
   await saveCompleteLibrary(app);
-  await app.dispatch(exportBackup('all'));
+  await app.exportBackup('all');
   intactZip = app.shared[0].bytes;
 });
 
@@ -116,8 +114,10 @@ test('a mutated backup changes nothing, or restores projects with finite results
   const property = fc.asyncProperty(anyMutation, async (mutation) => {
     const disk = createDisk();
     const app = await launch(disk);
-    const { ok } = await app.dispatch(restoreBackup(picked(createMutatedBackup(mutation)), 'ann'));
-    if (!ok) return expect(disk.snapshot()).toEqual(createDisk().snapshot());
+    const report = await app
+      .restoreBackup(createMutatedBackup(mutation))
+      .catch((error) => expect(error.kind).toBe('damaged'));
+    if (!report) return expect(disk.snapshot()).toEqual(createDisk().snapshot());
 
     const restoredIds = Object.keys(app.state().library.summaries);
     expect(restoredIds).toHaveLength(PROJECT_IDS.length);

@@ -57,6 +57,16 @@ test('renaming keeps the undo stack', async () => {
   expect((await next.open(id)).history).toEqual(snapshot.history);
 });
 
+test('deleting a project with a damaged manifest deletes its picture', async () => {
+  const disk = createDisk();
+  const app = await launch(disk);
+  const id = await app.begin(room());
+  await app.close();
+  disk.values.set(`ambit:project:ann:${id}`, '{');
+  await app.dispatch(deleteProject(app.place(id)));
+  expect([...disk.files.keys()]).toEqual([]);
+});
+
 test('a shared picture goes only with the last project that uses it', async () => {
   const { disk, app, id, snapshot } = await oneProject();
   await app.dispatch(duplicateProject(app.place(id)));

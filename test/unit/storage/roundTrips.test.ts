@@ -4,13 +4,11 @@ import { shapeThrough } from '@/core/drawing/layers';
 import { addImportedLayers } from '@/core/exchange/importedLayers';
 import { renameFiles } from '@/core/storage/fileNames';
 import { editSheet, redo, undo } from '@/store/editor/editProject';
-import { exportBackup } from '@/store/library/exportBackup';
 import { deleteProject, duplicateProject } from '@/store/library/projectActions';
-import { restoreBackup } from '@/store/library/restoreBackup';
 
 import { PROJECT_IDS, saveCompleteLibrary } from '../../support/completeLibrary';
 import { createDisk } from '../../support/disk';
-import { launch, picked } from '../../support/launch';
+import { launch } from '../../support/launch';
 import { layerOf, createMapSheet } from '../../support/projects';
 
 /** `savedSnapshots` is each project as it was in memory when it was closed. */
@@ -50,10 +48,10 @@ describe.each(PROJECT_IDS)('every field of the %s project', (id) => {
 
   test('is restored from a backup on another device, with its files', async () => {
     const { app, savedSnapshots } = await createLibrary();
-    await app.dispatch(exportBackup('all'));
+    await app.exportBackup('all');
     const otherDisk = createDisk();
     const otherApp = await launch(otherDisk);
-    await otherApp.dispatch(restoreBackup(picked(app.shared[0].bytes), 'ann'));
+    await otherApp.restoreBackup(app.shared[0].bytes);
 
     const { project } = await otherApp.open(id);
     const readOriginalName = (name) => new TextDecoder().decode(otherDisk.files.get(name));

@@ -66,6 +66,12 @@ test('a damaged stored trial does not hide a later one', async () => {
   expect((await launch(disk, null)).snapshot()).toEqual(app.snapshot());
 });
 
+test('a damaged stored trial is reported at one launch only', async () => {
+  const disk = createDisk(new Map([['ambit:project:trial:damaged', '{']]));
+  expect((await launch(disk, null)).state().saving.news).toMatch(/trial drawing. It was damaged/);
+  expect((await launch(disk, null)).state().saving.news).toBeNull();
+});
+
 test('killed at any step of being taken over, a trial ends as exactly one project', async () => {
   for (let steps = 0, wasCut = true; wasCut; steps++) {
     const { disk, app } = await heldTrial();
