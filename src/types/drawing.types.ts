@@ -1,5 +1,6 @@
 import type { Box, Position } from './geometry.types';
 import type { Material } from './materials.types';
+import type { LayerDetection } from './outline.types';
 import type { ImageSource } from './pictures.types';
 import type { Scale } from './scale.types';
 import type { ImperialUnit, MetricUnit } from './units.types';
@@ -32,6 +33,8 @@ export interface Layer {
   cutFromId: string | null;
   groupId: string | null;
   materialIds: string[];
+  /** Only on a layer that Auto outline made. */
+  detection?: LayerDetection;
   vertices: Vertex[];
   /** `segments[i]` runs from `vertices[i]` to the next vertex, so an open layer has one fewer. */
   segments: Segment[];

@@ -77,3 +77,72 @@ export interface OutlineProvider {
     options: CallOptions,
   ): Promise<FoundOutline[]>;
 }
+
+/** What Auto outline records on a layer that it made. */
+export interface LayerDetection {
+  /** The point to outline again when a setting changes. Null once the outline is corrected. */
+  seed: Point | null;
+  sensitivity: number;
+  /** The area that the drawing states, in m². */
+  printedArea: number | null;
+  /** The object continues beyond the picture, so statistics leave it out. */
+  isCutByBorder: boolean;
+}
+
+/** An outline under review, or the shape of a layer. Corrections treat both alike. */
+export interface EditableOutline extends FoundOutline {
+  layerId?: string;
+  seed?: Point;
+}
+
+/** Returns `outlines` itself if it changes nothing. Unchanged outlines keep their identity. */
+export type Correction = (outlines: EditableOutline[]) => EditableOutline[];
+
+export type ReviewSearch =
+  | { kind: 'rooms'; box: Box }
+  | { kind: 'similar'; example: SimilarQuery['example']; metersPerPixel: number | null };
+
+/** The result of a "Find all", which is not in the project until the user keeps it. */
+export interface Review {
+  search: ReviewSearch;
+  sheetId: string;
+  isAllSheets: boolean;
+  /** How many times larger or smaller than the example's area a similar object's may be. */
+  sizeFactor: number;
+  /** By sheet id. */
+  found: Record<string, FoundOutline[]>;
+  /** By sheet id. They are applied again whenever a setting changes `found`. */
+  corrections: Record<string, Correction[]>;
+}
+
+export type OutlineMode = 'outline' | 'add' | 'remove' | 'divide' | 'drop';
+
+export interface OutlineNotice {
+  kind:
+    | OutlineFailure
+    | 'unchanged'
+    | 'unreadable'
+    | 'unfinished'
+    | 'covered'
+    | 'notAdjacent'
+    | 'noPiece'
+    | 'notCrossed'
+    | 'noOutline';
+  workingSensitivity?: number;
+}
+
+export interface OutlinerState {
+  settings: OutlineSettings;
+  mode: OutlineMode;
+  /** True while the corrections and options are shown. */
+  isAdjusting: boolean;
+  /** The kind of "Find all" that the active sheet offers. */
+  searchKind: ReviewSearch['kind'] | null;
+  isBusy: boolean;
+  /** From 0 to 1, during a "Find all". */
+  progress?: number;
+  notice: OutlineNotice | null;
+  /** An unsure outline that waits for the user's answer. */
+  question: EditableOutline | null;
+  review: Review | null;
+}

@@ -61,7 +61,11 @@ async function savePlan(app: Launch) {
     room,
     layerOf(rectangle(100, 100, 400, 400), { name: 'Stairs', role: 'cutout', cutFromId: room.id }),
     layerOf([], { name: 'Bay', ...shapeThrough(bayCorners, true, countingIds(), bayControls) }),
-    layerOf(rectangle(1000, 0, 1200, 100), { name: 'Porch', visible: false }),
+    layerOf(rectangle(1000, 0, 1200, 100), {
+      name: 'Porch',
+      visible: false,
+      detection: { seed: { x: 1100, y: 50 }, sensitivity: 60, printedArea: 2, isCutByBorder: true },
+    }),
     layerOf(points([0, 0], [300, 400]), { name: 'Diagonal', role: 'ruler', closed: false }),
     layerOf(points([1100, 500], [1100, 700]), { name: 'Unfinished', closed: false }),
   ];

@@ -1,6 +1,7 @@
 import type { Layer, ScaleRegion, Segment, Sheet } from '@/types/drawing.types';
 import type { LatLng, Point, Position } from '@/types/geometry.types';
 import type { LayerRef, UndoStep } from '@/types/history.types';
+import type { LayerDetection } from '@/types/outline.types';
 import type { ProjectSnapshot } from '@/types/storage.types';
 
 import { checkField, checkItems, expectField } from './InvalidFieldError';
@@ -58,8 +59,17 @@ function checkItemsOnce<Item>(path: string, items: Item[], checkItem: (item: Ite
   validLists.add(items);
 }
 
+function checkDetection({ seed, sensitivity, printedArea, isCutByBorder }: LayerDetection): void {
+  if (seed !== null) checkField('seed', () => checkPixel(seed));
+  expectField('sensitivity', isWithin(sensitivity, 100) && sensitivity >= 0, 'from 0 to 100');
+  if (printedArea !== null) {
+    expectField('printedArea', isWithin(printedArea, MAX_MAGNITUDE), BOUNDED_NUMBER);
+  }
+  expectField('isCutByBorder', typeof isCutByBorder === 'boolean', 'a boolean');
+}
+
 function checkLayer(layer: Layer, checkPosition: PositionCheck): void {
-  const { vertices, segments, closed } = layer;
+  const { vertices, segments, closed, detection } = layer;
   expectField('id', isString(layer.id), 'a string');
   expectField('name', isString(layer.name), 'a string');
   expectField('color', isString(layer.color) && HEX_COLOR.test(layer.color), '#rrggbb');
@@ -69,6 +79,7 @@ function checkLayer(layer: Layer, checkPosition: PositionCheck): void {
   expectField('cutFromId', isNullableString(layer.cutFromId), 'a string or null');
   expectField('groupId', isNullableString(layer.groupId), 'a string or null');
   expectField('materialIds', layer.materialIds?.every(isString), 'an array of strings');
+  if (detection !== undefined) checkField('detection', () => checkDetection(detection));
   checkItemsOnce('vertices', vertices, (vertex) => {
     expectField('id', isString(vertex.id), 'a string');
     checkPosition(vertex);

@@ -1,0 +1,125 @@
+import { boxesMeet } from '@/core/geometry/boxes';
+import { getPolygonArea, isInPolygon } from '@/core/geometry/polygons';
+import { splitPolygon } from '@/core/geometry/splitPolygon';
+import type { Box, Point } from '@/types/geometry.types';
+import type { Correction, EditableOutline, FoundOutline } from '@/types/outline.types';
+
+import { joinPolygons, measureGap, subtractPolygons } from './combinePolygons';
+import { fitDividingLine, measureLengthInside } from './dividingLine';
+import {
+  findOutlineAt,
+  getOutlineArea,
+  getOutlineBox,
+  toOutline,
+  toPolygon,
+} from './outlinePolygons';
+
+/** The widest line or wall that a piece is joined across: pixels, plus a share of its size. */
+const MAX_GAP = { pixels: 4, share: 0.25 };
+/** An overlap below this share of an outline's area is rounding. */
+const MIN_OVERLAP_SHARE = 1e-4;
+/** A piece that leaves less than this share of an outline is that outline, traced again. */
+const MIN_REMAINING_SHARE = 0.1;
+
+const expandBox = ({ minX, minY, maxX, maxY }: Box, margin: number): Box => ({
+  minX: minX - margin,
+  minY: minY - margin,
+  maxX: maxX + margin,
+  maxY: maxY + margin,
+});
+
+/** Replaces `target` with `parts`. The first part takes over its layer and its name. */
+function replaceOutline(
+  outlines: EditableOutline[],
+  target: EditableOutline,
+  [first, ...others]: FoundOutline[],
+): EditableOutline[] {
+  const corrected: EditableOutline = { ...target, ...first, seed: undefined, isUnsure: false };
+  const added = others.map((part) => ({ ...part, isCutByBorder: target.isCutByBorder }));
+  return outlines.flatMap((outline) => (outline === target ? [corrected, ...added] : outline));
+}
+
+/** The part of `outline` outside `existing` that holds its seed, or else the largest part. */
+export function stopAtOutlines(
+  outline: EditableOutline,
+  existing: readonly FoundOutline[],
+): EditableOutline | null {
+  const box = getOutlineBox(outline);
+  const neighbours = existing.filter((other) => boxesMeet(box, getOutlineBox(other)));
+  if (neighbours.length === 0) return outline;
+  const parts = subtractPolygons(toPolygon(outline), neighbours.map(toPolygon));
+  const { seed } = outline;
+  const part = parts.find((polygon) => seed && isInPolygon(polygon, seed)) ?? parts.at(0);
+  if (!part) return null;
+  const isWhole = getPolygonArea(part) > (1 - MIN_OVERLAP_SHARE) * getOutlineArea(outline);
+  return isWhole ? outline : { ...outline, ...toOutline(part) };
+}
+
+export const dropOutline =
+  (point: Point): Correction =>
+  (outlines) => {
+    const target = findOutlineAt(outlines, point);
+    return target ? outlines.filter((outline) => outline !== target) : outlines;
+  };
+
+/** Adds `outline`, or confirms the one that already holds `point`. */
+export const includeOutline =
+  (point: Point, outline: EditableOutline): Correction =>
+  (outlines) => {
+    const target = findOutlineAt(outlines, point);
+    if (target) {
+      return outlines.map((each) => (each === target ? { ...each, isUnsure: false } : each));
+    }
+    const clipped = stopAtOutlines(outline, outlines);
+    return clipped ? [...outlines, clipped] : outlines;
+  };
+
+/**
+ * Joins the outline at `point`, or else `foundPiece`, to an adjacent outline: that of
+ * `selectedLayerId` if it is adjacent, and otherwise the nearest.
+ */
+export const addPiece =
+  (point: Point, foundPiece: FoundOutline, selectedLayerId: string): Correction =>
+  (outlines) => {
+    const piece = findOutlineAt(outlines, point) ?? stopAtOutlines(foundPiece, outlines);
+    if (!piece || piece.layerId === selectedLayerId) return outlines;
+    const maxGap = MAX_GAP.pixels + MAX_GAP.share * Math.sqrt(getOutlineArea(piece));
+    const box = expandBox(getOutlineBox(piece), maxGap);
+    const others = outlines.filter((outline) => outline !== piece);
+    const adjacent = others
+      .filter((outline) => boxesMeet(box, getOutlineBox(outline)))
+      .map((outline) => ({ outline, gap: measureGap(toPolygon(outline), toPolygon(piece)) }))
+      .filter(({ gap }) => gap <= maxGap)
+      .sort((a, b) => a.gap - b.gap);
+    const target =
+      adjacent.find(({ outline }) => outline.layerId === selectedLayerId) ?? adjacent.at(0);
+    const joined = target && joinPolygons(toPolygon(target.outline), toPolygon(piece), target.gap);
+    if (!joined) return outlines;
+    const isCutByBorder = target.outline.isCutByBorder || piece.isCutByBorder;
+    return replaceOutline(others, target.outline, [{ ...toOutline(joined), isCutByBorder }]);
+  };
+
+export const removePiece =
+  (point: Point, piece: FoundOutline): Correction =>
+  (outlines) => {
+    const target = findOutlineAt(outlines, point);
+    if (!target) return outlines;
+    const minArea = MIN_REMAINING_SHARE * getOutlineArea(target);
+    const parts = subtractPolygons(toPolygon(target), [toPolygon(piece)]).filter(
+      (part) => getPolygonArea(part) >= minArea,
+    );
+    return parts.length > 0 ? replaceOutline(outlines, target, parts.map(toOutline)) : outlines;
+  };
+
+/** Divides the outline that holds the longest stretch of `stroke`. */
+export const divideOutline =
+  (stroke: Point[]): Correction =>
+  (outlines) => {
+    const lengths = outlines.map((outline) => measureLengthInside(stroke, outline));
+    const maxLength = Math.max(0, ...lengths);
+    if (maxLength === 0) return outlines;
+    const target = outlines[lengths.indexOf(maxLength)];
+    const polygon = toPolygon(target);
+    const parts = splitPolygon(polygon, fitDividingLine(stroke, polygon[0]));
+    return parts.length > 1 ? replaceOutline(outlines, target, parts.map(toOutline)) : outlines;
+  };
