@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
 import { after, type Database, type Interval } from './database/tables.js';
-import { Refusal } from './Refusal.js';
+import { HttpError } from './HttpError.js';
 import type { Hasher } from './secrets.js';
 
 // A client is an IP address, which a whole classroom or office may share.
@@ -10,6 +10,7 @@ const RATE_LIMITS = {
   sendsPerClient: { most: 100, per: '1 hour', of: 'codes requested' },
   failuresPerAddress: { most: 20, per: '1 day', of: 'wrong codes' },
   failuresPerClient: { most: 100, per: '1 hour', of: 'wrong codes' },
+  submissionsPerClient: { most: 1000, per: '1 hour', of: 'requests' },
   searchesPerAccount: { most: 60, per: '1 minute', of: 'searches' },
   searchesPerClient: { most: 20, per: '1 minute', of: 'searches' },
 } as const satisfies Record<string, { most: number; per: Interval; of: string }>;
@@ -17,7 +18,7 @@ const RATE_LIMITS = {
 type LimitName = keyof typeof RATE_LIMITS;
 
 export interface RateLimits {
-  /** Counts one use, and refuses it if it is over the limit. */
+  /** Counts one use, and rejects with status 429 if it is over the limit. */
   spend(name: LimitName, who: string): Promise<void>;
   refund(name: LimitName, who: string): Promise<void>;
 }
@@ -54,7 +55,7 @@ export const createRateLimits = (db: Database, hash: Hasher): RateLimits => ({
       .executeTakeFirstOrThrow();
     if (used <= most) return;
     const message = `Too many ${of}. Try again ${describeWait(secondsLeft)}.`;
-    throw new Refusal(429, 'rate_limited', message, { 'retry-after': String(secondsLeft) });
+    throw new HttpError(429, 'rate_limited', message, { 'retry-after': String(secondsLeft) });
   },
 
   async refund(name, who) {

@@ -10,11 +10,12 @@ import { createNominatim } from './geocoding/nominatim.js';
 import type { Outside } from './http/context.js';
 import { createApp } from './http/createApp.js';
 import { createSmtpMailer } from './mail/smtpMailer.js';
+import { createSubmissions } from './pages/submissions.js';
 import { createRateLimits } from './rateLimits.js';
 import { createHasher } from './secrets.js';
 import type { ServerSettings } from './settings.js';
 
-// pg keeps a connection whose query timed out, so age must retire one that has gone silent.
+// The lifetime moves connections off a former primary that still answers.
 const POOL = { query_timeout: 8000, maxLifetimeSeconds: 60 };
 const SWEEP_EVERY_MS = 10 * 60 * 1000;
 
@@ -43,6 +44,8 @@ export async function startServer(
     geocoder,
     log,
     limits,
+    hash,
+    submissions: createSubmissions(db, hash),
     accounts: createAccountStore(db, hash),
     sessions: createSessions({ db, pool }),
     codes: createMailedCodes(db, hash, limits),

@@ -6,7 +6,6 @@ import {
   bearing,
   call,
   countOf,
-  onPage,
   otherThan,
   setUpServer,
   together,
@@ -127,14 +126,9 @@ describe('sessions and accounts', () => {
     assert.equal((await call(`${url}/session`, bearing(token))).status, 200);
   });
 
-  async function accountPage() {
-    const [, action] = /action="(.+?)"/.exec((await call(`${site.url}/account`)).text)!;
-    return onPage(`${site.url}/${action}`);
-  }
-
   test('the account page deletes the account that a code proves, and no other', async () => {
     const [ann, bob] = [await site.signIn(), await site.signIn('bob@ambit.test')];
-    const page = await accountPage();
+    const page = await site.accountPage();
     await page.send();
     assert.match(site.backend.mailbox.mailsTo(ANN).at(-1)!.subject!, /delete your Ambit account/);
     await page.confirm(otherThan(site.codeFor()));
@@ -146,10 +140,35 @@ describe('sessions and accounts', () => {
     assert.notEqual((await site.signIn()).user.id, ann.user.id);
   });
 
+  test("an account page opened by one account rejects another's address", async () => {
+    const [ann] = [await site.signIn(), await site.signIn('bob@ambit.test')];
+    const page = await site.accountPage({ user: ann.user.id });
+    assert.match((await page.send('bob@ambit.test')).text, /the account that opened this page/);
+    assert.equal(site.backend.mailbox.mailsTo('bob@ambit.test').length, 1);
+  });
+
+  test("a deleted account's page does not delete a new account with its address", async () => {
+    const page = await site.accountPage({ user: (await site.signIn()).user.id });
+    await page.send();
+    const code = site.codeFor();
+    await site.backend.sql('delete from users');
+    const { token } = await site.signIn();
+    assert.match((await page.confirm(code)).text, /already been deleted/);
+    assert.equal((await site.validate(token)).status, 200);
+  });
+
+  test('only a signed-in caller is told whether an account exists', async () => {
+    const { token, user } = await site.signIn();
+    const lookUp = (id, init?) => call(`${site.url}/accounts/${id}`, init);
+    assert.deepEqual((await lookUp(user.id, bearing(token))).json, { exists: true });
+    assert.deepEqual((await lookUp('unknown', bearing(token))).json, { exists: false });
+    assert.equal((await lookUp(user.id)).status, 401);
+  });
+
   test('a sign-in code deletes nothing', async () => {
     const { token } = await site.signIn();
     await site.signInPage().send();
-    assert.equal((await (await accountPage()).confirm(site.codeFor())).status, 400);
+    assert.equal((await (await site.accountPage()).confirm(site.codeFor())).status, 400);
     assert.equal((await site.validate(token)).status, 200);
   });
 });

@@ -1,19 +1,22 @@
 import { createHash } from 'node:crypto';
 
 import { after, NOW, type Database } from '../database/tables.js';
-import { Refusal } from '../Refusal.js';
+import { HttpError } from '../HttpError.js';
 import { hashSessionToken, randomToken, type Hasher } from '../secrets.js';
 import { SESSION_DAYS, type Account } from './sessions.js';
 
 const GRANT_LIFE = '10 minutes';
+const UUID_PATTERN = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 
 export interface AccountStore {
   /** Creates the account if it is new, and gives an authorization code for it. */
   grant(email: string, challenge: string, redirectUri: string): Promise<string>;
   /** Trades an authorization code for a session. */
   redeem(code: string, verifier: string, redirectUri: string): Promise<NewSession>;
-  /** Resolves to whether there was such an account. */
-  remove(email: string): Promise<boolean>;
+  /** Undefined if no account has `userId`. */
+  findEmail(userId: string): Promise<string | undefined>;
+  /** Resolves to whether there was an account with `email`, and with `userId` if that is given. */
+  remove(email: string, userId?: string): Promise<boolean>;
 }
 
 interface NewSession {
@@ -60,6 +63,10 @@ export const createAccountStore = (db: Database, hash: Hasher): AccountStore => 
         await transaction.deleteFrom('sessions').where('grant_hash', '=', grantHash).execute();
         return null;
       }
+      await transaction
+        .deleteFrom('submissions')
+        .where('scope_hash', '=', hash(challenge))
+        .execute();
       const token = randomToken();
       await transaction
         .insertInto('sessions')
@@ -73,12 +80,19 @@ export const createAccountStore = (db: Database, hash: Hasher): AccountStore => 
       return { token, user: { id: grant.id, email: grant.email } };
     });
     if (session) return session;
-    throw new Refusal(400, 'invalid_grant', 'The code is wrong, expired or used. Sign in again.');
+    throw new HttpError(400, 'invalid_grant', 'The code is wrong, expired or used. Sign in again.');
   },
 
-  async remove(email) {
+  async findEmail(userId) {
+    if (!UUID_PATTERN.test(userId)) return undefined;
+    const query = db.selectFrom('users').select('email').where('id', '=', userId);
+    return (await query.executeTakeFirst())?.email;
+  },
+
+  async remove(email, userId) {
     await db.deleteFrom('mailed_codes').where('email', '=', email).execute();
-    const result = await db.deleteFrom('users').where('email', '=', email).executeTakeFirst();
+    const deletion = db.deleteFrom('users').where('email', '=', email);
+    const result = await (userId ? deletion.where('id', '=', userId) : deletion).executeTakeFirst();
     return result.numDeletedRows > 0n;
   },
 });

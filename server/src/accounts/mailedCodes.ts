@@ -1,9 +1,9 @@
-import type { ExpressionBuilder } from 'kysely';
+import type { ExpressionBuilder, SqlBool } from 'kysely';
 import { randomInt, timingSafeEqual } from 'node:crypto';
 
 import { after, NOW, type Database, type Tables } from '../database/tables.js';
 import type { RateLimits } from '../rateLimits.js';
-import { Refusal } from '../Refusal.js';
+import { HttpError } from '../HttpError.js';
 import type { Hasher } from '../secrets.js';
 
 export const CODE_MINUTES = 10;
@@ -18,20 +18,20 @@ export interface Asker {
 export interface MailedCodes {
   /** Once delivered, the new code replaces the attempt's earlier one. */
   issue(asker: Asker, email: string, deliver: (code: string) => Promise<void>): Promise<void>;
-  /** The address that has a usable code for this attempt. */
-  recipientOf(attempt: string): Promise<string | undefined>;
+  /** The recipient of the attempt's latest code. */
+  findRecipient(attempt: string): Promise<{ email: string; hasUsableCode: SqlBool } | undefined>;
   withdraw(attempt: string): Promise<void>;
   /** Uses the code up, and gives the address that it proves. */
   redeem(asker: Asker, code: string): Promise<string>;
 }
 
-const spent = (): Refusal =>
-  new Refusal(400, 'code_spent', 'That code has expired or was used up. Tap Resend code.');
+const spent = (): HttpError =>
+  new HttpError(400, 'code_spent', 'That code has expired or was used up. Tap Resend code.');
 
-function wrong(triesLeft: number): Refusal {
+function wrong(triesLeft: number): HttpError {
   const tries = `${triesLeft} ${triesLeft === 1 ? 'try' : 'tries'} left.`;
   const next = triesLeft > 0 ? tries : 'That was the last try. Tap Resend code.';
-  return new Refusal(400, 'code_wrong', `Wrong code. ${next}`);
+  return new HttpError(400, 'code_wrong', `Wrong code. ${next}`);
 }
 
 const isUsable = (attemptHash: Buffer) => (row: ExpressionBuilder<Tables, 'mailed_codes'>) =>
@@ -44,11 +44,15 @@ export function createMailedCodes(db: Database, hash: Hasher, limits: RateLimits
   return {
     async issue({ attempt, client }, email, deliver) {
       await limits.spend('sendsPerClient', client);
-      await limits.spend('sendsPerAddress', email);
+      await limits.spend('sendsPerAddress', email).catch(async (error: unknown) => {
+        await limits.refund('sendsPerClient', client);
+        throw error;
+      });
       const code = String(randomInt(1_000_000)).padStart(6, '0');
       try {
         await deliver(code);
       } catch (error) {
+        await limits.refund('sendsPerClient', client);
         await limits.refund('sendsPerAddress', email);
         throw error;
       }
@@ -66,14 +70,12 @@ export function createMailedCodes(db: Database, hash: Hasher, limits: RateLimits
         .execute();
     },
 
-    async recipientOf(attempt) {
-      const row = await db
+    findRecipient: (attempt) =>
+      db
         .selectFrom('mailed_codes')
-        .select('email')
-        .where(isUsable(hash(attempt)))
-        .executeTakeFirst();
-      return row?.email;
-    },
+        .select((row) => ['email', isUsable(hash(attempt))(row).as('hasUsableCode')])
+        .where('attempt_hash', '=', hash(attempt))
+        .executeTakeFirst(),
 
     async withdraw(attempt) {
       await deletion(attempt).execute();

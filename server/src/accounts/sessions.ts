@@ -2,7 +2,7 @@ import { sql, type InferResult } from 'kysely';
 
 import type { DatabaseConnection } from '../database/connectDatabase.js';
 import { after, NOW } from '../database/tables.js';
-import { Refusal } from '../Refusal.js';
+import { HttpError } from '../HttpError.js';
 import { hashSessionToken } from '../secrets.js';
 
 /** A session ends after this long without use. */
@@ -19,8 +19,8 @@ export interface Sessions {
   revokeToken(token: string): Promise<void>;
 }
 
-const createUnauthorizedError = (code: string, message: string): Refusal =>
-  new Refusal(401, code, message, { 'www-authenticate': 'Bearer' });
+const createUnauthorizedError = (code: string, message: string): HttpError =>
+  new HttpError(401, code, message, { 'www-authenticate': 'Bearer' });
 
 export function createSessions({ db, pool }: DatabaseConnection): Sessions {
   const sessionQuery = db

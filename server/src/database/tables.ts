@@ -25,6 +25,13 @@ export interface Tables {
     expires_at: Date;
   };
   rate_limits: { key_hash: Buffer; used: number; expires_at: Date };
+  submissions: {
+    request_hash: Buffer;
+    scope_hash: Buffer;
+    /** Null while the first request is being handled. */
+    encrypted_response: Buffer | null;
+    expires_at: Date;
+  };
 }
 
 export type Database = Kysely<Tables>;

@@ -3,7 +3,9 @@ import type { MailedCodes } from '../accounts/mailedCodes.js';
 import type { Sessions } from '../accounts/sessions.js';
 import type { Geocoder } from '../geocoding/nominatim.js';
 import type { Mailer } from '../mail/smtpMailer.js';
+import type { Submissions } from '../pages/submissions.js';
 import type { RateLimits } from '../rateLimits.js';
+import type { Hasher } from '../secrets.js';
 import type { ServerSettings } from '../settings.js';
 
 /** What an entry point hands to the server. */
@@ -21,5 +23,7 @@ export interface Context extends Outside {
   sessions: Sessions;
   codes: MailedCodes;
   limits: RateLimits;
+  submissions: Submissions;
+  hash: Hasher;
   pingDatabase(): Promise<unknown>;
 }

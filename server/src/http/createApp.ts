@@ -10,10 +10,10 @@ import type { ServerResponse } from 'node:http';
 import { setTimeout } from 'node:timers/promises';
 
 import { hostedPages } from '../pages/hostedPages.js';
-import { Refusal } from '../Refusal.js';
+import { HttpError } from '../HttpError.js';
 import { apiRoutes } from './apiRoutes.js';
 import type { Context } from './context.js';
-import { refuse } from './refuse.js';
+import { toHttpError } from './errors.js';
 
 const BODY_LIMIT_BYTES = 16 * 1024;
 const REQUEST_TIMEOUT_MS = 30_000;
@@ -22,8 +22,8 @@ const DRAIN_POLL_INTERVAL_MS = 20;
 const POLLED_ROUTES = ['/session', '/health'];
 
 function sendError(error: unknown, _: unknown, reply: FastifyReply): void {
-  const { code, message } = refuse(reply, error);
-  reply.send({ error: code, error_description: message });
+  const { status, headers, code, message } = toHttpError(error, reply);
+  reply.code(status).headers(headers).send({ error: code, error_description: message });
 }
 
 /** `app.close()` waits for active requests, but not for keep-alive connections. */
@@ -72,7 +72,7 @@ export function createApp(context: Context): FastifyInstance {
   });
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => {
-    throw new Refusal(404, 'not_found', 'There is nothing at this address.');
+    throw new HttpError(404, 'not_found', 'There is nothing at this address.');
   });
 
   app.register(formBody);

@@ -10,27 +10,40 @@ export interface Mail {
   html: string;
 }
 
+/** `unacknowledged`: the SMTP server has the whole message but did not answer, so it may deliver it. */
+export type MailStatus = 'accepted' | 'unacknowledged';
+
 export interface Mailer {
-  /** Its errors are logged, so they must quote nothing of the mail. */
-  send(mail: Mail): Promise<void>;
+  /** Rejects only if the mail was not sent. Errors are logged, so they must quote nothing of it. */
+  send(mail: Mail): Promise<MailStatus>;
 }
 
 export function createSmtpMailer(url: string, from: string): Mailer {
   const { password, hostname } = new URL(url);
-  const transport = createTransport({
+  const options = {
     url,
     requireTLS: password !== '' && !LOOPBACK.includes(hostname),
     dnsTimeout: TIMEOUT_MS,
     connectionTimeout: TIMEOUT_MS,
     greetingTimeout: TIMEOUT_MS,
     socketTimeout: TIMEOUT_MS,
-  });
+  };
   return {
     async send(mail) {
-      await transport.sendMail({ from, ...mail }).catch((error: NodemailerError) => {
-        const facts = [error.code, error.command, error.responseCode].filter(Boolean);
-        throw new Error(`SMTP failed: ${facts.join(', ')}`);
+      // A timeout's error does not say which command was pending, so the message stream is watched.
+      let isTransmitted = false;
+      const transport = createTransport(options).use('stream', ({ message }, done) => {
+        message.processFunc((stream) => stream.on('end', () => (isTransmitted = true)));
+        done();
       });
+      try {
+        await transport.sendMail({ from, ...mail });
+        return 'accepted';
+      } catch (error) {
+        const { code, command, responseCode } = error as NodemailerError;
+        if (isTransmitted && !responseCode) return 'unacknowledged';
+        throw new Error(`SMTP failed: ${[code, command, responseCode].filter(Boolean).join(', ')}`);
+      }
     },
   };
 }

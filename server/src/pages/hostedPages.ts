@@ -4,13 +4,13 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 
 import type { Context } from '../http/context.js';
-import { refuse } from '../http/refuse.js';
+import { toHttpError } from '../http/errors.js';
 import { accountPage } from './accountPage.js';
 import { html } from './html.js';
 import { privacy, terms } from './legalPages.js';
 import { BRAND_MARK, FONT_WEIGHTS, fontFile, STYLE_SHEET } from './look.js';
 import { serveProofPage } from './proofPage.js';
-import { sendPage } from './sendPage.js';
+import { renderPage, sendResponse } from './sendPage.js';
 import { signInPage } from './signInPage.js';
 
 const { resolve } = createRequire(import.meta.url);
@@ -33,9 +33,11 @@ export const hostedPages: FastifyPluginAsync<Context> = async (app, context) => 
       },
     },
   });
-  app.setErrorHandler((error, _, reply) =>
-    sendPage(reply, "That didn't work", html`<p>${refuse(reply, error).message}</p>`),
-  );
+  app.setErrorHandler((error, _, reply) => {
+    const { status, headers, message } = toHttpError(error, reply);
+    const errorPage = renderPage("That didn't work", html`<p>${message}</p>`);
+    return sendResponse(reply, { ...errorPage, status, headers });
+  });
 
   const serveAsset = (name: string, type: string, content: string | Buffer): void => {
     app.get(`/assets/${name}`, (_, reply) =>
@@ -52,6 +54,6 @@ export const hostedPages: FastifyPluginAsync<Context> = async (app, context) => 
   serveProofPage(app, context, signInPage(context));
   serveProofPage(app, context, accountPage(context));
   const contact = context.settings.CONTACT_EMAIL;
-  app.get('/terms', (_, reply) => sendPage(reply, 'Terms of use', terms(contact)));
-  app.get('/privacy', (_, reply) => sendPage(reply, 'Privacy', privacy(contact)));
+  app.get('/terms', (_, reply) => sendResponse(reply, renderPage('Terms of use', terms(contact))));
+  app.get('/privacy', (_, reply) => sendResponse(reply, renderPage('Privacy', privacy(contact))));
 };

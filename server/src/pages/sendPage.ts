@@ -3,8 +3,14 @@ import type { FastifyReply } from 'fastify';
 import { html, type Markup } from './html.js';
 import { INK } from './look.js';
 
+export interface PageResponse {
+  status: number;
+  headers: Record<string, string>;
+  body: string;
+}
+
 /** Links are relative, so the server can sit under any path of a proxy. */
-export function sendPage(reply: FastifyReply, title: string, content: Markup): FastifyReply {
+export function renderPage(title: string, content: Markup): PageResponse {
   const page = html`<!doctype html>
     <html lang="en">
       <head>
@@ -23,5 +29,16 @@ export function sendPage(reply: FastifyReply, title: string, content: Markup): F
         <footer><a href="terms">Terms</a><a href="privacy">Privacy</a></footer>
       </body>
     </html>`;
-  return reply.type('text/html; charset=utf-8').send(page.source);
+  return { status: 200, headers: {}, body: page.source };
 }
+
+export const createRedirect = (location: string): PageResponse => ({
+  status: 303,
+  headers: { location },
+  body: '',
+});
+
+export const sendResponse = (
+  reply: FastifyReply,
+  { status, headers, body }: PageResponse,
+): FastifyReply => reply.code(status).headers(headers).type('text/html; charset=utf-8').send(body);

@@ -1,8 +1,9 @@
 import type { Context } from '../http/context.js';
 import { textFields } from '../http/requests.js';
-import { Refusal } from '../Refusal.js';
+import { HttpError } from '../HttpError.js';
 import { html } from './html.js';
 import type { ProofPage } from './proofPage.js';
+import { createRedirect } from './sendPage.js';
 
 const LONGEST_STATE = 512;
 
@@ -36,13 +37,16 @@ export const signInPage = ({
     const wrong = PARAMETERS.find((name) => !RULES[name](query[name], settings.REDIRECT_URIS));
     if (!wrong) return query;
     const message = `This sign-in link's ${wrong} isn't accepted. Go back to Ambit and tap Sign in.`;
-    throw new Refusal(400, 'invalid_request', message);
+    throw new HttpError(400, 'invalid_request', message);
   },
 
-  async onProved(email, { code_challenge, redirect_uri, state }, reply) {
+  // `AccountStore.redeem` deletes this scope, so a redeemed code is never replayed.
+  getScope: (query) => query.code_challenge,
+
+  async onProved(email, { code_challenge, redirect_uri, state }) {
     const back = new URL(redirect_uri);
     back.searchParams.set('code', await accounts.grant(email, code_challenge, redirect_uri));
     back.searchParams.set('state', state);
-    return reply.redirect(back.href, 303);
+    return createRedirect(back.href);
   },
 });

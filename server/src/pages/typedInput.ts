@@ -1,7 +1,7 @@
 import { domainToASCII } from 'node:url';
 import { string } from 'yup';
 
-import { Refusal } from '../Refusal.js';
+import { HttpError } from '../HttpError.js';
 
 const EMAIL = string()
   .max(254)
@@ -16,11 +16,11 @@ export function readEmail(typed: string): string {
     .toLowerCase()
     .replace(/(?<=@)[\p{L}\p{M}\p{N}.-]+$/u, (domain) => domainToASCII(domain));
   if (EMAIL.isValidSync(email)) return email;
-  throw new Refusal(400, 'invalid_email', 'Enter one e-mail address, like name@example.com.');
+  throw new HttpError(400, 'invalid_email', 'Enter one e-mail address, like name@example.com.');
 }
 
 export function readCode(typed: string): string {
   const code = typed.normalize('NFKC').replace(/[\s-]/g, '');
   if (/^\d{6}$/.test(code)) return code;
-  throw new Refusal(400, 'invalid_code', 'Enter the 6 digits from the e-mail.');
+  throw new HttpError(400, 'invalid_code', 'Enter the 6 digits from the e-mail.');
 }

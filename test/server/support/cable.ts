@@ -23,6 +23,10 @@ export async function cableTo(address: string, usualPort?: number) {
       isPluggedIn = false;
       sockets.forEach((socket) => socket.destroy());
     },
+    /** Open connections stay open but carry nothing, as after a failover. New ones work. */
+    silenceConnections() {
+      sockets.forEach((socket) => socket.unpipe().unref());
+    },
     plugIn() {
       isPluggedIn = true;
     },

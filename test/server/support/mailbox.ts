@@ -3,18 +3,22 @@ import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { SMTPServer } from 'smtp-server';
 
-/** A real SMTP server on loopback. It has no mailbox whose name begins with "nobody". */
+/**
+ * A real SMTP server on loopback. By the start of the address, it rejects "nobody", never answers
+ * RCPT for "stalled", and receives but never acknowledges mail for "slow".
+ */
 export async function startMailbox() {
   const mails: { to: string[]; mail: ParsedMail }[] = [];
   const smtp = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     onRcptTo: ({ address }, _, done) =>
+      address.startsWith('stalled') ||
       done(address.startsWith('nobody') ? new Error(`No mailbox ${address}`) : undefined),
     async onData(stream, { envelope }, done) {
       const to = envelope.rcptTo.map(({ address }) => address);
       mails.push({ to, mail: await simpleParser(stream) });
-      done();
+      if (!to[0].startsWith('slow')) done();
     },
   });
   await once(smtp.listen(0, '127.0.0.1'), 'listening');

@@ -44,7 +44,7 @@ export async function createTestBackend() {
     async reset() {
       mailbox.mails.length = 0;
       await sql(
-        'delete from sessions; delete from users; delete from mailed_codes; delete from rate_limits',
+        'delete from sessions; delete from users; delete from mailed_codes; delete from rate_limits; delete from submissions',
       );
     },
     async close() {

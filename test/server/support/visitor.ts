@@ -36,6 +36,7 @@ export function onPage(url: string, headers = {}) {
   return {
     post,
     open: () => call(url),
+    follow: (redirect) => call(new URL(redirect.headers.get('location'), url).href),
     send: (email = ANN) => post({ email }),
     confirm: (code: string) => post({ step: 'confirm', code }),
   };
@@ -58,6 +59,10 @@ export function setUpServer() {
         ...query,
       });
       return onPage(`${url || site.url}/authorize?${parameters}`, headers);
+    },
+    async accountPage(query = {}) {
+      const { text } = await call(`${site.url}/account?${new URLSearchParams(query)}`);
+      return onPage(`${site.url}/${/action="(.+?)"/.exec(text)![1].replaceAll('&amp;', '&')}`);
     },
     async authorize(email = ANN) {
       const page = site.signInPage();

@@ -1,5 +1,5 @@
-/** An answer other than success. Its message is written for the user, and is safe to log. */
-export class Refusal extends Error {
+/** An error response. `message` is written for the user, and is safe to log. */
+export class HttpError extends Error {
   readonly status: number;
   readonly code: string;
   readonly headers: Record<string, string>;
