@@ -10,7 +10,17 @@ export function useBeginProject(): (name: string, ground: SheetSource) => void {
   const navigation = useAppNavigation();
   return (name, ground) => {
     dispatch(beginProject(name, ground));
-    const first = ground.source === 'image' && !ground.scale ? 'SetScale' : 'Canvas';
-    navigation.reset({ index: 1, routes: [{ name: 'Home' }, { name: first }] });
+    const needsScale = ground.source === 'image' && !ground.scale;
+    // Back from the first Set Scale returns to New project, with the name that was typed.
+    const keptRoutes = navigation
+      .getState()
+      .routes.filter(
+        (route) => route.name === 'Home' || (needsScale && route.name === 'NewProject'),
+      )
+      .map((route) => ({ key: route.key, name: route.name }));
+    navigation.reset({
+      index: keptRoutes.length,
+      routes: [...keptRoutes, { name: needsScale ? 'SetScale' : 'Canvas' }],
+    });
   };
 }

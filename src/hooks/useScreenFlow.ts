@@ -9,9 +9,10 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { selectOpenProject } from '@/store/editor/editorSelectors';
 import { projectClosed } from '@/store/editor/editorSlice';
+import { deleteProject } from '@/store/library/projectActions';
 import type { Routes } from '@/types/navigation.types';
 
-import { useAppDispatch, useAppSelector } from './useAppStore';
+import { useAppSelector, useAppStore } from './useAppStore';
 
 const ON_CANVAS: InitialState = { routes: [{ name: 'Home' }, { name: 'Canvas' }] };
 
@@ -26,7 +27,7 @@ interface ScreenFlow {
 
 /** Keeps the stack and the store in step: a project is open just while a screen shows it. */
 export function useScreenFlow(): ScreenFlow {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const { onBrowserBack } = useServices().device;
   const navigation = useNavigationContainerRef<Routes>();
   const hasProject = useAppSelector((state) => selectOpenProject(state) !== null);
@@ -48,8 +49,27 @@ export function useScreenFlow(): ScreenFlow {
     [navigation, onBrowserBack],
   );
 
+  function closeProject(state: NavigationState): void {
+    const project = selectOpenProject(getState());
+    dispatch(projectClosed());
+    // New project stays in the stack only until the project reaches the Canvas, so this one is empty.
+    if (project?.ownerId && state.routes[state.index].name === 'NewProject') {
+      // If that fails, the project is listed and can be deleted from there.
+      dispatch(deleteProject(project)).catch(() => undefined);
+    }
+  }
+
+  function removeScreensBeforeCanvas(state: NavigationState): void {
+    const canvasIndex = state.routes.findIndex(({ name }) => name === 'Canvas');
+    if (canvasIndex <= 1) return;
+    const routes = [state.routes[0], ...state.routes.slice(canvasIndex)];
+    navigation.resetRoot({ ...state, routes, index: routes.length - 1 });
+  }
+
   const handleStateChange = (state: NavigationState | undefined): void => {
-    if (hasProject && !showsProject(state)) dispatch(projectClosed());
+    if (!state || !hasProject) return;
+    if (showsProject(state)) removeScreensBeforeCanvas(state);
+    else closeProject(state);
   };
 
   return { navigation, initialState, handleStateChange };

@@ -69,6 +69,19 @@ test('offline, Map Search offers Image instead', async ({ person, page, context 
   await expect(page.getByTestId('backdrop')).toBeVisible();
 });
 
+withBackend(
+  'a search that failed offline is repeated on reconnection',
+  async ({ person, page, context, backend }) => {
+    await person.press('Start trial', 'Map');
+    await context.setOffline(true);
+    await searchFor(person, 'Downing');
+    await expect(page.getByText('Map search needs a connection')).toBeVisible();
+    await context.setOffline(false);
+    await expect(person.button(/^10 Downing St/)).toBeVisible();
+    expect(backend.searches).toEqual(['Downing']);
+  },
+);
+
 test('My location explains a denied permission, and centres the map once it is given', async ({
   person,
   page,

@@ -15,12 +15,14 @@ jest.mock('expo-location', () => ({
 }));
 
 const watches = new Set<(reading: unknown) => void>();
+let reportError: () => void;
 const openSystemSettings = jest.fn();
 
 beforeEach(() => {
   jest.useFakeTimers();
   requestForegroundPermissionsAsync.mockResolvedValue({ granted: true });
-  watchPositionAsync.mockImplementation(async (_, listener) => {
+  watchPositionAsync.mockImplementation(async (_, listener, onError) => {
+    reportError = onError;
     watches.add(listener);
     return { remove: () => watches.delete(listener) };
   });
@@ -34,9 +36,9 @@ async function press(name: string) {
   await wait(500);
 }
 
-const report = (latitude: number, accuracy: number) =>
+const report = (latitude: number, accuracy: number, longitude = 9) =>
   watches.forEach((listener) =>
-    listener({ coords: { latitude, longitude: 9, accuracy }, timestamp: Date.now() }),
+    listener({ coords: { latitude, longitude, accuracy }, timestamp: Date.now() }),
   );
 const receive = (latitude: number, accuracy: number) => act(() => report(latitude, accuracy));
 
@@ -115,6 +117,58 @@ test('with location switched off, the user can switch it on and try again', asyn
   await press('Try again');
   receive(48, 4);
   expect(corners()).toEqual([48]);
+});
+
+async function loseSignalAndWalkAway() {
+  const field = await standInField();
+  act(() => reportError());
+  await wait(3000);
+  receive(48.001, 4);
+  return field;
+}
+
+test('the fix that ends a loss of signal adds no corner', async () => {
+  const { corners } = await loseSignalAndWalkAway();
+  expect(screen.getByText('GPS is back')).toBeTruthy();
+  expect(corners()).toEqual([]);
+});
+
+test('after a loss of signal, "Try again" records where the user has returned to', async () => {
+  const { corners } = await loseSignalAndWalkAway();
+  receive(48, 4);
+  await press('Try again');
+  expect(corners()).toEqual([48]);
+});
+
+test('the chip shows no accuracy once the fix is stale', async () => {
+  await standInField();
+  receive(48, 4);
+  await wait(6000);
+  expect(screen.getByTestId('gps-accuracy')).toHaveTextContent('No fix');
+});
+
+async function walkThrough(...positions: number[][]) {
+  const { editor } = await standInField();
+  receive(48, 4);
+  for (const [latitude, longitude] of positions) {
+    act(() => report(latitude, 4, longitude));
+    fireEvent.press(screen.getByRole('button', { name: 'Add my position' }));
+  }
+  return editor().sheet.layers;
+}
+
+test('recording a position 3 m from the start closes the shape', async () => {
+  const layers = await walkThrough([48, 9.001], [48.001, 9.001], [48.001, 9], [48.00002, 9.00003]);
+  expect(layers).toMatchObject([{ closed: true, vertices: { length: 4 } }]);
+});
+
+test('a double tap at the start begins no next layer', async () => {
+  expect(await walkThrough([48, 9.001], [48.001, 9], [48, 9], [48, 9])).toHaveLength(1);
+});
+
+test('the last corner of a strip 5 m wide does not close it', async () => {
+  const layers = await walkThrough([48, 9.001], [48.000045, 9.001], [48.000045, 9]);
+  expect(layers).toMatchObject([{ closed: false, vertices: { length: 4 } }]);
 });
 
 test('the receiver stops on request, and on leaving the Canvas', async () => {

@@ -46,7 +46,7 @@ export const SearchStage: React.FC<{ flow: MapSearch }> = ({ flow }) => {
         <RailButton label="My location" icon="my-location" onPress={myLocation.handleAsk} />
       </Rail>
       <SearchFindings flow={flow} />
-      {myLocation.isHeldUp && <FixDialog onClose={myLocation.handleCancel} />}
+      {myLocation.isHeldUp && <FixDialog request={myLocation} />}
     </Stage>
   );
 };

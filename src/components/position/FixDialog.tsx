@@ -5,20 +5,15 @@ import { Dialog } from '@/components/shared/Dialog';
 import { Progress } from '@/components/shared/Progress';
 import { useServices } from '@/contexts/ServicesContext';
 import { describeAccuracy, judgeFix } from '@/core/position/judgeFix';
+import type { FixRequest } from '@/hooks/map/useFixRequest';
 import { useSignal } from '@/hooks/useSignal';
-import type { Fix } from '@/types/basemap.types';
 
 const WHY =
   'Ambit uses your position only to centre the map and to record the corners that you walk to.';
 
-interface FixDialogProps {
-  /** Offers to take a doubtful fix as it is. */
-  onTake?: (fix: Fix) => void;
-  onClose: () => void;
-}
-
 /** Says why there is no usable fix yet. */
-export const FixDialog: React.FC<FixDialogProps> = ({ onTake, onClose }) => {
+export const FixDialog: React.FC<{ request: FixRequest }> = ({ request }) => {
+  const { isExpired, handleAsk, handleTake, handleCancel: onClose } = request;
   const { locator, device } = useServices();
   const { fix, problem } = useSignal(locator);
   const { openSystemSettings } = device;
@@ -39,11 +34,22 @@ export const FixDialog: React.FC<FixDialogProps> = ({ onTake, onClose }) => {
       </Dialog>
     );
   }
+  if (isExpired && fix) {
+    return (
+      <Dialog
+        title="GPS is back"
+        actions={[{ label: 'Try again', onPress: handleAsk }]}
+        onClose={onClose}
+      >
+        <AppText>No corner was added. Go back to the corner, then try again.</AppText>
+      </Dialog>
+    );
+  }
   if (problem === 'unavailable') {
     return (
       <Dialog
         title="Can't find your position"
-        actions={[{ label: 'Try again', onPress: locator.start }]}
+        actions={[{ label: 'Try again', onPress: handleAsk }]}
         onClose={onClose}
       >
         <AppText>
@@ -52,7 +58,7 @@ export const FixDialog: React.FC<FixDialogProps> = ({ onTake, onClose }) => {
       </Dialog>
     );
   }
-  if (!fix || !onTake) {
+  if (!fix) {
     return (
       <Dialog title="Finding your position" onClose={onClose}>
         <Progress label="Stay where you are…" />
@@ -64,7 +70,7 @@ export const FixDialog: React.FC<FixDialogProps> = ({ onTake, onClose }) => {
   return (
     <Dialog
       title={isStale ? 'This position is out of date' : 'This position is rough'}
-      actions={[{ label: 'Add anyway', onPress: () => onTake(fix) }]}
+      actions={[{ label: 'Add anyway', onPress: () => handleTake(fix) }]}
       onClose={onClose}
     >
       <AppText variant="strong">

@@ -10,12 +10,12 @@ import { FixDialog } from './FixDialog';
 export const PositionCapture: React.FC = () => {
   const { locator } = useServices();
   const isOn = useSignalPart(locator, (whereabouts) => whereabouts.isOn);
-  const { isHeldUp, handleAsk, handleTake, handleCancel } = usePositionCapture();
+  const request = usePositionCapture();
   return (
     <>
-      <RailButton label="Add my position" icon="add-location-alt" onPress={handleAsk} />
+      <RailButton label="Add my position" icon="add-location-alt" onPress={request.handleAsk} />
       {isOn && <RailButton label="Stop GPS" icon="location-disabled" onPress={locator.stop} />}
-      {isHeldUp && <FixDialog onTake={handleTake} onClose={handleCancel} />}
+      {request.isHeldUp && <FixDialog request={request} />}
     </>
   );
 };

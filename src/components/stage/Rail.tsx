@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 
 /** The top clears the hint, and the bottom clears a map's credits. */
 export const RAIL = { top: 40, bottom: 36, gap: 6 } as const;
+/** Five buttons in a row fit the 248 pt stage of the smallest phone in landscape. */
+export const RAIL_ROW_GAP = 4;
 
 interface RailProps extends React.PropsWithChildren {
-  /** Tools hang from the top left. Actions stack up from the bottom right, under the thumb. */
-  side: 'left' | 'right';
+  /** Tools run down or across from the top left. Actions stack up from the bottom right. */
+  side: 'left' | 'right' | 'top';
 }
 
 export const Rail: React.FC<RailProps> = ({ side, children }) => (
@@ -22,6 +24,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   left: { flexWrap: 'wrap', alignContent: 'flex-start', alignItems: 'flex-start' },
+  top: { top: RAIL.gap, flexDirection: 'row', alignItems: 'flex-start', gap: RAIL_ROW_GAP },
   right: {
     flexDirection: 'column-reverse',
     flexWrap: 'wrap-reverse',

@@ -50,6 +50,19 @@ export function actionsFor(editState: EditState): OfferedAction[] {
   return selection ? [...actions, { label: 'Deselect', edit: letGo }] : actions;
 }
 
+/** Whether the selection has something to type: coordinates, a length or a size. */
+export function hasSelectionEditor(editState: EditState): boolean {
+  const { sheet, focus } = editState;
+  switch (focus.selection?.kind) {
+    case 'vertex':
+      return sheet.source === 'map';
+    case 'shape':
+      return sizableOf(getSurface(sheet), focusedLayer(editState)) !== null;
+    default:
+      return focus.selection !== null;
+  }
+}
+
 /** What the Delete key does: removes the selected vertex or shape, or else an open layer's last. */
 export const deleteSelected: Edit = (editState, context) => {
   const { id, closed, visible, vertices } = focusedLayer(editState);

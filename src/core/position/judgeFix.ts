@@ -5,12 +5,12 @@ import type { DecimalMark } from '@/types/units.types';
 
 /** A phone under open sky is within about 5 m, and a walker covers 7 m in 5 seconds. */
 const POOREST_METRES = 10;
-const OLDEST_MS = 5000;
+export const MAX_FIX_AGE_MS = 5000;
 
 export type FixVerdict = 'good' | 'stale' | 'poor';
 
 export function judgeFix({ accuracy, takenAt }: Fix, now: Date): FixVerdict {
-  if (now.getTime() - takenAt > OLDEST_MS) return 'stale';
+  if (now.getTime() - takenAt > MAX_FIX_AGE_MS) return 'stale';
   return accuracy !== null && accuracy <= POOREST_METRES ? 'good' : 'poor';
 }
 

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
@@ -26,7 +26,7 @@ export interface PlaceSearch {
 const IDLE: SearchOutcome = { status: 'idle' };
 
 export function usePlaceSearch(onFound: (place: FoundPlace) => void): PlaceSearch {
-  const { geocode } = useServices();
+  const { geocode, device } = useServices();
   const [text, setText] = useState('');
   const [outcome, setOutcome] = useState(IDLE);
   const latestSearch = useRef(0);
@@ -62,6 +62,11 @@ export function usePlaceSearch(onFound: (place: FoundPlace) => void): PlaceSearc
     );
     if (thisSearch === latestSearch.current) setOutcome(answer);
   }
+
+  const retryOnReconnect = useEffectEvent(() => {
+    if (device.online.get() && outcome.status === 'failed') void handleSearch();
+  });
+  useEffect(() => device.online.subscribe(() => retryOnReconnect()), [device.online]);
 
   return {
     text,

@@ -1,8 +1,10 @@
 import React from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useRoomBetweenRails } from '@/components/canvas/SelectionEditor/useRoomBetweenRails';
 import type { IconName } from '@/components/shared/Icon';
 import { RailButton } from '@/components/shared/IconButton';
+import { RAIL_ROW_GAP } from '@/components/stage/Rail';
 import type { OfferedAction } from '@/core/editing/actions';
 import { useSelectionActions } from '@/hooks/editing/useSelectionActions';
 
@@ -20,8 +22,10 @@ const ICONS: Record<Exclude<OfferedAction['label'], 'Close'>, IconName> = {
 
 export const SelectionActions: React.FC = () => {
   const { actions, handlePress } = useSelectionActions();
-  if (useRoomBetweenRails().isCramped) return null;
-  return actions.map((action) => {
+  const { railLayout } = useRoomBetweenRails();
+  if (railLayout === 'hidden') return null;
+
+  const buttons = actions.map((action) => {
     const { label } = action;
     return label === 'Close' ? (
       <CloseButton key={label} onPress={() => handlePress(action)} />
@@ -34,4 +38,10 @@ export const SelectionActions: React.FC = () => {
       />
     );
   });
+  return railLayout === 'rows' ? <View style={styles.row}>{buttons}</View> : buttons;
 };
+
+const styles = StyleSheet.create({
+  // From the left, because a map's position button keeps the bottom right corner.
+  row: { position: 'absolute', left: 0, bottom: 0, flexDirection: 'row', gap: RAIL_ROW_GAP },
+});

@@ -10,7 +10,8 @@ import { ToolFlyout } from './ToolFlyout';
 
 export const ToolRail = React.memo(function ToolRail() {
   const { tool, moreTools, isFlyoutOpen, handleChoose, handleToggleFlyout } = useToolChoice();
-  if (useRoomBetweenRails().isCramped) return null;
+  const { railLayout } = useRoomBetweenRails();
+  if (railLayout === 'hidden') return null;
   const isOnRail = TOOLS[tool].group === 'rail';
   return (
     <>
@@ -22,7 +23,7 @@ export const ToolRail = React.memo(function ToolRail() {
           onClose={handleToggleFlyout}
         />
       )}
-      <Rail side="left">
+      <Rail side={railLayout === 'rows' ? 'top' : 'left'}>
         {toolsIn('rail').map((id) => (
           <RailButton
             key={id}
