@@ -25,7 +25,7 @@ export function createFixedPdf(base: BaseServices, pageCount = 1): PdfServices {
         isIncomplete: false,
       };
     },
-    readPageText: async () => [note.text],
+    readPageLines: async () => [note],
     readPageScales: async ({ pdfUri }) =>
       findPrintedScales({ lines: pdfUri ? [note] : [], viewports: [], pageSize }),
   };

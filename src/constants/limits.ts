@@ -1,5 +1,6 @@
 export const LIMITS = {
   nameLength: 60,
+  sheets: 500,
   undoSteps: 100,
   fileBytes: 50 * 1024 * 1024,
   importedVertices: 200_000,

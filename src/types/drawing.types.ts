@@ -70,6 +70,13 @@ export interface MapSheetSource {
 /** What a sheet is drawn on. */
 export type SheetSource = ImageSheetSource | MapSheetSource;
 
+/** What a new sheet is made from. One without a `name` is numbered. */
+export type SheetDraft = SheetSource & {
+  name?: string;
+  date?: string | null;
+  fileName?: string | null;
+};
+
 interface SheetContent {
   id: string;
   name: string;
@@ -82,6 +89,8 @@ interface SheetContent {
 export interface ImageSheet extends SheetContent, ImageSheetSource {
   /** Empty while `scale` is null. */
   scaleRegions: ScaleRegion[];
+  /** True once the user has dismissed the notice that the page states other scales. */
+  ignoresOtherScales?: boolean;
   /** The name of the picked file. */
   fileName: string | null;
   /** A small copy of the picture in the file store, or null until one is needed. */

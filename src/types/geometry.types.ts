@@ -23,6 +23,9 @@ export interface Box {
   maxY: number;
 }
 
+/** A perspective mapping as a 3 × 3 matrix, row by row. */
+export type Homography = readonly number[];
+
 /** All that the editor needs to know about the ground it draws on. */
 export interface Surface {
   kind: 'image' | 'map';

@@ -1,7 +1,6 @@
 import type { CallOptions } from './bridge.types';
 import type { PickedFile } from './files.types';
-import type { Box, Size } from './geometry.types';
-import type { Homography } from './pixels.types';
+import type { Box, Homography, Size } from './geometry.types';
 import type { PageScales, Scale } from './scale.types';
 
 export type PictureType = 'png' | 'jpeg' | 'gif' | 'tiff' | 'webp' | 'heic' | 'avif';
@@ -84,8 +83,8 @@ export interface PdfServices {
     page: number,
     options?: { crop?: PageCrop; signal?: AbortSignal },
   ): Promise<PageRaster>;
-  /** The lines of the page that a picture was made from, in reading order. */
-  readPageText(image: ImageSource): Promise<string[]>;
+  /** The page's lines of text, in reading order. */
+  readPageLines(uri: string, page: number, options?: CallOptions): Promise<TextLine[]>;
   /** The scales that the page states. A picture that is no PDF page states none. */
   readPageScales(image: ImageSource, options?: CallOptions): Promise<PageScales>;
 }
@@ -94,19 +93,28 @@ export interface PageQuestion {
   pdfUri: string;
   pageCount: number;
   suggested: number;
-  onAnswer: (page: number) => void;
+  /** The pages that are already sheets of the project. */
+  usedPages: number[];
+  onAnswer: (pages: number[]) => void;
+}
+
+export interface SkippedFile {
+  name: string;
+  reason: string;
 }
 
 /** What an import is doing, or what it waits to be told. */
 export type ImportStep =
   | { kind: 'working'; label: string; fraction?: number }
   | { kind: 'incomplete'; page: number; onAnswer: (isAccepted: true) => void }
+  | { kind: 'skipped'; files: SkippedFile[]; onAnswer: (isAccepted: true) => void }
+  | { kind: 'keepScale'; isPdf: boolean; onAnswer: (keepsScale: boolean) => void }
   | { kind: 'password'; pdfUri: string; onAnswer: (pageCount: number) => void }
   | ({ kind: 'page' } & PageQuestion);
 
 export interface PictureServices extends PdfServices {
-  /** Resolves to null if the user cancels, and rejects with a `PictureFault` if access is denied. */
-  pickPhoto(origin: 'photos' | 'camera'): Promise<PickedFile | null>;
+  /** Resolves to none if the user cancels, and rejects with a `PictureFault` if access is denied. */
+  pickPhotos(origin: 'photos' | 'camera'): Promise<PickedFile[]>;
   /** Stores a still, upright copy without metadata, reduced to the working size. */
   makeWorkingCopy(uri: string, header: PictureHeader): Promise<StoredPicture>;
 }

@@ -1,14 +1,11 @@
 import type { CallOptions } from './bridge.types';
-import type { Point, Size } from './geometry.types';
+import type { Homography, Point, Size } from './geometry.types';
 import type { LuminanceLevel } from './snap.types';
 
 /** Opaque RGBA pixels, row by row. The pixel (x, y) covers x to x + 1 and y to y + 1. */
 export interface Raster extends Size {
   data: Uint8ClampedArray;
 }
-
-/** A perspective mapping as a 3 × 3 matrix, row by row. */
-export type Homography = readonly number[];
 
 export interface Warp extends Size {
   /** The original's name in the file store. */

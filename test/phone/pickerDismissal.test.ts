@@ -1,7 +1,7 @@
 import { Platform } from 'react-native';
 
 import { createPhoneFileServices } from '@/services/files/phoneFileServices';
-import { pickPhonePhoto } from '@/services/pictures/pickPhonePhoto';
+import { pickPhonePhotos } from '@/services/pictures/pickPhonePhoto';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: async () => ({ assets: null }) }));
 jest.mock('expo-image-picker', () => ({
@@ -18,8 +18,8 @@ afterEach(() => jest.useRealTimers());
 
 test.each([
   ['document picker', () => createPhoneFileServices().pickDocument(['image/png'])],
-  ['photo picker', () => pickPhonePhoto('photos')],
-  ['camera', () => pickPhonePhoto('camera')],
+  ['photo picker', () => pickPhonePhotos('photos')],
+  ['camera', () => pickPhonePhotos('camera')],
 ])('only iOS withholds the result of the %s until it is dismissed', async (_name, pickFile) => {
   const handleResult = jest.fn();
   void pickFile().then(handleResult);

@@ -60,7 +60,7 @@ function showImporter() {
   );
   const imported = async () => {
     await waitFor(() => expect(onImported).toHaveBeenCalled(), PATIENT);
-    return onImported.mock.calls[0][0];
+    return onImported.mock.calls[0][0][0].image;
   };
   return { ...services, imported };
 }
@@ -108,6 +108,9 @@ test("a PDF's page is chosen from a preview, and the PDF is kept", async () => {
   answerWith(getDocumentAsync, cached('DocumentPicker', 'a.pdf', '%PDF-1.7'));
   await press('Image');
   await press('Next page');
+  fireEvent(screen.getByTestId('page-grid'), 'layout', {
+    nativeEvent: { layout: { width: 320, height: 400 } },
+  });
   await screen.findByLabelText('Preview of page 2', {}, PATIENT);
   await press('Use page');
 

@@ -5,7 +5,7 @@ import { ActionButton, type ActionButtonProps } from '@/components/shared/Action
 import { useServices } from '@/contexts/ServicesContext';
 import { addImportedLayers, createImportGround } from '@/core/exchange/importedLayers';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { useBeginProject } from '@/hooks/useBeginProject';
+import { useBeginOrExtendProject } from '@/hooks/sheets/useAddSheets';
 import { editSheet } from '@/store/editor/editProject';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 import type { Layer } from '@/types/drawing.types';
@@ -22,7 +22,7 @@ interface ImportButtonProps extends Pick<ActionButtonProps, 'style'> {
 /** Begins a map project from imported boundaries. */
 export const ImportButton: React.FC<ImportButtonProps> = ({ name, style }) => {
   const dispatch = useAppDispatch();
-  const beginProject = useBeginProject();
+  const beginProject = useBeginOrExtendProject();
   const { width, height } = useWindowDimensions();
   const { decimalMark } = useServices().device;
   const { metricUnit: metric, imperialUnit: imperial } = useAppSelector(selectPreferences);

@@ -8,8 +8,10 @@ import { Progress } from '@/components/shared/Progress';
 import { useServices } from '@/contexts/ServicesContext';
 import type { ImportFlow } from '@/hooks/pictures/useImportFlow';
 
-import { PageDialog } from './PageDialog';
+import { KeepScaleDialog } from './KeepScaleDialog';
+import { PageDialog } from './PageGrid/PageDialog';
 import { PasswordDialog } from './PasswordDialog';
+import { SkippedFilesDialog } from './SkippedFilesDialog';
 
 /** An import's progress and questions as dialogs, and its fault as a card in place. */
 export const ImportSteps: React.FC<{ flow: ImportFlow }> = ({ flow }) => {
@@ -47,6 +49,10 @@ export const ImportSteps: React.FC<{ flow: ImportFlow }> = ({ flow }) => {
       );
     case 'page':
       return <PageDialog {...step} onClose={handleCancel} />;
+    case 'skipped':
+      return <SkippedFilesDialog {...step} onClose={handleCancel} />;
+    case 'keepScale':
+      return <KeepScaleDialog {...step} onClose={handleCancel} />;
     default:
       return (
         fault && (

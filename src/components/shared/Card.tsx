@@ -29,4 +29,5 @@ export const cardStyles = StyleSheet.create({
     borderColor: palette.cardBorder,
     backgroundColor: palette.card,
   },
+  selected: { borderColor: palette.selection, backgroundColor: palette.selectionWash },
 });

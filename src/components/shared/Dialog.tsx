@@ -16,6 +16,7 @@ import { recordInput } from './tapShield/shieldState';
 import { TapShield } from './tapShield/TapShield';
 import { useDialogShield } from './tapShield/useDialogShield';
 
+const MAX_LIST_WIDTH = 900;
 const SHEET_PADDING = 20;
 const FOOTER_HEIGHT = metrics.gap + metrics.controlHeight + SHEET_PADDING;
 
@@ -26,6 +27,8 @@ interface DialogProps extends React.PropsWithChildren {
   closeLabel?: string;
   /** For menus. A form stays put, so that a stray tap cannot lose what was typed. */
   closesOnScrim?: boolean;
+  /** For content with a virtualised list: the dialog takes the full height and does not scroll. */
+  hasOwnList?: boolean;
   onClose: () => void;
 }
 
@@ -35,6 +38,7 @@ export const Dialog: React.FC<DialogProps> = ({
   actions = [],
   closeLabel = 'Cancel',
   closesOnScrim = false,
+  hasOwnList = false,
   onClose,
   children,
 }) => {
@@ -58,6 +62,15 @@ export const Dialog: React.FC<DialogProps> = ({
     </View>
   );
 
+  const content = (
+    <>
+      <AppText variant="heading" role="heading">
+        {title}
+      </AppText>
+      {children}
+    </>
+  );
+
   return (
     <Modal
       transparent
@@ -72,15 +85,20 @@ export const Dialog: React.FC<DialogProps> = ({
           {closesOnScrim && <Scrim onPress={onClose} />}
           <View
             onLayout={handleSheetLayout}
-            style={[styles.sheet, { marginTop: top + 12, marginBottom: bottom + 12 }]}
+            style={[
+              styles.sheet,
+              hasOwnList && styles.listSheet,
+              { marginTop: top + 12, marginBottom: bottom + 12 },
+            ]}
           >
-            <FormScrollView contentStyle={styles.content}>
-              <AppText variant="heading" role="heading">
-                {title}
-              </AppText>
-              {children}
-              {hasScrollingButtons && buttonRow}
-            </FormScrollView>
+            {hasOwnList ? (
+              <View style={[styles.content, styles.listContent]}>{content}</View>
+            ) : (
+              <FormScrollView contentStyle={styles.content}>
+                {content}
+                {hasScrollingButtons && buttonRow}
+              </FormScrollView>
+            )}
             {!hasScrollingButtons && buttonRow}
           </View>
         </KeyboardInsetView>
@@ -107,6 +125,8 @@ const styles = StyleSheet.create({
     borderColor: palette.cardBorder,
     backgroundColor: palette.navy,
   },
+  listSheet: { flexGrow: 1, flexBasis: 0, maxWidth: MAX_LIST_WIDTH },
+  listContent: { flex: 1, overflow: 'hidden' },
   content: { gap: metrics.gap, padding: SHEET_PADDING, paddingBottom: 4 },
   actions: {
     flexDirection: 'row',

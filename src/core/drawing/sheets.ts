@@ -1,13 +1,19 @@
-import type { Layer, Project, Sheet, SheetSource } from '@/types/drawing.types';
+import type { Layer, Project, Sheet, SheetDraft } from '@/types/drawing.types';
 import type { Focus } from '@/types/editing.types';
 
 import { focusOn, isUnfinished } from './editState';
 import { createLayer } from './layers';
 
-export function createSheet(source: SheetSource, newId: () => string, name = 'Sheet 1'): Sheet {
-  const content = { id: newId(), name, date: null, layers: [createLayer(newId(), [])] };
+export function createSheet(draft: SheetDraft, newId: () => string): Sheet {
+  const { name, date = null, fileName = null, ...source } = draft;
+  const content = {
+    id: newId(),
+    name: name || 'Sheet 1',
+    date,
+    layers: [createLayer(newId(), [])],
+  };
   return source.source === 'image'
-    ? { ...source, ...content, scaleRegions: [], fileName: null, thumbnailUri: null }
+    ? { ...source, ...content, scaleRegions: [], fileName, thumbnailUri: null }
     : { ...source, ...content };
 }
 

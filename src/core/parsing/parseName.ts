@@ -20,3 +20,7 @@ export const parseName = (text: string): Parsed<string> => checked(nameSchema, t
 /** Shortens a name that the app made or imported, keeping room for a suffix such as " copy". */
 export const fitName = (name: string, suffix = ''): string =>
   [...name.trim()].slice(0, LIMITS.nameLength - suffix.length).join('') + suffix;
+
+/** Returns `fileName` without its extension, shortened to fit. */
+export const getNameFromFile = (fileName: string): string =>
+  fitName(fileName.replace(/\.\w+$/, ''));

@@ -1,7 +1,10 @@
+import { LIMITS } from '@/constants/limits';
+
 const TITLES = {
   unusable: "This file can't be used",
   unopened: "Couldn't open file",
   denied: 'Permission needed',
+  tooManySheets: 'Too many sheets',
   onePage: 'This PDF has only one page',
 } as const;
 
@@ -25,6 +28,11 @@ export const createOfflineFault = (): PictureFault =>
 
 export const faultOf = (error: unknown): PictureFault =>
   error instanceof PictureFault ? error : damagedFile();
+
+export function checkSheetCount(sheetCount: number): void {
+  if (sheetCount <= LIMITS.sheets) return;
+  throw new PictureFault('tooManySheets', `A project holds up to ${LIMITS.sheets}. Choose fewer.`);
+}
 
 /** For a write to the file store that failed. */
 export function refuseForRoom(): never {

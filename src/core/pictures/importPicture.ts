@@ -1,43 +1,51 @@
-import type { ImageSource, PictureOrigin } from '@/types/pictures.types';
+import { getNameFromFile } from '@/core/parsing/parseName';
+import type { SheetDraft } from '@/types/drawing.types';
+import type { PickedFile } from '@/types/files.types';
+import type { ImageSource, PictureHeader, PictureOrigin } from '@/types/pictures.types';
 
 import { identifyFile } from './identifyFile';
 import { importPdf } from './importPdf';
 import type { ImportSession } from './importSession';
 import { refuseForAccess } from './PictureFault';
+import { readPhotoDate, toLocalDate } from './readPhotoDate';
 import { reductionOf } from './workingSize';
 
-const MIME_TYPES = ['image/png', 'image/jpeg', 'image/gif', 'application/pdf'];
+async function importImage(
+  session: ImportSession,
+  file: PickedFile,
+  header: PictureHeader,
+): Promise<ImageSource> {
+  const { services, show, made } = session;
+  show({ kind: 'working', label: 'Preparing the picture…' });
+  const copy = await services.makeWorkingCopy(file.uri, header);
+  made.push(copy.localUri);
+  return {
+    ...copy,
+    mime: header.mime,
+    pdfPage: null,
+    pdfUri: null,
+    pageSize: null,
+    reduction: reductionOf(header),
+    straightening: null,
+  };
+}
 
-/** Opens a picker and imports what is picked. Resolves to null if nothing is. */
+/** Imports one picked file: a picture, or the pages that the user chooses from a PDF. */
 export async function importPicture(
   session: ImportSession,
+  file: PickedFile,
   origin: PictureOrigin,
-): Promise<ImageSource | null> {
-  const { services, show, made } = session;
-  const picking =
-    origin === 'files' ? services.pickDocument(MIME_TYPES) : services.pickPhoto(origin);
-  // pdf.js loads while the user browses for the file.
-  if (origin === 'files') services.preloadPdfReader();
-  const file = await picking.catch(refuseForAccess);
-  if (!file) return null;
+): Promise<SheetDraft[]> {
+  const header = await identifyFile(file, origin).catch(refuseForAccess);
+  if (header.mime === 'pdf') return importPdf(session, file);
 
-  try {
-    const header = await identifyFile(file, origin).catch(refuseForAccess);
-    if (header.mime === 'pdf') return await importPdf(session, file.uri);
-
-    show({ kind: 'working', label: 'Preparing the picture…' });
-    const copy = await services.makeWorkingCopy(file.uri, header);
-    made.push(copy.localUri);
-    return {
-      ...copy,
-      mime: header.mime,
-      pdfPage: null,
-      pdfUri: null,
-      pageSize: null,
-      reduction: reductionOf(header),
-      straightening: null,
-    };
-  } finally {
-    file.discard();
-  }
+  const source = {
+    source: 'image',
+    image: await importImage(session, file, header),
+    scale: null,
+  } as const;
+  // A camera's file name is a random id.
+  if (origin === 'camera') return [{ ...source, date: toLocalDate(session.services.device.now()) }];
+  const name = getNameFromFile(file.name);
+  return [{ ...source, name, fileName: file.name || null, date: await readPhotoDate(file) }];
 }

@@ -2,8 +2,7 @@ import { joinVertices, vertexAt } from '@/core/drawing/layers';
 import { segmentEnds } from '@/core/geometry/sampling';
 import { distanceBetween, midpoint } from '@/core/geometry/vectors';
 import type { Layer, Segment, Vertex } from '@/types/drawing.types';
-import type { Point } from '@/types/geometry.types';
-import type { Homography } from '@/types/pixels.types';
+import type { Homography, Point } from '@/types/geometry.types';
 
 import { mapPoint, weightAt } from './homography';
 

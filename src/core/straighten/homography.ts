@@ -1,6 +1,5 @@
 import { cross, subtract } from '@/core/geometry/vectors';
-import type { Point, Size } from '@/types/geometry.types';
-import type { Homography } from '@/types/pixels.types';
+import type { Homography, Point, Size } from '@/types/geometry.types';
 
 export const IDENTITY: Homography = [1, 0, 0, 0, 1, 0, 0, 0, 1];
 

@@ -1,5 +1,5 @@
 import type { ImageSource, StoredPicture } from '@/types/pictures.types';
-import type { Homography } from '@/types/pixels.types';
+import type { Homography } from '@/types/geometry.types';
 
 import { IDENTITY, invert } from './homography';
 

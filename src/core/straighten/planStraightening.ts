@@ -3,9 +3,9 @@ import { add, distanceBetween, multiply, subtract } from '@/core/geometry/vector
 import { WORKING_EDGE } from '@/core/pictures/workingSize';
 import { scaleFromLine } from '@/core/scale/scaleFromLine';
 import type { ImageSheet, Scale } from '@/types/drawing.types';
-import type { Point, Size } from '@/types/geometry.types';
+import type { Homography, Point, Size } from '@/types/geometry.types';
 import type { StoredPicture } from '@/types/pictures.types';
-import type { Homography, Warp } from '@/types/pixels.types';
+import type { Warp } from '@/types/pixels.types';
 import type { LengthUnit, Parsed } from '@/types/units.types';
 
 import { startingAt } from './arrangeCorners';

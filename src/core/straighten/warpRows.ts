@@ -1,4 +1,5 @@
-import type { Homography, Raster } from '@/types/pixels.types';
+import type { Homography } from '@/types/geometry.types';
+import type { Raster } from '@/types/pixels.types';
 
 /** Fills rows of `target` from the source points that they map to, or with white if there is none. */
 export function warpRows(

@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { isImperial } from '@/constants/units';
 import { useServices } from '@/contexts/ServicesContext';
-import { useEditState } from '@/contexts/EditorContext';
+import { useOpenProject } from '@/contexts/EditorContext';
 import { deleteMaterial, saveMaterial } from '@/core/materials/materialEdits';
 import {
   createEmptyMaterialForm,
@@ -47,15 +47,17 @@ export function useMaterialForm(existing: Material | null, onDone: () => void): 
   const store = useAppStore();
   const { dispatch } = store;
   const { newId, decimalMark } = useServices().device;
-  const { sheet } = useEditState();
+  const { sheets } = useOpenProject();
   const defaultUnit = isImperial(useNotation().leadingUnit) ? 'ft²' : 'm²';
 
   const [initial] = useState(() => {
-    const layers = sheet.layers.filter((layer) =>
-      existing
-        ? layer.materialIds.includes(existing.id)
-        : layer.materialIds.length === 0 && isCounted(layer),
-    );
+    const layers = sheets
+      .flatMap((sheet) => sheet.layers)
+      .filter((layer) =>
+        existing
+          ? layer.materialIds.includes(existing.id)
+          : layer.materialIds.length === 0 && isCounted(layer),
+      );
     return {
       form: existing
         ? formatMaterialForm(existing, decimalMark)

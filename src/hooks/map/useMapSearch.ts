@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { cameraOver, createSearchView, groundSeenBy } from '@/core/basemap/searchView';
 import { usePictureImport, type PictureImport } from '@/hooks/pictures/usePictureImport';
-import { useBeginProject } from '@/hooks/useBeginProject';
+import { useBeginOrExtendProject } from '@/hooks/sheets/useAddSheets';
 import type { FoundPlace } from '@/types/basemap.types';
 import type { Routes } from '@/types/navigation.types';
 import type { StageView } from '@/types/stage.types';
@@ -23,7 +23,7 @@ export interface MapSearch {
 
 export function useMapSearch(): MapSearch {
   const projectName = useRoute<RouteProp<Routes, 'MapSearch'>>().params.name;
-  const beginProject = useBeginProject();
+  const beginProject = useBeginOrExtendProject();
   const [view] = useState(createSearchView);
   const [place, setPlace] = useState<FoundPlace | null>(null);
 
@@ -42,9 +42,7 @@ export function useMapSearch(): MapSearch {
       search.handleDismiss();
       handleFound({ lat, lng, query: '', formattedAddress: null });
     }),
-    pictureImport: usePictureImport((image) =>
-      beginProject(projectName, { source: 'image', image, scale: null }),
-    ),
+    pictureImport: usePictureImport((drafts) => beginProject(projectName, ...drafts)),
     handleUseView: () => beginProject(projectName, groundSeenBy(view.live.get().camera, place)),
   };
 }

@@ -24,9 +24,7 @@ export function useNewProject(): NewProject {
   return {
     typedName,
     nameError: parsed.ok ? null : parsed.reason,
-    pictureImport: usePictureImport((image) =>
-      beginProject(name, { source: 'image', image, scale: null }),
-    ),
+    pictureImport: usePictureImport((drafts) => beginProject(name, ...drafts)),
     handleName: setTypedName,
     handleMap: () => navigation.navigate('MapSearch', { name }),
   };

@@ -1,8 +1,12 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { createQueue } from '@/core/storage/createQueue';
 
-const PREVIEW = { zoom: 0.5 };
+const PREVIEW = { zoom: 0.25 };
+
+/** Pages are drawn one at a time, so that those scrolled out of view are never started. */
+const enqueue = createQueue();
 
 interface PagePreview {
   page: number;
@@ -17,7 +21,10 @@ export function usePagePreview(pdfUri: string, page: number): PagePreview | null
 
   useEffect(() => {
     const job = new AbortController();
-    const drawing = rasterisePdf(pdfUri, page, { crop: PREVIEW, signal: job.signal });
+    const drawing = enqueue(async () => {
+      if (job.signal.aborted) throw new Error(`The preview of page ${page} was cancelled`);
+      return rasterisePdf(pdfUri, page, { crop: PREVIEW, signal: job.signal });
+    });
     const showing = drawing
       .then(({ localUri }) => files.locate(localUri))
       .catch(() => null)

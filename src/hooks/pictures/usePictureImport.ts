@@ -1,5 +1,6 @@
-import { importPicture } from '@/core/pictures/importPicture';
-import type { ImageSource, PictureOrigin } from '@/types/pictures.types';
+import { importFiles } from '@/core/pictures/importFiles';
+import type { SheetDraft } from '@/types/drawing.types';
+import type { PictureOrigin } from '@/types/pictures.types';
 
 import { useImportFlow, type ImportFlow } from './useImportFlow';
 
@@ -7,11 +8,11 @@ export interface PictureImport extends ImportFlow {
   handlePick: (origin: PictureOrigin) => void;
 }
 
-/** Picks and imports a picture or a PDF page. */
-export function usePictureImport(onImported: (image: ImageSource) => void): PictureImport {
+/** Picks and imports pictures and PDF pages. */
+export function usePictureImport(onImported: (drafts: SheetDraft[]) => void): PictureImport {
   const { handleStart, ...flow } = useImportFlow(onImported);
   return {
     ...flow,
-    handlePick: (origin) => handleStart((session) => importPicture(session, origin)),
+    handlePick: (origin) => handleStart((session) => importFiles(session, origin)),
   };
 }

@@ -80,9 +80,6 @@ async function drawPage(
   }
 }
 
-const readText = async (access: PageAccess, job: PdfJob): Promise<string[]> =>
-  (await readTextLines(access, job)).map(({ text }) => text);
-
 async function readScales(
   { measures, ...access }: PageAccess & { measures: ViewportMeasure[] },
   job: PdfJob,
@@ -101,6 +98,6 @@ async function readScales(
 const preloadReader = async (): Promise<null> => null;
 
 /** All that needs pdf.js. It runs in the browser's page, or in a phone's hidden web view. */
-export const pdfJobs = { preloadReader, countPages, drawPage, readText, readScales };
+export const pdfJobs = { preloadReader, countPages, drawPage, readTextLines, readScales };
 
 export type PdfJobs = typeof pdfJobs;

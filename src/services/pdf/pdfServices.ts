@@ -46,9 +46,7 @@ export function createPdfServices(
       const measures = await callStructure('readMeasures', access, options).catch(() => []);
       return call('readScales', { ...access, measures }, options);
     },
-    readPageText: async ({ pdfUri, pdfPage }) =>
-      pdfUri === null || pdfPage === null
-        ? []
-        : call('readText', { ...accessTo(pdfUri), page: pdfPage }),
+    readPageLines: (uri, page, options) =>
+      call('readTextLines', { ...accessTo(uri), page }, options),
   };
 }

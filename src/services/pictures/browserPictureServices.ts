@@ -27,10 +27,11 @@ export function createBrowserPictureServices(base: BaseServices): PictureService
 
   return {
     ...createPdfServices(base, createBrowserPdfCaller(base.files), callStructure),
-    async pickPhoto(origin) {
+    async pickPhotos(origin) {
       const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-      const [asset] = (await launch({ cameraType: CameraType.back })).assets ?? [];
-      return asset?.file ? pickedInBrowser(asset.uri, asset.file) : null;
+      const allowsMultipleSelection = origin === 'photos';
+      const { assets } = await launch({ cameraType: CameraType.back, allowsMultipleSelection });
+      return (assets ?? []).flatMap(({ uri, file }) => (file ? pickedInBrowser(uri, file) : []));
     },
     async makeWorkingCopy(uri, header) {
       const format = workingFormat(header);

@@ -7,7 +7,7 @@ import { createPhonePdfCaller } from '@/services/pdf/phonePdfCaller';
 import type { PictureServices } from '@/types/pictures.types';
 import type { BaseServices } from '@/types/services.types';
 
-import { pickPhonePhoto } from './pickPhonePhoto';
+import { pickPhonePhotos } from './pickPhonePhoto';
 import { saveWorkingCopy } from './saveWorkingCopy';
 import { storePicture } from './storePicture';
 
@@ -19,7 +19,7 @@ export function createPhonePictureServices(base: BaseServices): PictureServices 
   const callPdfHost = createPhonePdfCaller(base);
   return {
     ...createPdfServices(base, callPdfHost, callPdfHost),
-    pickPhoto: pickPhonePhoto,
+    pickPhotos: pickPhonePhotos,
     async makeWorkingCopy(uri, header) {
       const format = workingFormat(header);
       const saved = await saveWorkingCopy(uri, format);

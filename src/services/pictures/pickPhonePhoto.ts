@@ -21,13 +21,15 @@ async function takePhoto(): Promise<ImagePickerResult> {
 }
 
 // The system's photo picker needs no permission. "Compatible" has iOS convert a RAW photo.
-const choosePhoto = (): Promise<ImagePickerResult> =>
+const choosePhotos = (): Promise<ImagePickerResult> =>
   launchImageLibraryAsync({
+    allowsMultipleSelection: true,
+    orderedSelection: true,
     preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Compatible,
   });
 
-export async function pickPhonePhoto(origin: 'photos' | 'camera'): Promise<PickedFile | null> {
-  const pendingResult = origin === 'camera' ? takePhoto() : choosePhoto();
+export async function pickPhonePhotos(origin: 'photos' | 'camera'): Promise<PickedFile[]> {
+  const pendingResult = origin === 'camera' ? takePhoto() : choosePhotos();
   const { assets } = await pendingResult.finally(waitForDismissal);
-  return assets && pickedOnPhone(assets[0].uri, assets[0].fileName ?? '');
+  return (assets ?? []).map(({ uri, fileName }) => pickedOnPhone(uri, fileName ?? ''));
 }

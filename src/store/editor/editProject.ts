@@ -25,6 +25,11 @@ interface EditOptions {
   clearHistory?: boolean;
 }
 
+interface ProjectEditOptions extends EditOptions {
+  /** The sheet to activate after the edit, and again on redo. */
+  activeSheetId?: string;
+}
+
 const commitResult =
   (result: EditResult, history: UndoStack): AppThunk =>
   (dispatch, _, { device }) => {
@@ -81,12 +86,12 @@ export const editSheet =
 
 /** Applies `edit` to the whole open project as one undo step. */
 export const editProject =
-  (edit: ProjectEdit, options: EditOptions = {}): AppThunk =>
+  (edit: ProjectEdit, options: ProjectEditOptions = {}): AppThunk =>
   (dispatch, getState, { device: { newId } }) => {
     const { project, activeSheetId, focus } = getState().editor;
     if (!project) return;
     const editedProject = edit(project, { newId });
-    const sheet = getSheet(editedProject, activeSheetId);
+    const sheet = getSheet(editedProject, options.activeSheetId ?? activeSheetId);
     const result = {
       project: editedProject,
       activeSheetId: sheet.id,

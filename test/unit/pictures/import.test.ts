@@ -2,8 +2,8 @@ import fc from 'fast-check';
 import sharp from 'sharp';
 
 import { identifyFile } from '@/core/pictures/identifyFile';
-import { importNextPage } from '@/core/pictures/importPdf';
-import { importPicture } from '@/core/pictures/importPicture';
+import { importNextPages } from '@/core/pictures/importPdf';
+import { importFiles } from '@/core/pictures/importFiles';
 import { runImport } from '@/core/pictures/importSession';
 import { parsePageNumber } from '@/core/pictures/parsePageNumber';
 import { PictureFault } from '@/core/pictures/PictureFault';
@@ -98,25 +98,25 @@ describe('an import', () => {
     const services = {
       ...base,
       ...createFixedPdf(base, pageCount),
-      pickDocument: async () => file,
-      pickPhoto: () => Promise.reject(new Error('Permission Denial: reading the media provider')),
+      pickDocuments: async () => [file],
+      pickPhotos: () => Promise.reject(new Error('Permission Denial: reading the media provider')),
       makeWorkingCopy: (uri) => storePicture(base, 'png', { uri, width: 4096, height: 3072 }),
     };
     const show = (step) => react(step, () => job.abort());
-    const run = (editState = (session) => importPicture(session, 'files')) =>
+    const run = (editState = (session) => importFiles(session, 'files')) =>
       runImport({ services, signal: job.signal, show }, editState);
     return { run, files: base.files };
   }
 
   test('records by how much a picture was reduced', async () => {
-    const image = await importing(await pngClaiming(8192, 6144)).run();
+    const [{ image }] = await importing(await pngClaiming(8192, 6144)).run();
     expect(image).toMatchObject({ mime: 'png', widthPx: 4096, reduction: 2 });
   });
 
   test("keeps the PDF and the chosen page, and drops the picker's copy", async () => {
     const file = picked('set.pdf', PDF);
-    const { run, files } = importing(file, (step) => step.onAnswer?.(2));
-    const image = await run();
+    const { run, files } = importing(file, (step) => step.onAnswer?.([2]));
+    const [{ image }] = await run();
     expect(image).toMatchObject({ mime: 'pdf', pdfPage: 2 });
     expect([...files.scratch.keys()]).toEqual([image?.pdfUri, image?.localUri]);
     expect(file.discard).toHaveBeenCalledTimes(1);
@@ -126,7 +126,7 @@ describe('an import', () => {
     let seen = 0;
     const file = picked('set.pdf', PDF);
     const { run, files } = importing(file, (step, cancel) =>
-      ++seen === last ? cancel() : step.onAnswer?.(1),
+      ++seen === last ? cancel() : step.onAnswer?.([1]),
     );
     expect(await run()).toBeNull();
     expect(files.scratch.size).toBe(0);
@@ -137,7 +137,9 @@ describe('an import', () => {
     const react = jest.fn((step, cancel) => step.kind === 'page' && cancel());
     const { run, files } = importing(null, react);
     await files.write('set.pdf', PDF);
-    await run((session) => importNextPage(session, 'set.pdf', 2));
+    await run((session) =>
+      importNextPages(session, { image: { pdfUri: 'set.pdf', pdfPage: 2 } }, []),
+    );
     expect(react.mock.lastCall?.[0]).toMatchObject({ suggested: 3 });
     expect([...files.scratch.keys()]).toEqual(['set.pdf']);
   });
@@ -146,7 +148,7 @@ describe('an import', () => {
     const { run, files } = importing(picked('set.pdf', PDF));
     files.adopt = () => Promise.reject(new Error('ENOSPC'));
     await expect(run()).rejects.toThrow('Free some space');
-    const refused = run((session) => importPicture(session, 'photos'));
+    const refused = run((session) => importFiles(session, 'photos'));
     await expect(refused).rejects.toMatchObject({ kind: 'denied' });
   });
 });

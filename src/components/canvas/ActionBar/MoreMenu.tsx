@@ -2,16 +2,17 @@ import React, { useState } from 'react';
 
 import { ExportDialog } from '@/components/exchange/ExportDialog';
 import { ImportDialog } from '@/components/exchange/ImportDialog';
-import { SiblingDialog } from '@/components/pictures/SiblingDialog';
 import { SnappingToggle } from '@/components/settings/SnappingToggle';
 import { Dialog } from '@/components/shared/Dialog';
 import { IconButton } from '@/components/shared/IconButton';
 import { MenuRow } from '@/components/shared/MenuRow';
+import { AddSheetDialog } from '@/components/sheets/AddSheetDialog';
+import { NextSheetRows } from '@/components/sheets/NextSheetRows';
 import { useEditState, useOpenProject } from '@/contexts/EditorContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { palette } from '@/theme';
 
-type Opened = 'menu' | 'import' | 'export' | 'sibling' | null;
+type Opened = 'menu' | 'import' | 'export' | 'addSheet' | 'nextPage' | null;
 
 export const MoreMenu: React.FC = () => {
   const navigation = useAppNavigation();
@@ -36,27 +37,18 @@ export const MoreMenu: React.FC = () => {
       {opened === 'menu' && (
         <Dialog title={project.name} closeLabel="Done" closesOnScrim onClose={handleClose}>
           {sheet.source === 'image' ? (
-            <>
-              <MenuRow
-                label="Set Scale"
-                icon="straighten"
-                onPress={() => handleVisit('SetScale')}
-              />
-              <MenuRow
-                label={sheet.image.mime === 'pdf' ? 'Next page' : 'Next image'}
-                icon="library-add"
-                onPress={() => setOpened('sibling')}
-              />
-            </>
+            <MenuRow label="Set Scale" icon="straighten" onPress={() => handleVisit('SetScale')} />
           ) : (
             <MenuRow label="Import" icon="file-open" onPress={() => setOpened('import')} />
           )}
+          <NextSheetRows onOpen={setOpened} onClose={handleClose} />
           <MenuRow label="Export" icon="ios-share" onPress={() => setOpened('export')} />
           <MenuRow label="Settings" icon="settings" onPress={() => handleVisit('Settings')} />
           <SnappingToggle />
         </Dialog>
       )}
-      {opened === 'sibling' && <SiblingDialog onClose={handleClose} />}
+      {opened === 'addSheet' && <AddSheetDialog onClose={handleClose} />}
+      {opened === 'nextPage' && <AddSheetDialog startsWithNextPage onClose={handleClose} />}
       {opened === 'import' && <ImportDialog onClose={handleClose} />}
       {opened === 'export' && <ExportDialog onClose={handleClose} />}
     </>
