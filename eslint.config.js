@@ -2,7 +2,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const expo = require('eslint-config-expo/flat');
 
 // Each folder may import only from those after it.
-const FLOW = ['app', 'components', 'hooks', 'store', 'core'];
+const FLOW = ['app', 'components', 'hooks', 'controllers', 'store', 'core'];
 const inSrc = (folders) => folders.map((folder) => `./src/${folder}`);
 
 const zones = [
@@ -18,7 +18,7 @@ const zones = [
   },
   {
     target: inSrc(['services', 'api', 'contexts', 'types', 'constants', 'theme']),
-    from: inSrc(['app', 'components', 'hooks', 'store']),
+    from: inSrc(['app', 'components', 'hooks', 'controllers', 'store']),
     message: 'Services and shared definitions know nothing of the interface or the store.',
   },
   {

@@ -1,4 +1,4 @@
-import type { Camera, Point, Size, Viewport } from './geometry.types';
+import type { Box, Camera, Point, Size, Viewport } from './geometry.types';
 import type { Signal } from './signal.types';
 
 /** One step of a pan or a pinch: the ground under `from` goes to `to`, and grows by `zoom`. */
@@ -8,12 +8,33 @@ export interface CameraMove {
   zoom: number;
 }
 
+/** The part of a `Viewport` that is plain numbers, and so can be shared with the UI thread. */
+export interface Pose {
+  origin: Point;
+  camera: { scale: number };
+  size: Size;
+}
+
+/** The range of a camera. Its centre stays within `bounds`, in plane units. */
+export interface CameraLimits {
+  bounds: Box;
+  minScale: number;
+  maxScale: number;
+  /** Keeps the whole frame between `bounds.minY` and `bounds.maxY`, as MapLibre Native does. */
+  fillsFrame: boolean;
+}
+
 /** A stage's camera. Its viewports place things on screen; measure with `getSurface` instead. */
 export interface StageView {
-  /** Follows the fingers on every frame. */
+  limits: CameraLimits;
+  /** Changes on every frame of a gesture. Subscribe to it, and never render from it. */
   live: Signal<Viewport>;
-  /** Catches up with `live` now and then during a gesture, and at its end. */
+  /** The value of `live` at the end of the last gesture. Shapes are rendered for this one. */
   settled: Signal<Viewport>;
+  /** The last value of `live` that the UI thread did not compute, and therefore has to adopt. */
+  requested: Signal<Viewport>;
+  /** Sets `live` from a pose that a gesture computed on the UI thread. */
+  adoptPose(pose: Pose): void;
   move(move: CameraMove): void;
   settle(): void;
   jumpTo(camera: Camera): void;
@@ -29,13 +50,28 @@ export interface BackdropProps {
   inLoupe: boolean;
 }
 
-/** What one finger does on a stage, in screen points. */
+/** What one pointer does on a stage, in screen points. */
 export interface StageTouch {
   /** A drag pans the view instead, and only a tap reaches `release`. */
   pans?: boolean;
-  /** Returns the point for the loupe to show, if any. */
-  move(point: Point): Point | undefined;
+  /** Reports the pointer at its start for as long as the touch can still be a tap. */
+  ignoresTapJitter?: boolean;
+  /**
+   * Called at most once a frame. `skippedPoints` are the positions between the last call and
+   * `point`. Returns the point for the loupe to show, if any.
+   */
+  move(point: Point, skippedPoints: readonly Point[]): Point | undefined;
   release(point: Point): void;
-  /** A second finger came down, or the system took the touch. */
+  /** Discards the preview. `move` is called again if the pointer returns to the stage. */
   cancel(): void;
 }
+
+/** Returns null to let the pointer pan. */
+export type PressHandler = (point: Point) => StageTouch | null;
+
+/** What the UI thread reports to the JavaScript thread. */
+export type StageEvent =
+  | { type: 'press'; point: Point; touchId: number }
+  | { type: 'move' | 'release'; point: Point }
+  | { type: 'camera'; pose: Pose }
+  | { type: 'cancel' | 'settle' };

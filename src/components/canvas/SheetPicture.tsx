@@ -15,7 +15,7 @@ const ShapesOverlay: React.FC<Omit<BackdropProps, 'inLoupe'>> = (view) => {
   const draftLayerId = useSignalPart(useCanvas().draft, (draft) => draft?.editState.focus.layerId);
   const viewport = useSignal(view.settled);
   return (
-    <Overlay view={view}>
+    <Overlay viewport={view.settled}>
       <UnfocusedShapes
         layers={sheet.layers}
         focusedLayerId={draftLayerId ?? focus.layerId}

@@ -37,7 +37,7 @@ export const PlainShapes: React.FC<ShapesOnMap & { view: BackdropProps }> = ({
   const drawn = layers.filter(isDrawn);
   const focused = drawn.find(({ id }) => id === focusedId);
   return (
-    <Overlay view={view}>
+    <Overlay viewport={view.settled}>
       <G testID={view.inLoupe ? undefined : 'plain-shapes'}>
         <Hatch id={hatchId} unit={1} />
         {drawn

@@ -1,21 +1,26 @@
-import React, { useCallback, useEffect, useState } from 'react';
+import React, { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
 
 import { MagnificationContext } from '@/contexts/MagnificationContext';
+import { PoseContext } from '@/contexts/PoseContext';
 import { createSignal } from '@/core/signal';
 import { placementBetween, svgTransform } from '@/core/stage/camera';
-import { LOUPE, LOUPE_SIZE, loupeCorner, loupeViewport } from '@/core/stage/loupe';
+import { createLoupeViewport, getLoupePosition, LOUPE, LOUPE_SIZE } from '@/core/stage/loupe';
+import { useOverscanViewport } from '@/hooks/stage/useOverscanViewport';
+import { useSharedPose } from '@/hooks/stage/useSharedPose';
 import { useSignal, useSignalPart } from '@/hooks/useSignal';
 import { effects, palette } from '@/theme';
 import type { Point, Viewport } from '@/types/geometry.types';
 import type { Signal } from '@/types/signal.types';
 import type { BackdropProps, StageView } from '@/types/stage.types';
 
-import { PlacedView } from './PlacedView';
+import { Overlay } from './Overlay';
+import { placedAt, placedStyles } from './PlacedView';
 
-const MIDDLE = LOUPE.side / 2;
-const CROSSHAIR = `M${MIDDLE} ${MIDDLE}m-20 0h16m8 0h16m-20 -20v16m0 8v16`;
+const RADIUS = LOUPE.side / 2;
+const CROSSHAIR = `M${RADIUS} ${RADIUS}m-20 0h16m8 0h16m-20 -20v16m0 8v16`;
 
 const crosshair = (
   <>
@@ -24,72 +29,97 @@ const crosshair = (
   </>
 );
 
-const Magnified: React.FC<React.PropsWithChildren<Omit<BackdropProps, 'inLoupe'>>> = ({
-  live,
-  settled,
-  children,
-}) => (
-  <G transform={svgTransform(placementBetween(useSignal(settled), useSignal(live)))}>{children}</G>
-);
-
-interface LoupeProps extends React.PropsWithChildren {
-  view: StageView;
-  cursor: Signal<Point | undefined>;
-  Backdrop: React.FC<BackdropProps>;
+interface MagnifiedProps extends React.PropsWithChildren {
+  /** The viewport that `children` are drawn for. */
+  source: Signal<Viewport>;
+  /** The viewport of the enclosing `Svg`. */
+  target: Signal<Viewport>;
 }
 
-/** `Backdrop` stays mounted between touches because it loads slowly. `children` do not. */
-export const Loupe: React.FC<LoupeProps> = ({ view, cursor, Backdrop, children }) => {
+const Magnified: React.FC<MagnifiedProps> = ({ source, target, children }) => (
+  <G transform={svgTransform(placementBetween(useSignal(source), useSignal(target)))}>
+    <MagnificationContext value={LOUPE.power}>{children}</MagnificationContext>
+  </G>
+);
+
+interface LoupeProps {
+  view: StageView;
+  /** Positions the loupe, on the UI thread. */
+  pointer: SharedValue<Point>;
+  /** The point that the loupe shows. Snapping moves it away from `pointer`. */
+  cursor: Signal<Point | undefined>;
+  Backdrop: React.FC<BackdropProps>;
+  drawing: React.ReactNode;
+  preview: React.ReactNode;
+}
+
+/** `Backdrop` stays mounted between touches because it loads slowly. The drawings do not. */
+export const Loupe: React.FC<LoupeProps> = ({
+  view,
+  pointer,
+  cursor,
+  Backdrop,
+  drawing,
+  preview,
+}) => {
   const isShown = useSignalPart(cursor, Boolean);
+  const stageSize = useSignalPart(view.settled, ({ size }) => size);
   const [lens] = useState(() => {
     const stage = view.live.get();
-    return createSignal<Viewport>(loupeViewport(stage, stage.toScreen(stage.camera.center)));
+    return createSignal(createLoupeViewport(stage, stage.toScreen(stage.camera.center)));
   });
+  const lensPose = useSharedPose(lens);
+  const overscan = useOverscanViewport(lens);
+  const position = useAnimatedStyle(() =>
+    placedAt({ ...getLoupePosition(pointer.get(), stageSize), scale: 1 }),
+  );
 
   useEffect(
     () =>
       cursor.subscribe(() => {
         const point = cursor.get();
-        if (point) lens.set(loupeViewport(view.live.get(), point));
+        if (point) lens.set(createLoupeViewport(view.live.get(), point));
       }),
     [cursor, lens, view],
   );
 
-  const place = useCallback(
-    (point: Point = { x: 0, y: 0 }) => ({ ...loupeCorner(point, view.live.get().size), scale: 1 }),
-    [view],
-  );
-
   return (
-    <PlacedView
-      follow={cursor}
-      place={place}
+    <Animated.View
       aria-hidden
       testID={isShown ? 'loupe' : undefined}
-      style={[styles.loupe, !isShown && styles.hidden]}
+      style={[placedStyles.placed, styles.loupe, !isShown && styles.hidden, position]}
     >
-      <View style={styles.glass}>
-        <Backdrop live={lens} settled={view.settled} inLoupe />
-        <Svg {...LOUPE_SIZE} style={styles.drawing}>
-          {isShown && (
-            <Magnified live={lens} settled={view.settled}>
-              <MagnificationContext value={LOUPE.power}>{children}</MagnificationContext>
-            </Magnified>
-          )}
-          {crosshair}
-        </Svg>
-      </View>
+      <PoseContext value={lensPose}>
+        <View style={styles.glass}>
+          <Backdrop live={lens} settled={view.settled} inLoupe />
+          <Overlay viewport={overscan}>
+            {isShown && (
+              <Magnified source={view.settled} target={overscan}>
+                {drawing}
+              </Magnified>
+            )}
+          </Overlay>
+          <Svg {...LOUPE_SIZE} style={styles.preview}>
+            {isShown && (
+              <Magnified source={view.settled} target={lens}>
+                {preview}
+              </Magnified>
+            )}
+            {crosshair}
+          </Svg>
+        </View>
+      </PoseContext>
       <View style={styles.rim} />
-    </PlacedView>
+    </Animated.View>
   );
 };
 
-const round = { position: 'absolute', ...LOUPE_SIZE, borderRadius: MIDDLE } as const;
+const round = { position: 'absolute', ...LOUPE_SIZE, borderRadius: RADIUS } as const;
 
 const styles = StyleSheet.create({
-  loupe: { ...round, ...effects.floating, pointerEvents: 'none' },
+  loupe: { ...round, ...effects.floating, zIndex: 1, pointerEvents: 'none' },
   hidden: { opacity: 0 },
   glass: { ...round, overflow: 'hidden', backgroundColor: palette.stage },
-  drawing: { position: 'absolute' },
+  preview: { position: 'absolute' },
   rim: { ...round, borderWidth: 3, borderColor: palette.navy },
 });

@@ -1,11 +1,12 @@
-import React, { useCallback, useState } from 'react';
+import React, { useState } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { placementBetween } from '@/core/stage/camera';
+import { getPose, placementBetween } from '@/core/stage/camera';
 import { useSignal } from '@/hooks/useSignal';
 import type { Viewport } from '@/types/geometry.types';
-import type { StageView } from '@/types/stage.types';
+import type { Signal } from '@/types/signal.types';
+import type { Pose } from '@/types/stage.types';
 
 import { placedAt, placedStyles, PlacedView } from './PlacedView';
 
@@ -13,7 +14,7 @@ import { placedAt, placedStyles, PlacedView } from './PlacedView';
 const FARTHEST_SHIFT = 50_000;
 const FARTHEST_ZOOM = Math.log(64);
 
-function isFarApart(a: Viewport, b: Viewport): boolean {
+function isFarApart(a: Pose, b: Pose): boolean {
   return [placementBetween(a, b), placementBetween(b, a)].some(
     ({ x, y, scale }) => Math.hypot(x, y) > FARTHEST_SHIFT || Math.log(scale) > FARTHEST_ZOOM,
   );
@@ -24,16 +25,16 @@ function isFarApart(a: Viewport, b: Viewport): boolean {
  * the live camera, and the inner one changes in the same commit as the drawing. Both are measured
  * from a fixed datum, so neither ever has to wait for the other.
  */
-export const Overlay: React.FC<
-  React.PropsWithChildren<{ view: Pick<StageView, 'live' | 'settled'> }>
-> = ({ view, children }) => {
-  const settled = useSignal(view.settled);
-  const [datum, setDatum] = useState(settled);
-  if (isFarApart(datum, settled)) setDatum(settled);
-  const place = useCallback((live: Viewport) => placementBetween(datum, live), [datum]);
+export const Overlay: React.FC<React.PropsWithChildren<{ viewport: Signal<Viewport> }>> = ({
+  viewport,
+  children,
+}) => {
+  const settled = useSignal(viewport);
+  const [datum, setDatum] = useState(() => getPose(settled));
+  if (isFarApart(datum, settled)) setDatum(getPose(settled));
 
   return (
-    <PlacedView follow={view.live} place={place} style={settled.size}>
+    <PlacedView layoutPose={datum} style={settled.size}>
       <View style={[placedStyles.placed, settled.size, placedAt(placementBetween(settled, datum))]}>
         <Svg {...settled.size}>{children}</Svg>
       </View>

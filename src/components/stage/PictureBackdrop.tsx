@@ -1,13 +1,11 @@
 import { useIsFocused } from '@react-navigation/native';
-import React, { useCallback } from 'react';
+import React, { useMemo } from 'react';
 import { Image, PixelRatio, StyleSheet } from 'react-native';
 
 import { PageDetail } from '@/components/pictures/PageDetail';
 import { useEditState } from '@/contexts/EditorContext';
-import { placementOfPlane } from '@/core/stage/camera';
 import { useFileUri } from '@/hooks/useFileUri';
 import { palette } from '@/theme';
-import type { Viewport } from '@/types/geometry.types';
 import type { ImageSource } from '@/types/pictures.types';
 import type { BackdropProps } from '@/types/stage.types';
 
@@ -18,7 +16,6 @@ const SMALLEST_LAYOUT = 512;
 
 const Picture = React.memo<BackdropProps & { image: ImageSource }>(function Picture({
   image,
-  live,
   settled,
   inLoupe,
 }) {
@@ -28,20 +25,19 @@ const Picture = React.memo<BackdropProps & { image: ImageSource }>(function Pict
   // Laid out at one picture pixel per device pixel, so that no platform resamples it twice.
   const pointsPerPixel =
     Math.ceil(SMALLEST_LAYOUT / Math.max(widthPx, heightPx)) / PixelRatio.get();
-  const size = { width: widthPx * pointsPerPixel, height: heightPx * pointsPerPixel };
-
-  const place = useCallback(
-    (viewport: Viewport) => ({
-      ...placementOfPlane(viewport),
-      scale: viewport.camera.scale / pointsPerPixel,
+  const layoutPose = useMemo(
+    () => ({
+      origin: { x: 0, y: 0 },
+      camera: { scale: pointsPerPixel },
+      size: { width: widthPx * pointsPerPixel, height: heightPx * pointsPerPixel },
     }),
-    [pointsPerPixel],
+    [widthPx, heightPx, pointsPerPixel],
   );
+  const { size } = layoutPose;
 
   return (
     <PlacedView
-      follow={live}
-      place={place}
+      layoutPose={layoutPose}
       testID={uri && isInFront && !inLoupe ? 'backdrop' : undefined}
       style={[styles.sheet, size]}
     >

@@ -1,38 +1,27 @@
-import React, { useLayoutEffect } from 'react';
+import React from 'react';
 import { StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
-import type { Placement } from '@/core/stage/camera';
-import type { Signal } from '@/types/signal.types';
+import { usePose } from '@/contexts/PoseContext';
+import { placementBetween, type Placement } from '@/core/stage/camera';
+import type { Pose } from '@/types/stage.types';
 
 export function placedAt({ x, y, scale }: Placement): ViewStyle {
   'worklet';
   return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
 }
 
-interface PlacedViewProps<Value> extends ViewProps {
-  follow: Signal<Value>;
-  place: (value: Value) => Placement;
+interface PlacedViewProps extends ViewProps {
+  /** The pose that the children are laid out for. It is sent to the UI thread, so memoise it. */
+  layoutPose: Pose;
 }
 
-/** A view that moves with a signal on every frame, without rendering. */
-export function PlacedView<Value>({
-  follow,
-  place,
-  style,
-  ...rest
-}: PlacedViewProps<Value>): React.ReactElement {
-  const placement = useSharedValue(place(follow.get()));
-  const moving = useAnimatedStyle(() => placedAt(placement.get()));
-
-  useLayoutEffect(() => {
-    const update = (): void => placement.set(place(follow.get()));
-    update();
-    return follow.subscribe(update);
-  }, [follow, place, placement]);
-
-  return <Animated.View style={[placedStyles.placed, style, moving]} {...rest} />;
-}
+/** Follows the camera of the enclosing stage or loupe on the UI thread, without rendering. */
+export const PlacedView: React.FC<PlacedViewProps> = ({ layoutPose, style, ...rest }) => {
+  const pose = usePose();
+  const transform = useAnimatedStyle(() => placedAt(placementBetween(layoutPose, pose.get())));
+  return <Animated.View style={[placedStyles.placed, style, transform]} {...rest} />;
+};
 
 export const placedStyles = StyleSheet.create({
   placed: {

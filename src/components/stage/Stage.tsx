@@ -1,16 +1,18 @@
 import { useIsFocused } from '@react-navigation/native';
-import React, { useState } from 'react';
+import React, { useLayoutEffect, useState } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
-import { createSignal } from '@/core/signal';
+import { PoseContext } from '@/contexts/PoseContext';
 import { useStageGesture } from '@/hooks/stage/useStageGesture';
 import { useWheelZoom } from '@/hooks/stage/useWheelZoom';
 import { useSignalPart } from '@/hooks/useSignal';
 import { palette } from '@/theme';
-import type { Point } from '@/types/geometry.types';
-import type { BackdropProps, StageTouch, StageView } from '@/types/stage.types';
+import type { Box, Size } from '@/types/geometry.types';
+import type { Signal } from '@/types/signal.types';
+import type { BackdropProps, PressHandler, StageView } from '@/types/stage.types';
 
+import { BoundedSvg } from './BoundedSvg';
 import { Loupe } from './Loupe';
 import { Overlay } from './Overlay';
 
@@ -19,51 +21,72 @@ interface StageProps {
   Backdrop: React.FC<BackdropProps>;
   /** SVG in the screen points of `view.settled`. The loupe shows it too. */
   drawing?: React.ReactNode;
+  /** As `drawing`, for what changes on every frame of a touch. It is clipped to `bounds`. */
+  preview?: { drawing: React.ReactNode; bounds: Signal<Box | null> };
   magnifier?: boolean;
-  /** Without it, or where it gives null, one finger pans. */
-  onPress?: (point: Point) => StageTouch | null;
+  /** Without it, one pointer pans. */
+  onPress?: PressHandler;
   /** Controls that float over the stage. */
   children?: React.ReactNode;
 }
 
-export const Stage: React.FC<StageProps> = ({
+const Scene: React.FC<Omit<StageProps, 'children'>> = ({
   view,
   Backdrop,
   drawing,
+  preview,
   magnifier = false,
   onPress,
-  children,
 }) => {
-  const [cursor] = useState(() => createSignal<Point | undefined>(undefined));
-  const gesture = useStageGesture(view, cursor.set, onPress);
+  const { gesture, pose, toolPointer, cursor } = useStageGesture(view, onPress);
   const wheelRef = useWheelZoom(view);
-  const isMeasured = useSignalPart(view.settled, ({ size }) => size.width > 0);
+
+  return (
+    <PoseContext value={pose}>
+      <View style={styles.scene}>
+        <Backdrop live={view.live} settled={view.settled} inLoupe={false} />
+        <Overlay viewport={view.settled}>{drawing}</Overlay>
+        {preview && <BoundedSvg bounds={preview.bounds}>{preview.drawing}</BoundedSvg>}
+      </View>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <View ref={wheelRef} style={styles.touchArea} />
+        </View>
+      </GestureDetector>
+      {magnifier && (
+        <Loupe
+          view={view}
+          pointer={toolPointer}
+          cursor={cursor}
+          Backdrop={Backdrop}
+          drawing={drawing}
+          preview={preview?.drawing}
+        />
+      )}
+    </PoseContext>
+  );
+};
+
+export const Stage: React.FC<StageProps> = ({ children, ...sceneProps }) => {
+  const { view } = sceneProps;
+  const [size, setSize] = useState<Size | null>(null);
+  const isMeasured = useSignalPart(view.settled, (viewport) => viewport.size.width > 0);
   const isInFront = useIsFocused();
+
+  // A new `view` gets no layout event, so it takes the last known size.
+  useLayoutEffect(() => {
+    if (size) view.resize(size);
+  }, [view, size]);
 
   const handleLayout = ({ nativeEvent: { layout } }: LayoutChangeEvent): void => {
     // A browser reports no size while another screen covers this one.
-    if (layout.width > 0) view.resize({ width: layout.width, height: layout.height });
+    if (layout.width > 0) setSize({ width: layout.width, height: layout.height });
   };
 
   return (
-    <View style={styles.stage} onLayout={handleLayout}>
-      {isMeasured && (
-        <View style={styles.scene}>
-          <Backdrop live={view.live} settled={view.settled} inLoupe={false} />
-          <Overlay view={view}>{drawing}</Overlay>
-        </View>
-      )}
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <View ref={wheelRef} testID={isInFront ? 'stage' : undefined} style={styles.touchArea} />
-        </View>
-      </GestureDetector>
+    <View testID={isInFront ? 'stage' : undefined} style={styles.stage} onLayout={handleLayout}>
+      {isMeasured && <Scene {...sceneProps} />}
       {children}
-      {isMeasured && magnifier && (
-        <Loupe view={view} cursor={cursor} Backdrop={Backdrop}>
-          {drawing}
-        </Loupe>
-      )}
     </View>
   );
 };

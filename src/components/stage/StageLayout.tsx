@@ -6,6 +6,8 @@ import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/contexts/MaxFontScaleCont
 import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 
+import { MultiTouchDetector } from './MultiTouchDetector';
+
 const SIDE_WIDTH = 320;
 
 interface StageLayoutProps {
@@ -24,11 +26,11 @@ export const StageLayout: React.FC<StageLayoutProps> = ({ above, stage, below, t
   return (
     <ScreenFrame>
       <MaxFontScaleContext value={MAX_FONT_SCALE.fixed}>
-        <View style={styles.fill}>
+        <MultiTouchDetector>
           <View style={isLandscape && styles.side}>{above}</View>
           <View style={isLandscape ? styles.stageBeside : styles.stageBetween}>{stage}</View>
           <View style={isLandscape ? [styles.side, styles.fill] : under}>{below}</View>
-        </View>
+        </MultiTouchDetector>
       </MaxFontScaleContext>
     </ScreenFrame>
   );

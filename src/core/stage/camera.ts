@@ -1,15 +1,6 @@
 import { WORLD_SIZE } from '@/core/surfaces/mercator';
-import type { Box, Camera, Size, Surface, Viewport } from '@/types/geometry.types';
-import type { CameraMove } from '@/types/stage.types';
-
-/** Where a camera may go: its centre stays in `bounds`, on the plane. */
-export interface CameraLimits {
-  bounds: Box;
-  minScale: number;
-  maxScale: number;
-  /** The frame itself stays between the top and the bottom, as a phone's map insists. */
-  fillsFrame: boolean;
-}
+import type { Box, Camera, Point, Size, Surface } from '@/types/geometry.types';
+import type { CameraLimits, CameraMove, Pose } from '@/types/stage.types';
 
 export const MAP_LIMITS: CameraLimits = {
   bounds: { minX: -Infinity, maxX: Infinity, minY: 0, maxY: WORLD_SIZE },
@@ -28,23 +19,27 @@ export function pictureLimits({ width, height }: Size): CameraLimits {
   };
 }
 
-const clamp = (value: number, low: number, high: number): number =>
-  Math.max(low, Math.min(high, value));
+function clamp(value: number, min: number, max: number): number {
+  'worklet';
+  return Math.max(min, Math.min(max, value));
+}
 
-export function withinLimits(
+function clampCenter({ x, y }: Point, scale: number, size: Size, limits: CameraLimits): Point {
+  'worklet';
+  const { minX, minY, maxX, maxY } = limits.bounds;
+  const inset = limits.fillsFrame ? size.height / 2 / scale : 0;
+  return { x: clamp(x, minX, maxX), y: clamp(y, minY + inset, maxY - inset) };
+}
+
+export function clampCamera(
   surface: Surface,
   camera: Camera,
   size: Size,
   limits: CameraLimits,
 ): Camera {
-  const { x, y } = surface.toPlane(camera.center);
-  const { minX, minY, maxX, maxY } = limits.bounds;
   const scale = clamp(camera.scale, limits.minScale, limits.maxScale);
-  const inset = limits.fillsFrame ? size.height / 2 / scale : 0;
-  return {
-    center: surface.fromPlane({ x: clamp(x, minX, maxX), y: clamp(y, minY + inset, maxY - inset) }),
-    scale,
-  };
+  const center = clampCenter(surface.toPlane(camera.center), scale, size, limits);
+  return { center: surface.fromPlane(center), scale };
 }
 
 /** Screen points that the hint and the rails cover on each side of a stage. */
@@ -68,15 +63,31 @@ export function fitCameraToBox(surface: Surface, box: Box, size: Size): Camera {
   return { center, scale };
 }
 
-export function cameraAfter(viewport: Viewport, move: CameraMove, limits: CameraLimits): Camera {
-  const { surface, camera, origin, size } = viewport;
-  const scale = clamp(camera.scale * move.zoom, limits.minScale, limits.maxScale);
-  const center = surface.fromPlane({
-    x: origin.x + move.from.x / camera.scale + (size.width / 2 - move.to.x) / scale,
-    y: origin.y + move.from.y / camera.scale + (size.height / 2 - move.to.y) / scale,
-  });
-  return { center, scale };
+export function movePose(
+  { origin, camera, size }: Pose,
+  { from, to, zoom }: CameraMove,
+  limits: CameraLimits,
+): Pose {
+  'worklet';
+  const scale = clamp(camera.scale * zoom, limits.minScale, limits.maxScale);
+  const unclampedCenter = {
+    x: origin.x + from.x / camera.scale + (size.width / 2 - to.x) / scale,
+    y: origin.y + from.y / camera.scale + (size.height / 2 - to.y) / scale,
+  };
+  const { x, y } = clampCenter(unclampedCenter, scale, size, limits);
+  return {
+    origin: { x: x - size.width / 2 / scale, y: y - size.height / 2 / scale },
+    camera: { scale },
+    size,
+  };
 }
+
+/** Drops the functions of a `Viewport`, which cannot be sent to the UI thread. */
+export const getPose = ({ origin, camera: { scale }, size }: Pose): Pose => ({
+  origin,
+  camera: { scale },
+  size,
+});
 
 /** A scaling about the top left corner, followed by a shift. */
 export interface Placement {
@@ -86,7 +97,8 @@ export interface Placement {
 }
 
 /** What carries a drawing made for one viewport to where another viewport shows it. */
-export function placementBetween(drawnFor: Viewport, shown: Viewport): Placement {
+export function placementBetween(drawnFor: Pose, shown: Pose): Placement {
+  'worklet';
   return {
     x: (drawnFor.origin.x - shown.origin.x) * shown.camera.scale,
     y: (drawnFor.origin.y - shown.origin.y) * shown.camera.scale,
@@ -95,7 +107,7 @@ export function placementBetween(drawnFor: Viewport, shown: Viewport): Placement
 }
 
 /** What carries the plane itself to the screen. */
-export const placementOfPlane = ({ origin, camera: { scale } }: Viewport): Placement => ({
+export const placementOfPlane = ({ origin, camera: { scale } }: Pose): Placement => ({
   x: -origin.x * scale,
   y: -origin.y * scale,
   scale,

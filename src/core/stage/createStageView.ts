@@ -1,71 +1,80 @@
-import { distanceBetween } from '@/core/geometry/vectors';
 import { createSignal } from '@/core/signal';
 import { mapSurfaceAround } from '@/core/surfaces/getSurface';
 import { createImageSurface } from '@/core/surfaces/imageSurface';
+import { WORLD_SIZE } from '@/core/surfaces/mercator';
 import { createViewport } from '@/core/surfaces/viewport';
 import type { Camera, Size, Viewport } from '@/types/geometry.types';
-import type { StageView } from '@/types/stage.types';
+import type { CameraLimits, Pose, StageView } from '@/types/stage.types';
 
-import {
-  cameraAfter,
-  fitCameraToBox,
-  MAP_LIMITS,
-  pictureLimits,
-  withinLimits,
-  type CameraLimits,
-} from './camera';
-
-/** How far the view may move before the drawing, cut off or blurred by then, is made again. */
-const STALE_SHIFT = 96;
-const STALE_ZOOM = Math.log(1.5);
+import { clampCamera, fitCameraToBox, MAP_LIMITS, movePose, pictureLimits } from './camera';
 
 const NO_SIZE: Size = { width: 0, height: 0 };
 const PICTURE_PLANE = createImageSurface(null);
 
-function hasDrifted(settled: Viewport, live: Viewport): boolean {
-  const { center, scale } = settled.camera;
-  return (
-    settled.surface !== live.surface ||
-    Math.abs(Math.log(live.camera.scale / scale)) > STALE_ZOOM ||
-    distanceBetween(settled.toScreen(center), live.toScreen(center)) > STALE_SHIFT
-  );
-}
-
-function createStageView(limits: CameraLimits, opening: (size: Size) => Camera): StageView {
-  const viewportOf = (camera: Camera, size: Size): Viewport => {
+function createStageView(
+  limits: CameraLimits,
+  getInitialCamera: (size: Size) => Camera,
+): StageView {
+  function createClampedViewport(camera: Camera, size: Size): Viewport {
     const { center } = camera;
     const surface = 'lng' in center ? mapSurfaceAround(center.lng) : PICTURE_PLANE;
-    return createViewport(surface, withinLimits(surface, camera, size, limits), size);
-  };
-  const live = createSignal(viewportOf(opening(NO_SIZE), NO_SIZE));
+    return createViewport(surface, clampCamera(surface, camera, size, limits), size);
+  }
+
+  const live = createSignal(createClampedViewport(getInitialCamera(NO_SIZE), NO_SIZE));
   const settled = createSignal(live.get());
-  const settle = (): void => settled.set(live.get());
+  const requested = createSignal(live.get());
   let hasMoved = false;
+  // A gesture's pose continues past the antimeridian, where `live` wraps around.
+  let isPoseUnwrapped = false;
+
+  function moveToPose({ origin, camera: { scale } }: Pose): void {
+    const { surface, size } = live.get();
+    const center = surface.fromPlane({
+      x: origin.x + size.width / 2 / scale,
+      y: origin.y + size.height / 2 / scale,
+    });
+    hasMoved = true;
+    live.set(createClampedViewport({ center, scale }, size));
+  }
+
+  function setViewport(viewport: Viewport): void {
+    live.set(viewport);
+    requested.set(viewport);
+    settled.set(viewport);
+  }
 
   return {
+    limits,
     live,
     settled,
-    settle,
+    requested,
+    adoptPose(pose) {
+      moveToPose(pose);
+      isPoseUnwrapped = Math.abs(pose.origin.x - live.get().origin.x) > WORLD_SIZE / 2;
+    },
     move(move) {
-      hasMoved = true;
-      live.set(viewportOf(cameraAfter(live.get(), move, limits), live.get().size));
-      if (hasDrifted(settled.get(), live.get())) settle();
+      moveToPose(movePose(live.get(), move, limits));
+      requested.set(live.get());
+    },
+    settle() {
+      if (isPoseUnwrapped) requested.set(live.get());
+      settled.set(live.get());
     },
     jumpTo(camera) {
       hasMoved = true;
-      live.set(viewportOf(camera, live.get().size));
-      settle();
+      setViewport(createClampedViewport(camera, live.get().size));
     },
     resize(size) {
-      const before = live.get();
-      // When only a panel below grows or shrinks, the ground must not slide under a finger.
-      const held = {
-        ...before.camera,
-        center: before.toWorld({ x: size.width / 2, y: size.height / 2 }),
-      };
-      const turned = hasMoved ? before.camera : opening(size);
-      live.set(viewportOf(size.width === before.size.width ? held : turned, size));
-      settle();
+      const previous = live.get();
+      if (size.width === previous.size.width) {
+        // Only a panel below has changed. The origin stays, so nothing slides under the pointer.
+        const center = previous.toWorld({ x: size.width / 2, y: size.height / 2 });
+        setViewport(createClampedViewport({ ...previous.camera, center }, size));
+      } else {
+        const camera = hasMoved ? previous.camera : getInitialCamera(size);
+        setViewport(createClampedViewport(camera, size));
+      }
     },
   };
 }

@@ -1,24 +1,28 @@
 import { createViewport } from '@/core/surfaces/viewport';
 import type { Point, Size, Viewport } from '@/types/geometry.types';
 
-export const LOUPE = { power: 3, side: 128, fingerRoom: 44, edgeRoom: 4 } as const;
+export const LOUPE = { power: 3, side: 128 } as const;
 export const LOUPE_SIZE: Size = { width: LOUPE.side, height: LOUPE.side };
 
-export const loupeViewport = (stage: Viewport, cursor: Point): Viewport =>
+/** The loupe's minimum distances, in screen points. `top` clears the hint and its readout. */
+const MARGIN = { pointer: 44, side: 4, top: 40 } as const;
+
+export const createLoupeViewport = (stage: Viewport, cursor: Point): Viewport =>
   createViewport(
     stage.surface,
     { center: stage.toWorld(cursor), scale: stage.camera.scale * LOUPE.power },
     LOUPE_SIZE,
   );
 
-/** The loupe's top left corner: above the finger or, near the top, beside it. */
-export function loupeCorner({ x, y }: Point, stage: Size): Point {
-  const { side, fingerRoom, edgeRoom } = LOUPE;
-  const above = Math.min(y, stage.height) - fingerRoom - side;
-  const beside = x > stage.width / 2 ? x - fingerRoom - side : x + fingerRoom;
-  const left = above >= edgeRoom ? x - side / 2 : beside;
+/** Returns the loupe's top left corner: above `pointer` or, near the top of `stage`, beside it. */
+export function getLoupePosition(pointer: Point, stage: Size): Point {
+  'worklet';
+  const offset = MARGIN.pointer + LOUPE.side;
+  const topIfAbove = Math.min(pointer.y, stage.height) - offset;
+  const leftIfBeside = pointer.x + (pointer.x > stage.width / 2 ? -offset : MARGIN.pointer);
+  const left = topIfAbove >= MARGIN.top ? pointer.x - LOUPE.side / 2 : leftIfBeside;
   return {
-    x: Math.max(edgeRoom, Math.min(stage.width - side - edgeRoom, left)),
-    y: Math.max(edgeRoom, above),
+    x: Math.max(MARGIN.side, Math.min(stage.width - LOUPE.side - MARGIN.side, left)),
+    y: Math.max(MARGIN.top, topIfAbove),
   };
 }

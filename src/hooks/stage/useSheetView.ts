@@ -4,11 +4,11 @@ import { useEditState } from '@/contexts/EditorContext';
 import { createSheetView } from '@/core/stage/sheetView';
 import type { StageView } from '@/types/stage.types';
 
-/** A camera on the open project. It starts afresh when straightening replaces the picture. */
+/** Returns a view of the active sheet, and a new one for another sheet or a replaced picture. */
 export function useSheetView(): StageView {
   const { sheet } = useEditState();
-  const ground = sheet.source === 'image' ? sheet.image.localUri : sheet.source;
-  const [made, setMade] = useState(() => ({ ground, view: createSheetView(sheet) }));
-  if (made.ground !== ground) setMade({ ground, view: createSheetView(sheet) });
-  return made.view;
+  const key = sheet.source === 'image' ? `${sheet.id} ${sheet.image.localUri}` : sheet.id;
+  const [current, setCurrent] = useState(() => ({ key, view: createSheetView(sheet) }));
+  if (current.key !== key) setCurrent({ key, view: createSheetView(sheet) });
+  return current.view;
 }
