@@ -8,10 +8,10 @@ import { TitleStrip } from '@/components/canvas/TitleStrip/TitleStrip';
 import { LeaveGuard } from '@/components/saving/LeaveGuard';
 import { StageLayout } from '@/components/stage/StageLayout';
 import { CanvasContext } from '@/contexts/CanvasContext';
-import { useCanvasSession } from '@/hooks/canvas/useCanvasSession';
+import { useCanvasController } from '@/hooks/canvas/useCanvasController';
 
 export const CanvasScreen: React.FC = () => (
-  <CanvasContext value={useCanvasSession()}>
+  <CanvasContext value={useCanvasController()}>
     <StageLayout
       typesOnStage
       above={

@@ -1,4 +1,4 @@
-import type { Project, Sheet } from './drawing.types';
+import type { Layer, Project, Sheet } from './drawing.types';
 import type { Point, Position, Surface, Viewport } from './geometry.types';
 import type { SnapSource } from './snap.types';
 import type { Notation } from './units.types';
@@ -51,9 +51,29 @@ export interface ToolContext extends EditContext {
   snapSources: readonly SnapSource[];
 }
 
+/** `count` consecutive segments from index `first`. On a closed layer they may wrap around. */
+export interface SegmentRange {
+  first: number;
+  count: number;
+}
+
+/** The part of the focused layer that a draft changes. */
+export interface LayerPatch {
+  /** The segments of the committed layer that `excerpt` replaces. */
+  replaced: SegmentRange;
+  /** The new segments, as a layer of their own. */
+  excerpt: Layer;
+  /** Its index refers to `excerpt`. */
+  selection: Selection | null;
+  /** True if `excerpt` only approximates the outline. It then shows no vertices or lengths. */
+  isSimplified?: boolean;
+}
+
 /** What the drawing would be if the finger lifted now. */
 export interface Draft {
-  editState: EditState;
+  readonly editState: EditState;
+  /** From `createLazyDraft`. Without it, the patch is found by comparing the layers. */
+  patch?: LayerPatch;
   /** Where the point lands on screen, for the loupe. Without it, the loupe stays hidden. */
   cursor?: Point;
   /** Names what the point has snapped to. A new name gives a haptic tick. */
@@ -72,8 +92,11 @@ export interface Draft {
 export interface Stroke {
   /** A drag pans the view instead, and only a tap reaches `release`. */
   pans?: boolean;
-  move(point: Point): Draft;
-  release(point: Point): Draft;
+  /** For a stroke in which a tap and a short drag differ. See `StageTouch`. */
+  ignoresTapJitter?: boolean;
+  /** Called once a frame. `skippedPoints` are the positions between the last call and `point`. */
+  move(point: Point, skippedPoints?: readonly Point[]): Draft;
+  release(point: Point, skippedPoints?: readonly Point[]): Draft;
 }
 
 export interface Tool {

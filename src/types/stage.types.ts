@@ -1,5 +1,5 @@
 import type { Box, Camera, Point, Size, Viewport } from './geometry.types';
-import type { Signal } from './signal.types';
+import type { Signal, WritableSignal } from './signal.types';
 
 /** One step of a pan or a pinch: the ground under `from` goes to `to`, and grows by `zoom`. */
 export interface CameraMove {
@@ -26,7 +26,8 @@ export interface CameraLimits {
 
 /** A stage's camera. Its viewports place things on screen; measure with `getSurface` instead. */
 export interface StageView {
-  limits: CameraLimits;
+  /** Applies from the next change of the camera. */
+  limits: WritableSignal<CameraLimits>;
   /** Changes on every frame of a gesture. Subscribe to it, and never render from it. */
   live: Signal<Viewport>;
   /** The value of `live` at the end of the last gesture. Shapes are rendered for this one. */
@@ -61,7 +62,7 @@ export interface StageTouch {
    * `point`. Returns the point for the loupe to show, if any.
    */
   move(point: Point, skippedPoints: readonly Point[]): Point | undefined;
-  release(point: Point): void;
+  release(point: Point, skippedPoints: readonly Point[]): void;
   /** Discards the preview. `move` is called again if the pointer returns to the stage. */
   cancel(): void;
 }

@@ -4,10 +4,11 @@ import { Platform } from 'react-native';
 
 import { MapNotices } from '@/components/map/MapNotices';
 import { SheetMap } from '@/components/map/SheetMap';
-import { withLayer } from '@/core/drawing/editState';
 import { createImageryFeeds } from '@/services/basemap/imageryFeeds';
+import { toolChosen } from '@/store/editor/editorSlice';
 
 import { layerOf, createMapSheet, places } from '../support/projects';
+import { TOUCH_OPTIONS } from '../support/touches';
 import { renderOnMapCanvas } from './support/mapCanvas';
 import { nativeMap } from './support/nativeMap';
 
@@ -87,14 +88,17 @@ test('the camera follows the stage, but only once the map is ready', async () =>
 });
 
 test('a dragged shape leaves the map, which then does nothing until the finger lifts', async () => {
-  const { draft, editor } = await showMap();
-  const drag = () => act(() => draft.set({ editState: withLayer(editor(), { ...LAWN }) }));
-  drag();
+  const { view, startTouch, dispatch } = await showMap();
+  act(() => void dispatch(toolChosen('select')));
+  const start = view.live.get().toScreen(LAWN.vertices[0]);
+  const touch = startTouch(start, TOUCH_OPTIONS);
+  const dragBy = (deltaX) => act(() => void touch.move({ ...start, x: start.x + deltaX }, []));
+  dragBy(10);
   expect(focusedFeatures()).toEqual([]);
   const [atFirstFrame] = propsOf('MapView');
-  drag();
+  dragBy(20);
   expect(propsOf('MapView')[0]).toBe(atFirstFrame);
-  act(() => draft.set(null));
+  act(touch.cancel);
   expect(focusedFeatures()[0].geometry.type).toBe('Polygon');
 });
 

@@ -11,6 +11,10 @@ import type { Point } from '@/types/geometry.types';
 
 export const STAGE = { width: 400, height: 600 };
 
+const NOTATION = { metric: 'm', imperial: 'ft', leadingUnit: 'm', decimalMark: '.' } as const;
+
+export const TOUCH_OPTIONS = { notation: NOTATION, snapSources: [], onCommit() {} };
+
 export const createEditState = (sheet: Sheet): EditState => ({
   sheet,
   focus: focusOn(sheet.layers.at(-1)!.id),
@@ -34,7 +38,7 @@ export function createToolContext(
     surface,
     newId,
     viewport: createViewport(surface, camera, STAGE),
-    notation: { metric: 'm', imperial: 'ft', leadingUnit: 'm', decimalMark: '.' },
+    notation: NOTATION,
     snapStepDeg: 15,
     snapToShapes: true,
     snapSources: [createLayerSource()],
@@ -50,7 +54,9 @@ export function touch(
   context: ToolContext,
 ): Draft {
   const stroke = TOOLS[tool].tool.press(path[0], editState, context);
-  if (!stroke.pans) path.forEach((finger) => stroke.move(finger));
-  else if (path.some((finger) => distanceBetween(path[0], finger) > TAP_SLOP)) return { editState };
-  return stroke.release(path.at(-1)!);
+  const isTap = path.every((finger) => distanceBetween(path[0], finger) <= TAP_SLOP);
+  if (stroke.pans && !isTap) return { editState };
+  const reportedPath = stroke.ignoresTapJitter && isTap ? path.slice(0, 1) : path;
+  if (!stroke.pans) reportedPath.forEach((finger) => stroke.move(finger));
+  return stroke.release(reportedPath.at(-1)!);
 }

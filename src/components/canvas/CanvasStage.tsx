@@ -8,29 +8,32 @@ import { Rail } from '@/components/stage/Rail';
 import { Stage } from '@/components/stage/Stage';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useEditState } from '@/contexts/EditorContext';
-import { useToolTouch } from '@/hooks/canvas/useToolTouch';
+import { useCanvasPress } from '@/hooks/canvas/useCanvasPress';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 
-import { FocusedLayer } from './Drawing/FocusedLayer';
+import { PreviewDrawing } from './Drawing/PreviewDrawing';
+import { StaticDrawing } from './Drawing/StaticDrawing';
 import { SheetPicture } from './SheetPicture';
 import { SelectionActions } from './SelectionActions/SelectionActions';
 import { SelectionEditor } from './SelectionEditor/SelectionEditor';
 import { ToolHint } from './ToolHint';
 import { ToolRail } from './ToolRail/ToolRail';
 
-const drawing = <FocusedLayer />;
+const staticDrawing = <StaticDrawing />;
+const previewDrawing = <PreviewDrawing />;
 
 export const CanvasStage: React.FC = () => {
-  const { view } = useCanvas();
+  const { view, previewBounds } = useCanvas();
   const onMap = useEditState().sheet.source === 'map';
   const { magnifier } = useAppSelector(selectPreferences);
-  const handlePress = useToolTouch();
+  const handlePress = useCanvasPress();
   return (
     <Stage
       view={view}
       Backdrop={onMap ? SheetMap : SheetPicture}
-      drawing={drawing}
+      drawing={staticDrawing}
+      preview={{ drawing: previewDrawing, bounds: previewBounds }}
       magnifier={magnifier}
       onPress={handlePress}
     >

@@ -2,33 +2,24 @@ import React from 'react';
 
 import { Overlay } from '@/components/stage/Overlay';
 import { PictureBackdrop } from '@/components/stage/PictureBackdrop';
-import { useCanvas } from '@/contexts/CanvasContext';
-import { useEditState } from '@/contexts/EditorContext';
+import { useStaticScene } from '@/hooks/canvas/useStaticScene';
 import { useOverscanViewport } from '@/hooks/stage/useOverscanViewport';
-import { useSignal, useSignalPart } from '@/hooks/useSignal';
+import { useSignal } from '@/hooks/useSignal';
+import type { Viewport } from '@/types/geometry.types';
+import type { Signal } from '@/types/signal.types';
 import type { BackdropProps } from '@/types/stage.types';
 
 import { UnfocusedShapes } from './Drawing/UnfocusedShapes';
 
-const ShapesOverlay: React.FC<Omit<BackdropProps, 'inLoupe'>> = (view) => {
-  const { sheet, focus } = useEditState();
-  const draftLayerId = useSignalPart(useCanvas().draft, (draft) => draft?.editState.focus.layerId);
-  const viewport = useSignal(view.settled);
-  return (
-    <Overlay viewport={view.settled}>
-      <UnfocusedShapes
-        layers={sheet.layers}
-        focusedLayerId={draftLayerId ?? focus.layerId}
-        viewport={viewport}
-      />
-    </Overlay>
-  );
-};
+const ShapesOverlay: React.FC<{ viewport: Signal<Viewport> }> = ({ viewport }) => (
+  <Overlay viewport={viewport}>
+    <UnfocusedShapes layers={useStaticScene().unfocusedLayers} viewport={useSignal(viewport)} />
+  </Overlay>
+);
 
-const LoupeShapesOverlay: React.FC<Pick<BackdropProps, 'live'>> = ({ live }) => {
-  const overscanViewport = useOverscanViewport(live);
-  return <ShapesOverlay live={live} settled={overscanViewport} />;
-};
+const LoupeShapesOverlay: React.FC<Pick<BackdropProps, 'live'>> = ({ live }) => (
+  <ShapesOverlay viewport={useOverscanViewport(live)} />
+);
 
 /**
  * The image with every layer except the focused one. These layers have their own `Svg`, because
@@ -37,6 +28,10 @@ const LoupeShapesOverlay: React.FC<Pick<BackdropProps, 'live'>> = ({ live }) => 
 export const SheetPicture: React.FC<BackdropProps> = (props) => (
   <>
     <PictureBackdrop {...props} />
-    {props.inLoupe ? <LoupeShapesOverlay live={props.live} /> : <ShapesOverlay {...props} />}
+    {props.inLoupe ? (
+      <LoupeShapesOverlay live={props.live} />
+    ) : (
+      <ShapesOverlay viewport={props.settled} />
+    )}
   </>
 );

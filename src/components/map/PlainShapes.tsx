@@ -8,6 +8,7 @@ import { Line } from '@/components/stage/Line';
 import { Overlay } from '@/components/stage/Overlay';
 import { isDrawn, type ShapesOnMap } from '@/core/basemap/shapeParts';
 import { layerPath, writePoint } from '@/core/drawing/svgPath';
+import { getScreenOutline } from '@/core/stage/outlineRuns';
 import { useSignal } from '@/hooks/useSignal';
 import type { Layer } from '@/types/drawing.types';
 import type { Viewport } from '@/types/geometry.types';
@@ -45,7 +46,9 @@ export const PlainShapes: React.FC<ShapesOnMap & { view: BackdropProps }> = ({
           .map((layer) => (
             <PlainShape key={layer.id} layer={layer} viewport={viewport} hatchId={hatchId} />
           ))}
-        {focused && !isDrafted && <FocusedShape layer={focused} viewport={viewport} isFilled />}
+        {focused && !isDrafted && (
+          <FocusedShape layer={focused} outline={getScreenOutline(focused, viewport)} isFilled />
+        )}
       </G>
     </Overlay>
   );

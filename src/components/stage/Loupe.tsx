@@ -6,10 +6,10 @@ import Svg, { G, Path } from 'react-native-svg';
 import { MagnificationContext } from '@/contexts/MagnificationContext';
 import { PoseContext } from '@/contexts/PoseContext';
 import { createSignal } from '@/core/signal';
-import { placementBetween, svgTransform } from '@/core/stage/camera';
+import { getPose, placementBetween, svgTransform } from '@/core/stage/camera';
 import { createLoupeViewport, getLoupePosition, LOUPE, LOUPE_SIZE } from '@/core/stage/loupe';
 import { useOverscanViewport } from '@/hooks/stage/useOverscanViewport';
-import { useSharedPose } from '@/hooks/stage/useSharedPose';
+import { useSharedSignal } from '@/hooks/stage/useSharedSignal';
 import { useSignal, useSignalPart } from '@/hooks/useSignal';
 import { effects, palette } from '@/theme';
 import type { Point, Viewport } from '@/types/geometry.types';
@@ -68,7 +68,7 @@ export const Loupe: React.FC<LoupeProps> = ({
     const stage = view.live.get();
     return createSignal(createLoupeViewport(stage, stage.toScreen(stage.camera.center)));
   });
-  const lensPose = useSharedPose(lens);
+  const lensPose = useSharedSignal(lens, getPose);
   const overscan = useOverscanViewport(lens);
   const position = useAnimatedStyle(() =>
     placedAt({ ...getLoupePosition(pointer.get(), stageSize), scale: 1 }),

@@ -30,7 +30,8 @@ interface StageProps {
   children?: React.ReactNode;
 }
 
-const Scene: React.FC<Omit<StageProps, 'children'>> = ({
+const Scene: React.FC<Omit<StageProps, 'children'> & { testID?: string }> = ({
+  testID,
   view,
   Backdrop,
   drawing,
@@ -50,7 +51,7 @@ const Scene: React.FC<Omit<StageProps, 'children'>> = ({
       </View>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <View ref={wheelRef} style={styles.touchArea} />
+          <View ref={wheelRef} testID={testID} style={styles.touchArea} />
         </View>
       </GestureDetector>
       {magnifier && (
@@ -71,7 +72,7 @@ export const Stage: React.FC<StageProps> = ({ children, ...sceneProps }) => {
   const { view } = sceneProps;
   const [size, setSize] = useState<Size | null>(null);
   const isMeasured = useSignalPart(view.settled, (viewport) => viewport.size.width > 0);
-  const isInFront = useIsFocused();
+  const testID = useIsFocused() ? 'stage' : undefined;
 
   // A new `view` gets no layout event, so it takes the last known size.
   useLayoutEffect(() => {
@@ -84,8 +85,8 @@ export const Stage: React.FC<StageProps> = ({ children, ...sceneProps }) => {
   };
 
   return (
-    <View testID={isInFront ? 'stage' : undefined} style={styles.stage} onLayout={handleLayout}>
-      {isMeasured && <Scene {...sceneProps} />}
+    <View testID={isMeasured ? undefined : testID} style={styles.stage} onLayout={handleLayout}>
+      {isMeasured && <Scene {...sceneProps} testID={testID} />}
       {children}
     </View>
   );

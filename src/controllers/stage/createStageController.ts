@@ -109,11 +109,11 @@ export function createStageController(
     recordPoint(point);
     const endedTouch = endTouch();
     if (!endedTouch) return;
-    const { handler, isTap } = endedTouch;
+    const { handler, isTap, pendingPoints } = endedTouch;
     // A fast pan can end before the UI thread has received `startPanning`.
     const isPan = handler.pans && !isTap;
     if (isPan || !isOnStage(point)) handler.cancel();
-    else handler.release(getReportedPoint(endedTouch));
+    else handler.release(getReportedPoint(endedTouch), pendingPoints.slice(0, -1));
   }
 
   function handleEvent(event: StageEvent): void {

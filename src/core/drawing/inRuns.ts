@@ -1,7 +1,7 @@
 import { getOrCompute } from '@/core/measure/getOrCompute';
 import type { Layer, Segment, Vertex } from '@/types/drawing.types';
 
-const SEGMENTS_PER_RUN = 64;
+export const SEGMENTS_PER_RUN = 64;
 
 interface Built<Run> {
   vertices: Vertex[];
@@ -27,7 +27,9 @@ export function inRuns<Setting extends object, Run>(
   build: (layer: Layer, setting: Setting, first: number, end: number) => Run,
 ): (layer: Layer, setting: Setting) => Run[] {
   const settings = new WeakMap<Setting, WeakMap<Vertex, Built<Run>>>();
-  return (layer, setting) => {
+  const runsBySetting = new WeakMap<Setting, WeakMap<Layer, Run[]>>();
+
+  function collectRuns(layer: Layer, setting: Setting): Run[] {
     const { vertices, segments } = layer;
     const known = getOrCompute(settings, setting, () => new WeakMap<Vertex, Built<Run>>());
     const runs: Run[] = [];
@@ -46,5 +48,10 @@ export function inRuns<Setting extends object, Run>(
       runs.push(built.run);
     }
     return runs;
+  }
+
+  return (layer, setting) => {
+    const runsByLayer = getOrCompute(runsBySetting, setting, () => new WeakMap<Layer, Run[]>());
+    return getOrCompute(runsByLayer, layer, () => collectRuns(layer, setting));
   };
 }

@@ -16,3 +16,15 @@ export const boxHolds = (box: Box, { x, y }: Point): boolean =>
 
 export const boxesMeet = (a: Box, b: Box): boolean =>
   a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
+
+/** Returns the box around `boxes`. An empty box, from `boxAround([])`, has no effect. */
+export const mergeBoxes = (boxes: readonly Box[]): Box =>
+  boxes.reduce(
+    (merged, box) => ({
+      minX: Math.min(merged.minX, box.minX),
+      minY: Math.min(merged.minY, box.minY),
+      maxX: Math.max(merged.maxX, box.maxX),
+      maxY: Math.max(merged.maxY, box.maxY),
+    }),
+    boxAround([]),
+  );

@@ -9,10 +9,17 @@ export const MAP_LIMITS: CameraLimits = {
   fillsFrame: true,
 };
 
-export function pictureLimits({ width, height }: Size): CameraLimits {
-  const longEdge = Math.max(width, height);
+export const getPictureBox = ({ width, height }: Size): Box => ({
+  minX: 0,
+  minY: 0,
+  maxX: width,
+  maxY: height,
+});
+
+export function getImageLimits(bounds: Box): CameraLimits {
+  const longEdge = Math.max(bounds.maxX - bounds.minX, bounds.maxY - bounds.minY);
   return {
-    bounds: { minX: 0, minY: 0, maxX: width, maxY: height },
+    bounds,
     minScale: 100 / longEdge,
     maxScale: Math.max(32, 2000 / longEdge),
     fillsFrame: false,

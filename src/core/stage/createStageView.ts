@@ -1,24 +1,32 @@
 import { createSignal } from '@/core/signal';
-import { mapSurfaceAround } from '@/core/surfaces/getSurface';
-import { createImageSurface } from '@/core/surfaces/imageSurface';
+import { getImageSurface, mapSurfaceAround } from '@/core/surfaces/getSurface';
 import { WORLD_SIZE } from '@/core/surfaces/mercator';
 import { createViewport } from '@/core/surfaces/viewport';
 import type { Camera, Size, Viewport } from '@/types/geometry.types';
 import type { CameraLimits, Pose, StageView } from '@/types/stage.types';
 
-import { clampCamera, fitCameraToBox, MAP_LIMITS, movePose, pictureLimits } from './camera';
+import {
+  clampCamera,
+  fitCameraToBox,
+  getImageLimits,
+  getPictureBox,
+  MAP_LIMITS,
+  movePose,
+} from './camera';
 
 const NO_SIZE: Size = { width: 0, height: 0 };
-const PICTURE_PLANE = createImageSurface(null);
+const PICTURE_PLANE = getImageSurface(null);
 
-function createStageView(
-  limits: CameraLimits,
+export function createStageView(
+  initialLimits: CameraLimits,
   getInitialCamera: (size: Size) => Camera,
 ): StageView {
+  const limits = createSignal(initialLimits);
+
   function createClampedViewport(camera: Camera, size: Size): Viewport {
     const { center } = camera;
     const surface = 'lng' in center ? mapSurfaceAround(center.lng) : PICTURE_PLANE;
-    return createViewport(surface, clampCamera(surface, camera, size, limits), size);
+    return createViewport(surface, clampCamera(surface, camera, size, limits.get()), size);
   }
 
   const live = createSignal(createClampedViewport(getInitialCamera(NO_SIZE), NO_SIZE));
@@ -54,7 +62,7 @@ function createStageView(
       isPoseUnwrapped = Math.abs(pose.origin.x - live.get().origin.x) > WORLD_SIZE / 2;
     },
     move(move) {
-      moveToPose(movePose(live.get(), move, limits));
+      moveToPose(movePose(live.get(), move, limits.get()));
       requested.set(live.get());
     },
     settle() {
@@ -80,10 +88,10 @@ function createStageView(
 }
 
 export const wholePicture = (picture: Size, size: Size): Camera =>
-  fitCameraToBox(PICTURE_PLANE, pictureLimits(picture).bounds, size);
+  fitCameraToBox(PICTURE_PLANE, getPictureBox(picture), size);
 
 export const createPictureView = (picture: Size): StageView =>
-  createStageView(pictureLimits(picture), (size) => wholePicture(picture, size));
+  createStageView(getImageLimits(getPictureBox(picture)), (size) => wholePicture(picture, size));
 
 export const createMapView = (camera: Camera): StageView =>
   createStageView(MAP_LIMITS, () => camera);

@@ -39,7 +39,7 @@ export interface TouchRouterOptions {
   /** The `touchId` of the last touch that the tool has handed back to the camera. */
   panningTouchId: Shared<number | null>;
   isMultiTouch: Shared<boolean>;
-  limits: CameraLimits;
+  limits: Shared<CameraLimits>;
   emit: (event: StageEvent) => void;
 }
 
@@ -74,7 +74,7 @@ export function createTouchRouter(options: TouchRouterOptions): TouchRouter {
 
   function moveCamera(move: CameraMove): void {
     'worklet';
-    pose.set(movePose(pose.get(), move, limits));
+    pose.set(movePose(pose.get(), move, limits.get()));
     emit({ type: 'camera', pose: pose.get() });
   }
 
@@ -86,7 +86,10 @@ export function createTouchRouter(options: TouchRouterOptions): TouchRouter {
 
   function handleDown(changedPointers: Pointer[]): void {
     'worklet';
-    const pointers = [...excludePointers(state.get().pointers, changedPointers), ...changedPointers];
+    const pointers = [
+      ...excludePointers(state.get().pointers, changedPointers),
+      ...changedPointers,
+    ];
     if (pointers.length > 1) {
       state.set({ ...state.get(), pointers });
       setTarget('camera');

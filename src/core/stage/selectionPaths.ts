@@ -4,35 +4,38 @@ import type { Layer } from '@/types/drawing.types';
 import type { Selection } from '@/types/editing.types';
 import type { Position, Viewport } from '@/types/geometry.types';
 
-import { getOutlineRuns, getLabelledSegments } from './outlineRuns';
+import { getScreenOutline, type ScreenOutline } from './outlineRuns';
 
-export function segmentsPath(layer: Layer, indices: readonly number[], viewport: Viewport): string {
+export function getSegmentsPath(
+  layer: Layer,
+  indices: readonly number[],
+  viewport: Viewport,
+): string {
   const pen: Pen = (position) => writePoint(viewport.toScreen(position));
   return indices
     .map((at) => `M${pen(layer.vertices[at])}${segmentCommands(viewport.surface, layer, at, pen)}`)
     .join('');
 }
 
-/** The part of the outline that is selected. */
-export function selectedPath(
+/** Returns the part of `outline` that is selected. */
+export function getSelectedPath(
   layer: Layer,
   selection: Selection | null,
   viewport: Viewport,
+  outline: ScreenOutline,
 ): string {
-  if (selection?.kind === 'segment') return segmentsPath(layer, [selection.index], viewport);
-  if (selection?.kind !== 'shape') return '';
-  return getOutlineRuns(layer, viewport)
-    .map(({ start, commands }) => start + commands)
-    .join('');
+  if (selection?.kind === 'segment') return getSegmentsPath(layer, [selection.index], viewport);
+  return selection?.kind === 'shape' ? outline.path : '';
 }
 
-/** The middles that can be dragged: the selected segment's, and those of curves with room. */
-export function bendHandles(
+/** Returns the middles that can be dragged: the selected segment's, and those of long curves. */
+export function getBendHandles(
   layer: Layer,
   selection: Selection | null,
   viewport: Viewport,
+  outline: ScreenOutline = getScreenOutline(layer, viewport),
 ): Position[] {
-  const curves = getLabelledSegments(layer, viewport)
+  const curves = outline.labelledSegments
     .map(({ index }) => index)
     .filter((index) => layer.segments[index].kind === 'curve');
   const indices = selection?.kind === 'segment' ? [...curves, selection.index] : curves;

@@ -1,16 +1,18 @@
-import { boxAround } from '@/core/geometry/boxes';
-import { traceLayer } from '@/core/geometry/sampling';
-import { mapSurfaceAround } from '@/core/surfaces/getSurface';
-import type { Layer, MapSource, Sheet } from '@/types/drawing.types';
-import type { Camera, LatLng, Size } from '@/types/geometry.types';
+import { mergeBoxes } from '@/core/geometry/boxes';
+import { getLayerBounds } from '@/core/geometry/layerBounds';
+import { getImageSurface, mapSurfaceAround } from '@/core/surfaces/getSurface';
+import type { ImageSheet, Layer, MapSource, Sheet } from '@/types/drawing.types';
+import type { Box, Camera, LatLng, Size, Surface } from '@/types/geometry.types';
 import type { StoredPicture } from '@/types/pictures.types';
-import type { StageView } from '@/types/stage.types';
+import type { CameraLimits, StageView } from '@/types/stage.types';
 
-import { fitCameraToBox } from './camera';
-import { createMapView, createPictureView, wholePicture } from './createStageView';
+import { fitCameraToBox, getImageLimits, getPictureBox, MAP_LIMITS } from './camera';
+import { createMapView, createStageView } from './createStageView';
 
 /** Close enough for a flower bed, and what a single point is shown at. */
 const CLOSEST_FIT = 2 ** 20;
+/** The screen points that length labels take above and to the left of a shape. */
+const LABEL_MARGIN = 26;
 
 export const sizeOfPicture = ({ widthPx, heightPx }: StoredPicture): Size => ({
   width: widthPx,
@@ -30,9 +32,32 @@ export function mapViewOf({
   return { centerLat: lat, centerLng: lng, zoom: Math.log2(scale) };
 }
 
+/** Returns the camera that fits `layers` with their length labels, and `otherBoxes` as they are. */
+function fitLayers(surface: Surface, layers: Layer[], otherBoxes: Box[], size: Size): Camera {
+  const box = mergeBoxes(layers.map((layer) => getLayerBounds(surface, layer)));
+  const { scale } = fitCameraToBox(surface, mergeBoxes([box, ...otherBoxes]), size);
+  const margin = LABEL_MARGIN / scale;
+  const labelledBox = { ...box, minX: box.minX - margin, minY: box.minY - margin };
+  return fitCameraToBox(surface, mergeBoxes([labelledBox, ...otherBoxes]), size);
+}
+
+const getVisibleLayers = ({ layers }: Sheet): Layer[] => layers.filter(({ visible }) => visible);
+
+function fitImageSheet(sheet: ImageSheet, size: Size): Camera {
+  const pictureBox = getPictureBox(sizeOfPicture(sheet.image));
+  return fitLayers(getImageSurface(null), getVisibleLayers(sheet), [pictureBox], size);
+}
+
+/** On an image, the camera ranges over the picture and any shapes beyond it. */
+export function getSheetLimits(sheet: Sheet): CameraLimits {
+  if (sheet.source === 'map') return MAP_LIMITS;
+  const layerBoxes = sheet.layers.map((layer) => getLayerBounds(getImageSurface(null), layer));
+  return getImageLimits(mergeBoxes([getPictureBox(sizeOfPicture(sheet.image)), ...layerBoxes]));
+}
+
 export const createSheetView = (sheet: Sheet): StageView =>
   sheet.source === 'image'
-    ? createPictureView(sizeOfPicture(sheet.image))
+    ? createStageView(getSheetLimits(sheet), (size) => fitImageSheet(sheet, size))
     : createMapView(getMapCamera(sheet.map));
 
 /** The camera that shows these map layers, or null if they hold no vertex. */
@@ -40,15 +65,12 @@ export function cameraAroundLayers(layers: readonly Layer[], size: Size): Camera
   const drawn = layers.filter(({ vertices }) => vertices.length > 0);
   if (drawn.length === 0) return null;
   const surface = mapSurfaceAround((drawn[0].vertices[0] as LatLng).lng);
-  const box = boxAround(drawn.flatMap((layer) => traceLayer(surface, layer)).map(surface.toPlane));
-  const { center, scale } = fitCameraToBox(surface, box, size);
+  const { center, scale } = fitLayers(surface, drawn, [], size);
   return { center, scale: Math.min(scale, CLOSEST_FIT) };
 }
 
-export const cameraFitting = (sheet: Sheet, size: Size): Camera | null =>
+/** Returns the camera that shows `sheet`'s picture and visible layers, or null for an empty map. */
+export const fitCameraToSheet = (sheet: Sheet, size: Size): Camera | null =>
   sheet.source === 'image'
-    ? wholePicture(sizeOfPicture(sheet.image), size)
-    : cameraAroundLayers(
-        sheet.layers.filter(({ visible }) => visible),
-        size,
-      );
+    ? fitImageSheet(sheet, size)
+    : cameraAroundLayers(getVisibleLayers(sheet), size);

@@ -24,3 +24,11 @@ export const visibleBox = ({ origin, size, camera }: Viewport): Box => ({
   maxX: origin.x + size.width / camera.scale,
   maxY: origin.y + size.height / camera.scale,
 });
+
+/** Converts `box` from plane units to screen points. */
+export const toScreenBox = (box: Box, { origin, camera: { scale } }: Viewport): Box => ({
+  minX: (box.minX - origin.x) * scale,
+  minY: (box.minY - origin.y) * scale,
+  maxX: (box.maxX - origin.x) * scale,
+  maxY: (box.maxY - origin.y) * scale,
+});

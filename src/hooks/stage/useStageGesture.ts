@@ -6,12 +6,13 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 import { useMultiTouch } from '@/contexts/MultiTouchContext';
 import { createStageController } from '@/controllers/stage/createStageController';
+import { getPose } from '@/core/stage/camera';
 import { createTouchRouter, INITIAL_ROUTER_STATE } from '@/core/stage/createTouchRouter';
 import type { Point } from '@/types/geometry.types';
 import type { Signal } from '@/types/signal.types';
 import type { Pose, PressHandler, StageEvent, StageView } from '@/types/stage.types';
 
-import { useSharedPose } from './useSharedPose';
+import { useSharedSignal } from './useSharedSignal';
 
 interface StageGesture {
   gesture: PanGesture;
@@ -23,7 +24,8 @@ interface StageGesture {
 /** Connects the touch router, on the UI thread, to the stage controller, on the JavaScript thread. */
 export function useStageGesture(view: StageView, onPress: PressHandler | undefined): StageGesture {
   const { screenGesture, isMultiTouch } = useMultiTouch();
-  const pose = useSharedPose(view.requested);
+  const pose = useSharedSignal(view.requested, getPose);
+  const limits = useSharedSignal(view.limits);
   const state = useSharedValue(INITIAL_ROUTER_STATE);
   const toolPointer = useSharedValue<Point>({ x: 0, y: 0 });
   const panningTouchId = useSharedValue<number | null>(null);
@@ -46,8 +48,8 @@ export function useStageGesture(view: StageView, onPress: PressHandler | undefin
       'worklet';
       scheduleOnRN(handleEvent, event);
     }
-    const sharedValues = { state, pose, toolPointer, panningTouchId, isMultiTouch };
-    const router = createTouchRouter({ ...sharedValues, limits: view.limits, emit });
+    const sharedValues = { state, pose, limits, toolPointer, panningTouchId, isMultiTouch };
+    const router = createTouchRouter({ ...sharedValues, emit });
     // A pan's translation and a pinch's scale omit the activation distance. Raw pointers do not.
     return Gesture.Pan()
       .withTestId('stage')
@@ -57,7 +59,7 @@ export function useStageGesture(view: StageView, onPress: PressHandler | undefin
       .onTouchesMove(({ changedTouches }) => router.handleMove(changedTouches))
       .onTouchesUp(({ changedTouches }) => router.handleUp(changedTouches))
       .onTouchesCancelled(() => router.handleCancel());
-  }, [view, handleEvent, screenGesture, state, pose, toolPointer, panningTouchId, isMultiTouch]);
+  }, [handleEvent, screenGesture, state, pose, limits, toolPointer, panningTouchId, isMultiTouch]);
 
   return { gesture, pose, toolPointer, cursor };
 }

@@ -7,7 +7,7 @@ import { Provider } from 'react-redux';
 import { EditorProvider } from '@/app/EditorProvider';
 import { CanvasContext } from '@/contexts/CanvasContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
-import { createSignal } from '@/core/signal';
+import { createCanvasController } from '@/controllers/canvas/createCanvasController';
 import { createSheetView } from '@/core/stage/sheetView';
 import { createPhoneBasemapServices } from '@/services/basemap/phoneBasemapServices';
 import { createAppStore } from '@/store/createAppStore';
@@ -24,7 +24,7 @@ export async function renderOnMapCanvas(sheet, partsFor, replace = (_base) => ({
   const services = { ...base, ...createPhoneBasemapServices(base), ...replace(base) };
   const store = createAppStore(services);
   store.dispatch(projectOpened({ project: createTestProject(sheet) }));
-  const canvas = { view: createSheetView(sheet), draft: createSignal(null), fitToScreen() {} };
+  const canvas = createCanvasController(store, createSheetView(sheet), services.device);
   canvas.view.resize({ width: 390, height: 600 });
 
   render(
@@ -40,6 +40,7 @@ export async function renderOnMapCanvas(sheet, partsFor, replace = (_base) => ({
   return {
     ...canvas,
     device: services.device,
+    dispatch: store.dispatch,
     editor: () => ({ ...store.getState().editor, sheet: selectActiveSheet(store.getState()) }),
   };
 }

@@ -32,11 +32,14 @@ jest.mock('expo-constants', () => ({
 const JPEG_HEADER = Uint8Array.from(Buffer.from('ffd8ffc000110801400140', 'hex'));
 const IMAGE_SIZE = { width: 320, height: 320 };
 const STAGE_LAYOUT = { x: 0, y: 0, width: 390, height: 600 };
-const IMAGE_ORIGIN = { x: 58, y: 117 };
+export const IMAGE_ORIGIN = { x: 58, y: 117 };
 
 /** react-native-gesture-handler's `TouchEventType`, which the package does not export. */
 export const TOUCH_EVENT_TYPE = { down: 1, move: 2, up: 3 };
 const WAIT_OPTIONS = { timeout: 30_000 };
+
+/** Called for each React commit of the app. */
+export const recordCommit = jest.fn();
 
 /** Renders the app on the services that `index.ts` builds, with a new store. */
 export function launchApp() {
@@ -44,16 +47,18 @@ export function launchApp() {
   const [services] = jest.mocked(startApp).mock.lastCall;
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   // The mocked web view never loads, so a preload's 60 s timeout would delay Jest's exit.
-  jest
-    .requireActual('@/app/startApp')
-    .startApp({
-      ...services,
-      preloadPdfReader() {},
-      readLuminanceLevels: () => new Promise(() => {}),
-    });
+  jest.requireActual('@/app/startApp').startApp({
+    ...services,
+    preloadPdfReader() {},
+    readLuminanceLevels: () => new Promise(() => {}),
+  });
   const [, getRootComponent] = registerComponent.mock.lastCall;
   const App = getRootComponent();
-  render(<App />);
+  render(
+    <React.Profiler id="app" onRender={recordCommit}>
+      <App />
+    </React.Profiler>,
+  );
 }
 
 function writeCachedJpeg(directoryName) {
@@ -86,9 +91,9 @@ export async function layOutStage() {
   await screen.findByTestId('backdrop', {}, WAIT_OPTIONS);
 }
 
-export function emitTouchEvent(eventType, [x, y]) {
+export function emitTouchEvent(eventType, [x, y], id = 0) {
   const { handlerTag } = getByGestureTestId('stage');
-  const changedTouches = [{ id: 0, x: IMAGE_ORIGIN.x + x, y: IMAGE_ORIGIN.y + y }];
+  const changedTouches = [{ id, x: IMAGE_ORIGIN.x + x, y: IMAGE_ORIGIN.y + y }];
   const event = { handlerTag, eventType, changedTouches };
   return act(async () => DeviceEventEmitter.emit('onGestureHandlerEvent', event));
 }

@@ -28,7 +28,10 @@ async function watch({ zoom = 18, lng = -0.12 } = {}) {
   view.resize({ width: 390, height: 600 });
   const feed = createImageryFeeds(source, online)(view.settled);
   const stop = feed.subscribe(() => {});
-  const pan = () => view.move({ from: { x: 0, y: 0 }, to: { x: 100, y: 0 }, zoom: 1 });
+  const pan = () => {
+    view.move({ from: { x: 0, y: 0 }, to: { x: 100, y: 0 }, zoom: 1 });
+    view.settle();
+  };
   await wait(0);
   return { source, online, feed, stop, pan };
 }

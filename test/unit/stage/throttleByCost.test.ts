@@ -1,5 +1,5 @@
+import { throttleByCost } from '@/controllers/canvas/throttleByCost';
 import { createSignal } from '@/core/signal';
-import { throttleByCost } from '@/hooks/canvas/throttleByCost';
 
 jest.useFakeTimers();
 
@@ -8,22 +8,34 @@ function createThrottledSignal(costMs) {
   const throttled = throttleByCost(source, () => jest.advanceTimersByTime(costMs));
   const emitted = [];
   throttled.subscribe(() => emitted.push(throttled.get()));
-  return { source, emitted };
+
+  function runFrames(frameCount) {
+    for (let frame = 1; frame <= frameCount; frame++) {
+      source.set(frame);
+      jest.advanceTimersByTime(20);
+    }
+  }
+  return { source, emitted, runFrames };
 }
 
-test('emits every frame when the computation takes 1 ms', () => {
-  const { source, emitted } = createThrottledSignal(1);
-  for (const value of [1, 2, 3]) {
-    source.set(value);
-    jest.advanceTimersByTime(15);
-  }
-  expect(emitted).toEqual([1, 2, 3]);
+afterEach(() => jest.clearAllTimers());
+
+test('emits every 100 ms when the computation is cheap', () => {
+  const { emitted, runFrames } = createThrottledSignal(1);
+  runFrames(12);
+  expect(emitted).toEqual([1, 6, 11]);
 });
 
-test('skips to the latest value when the computation is slow', () => {
-  const { source, emitted } = createThrottledSignal(20);
-  for (const value of [1, 2, 3]) source.set(value);
-  jest.runAllTimers();
+test('emits less often when the computation is slow', () => {
+  const { emitted, runFrames } = createThrottledSignal(20);
+  runFrames(60);
+  expect(emitted).toEqual([1, 51]);
+});
+
+test('emits the latest value once the source is at rest', () => {
+  const { emitted, runFrames } = createThrottledSignal(20);
+  runFrames(3);
+  jest.advanceTimersByTime(60);
   expect(emitted).toEqual([1, 3]);
 });
 

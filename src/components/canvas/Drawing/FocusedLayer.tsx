@@ -1,81 +1,79 @@
 import React from 'react';
 
-import { CrossingMarks } from '@/components/canvas/Figures/CrossingMarks';
 import { Dots } from '@/components/stage/Dots';
 import { Line } from '@/components/stage/Line';
-import { useCanvas } from '@/contexts/CanvasContext';
 import { usePointSize } from '@/contexts/MagnificationContext';
-import { useEditState } from '@/contexts/EditorContext';
 import { dotsPath } from '@/core/drawing/svgPath';
-import { focusedLayer } from '@/core/drawing/editState';
-import { bendHandles, segmentsPath, selectedPath } from '@/core/stage/selectionPaths';
-import { useDraftedLayerId } from '@/hooks/canvas/useDraftedLayerId';
+import type { ScreenOutline } from '@/core/stage/outlineRuns';
+import { getBendHandles, getSegmentsPath, getSelectedPath } from '@/core/stage/selectionPaths';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { useLingering } from '@/hooks/useLingering';
-import { useSignal } from '@/hooks/useSignal';
 import { selectTool } from '@/store/editor/editorSelectors';
 import { palette } from '@/theme';
-import type { Position } from '@/types/geometry.types';
+import type { Layer } from '@/types/drawing.types';
+import type { Selection } from '@/types/editing.types';
+import type { Position, Surface, Viewport } from '@/types/geometry.types';
 
 import { FocusedShape } from './FocusedShape';
 import { SegmentLengths } from './SegmentLengths';
 
-/** How long a map may take to show a shape that it has just been given. */
-const MAP_HANDOVER_MS = 300;
+interface FocusedLayerProps {
+  /** The focused layer, or an excerpt of it. */
+  layer: Layer;
+  outline: ScreenOutline;
+  viewport: Viewport;
+  /** Measures the length labels. */
+  surface: Surface;
+  selection: Selection | null;
+  /** A map draws the committed shape itself, and needs only the handles and labels. */
+  shape: 'filled' | 'outlined' | 'hidden';
+  /** Whether the first and last vertices of `layer` are marked as the ends of an open outline. */
+  marksStart: boolean;
+  marksEnd: boolean;
+  dashedSegments?: number[];
+}
 
-/** Renders the focused layer, or its draft during a touch, with its handles and length labels. */
-export const FocusedLayer: React.FC = () => {
-  const canvas = useCanvas();
-  const draft = useSignal(canvas.draft);
-  const viewport = useSignal(canvas.view.settled);
-  const committed = useEditState();
+/** Renders `outline` with its selection, handles and length labels. */
+export const FocusedLayer: React.FC<FocusedLayerProps> = ({
+  layer,
+  outline,
+  viewport,
+  surface,
+  selection,
+  shape,
+  marksStart,
+  marksEnd,
+  dashedSegments = [],
+}) => {
   const tool = useAppSelector(selectTool);
   const inLoupe = usePointSize() < 1;
-  // A map draws its own shapes, except the one that a finger is changing.
-  const onPicture = viewport.surface.kind === 'image';
-  const isDrafted = useDraftedLayerId() !== null;
-  const isHandingOver = useLingering(isDrafted, MAP_HANDOVER_MS);
-
-  const editState = draft?.editState ?? committed;
-  const layer = focusedLayer(editState);
-  if (!layer.visible) return null;
-
-  const { selection, anchors } = editState.focus;
-  const dots = (positions: Position[]): string => dotsPath(positions.map(viewport.toScreen));
-  const halo = selectedPath(layer, selection, viewport);
-  const preview = segmentsPath(layer, draft?.previewSegments ?? [], viewport);
-  const loose = layer.closed ? [] : layer.vertices;
+  const { vertices, color } = layer;
+  const toDots = (positions: Position[]): string => dotsPath(positions.map(viewport.toScreen));
+  const selectedPath = getSelectedPath(layer, selection, viewport, outline);
+  const dashedPath = getSegmentsPath(layer, dashedSegments, viewport);
 
   return (
     <>
-      {halo !== '' && <Line path={halo} color={palette.selection} width={10} />}
-      {(onPicture || isHandingOver) && (
-        <FocusedShape
-          layer={layer}
-          viewport={viewport}
-          isFilled={!inLoupe && (onPicture || isDrafted)}
-        />
+      {selectedPath !== '' && <Line path={selectedPath} color={palette.selection} width={10} />}
+      {shape !== 'hidden' && outline.path !== '' && (
+        <FocusedShape layer={layer} outline={outline} isFilled={shape === 'filled' && !inLoupe} />
       )}
-      {preview !== '' && <Line path={preview} color={palette.white} dashed />}
-      {!inLoupe && <SegmentLengths layer={layer} viewport={viewport} />}
-      <Dots path={dots(loose.slice(-1))} color={layer.color} />
-      <Dots
-        path={dots([...loose.slice(0, 1), ...anchors])}
-        color={palette.white}
-        ring={layer.color}
-      />
+      {dashedPath !== '' && <Line path={dashedPath} color={palette.white} dashed />}
+      {!inLoupe && <SegmentLengths layer={layer} outline={outline} surface={surface} />}
+      {marksEnd && <Dots path={toDots(vertices.slice(-1))} color={color} />}
+      {marksStart && (
+        <Dots path={toDots(vertices.slice(0, 1))} color={palette.white} ring={color} />
+      )}
       {tool === 'select' && (
         <Dots
-          path={dots(bendHandles(layer, selection, viewport))}
+          path={toDots(getBendHandles(layer, selection, viewport, outline))}
           color={palette.white}
           ring={palette.navy}
           radius={5}
         />
       )}
       {selection?.kind === 'vertex' && (
-        <Dots path={dots([layer.vertices[selection.index]])} color={palette.selection} radius={9} />
+        <Dots path={toDots([vertices[selection.index]])} color={palette.selection} radius={9} />
       )}
-      <CrossingMarks viewport={viewport} />
     </>
   );
 };

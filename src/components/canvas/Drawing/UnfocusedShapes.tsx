@@ -19,21 +19,18 @@ const UnfocusedShape = React.memo<{ layer: Layer; hatchId: string }>(function Un
 
 interface UnfocusedShapesProps {
   layers: readonly Layer[];
-  /** The layer to omit, because `FocusedLayer` renders it. */
-  focusedLayerId: string;
   viewport: Viewport;
 }
 
 /** Renders `layers` in image pixels under one transform, so a camera change rebuilds no path. */
 export const UnfocusedShapes = React.memo<UnfocusedShapesProps>(function UnfocusedShapes({
   layers,
-  focusedLayerId,
   viewport,
 }) {
   const hatchId = useId();
   const pixelsPerPoint = 1 / viewport.camera.scale;
   const renderedLayers = layers.filter(
-    (layer) => layer.visible && layer.id !== focusedLayerId && isLayerInViewport(layer, viewport),
+    (layer) => layer.visible && isLayerInViewport(layer, viewport),
   );
   return (
     <G

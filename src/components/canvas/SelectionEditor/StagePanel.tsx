@@ -1,7 +1,7 @@
 import React from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { useDraftedLayerId } from '@/hooks/canvas/useDraftedLayerId';
+import { useStaticScene } from '@/hooks/canvas/useStaticScene';
 import { usePanelPlace } from '@/hooks/editing/usePanelPlace';
 import { effects, metrics, palette } from '@/theme';
 
@@ -11,7 +11,7 @@ import { useRoomBetweenRails } from './useRoomBetweenRails';
 export const StagePanel: React.FC<React.PropsWithChildren> = ({ children }) => {
   const { insets } = useRoomBetweenRails();
   const { corner, handleLayout } = usePanelPlace(insets);
-  const isDragging = useDraftedLayerId() !== null;
+  const isDragging = useStaticScene().replaced !== null;
   return (
     <View style={[styles.place, insets, corner, isDragging && styles.outOfTheWay]}>
       <ScrollView

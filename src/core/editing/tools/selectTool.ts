@@ -1,8 +1,7 @@
 import { focusedLayer } from '@/core/drawing/editState';
 import { segmentMiddle } from '@/core/geometry/sampling';
 import { distanceBetween, subtract } from '@/core/geometry/vectors';
-import { TAP_SLOP } from '@/core/stage/createTouchRouter';
-import { bendHandles } from '@/core/stage/selectionPaths';
+import { getBendHandles } from '@/core/stage/selectionPaths';
 import type { Selection, Tool, ToolContext, EditState } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
 
@@ -12,6 +11,9 @@ import { dragHandle, dragShape, dragVertex, type Drag } from '../touch/drags';
 import { isOnFill, nearestIn } from '../touch/nearest';
 import { pick, REACH, sizeOnScreen } from '../touch/pick';
 import { following } from '../touch/tracer';
+
+/** In screen points. A resting finger drifts by less than this. */
+const MIN_DRAG_DISTANCE = 1.5;
 
 const HINTS = {
   vertex: 'Drag the corner to move it',
@@ -46,7 +48,7 @@ function gripAt(
     const cursor = viewport.toScreen(middle);
     const isOnHandle =
       distanceBetween(cursor, start) <= REACH &&
-      bendHandles(layer, selection, viewport).some((at) => isSamePlace(surface, at, middle));
+      getBendHandles(layer, selection, viewport).some((at) => isSamePlace(surface, at, middle));
     if (isOnHandle) return { cursor, begin: () => dragHandle(editState, context, part.index) };
     const { vertex } = nearestIn([layer], viewport, start, REACH);
     if (vertex && selection?.kind !== 'shape') return byVertex(vertex.index);
@@ -85,9 +87,10 @@ export const selectTool: Tool = {
     if (!grip) return { ...following(() => ({ editState: tapped })), pans: true };
 
     let drag: Drag | undefined;
-    return following((finger) => {
-      if (distanceBetween(start, finger) > TAP_SLOP) drag ??= grip.begin();
+    const stroke = following((finger) => {
+      if (distanceBetween(start, finger) > MIN_DRAG_DISTANCE) drag ??= grip.begin();
       return drag ? drag(subtract(finger, start)) : { editState: tapped, cursor: grip.cursor };
     });
+    return { ...stroke, ignoresTapJitter: true };
   },
 };

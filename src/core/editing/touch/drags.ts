@@ -1,48 +1,61 @@
 import { focusedLayer } from '@/core/drawing/editState';
+import { simplifyForScreen, sliceLayer } from '@/core/drawing/excerpts';
 import { segmentEnds, segmentMiddle } from '@/core/geometry/sampling';
 import { add, distanceBetween } from '@/core/geometry/vectors';
 import { getLayerSurface } from '@/core/surfaces/layerScale';
-import type { Layer } from '@/types/drawing.types';
+import type { Vertex } from '@/types/drawing.types';
 import type { Draft, ToolContext, EditState } from '@/types/editing.types';
-import type { Point } from '@/types/geometry.types';
+import type { Point, Position } from '@/types/geometry.types';
 
 import { moveVertex } from '../edits';
 import { workingOn } from '../focus';
 import { leastBy } from '../shapes/lists';
 import { pickUp } from '../shapes/pickUp';
 import { bent } from '../shapes/segments';
-import { segmentsAt } from '../shapes/vertices';
+import { segmentsAt, withVerticesAt } from '../shapes/vertices';
+import { createLazyDraft } from './lazyDraft';
 import { createSnap } from './snap';
 import { SAME_POINT } from './tracer';
 
 /** Past this many corners, only the one nearest to the finger snaps when a shape is moved. */
-const MOST_SNAPPING_CORNERS = 16;
+const MAX_SNAPPING_CORNERS = 16;
+/** Past this many vertices, a simplified outline previews the move of a shape. */
+const MAX_PREVIEWED_VERTICES = 256;
 
 /** The drawing once what was grabbed has moved by `shift` screen points, as the finger has. */
 export type Drag = (shift: Point) => Draft;
 
 export function dragVertex(editState: EditState, context: ToolContext, index: number): Drag {
+  const { toScreen } = context.viewport;
   const layer = focusedLayer(editState);
+  const surface = getLayerSurface(editState.sheet, layer);
   const vertex = layer.vertices[index];
-  const from = context.viewport.toScreen(vertex);
-  const neighbours = segmentsAt(layer, index)
-    .flatMap((at) => segmentEnds(layer, at))
-    .filter((end) => end !== vertex);
+  const from = toScreen(vertex);
+  const adjacentSegments = segmentsAt(layer, index);
+  const replaced = { first: adjacentSegments[0] ?? 0, count: adjacentSegments.length };
+  const excerpt = sliceLayer(layer, replaced);
+  const excerptIndex = excerpt.vertices.indexOf(vertex);
+  const neighbours = excerpt.vertices.filter((other) => other !== vertex);
   const snap = createSnap(editState, context);
 
   return (shift) => {
-    const { position, snappedTo } = snap(add(from, shift), neighbours);
-    const cursor = context.viewport.toScreen(position);
-    const twin = neighbours.find(
+    const snapResult = snap(add(from, shift), neighbours);
+    const cursor = toScreen(snapResult.position);
+    const mergeTarget = neighbours.find(
       (neighbour) =>
-        distanceBetween(context.viewport.toScreen(neighbour), cursor) <=
-        Math.min(SAME_POINT, distanceBetween(context.viewport.toScreen(neighbour), from) / 4),
+        distanceBetween(toScreen(neighbour), cursor) <=
+        Math.min(SAME_POINT, distanceBetween(toScreen(neighbour), from) / 4),
     );
-    return {
-      editState: moveVertex(index, twin ?? position)(editState, context),
+    const position = mergeTarget ?? snapResult.position;
+    return createLazyDraft(() => moveVertex(index, position)(editState, context), {
+      patch: {
+        replaced,
+        excerpt: withVerticesAt(surface, excerpt, [[excerptIndex, position]]),
+        selection: { kind: 'vertex', index: excerptIndex },
+      },
       cursor,
-      snappedTo: twin?.id ?? snappedTo,
-    };
+      snappedTo: mergeTarget?.id ?? snapResult.snappedTo,
+    });
   };
 }
 
@@ -50,54 +63,82 @@ export function dragVertex(editState: EditState, context: ToolContext, index: nu
 export function dragHandle(editState: EditState, context: ToolContext, index: number): Drag {
   const { surface, viewport } = context;
   const layer = focusedLayer(editState);
-  const straight = layer.segments[index].control ? bent(surface, layer, index) : layer;
-  const [from, rest] = [layer, straight].map((each) =>
-    viewport.toScreen(segmentMiddle(surface, each, index)),
-  );
+  const replaced = { first: index, count: 1 };
+  const excerpt = sliceLayer(layer, replaced);
+  const from = viewport.toScreen(segmentMiddle(surface, excerpt, 0));
+  const straightMiddle = viewport.toScreen(segmentMiddle(surface, bent(surface, excerpt, 0), 0));
   const snap = createSnap(editState, context);
-  const showing = (next: Layer): EditState => workingOn(editState, next, editState.focus.selection);
+
+  function bendThrough(through: Position | undefined, cursor: Point, snappedTo?: string): Draft {
+    const isUnchanged = !through && !layer.segments[index].control;
+    const applyBend = (): EditState =>
+      workingOn(
+        editState,
+        isUnchanged ? layer : bent(surface, layer, index, through),
+        editState.focus.selection,
+      );
+    return createLazyDraft(applyBend, {
+      patch: {
+        replaced,
+        excerpt: bent(surface, excerpt, 0, through),
+        selection: { kind: 'segment', index: 0 },
+      },
+      cursor,
+      snappedTo,
+    });
+  }
 
   return (shift) => {
     const handle = add(from, shift);
-    if (distanceBetween(handle, rest) <= SAME_POINT) {
-      return { editState: showing(straight), cursor: rest, snappedTo: 'straight' };
+    if (distanceBetween(handle, straightMiddle) <= SAME_POINT) {
+      return bendThrough(undefined, straightMiddle, 'straight');
     }
     const { position, snappedTo } = snap(handle, segmentEnds(layer, index));
-    const cursor = viewport.toScreen(position);
-    return { editState: showing(bent(surface, layer, index, position)), cursor, snappedTo };
+    return bendThrough(position, viewport.toScreen(position), snappedTo);
   };
 }
 
 export function dragShape(editState: EditState, context: ToolContext, start: Point): Drag {
   const { viewport } = context;
+  const { selection } = editState.focus;
   const layer = focusedLayer(editState);
   const surface = getLayerSurface(editState.sheet, layer);
-  const all = layer.vertices.map((vertex) => ({ vertex, from: viewport.toScreen(vertex) }));
-  const nearest = leastBy(all, ({ from }) => distanceBetween(from, start)) ?? all[0];
-  const corners = (all.length > MOST_SNAPPING_CORNERS ? [nearest] : [nearest, ...all]).map(
-    ({ vertex, from }) => ({
-      from,
-      putDown: pickUp(surface, layer, vertex),
-      snap: createSnap(editState, context),
-    }),
-  );
-  let placed = layer;
+  const { vertices, segments } = layer;
+  const replaced = { first: 0, count: segments.length };
+  const isSimplified = vertices.length > MAX_PREVIEWED_VERTICES;
+  const excerpt = isSimplified ? simplifyForScreen(layer, viewport) : layer;
+
+  const nearest =
+    leastBy(vertices, (vertex) => distanceBetween(viewport.toScreen(vertex), start)) ?? vertices[0];
+  const grips = vertices.length > MAX_SNAPPING_CORNERS ? [nearest] : [nearest, ...vertices];
+  const corners = grips.map((grip) => ({
+    grip,
+    moveExcerpt: pickUp(surface, excerpt, grip),
+    snap: createSnap(editState, context),
+  }));
+
+  const applyMove = (grip: Vertex, position: Position): EditState =>
+    workingOn(editState, pickUp(surface, layer, grip)(position) ?? layer, selection);
+  let lastValidDraft: Draft = { editState };
 
   return (shift) => {
-    const landings = corners.map(({ from, putDown, snap }) => {
-      const free = add(from, shift);
-      const snapResult = snap(free);
-      return {
-        ...snapResult,
-        putDown,
-        gap: distanceBetween(free, viewport.toScreen(snapResult.position)),
-      };
+    const candidates = corners.map((corner) => {
+      const free = add(viewport.toScreen(corner.grip), shift);
+      const snapResult = corner.snap(free);
+      const gap = distanceBetween(free, viewport.toScreen(snapResult.position));
+      return { ...corner, ...snapResult, gap };
     });
-    const snapped = landings.filter(({ snappedTo }) => snappedTo);
+    const snapped = candidates.filter(({ snappedTo }) => snappedTo);
     const onVertices = snapped.filter(({ edge }) => !edge);
-    const { position, putDown, snappedTo } =
-      leastBy(onVertices.length > 0 ? onVertices : snapped, ({ gap }) => gap) ?? landings[0];
-    placed = putDown(position) ?? placed;
-    return { editState: workingOn(editState, placed, editState.focus.selection), snappedTo };
+    const { grip, position, moveExcerpt, snappedTo } =
+      leastBy(onVertices.length > 0 ? onVertices : snapped, ({ gap }) => gap) ?? candidates[0];
+    const movedExcerpt = moveExcerpt(position);
+    if (movedExcerpt) {
+      lastValidDraft = createLazyDraft(() => applyMove(grip, position), {
+        patch: { replaced, excerpt: movedExcerpt, selection, isSimplified },
+        snappedTo,
+      });
+    }
+    return lastValidDraft;
   };
 }

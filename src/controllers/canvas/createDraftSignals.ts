@@ -1,0 +1,48 @@
+import { measureSheet } from '@/core/measure/measureSheet';
+import { createSignal } from '@/core/signal';
+import {
+  getCommittedScene,
+  getPreviewBounds,
+  reuseStaticScene,
+  splitDraft,
+} from '@/core/stage/draftScene';
+import type { CanvasController, Preview, StaticScene } from '@/types/canvas.types';
+import type { Draft, EditState } from '@/types/editing.types';
+import type { Box } from '@/types/geometry.types';
+import type { StageView } from '@/types/stage.types';
+
+import { throttleByCost } from './throttleByCost';
+
+interface DraftSignals {
+  signals: Pick<
+    CanvasController,
+    'draft' | 'measuredDraft' | 'staticScene' | 'preview' | 'previewBounds'
+  >;
+  showDraft(draft: Draft, committed: EditState): void;
+  clearDraft(): void;
+}
+
+/** Publishes a draft in parts, so that each component renders only when its own part changes. */
+export function createDraftSignals(view: StageView): DraftSignals {
+  const draft = createSignal<Draft | null>(null);
+  const measuredDraft = throttleByCost(draft, ({ editState }) => measureSheet(editState.sheet));
+  const staticScene = createSignal<StaticScene | null>(null);
+  const preview = createSignal<Preview | null>(null);
+  const previewBounds = createSignal<Box | null>(null);
+
+  return {
+    signals: { draft, measuredDraft, staticScene, preview, previewBounds },
+    showDraft(nextDraft, committed) {
+      const scene = splitDraft(nextDraft, committed);
+      const previousScene = staticScene.get() ?? getCommittedScene(committed);
+      const bounds = getPreviewBounds(scene.preview, view.settled.get());
+      staticScene.set(reuseStaticScene(previousScene, scene.staticScene));
+      preview.set(scene.preview);
+      if (JSON.stringify(bounds) !== JSON.stringify(previewBounds.get())) previewBounds.set(bounds);
+      draft.set(nextDraft);
+    },
+    clearDraft() {
+      for (const signal of [draft, staticScene, preview, previewBounds]) signal.set(null);
+    },
+  };
+}

@@ -1,0 +1,43 @@
+import { createSignal } from '@/core/signal';
+import type { Signal } from '@/types/signal.types';
+
+/** Figures that change more often than this cannot be read. */
+const MIN_INTERVAL_MS = 100;
+/** The interval for each millisecond of `precompute`, which keeps it to 2% of the time. */
+const INTERVAL_PER_COST = 50;
+/** `source` is at rest once it has been unchanged for this long. */
+const MIN_REST_MS = 60;
+const REST_PER_COST = 3;
+
+/**
+ * Returns a signal that emits values of `source` after passing each to `precompute`: at intervals
+ * that grow with its cost, and as soon as `source` is at rest. A null value is emitted immediately.
+ */
+export function throttleByCost<Value>(
+  source: Signal<Value | null>,
+  precompute: (value: Value) => void,
+): Signal<Value | null> {
+  const throttled = createSignal<Value | null>(null);
+  let costMs = 0;
+  let nextEmitTime = 0;
+  let restTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function emitValue(value: Value): void {
+    const startTime = performance.now();
+    precompute(value);
+    const endTime = performance.now();
+    // A cache hit, as on the first frame of a touch, must not reset the estimate.
+    costMs = Math.max(endTime - startTime, costMs / 2);
+    nextEmitTime = endTime + Math.max(MIN_INTERVAL_MS, costMs * INTERVAL_PER_COST);
+    throttled.set(value);
+  }
+
+  source.subscribe(() => {
+    clearTimeout(restTimer);
+    const value = source.get();
+    if (value === null) throttled.set(null);
+    else if (performance.now() >= nextEmitTime) emitValue(value);
+    else restTimer = setTimeout(emitValue, Math.max(MIN_REST_MS, costMs * REST_PER_COST), value);
+  });
+  return throttled;
+}

@@ -1,0 +1,29 @@
+import { Keyboard } from 'react-native';
+
+import { useCanvas } from '@/contexts/CanvasContext';
+import { useAutoOutline } from '@/hooks/outline/useAutoOutline';
+import { useAppStore } from '@/hooks/useAppStore';
+import { useNotation } from '@/hooks/useNotation';
+import type { Draft } from '@/types/editing.types';
+import type { PressHandler } from '@/types/stage.types';
+
+import { notifyRefusal } from './notifyRefusal';
+import { useSnapSources } from './useSnapSources';
+
+/** Starts each touch on the canvas controller, with the options that come from React. */
+export function useCanvasPress(): PressHandler {
+  const store = useAppStore();
+  const { startTouch } = useCanvas();
+  const notation = useNotation();
+  const snapSources = useSnapSources();
+  const outlineAt = useAutoOutline();
+
+  function handleCommit({ refusal, outlineSeed }: Draft): void {
+    if (refusal) notifyRefusal(store, refusal);
+    if (outlineSeed) outlineAt(outlineSeed);
+  }
+
+  const options = { notation, snapSources, onCommit: handleCommit };
+  // The stage dismisses the keyboard on any touch, and that touch must not also edit.
+  return (start) => (Keyboard.isVisible() ? null : startTouch(start, options));
+}

@@ -1,0 +1,151 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
+import type { PanGesture } from 'react-native-gesture-handler';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { getAnimatedStyle } from 'react-native-reanimated';
+
+import { TAP_TIMEOUT_MS } from '@/controllers/stage/createStageController';
+
+import {
+  dragOnImage,
+  emitTouchEvent,
+  IMAGE_ORIGIN,
+  launchApp,
+  layOutStage,
+  mockPickedPhoto,
+  pressButton,
+  recordCommit,
+  tapOnImage,
+  TOUCH_EVENT_TYPE,
+} from './support/phoneApp';
+
+// Under Jest, Reanimated only logs that it cannot change a gesture's state.
+jest.mock('react-native-reanimated', () => ({
+  __esModule: true,
+  ...jest.requireActual('react-native-reanimated'),
+  setGestureState() {},
+}));
+
+const { down, move, up } = TOUCH_EVENT_TYPE;
+const FRAME_MS = 17;
+
+const advanceTime = (ms) => act(async () => void jest.advanceTimersByTime(ms));
+const getTransform = (testID) =>
+  Object.assign(
+    {},
+    ...(
+      getAnimatedStyle(screen.getByTestId(testID, { includeHiddenElements: true })) as { transform }
+    ).transform,
+  );
+
+/** Doubles the distance between two pointers around the picture's centre, in ten frames. */
+async function spreadPointers() {
+  for (let offset = 44; offset <= 80; offset += 4) {
+    await emitTouchEvent(move, [160 - offset, 160], 0);
+    await emitTouchEvent(move, [160 + offset, 160], 1);
+    await advanceTime(FRAME_MS);
+  }
+}
+
+async function startPinch() {
+  await emitTouchEvent(down, [120, 160], 0);
+  await emitTouchEvent(down, [200, 160], 1);
+}
+
+// A photo with 100 px = 1 m, and a closed rectangle of 100 × 200 px.
+beforeEach(async () => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+  launchApp();
+  mockPickedPhoto();
+  await pressButton('Start trial');
+  await pressButton('Image');
+  await layOutStage();
+  await dragOnImage([50, 300], [150, 300]);
+  fireEvent.changeText(screen.getByLabelText('Length'), '1');
+  await pressButton('Done');
+  await layOutStage();
+  await tapOnImage([50, 50], [150, 50], [150, 250], [50, 250]);
+  await pressButton('Close');
+  await advanceTime(1000);
+});
+
+afterEach(() => jest.useRealTimers());
+
+test.each(['stage', 'screen'])('the %s gesture runs on the UI thread', (testID) => {
+  const { config, handlers } = getByGestureTestId(testID) as PanGesture;
+  expect(config.runOnJS).not.toBe(true);
+  expect(handlers.isWorklet).not.toContain(false);
+});
+
+test('a pinch scales the picture about the pointers', async () => {
+  const initialScale = getTransform('backdrop').scale;
+  await startPinch();
+  await spreadPointers();
+
+  expect(getTransform('backdrop')).toEqual({
+    translateX: expect.closeTo(IMAGE_ORIGIN.x - 160, 6),
+    translateY: expect.closeTo(IMAGE_ORIGIN.y - 160, 6),
+    scale: expect.closeTo(2 * initialScale, 6),
+  });
+});
+
+test('the frames of a pinch make no React commit', async () => {
+  await startPinch();
+  recordCommit.mockClear();
+  await spreadPointers();
+  expect(recordCommit).not.toHaveBeenCalled();
+
+  await emitTouchEvent(up, [80, 160], 0);
+  await emitTouchEvent(up, [240, 160], 1);
+  expect(recordCommit).toHaveBeenCalled();
+});
+
+test('the frames of a pan make no React commit', async () => {
+  await pressButton('Select/Move');
+  await advanceTime(1000);
+  recordCommit.mockClear();
+  await emitTouchEvent(down, [300, 100]);
+  for (let x = 285; x >= 150; x -= 15) {
+    await emitTouchEvent(move, [x, 100]);
+    await advanceTime(FRAME_MS);
+  }
+
+  expect(getTransform('backdrop').translateX).toBeCloseTo(IMAGE_ORIGIN.x - 150, 6);
+  expect(recordCommit).not.toHaveBeenCalled();
+});
+
+test('the loupe follows the pointer before the tool has run', async () => {
+  await emitTouchEvent(down, [200, 200]);
+  await advanceTime(FRAME_MS);
+  const before = getTransform('loupe');
+  await emitTouchEvent(move, [170, 220]);
+
+  expect(getTransform('loupe')).toMatchObject({
+    translateX: before.translateX - 30,
+    translateY: before.translateY + 20,
+  });
+});
+
+test('the area follows a 4 pt drag of a corner under the loupe', async () => {
+  await pressButton('Select/Move');
+  await emitTouchEvent(down, [150, 250]);
+  await advanceTime(TAP_TIMEOUT_MS);
+  await emitTouchEvent(move, [154, 250]);
+  await advanceTime(100);
+
+  expect(screen.getByTestId('total-area')).toHaveTextContent(/^2\.04 m²/);
+});
+
+test('a pinch with one pointer outside the stage adds no vertex', async () => {
+  await emitTouchEvent(down, [250, 200]);
+  const { handlerTag } = getByGestureTestId('screen');
+  DeviceEventEmitter.emit('onGestureHandlerEvent', {
+    handlerTag,
+    eventType: down,
+    numberOfTouches: 2,
+  });
+  await emitTouchEvent(move, [280, 200]);
+  await emitTouchEvent(up, [280, 200]);
+
+  expect(screen.getAllByTestId('layer-chip')).toHaveLength(1);
+});
