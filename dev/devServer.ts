@@ -4,7 +4,7 @@ import { readSettings } from '../server/src/settings';
 import { startServer } from '../server/src/startServer';
 import type { Env } from './env';
 import { fixedGeocoder } from './fixedGeocoder';
-import { freePort, type Part } from './part';
+import { reservePort, type Part } from './part';
 import { prepareDevDatabase } from './postgres';
 
 const USUAL_PORT = 3000;
@@ -22,7 +22,7 @@ const withoutDatabase = (error: unknown): string =>
   ].join('\n');
 
 export async function startDevServer(env: Env, host: string, appUrl: string): Promise<Part> {
-  const port = env.PORT ?? String(await freePort(USUAL_PORT));
+  const port = env.PORT ?? String(await reservePort(USUAL_PORT));
   const settings = { API_URL: `http://${host}:${port}` };
 
   let databaseUrl: string;

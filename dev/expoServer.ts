@@ -6,12 +6,21 @@ import type { Env } from './env';
 import { LOOPBACK } from './part';
 
 const POLL_MS = 250;
+const STATUS_TIMEOUT_MS = 2000;
 
 interface ExpoServer {
   /** Resolves to false if Expo ends first. */
   whenReady(): Promise<boolean>;
   exitCode: Promise<number>;
   stop(): void;
+}
+
+/** False if nothing answers at `appUrl`, or if another program has taken its port. */
+export async function isServingThisProject(appUrl: string): Promise<boolean> {
+  const signal = AbortSignal.timeout(STATUS_TIMEOUT_MS);
+  const response = await fetch(`${appUrl}/status`, { signal }).catch(() => null);
+  const projectRoot = response?.headers.get('x-react-native-project-root');
+  return projectRoot === encodeURI(process.cwd());
 }
 
 export function startExpo(env: Env, appUrl: string, host: string): ExpoServer {
@@ -33,7 +42,7 @@ export function startExpo(env: Env, appUrl: string, host: string): ExpoServer {
   return {
     async whenReady() {
       while (child.exitCode === null && child.signalCode === null) {
-        if (await fetch(`${appUrl}/status`).catch(() => null)) return true;
+        if (await isServingThisProject(appUrl)) return true;
         await setTimeout(POLL_MS);
       }
       return false;

@@ -1,4 +1,4 @@
-import { freePort, LOOPBACK, type Part } from './part';
+import { reservePort, LOOPBACK, type Part } from './part';
 
 const USUAL_INBOX_PORT = 1080;
 
@@ -6,7 +6,7 @@ const USUAL_INBOX_PORT = 1080;
 export async function startMailCatcher(): Promise<Part> {
   // It is an ES module that cannot be required.
   const { MailDev } = await import('maildev');
-  const web = await freePort(USUAL_INBOX_PORT);
+  const web = await reservePort(USUAL_INBOX_PORT);
   const maildev = new MailDev({ smtp: 0, ip: LOOPBACK, web, webIp: LOOPBACK, silent: true });
   const { smtp } = await maildev.start();
   smtp.on('new', ({ subject }) => console.log(`Mail: ${subject}`));

@@ -6,7 +6,7 @@ import { startDevServer } from './devServer';
 import { readEnv, type Env } from './env';
 import { startExpo } from './expoServer';
 import { startMailCatcher } from './mailCatcher';
-import { freePort, LOOPBACK, type Part } from './part';
+import { reservePort, LOOPBACK, type Part } from './part';
 import { startTileStandIn } from './tiles/tileStandIn';
 
 const USUAL_APP_PORT = 8081;
@@ -18,7 +18,7 @@ async function startTiles(env: Env, host: string): Promise<Part> {
   if (env.GOOGLE_TILES_URL || TILE_KEYS.some((name) => env[name])) {
     return { report: { Map: env.GOOGLE_TILES_URL ?? "Google's satellite tiles" } };
   }
-  const { port, close } = await startTileStandIn({ host, port: await freePort(USUAL_TILES_PORT) });
+  const { port, close } = await startTileStandIn({ host, port: await reservePort(USUAL_TILES_PORT) });
   const url = `http://${host}:${port}`;
   const keys = Object.fromEntries(TILE_KEYS.map((name) => [name, 'stand-in']));
   return {
@@ -38,7 +38,7 @@ function show(parts: Part[]): void {
 
 async function main(): Promise<number> {
   const { host = LOOPBACK } = parseArgs({ options: { host: { type: 'string' } } }).values;
-  const appUrl = `http://localhost:${await freePort(USUAL_APP_PORT)}`;
+  const appUrl = `http://localhost:${await reservePort(USUAL_APP_PORT)}`;
 
   const env = readEnv();
   const parts: Part[] = [{ report: { App: appUrl } }];
@@ -57,11 +57,13 @@ async function main(): Promise<number> {
 
   const expo = startExpo(env, appUrl, host);
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) process.on(signal, expo.stop);
-  if (await expo.whenReady()) show(parts);
+  const hasStarted = await expo.whenReady();
+  if (hasStarted) show(parts);
 
   const code = await expo.exitCode;
   await Promise.all(parts.map(({ stop }) => stop?.()));
-  return code;
+  if (hasStarted) return code;
+  throw new Error(`Ambit is NOT running: Expo ended before it served ${appUrl}. If that port was taken, run this again.`);
 }
 
 main().then(process.exit, (error: unknown) => {
