@@ -18,7 +18,10 @@ async function startTiles(env: Env, host: string): Promise<Part> {
   if (env.GOOGLE_TILES_URL || TILE_KEYS.some((name) => env[name])) {
     return { report: { Map: env.GOOGLE_TILES_URL ?? "Google's satellite tiles" } };
   }
-  const { port, close } = await startTileStandIn({ host, port: await reservePort(USUAL_TILES_PORT) });
+  const { port, close } = await startTileStandIn({
+    host,
+    port: await reservePort(USUAL_TILES_PORT),
+  });
   const url = `http://${host}:${port}`;
   const keys = Object.fromEntries(TILE_KEYS.map((name) => [name, 'stand-in']));
   return {
@@ -63,7 +66,9 @@ async function main(): Promise<number> {
   const code = await expo.exitCode;
   await Promise.all(parts.map(({ stop }) => stop?.()));
   if (hasStarted) return code;
-  throw new Error(`Ambit is NOT running: Expo ended before it served ${appUrl}. If that port was taken, run this again.`);
+  throw new Error(
+    `Ambit is NOT running: Expo ended before it served ${appUrl}. If that port was taken, run this again.`,
+  );
 }
 
 main().then(process.exit, (error: unknown) => {

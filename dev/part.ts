@@ -20,8 +20,13 @@ const LOCK_PORT_OFFSET = 20_000;
 
 /** Expo binds its port seconds after it is chosen, so each run listens on a second port as a lock. */
 async function lockPort(port: number): Promise<boolean> {
-  const lock = createServer().listen(port + LOCK_PORT_OFFSET, LOOPBACK).unref();
-  return once(lock, 'listening').then(() => true, () => false);
+  const lock = createServer()
+    .listen(port + LOCK_PORT_OFFSET, LOOPBACK)
+    .unref();
+  return once(lock, 'listening').then(
+    () => true,
+    () => false,
+  );
 }
 
 /** Counting up gives the same port next time, and a browser keeps its projects by port. */

@@ -1,5 +1,5 @@
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
-import { array, number, object, string, type Schema } from 'yup';
+import { array, boolean, number, object, string, type Schema } from 'yup';
 
 import { BackendFailure, failureKindOf } from '@/core/account/BackendFailure';
 import type { GeocodedPlace, User } from '@/types/account.types';
@@ -17,10 +17,11 @@ interface Grant {
 }
 
 export interface BackendApi {
-  addressOf(path: string): string;
+  addressOf(path: string, params?: object): string;
   checkHealth(): Promise<unknown>;
   redeem(grant: Grant): Promise<{ access_token: string; user: Identity }>;
   identify(): Promise<{ user: Identity }>;
+  lookUpAccount(id: string): Promise<{ exists: boolean }>;
   revoke(token: string): Promise<unknown>;
   geocode(q: string): Promise<GeocodedPlace[]>;
 }
@@ -30,6 +31,7 @@ const user = object({ id: text, email: text }).required();
 const HEALTH = object({ status: text }).required();
 const TOKEN = object({ access_token: text, user }).required();
 const SESSION = object({ user }).required();
+const ACCOUNT = object({ exists: boolean().required() }).required();
 const PLACES = array(
   object({
     formattedAddress: text,
@@ -57,13 +59,14 @@ export function createBackendApi(client: AxiosInstance): BackendApi {
     read(PLACES, client.get('/geocode', { ...credentials, params: { q } }));
 
   return {
-    addressOf: (url) => client.getUri({ url }),
+    addressOf: (url, params) => client.getUri({ url, params }),
     checkHealth: () => read(HEALTH, client.get('/health', using(null))),
     redeem(grant) {
       const body = { ...grant, grant_type: 'authorization_code', client_id: CLIENT_ID };
       return read(TOKEN, client.post('/token', body, using(null)));
     },
     identify: () => read(SESSION, client.get('/session')),
+    lookUpAccount: (id) => read(ACCOUNT, client.get(`/accounts/${encodeURIComponent(id)}`)),
     revoke: (token) => client.delete('/session', using(token)),
     geocode: (q) =>
       search(q).catch((error: unknown) => {

@@ -36,6 +36,14 @@ export type AccountEvent =
 
 export type HostedPage = 'account' | 'terms' | 'privacy';
 
+/** How another account that has projects on this device relates to the signed-in user. */
+export type OwnerRelation =
+  /** It had the user's address. An address has one account, so this one was deleted. */
+  | 'sameEmail'
+  /** It was deleted, and the device has no record of its address. */
+  | 'unattributed'
+  | 'unrelated';
+
 export interface Accounts {
   /** Who was signed in when the app last ran. It never waits on the network. */
   restore(): Promise<User | null>;
@@ -46,6 +54,8 @@ export interface Accounts {
   /** Returns the way to stop listening. */
   watch(listener: (event: AccountEvent) => void): () => void;
   openPage(page: HostedPage): Promise<void>;
+  /** An owner that cannot be checked, as when offline, is `unrelated`. */
+  getOwnerRelation(ownerId: string): Promise<OwnerRelation>;
 }
 
 export interface GeocodedPlace {

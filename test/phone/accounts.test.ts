@@ -216,7 +216,36 @@ describe('with status 401', () => {
     handlers['/session'] = createStatusHandler(401, 'account_deleted');
     visitPage.mockResolvedValue(null);
     await accounts.openPage('account');
-    expect(visitPage).toHaveBeenLastCalledWith('http://api.ambit.localhost/account');
+    expect(visitPage).toHaveBeenLastCalledWith('http://api.ambit.localhost/account?user=user-1');
     expect(await firstEvent).toEqual({ type: 'lapsed', lapse: 'deleted' });
+  });
+});
+
+describe('getOwnerRelation', () => {
+  async function signInAgainAs(user) {
+    const { accounts } = await launchSignedInApp();
+    await accounts.signOut();
+    handlers['/token'] = () => ({ access_token: 'second-token', user });
+    await accounts.signIn();
+    return accounts;
+  }
+
+  test.each([
+    ['sameEmail', USER.email],
+    ['unrelated', 'bob@ambit.test'],
+  ])('is %s for a later account of %s', async (relation, email) => {
+    const accounts = await signInAgainAs({ id: 'user-2', email });
+    handlers['/accounts/user-1'] = () => ({ exists: false });
+    expect(await accounts.getOwnerRelation(USER.id)).toBe(relation);
+  });
+
+  test.each([
+    ['unattributed', 'was deleted', () => ({ exists: false })],
+    ['unrelated', 'still exists', () => ({ exists: true })],
+    ['unrelated', 'cannot be checked', createStatusHandler(503)],
+  ])('is %s for an owner without a record that %s', async (relation, _, handler) => {
+    const { accounts } = await launchSignedInApp();
+    handlers['/accounts/user-0'] = handler;
+    expect(await accounts.getOwnerRelation('user-0')).toBe(relation);
   });
 });

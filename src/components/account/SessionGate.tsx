@@ -17,7 +17,7 @@ export const SessionGate: React.FC<React.PropsWithChildren> = ({ children }) => 
   return (
     <React.Fragment key={signOutCount}>
       {children}
-      {user && lapse && <LapseNotice key={lapse} lapse={lapse} user={user} />}
+      {user && lapse && <LapseNotice lapse={lapse} user={user} />}
     </React.Fragment>
   );
 };

@@ -1,5 +1,6 @@
 import React from 'react';
 
+import { EarlierAccountNotices } from '@/components/account/EarlierAccountNotices';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { Notice } from '@/components/shared/Notice';
 import { describeSaveFailure } from '@/core/storage/saveFailure';
@@ -15,7 +16,7 @@ interface StorageNoticesProps {
   onDelete: (projects: ProjectRef[]) => void;
 }
 
-/** One notice for failed saves, and one for each kind of read fault. */
+/** Notices for a deleted account's projects, failed saves, and each kind of read fault. */
 export const StorageNotices: React.FC<StorageNoticesProps> = ({ library, onDelete }) => {
   const { ownerId, status, unread, handleReload } = library;
   const saveFailure = useAppSelector(selectSaveFailure);
@@ -47,6 +48,7 @@ export const StorageNotices: React.FC<StorageNoticesProps> = ({ library, onDelet
 
   return (
     <>
+      <EarlierAccountNotices />
       {saveFailure && (
         <Notice
           title="Some changes aren't saved"

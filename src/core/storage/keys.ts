@@ -19,4 +19,9 @@ export const chunksOf = ({ ownerId, id }: ProjectRef): string =>
 export const manifestKeyOfChunk = (key: string): string =>
   MANIFESTS + key.slice(CHUNKS.length, key.lastIndexOf(':'));
 
+export function getManifestOwnerId(key: string): string | null {
+  if (key.startsWith(manifestsOf(null))) return null;
+  return decodeURIComponent(key.slice(MANIFESTS.length, key.lastIndexOf(':')));
+}
+
 export const idOfManifestKey = (key: string): string => key.slice(key.lastIndexOf(':') + 1);

@@ -1,6 +1,6 @@
 import type { KeyValueStore, ProjectSummary, UnreadProject } from '@/types/storage.types';
 
-import { manifestKey, manifestsOf } from './keys';
+import { getManifestOwnerId, manifestKey, MANIFESTS, manifestsOf } from './keys';
 import { parseManifest } from './manifest';
 import { formatVersion } from './versions';
 
@@ -16,6 +16,12 @@ export async function projectIdsOf(
 ): Promise<string[]> {
   const prefix = manifestsOf(ownerId);
   return (await storage.keysUnder(prefix)).map((key) => key.slice(prefix.length));
+}
+
+/** Every account that has a project on this device. */
+export async function listOwnerIds(storage: KeyValueStore): Promise<string[]> {
+  const keys = await storage.keysUnder(MANIFESTS);
+  return [...new Set(keys.flatMap((key) => getManifestOwnerId(key) ?? []))];
 }
 
 /** Undefined for a key whose read fails. One bad value fails its whole batch, so that is halved. */

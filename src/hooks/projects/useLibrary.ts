@@ -23,6 +23,13 @@ export function useLibrary(): Library {
   // The list stays mounted under the Canvas, and must not be drawn again at each save there.
   const { summaries, ...library } = useAppSelector(selectLibrary, (a, b) => !isFocused || a === b);
   const [query, setQuery] = useState('');
+  // A project that is added, as by a restore, must not be hidden by an earlier search.
+  const projectCount = Object.keys(summaries).length;
+  const [previousCount, setPreviousCount] = useState(projectCount);
+  if (projectCount !== previousCount) {
+    setPreviousCount(projectCount);
+    if (projectCount > previousCount) setQuery('');
+  }
   const all = useMemo(() => Object.values(summaries), [summaries]);
   const matches = useMemo(() => findProjects(all, query), [all, query]);
   const handleReload = useCallback(() => void dispatch(readLibrary()), [dispatch]);

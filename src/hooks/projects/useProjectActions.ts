@@ -3,13 +3,14 @@ import { useCallback, useRef, useState } from 'react';
 import { faultOf } from '@/core/storage/UnreadableError';
 import { notify } from '@/hooks/notify';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { useAppDispatch } from '@/hooks/useAppStore';
+import { useAppStore } from '@/hooks/useAppStore';
 import {
   deleteProject,
   duplicateProject,
   openProject,
   renameProject,
 } from '@/store/library/projectActions';
+import { selectHasFailedSave } from '@/store/persistence/savingSelectors';
 import type { ProjectRef, ProjectSummary } from '@/types/storage.types';
 
 import { READ_FAULTS } from './readFaults';
@@ -26,7 +27,7 @@ export interface ProjectActions {
 }
 
 export function useProjectActions(): ProjectActions {
-  const dispatch = useAppDispatch();
+  const { dispatch, getState } = useAppStore();
   const navigation = useAppNavigation();
   const [busyIds, setBusyIds] = useState<string[]>([]);
   const lastTappedId = useRef<string>(null);
@@ -56,7 +57,11 @@ export function useProjectActions(): ProjectActions {
     busyIds,
     handleOpen,
     handleRename: (project, name) => runJob(project, () => dispatch(renameProject(project, name))),
-    handleDuplicate: (project) => runJob(project, () => dispatch(duplicateProject(project))),
+    handleDuplicate: (project) =>
+      runJob(project, async () => {
+        const { id, name } = await dispatch(duplicateProject(project));
+        if (!selectHasFailedSave(getState(), id)) notify(`Added “${name}”.`);
+      }),
     handleDelete: (project) =>
       dispatch(deleteProject(project)).catch(() =>
         notify("Couldn't delete it. Try again.", 'error'),

@@ -9,10 +9,12 @@ import type {
   AccountPlatform,
   Accounts,
   AccountServices,
+  OwnerRelation,
 } from '@/types/account.types';
 import type { Device } from '@/types/device.types';
 
 import { BROWSER_LOOK, createHostedSignIn } from './hostedSignIn';
+import { matchOwnerEmail, recordOwner } from './ownerRecords';
 import { createSessionVault } from './sessionVault';
 
 export function createAccountServices(device: Device, platform: AccountPlatform): AccountServices {
@@ -37,8 +39,23 @@ export function createAccountServices(device: Device, platform: AccountPlatform)
     );
   }
 
+  async function getOwnerRelation(ownerId: string): Promise<OwnerRelation> {
+    const user = await vault.readUser();
+    if (!user) return 'unrelated';
+    const isSameEmail = await matchOwnerEmail(ownerId, user.email);
+    if (isSameEmail !== null) return isSameEmail ? 'sameEmail' : 'unrelated';
+    const account = await api.lookUpAccount(ownerId).catch(() => null);
+    return account?.exists === false ? 'unattributed' : 'unrelated';
+  }
+
   const accounts: Accounts = {
-    restore: vault.readUser,
+    async restore() {
+      const user = await vault.readUser();
+      // A session from version 1.0 has no owner record.
+      if (user) void recordOwner(user);
+      return user;
+    },
+    getOwnerRelation,
     signIn: hosted.prompt,
     async signOut() {
       const token = await vault.readToken();
@@ -70,7 +87,8 @@ export function createAccountServices(device: Device, platform: AccountPlatform)
     },
     async openPage(page) {
       if (!apiUrl) throw new BackendFailure('unreachable');
-      await openBrowserAsync(api.addressOf(`/${page}`), BROWSER_LOOK);
+      const user = page === 'account' ? await vault.readUser() : null;
+      await openBrowserAsync(api.addressOf(`/${page}`, { user: user?.id }), BROWSER_LOOK);
       await waitForDismissal();
       // On iOS the app never left the foreground, so nothing else would notice a deletion.
       if (page === 'account') void accounts.validate();

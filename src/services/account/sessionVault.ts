@@ -2,6 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 
 import type { SecretStore, Session, User } from '@/types/account.types';
 
+import { recordOwner } from './ownerRecords';
+
 export const USER_KEY = 'account.user';
 const TOKEN_KEY = 'account.token';
 const ATTEMPT_KEY = 'account.attempt';
@@ -42,6 +44,7 @@ export const createSessionVault = (secrets: SecretStore): SessionVault => ({
   readUser: () => load(AsyncStorage, USER_KEY),
   readToken: async () => ((await load(AsyncStorage, USER_KEY)) ? load(secrets, TOKEN_KEY) : null),
   async keep({ token, user }) {
+    await recordOwner(user);
     await save(secrets, TOKEN_KEY, token);
     await save(AsyncStorage, USER_KEY, user);
   },

@@ -57,9 +57,9 @@ export const renameProject =
     await dispatch(saveChanges());
   };
 
-/** The copy shares the original's files and starts with nothing to undo. */
+/** The copy shares the original's files and starts with nothing to undo. Resolves to the copy. */
 export const duplicateProject =
-  (place: ProjectRef): AppThunk<Promise<void>> =>
+  (place: ProjectRef): AppThunk<Promise<Project>> =>
   async (dispatch, _, { device }) => {
     const { project } = (await dispatch(loadSnapshot(place))).snapshot;
     const now = device.now().toISOString();
@@ -67,6 +67,7 @@ export const duplicateProject =
     const copy = { ...project, id: device.newId(), name, createdAt: now, updatedAt: now };
     dispatch(snapshotChanged(withoutHistory(copy)));
     await dispatch(saveChanges());
+    return copy;
   };
 
 export const deleteProject =

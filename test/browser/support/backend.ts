@@ -15,6 +15,7 @@ async function startBackend(parts: TestBackend, port: number) {
     geocoder: fixedGeocoder,
     /** Makes the server unreachable. */
     stop: () => server.close(),
+    deleteAccounts: () => parts.sql('delete from users'),
     expireTokens: () => parts.age('sessions', '1 year'),
 
     async openHostedPage(person: Person, button: string | RegExp) {

@@ -1,0 +1,78 @@
+import { expect, returnToApp, test } from './support/backend';
+import { drawRoom, expectSaved, projectCards, storedKeys } from './support/saved';
+
+const DELETED = 'Your account was deleted';
+
+test.beforeEach(async ({ person, page, backend }) => {
+  await backend.signIn(person);
+  await drawRoom(person);
+  await expectSaved(page);
+  await person.press('Back');
+});
+
+async function trySignOutAfterDeletion(person, backend) {
+  await backend.deleteAccounts();
+  await returnToApp(person.page);
+  await person.press('Not now', 'Menu', 'Sign out');
+}
+
+test('a new account with the same address recovers the projects', async ({
+  person,
+  page,
+  backend,
+}) => {
+  await backend.expireTokens();
+  await backend.deleteAccounts();
+  await page.reload();
+  await backend.signIn(person);
+  await expect(page.getByText(DELETED)).toBeVisible();
+
+  const download = page.waitForEvent('download');
+  await person.press('Back up all projects');
+  const backupPath = await (await download).path();
+  await person.press('Remove projects', 'Remove');
+  await expect.poll(() => storedKeys(page)).toEqual([]);
+  await person.press('Menu', 'Settings');
+  await person.pick('Restore a backup', backupPath);
+  await expect(page.getByText('Restored 1 project.')).toBeVisible();
+});
+
+test('signing out of a deleted account warns, with both offers', async ({
+  person,
+  page,
+  backend,
+}) => {
+  await trySignOutAfterDeletion(person, backend);
+  await expect(page.getByText('Its projects are still on this device')).toBeVisible();
+  await expect(person.button('Back up all projects')).toBeVisible();
+  await expect(person.button('Remove projects')).toBeVisible();
+});
+
+test("another person is not offered a deleted account's projects", async ({
+  person,
+  page,
+  backend,
+}) => {
+  await trySignOutAfterDeletion(person, backend);
+  await person.press('Sign out anyway');
+  await backend.signIn(person, 'bob@ambit.test');
+  await expect(page.getByText('No projects yet')).toBeVisible();
+  await person.press('Menu', 'Settings');
+  await expect(page.getByText('Signed in as bob@ambit.test')).toBeVisible();
+  await expect(page.getByText(/account was deleted|deleted account/)).toHaveCount(0);
+});
+
+test('projects without an owner record are claimed by name', async ({ person, page, backend }) => {
+  await expect(projectCards(person)).toHaveCount(1);
+  await trySignOutAfterDeletion(person, backend);
+  await person.press('Sign out anyway');
+  await page.evaluate(() => localStorage.clear());
+  await backend.signIn(person);
+  await person.press('Menu', 'Settings');
+  await person.type('Project name', 'Lawn');
+  await person.press('Find my projects');
+  await expect(page.getByText('No match')).toBeVisible();
+  await person.type('Project name', 'untitled');
+  await person.press('Find my projects');
+  await expect(person.button('Remove projects')).toBeVisible();
+});
