@@ -1,3 +1,5 @@
+import { createBackupBytes } from '../support/createBackup';
+import { createMapSheet, createTestProject } from '../support/projects';
 import { expect, test } from './support/backend';
 import { openMapAt } from './support/maps';
 import { shownPicture, upload } from './support/pictures';
@@ -93,6 +95,23 @@ test('projects are renamed, duplicated, searched and deleted from the list', asy
   await expect(projectCards(person)).toHaveText([/Küche copy/]);
   await projectCards(person).tap();
   expect((await shownPicture(page)).width).toBe(TRIAL_PX);
+});
+
+test('Duplicate names the copy that it added', async ({ person, page }) => {
+  await person.press('Back', 'More for Untitled', 'Duplicate');
+  await expect(page.getByText('Added “Untitled copy”.')).toBeVisible();
+});
+
+test('an earlier search does not hide a restored project', async ({ person, page }) => {
+  await person.press('Back');
+  await person.type('Search by name', 'untitled');
+  const project = createTestProject(createMapSheet(), { name: 'Field' });
+  const zip = await createBackupBytes(project, new Uint8Array());
+  await person.press('Menu', 'Settings');
+  await person.pick('Restore a backup', upload('a.zip', 'application/zip', zip));
+  await expect(page.getByText('Restored 1 project.')).toBeVisible();
+  await person.press('Back');
+  await expect(projectCards(person)).toHaveCount(2);
 });
 
 test('a library of 40 projects is listed after a reload', async ({ person, page }) => {
