@@ -2,6 +2,7 @@ import { useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { useFileDestination } from '@/hooks/exchange/useFileDestination';
+import { notify } from '@/hooks/notify';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useTask, type RunningTask } from '@/hooks/useTask';
 import { exportBackup, type BackupScope } from '@/store/library/exportBackup';
@@ -63,6 +64,8 @@ export function useRestore(ownerId: string): BackupJob {
     if (!file) return null;
     const restoring = runTask((task) => dispatch(restoreBackup(file, ownerId, task)));
     const report = await restoring.finally(file.discard);
+    // A toast, because leaving the screen also cancels.
+    if (!report) notify('Restore cancelled. Nothing was changed.');
     return report && describeRestore(report);
   }
   return { runningTask, ...useOutcome(runRestore, describeRestoreError) };
