@@ -6,6 +6,8 @@ import { FigurePanel } from '@/components/canvas/Figures/FigurePanel';
 import { LayerStrip } from '@/components/canvas/LayerStrip/LayerStrip';
 import { TitleStrip } from '@/components/canvas/TitleStrip/TitleStrip';
 import { LeaveGuard } from '@/components/saving/LeaveGuard';
+import { OtherScaleNotice } from '@/components/scaleRegions/OtherScaleNotice';
+import { Filmstrip } from '@/components/sheets/Filmstrip/Filmstrip';
 import { StageLayout } from '@/components/stage/StageLayout';
 import { CanvasContext } from '@/contexts/CanvasContext';
 import { useCanvasController } from '@/hooks/canvas/useCanvasController';
@@ -18,11 +20,13 @@ export const CanvasScreen: React.FC = () => (
         <>
           <TitleStrip />
           <ActionBar />
+          <Filmstrip />
         </>
       }
       stage={<CanvasStage />}
       below={
         <>
+          <OtherScaleNotice />
           <LayerStrip />
           <FigurePanel />
         </>

@@ -14,6 +14,7 @@ import { MapSearchScreen } from './MapSearchScreen';
 import { NewProjectScreen } from './NewProjectScreen';
 import { EditorProvider } from './EditorProvider';
 import { ResultsScreen } from './ResultsScreen';
+import { ScaleRegionsScreen } from './ScaleRegionsScreen';
 import { SetScaleScreen } from './SetScaleScreen';
 import { SettingsScreen } from './SettingsScreen';
 
@@ -45,6 +46,7 @@ export const ScreenStack: React.FC = () => {
           <Stack.Screen name="MapSearch" component={MapSearchScreen} />
           <Stack.Group screenLayout={({ children }) => <EditorProvider>{children}</EditorProvider>}>
             <Stack.Screen name="SetScale" component={SetScaleScreen} />
+            <Stack.Screen name="ScaleRegions" component={ScaleRegionsScreen} />
             <Stack.Screen name="Canvas" component={CanvasScreen} />
             <Stack.Screen name="Results" component={ResultsScreen} />
           </Stack.Group>

@@ -4,6 +4,7 @@ export type Routes = {
   NewProject: undefined;
   MapSearch: { name: string };
   SetScale: undefined;
+  ScaleRegions: undefined;
   Canvas: undefined;
   Results: undefined;
   Settings: undefined;

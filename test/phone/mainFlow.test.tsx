@@ -83,7 +83,7 @@ test('hands an exported CSV file to the share sheet', async () => {
   await waitFor(() => expect(shareAsync).toHaveBeenCalled(), { timeout: 60_000 });
 
   const [uri] = jest.mocked(shareAsync).mock.lastCall;
-  expect(await new File(uri).text()).toContain('Layer 1,Area,Yes,,2,21.5278');
+  expect(await new File(uri).text()).toContain('Layer 1,Area,Yes,,,2,21.5278');
 });
 
 test("warns before the platform's back action discards the trial", async () => {

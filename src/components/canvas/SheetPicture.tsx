@@ -1,5 +1,6 @@
 import React from 'react';
 
+import { SheetRegionOutlines } from '@/components/scaleRegions/RegionOutlines';
 import { Overlay } from '@/components/stage/Overlay';
 import { PictureBackdrop } from '@/components/stage/PictureBackdrop';
 import { useStaticScene } from '@/hooks/canvas/useStaticScene';
@@ -13,6 +14,7 @@ import { UnfocusedShapes } from './Drawing/UnfocusedShapes';
 
 const ShapesOverlay: React.FC<{ viewport: Signal<Viewport> }> = ({ viewport }) => (
   <Overlay viewport={viewport}>
+    <SheetRegionOutlines viewport={useSignal(viewport)} />
     <UnfocusedShapes layers={useStaticScene().unfocusedLayers} viewport={useSignal(viewport)} />
   </Overlay>
 );

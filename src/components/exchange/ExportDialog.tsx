@@ -2,13 +2,14 @@ import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BackupRow } from '@/components/backup/BackupRow';
+import { AppText } from '@/components/shared/AppText';
 import { Dialog } from '@/components/shared/Dialog';
 import type { IconName } from '@/components/shared/Icon';
 import { MenuRow } from '@/components/shared/MenuRow';
 import { Notice } from '@/components/shared/Notice';
 import { TaskProgress } from '@/components/shared/TaskProgress';
 import { ToggleRow } from '@/components/shared/ToggleRow';
-import { useEditState } from '@/contexts/EditorContext';
+import { useEditState, useOpenProject } from '@/contexts/EditorContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { EXPORT_FORMATS, type Extension } from '@/core/exchange/exportFormats';
 import { getSurface } from '@/core/surfaces/getSurface';
@@ -66,6 +67,7 @@ const FormatRow: React.FC<FormatRowProps> = ({ extension, exporter }) => {
 
 export const ExportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => {
   const { sheet } = useEditState();
+  const sheetCount = useOpenProject().sheets.length;
   const { pickFolder } = useServices();
   const [destination, setDestination] = useState<FileDestination>('share');
   const exporter = useExport(destination);
@@ -76,6 +78,11 @@ export const ExportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => 
 
   return (
     <Dialog title="Export" closeLabel="Done" closesOnScrim onClose={onClose}>
+      {sheetCount > 1 && (
+        <AppText variant="secondary">
+          The PDF report and the CSV cover all {sheetCount} sheets. A drawing shows “{sheet.name}”.
+        </AppText>
+      )}
       {!getSurface(sheet).hasScale && (
         <Notice title="No scale is set" detail="CSV, SVG and DXF will be in pixels." />
       )}

@@ -8,8 +8,10 @@ import { MenuRow } from '@/components/shared/MenuRow';
 import type { ProjectActions } from '@/hooks/projects/useProjectActions';
 import type { ProjectRef, ProjectSummary } from '@/types/storage.types';
 
+import { MergeDialog } from './MergeDialog';
+
 export type DialogState =
-  | { kind: 'menu' | 'rename'; project: ProjectSummary }
+  | { kind: 'menu' | 'rename' | 'merge'; project: ProjectSummary }
   | { kind: 'delete'; projects: DeleteTarget[] };
 
 /** An unreadable project has no `name`. */
@@ -47,6 +49,9 @@ export const ProjectDialogs: React.FC<ProjectDialogsProps> = ({ dialog, actions,
   }
 
   const { project } = dialog;
+  if (dialog.kind === 'merge') {
+    return <MergeDialog project={project} onMerge={actions.handleMerge} onClose={handleClose} />;
+  }
   return dialog.kind === 'rename' ? (
     <RenameDialog
       title="Rename project"
@@ -65,6 +70,7 @@ export const ProjectDialogs: React.FC<ProjectDialogsProps> = ({ dialog, actions,
           actions.handleDuplicate(project);
         }}
       />
+      <MenuRow label="Merge" icon="merge" onPress={() => onChange({ kind: 'merge', project })} />
       <BackupRow scope={project} />
       <MenuRow
         label="Delete"

@@ -28,7 +28,7 @@ const withMark = (marks: Point[], index: number, held: Point): ReturnType<MarkSt
 });
 
 /** A grabbed mark moves as far as the finger does, and so never jumps under it. */
-const grabMark: MarkTool = (marks, start, viewport) => {
+export const grabMark: MarkTool = (marks, start, viewport) => {
   const { index, gap } = nearestMark(marks, start, viewport);
   if (gap > GRAB_RADIUS) return null;
   const offset = subtract(viewport.toScreen(marks[index]), start);

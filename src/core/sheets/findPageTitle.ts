@@ -8,6 +8,9 @@ const DRAWING_WORDS =
 /** Parts of a sheet, and captions of its title block, that say nothing about its content. */
 const GENERIC_TEXT =
   /key ?plan|plan north|legend|notes?\b|not for|not to|\bsee\b|\brefer\b|scale\b|:$|@|www\./i;
+/** Stamps that give the status of a whole set. */
+const STATUS_STAMP = /^(for (use|construction|review)|preliminary|draft|vorabzug|voorlopig)\b/i;
+const SCALE_SUFFIX = /[\s,(-]+scale\b.*$/i;
 /** Such as A-101, A2.01 or E1. */
 const SHEET_NUMBER = /^[A-Z]{1,3}[-. ]?\d{1,4}([.-]\d{1,3})?[A-Za-z]?$/;
 const MAX_TITLE_LENGTH = 60;
@@ -33,8 +36,8 @@ function findBestLine(lines: readonly TextLine[], page: Box): TextLine | undefin
 }
 
 const isTitleText = ({ text }: TextLine): boolean =>
+  !STATUS_STAMP.test(text) &&
   text.length <= MAX_TITLE_LENGTH &&
-  /\p{L}{3}/u.test(text) &&
   !GENERIC_TEXT.test(text) &&
   !SHEET_NUMBER.test(text);
 
@@ -53,15 +56,26 @@ function isPartOfTitle(line: TextLine, title: TextLine): boolean {
 export function findPageTitle(lines: readonly TextLine[]): string | null {
   if (lines.length === 0) return null;
   const page = lines.map(({ box }) => box).reduce(boxAroundBoth);
-  const candidates = lines.filter(isTitleText);
-  const title = findBestLine(candidates, page);
-  if (!title) return null;
-  const numbers = lines.filter(
-    (line) =>
-      SHEET_NUMBER.test(line.text) &&
-      countTitleBlockMargins(line, page) === 2 &&
-      getFontSize(line) >= 0.9 * getFontSize(title),
+  const candidates = lines
+    .map(({ text, box }) => ({ text: text.replace(SCALE_SUFFIX, ''), box }))
+    .filter(isTitleText);
+  const title = findBestLine(
+    candidates.filter(({ text }) => /\p{L}{3}/u.test(text)),
+    page,
   );
+  if (!title) return null;
+  // A large sheet number can share its line with a small caption to its left.
+  const numbers = lines
+    .map(({ text, box }) => ({
+      text: SHEET_NUMBER.test(text) ? text : text.replace(/^.* /, ''),
+      box,
+    }))
+    .filter(
+      (line) =>
+        SHEET_NUMBER.test(line.text) &&
+        countTitleBlockMargins(line, page) === 2 &&
+        getFontSize(line) > getFontSize(title),
+    );
   const parts = [
     findBestLine(numbers, page),
     ...candidates.filter((line) => isPartOfTitle(line, title)),

@@ -126,6 +126,11 @@ function checkSheet(sheet: Sheet): void {
       sheet.scale !== null || sheet.scaleRegions.length === 0,
       'empty without a scale',
     );
+    expectField(
+      'ignoresOtherScales',
+      typeof (sheet.ignoresOtherScales ?? false) === 'boolean',
+      'a boolean',
+    );
     for (const key of ['fileName', 'thumbnailUri'] as const) {
       expectField(key, sheet[key] === null || typeof sheet[key] === 'string', 'a string or null');
     }

@@ -4,6 +4,7 @@ import { faultOf } from '@/core/storage/UnreadableError';
 import { notify } from '@/hooks/notify';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
+import { mergeProjects } from '@/store/library/mergeProjects';
 import {
   deleteProject,
   duplicateProject,
@@ -23,6 +24,7 @@ export interface ProjectActions {
   handleOpen: (project: ProjectSummary) => void;
   handleRename: (project: ProjectSummary, name: string) => void;
   handleDuplicate: (project: ProjectSummary) => void;
+  handleMerge: (projects: ProjectSummary[], name: string) => void;
   handleDelete: (project: ProjectRef) => void;
 }
 
@@ -62,6 +64,12 @@ export function useProjectActions(): ProjectActions {
         const { id, name } = await dispatch(duplicateProject(project));
         if (!selectHasFailedSave(getState(), id)) notify(`Added “${name}”.`);
       }),
+    handleMerge: (projects, name) =>
+      dispatch(mergeProjects(projects, name)).then(
+        (result) => (result.ok ? notify(`Merged into “${name}”`) : notify(result.reason, 'error')),
+        (error) =>
+          notify(`Couldn't read one of the projects. ${READ_FAULTS[faultOf(error)]}`, 'error'),
+      ),
     handleDelete: (project) =>
       dispatch(deleteProject(project)).catch(() =>
         notify("Couldn't delete it. Try again.", 'error'),

@@ -55,6 +55,10 @@ export const editorSlice = createSlice({
         }
       }
     },
+    otherScalesIgnored(state) {
+      const sheet = state.project && getSheet(state.project, state.activeSheetId);
+      if (sheet?.source === 'image') sheet.ignoresOtherScales = true;
+    },
     sheetActivated(state, { payload }: PayloadAction<Sheet>) {
       if (payload.id === state.activeSheetId) return;
       state.activeSheetId = payload.id;
@@ -77,6 +81,7 @@ export const {
   projectRelabelled,
   mapViewMoved,
   thumbnailStored,
+  otherScalesIgnored,
   sheetActivated,
   focusMoved,
   toolChosen,

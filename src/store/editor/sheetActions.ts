@@ -1,6 +1,9 @@
-import { createSheets } from '@/core/sheets/sheetEdits';
+import { carryScaleToPeers } from '@/core/sheets/shareScale';
+import { createSheets, setSheetScales } from '@/core/sheets/sheetEdits';
 import type { AppThunk } from '@/store/createAppStore';
-import type { SheetDraft } from '@/types/drawing.types';
+import type { ImageSheet, SheetDraft } from '@/types/drawing.types';
+import type { ImageSource } from '@/types/pictures.types';
+import type { Scale } from '@/types/scale.types';
 
 import { editProject } from './editProject';
 
@@ -12,6 +15,33 @@ export const addSheets =
     const added = createSheets(drafts, existing, device.newId);
     const sheets = [...existing, ...added];
     dispatch(editProject((project) => ({ ...project, sheets }), { activeSheetId: added[0].id }));
+  };
+
+/**
+ * Gives `scale`, which was just set on `from`, to those of `peers` for which it holds, within the
+ * same undo step. Resolves to their count.
+ */
+export const shareScale =
+  (scale: Scale, from: ImageSource, peers: readonly ImageSheet[]): AppThunk<Promise<number>> =>
+  async (dispatch, getState, services) => {
+    const before = getState().editor;
+    const scales = await carryScaleToPeers(scale, from, peers, services);
+    const { project, history } = getState().editor;
+    if (!project || project.id !== before.project?.id) return 0;
+
+    // Reading PDF pages takes time, in which the user may have set a sheet's scale.
+    for (const peer of peers) {
+      const current = project.sheets.find(({ id }) => id === peer.id);
+      if (current?.source !== 'image' || current.scale !== peer.scale) scales.delete(peer.id);
+    }
+    const amend = history === before.history;
+    dispatch(
+      editProject(setSheetScales(scales), {
+        amend,
+        clearHistory: amend && history.past.length === 0,
+      }),
+    );
+    return scales.size;
   };
 
 /** Deletes a sheet as one undo step, and activates its neighbour. The only sheet is never deleted. */

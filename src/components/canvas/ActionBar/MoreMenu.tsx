@@ -8,11 +8,12 @@ import { IconButton } from '@/components/shared/IconButton';
 import { MenuRow } from '@/components/shared/MenuRow';
 import { AddSheetDialog } from '@/components/sheets/AddSheetDialog';
 import { NextSheetRows } from '@/components/sheets/NextSheetRows';
+import { SheetDialog } from '@/components/sheets/SheetDialog';
 import { useEditState, useOpenProject } from '@/contexts/EditorContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { palette } from '@/theme';
 
-type Opened = 'menu' | 'import' | 'export' | 'addSheet' | 'nextPage' | null;
+type Opened = 'menu' | 'import' | 'export' | 'addSheet' | 'nextPage' | 'sheet' | null;
 
 export const MoreMenu: React.FC = () => {
   const navigation = useAppNavigation();
@@ -21,7 +22,7 @@ export const MoreMenu: React.FC = () => {
   const [opened, setOpened] = useState<Opened>(null);
   const handleClose = (): void => setOpened(null);
 
-  const handleVisit = (screen: 'SetScale' | 'Settings'): void => {
+  const handleVisit = (screen: 'SetScale' | 'ScaleRegions' | 'Settings'): void => {
     handleClose();
     navigation.navigate(screen);
   };
@@ -41,6 +42,16 @@ export const MoreMenu: React.FC = () => {
           ) : (
             <MenuRow label="Import" icon="file-open" onPress={() => setOpened('import')} />
           )}
+          {sheet.source === 'image' && sheet.scale && (
+            <MenuRow
+              label="Scale regions"
+              icon="crop-free"
+              onPress={() => handleVisit('ScaleRegions')}
+            />
+          )}
+          {sheet.source === 'image' && sheet.image.mime !== 'pdf' && (
+            <MenuRow label="Photo date" icon="event" onPress={() => setOpened('sheet')} />
+          )}
           <NextSheetRows onOpen={setOpened} onClose={handleClose} />
           <MenuRow label="Export" icon="ios-share" onPress={() => setOpened('export')} />
           <MenuRow label="Settings" icon="settings" onPress={() => handleVisit('Settings')} />
@@ -49,6 +60,7 @@ export const MoreMenu: React.FC = () => {
       )}
       {opened === 'addSheet' && <AddSheetDialog onClose={handleClose} />}
       {opened === 'nextPage' && <AddSheetDialog startsWithNextPage onClose={handleClose} />}
+      {opened === 'sheet' && <SheetDialog onClose={handleClose} />}
       {opened === 'import' && <ImportDialog onClose={handleClose} />}
       {opened === 'export' && <ExportDialog onClose={handleClose} />}
     </>

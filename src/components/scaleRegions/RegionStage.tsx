@@ -1,0 +1,119 @@
+import React, { useState } from 'react';
+
+import { RailButton } from '@/components/shared/IconButton';
+import { Dots } from '@/components/stage/Dots';
+import { Line } from '@/components/stage/Line';
+import { PictureBackdrop } from '@/components/stage/PictureBackdrop';
+import { Rail } from '@/components/stage/Rail';
+import { Stage } from '@/components/stage/Stage';
+import { StageHint } from '@/components/stage/StageHint';
+import { dotsPath, writePoint } from '@/core/drawing/svgPath';
+import { grabMark, lineTool } from '@/core/scale/marks';
+import { getRectanglePath, type RegionEntry } from '@/core/scale/scaleRegions';
+import { createSignal } from '@/core/signal';
+import { wholePicture } from '@/core/stage/createStageView';
+import { sizeOfPicture } from '@/core/stage/sheetView';
+import type { RegionForm } from '@/hooks/scale/useRegionForm';
+import { useSheetView } from '@/hooks/stage/useSheetView';
+import { useSignal } from '@/hooks/useSignal';
+import { palette } from '@/theme';
+import type { Point, Viewport } from '@/types/geometry.types';
+import type { Signal } from '@/types/signal.types';
+import type { StageTouch } from '@/types/stage.types';
+
+import { RegionOutlines } from './RegionOutlines';
+
+interface RegionMarksProps {
+  form: RegionForm;
+  draft: Signal<Partial<RegionEntry> | null>;
+  settled: Signal<Viewport>;
+}
+
+const RegionMarks: React.FC<RegionMarksProps> = ({ form, draft, settled }) => {
+  const viewport = useSignal(settled);
+  const entry = { ...form.entry, ...useSignal(draft) };
+  const corners = entry.corners.map(viewport.toScreen);
+  const lineEnds = entry.marks.map(viewport.toScreen);
+  return (
+    <>
+      <RegionOutlines regions={form.otherRegions} image={form.sheet.image} viewport={viewport} />
+      {corners.length === 2 && (
+        <Line path={getRectanglePath(corners[0], corners[1])} color={palette.selection} />
+      )}
+      <Dots path={dotsPath(corners)} color={palette.selection} />
+      {lineEnds.length === 2 && (
+        <Line
+          path={`M${writePoint(lineEnds[0])}L${writePoint(lineEnds[1])}`}
+          color={palette.warning}
+        />
+      )}
+      <Dots path={dotsPath(lineEnds)} color={palette.warning} />
+    </>
+  );
+};
+
+function getHint({ method, corners, marks }: RegionEntry): string {
+  if (corners.length === 0) return 'Drag a box around the part at another scale';
+  if (corners.length === 1) return 'Tap the opposite corner';
+  if (method === 'printed') return 'Give the box its scale, or drag its corners';
+  return marks.length < 2
+    ? 'Drag across a known distance in the box'
+    : 'Type the length of the line';
+}
+
+export const RegionStage: React.FC<{ form: RegionForm }> = ({ form }) => {
+  const view = useSheetView();
+  const [draft] = useState(() => createSignal<Partial<RegionEntry> | null>(null));
+  const { entry, sheet } = form;
+
+  const handlePress = (start: Point): StageTouch | null => {
+    const viewport = view.live.get();
+    const editsLine =
+      entry.method === 'line' &&
+      entry.corners.length === 2 &&
+      !grabMark(entry.corners, start, viewport);
+    const field = editsLine ? 'marks' : 'corners';
+    // A box is drawn as its diagonal.
+    const stroke = lineTool(entry[field], start, viewport);
+    if (!stroke) return null;
+    return {
+      move(point) {
+        const { marks, held } = stroke(point);
+        draft.set({ [field]: marks });
+        return viewport.toScreen(held);
+      },
+      release(point) {
+        form.handleChange({ [field]: stroke(point).marks });
+        draft.set(null);
+      },
+      cancel: () => draft.set(null),
+    };
+  };
+
+  const handleFit = (): void =>
+    view.jumpTo(wholePicture(sizeOfPicture(sheet.image), view.live.get().size));
+
+  return (
+    <Stage
+      view={view}
+      Backdrop={PictureBackdrop}
+      drawing={<RegionMarks form={form} draft={draft} settled={view.settled} />}
+      magnifier
+      onPress={handlePress}
+    >
+      <StageHint text={getHint(entry)} />
+      <Rail side="left">
+        <RailButton label="Fit to screen" icon="fit-screen" onPress={handleFit} />
+      </Rail>
+      <Rail side="right">
+        {entry.corners.length > 0 && (
+          <RailButton
+            label="Clear marks"
+            icon="close"
+            onPress={() => form.handleChange({ corners: [], marks: [] })}
+          />
+        )}
+      </Rail>
+    </Stage>
+  );
+};

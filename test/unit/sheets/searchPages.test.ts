@@ -1,0 +1,62 @@
+import { findPageTitle } from '@/core/sheets/findPageTitle';
+import { createPageEntry, searchPages } from '@/core/sheets/searchPages';
+
+const createLine = (text: string, x: number, y: number, fontSize: number) => ({
+  text,
+  box: { minX: x, minY: y, maxX: x + Math.max(1, text.length / 2) * fontSize, maxY: y + fontSize },
+});
+
+const DRAWING_TEXT = [
+  createLine('GENERAL PLAN NOTES', 100, 50, 30),
+  createLine('PRELIMINARY', 600, 500, 120),
+  createLine('KITCHEN', 400, 400, 12),
+  createLine('Riverside Clinic', 1750, 900, 30),
+];
+
+describe('the title of a page', () => {
+  test('is the wrapped title and the number in its title block', () => {
+    const titleBlock = [
+      createLine('FIRST FLOOR', 1800, 1200, 16),
+      createLine('FINISH PLAN - AREA', 1800, 1220, 16),
+      createLine('B', 1800, 1240, 16),
+      createLine('A-601', 1850, 1300, 40),
+    ];
+    expect(findPageTitle([...DRAWING_TEXT, ...titleBlock])).toBe(
+      'A-601 FIRST FLOOR FINISH PLAN - AREA B',
+    );
+  });
+
+  test('omits a scale on the same line', () => {
+    expect(findPageTitle([createLine('Ground floor plan, scale 1:100', 0, 0, 12)])).toBe(
+      'Ground floor plan',
+    );
+  });
+
+  test('is null for a scan', () => {
+    expect(findPageTitle([])).toBeNull();
+  });
+});
+
+describe('a search', () => {
+  const entries = [
+    ['Cover sheet', 'A-601 Finish plan'],
+    ['Plan of finishes', 'Café'],
+    ['Finish plan', 'Carpet CPT-1'],
+    ['Roof plan', 'Paint finish'],
+  ].map(([title, note], index) =>
+    createPageEntry(index + 1, [createLine(title, 0, 0, 30), createLine(note, 0, 100, 8)]),
+  );
+
+  test('lists matches in a title before those in other text', () => {
+    expect(searchPages(entries, 'finish plan')).toEqual([3, 2, 1]);
+  });
+
+  test.each([
+    ['cafe', [2]],
+    ['cpt1', [3]],
+    ['paint roof', [4]],
+    ['basement', []],
+  ])('for "%s" finds %j', (query, expected) => {
+    expect(searchPages(entries, query)).toEqual(expected);
+  });
+});
