@@ -1,18 +1,31 @@
 import { layersFor } from '@/core/exchange/importedLayers';
+import { createDefaultChoices } from '@/core/exchange/preview/applyChoices';
+import { createPreview } from '@/core/exchange/preview/createPreview';
+import { prepareImport } from '@/core/exchange/preview/prepareImport';
 import { readBoundaries } from '@/core/exchange/reading/readBoundaries';
+import { measureSheet } from '@/core/measure/measureSheet';
+import type { Ask, Findings, ImportChoices } from '@/types/import.types';
 
 import { countingIds } from './baseServices';
 import { createMapSheet } from './projects';
 
+const NOTATION = { metric: 'm', imperial: 'ft', leadingUnit: 'm', decimalMark: '.' } as const;
+
+const UNINTERRUPTED_TASK = {
+  signal: new AbortController().signal,
+  shouldYield: () => false,
+  checkpoint: async () => {},
+};
+
 /** Reads typed text or a file's bytes, and answers each question with the next label. */
 export async function reading(source: string | Uint8Array, ...labels: string[]) {
   const asked: { text: string; labels: string[] }[] = [];
-  const result = await readBoundaries(source, async ({ text, options }) => {
+  const ask: Ask = async ({ text, options }) => {
     const chosen = options.find(({ label }) => label === labels[asked.length]);
     asked.push({ text, labels: options.map(({ label }) => label) });
     return (chosen ?? options[0]).answer;
-  });
-  return { result, asked };
+  };
+  return { result: await readBoundaries(source, { ...UNINTERRUPTED_TASK, ask }), asked };
 }
 
 /** The project that an import makes. Fails unless exactly these answers were asked for. */
@@ -28,6 +41,15 @@ export async function imported(source: string | Uint8Array, ...labels: string[])
   );
   const names = sheet.layers.map(({ name }) => name);
   return { sheet, layers: sheet.layers, corners, names, skipped: result.value.skipped };
+}
+
+/** Square metres on the sphere. */
+export const importArea = async (source: string | Uint8Array, ...labels: string[]) =>
+  measureSheet((await imported(source, ...labels)).sheet).total;
+
+export async function previewFindings(findings: Findings, choices: Partial<ImportChoices> = {}) {
+  const prepared = await prepareImport(findings, [], countingIds(), UNINTERRUPTED_TASK);
+  return createPreview(prepared, { ...createDefaultChoices(prepared), ...choices }, NOTATION);
 }
 
 const WINDOWS_1252_EXTRAS: Record<string, number> = { '€': 0x80, '’': 0x92, '–': 0x96 };

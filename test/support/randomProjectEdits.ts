@@ -9,7 +9,7 @@ import { toOriginal } from '@/core/straighten/original';
 import { planStraightening } from '@/core/straighten/planStraightening';
 import { withOriginal, withStraightened } from '@/core/straighten/swapPicture';
 import type { Edit, ProjectEdit } from '@/types/editing.types';
-import type { FoundShape } from '@/types/exchange.types';
+import type { FoundShape } from '@/types/import.types';
 
 import { points, rectangle } from './projects';
 import { createToolContext } from './touches';

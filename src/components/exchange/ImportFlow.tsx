@@ -1,15 +1,15 @@
 import React, { useState } from 'react';
 
 import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
-import { AlertText } from '@/components/shared/AlertText';
 import { Dialog } from '@/components/shared/Dialog';
-import { MenuRow } from '@/components/shared/MenuRow';
 import { Progress } from '@/components/shared/Progress';
+import { applyChoices } from '@/core/exchange/preview/applyChoices';
 import { useBoundaryImport } from '@/hooks/exchange/useBoundaryImport';
 import type { Layer } from '@/types/drawing.types';
 import type { Notation } from '@/types/units.types';
 
-import { ImportPreview } from './ImportPreview';
+import { ImportPreview } from './ImportPreview/ImportPreview';
+import { ImportQuestion } from './ImportQuestion';
 import { ImportSources } from './ImportSources';
 
 interface ImportFlowProps {
@@ -28,7 +28,8 @@ export const ImportFlow: React.FC<ImportFlowProps> = ({
 }) => {
   const [text, setText] = useState('');
   const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
-  const { step, handleReadText, handlePickFile, handleBack } = useBoundaryImport(existing);
+  const { step, handleReadText, handlePickFile, handleChoose, handleBack } =
+    useBoundaryImport(existing);
 
   const handleAdd = (layers: Layer[]): void => {
     onClose();
@@ -53,7 +54,12 @@ export const ImportFlow: React.FC<ImportFlowProps> = ({
   if (step.kind === 'choosing') {
     actions.push({ label: 'Preview', disabled: !text.trim(), onPress: () => handleReadText(text) });
   } else if (step.kind === 'found') {
-    actions.push({ label: 'Add to map', onPress: () => handleAdd(step.layers) });
+    const layers = applyChoices(step.prepared, step.choices);
+    actions.push({
+      label: 'Add to map',
+      disabled: layers.length === 0,
+      onPress: () => handleAdd(layers),
+    });
   }
   const canGoBack = step.kind === 'asking' || step.kind === 'found';
 
@@ -62,27 +68,16 @@ export const ImportFlow: React.FC<ImportFlowProps> = ({
       title="Import"
       actions={actions}
       closeLabel={canGoBack ? 'Back' : 'Cancel'}
-      onClose={canGoBack ? handleBack : handleCancel}
+      onClose={step.kind === 'choosing' ? handleCancel : handleBack}
     >
       {step.kind === 'choosing' && (
         <ImportSources {...step} text={text} onChangeText={setText} onPickFile={handlePickFile} />
       )}
-      {step.kind === 'reading' && <Progress label="Reading…" />}
-      {step.kind === 'asking' && (
-        <>
-          <AlertText message={step.question.text} />
-          {step.question.options.map(({ label, detail }, index) => (
-            <MenuRow
-              key={label}
-              label={label}
-              detail={detail}
-              icon="radio-button-unchecked"
-              onPress={() => step.onAnswer(index)}
-            />
-          ))}
-        </>
+      {step.kind === 'reading' && <Progress label="Reading…" fraction={step.fraction} />}
+      {step.kind === 'asking' && <ImportQuestion {...step} />}
+      {step.kind === 'found' && (
+        <ImportPreview {...step} notation={notation} onChoose={handleChoose} />
       )}
-      {step.kind === 'found' && <ImportPreview {...step} notation={notation} />}
     </Dialog>
   );
 };

@@ -5,21 +5,20 @@ import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
 import { Notice } from '@/components/shared/Notice';
 import { TextField } from '@/components/shared/TextField';
+import type { ImportRefusal } from '@/hooks/exchange/useBoundaryImport';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { metrics } from '@/theme';
 
 interface ImportSourcesProps {
   text: string;
-  typedError?: string;
-  fileError?: string;
+  refusal?: ImportRefusal;
   onChangeText: (text: string) => void;
   onPickFile: () => void;
 }
 
 export const ImportSources: React.FC<ImportSourcesProps> = ({
   text,
-  typedError,
-  fileError,
+  refusal,
   onChangeText,
   onPickFile,
 }) => {
@@ -28,7 +27,7 @@ export const ImportSources: React.FC<ImportSourcesProps> = ({
     <>
       <View style={[styles.fileSection, isLandscape && styles.row]}>
         <AppText variant="secondary" style={isLandscape && styles.column}>
-          Bring in a GeoJSON, KML, KMZ, GPX or CSV file.
+          Bring in GeoJSON, KML, KMZ, GPX, CSV, WKT or a zipped shapefile.
         </AppText>
         <ActionButton
           label="Choose file"
@@ -38,12 +37,14 @@ export const ImportSources: React.FC<ImportSourcesProps> = ({
           style={isLandscape && styles.column}
         />
       </View>
-      {fileError !== undefined && <Notice title="This file can't be used" detail={fileError} />}
+      {refusal?.origin === 'file' && (
+        <Notice title="This file can't be used" detail={refusal.reason} />
+      )}
       <TextField
         label="Corners"
         note="Or paste or type them, one to a line, latitude first: 51.5, -0.12"
         value={text}
-        error={typedError}
+        error={refusal?.origin === 'text' ? refusal.reason : null}
         multiline
         autoCapitalize="none"
         keyboardType="numbers-and-punctuation"

@@ -7,8 +7,8 @@ import { mapSurfaceAround } from '@/core/surfaces/getSurface';
 import { createViewport } from '@/core/surfaces/viewport';
 import type { Layer, MapSheetSource } from '@/types/drawing.types';
 import type { Edit } from '@/types/editing.types';
-import type { FoundShape } from '@/types/exchange.types';
 import type { Camera, LatLng, Size } from '@/types/geometry.types';
+import type { FoundShape } from '@/types/import.types';
 
 const STEMS = { area: 'Layer', cutout: 'Cut-out', ruler: 'Ruler' } as const;
 

@@ -2,74 +2,111 @@ import { useState } from 'react';
 
 import { LIMITS } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
-import { layersFor } from '@/core/exchange/importedLayers';
+import { createDefaultChoices } from '@/core/exchange/preview/applyChoices';
 import { TOO_LARGE } from '@/core/exchange/reading/Refusal';
+import { createSubtask, TaskCancelledError } from '@/core/tasks';
+import { useTask } from '@/hooks/useTask';
 import type { Layer } from '@/types/drawing.types';
-import type { Ask, Question } from '@/types/exchange.types';
-
-import { afterPaint } from './afterPaint';
+import type {
+  Ask,
+  ImportChoices,
+  PreparedImport,
+  Question,
+  RefusalKind,
+} from '@/types/import.types';
+import type { TaskContext } from '@/types/tasks.types';
 
 const TRY_AGAIN = "It couldn't be read. Try again.";
+/** The share of the progress that parsing takes. The rest is the building of layers. */
+const READING_SHARE = 0.7;
+
+export interface ImportRefusal {
+  origin: 'text' | 'file';
+  reason: string;
+  kind: RefusalKind;
+}
 
 export type ImportStep =
-  | { kind: 'choosing'; typedError?: string; fileError?: string }
-  | { kind: 'reading' }
+  | { kind: 'choosing'; refusal?: ImportRefusal }
+  | { kind: 'reading'; fraction?: number }
   | { kind: 'asking'; question: Question; onAnswer: (index: number) => void }
-  | { kind: 'found'; layers: Layer[]; skipped: string[] };
+  | { kind: 'found'; prepared: PreparedImport; choices: ImportChoices };
 
 interface BoundaryImport {
   step: ImportStep;
   handleReadText: (text: string) => Promise<void>;
   handlePickFile: () => Promise<void>;
+  handleChoose: (choices: ImportChoices) => void;
+  /** Returns to the choice of a source, and cancels any reading. */
   handleBack: () => void;
 }
 
 /** Takes a file or typed corners as far as layers that could join `existing`. */
 export function useBoundaryImport(existing: readonly Layer[]): BoundaryImport {
   const { pickDocument, device } = useServices();
+  const { runningTask, runTask } = useTask();
   const [step, setStep] = useState<ImportStep>({ kind: 'choosing' });
 
-  function showProgress(): Promise<void> {
+  const showRefusal = (
+    origin: ImportRefusal['origin'],
+    reason: string,
+    kind: RefusalKind = 'invalid',
+  ): void => setStep({ kind: 'choosing', refusal: { origin, reason, kind } });
+
+  const createAsk =
+    ({ signal }: TaskContext): Ask =>
+    (question) =>
+      new Promise((resolve, reject) => {
+        if (signal.aborted) throw new TaskCancelledError();
+        signal.addEventListener('abort', () => reject(new TaskCancelledError()));
+        const onAnswer = (index: number): void => {
+          setStep({ kind: 'reading' });
+          resolve(question.options[index].answer);
+        };
+        setStep({ kind: 'asking', question, onAnswer });
+      });
+
+  async function readSource(
+    origin: ImportRefusal['origin'],
+    loadSource: () => Promise<string | Uint8Array>,
+  ): Promise<void> {
     setStep({ kind: 'reading' });
-    return afterPaint();
+    const nextStep = await runTask(async (task): Promise<ImportStep | null> => {
+      const { readBoundaries, prepareImport } = await import('@/core/exchange/textFormats');
+      const context = { ...createSubtask(task, 0, READING_SHARE), ask: createAsk(task) };
+      const result = await readBoundaries(await loadSource(), context);
+      if (!result.ok) return { kind: 'choosing', refusal: { ...result, origin } };
+      const building = createSubtask(task, READING_SHARE, 1);
+      const prepared = await prepareImport(result.value, existing, device.newId, building);
+      return task.signal.aborted
+        ? null
+        : { kind: 'found', prepared, choices: createDefaultChoices(prepared) };
+    });
+    setStep(nextStep ?? { kind: 'choosing' });
   }
-
-  const ask: Ask = async (question) => {
-    const index = await new Promise<number>((onAnswer) =>
-      setStep({ kind: 'asking', question, onAnswer }),
-    );
-    await showProgress();
-    return question.options[index].answer;
-  };
-
-  async function read(source: string | Uint8Array, refuse: (reason: string) => void) {
-    await showProgress();
-    const { readBoundaries } = await import('@/core/exchange/textFormats');
-    const found = await readBoundaries(source, ask);
-    if (!found.ok) return refuse(found.reason);
-    const { shapes, skipped } = found.value;
-    setStep({ kind: 'found', layers: layersFor(shapes, existing, device.newId), skipped });
-  }
-
-  const refuseText = (typedError: string): void => setStep({ kind: 'choosing', typedError });
-  const refuseFile = (fileError: string): void => setStep({ kind: 'choosing', fileError });
 
   async function pickAndRead(): Promise<void> {
     // Phones know no type for GPX or GeoJSON, and would grey such files out.
     const file = await pickDocument(['*/*']);
     if (!file) return;
     try {
-      if (file.size > LIMITS.fileBytes) refuseFile(`${TOO_LARGE}.`);
-      else await read(await file.read(), refuseFile);
+      if (file.size > LIMITS.fileBytes) showRefusal('file', `${TOO_LARGE}.`);
+      else await readSource('file', () => file.read());
     } finally {
       file.discard();
     }
   }
 
   return {
-    step,
-    handleReadText: (text) => read(text, refuseText).catch(() => refuseText(TRY_AGAIN)),
-    handlePickFile: () => pickAndRead().catch(() => refuseFile(TRY_AGAIN)),
-    handleBack: () => setStep({ kind: 'choosing' }),
+    step: step.kind === 'reading' ? { ...step, fraction: runningTask?.fraction } : step,
+    handleReadText: (text) =>
+      readSource('text', async () => text).catch(() => showRefusal('text', TRY_AGAIN)),
+    handlePickFile: () => pickAndRead().catch(() => showRefusal('file', TRY_AGAIN)),
+    handleChoose: (choices) =>
+      setStep((current) => (current.kind === 'found' ? { ...current, choices } : current)),
+    handleBack() {
+      runningTask?.onCancel();
+      setStep({ kind: 'choosing' });
+    },
   };
 }

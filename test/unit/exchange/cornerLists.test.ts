@@ -131,7 +131,10 @@ describe('CSV', () => {
   test('site grid values that are also valid degrees are not read silently', async () => {
     const { asked } = await reading(file('100.5,20.5', '140.5,20.5', '140.5,60.5'));
     expect(asked).toEqual([
-      { text: expect.stringMatching(/degrees/), labels: ['Longitude first'] },
+      {
+        text: expect.stringMatching(/degrees/),
+        labels: ['Longitude first', 'They are metres or feet'],
+      },
     ]);
   });
 
@@ -152,11 +155,12 @@ describe('CSV', () => {
     [file('id,Easting,Northing', '1,53.5,18.5', '2,54.5,18.5', '3,54.5,19.5'), /projected/],
     [file('x,y', '530000.5,180000.5', '530100,180000', '530100,180100'), /projected/],
     [file('X (m),Y (m)', '10.5,20.5', '40.5,20.5', '40.5,60.5'), /projected/],
-    [file('WKT,name', '"POLYGON ((9.1 45.1, 9.2 45.1, 9.2 45.2))",A'), /WKT.*GeoJSON/],
-    [file('%PDF-1.7', '708'), /not GeoJSON, KML, KMZ, GPX or CSV/],
-    [file('\x89PNG\0\0\0\rIHDR\0', '5'), /not GeoJSON, KML, KMZ, GPX or CSV/],
+    [file('%PDF-1.7', '708'), /not GeoJSON, KML, KMZ, GPX, CSV, WKT or a zipped shapefile/],
+    [
+      file('\x89PNG\0\0\0\rIHDR\0', '5'),
+      /not GeoJSON, KML, KMZ, GPX, CSV, WKT or a zipped shapefile/,
+    ],
     [file('name,lat,lng,note', `${ROWS},"6 in pipe`, ROWS), /Line 4 opens a quote/],
-    [file('lat deg,lat min,lon deg,lon min', '51,30,0,7'), /one column for each.*“lat min”/],
     [file('name,lat,lng'), /no latitudes/],
     [file(''), /is empty/],
     [file('#DIV/0!,-0.12', lines(plain)), /Line 1/],

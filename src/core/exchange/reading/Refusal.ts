@@ -1,13 +1,18 @@
 import { LIMITS } from '@/constants/limits';
 import { formatNumber } from '@/core/units/format';
+import type { RefusalKind } from '@/types/import.types';
 
 /** Ends an import. Its message names the cause and is fit to show. */
-export class Refusal extends Error {}
+export class Refusal extends Error {
+  constructor(
+    message: string,
+    readonly kind: RefusalKind = 'invalid',
+  ) {
+    super(message);
+  }
+}
 
 export const TOO_LARGE = `It is larger than ${LIMITS.fileBytes / 2 ** 20} MB`;
-
-export const PROJECTED =
-  'Ambit needs degrees, not projected coordinates. Save the file in WGS 84 (EPSG:4326).';
 
 const TOO_MANY_VERTICES = `It has more than ${formatNumber(LIMITS.importedVertices, '.')} vertices. Simplify it or split it up.`;
 

@@ -1,76 +1,85 @@
-import { ensureString } from 'ensure-string';
-
 import { MAX_LATITUDE } from '@/core/surfaces/mercator';
-import type { Ask, Findings, FoundShape, MapFeature } from '@/types/exchange.types';
-import type { Parsed } from '@/types/units.types';
+import type { Findings, FoundShape, ImportResult, ReadContext } from '@/types/import.types';
 
 import { counted } from '../wording';
-import { FEWEST_CORNERS } from './corners';
-import { readCornerList } from './readCornerList';
-import { readFeatures } from './readFeatures';
-import { readGeoJson } from './readGeoJson';
-import { readXml } from './readXml';
+import { readArchive } from './formats/readArchive';
+import { isShapefile, readShapefile } from './formats/readShapefile';
+import { decodeText, readTextFeatures } from './formats/readText';
+import { isZip } from './formats/unpackZip';
 import { limitVertices, Refusal } from './Refusal';
-import { isArchive, unpackKmz } from './unpackKmz';
+import { MIN_CORNER_COUNT } from './shapes/corners';
+import { chooseNameColumn, getShapeName } from './shapes/names';
+import { readFeatures } from './shapes/readFeatures';
+import { readCornerList } from './tables/readCornerList';
 
-const CODE_FENCE = /^```\w*/gm;
-const FORMAT_NAMES = 'GeoJSON, KML, KMZ, GPX or CSV';
 /** A PDF signature, or more control characters than a stray one in a name. */
 const BINARY_PREFIX = /^%PDF|([\0-\b][^\0-\b]*){4}/;
 const PREFIX_LENGTH = 1024;
 
-function readSource(source: string | Uint8Array, ask: Ask): Promise<Findings> {
-  const shapesOf = (features: MapFeature[]) => readFeatures(features, ask);
-  const isTyped = typeof source === 'string';
-  if (!isTyped && isArchive(source)) {
-    return shapesOf(unpackKmz(source).flatMap((file) => readXml(ensureString(file).trim())));
-  }
-  const text = ensureString(source).replace(CODE_FENCE, '');
-  if (text.trim() === '') throw new Refusal('It is empty.');
-  if (/^\s*</.test(text)) return shapesOf(readXml(text.trim()));
-  if (/^\s*(\[\s*)?\{/.test(text) || /"coordinates"\s*:/.test(text)) {
-    return shapesOf(readGeoJson(text.trim()));
-  }
+async function readText(text: string, isTyped: boolean, context: ReadContext): Promise<Findings> {
+  if (!/\S/.test(text)) throw new Refusal('It is empty.');
+  await context.checkpoint();
+  const features = await readTextFeatures(text, context);
+  if (features) return readFeatures(features, context);
   if (BINARY_PREFIX.test(text.slice(0, PREFIX_LENGTH))) {
-    throw new Refusal(`It is not ${FORMAT_NAMES}.`);
+    throw new Refusal('It is not GeoJSON, KML, KMZ, GPX, CSV, WKT or a zipped shapefile.');
   }
-  return readCornerList(text, isTyped, ask);
+  return readCornerList(text, isTyped, context);
 }
 
-const isSliver = ({ closed, corners }: FoundShape): boolean =>
-  closed && corners.length < FEWEST_CORNERS;
+async function readSource(source: string | Uint8Array, context: ReadContext): Promise<Findings> {
+  if (typeof source === 'string') return readText(decodeText(source), true, context);
+  if (isShapefile(source))
+    return readFeatures(await readShapefile({ shp: source }, context), context);
+  const content = isZip(source) ? await readArchive(source, context) : decodeText(source);
+  return typeof content === 'string'
+    ? readText(content, false, context)
+    : readFeatures(content, context);
+}
 
-const isPolar = ({ corners }: FoundShape): boolean =>
-  corners.some(({ lat }) => Math.abs(lat) > MAX_LATITUDE);
-
-const UNUSABLE = [
-  { applies: isSliver, why: `with fewer than ${FEWEST_CORNERS} corners` },
-  { applies: isPolar, why: `past ${Math.floor(MAX_LATITUDE)}° of latitude, where the map ends` },
+const UNUSABLE: { applies: (shape: FoundShape) => boolean; why: string }[] = [
+  {
+    applies: ({ closed, corners }) => closed && corners.length < MIN_CORNER_COUNT,
+    why: `with fewer than ${MIN_CORNER_COUNT} corners`,
+  },
+  {
+    applies: ({ corners }) => corners.some(({ lat }) => Math.abs(lat) > MAX_LATITUDE),
+    why: `past ${Math.floor(MAX_LATITUDE)}° of latitude, where the map ends`,
+  },
 ];
 
-function usablePart(found: Findings): Findings {
-  limitVertices(found.shapes.reduce((sum, { corners }) => sum + corners.length, 0));
-  let { shapes, skipped } = found;
+function removeUnusableShapes(findings: Findings): Findings {
+  limitVertices(findings.shapes.reduce((sum, { corners }) => sum + corners.length, 0));
+  let { shapes, skipped } = findings;
   for (const { applies, why } of UNUSABLE) {
     const unusable = new Set<FoundShape | undefined>(shapes.filter(applies));
     if (unusable.size === 0) continue;
     skipped = [...skipped, `${counted(unusable.size, 'shape')} ${why}`];
     shapes = shapes.filter((shape) => !unusable.has(shape) && !unusable.has(shape.cutFrom));
   }
-  if (shapes.some(({ corners }) => corners.length > 0)) return { shapes, skipped };
+  if (shapes.some(({ corners }) => corners.length > 0)) return { ...findings, shapes, skipped };
   const last = skipped.at(-1);
   throw new Refusal(`It holds nothing to measure${last ? `, only ${last}` : ''}.`);
 }
 
-/** Reads typed text or a file's bytes. The format is told from the content, not from a name. */
+/**
+ * Reads typed text or a file's bytes. The format is told from the content, not from a name.
+ * Bad input gives a reason. The promise rejects only on cancellation, a failed load or a bug.
+ */
 export async function readBoundaries(
   source: string | Uint8Array,
-  ask: Ask,
-): Promise<Parsed<Findings>> {
+  context: ReadContext,
+): Promise<ImportResult> {
   try {
-    return { ok: true, value: usablePart(await readSource(source, ask)) };
+    const findings = removeUnusableShapes(await readSource(source, context));
+    const nameColumn = findings.nameColumn ?? chooseNameColumn(findings.shapes);
+    for (const shape of findings.shapes) {
+      shape.name = getShapeName(shape, nameColumn);
+      if (context.shouldYield()) await context.checkpoint();
+    }
+    return { ok: true, value: { ...findings, nameColumn } };
   } catch (error) {
-    if (error instanceof Refusal) return { ok: false, reason: error.message };
-    return { ok: false, reason: `It is damaged, or is not ${FORMAT_NAMES}.` };
+    if (error instanceof Refusal) return { ok: false, reason: error.message, kind: error.kind };
+    throw error;
   }
 }

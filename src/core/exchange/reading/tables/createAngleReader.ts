@@ -1,0 +1,54 @@
+import { RADIANS_PER_DEGREE } from '@/core/geometry/sphere';
+import { readAngle, type Angle } from '@/core/parsing/readAngles';
+
+/** NaN if the minutes or the seconds of `packed` reach 60. */
+function unpackSeconds(packed: number): number {
+  const rounded = Number(packed.toFixed(6));
+  const seconds = rounded % 100;
+  return seconds < 60 ? unpackMinutes(Math.floor(rounded / 100)) + seconds / 3600 : NaN;
+}
+
+function unpackMinutes(packed: number): number {
+  const rounded = Number(packed.toFixed(8));
+  const minutes = rounded % 100;
+  return minutes < 60 ? Math.floor(rounded / 100) + minutes / 60 : NaN;
+}
+
+/** What a heading may say about its numbers, and how their magnitude converts to degrees. */
+const NOTATIONS: [RegExp, (magnitude: number) => number][] = [
+  [/D[.,]MM?SS?/i, (value) => unpackSeconds(value * 1e4)],
+  [/DMMSS/i, unpackSeconds],
+  [/DMM[.,]M|NMEA/i, unpackMinutes],
+  [/D[.,]MM/i, (value) => unpackMinutes(value * 100)],
+  [/\bDMS\b/i, (value) => unpackSeconds(value > 180 ? value : value * 1e4)],
+  [/\brad(ians?)?\b/i, (value) => value / RADIANS_PER_DEGREE],
+  [/\bgons?\b/i, (value) => value * 0.9],
+  [/semicircles?/i, (value) => (value * 180) / 2 ** 31],
+  [/E-?7\b/i, (value) => value / 1e7],
+  [/E-?6\b|microdeg/i, (value) => value / 1e6],
+];
+
+const ONE_NUMBER = /^\D*\d+([.,]\d+)?\D*$/;
+const NEGATIVE_DIRECTION = /\b(W|S|west|south|ouest|sud|oeste|sur|süd)\b/i;
+const POSITIVE_DIRECTION = /\b(E|N|east|north)\b|neg|minus|[(=] ?[-−]|\bD\W+M\W+S\b/i;
+const POSITIVE_SIGN = /pos|\+/i;
+
+/** Reads the cells of a column in the notation and the hemisphere that its heading states. */
+export function createAngleReader(heading: string): (cell: string) => Angle | null {
+  const words = heading.replaceAll('_', ' ').replace(/([a-z])([A-Z])/g, '$1 $2');
+  const toDegrees = NOTATIONS.find(([pattern]) => pattern.test(words))?.[1];
+  const isNegative = NEGATIVE_DIRECTION.test(words) && !POSITIVE_DIRECTION.test(words);
+  if (!toDegrees && !isNegative) return readAngle;
+  // Under "West", a minus sign repeats the heading. Under "West positive", it means east.
+  const isSignReversed = POSITIVE_SIGN.test(words);
+
+  return (cell) => {
+    const angle = readAngle(cell);
+    if (!angle) return null;
+    const written = Math.abs(angle.degrees);
+    const magnitude = toDegrees && ONE_NUMBER.test(cell) ? toDegrees(written) : written;
+    let sign = angle.degrees < 0 ? -1 : 1;
+    if (isNegative && angle.axis === null) sign = isSignReversed ? -sign : -1;
+    return Number.isNaN(magnitude) ? null : { degrees: sign * magnitude || 0, axis: angle.axis };
+  };
+}
