@@ -28,6 +28,7 @@ export interface Preview {
   /** The focused layer's colour. */
   color: string;
   cursor: Point | undefined;
+  outlinePath: Point[] | undefined;
 }
 
 /** What a touch needs besides the store. */

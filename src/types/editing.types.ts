@@ -84,8 +84,8 @@ export interface Draft {
   readout?: string;
   /** Why the touch does nothing. Shown on release. */
   refusal?: string;
-  /** The picture point that Auto outline starts from on release. */
-  outlineSeed?: Point;
+  /** The finger's path in picture pixels, which Auto outline acts on after release. */
+  outlinePath?: Point[];
 }
 
 /** One finger's touch, in screen points. It changes nothing until its release is committed. */

@@ -20,6 +20,7 @@ export function editorWith(sheet: Sheet, projectFields: Partial<Project> = {}) {
   });
   store.dispatch(projectOpened({ project: createTestProject(sheet, projectFields) }));
   return {
+    store,
     dispatch: (action) => store.dispatch(action),
     state: () => ({ ...store.getState().editor, sheet: selectActiveSheet(store.getState()) }),
   };

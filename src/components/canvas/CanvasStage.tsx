@@ -2,7 +2,10 @@ import React from 'react';
 
 import { MapNotices } from '@/components/map/MapNotices';
 import { SheetMap } from '@/components/map/SheetMap';
-import { OutlineControls } from '@/components/outline/OutlineControls';
+import { DividingLine } from '@/components/outline/DividingLine';
+import { OutlineActions } from '@/components/outline/OutlineActions';
+import { OutlineMarks } from '@/components/outline/OutlineMarks';
+import { OutlinePanel } from '@/components/outline/OutlinePanel';
 import { PositionCapture } from '@/components/position/PositionCapture';
 import { Rail } from '@/components/stage/Rail';
 import { Stage } from '@/components/stage/Stage';
@@ -10,6 +13,7 @@ import { useCanvas } from '@/contexts/CanvasContext';
 import { useEditState } from '@/contexts/EditorContext';
 import { useCanvasPress } from '@/hooks/canvas/useCanvasPress';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { selectTool } from '@/store/editor/editorSelectors';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 
 import { PreviewDrawing } from './Drawing/PreviewDrawing';
@@ -20,12 +24,23 @@ import { SelectionEditor } from './SelectionEditor/SelectionEditor';
 import { ToolHint } from './ToolHint';
 import { ToolRail } from './ToolRail/ToolRail';
 
-const staticDrawing = <StaticDrawing />;
-const previewDrawing = <PreviewDrawing />;
+const staticDrawing = (
+  <>
+    <StaticDrawing />
+    <OutlineMarks />
+  </>
+);
+const previewDrawing = (
+  <>
+    <PreviewDrawing />
+    <DividingLine />
+  </>
+);
 
 export const CanvasStage: React.FC = () => {
   const { view, previewBounds } = useCanvas();
   const onMap = useEditState().sheet.source === 'map';
+  const isOutlining = useAppSelector(selectTool) === 'outline' && !onMap;
   const { magnifier } = useAppSelector(selectPreferences);
   const handlePress = useCanvasPress();
   return (
@@ -38,9 +53,11 @@ export const CanvasStage: React.FC = () => {
       onPress={handlePress}
     >
       <ToolHint />
-      {onMap ? <MapNotices view={view} /> : <OutlineControls />}
+      {onMap && <MapNotices view={view} />}
+      {isOutlining && <OutlinePanel />}
       <Rail side="right">
         {onMap && <PositionCapture />}
+        {isOutlining && <OutlineActions />}
         <SelectionActions />
       </Rail>
       <ToolRail />

@@ -4,6 +4,8 @@ import { StageHint } from '@/components/stage/StageHint';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useEditState } from '@/contexts/EditorContext';
 import { TOOLS } from '@/core/editing/toolTable';
+import { getOutlineHint } from '@/core/outline/editing/wording';
+import { useOutliner } from '@/hooks/outline/useOutliner';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useSignalPart } from '@/hooks/useSignal';
 import { selectTool } from '@/store/editor/editorSelectors';
@@ -11,5 +13,6 @@ import { selectTool } from '@/store/editor/editorSelectors';
 export const ToolHint: React.FC = () => {
   const readout = useSignalPart(useCanvas().draft, (draft) => draft?.readout);
   const hint = TOOLS[useAppSelector(selectTool)].tool.hint(useEditState());
-  return <StageHint text={readout ?? hint} />;
+  const outlineHint = useSignalPart(useOutliner().state, getOutlineHint);
+  return <StageHint text={readout ?? outlineHint ?? hint} />;
 };

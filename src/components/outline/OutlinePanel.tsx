@@ -1,72 +1,95 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { AlertText } from '@/components/shared/AlertText';
 import { IconButton } from '@/components/shared/IconButton';
 import { Progress } from '@/components/shared/Progress';
-import type { OutlinerFailure } from '@/hooks/outline/createOutliner';
+import { formatNotice } from '@/core/outline/editing/wording';
+import { SENSITIVITY } from '@/core/outline/sensitivity';
 import { useOutlineControls } from '@/hooks/outline/useOutlineControls';
-import { effects, metrics, palette } from '@/theme';
+import { metrics } from '@/theme';
 
-import { SensitivitySlider } from './SensitivitySlider';
+import { AdjustCard } from './AdjustCard';
+import { NoticeCard } from './NoticeCard';
+import { OutlineButton } from './OutlineButton';
+import { OutlineCard } from './OutlineCard';
+import { OutlineNotes } from './OutlineNotes';
+import { QuestionCard } from './QuestionCard';
+import { ReviewCard } from './ReviewCard';
+import { StepSlider, type SliderScale } from './StepSlider';
 
-const MESSAGES: Record<OutlinerFailure, string> = {
-  leak: 'The region leaks. Raise the sensitivity, or draw it by hand.',
-  tiny: 'That spot is too small to outline. Tap a clearer part, or lower the sensitivity.',
-  outside: 'Tap inside the picture.',
-  kept: 'The region leaks or vanishes at this sensitivity, so the outline stays as it was.',
-  unreadable: "Couldn't read the picture. Tap to try again.",
+const SENSITIVITY_SCALE: SliderScale = {
+  label: 'Sensitivity',
+  decreaseLabel: 'Less sensitive',
+  increaseLabel: 'More sensitive',
+  min: SENSITIVITY.min,
+  max: SENSITIVITY.max,
+  buttonStep: 10,
 };
 
-const RAIL_WIDTH = metrics.target + metrics.gap;
-
 export const OutlinePanel: React.FC = () => {
-  const { sensitivity, failure, isSlow, handleSensitivity, handleCancel } = useOutlineControls();
+  const { outliner, settings, notice, question, review, progress, isSlow, isAdjusting } =
+    useOutlineControls();
+  const { sensitivity } = settings;
+  const slider = (
+    <StepSlider
+      scale={SENSITIVITY_SCALE}
+      caption={`Sensitivity ${sensitivity}`}
+      value={sensitivity}
+      onChange={(value) => outliner.changeSettings({ sensitivity: value })}
+    />
+  );
+
+  function renderControls(): React.ReactNode {
+    if (isAdjusting) return <AdjustCard />;
+    if (review?.found[review.sheetId]) return <ReviewCard review={review}>{slider}</ReviewCard>;
+    return <OutlineCard>{slider}</OutlineCard>;
+  }
+
   return (
-    <View style={styles.column}>
-      {failure !== null && (
-        <View style={[styles.card, styles.failure]}>
-          <AlertText message={MESSAGES[failure]} variant="secondary" color={palette.navy} />
-        </View>
-      )}
-      {isSlow && (
-        <View style={[styles.card, styles.progress]}>
-          <View style={styles.passThrough}>
-            <Progress label="Outlining" />
-          </View>
-          <IconButton icon="close" label="Cancel" onPress={handleCancel} />
-        </View>
-      )}
-      <View style={styles.card}>
-        <SensitivitySlider value={sensitivity} onChange={handleSensitivity} />
+    <View style={styles.betweenRails}>
+      <View style={styles.column}>
+        {notice && (
+          <NoticeCard message={formatNotice(notice, sensitivity)}>
+            {notice.kind === 'border' && (
+              <OutlineButton
+                icon="border-outer"
+                label="Let the border be an edge"
+                onPress={() => outliner.changeSettings({ isBorderEdge: true })}
+              />
+            )}
+          </NoticeCard>
+        )}
+        {question && <QuestionCard onAnswer={outliner.answerQuestion} />}
+        {!notice && !question && !review && <OutlineNotes />}
+        {isSlow && (
+          <OutlineCard style={styles.progress}>
+            <View style={styles.passThrough}>
+              <Progress label={review ? 'Finding' : 'Outlining'} fraction={progress} />
+            </View>
+            <IconButton icon="close" label="Cancel" onPress={outliner.cancel} />
+          </OutlineCard>
+        )}
+        {renderControls()}
       </View>
     </View>
   );
 };
 
 const styles = StyleSheet.create({
-  column: {
+  betweenRails: {
     position: 'absolute',
-    left: RAIL_WIDTH,
-    right: RAIL_WIDTH,
+    left: 56,
+    right: 64,
     bottom: 6,
-    gap: 6,
-    alignItems: 'center',
+    alignItems: 'flex-end',
     pointerEvents: 'box-none',
   },
-  card: {
-    width: '100%',
-    maxWidth: 320,
-    borderRadius: metrics.radius,
-    backgroundColor: palette.overStage,
-    ...effects.floating,
-  },
-  failure: { padding: 8, backgroundColor: palette.warning, pointerEvents: 'none' },
+  column: { width: '100%', maxWidth: 300, gap: 6, alignItems: 'center', pointerEvents: 'box-none' },
   progress: {
     width: 'auto',
     flexDirection: 'row',
     paddingLeft: metrics.gap,
     pointerEvents: 'box-none',
   },
-  passThrough: { pointerEvents: 'none' },
+  passThrough: { flexShrink: 1, pointerEvents: 'none' },
 });

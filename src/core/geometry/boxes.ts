@@ -28,3 +28,10 @@ export const mergeBoxes = (boxes: readonly Box[]): Box =>
     }),
     boxAround([]),
   );
+
+export const expandBox = ({ minX, minY, maxX, maxY }: Box, margin: number): Box => ({
+  minX: minX - margin,
+  minY: minY - margin,
+  maxX: maxX + margin,
+  maxY: maxY + margin,
+});

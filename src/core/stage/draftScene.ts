@@ -104,6 +104,7 @@ export function splitDraft(draft: Draft, committed: EditState): DraftScene {
       anchors,
       color: layer.color,
       cursor: draft.cursor,
+      outlinePath: draft.outlinePath,
     },
   };
 }
@@ -132,10 +133,11 @@ export function reuseStaticScene(previous: StaticScene, next: StaticScene): Stat
 
 /** Returns the area of the stage that `preview` covers, or null if it covers none. */
 export function getPreviewBounds(preview: Preview, viewport: Viewport): Box | null {
-  const { patch, unfocusedLayers, anchors, cursor } = preview;
+  const { patch, unfocusedLayers, anchors, cursor, outlinePath = [] } = preview;
   const layers = patch ? [patch.excerpt, ...unfocusedLayers] : unfocusedLayers;
   const content = mergeBoxes([
     ...layers.map((layer) => toScreenBox(getLayerBounds(viewport.surface, layer), viewport)),
+    boxAround(outlinePath.map(viewport.toScreen)),
     boxAround([...anchors.map(viewport.toScreen), ...(cursor ? [cursor] : [])]),
   ]);
   const roundDown = (value: number): number =>

@@ -16,11 +16,11 @@ export function useCanvasPress(): PressHandler {
   const { startTouch } = useCanvas();
   const notation = useNotation();
   const snapSources = useSnapSources();
-  const outlineAt = useAutoOutline();
+  const handleOutlineTouch = useAutoOutline();
 
-  function handleCommit({ refusal, outlineSeed }: Draft): void {
+  function handleCommit({ refusal, outlinePath }: Draft): void {
     if (refusal) notifyRefusal(store, refusal);
-    if (outlineSeed) outlineAt(outlineSeed);
+    if (outlinePath) handleOutlineTouch(outlinePath);
   }
 
   const options = { notation, snapSources, onCommit: handleCommit };

@@ -4,9 +4,9 @@ import type { Point } from '@/types/geometry.types';
 
 import { useOutliner } from './useOutliner';
 
-/** Turns a tapped picture point into the next layer. Leaving the Canvas drops what still waits. */
-export function useAutoOutline(): (seed: Point) => void {
-  const { outlineAt, cancel } = useOutliner();
+/** Passes a touch's path, in picture pixels, to the outliner. Leaving the Canvas cancels it. */
+export function useAutoOutline(): (path: Point[]) => void {
+  const { handleTouch, cancel } = useOutliner();
   useEffect(() => cancel, [cancel]);
-  return outlineAt;
+  return handleTouch;
 }

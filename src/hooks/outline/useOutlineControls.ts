@@ -1,32 +1,24 @@
 import { useEffect, useState } from 'react';
 
-import { useServices } from '@/contexts/ServicesContext';
-import { useEditState } from '@/contexts/EditorContext';
 import { useSignal } from '@/hooks/useSignal';
+import type { Outliner } from '@/controllers/outline/createOutliner';
+import type { OutlinerState } from '@/types/outline.types';
 
-import type { OutlinerState } from './createOutliner';
 import { useOutliner } from './useOutliner';
 
 const SLOW_AFTER_MS = 400;
 
 interface OutlineControlState extends OutlinerState {
+  outliner: Outliner;
   isSlow: boolean;
-  handleSensitivity: (sensitivity: number) => void;
-  handleCancel: () => void;
 }
 
 export function useOutlineControls(): OutlineControlState {
-  const { prepareOutlines } = useServices();
-  const { sheet } = useEditState();
   const outliner = useOutliner();
   const state = useSignal(outliner.state);
   const [isSlow, setSlow] = useState(false);
 
-  // The picture is decoded while the user aims. If that fails, the first tap says so.
-  const localUri = sheet.source === 'image' ? sheet.image.localUri : null;
-  useEffect(() => {
-    if (localUri !== null) prepareOutlines(localUri).catch(() => undefined);
-  }, [prepareOutlines, localUri]);
+  useEffect(() => outliner.activate(), [outliner]);
 
   useEffect(() => {
     if (!state.isBusy) return;
@@ -37,10 +29,5 @@ export function useOutlineControls(): OutlineControlState {
     };
   }, [state.isBusy]);
 
-  return {
-    ...state,
-    isSlow,
-    handleSensitivity: outliner.setSensitivity,
-    handleCancel: outliner.cancel,
-  };
+  return { ...state, outliner, isSlow };
 }

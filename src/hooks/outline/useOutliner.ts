@@ -1,8 +1,8 @@
 import { useCanvas, type CanvasSession } from '@/contexts/CanvasContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore } from '@/hooks/useAppStore';
-
-import { createOutliner, type Outliner } from './createOutliner';
+import { createOutliner, type Outliner } from '@/controllers/outline/createOutliner';
+import { createRasterProvider } from '@/controllers/outline/createRasterProvider';
 
 const outliners = new WeakMap<CanvasSession, Outliner>();
 
@@ -10,8 +10,9 @@ const outliners = new WeakMap<CanvasSession, Outliner>();
 export function useOutliner(): Outliner {
   const session = useCanvas();
   const store = useAppStore();
-  const { findOutline } = useServices();
-  const outliner = outliners.get(session) ?? createOutliner(store, findOutline);
+  const services = useServices();
+  const outliner =
+    outliners.get(session) ?? createOutliner(store, [createRasterProvider(services)]);
   outliners.set(session, outliner);
   return outliner;
 }

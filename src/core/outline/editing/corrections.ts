@@ -1,7 +1,7 @@
-import { boxesMeet } from '@/core/geometry/boxes';
+import { boxesMeet, expandBox } from '@/core/geometry/boxes';
 import { getPolygonArea, isInPolygon } from '@/core/geometry/polygons';
 import { splitPolygon } from '@/core/geometry/splitPolygon';
-import type { Box, Point } from '@/types/geometry.types';
+import type { Point } from '@/types/geometry.types';
 import type { Correction, EditableOutline, FoundOutline } from '@/types/outline.types';
 
 import { joinPolygons, measureGap, subtractPolygons } from './combinePolygons';
@@ -20,13 +20,6 @@ const MAX_GAP = { pixels: 4, share: 0.25 };
 const MIN_OVERLAP_SHARE = 1e-4;
 /** A piece that leaves less than this share of an outline is that outline, traced again. */
 const MIN_REMAINING_SHARE = 0.1;
-
-const expandBox = ({ minX, minY, maxX, maxY }: Box, margin: number): Box => ({
-  minX: minX - margin,
-  minY: minY - margin,
-  maxX: maxX + margin,
-  maxY: maxY + margin,
-});
 
 /** Replaces `target` with `parts`. The first part takes over its layer and its name. */
 function replaceOutline(

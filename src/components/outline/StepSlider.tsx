@@ -4,38 +4,45 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { IconButton } from '@/components/shared/IconButton';
-import { SENSITIVITY } from '@/core/outline/sensitivity';
 import { metrics, palette } from '@/theme';
 
-const NUDGE = 10;
-
-interface SensitivitySliderProps {
-  value: number;
-  onChange: (sensitivity: number) => void;
+export interface SliderScale {
+  label: string;
+  decreaseLabel: string;
+  increaseLabel: string;
+  min: number;
+  max: number;
+  /** How far each button moves the value. */
+  buttonStep: number;
 }
 
-export const SensitivitySlider = React.memo<SensitivitySliderProps>(function SensitivitySlider({
-  value,
-  onChange,
-}) {
-  const { min, max } = SENSITIVITY;
+interface StepSliderProps {
+  scale: SliderScale;
+  caption: string;
+  value: number;
+  onChange: (value: number) => void;
+}
+
+export const StepSlider: React.FC<StepSliderProps> = ({ scale, caption, value, onChange }) => {
+  const { min, max, buttonStep } = scale;
   return (
-    <>
+    <View>
       <AppText variant="caption" color={palette.white} style={styles.caption}>
-        Sensitivity {value}
+        {caption}
       </AppText>
       <View style={styles.row}>
         <IconButton
           icon="remove"
-          label="Less sensitive"
+          label={scale.decreaseLabel}
           disabled={value === min}
-          onPress={() => onChange(Math.max(min, value - NUDGE))}
+          onPress={() => onChange(Math.max(min, value - buttonStep))}
         />
         <Slider
-          aria-label="Sensitivity"
+          aria-label={scale.label}
           aria-valuenow={value}
           aria-valuemin={min}
           aria-valuemax={max}
+          aria-valuetext={caption}
           value={value}
           minimumValue={min}
           maximumValue={max}
@@ -49,14 +56,14 @@ export const SensitivitySlider = React.memo<SensitivitySliderProps>(function Sen
         />
         <IconButton
           icon="add"
-          label="More sensitive"
+          label={scale.increaseLabel}
           disabled={value === max}
-          onPress={() => onChange(Math.min(max, value + NUDGE))}
+          onPress={() => onChange(Math.min(max, value + buttonStep))}
         />
       </View>
-    </>
+    </View>
   );
-});
+};
 
 const styles = StyleSheet.create({
   caption: { marginTop: 4, marginBottom: -10, textAlign: 'center' },

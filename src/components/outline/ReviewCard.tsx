@@ -1,0 +1,93 @@
+import React from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { useOpenProject } from '@/contexts/EditorContext';
+import { listCandidates, SIZE_FACTORS } from '@/core/outline/editing/review';
+import { formatCandidateCount } from '@/core/outline/editing/wording';
+import { formatNumber } from '@/core/units/format';
+import { useOutliner } from '@/hooks/outline/useOutliner';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useNotation } from '@/hooks/useNotation';
+import { palette } from '@/theme';
+import type { Review } from '@/types/outline.types';
+
+import { OutlineButton } from './OutlineButton';
+import { OutlineCard } from './OutlineCard';
+import { StepSlider, type SliderScale } from './StepSlider';
+
+const SIZE_SCALE: SliderScale = {
+  label: 'Size',
+  decreaseLabel: 'Fewer sizes',
+  increaseLabel: 'More sizes',
+  min: 0,
+  max: SIZE_FACTORS.length - 1,
+  buttonStep: 1,
+};
+
+/** The count and the controls of a "Find all". `children` is the sensitivity slider. */
+export const ReviewCard: React.FC<React.PropsWithChildren<{ review: Review }>> = ({
+  review,
+  children,
+}) => {
+  const outliner = useOutliner();
+  const { decimalMark } = useNotation();
+  const sheets = useOpenProject().sheets.filter(({ source }) => source === 'image');
+  const candidates = sheets.flatMap((sheet) => listCandidates(review, sheet));
+  const count = formatCandidateCount(review, candidates);
+  const isSimilar = review.search.kind === 'similar';
+  useAnnouncement(count);
+  return (
+    <OutlineCard>
+      <AppText
+        testID="review-count"
+        role="status"
+        variant="secondary"
+        color={palette.action}
+        style={styles.count}
+      >
+        {count}
+      </AppText>
+      {isSimilar && (
+        <StepSlider
+          scale={SIZE_SCALE}
+          caption={`Size within ${formatNumber(review.sizeFactor, decimalMark)}×`}
+          value={SIZE_FACTORS.indexOf(review.sizeFactor)}
+          onChange={(index) => outliner.setSizeFactor(SIZE_FACTORS[index])}
+        />
+      )}
+      {children}
+      <View style={styles.buttons}>
+        <OutlineButton
+          icon="close"
+          label="Discard"
+          onPress={outliner.discardReview}
+          style={styles.button}
+        />
+        {isSimilar && sheets.length > 1 && (
+          <OutlineButton
+            icon="filter-none"
+            label="All sheets"
+            isOn={review.isAllSheets}
+            onPress={() => outliner.setAllSheets(!review.isAllSheets)}
+            style={styles.button}
+          />
+        )}
+        <OutlineButton
+          icon="check"
+          label="Keep"
+          isMain
+          disabled={candidates.every(({ isUnsure }) => isUnsure)}
+          onPress={outliner.keepReview}
+          style={styles.button}
+        />
+      </View>
+    </OutlineCard>
+  );
+};
+
+const styles = StyleSheet.create({
+  count: { paddingHorizontal: 4, paddingTop: 4, textAlign: 'center' },
+  buttons: { flexDirection: 'row', gap: 4, padding: 4, paddingTop: 0 },
+  button: { flexGrow: 1 },
+});

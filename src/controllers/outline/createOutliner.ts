@@ -1,0 +1,164 @@
+import { focusedLayer } from '@/core/drawing/editState';
+import { keepCandidates } from '@/core/outline/editing/review';
+import type { AppStore } from '@/store/createAppStore';
+import { editProject } from '@/store/editor/editProject';
+import { selectEditState } from '@/store/editor/editorSelectors';
+import type { Box, Point } from '@/types/geometry.types';
+import type {
+  OutlineMode,
+  OutlineProvider,
+  OutlinerState,
+  OutlineSettings,
+  Review,
+} from '@/types/outline.types';
+import type { Signal } from '@/types/signal.types';
+
+import { correctOutlines } from './correctOutlines';
+import { createTapOutliner } from './createTapOutliner';
+import { createTaskQueue, type Task } from './createTaskQueue';
+import { createOutlinerContext } from './outlinerContext';
+import { createReview, searchSheets } from './searchSheets';
+
+/** The controller of Auto outline. Touches and searches run one after another. */
+export interface Outliner {
+  state: Signal<OutlinerState>;
+  /** Follows the active sheet and the selection until the returned function is called. */
+  activate(): () => void;
+  /** Acts on a finished touch, as the mode says. `path` is in picture pixels. */
+  handleTouch(path: Point[]): void;
+  setAdjusting(isAdjusting: boolean): void;
+  setMode(mode: OutlineMode): void;
+  /** Applies `change` to the open review, or else to the last tap or the selected outline. */
+  changeSettings(change: Partial<OutlineSettings>): void;
+  answerQuestion(isConfirmed: boolean): void;
+  /** Opens a review of the rooms in `visibleBox`, or of the objects like the selected layer. */
+  findAll(visibleBox: Box): void;
+  setSizeFactor(sizeFactor: number): void;
+  setAllSheets(isAllSheets: boolean): void;
+  /** Adds the review's outlines to the project as one undo step. */
+  keepReview(): void;
+  discardReview(): void;
+  /** Stops the running work and drops the waiting touches. */
+  cancel(): void;
+}
+
+const NOT_ADJUSTING = { isAdjusting: false, mode: 'outline' } as const;
+
+export function createOutliner(store: AppStore, providers: readonly OutlineProvider[]): Outliner {
+  const context = createOutlinerContext(store, providers);
+  const { state, updateState } = context;
+  const tapOutliner = createTapOutliner(context);
+  /** A review is hidden while another tool is in use. */
+  let suspendedReview: Review | null = null;
+  const queue = createTaskQueue(
+    (isBusy) => updateState(isBusy ? { isBusy } : getIdleState()),
+    () => updateState({ notice: { kind: 'unreadable' } }),
+  );
+
+  /** After a search that was cancelled or failed, the review covers only what it had before. */
+  function getIdleState(): Partial<OutlinerState> {
+    const { review } = state.get();
+    const sheetCount = Object.keys(review?.found ?? {}).length;
+    const idleState = { isBusy: false, progress: undefined };
+    if (!review || sheetCount === 0) return { ...idleState, review: null };
+    const isAllSheets = sheetCount > 1;
+    if (isAllSheets === review.isAllSheets) return idleState;
+    return { ...idleState, review: { ...review, isAllSheets } };
+  }
+
+  const applySettings: Task = (signal) =>
+    state.get().review ? searchSheets(context, signal) : tapOutliner.redraw(signal);
+
+  function updateReview(change: Partial<Review>): void {
+    const { review } = state.get();
+    if (review) updateState({ review: { ...review, ...change }, notice: null });
+  }
+
+  /** The picture is read while the user aims. If that fails, the first tap reports it. */
+  async function prepareSheet(): Promise<void> {
+    const sheet = context.getImageSheet();
+    updateState({ searchKind: null });
+    if (!sheet) return;
+    for (const provider of providers) {
+      if (!(await provider.prepare(sheet).catch(() => false))) continue;
+      const searchKind = provider.findRooms ? 'rooms' : provider.findSimilar ? 'similar' : null;
+      if (context.isActive(sheet)) updateState({ searchKind });
+      return;
+    }
+  }
+
+  function activate(): () => void {
+    let previous = selectEditState(store.getState());
+    updateState({ review: suspendedReview });
+    void prepareSheet();
+    const unsubscribe = store.subscribe(() => {
+      const [before, after] = [previous, selectEditState(store.getState())];
+      previous = after;
+      if (!before || !after || before === after) return;
+      if (before.sheet.source !== 'image' || !context.isActive(before.sheet)) void prepareSheet();
+      tapOutliner.reset();
+      const { detection } = focusedLayer(after);
+      const { settings, review } = state.get();
+      const isSelection = before.sheet === after.sheet;
+      if (isSelection && detection?.seed && !review) {
+        updateState({ settings: { ...settings, sensitivity: detection.sensitivity } });
+      }
+    });
+    return () => {
+      unsubscribe();
+      tapOutliner.reset();
+      const { review } = state.get();
+      suspendedReview = review?.found[review.sheetId] ? review : null;
+      updateState({ review: null, ...NOT_ADJUSTING });
+    };
+  }
+
+  return {
+    state,
+    activate,
+    handleTouch(path) {
+      const touchedSheet = context.getImageSheet();
+      const { mode } = state.get();
+      if (!touchedSheet) return;
+      queue.enqueue((signal) => {
+        const sheet = context.getImageSheet();
+        if (!sheet || !context.isActive(touchedSheet)) return;
+        tapOutliner.reset();
+        return mode === 'outline' && !state.get().review
+          ? tapOutliner.outlineAt(sheet, path[path.length - 1], signal)
+          : correctOutlines(context, { mode, sheet, path }, signal);
+      });
+    },
+    setAdjusting: (isAdjusting) => updateState({ isAdjusting, mode: 'outline' }),
+    setMode: (mode) => updateState({ mode, notice: null }),
+    changeSettings(change) {
+      updateState({ settings: { ...state.get().settings, ...change } });
+      queue.enqueue(applySettings);
+    },
+    answerQuestion: tapOutliner.answerQuestion,
+    findAll(visibleBox) {
+      queue.enqueue((signal) => {
+        tapOutliner.reset();
+        updateState({ review: createReview(context, visibleBox), ...NOT_ADJUSTING });
+        return searchSheets(context, signal);
+      });
+    },
+    setSizeFactor: (sizeFactor) => updateReview({ sizeFactor }),
+    setAllSheets(isAllSheets) {
+      updateReview({ isAllSheets });
+      queue.enqueue(applySettings);
+    },
+    keepReview() {
+      queue.enqueue(() => {
+        const { review, settings } = state.get();
+        updateState({ review: null, notice: null, ...NOT_ADJUSTING });
+        if (review) store.dispatch(editProject(keepCandidates(review, settings.sensitivity)));
+      });
+    },
+    discardReview() {
+      queue.cancel();
+      updateState({ review: null, notice: null, ...NOT_ADJUSTING });
+    },
+    cancel: queue.cancel,
+  };
+}
