@@ -24,7 +24,7 @@ test('slider values that arrive during a redraw are coalesced', async () => {
   const { tapPicture, moveSlider, findOutline } = createOutlinerFixture();
   await tapPicture();
   await moveSlider(51, 52, 53, 54);
-  expect(findOutline.mock.calls.map(([{ sensitivity }]) => sensitivity)).toEqual([50, 51, 54]);
+  expect(findOutline.mock.calls.map(([, { sensitivity }]) => sensitivity)).toEqual([50, 51, 54]);
 });
 
 test('an outline and its redraws are one undo step', async () => {
