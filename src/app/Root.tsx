@@ -13,7 +13,7 @@ import { Provider } from 'react-redux';
 import { SessionGate } from '@/components/account/SessionGate';
 import { RecoveryBoundary } from '@/components/recovery/RecoveryBoundary';
 import { StorageGate } from '@/components/recovery/StorageGate';
-import { clearShieldOnOutsideTouch } from '@/components/shared/tapShield/shieldState';
+import { recordTouchStart } from '@/components/shared/tapShield/shieldState';
 import { TapShield } from '@/components/shared/tapShield/TapShield';
 import { Toasts } from '@/components/shared/Toasts';
 import { ServicesContext } from '@/contexts/ServicesContext';
@@ -40,7 +40,7 @@ export const Root: React.FC<RootProps> = ({ services, store }) => {
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <GestureHandlerRootView style={styles.root} onTouchStart={clearShieldOnOutsideTouch}>
+        <GestureHandlerRootView style={styles.root} onTouchStart={recordTouchStart}>
           <View aria-hidden style={styles.outOfSight}>
             {services.hiddenViews.map((HiddenView, index) => (
               <HiddenView key={index} />

@@ -10,6 +10,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { selectOpenProject } from '@/store/editor/editorSelectors';
 import { projectClosed } from '@/store/editor/editorSlice';
 import { deleteProject } from '@/store/library/projectActions';
+import type { Project } from '@/types/drawing.types';
 import type { Routes } from '@/types/navigation.types';
 
 import { useAppSelector, useAppStore } from './useAppStore';
@@ -18,6 +19,9 @@ const ON_CANVAS: InitialState = { routes: [{ name: 'Home' }, { name: 'Canvas' }]
 
 const showsProject = (state: NavigationState | undefined): boolean =>
   state?.routes.some(({ name }) => name === 'Canvas' || name === 'SetScale') ?? false;
+
+const isProjectEmpty = ({ sheets }: Project): boolean =>
+  sheets.every(({ layers }) => layers.every(({ vertices }) => vertices.length === 0));
 
 interface ScreenFlow {
   navigation: NavigationContainerRefWithCurrent<Routes>;
@@ -52,8 +56,9 @@ export function useScreenFlow(): ScreenFlow {
   function closeProject(state: NavigationState): void {
     const project = selectOpenProject(getState());
     dispatch(projectClosed());
-    // New project stays in the stack only until the project reaches the Canvas, so this one is empty.
-    if (project?.ownerId && state.routes[state.index].name === 'NewProject') {
+    // New project stays in the stack only until the project reaches the Canvas.
+    const isAbandoned = state.routes[state.index].name === 'NewProject';
+    if (isAbandoned && project?.ownerId && isProjectEmpty(project)) {
       // If that fails, the project is listed and can be deleted from there.
       dispatch(deleteProject(project)).catch(() => undefined);
     }

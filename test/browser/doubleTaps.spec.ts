@@ -1,5 +1,5 @@
 import { expect, test, type Backend } from './support/backend';
-import { doubleTap, installClock } from './support/doubleTap';
+import { doubleTap, getCentre, installClock, withPausedClock } from './support/doubleTap';
 import type { Person } from './support/Person';
 import { pdfUpload } from './support/pictures';
 import { drawRoom, projectCards } from './support/saved';
@@ -147,6 +147,27 @@ test("a double tap on a layer's delete button deletes one layer, with Undo", asy
   await expect(page.getByText('Layer 2 deleted')).toBeVisible();
   await person.press('Undo deletion');
   await expect(page.getByTestId('total-area')).toContainText('2.5 m²');
+});
+
+test('"Delete vertex" is shielded when it appears under the tap that selects a corner', async ({
+  person,
+  page,
+}) => {
+  await startTrial(person);
+  const stage = (await page.getByTestId('stage').boundingBox())!;
+  const [x, y] = [stage.x + stage.width - 28, stage.y + stage.height - 58];
+  await person.tapScreen([x, y], [x - 150, y]);
+  await person.press('Select/Move');
+
+  await withPausedClock(page, async () => {
+    await person.tapScreen([x, y]);
+    await expect(person.button('Delete vertex')).toBeVisible();
+    await page.clock.runFor(100);
+    await page.touchscreen.tap(x, y);
+  });
+
+  await expect(person.button('Delete vertex')).toBeVisible();
+  expect(await getCentre(person.button('Delete vertex'))).toEqual([x, y]);
 });
 
 test('both taps of a double tap on Undo count', async ({ person }) => {

@@ -82,6 +82,32 @@ withBackend(
   },
 );
 
+test('"Use this view" opens the only result, though it was not tapped', async ({
+  person,
+  page,
+  backend,
+}) => {
+  await person.press('Start trial', 'Map');
+  await searchFor(person, '10 Downing St');
+  await expect(person.button(/Downing/)).toHaveCount(1);
+  await person.press('Use this view', /project details$/);
+  await expect(page.getByRole('dialog')).toContainText('10 Downing St, London');
+  expect(backend.searches).toHaveLength(1);
+});
+
+withBackend(
+  '"Use this view" asks for a choice among several results',
+  async ({ person, page, backend }) => {
+    await person.press('Start trial', 'Map');
+    await person.type('Address or coordinates', 'London');
+    await person.press('Use this view');
+    await expect(person.button(/London/)).toHaveCount(5);
+    await person.press('Use this view');
+    await expect(page.getByText('Choose one of the addresses first')).toBeVisible();
+    expect(backend.searches).toEqual(['London']);
+  },
+);
+
 test('My location explains a denied permission, and centres the map once it is given', async ({
   person,
   page,

@@ -36,6 +36,31 @@ test("a tap 9 pt from the first corner closes the sample's living room", async (
   await expect(page.getByTestId('total-area')).toContainText('21 m²');
 });
 
+test('a snapped point shows a mark in the loupe until a slow slide escapes', async ({
+  person,
+  page,
+}) => {
+  await drawRoom(person);
+  const [x, y] = (await person.pictureToPage(TRIAL_PX))([350, 150]);
+  const snapMark = page.getByTestId('loupe').getByTestId('snap-mark');
+  // Snapping reaches its full radius once a worker has read the picture.
+  await expect(async () => {
+    // A second finger cancels the previous attempt.
+    await person.touch('touchStart', [x + 4, y], [x, y + 50]);
+    await person.touch('touchEnd');
+    await person.touch('touchStart', [x + 4, y]);
+    await expect(snapMark).toBeVisible({ timeout: 1000 });
+  }).toPass();
+
+  for (const offset of [5, 6, 7, 8]) {
+    await person.touch('touchMove', [x + offset, y]);
+    await page.evaluate(() => new Promise(requestAnimationFrame));
+  }
+
+  await expect(snapMark).toBeHidden();
+  await expect(page.getByTestId('loupe')).toBeVisible();
+});
+
 test('a freehand circle can be lifted and resumed behind its end', async ({ person, page }) => {
   await startTrial(person);
   await person.press('More tools', 'Freehand');

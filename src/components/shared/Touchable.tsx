@@ -3,6 +3,7 @@ import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from '
 
 import { effects } from '@/theme';
 
+import { shieldNewControl } from './tapShield/shieldState';
 import { useShieldedPress, type DoubleTapProps } from './tapShield/useShieldedPress';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'>, DoubleTapProps {
@@ -22,6 +23,7 @@ export const Touchable: React.FC<TouchableProps> = ({
   ...rest
 }) => (
   <Pressable
+    ref={shieldNewControl}
     role="button"
     aria-label={label}
     onPress={useShieldedPress(onPress, { repeatable, onSecondTap })}

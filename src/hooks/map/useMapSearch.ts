@@ -2,6 +2,8 @@ import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { cameraOver, createSearchView, groundSeenBy } from '@/core/basemap/searchView';
+import { MAP_LIMITS } from '@/core/stage/camera';
+import { notify } from '@/hooks/notify';
 import { usePictureImport, type PictureImport } from '@/hooks/pictures/usePictureImport';
 import { useBeginOrExtendProject } from '@/hooks/sheets/useAddSheets';
 import type { FoundPlace } from '@/types/basemap.types';
@@ -33,6 +35,25 @@ export function useMapSearch(): MapSearch {
   }
 
   const search = usePlaceSearch(handleFound);
+
+  /** The map does not show a search yet while its text is unsent or its results are untapped. */
+  function handleUseView(): void {
+    const { outcome } = search;
+    const query = search.text.trim();
+    const results = outcome.status === 'answered' ? outcome.places : [];
+    if (outcome.status === 'searching') return notify('Wait for the search to finish');
+    if (results.length > 1) return notify('Choose one of the addresses first');
+    if (results.length === 1) {
+      const [{ lat, lng, formattedAddress }] = results;
+      const found = { lat, lng, query, formattedAddress };
+      return beginProject(projectName, groundSeenBy(cameraOver(found), found));
+    }
+    const { camera } = view.live.get();
+    const showsWholeWorld = camera.scale <= MAP_LIMITS.minScale;
+    if (showsWholeWorld && query !== '' && outcome.status === 'idle') return search.handleSearch();
+    beginProject(projectName, groundSeenBy(camera, place));
+  }
+
   return {
     projectName,
     view,
@@ -43,6 +64,6 @@ export function useMapSearch(): MapSearch {
       handleFound({ lat, lng, query: '', formattedAddress: null });
     }),
     pictureImport: usePictureImport((drafts) => beginProject(projectName, ...drafts)),
-    handleUseView: () => beginProject(projectName, groundSeenBy(view.live.get().camera, place)),
+    handleUseView,
   };
 }

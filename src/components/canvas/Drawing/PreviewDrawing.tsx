@@ -1,6 +1,7 @@
 import React from 'react';
 
 import { Dots } from '@/components/stage/Dots';
+import { SnapMark } from '@/components/stage/SnapMark';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useEditState } from '@/contexts/EditorContext';
 import { dotsPath } from '@/core/drawing/svgPath';
@@ -49,8 +50,10 @@ export const PreviewDrawing: React.FC = () => {
   const canvas = useCanvas();
   const viewport = useSignal(canvas.view.settled);
   const preview = useSignal(canvas.preview);
+  const draft = useSignal(canvas.draft);
   if (!preview) return null;
 
+  const snapPoint = draft?.snappedTo ? draft.cursor : undefined;
   const { patch, dashedSegments, unfocusedLayers, anchors, color } = preview;
   return (
     <>
@@ -59,6 +62,7 @@ export const PreviewDrawing: React.FC = () => {
       )}
       {patch && <ChangedEdges patch={patch} dashedSegments={dashedSegments} viewport={viewport} />}
       <Dots path={dotsPath(anchors.map(viewport.toScreen))} color={palette.white} ring={color} />
+      {snapPoint && <SnapMark point={snapPoint} />}
     </>
   );
 };

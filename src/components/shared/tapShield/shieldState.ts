@@ -1,4 +1,4 @@
-import type { GestureResponderEvent } from 'react-native';
+import type { GestureResponderEvent, View } from 'react-native';
 
 import { boxHolds } from '@/core/geometry/boxes';
 import { createSignal } from '@/core/signal';
@@ -18,7 +18,9 @@ interface Shield extends ShieldFrame {
 }
 
 interface RecentTap {
-  controlId: string;
+  /** Null for a touch that pressed no control, as on a stage. */
+  controlId: string | null;
+  point: Point;
   shield: Shield;
 }
 
@@ -41,16 +43,6 @@ export function restartShieldTimer(): void {
   timer = setTimeout(clearShield, SHIELD_TIMEOUT_MS);
 }
 
-/** After a touch anywhere else, the next tap is not the second of a double tap. */
-export function clearShieldOnOutsideTouch({ nativeEvent }: GestureResponderEvent): void {
-  const frame = activeShield.get() ?? recentTap?.shield;
-  if (!frame) return;
-  const { pageX, pageY } = nativeEvent.changedTouches[0];
-  const { x, y, width, height } = frame;
-  const box = { minX: x, minY: y, maxX: x + width, maxY: y + height };
-  if (!boxHolds(box, { x: pageX, y: pageY })) clearShield();
-}
-
 function showShield(shield: Shield): void {
   activeShield.set(shield);
   restartShieldTimer();
@@ -63,10 +55,10 @@ export function recordInput(): void {
   inputCount++;
 }
 
-export function recordTap(controlId: string, point: Point, onSecondTap?: () => void): void {
+export function recordTap(controlId: string | null, point: Point, onSecondTap?: () => void): void {
   const [x, y] = [point.x - SHIELD_SIZE / 2, point.y - SHIELD_SIZE / 2];
   const shield = { x, y, width: SHIELD_SIZE, height: SHIELD_SIZE, onPress: onSecondTap };
-  recentTap = { controlId, shield };
+  recentTap = { controlId, point, shield };
   activeShield.set(null);
   restartShieldTimer();
 }
@@ -82,6 +74,25 @@ export function shieldRecentTap(): void {
 export function shieldFrame(frame: ShieldFrame): void {
   recentTap = null;
   showShield(frame);
+}
+
+const containsPoint = ({ x, y, width, height }: ShieldFrame, point: Point): boolean =>
+  boxHolds({ minX: x, minY: y, maxX: x + width, maxY: y + height }, point);
+
+/** For every touch in the app. One that is away from the last tap may begin the next double tap. */
+export function recordTouchStart({ nativeEvent }: GestureResponderEvent): void {
+  const { pageX: x, pageY: y } = nativeEvent.changedTouches[0];
+  const frame = activeShield.get() ?? recentTap?.shield;
+  if (!frame || !containsPoint(frame, { x, y })) recordTap(null, { x, y });
+}
+
+/** Shields the last touch if `control`, which has just mounted, lies under it. */
+export function shieldNewControl(control: View | null): void {
+  const tap = recentTap;
+  if (!tap || activeShield.get()) return;
+  control?.measure((_x, _y, width, height, x, y) => {
+    if (tap === recentTap && containsPoint({ x, y, width, height }, tap.point)) shieldRecentTap();
+  });
 }
 
 export function recordScreenChange(): void {

@@ -48,7 +48,7 @@ function isGapEdge(level: LuminanceLevel, pixel: Point, target: Point, minWidth:
   if (dot(getGradient(level, subtract(pixel, normal)), gradient) > contrast ** 2) return false;
 
   // A shade that continues behind the target is no band: the target is inside it.
-  const depth = width * BACK_SAMPLE_FRACTION;
+  const depth = Math.max(width * BACK_SAMPLE_FRACTION, MIN_GAP_WIDTH.pixels);
   const bandLuminance = readLuminance(level, pixel.x - normal.x, pixel.y - normal.y);
   return [
     subtract(pixel, multiply(normal, width + depth)),
@@ -56,7 +56,7 @@ function isGapEdge(level: LuminanceLevel, pixel: Point, target: Point, minWidth:
   ].some(({ x, y }) => Math.abs(readLuminance(level, x, y) - bandLuminance) >= MIN_CONTRAST);
 }
 
-/** The centres of the pixels within `margin` of the segment from `start` to `end`. */
+/** The centres of the pixels within `margin` of the segment from `start` to `end`, not past `end`. */
 function listPixelsAlong(start: Point, end: Point, margin: number): Point[] {
   const length = distanceBetween(start, end);
   const direction = multiply(subtract(end, start), 1 / length);
@@ -64,7 +64,9 @@ function listPixelsAlong(start: Point, end: Point, margin: number): Point[] {
   const pixels: Point[] = [];
   for (let y = Math.floor(minY - margin) + 0.5; y <= maxY + margin; y++) {
     for (let x = Math.floor(minX - margin) + 0.5; x <= maxX + margin; x++) {
-      if (Math.abs(cross(direction, subtract({ x, y }, start))) <= margin) pixels.push({ x, y });
+      const offset = subtract({ x, y }, end);
+      const isBeforeEnd = dot(direction, offset) < 0;
+      if (isBeforeEnd && Math.abs(cross(direction, offset)) <= margin) pixels.push({ x, y });
     }
   }
   return pixels;
@@ -90,7 +92,8 @@ export function isAcrossGap(
     multiply(surface.toPlane(position), 1 / level.pixelSize),
   );
   const minWidth = Math.max(MIN_GAP_WIDTH.points * pixelsPerPoint, MIN_GAP_WIDTH.pixels);
-  return listPixelsAlong(start, end, Math.max(1, SEARCH_MARGIN * pixelsPerPoint)).some((pixel) =>
+  const margin = Math.max(SEARCH_MARGIN * pixelsPerPoint, MIN_GAP_WIDTH.pixels);
+  return listPixelsAlong(start, end, margin).some((pixel) =>
     isGapEdge(level, pixel, end, minWidth),
   );
 }
