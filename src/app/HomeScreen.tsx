@@ -1,10 +1,15 @@
 import React from 'react';
 
+import { RecoveredPhotoDialog } from '@/components/pictures/RecoveredPhotoDialog';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectUser } from '@/store/session/sessionSlice';
 
 import { ProjectsScreen } from './ProjectsScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
-export const HomeScreen: React.FC = () =>
-  useAppSelector(selectUser) ? <ProjectsScreen /> : <WelcomeScreen />;
+export const HomeScreen: React.FC = () => (
+  <>
+    {useAppSelector(selectUser) ? <ProjectsScreen /> : <WelcomeScreen />}
+    <RecoveredPhotoDialog />
+  </>
+);

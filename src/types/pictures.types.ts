@@ -44,11 +44,36 @@ export interface ImageSource extends StoredPicture {
   displayGain?: number;
 }
 
-export type PictureOrigin = 'files' | 'photos' | 'camera';
+/** `files` takes the spec's four types, and `otherFiles` every type that can be decoded. */
+export type PictureOrigin = 'files' | 'otherFiles' | 'photos' | 'camera';
 
 /** What a picture's header says. Its size is as stored, before any EXIF rotation. */
 export interface PictureHeader extends Size {
-  mime: 'png' | 'jpeg' | 'gif';
+  mime: Exclude<PictureType, 'tiff'>;
+}
+
+/** A picture that Ambit decodes itself: a TIFF, or a PNG of 16 bits a sample. */
+export interface DecodeRequest {
+  /** A name in the file store. */
+  uri: string;
+  mime: 'tiff' | 'png';
+  page?: number;
+  /** The working size by default. */
+  maxEdge?: number;
+}
+
+export type DecodedPicture = StoredPicture & Pick<ImageSource, 'reduction' | 'pixelSize'>;
+
+export interface DecodeServices {
+  countTiffPages(uri: string, options?: CallOptions): Promise<number>;
+  /** Stores an upright 8-bit PNG that spans the range of values in the picture. */
+  decodePicture(request: DecodeRequest, options?: CallOptions): Promise<DecodedPicture>;
+}
+
+export interface TiffPageQuestion {
+  uri: string;
+  pageCount: number;
+  onAnswer: (pages: number[]) => void;
 }
 
 /** A page, or a part of it, at another size than its 2048 px raster. */
@@ -110,11 +135,14 @@ export type ImportStep =
   | { kind: 'skipped'; files: SkippedFile[]; onAnswer: (isAccepted: true) => void }
   | { kind: 'keepScale'; isPdf: boolean; onAnswer: (keepsScale: boolean) => void }
   | { kind: 'password'; pdfUri: string; onAnswer: (pageCount: number) => void }
+  | ({ kind: 'tiffPage' } & TiffPageQuestion)
   | ({ kind: 'page' } & PageQuestion);
 
-export interface PictureServices extends PdfServices {
+export interface PictureServices extends PdfServices, DecodeServices {
   /** Resolves to none if the user cancels, and rejects with a `PictureFault` if access is denied. */
   pickPhotos(origin: 'photos' | 'camera'): Promise<PickedFile[]>;
+  /** Only on Android: the photo that was being taken when the system ended the app. */
+  recoverPhoto?: () => Promise<PickedFile | null>;
   /** Stores a still, upright copy without metadata, reduced to the working size. */
   makeWorkingCopy(uri: string, header: PictureHeader): Promise<StoredPicture>;
 }

@@ -1,5 +1,6 @@
 import { expect, test } from './support/fixtures';
-import { startTrial, TRIAL_PX } from './support/trial';
+import { drawFaxImage, pdfUpload, shownPicture } from './support/pictures';
+import { openPicture, startTrial, TRIAL_PX } from './support/trial';
 
 /** Strings that occur only in maplibre-gl and in pdf.js. */
 const LAZY_LIBRARY_PATTERN = /maplibregl-canvas|GetDocRequest/;
@@ -8,6 +9,18 @@ test.use({ serviceWorkers: 'allow' });
 
 test.beforeEach(async ({ person }) => {
   await person.page.waitForFunction(() => navigator.serviceWorker.controller);
+});
+
+test('a scan opens offline after a PDF that needed no decoder', async ({
+  person,
+  page,
+  context,
+}) => {
+  await openPicture(person, await pdfUpload());
+  await context.setOffline(true);
+  await page.reload();
+  await openPicture(person, await pdfUpload([{ size: [200, 100], draw: drawFaxImage }]));
+  expect((await shownPicture(page)).isDark(500, 500)).toBe(true);
 });
 
 test.describe('offline after one visit', () => {

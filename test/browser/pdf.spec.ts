@@ -1,11 +1,10 @@
 import AxeBuilder from '@axe-core/playwright';
-import { drawObject, scale, type PDFPage } from '@cantoo/pdf-lib';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
 import { expect, test } from './support/backend';
 import type { Person, XY } from './support/Person';
-import { pdfUpload, shownPicture } from './support/pictures';
+import { drawFaxImage, pdfUpload, shownPicture } from './support/pictures';
 import { openPicture } from './support/trial';
 
 const violations = async (page: Page) =>
@@ -71,22 +70,8 @@ test('the chosen page is drawn upright, 2048 px on its long edge', async ({ pers
 });
 
 test('a scan that needs a WebAssembly decoder is not blank', async ({ person, page }) => {
-  function draw(sheet: PDFPage) {
-    // In Group 4 fax code, each 1 bit is a row like the one above it.
-    const scan = sheet.doc.context.stream(Uint8Array.of(0xff, 0xff), {
-      Subtype: 'Image',
-      Width: 16,
-      Height: 16,
-      BitsPerComponent: 1,
-      ColorSpace: 'DeviceGray',
-      Filter: 'CCITTFaxDecode',
-      DecodeParms: { K: -1, Columns: 16, BlackIs1: true },
-    });
-    const name = sheet.node.newXObject('Scan', sheet.doc.context.register(scan));
-    sheet.pushOperators(scale(100, 100), drawObject(name));
-  }
   const decoder = page.waitForResponse(/jbig2.*\.wasm/);
-  await openPicture(person, await pdfUpload([{ size: [200, 100], draw }]));
+  await openPicture(person, await pdfUpload([{ size: [200, 100], draw: drawFaxImage }]));
   await decoder;
   const { isDark } = await shownPicture(page);
   expect([isDark(500, 500), isDark(1500, 500)]).toEqual([true, false]);

@@ -96,3 +96,26 @@ test('"Restore original photo" brings back the earlier scale and shapes', async 
   await person.press('More', 'Set Scale', 'Restore original photo');
   await expect(page.getByTestId('total-area')).toHaveText('2 m² 21.53 ft²');
 });
+
+test('Straighten reopens with its rectangle, and applies a corrected size', async ({
+  person,
+  page,
+}) => {
+  await openPicture(person, await pngUpload(500, 500));
+  await person.choose('Straighten photo');
+  await person.tapPicture(500, [100, 100], [400, 100], [400, 400], [100, 400]);
+  await person.choose('Other size');
+  await person.type('Width', '3 m');
+  await person.type('Height', '300 cm');
+  await person.press('Done');
+  await person.button('Undo').waitFor();
+  await person.tapPicture(500, [100, 250], [400, 250]);
+  await expect(page.getByTestId('perimeter')).toHaveText(/^3 m/);
+
+  await person.press('More', 'Set Scale');
+  await expect(page.getByRole('textbox', { name: 'Height' })).toHaveValue('300 cm');
+  await person.type('Width', '2 m');
+  await person.type('Height', '2 m');
+  await person.press('Done');
+  await expect(page.getByTestId('perimeter')).toHaveText(/^2 m/);
+});

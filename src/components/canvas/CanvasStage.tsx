@@ -6,6 +6,7 @@ import { DividingLine } from '@/components/outline/DividingLine';
 import { OutlineActions } from '@/components/outline/OutlineActions';
 import { OutlineMarks } from '@/components/outline/OutlineMarks';
 import { OutlinePanel } from '@/components/outline/OutlinePanel';
+import { ContrastControl } from '@/components/pictures/ContrastControl';
 import { PositionCapture } from '@/components/position/PositionCapture';
 import { Rail } from '@/components/stage/Rail';
 import { Stage } from '@/components/stage/Stage';
@@ -39,7 +40,8 @@ const previewDrawing = (
 
 export const CanvasStage: React.FC = () => {
   const { view, previewBounds } = useCanvas();
-  const onMap = useEditState().sheet.source === 'map';
+  const { sheet } = useEditState();
+  const onMap = sheet.source === 'map';
   const isOutlining = useAppSelector(selectTool) === 'outline' && !onMap;
   const { magnifier } = useAppSelector(selectPreferences);
   const handlePress = useCanvasPress();
@@ -56,6 +58,7 @@ export const CanvasStage: React.FC = () => {
       {onMap && <MapNotices view={view} />}
       {isOutlining && <OutlinePanel />}
       <Rail side="right">
+        {sheet.source === 'image' && <ContrastControl image={sheet.image} />}
         {onMap && <PositionCapture />}
         {isOutlining && <OutlineActions />}
         <SelectionActions />

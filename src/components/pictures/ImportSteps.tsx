@@ -12,6 +12,7 @@ import { KeepScaleDialog } from './KeepScaleDialog';
 import { PageDialog } from './PageGrid/PageDialog';
 import { PasswordDialog } from './PasswordDialog';
 import { SkippedFilesDialog } from './SkippedFilesDialog';
+import { TiffPageDialog } from './TiffPageDialog';
 
 /** An import's progress and questions as dialogs, and its fault as a card in place. */
 export const ImportSteps: React.FC<{ flow: ImportFlow }> = ({ flow }) => {
@@ -49,6 +50,8 @@ export const ImportSteps: React.FC<{ flow: ImportFlow }> = ({ flow }) => {
       );
     case 'page':
       return <PageDialog {...step} onClose={handleCancel} />;
+    case 'tiffPage':
+      return <TiffPageDialog {...step} onClose={handleCancel} />;
     case 'skipped':
       return <SkippedFilesDialog {...step} onClose={handleCancel} />;
     case 'keepScale':

@@ -2,7 +2,7 @@ import React, { useState } from 'react';
 import { Image, View } from 'react-native';
 
 import { placedAt, placedStyles } from '@/components/stage/PlacedView';
-import type { DetailPatch } from '@/hooks/pictures/createPageDetail';
+import type { DetailPatch } from '@/controllers/pictures/createPageDetail';
 import { usePageDetail } from '@/hooks/pictures/usePageDetail';
 import { useFileUri } from '@/hooks/useFileUri';
 import type { Viewport } from '@/types/geometry.types';

@@ -10,6 +10,12 @@ import { ChoiceCard } from './ChoiceCard';
 const SHORTCUTS = [
   { origin: 'photos', label: 'Photos', icon: 'photo-library' },
   { origin: 'camera', label: 'Camera', icon: 'photo-camera' },
+  {
+    origin: 'otherFiles',
+    label: 'Other file',
+    icon: 'insert-drive-file',
+    accessibilityHint: 'TIFF, WebP or HEIC',
+  },
 ] as const;
 
 interface PictureSourcesProps {
@@ -42,5 +48,5 @@ export const PictureSources: React.FC<PictureSourcesProps> = ({ disabled, onPick
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: metrics.gap },
-  tile: { flex: 1, minHeight: metrics.controlHeight },
+  tile: { flex: 1, flexDirection: 'column', gap: 0, paddingVertical: 6, paddingHorizontal: 2 },
 });

@@ -15,7 +15,7 @@ import { MarkStage } from './Stage/MarkStage';
 export const ScaleFormView: React.FC<{ sheet: ImageSheet }> = ({ sheet }) => {
   const navigation = useAppNavigation();
   const form = useScaleForm(sheet);
-  const rectangle = useKnownRectangle(form);
+  const rectangle = useKnownRectangle(form, sheet.scale?.rectangle);
   const skip = !sheet.scale && (
     <ActionButton label="Skip" look="plain" onPress={form.handleLeave} style={styles.skip} />
   );

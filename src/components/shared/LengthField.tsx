@@ -19,6 +19,14 @@ const KEYPAD = Platform.select({
   default: 'numbers-and-punctuation',
 } as const);
 
+export const LENGTH_INPUT_PROPS = {
+  keyboardType: KEYPAD,
+  autoCapitalize: 'none',
+  autoComplete: 'off',
+  returnKeyType: 'done',
+  selectTextOnFocus: true,
+} as const;
+
 interface MeaningChoicesProps {
   choices: Meaning[];
   onChoose: (text: string) => void;
@@ -64,11 +72,7 @@ export const LengthField: React.FC<LengthFieldProps> = ({
     <View style={styles.field}>
       <TextField
         label={label}
-        keyboardType={KEYPAD}
-        autoCapitalize="none"
-        autoComplete="off"
-        returnKeyType="done"
-        selectTextOnFocus
+        {...LENGTH_INPUT_PROPS}
         {...rest}
         error={complaint?.reason ?? error}
         note={note ?? (read.ok ? echoLength(read.value, unit, decimalMark) : null)}

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import React, { useMemo } from 'react';
-import { Image, PixelRatio, StyleSheet } from 'react-native';
+import { Image, PixelRatio, StyleSheet, View } from 'react-native';
 
 import { PageDetail } from '@/components/pictures/PageDetail';
 import { useEditState } from '@/contexts/EditorContext';
@@ -21,7 +21,7 @@ const Picture = React.memo<BackdropProps & { image: ImageSource }>(function Pict
 }) {
   const uri = useFileUri(image.localUri);
   const isInFront = useIsFocused();
-  const { widthPx, heightPx } = image;
+  const { widthPx, heightPx, displayGain = 1 } = image;
   // Laid out at one picture pixel per device pixel, so that no platform resamples it twice.
   const pointsPerPixel =
     Math.ceil(SMALLEST_LAYOUT / Math.max(widthPx, heightPx)) / PixelRatio.get();
@@ -42,13 +42,16 @@ const Picture = React.memo<BackdropProps & { image: ImageSource }>(function Pict
       style={[styles.sheet, size]}
     >
       {uri !== null && (
-        <Image
-          source={{ uri }}
-          resizeMode="stretch"
-          resizeMethod="none"
-          fadeDuration={0}
-          style={size}
-        />
+        // Of React Native's colour filters, iOS has only brightness, which multiplies each level.
+        <View style={displayGain !== 1 && { filter: `brightness(${displayGain})` }}>
+          <Image
+            source={{ uri }}
+            resizeMode="stretch"
+            resizeMethod="none"
+            fadeDuration={0}
+            style={size}
+          />
+        </View>
       )}
       {image.pdfUri !== null && (
         <PageDetail

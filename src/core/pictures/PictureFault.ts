@@ -15,6 +15,7 @@ export class PictureFault extends Error {
 
   constructor(kind: keyof typeof TITLES, message: string) {
     super(message);
+    this.name = `PictureFault.${kind}`;
     this.kind = kind;
     this.title = TITLES[kind];
   }
@@ -26,8 +27,14 @@ export const damagedFile = (): PictureFault =>
 export const createOfflineFault = (): PictureFault =>
   new PictureFault('unopened', 'The PDF reader did not load. Check your connection.');
 
-export const faultOf = (error: unknown): PictureFault =>
-  error instanceof PictureFault ? error : damagedFile();
+export function faultOf(error: unknown): PictureFault {
+  if (error instanceof PictureFault) return error;
+  if (!(error instanceof Error)) return damagedFile();
+  // Only an error's name and message cross from a worker or a web view.
+  const kinds = Object.keys(TITLES) as PictureFault['kind'][];
+  const kind = kinds.find((candidate) => error.name === `PictureFault.${candidate}`);
+  return kind ? new PictureFault(kind, error.message) : damagedFile();
+}
 
 export function checkSheetCount(sheetCount: number): void {
   if (sheetCount <= LIMITS.sheets) return;

@@ -2,7 +2,7 @@ import { imageDimensionsFromData } from 'image-dimensions';
 
 import { LIMITS } from '@/constants/limits';
 import type { PickedFile } from '@/types/files.types';
-import type { PictureHeader, PictureOrigin } from '@/types/pictures.types';
+import type { PictureHeader, PictureOrigin, PictureType } from '@/types/pictures.types';
 
 import { damagedFile, PictureFault } from './PictureFault';
 
@@ -11,21 +11,43 @@ const MAX_MEGAPIXELS = 120;
 const HEADER_BYTES = 256 * 1024;
 /** Readers accept a PDF whose signature follows other bytes, as mail and scanners leave it. */
 const PDF_SIGNATURE_REACH = 1024;
-const SUPPORTED_NAME = /\.(png|jpe?g|gif|pdf)$/i;
-const CHOICES = 'Choose a PNG, JPG, GIF or PDF.';
+const IMAGE_NAME = /\.(png|jpe?g|gif|pdf)$/i;
+const OTHER_NAME = /\.(tiff?|webp|hei[cf]|avif)$/i;
+const TIFF_SIGNATURES = ['II*\0', 'MM\0*'];
+const BIG_TIFF_SIGNATURES = ['II+\0', 'MM\0+'];
 
 const unusable = (cause: string): PictureFault => new PictureFault('unusable', cause);
+
+function checkOtherType(type: PictureType, origin: PictureOrigin): void {
+  if (origin !== 'files') return;
+  throw unusable(`It is in ${type.toUpperCase()} format. Open it with “Other file”.`);
+}
+
+function refuseUnknownType(name: string, origin: PictureOrigin): PictureFault {
+  if (IMAGE_NAME.test(name)) return damagedFile();
+  if (origin === 'files') {
+    return unusable('Choose a PNG, JPG, GIF or PDF. “Other file” opens TIFF, WebP and HEIC.');
+  }
+  return OTHER_NAME.test(name) ? damagedFile() : unusable('Choose a TIFF, WebP or HEIC picture.');
+}
 
 /** Tells a file's type from its bytes, or throws the `PictureFault` that refuses it. */
 export async function identifyFile(
   file: PickedFile,
   origin: PictureOrigin,
-): Promise<PictureHeader | { mime: 'pdf' }> {
+): Promise<PictureHeader | { mime: 'pdf' } | { mime: 'tiff' }> {
   if (file.size > LIMITS.fileBytes) {
     throw unusable(`It is larger than ${LIMITS.fileBytes / 2 ** 20} MB. Choose a smaller file.`);
   }
   const start = await file.read(HEADER_BYTES);
   const opening = String.fromCharCode(...start.subarray(0, PDF_SIGNATURE_REACH));
+  if (BIG_TIFF_SIGNATURES.includes(opening.slice(0, 4))) {
+    throw unusable('It is a BigTIFF. Save it as an ordinary TIFF.');
+  }
+  if (TIFF_SIGNATURES.includes(opening.slice(0, 4))) {
+    checkOtherType('tiff', origin);
+    return { mime: 'tiff' };
+  }
   // A camera can put megabytes of depth data ahead of a JPEG's size.
   const found =
     imageDimensionsFromData(start) ??
@@ -33,15 +55,13 @@ export async function identifyFile(
 
   if (!found) {
     if (opening.includes('%PDF-')) return { mime: 'pdf' };
-    throw SUPPORTED_NAME.test(file.name) ? damagedFile() : unusable(CHOICES);
+    throw refuseUnknownType(file.name, origin);
   }
   const { type, width, height } = found;
   if (width * height === 0) throw damagedFile();
   if (width * height > MAX_MEGAPIXELS * 1e6) {
     throw unusable(`It has more than ${MAX_MEGAPIXELS} megapixels. Choose a smaller picture.`);
   }
-  if (type === 'png' || type === 'jpeg' || type === 'gif') return { mime: type, width, height };
-  if (origin === 'files') throw unusable(`It is in ${type.toUpperCase()} format. ${CHOICES}`);
-  // A photo library holds HEIC and the like, which the phone decodes and import saves as JPEG.
-  return { mime: 'jpeg', width, height };
+  if (type !== 'png' && type !== 'jpeg' && type !== 'gif') checkOtherType(type, origin);
+  return { mime: type, width, height };
 }

@@ -6,14 +6,17 @@ import { importPicture } from './importPicture';
 import { ask, type ImportSession } from './importSession';
 import { checkSheetCount, faultOf, refuseForAccess } from './PictureFault';
 
-const MIME_TYPES = ['image/png', 'image/jpeg', 'image/gif', 'application/pdf'];
+const MIME_TYPES = {
+  files: ['image/png', 'image/jpeg', 'image/gif', 'application/pdf'],
+  otherFiles: ['image/tiff', 'image/webp', 'image/heic', 'image/heif', 'image/avif'],
+};
 
 async function pickFiles(
   { services }: ImportSession,
   origin: PictureOrigin,
 ): Promise<PickedFile[]> {
   if (origin === 'photos' || origin === 'camera') return services.pickPhotos(origin);
-  const pendingFiles = services.pickDocuments(MIME_TYPES);
+  const pendingFiles = services.pickDocuments(MIME_TYPES[origin]);
   // pdf.js loads while the user browses for the file.
   services.preloadPdfReader();
   // A document picker returns its files in no defined order.

@@ -2,7 +2,7 @@ import { toIsoDate } from '@/core/sheets/sheetDate';
 import type { ByteSource } from '@/types/files.types';
 
 /** Cameras write their metadata ahead of the pixels. */
-const METADATA_BYTES = 256 * 1024;
+export const METADATA_BYTES = 256 * 1024;
 
 export const toLocalDate = (moment: Date): string | null =>
   toIsoDate(moment.getFullYear(), moment.getMonth() + 1, moment.getDate());

@@ -5,6 +5,8 @@ import type { PictureHeader } from '@/types/pictures.types';
 export const WORKING_EDGE = 4096;
 /** The long edge of a PDF page's raster, which a project's coordinates refer to. */
 export const RASTER_EDGE = 2048;
+/** The limit for the samples of a TIFF or a 16-bit PNG, which a web view holds in memory. */
+export const MAX_DECODED_BYTES = 256 * 2 ** 20;
 export const JPEG_QUALITY = 0.95;
 
 export const reductionOf = ({ width, height }: Size): number =>
@@ -18,4 +20,4 @@ export const scaledSize = ({ width, height }: Size, factor: number): Size => ({
 
 /** What came in lossless stays so: JPEG would blur line art and a micrograph's edges. */
 export const workingFormat = ({ mime }: PictureHeader): 'jpeg' | 'png' =>
-  mime === 'jpeg' ? 'jpeg' : 'png';
+  ['jpeg', 'heic', 'avif'].includes(mime) ? 'jpeg' : 'png';

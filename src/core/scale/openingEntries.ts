@@ -12,14 +12,18 @@ export function waysFor({ pageSize, straightening }: ImageSource): ScaleWay[] {
   return straightening ? ['line', 'straighten', 'check'] : ['line', 'pixel', 'straighten', 'check'];
 }
 
-function entryOf(scale: Scale, image: ImageSource, decimalMark: DecimalMark): ScaleEntry {
+function restoreEntry(scale: Scale, image: ImageSource, decimalMark: DecimalMark): ScaleEntry {
+  if (scale.rectangle)
+    return { marks: scale.rectangle.corners, text: '', unit: scale.rectangle.unit };
   const { method, p1, p2, unit, knownLength, metersPerPixel } = scale;
   const write = (value: number): string =>
     String(Number(value.toFixed(6))).replace('.', decimalMark);
   const paper = paperPerPixel(image);
+  const derivedText =
+    method === 'printed' && paper ? `1:${write(metersPerPixel / paper)}` : write(knownLength);
   return {
     marks: method === 'line' ? [p1, p2] : [],
-    text: method === 'printed' && paper ? `1:${write(metersPerPixel / paper)}` : write(knownLength),
+    text: scale.text ?? derivedText,
     unit,
   };
 }
@@ -41,6 +45,6 @@ export function openingEntries(
     straighten: empty,
     check: { ...empty, unit: scale?.unit ?? empty.unit },
     pixel: { ...empty, unit: 'µm' },
-    ...(scale && { [scale.method]: entryOf(scale, image, notation.decimalMark) }),
+    ...(scale && { [scale.method]: restoreEntry(scale, image, notation.decimalMark) }),
   };
 }

@@ -6,8 +6,9 @@ import type { ImageSource } from '@/types/pictures.types';
 import type { PrintedScale, ScaleEntry } from '@/types/scale.types';
 import type { DecimalMark, LengthUnit, Parsed } from '@/types/units.types';
 
+import { parsePixelSize } from './parsePixelSize';
 import { parsePrintedScale } from './parsePrintedScale';
-import { scaleFromLine } from './scaleFromLine';
+import { describeRangeError, scaleFromLine } from './scaleFromLine';
 
 const MOST_DECIMALS = 6;
 
@@ -31,17 +32,17 @@ const line: Proposer = ({ marks, text, unit }, _, decimalMark) => {
   if (read.value.decimals > MOST_DECIMALS) {
     return { ok: false, reason: `Use at most ${MOST_DECIMALS} decimals, or a smaller unit` };
   }
-  return { ok: true, value: scaleFromLine('line', marks, read.value.metres, read.value.unit) };
+  const scale = scaleFromLine('line', marks, read.value.metres, read.value.unit);
+  const reason = describeRangeError(scale.metersPerPixel);
+  return reason ? { ok: false, reason } : { ok: true, value: { ...scale, text } };
 };
 
 /** The size is that of a pixel of the picked file, which import may have reduced. */
 const pixel: Proposer = ({ text, unit }, { reduction }, decimalMark) => {
-  const read = readLength(text, unit, decimalMark);
+  const read = parsePixelSize(text, unit, decimalMark);
   if (!read.ok) return read;
-  return {
-    ok: true,
-    value: scaleFromLine('pixel', across(1 / reduction), read.value.metres, read.value.unit),
-  };
+  const scale = scaleFromLine('pixel', across(1 / reduction), read.value.metres, read.value.unit);
+  return { ok: true, value: { ...scale, text } };
 };
 
 /** The scale of a PDF page at a printed ratio. `defaultUnit` applies if the ratio names none. */

@@ -4,6 +4,16 @@ import type { Scale, ScaleMethod } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
 import type { LengthUnit } from '@/types/units.types';
 
+/** Metres per pixel. Far beyond any instrument, and far inside what a project can store. */
+const MIN_PIXEL_SIZE = 1e-24;
+const MAX_PIXEL_SIZE = 1e24;
+
+/** Why no scale can have `metersPerPixel`, or null if one can. */
+export function describeRangeError(metersPerPixel: number): string | null {
+  if (metersPerPixel < MIN_PIXEL_SIZE) return 'That is too small. Check the number and unit';
+  return metersPerPixel <= MAX_PIXEL_SIZE ? null : 'That is too large. Check the number and unit';
+}
+
 /** The scale at which the line between two picture points is `metres` long. */
 export function scaleFromLine(
   method: ScaleMethod,

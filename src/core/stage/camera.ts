@@ -56,9 +56,16 @@ const CONTROL_INSETS = {
   map: { left: 58, right: 58, top: 40, bottom: 40 },
 } as const;
 
-/** Returns the camera that fits `box`, in plane units, into `size` less `CONTROL_INSETS`. */
-export function fitCameraToBox(surface: Surface, box: Box, size: Size): Camera {
-  const { left, right, top, bottom } = CONTROL_INSETS[surface.kind];
+export type Insets = Record<'left' | 'right' | 'top' | 'bottom', number>;
+
+/** Returns the camera that fits `box`, in plane units, into `size` less `insets`. */
+export function fitCameraToBox(
+  surface: Surface,
+  box: Box,
+  size: Size,
+  insets: Insets = CONTROL_INSETS[surface.kind],
+): Camera {
+  const { left, right, top, bottom } = insets;
   const scale = Math.min(
     Math.max(size.width - left - right, size.width / 2, 1) / (box.maxX - box.minX),
     Math.max(size.height - top - bottom, size.height / 2, 1) / (box.maxY - box.minY),

@@ -12,6 +12,7 @@ import {
   getPictureBox,
   MAP_LIMITS,
   movePose,
+  type Insets,
 } from './camera';
 
 const NO_SIZE: Size = { width: 0, height: 0 };
@@ -87,11 +88,13 @@ export function createStageView(
   };
 }
 
-export const wholePicture = (picture: Size, size: Size): Camera =>
-  fitCameraToBox(PICTURE_PLANE, getPictureBox(picture), size);
+export const wholePicture = (picture: Size, size: Size, insets?: Insets): Camera =>
+  fitCameraToBox(PICTURE_PLANE, getPictureBox(picture), size, insets);
 
-export const createPictureView = (picture: Size): StageView =>
-  createStageView(getImageLimits(getPictureBox(picture)), (size) => wholePicture(picture, size));
+export const createPictureView = (picture: Size, insets?: Insets): StageView =>
+  createStageView(getImageLimits(getPictureBox(picture)), (size) =>
+    wholePicture(picture, size, insets),
+  );
 
 export const createMapView = (camera: Camera): StageView =>
   createStageView(MAP_LIMITS, () => camera);

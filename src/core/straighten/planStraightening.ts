@@ -1,7 +1,7 @@
 import { boxAround } from '@/core/geometry/boxes';
 import { add, distanceBetween, multiply, subtract } from '@/core/geometry/vectors';
 import { WORKING_EDGE } from '@/core/pictures/workingSize';
-import { scaleFromLine } from '@/core/scale/scaleFromLine';
+import { describeRangeError, scaleFromLine } from '@/core/scale/scaleFromLine';
 import type { ImageSheet, Scale } from '@/types/drawing.types';
 import type { Homography, Point, Size } from '@/types/geometry.types';
 import type { StoredPicture } from '@/types/pictures.types';
@@ -57,7 +57,7 @@ export function planStraightening(
   ring: readonly Point[],
   sides: Size,
   unit: LengthUnit,
-): Parsed<StraighteningPlan> {
+): Parsed<StraighteningPlan & { corners: Point[] }> {
   const photo = originalOf(image);
   const back = toOriginal(image);
   const shownToGround = invert(groundOnto(ring, sides));
@@ -89,11 +89,15 @@ export function planStraightening(
     Math.max(1, Math.round(metres * perMetre)),
   );
   const rectangle = marked.map((corner) => mapPoint(fromOriginal, corner));
+  const scale = scaleFromLine('straighten', rectangle, sides.width, unit);
+  const rangeError = describeRangeError(scale.metersPerPixel);
+  if (rangeError) return { ok: false, reason: rangeError };
   return {
     ok: true,
     value: {
       warp: { localUri: photo.localUri, fromOriginal, width, height },
-      scale: scaleFromLine('straighten', rectangle, sides.width, unit),
+      scale,
+      corners: rectangle,
     },
   };
 }

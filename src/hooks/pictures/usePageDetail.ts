@@ -1,12 +1,11 @@
 import { weakMapMemoize } from '@reduxjs/toolkit';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { createPageDetail, type DetailState } from '@/controllers/pictures/createPageDetail';
 import { useSignal } from '@/hooks/useSignal';
 import type { Viewport } from '@/types/geometry.types';
 import type { ImageSource } from '@/types/pictures.types';
 import type { Signal } from '@/types/signal.types';
-
-import { createPageDetail, type DetailState } from './createPageDetail';
 
 // A stage and its loupe follow the same view, so they share each picture.
 const sharedDetail = weakMapMemoize(createPageDetail);

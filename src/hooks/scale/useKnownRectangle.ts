@@ -1,60 +1,45 @@
 import { useState } from 'react';
+import { shallowEqual } from 'react-redux';
 
-import { KNOWN_RECTANGLES } from '@/constants/scaleWays';
 import { useServices } from '@/contexts/ServicesContext';
-import { readLength } from '@/core/parsing/parseLength';
 import { arrangeCorners } from '@/core/straighten/arrangeCorners';
-import type { Point, Size } from '@/types/geometry.types';
-import type { LengthUnit, Parsed } from '@/types/units.types';
+import { readSides, type Sides } from '@/core/straighten/readSides';
+import type { Point } from '@/types/geometry.types';
+import type { RectangleEntry } from '@/types/scale.types';
+import type { Parsed } from '@/types/units.types';
 
 import type { ScaleForm } from './useScaleForm';
 
-export const TYPED_SIDES = 'Other size';
+type RectangleChoice = Pick<RectangleEntry, 'kind' | 'width' | 'height' | 'isSwapped'>;
 
-interface RectangleChoice {
-  kind: keyof typeof KNOWN_RECTANGLES | typeof TYPED_SIDES;
-  width: string;
-  height: string;
-  isSwapped: boolean;
-}
+const DEFAULT_CHOICE: RectangleChoice = { kind: 'A4', width: '', height: '', isSwapped: false };
 
-type Sides = Size & { unit: LengthUnit };
-
-export interface KnownRectangle extends RectangleChoice {
+export interface KnownRectangle {
+  entry: RectangleEntry;
   sides: Parsed<Sides>;
+  /** The entry differs from the one that the screen opened with. */
+  isChanged: boolean;
   /** Puts marks in order, starting along the side that is `width` long. */
   arrange: (marks: Point[]) => Parsed<Point[]>;
   handleChange: (change: Partial<RectangleChoice>) => void;
 }
 
 /** The rectangle of known size that a photo is straightened by. */
-export function useKnownRectangle({ image, entry }: ScaleForm): KnownRectangle {
+export function useKnownRectangle(form: ScaleForm, stored?: RectangleEntry): KnownRectangle {
   const { decimalMark } = useServices().device;
-  const [choice, setChoice] = useState<RectangleChoice>({
-    kind: 'A4',
-    width: '',
-    height: '',
-    isSwapped: false,
-  });
-
-  function readSides(): Parsed<Sides> {
-    if (choice.kind !== TYPED_SIDES) return { ok: true, value: KNOWN_RECTANGLES[choice.kind] };
-    const width = readLength(choice.width, entry.unit, decimalMark);
-    const height = readLength(choice.height, entry.unit, decimalMark);
-    if (!width.ok || !height.ok) return { ok: false, reason: 'Enter the width and the height' };
-    return {
-      ok: true,
-      value: { width: width.value.metres, height: height.value.metres, unit: width.value.unit },
-    };
-  }
-  const sides = readSides();
+  const [choice, setChoice] = useState(stored ?? DEFAULT_CHOICE);
+  const entry = { ...choice, corners: form.entry.marks, unit: form.entry.unit };
+  const sides = readSides(entry, decimalMark);
 
   return {
-    ...choice,
+    entry,
     sides,
+    isChanged: stored
+      ? !shallowEqual(entry, stored)
+      : choice !== DEFAULT_CHOICE || entry.corners.length > 0,
     arrange(marks) {
       if (marks.length < 4) return { ok: false, reason: 'Mark all four corners on the picture' };
-      return sides.ok ? arrangeCorners(marks, image, sides.value, choice.isSwapped) : sides;
+      return sides.ok ? arrangeCorners(marks, form.image, sides.value, choice.isSwapped) : sides;
     },
     handleChange: (change) => setChoice((before) => ({ ...before, ...change })),
   };

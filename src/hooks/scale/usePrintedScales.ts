@@ -6,19 +6,22 @@ import type { ImageSource } from '@/types/pictures.types';
 import type { PageScales } from '@/types/scale.types';
 
 /** The scales that a PDF page states. A scan, or a page that is locked, states none. */
-export function usePrintedScales(image: ImageSource): PageScales {
+export function usePrintedScales(image: ImageSource): PageScales & { isLoading: boolean } {
   const { readPageScales } = useServices();
   const [result, setResult] = useState<{ localUri: string; printed: PageScales }>();
 
   useEffect(() => {
     if (image.pdfUri === null) return;
     const controller = new AbortController();
-    readPageScales(image, { signal: controller.signal }).then(
-      (printed) => setResult({ localUri: image.localUri, printed }),
-      () => null,
-    );
+    void readPageScales(image, { signal: controller.signal })
+      .catch(() => NO_SCALES)
+      .then((printed) => {
+        if (!controller.signal.aborted) setResult({ localUri: image.localUri, printed });
+      });
     return () => controller.abort();
   }, [image, readPageScales]);
 
-  return result?.localUri === image.localUri ? result.printed : NO_SCALES;
+  return result?.localUri === image.localUri
+    ? { ...result.printed, isLoading: false }
+    : { ...NO_SCALES, isLoading: image.pdfUri !== null };
 }

@@ -11,15 +11,15 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { editSheet } from '@/store/editor/editProject';
 import type { ImageSheet } from '@/types/drawing.types';
 import type { Point, Size } from '@/types/geometry.types';
+import type { RectangleEntry } from '@/types/scale.types';
 import type { LengthUnit } from '@/types/units.types';
 
 export interface Straightener {
   /** Corners in any order on the picture as shown, and sides in metres. True once it is applied. */
   straighten: (
     corners: readonly Point[],
-    sides: Size,
-    unit: LengthUnit,
-    swapSides?: boolean,
+    sides: Size & { unit: LengthUnit },
+    entry: Omit<RectangleEntry, 'corners'>,
   ) => Promise<boolean>;
   restoreOriginal: () => void;
   cancel: () => void;
@@ -42,10 +42,10 @@ export function useStraighten(): Straightener {
   // A plan holds only for the picture and the shapes that it was made from.
   useEffect(() => () => running.current?.abort(), [image, layers]);
 
-  const straighten: Straightener['straighten'] = async (corners, sides, unit, swapSides) => {
+  const straighten: Straightener['straighten'] = async (corners, sides, entry) => {
     if (running.current) return false;
-    const ring = arrangeCorners(corners, image, sides, swapSides);
-    const plan = ring.ok ? planStraightening(sheet, ring.value, sides, unit) : ring;
+    const ring = arrangeCorners(corners, image, sides, entry.isSwapped);
+    const plan = ring.ok ? planStraightening(sheet, ring.value, sides, sides.unit) : ring;
     setError(plan.ok ? null : plan.reason);
     if (!plan.ok) return false;
 
@@ -56,7 +56,8 @@ export function useStraighten(): Straightener {
       const jpeg = await warpPicture(plan.value.warp, { signal, onProgress: setProgress });
       await files.write(localUri, jpeg);
       if (signal.aborted) return false;
-      dispatch(editSheet(withStraightened(plan.value, localUri)));
+      const scale = { ...plan.value.scale, rectangle: { ...entry, corners: plan.value.corners } };
+      dispatch(editSheet(withStraightened({ warp: plan.value.warp, scale }, localUri)));
       return true;
     } catch {
       if (!signal.aborted)

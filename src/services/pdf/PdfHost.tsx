@@ -5,6 +5,7 @@ import '@/services/bridge/polyfills';
 import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 
 import { useJobHost, type WebViewHostProps } from '@/services/bridge/useJobHost';
+import { decodeJobs } from '@/services/pictures/decodeJobs';
 
 import { openDocument } from './openDocument';
 import { pdfJobs } from './pdfJobs';
@@ -12,6 +13,8 @@ import { createStructureJobs } from './structure/structureJobs';
 
 const jobs = {
   ...pdfJobs,
+  // TIFFs are decoded here too, because each further web view costs memory.
+  ...decodeJobs,
   // pdf.js already holds the file, so the app does not send it twice.
   ...createStructureJobs(async (access, job) => {
     const { document } = await openDocument(access, job);

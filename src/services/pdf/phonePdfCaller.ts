@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 
 import { createWebViewCaller } from '@/services/bridge/webViewCaller';
+import type { DecodeJobs } from '@/services/pictures/decodeJobs';
 import type { Caller } from '@/types/bridge.types';
 import type { BaseServices } from '@/types/services.types';
 
@@ -12,7 +13,7 @@ import type { StructureJobs } from './structure/structureJobs';
 export function createPhonePdfCaller({
   files,
   hiddenViews,
-}: BaseServices): Caller<PdfJobs & StructureJobs> {
+}: BaseServices): Caller<PdfJobs & StructureJobs & DecodeJobs> {
   // On iOS the web view cannot read files, not even the app's own, so all of them are handed in.
   const read = withPdfData(files.read, (uri) => new File(uri).bytes());
   return createWebViewCaller({ files: { ...files, read }, hiddenViews }, PdfHost);

@@ -9,6 +9,8 @@ import type { StructureJobs } from '@/services/pdf/structure/structureJobs';
 import type { PictureServices } from '@/types/pictures.types';
 import type { BaseServices } from '@/types/services.types';
 
+import type { DecodeJobs } from './decodeJobs';
+import { createDecodeServices } from './decodeServices';
 import type { PictureJobs } from './pictureWorker';
 import { storePicture } from './storePicture';
 
@@ -24,9 +26,14 @@ export function createBrowserPictureServices(base: BaseServices): PictureService
     base.files,
     () => new Worker(new URL('../pdf/structure/structureWorker', window.location.href)),
   );
+  const callDecoder = createWorkerCaller<DecodeJobs>(
+    base.files,
+    () => new Worker(new URL('./decodeWorker', window.location.href)),
+  );
 
   return {
     ...createPdfServices(base, createBrowserPdfCaller(base.files), callStructure),
+    ...createDecodeServices(base, callDecoder),
     async pickPhotos(origin) {
       const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
       const allowsMultipleSelection = origin === 'photos';

@@ -1,5 +1,7 @@
 'use dom';
 
+import '@/services/bridge/polyfills';
+
 import { useJobHost, type WebViewHostProps } from '@/services/bridge/useJobHost';
 
 import { PIXEL_JOBS } from './pixelJobs';

@@ -49,7 +49,7 @@ export async function freePorts(): Promise<Ports> {
 export const serveApp = (port: number): Promise<Server> =>
   listen(sirv(TEST_BUILD, { single: true, etag: true }), port);
 
-function findChromium(): string {
+export function findChromium(): string {
   const names = ['chromium', 'chromium-browser', 'google-chrome'];
   const path =
     readEnv().CHROMIUM_PATH ||

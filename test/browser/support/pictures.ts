@@ -1,4 +1,14 @@
-import { degrees, PDFDocument, PDFName, PDFNumber, rgb, type PDFPage } from '@cantoo/pdf-lib';
+import {
+  degrees,
+  drawObject,
+  scale,
+  PDFDocument,
+  PDFName,
+  PDFNumber,
+  PDFString,
+  rgb,
+  type PDFPage,
+} from '@cantoo/pdf-lib';
 import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
@@ -49,6 +59,32 @@ export async function pdfUpload(sheets: Sheet[] = [{}], userPassword?: string) {
   }
   if (userPassword) pdf.encrypt({ userPassword });
   return upload('plan.pdf', 'application/pdf', Buffer.from(await pdf.save()));
+}
+
+/** States a scale of 1:`ratio` for the whole page in its `/VP` entry. */
+export function addViewport(page: PDFPage, ratio: number) {
+  const format = { Type: 'NumberFormat', U: PDFString.of('m'), C: (ratio * 0.0254) / 72 };
+  const viewport = {
+    BBox: [0, 0, page.getWidth(), page.getHeight()],
+    Measure: { Subtype: 'RL', X: [format] },
+  };
+  page.node.set(PDFName.of('VP'), page.doc.context.obj([viewport]));
+}
+
+/** Draws a black square of 100 pt that needs a WebAssembly decoder. */
+export function drawFaxImage(page: PDFPage, filter = 'CCITTFaxDecode') {
+  // In Group 4 fax code, each 1 bit is a row like the one above it.
+  const scan = page.doc.context.stream(Uint8Array.of(0xff, 0xff), {
+    Subtype: 'Image',
+    Width: 16,
+    Height: 16,
+    BitsPerComponent: 1,
+    ColorSpace: 'DeviceGray',
+    Filter: filter,
+    DecodeParms: { K: -1, Columns: 16, BlackIs1: true },
+  });
+  const name = page.node.newXObject('Scan', page.doc.context.register(scan));
+  page.pushOperators(scale(100, 100), drawObject(name));
 }
 
 /** The working copy that the stage shows, read back by an independent decoder. */

@@ -61,7 +61,7 @@ export function launchApp() {
   );
 }
 
-function writeCachedJpeg(directoryName) {
+export function writeCachedJpeg(directoryName) {
   const file = new File(Paths.cache, directoryName, 'lawn.jpg');
   file.write(JPEG_HEADER);
   return file.uri;

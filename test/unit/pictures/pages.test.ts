@@ -5,7 +5,7 @@ import { groupTextLines } from '@/core/pictures/textLines';
 import { createSignal } from '@/core/signal';
 import { createImageSurface } from '@/core/surfaces/imageSurface';
 import { createViewport } from '@/core/surfaces/viewport';
-import { createPageDetail } from '@/hooks/pictures/createPageDetail';
+import { createPageDetail } from '@/controllers/pictures/createPageDetail';
 import { storePicture } from '@/services/pictures/storePicture';
 
 import { baseServices } from '../../support/baseServices';

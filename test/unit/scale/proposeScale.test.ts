@@ -1,6 +1,11 @@
+import fc from 'fast-check';
+
 import { compareScales } from '@/core/scale/compareScales';
+import { openingEntries } from '@/core/scale/openingEntries';
 import { PROPOSE_SCALE } from '@/core/scale/proposeScale';
 import { scaleFromLine } from '@/core/scale/scaleFromLine';
+import { scaleSchema } from '@/core/storage/recordSchemas';
+import { readSides } from '@/core/straighten/readSides';
 
 import { createImageSheet, points } from '../../support/projects';
 
@@ -59,4 +64,67 @@ test('a check catches a plan that was saved at half size', () => {
     detail:
       'This line measures 2 m. Areas would be 75.0% too small. The plan may have been saved at another size.',
   });
+});
+
+test.each([
+  ['300 dpi', 0.0254 / 300],
+  ['600DPI', 0.0254 / 600],
+  ['118 px/cm', 0.01 / 118],
+  ['8 pixels per micron', 0.125e-6],
+  ['0.107 µm/px', 0.107e-6],
+])('pixel size reads %s', (text, metres) => {
+  expect(PROPOSE_SCALE.pixel({ marks: [], text, unit: 'm' }, image, '.')).toMatchObject(
+    perPixel(metres),
+  );
+});
+
+test.each([
+  ['pixel', [], '1e-60 m', /too small/],
+  ['pixel', [], '1e60 dpi', /too small/],
+  ['pixel', [], '1e-60 dpi', /too large/],
+  ['pixel', [], '0 dpi', /greater than 0/],
+  ['line', points([0, 0], [1e-60, 0]), '1', /too large/],
+])('a %s scale with marks %j refuses %s', (method, marks, text, reason) => {
+  expect(PROPOSE_SCALE[method]({ marks, text, unit: 'm' }, image, '.')).toEqual({
+    ok: false,
+    reason: expect.stringMatching(reason),
+  });
+});
+
+test.each([
+  ['1e-60', '1e-60', /too small/],
+  ['1 mm', '1 km', /1,000 times/],
+])('a rectangle of %s by %s is refused', (width, height, reason) => {
+  expect(readSides({ kind: 'Other size', width, height, unit: 'm' }, '.')).toEqual({
+    ok: false,
+    reason: expect.stringMatching(reason),
+  });
+});
+
+test('every scale that is accepted can be stored', () => {
+  const page = { ...image, pageSize: { width: 0.42, height: 0.297 } };
+  fc.assert(
+    fc.property(
+      fc.constantFrom('line', 'pixel', 'printed'),
+      fc.integer({ min: -330, max: 330 }),
+      fc.constantFrom('', ' nm', ' mi', ' dpi'),
+      (method, exponent, suffix) => {
+        const entry = { marks: line, text: `1e${exponent}${suffix}`, unit: 'm' as const };
+        const scale = PROPOSE_SCALE[method](entry, page, '.');
+        expect(!scale.ok || scaleSchema.isValidSync(scale.value)).toBe(true);
+      },
+    ),
+    { seed: 60, numRuns: 1000 },
+  );
+});
+
+test.each([
+  ['line', `12'-8"`],
+  ['pixel', '300 dpi'],
+  ['printed', `1/4" = 1'-0"`],
+])('the %s tab reopens with %s', (method, text) => {
+  const page = { ...image, pageSize: { width: 0.42, height: 0.297 } };
+  const scale = PROPOSE_SCALE[method]({ marks: line, text, unit: 'm' }, page, '.').value;
+  const sheet = { ...createImageSheet(), image: page, scale };
+  expect(openingEntries(sheet, { decimalMark: '.', leadingUnit: 'm' })[method].text).toBe(text);
 });

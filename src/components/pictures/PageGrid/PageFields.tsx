@@ -1,7 +1,6 @@
 import React from 'react';
 
-import { AppText } from '@/components/shared/AppText';
-import { IconButton } from '@/components/shared/IconButton';
+import { PageNumberField } from '@/components/pictures/PageNumberField';
 import { TextField } from '@/components/shared/TextField';
 import type { PageChoice } from '@/hooks/pictures/usePageChoice';
 
@@ -22,31 +21,12 @@ export const PageFields: React.FC<{ choice: PageChoice; pageCount: number }> = (
         returnKeyType="search"
         onChangeText={choice.handleQuery}
       />
-      <TextField
-        label="Page"
-        value={choice.pageText}
+      <PageNumberField
+        text={choice.pageText}
         error={choice.pageError}
-        inputMode="numeric"
-        returnKeyType="done"
-        selectTextOnFocus
+        page={currentPage}
+        pageCount={pageCount}
         onChangeText={handlePageText}
-        trailing={
-          <>
-            <AppText variant="secondary">of {pageCount}</AppText>
-            <IconButton
-              label="Previous page"
-              icon="chevron-left"
-              disabled={currentPage === 1}
-              onPress={() => handlePageText(String(currentPage - 1))}
-            />
-            <IconButton
-              label="Next page"
-              icon="chevron-right"
-              disabled={currentPage === pageCount}
-              onPress={() => handlePageText(String(currentPage + 1))}
-            />
-          </>
-        }
       />
     </>
   );

@@ -1,6 +1,7 @@
 import React from 'react';
 
 import { AppText } from '@/components/shared/AppText';
+import { LENGTH_INPUT_PROPS } from '@/components/shared/LengthField';
 import { TextField } from '@/components/shared/TextField';
 import { TileChoice } from '@/components/shared/TileChoice';
 import { useServices } from '@/contexts/ServicesContext';
@@ -18,7 +19,7 @@ export const PrintedForm: React.FC<{ form: ScaleForm }> = ({ form }) => {
   const { decimalMark } = useServices().device;
   const { text } = form.entry;
   const { width = 0, height = 0 } = form.image.pageSize ?? {};
-  const read = parsePrintedScale(text, decimalMark);
+  const read = parsePrintedScale(text, decimalMark, form.image.pageSize);
   const handleText = (typed: string): void => form.handleEntry({ text: typed });
   const handleDone = (): void => form.handleAccept(form.proposal);
   const sizeIn = (unit: LengthUnit): string =>
@@ -28,11 +29,9 @@ export const PrintedForm: React.FC<{ form: ScaleForm }> = ({ form }) => {
     <>
       <FieldWithDone onDone={handleDone}>
         <TextField
+          {...LENGTH_INPUT_PROPS}
           label="Scale"
           value={text}
-          autoCapitalize="none"
-          keyboardType="numbers-and-punctuation"
-          returnKeyType="done"
           note={read.ok ? `= 1:${formatNumber(read.value.ratio, decimalMark, 7)}` : null}
           error={!read.ok && text !== '' ? read.reason : form.refusal}
           onChangeText={handleText}

@@ -12,6 +12,7 @@ import { metrics } from '@/theme';
 import { CheckForm } from './CheckForm';
 import { FoundScales } from './FoundScales';
 import { LengthForm } from './LengthForm';
+import { PixelForm } from './PixelForm';
 import { PrintedForm } from './PrintedForm';
 import { StraightenForm } from './StraightenForm';
 
@@ -30,7 +31,7 @@ export const ScalePanel: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }
     />
     <FoundScales form={form} />
     {form.way === 'line' && <LengthForm form={form} label="Length" />}
-    {form.way === 'pixel' && <LengthForm form={form} label="Length of one pixel" />}
+    {form.way === 'pixel' && <PixelForm form={form} />}
     {form.way === 'printed' && <PrintedForm form={form} />}
     {form.way === 'check' && <CheckForm form={form} />}
     {form.way === 'straighten' && <StraightenForm form={form} rectangle={rectangle} />}

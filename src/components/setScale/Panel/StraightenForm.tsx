@@ -7,13 +7,14 @@ import { Dialog } from '@/components/shared/Dialog';
 import { LengthField } from '@/components/shared/LengthField';
 import { Progress } from '@/components/shared/Progress';
 import { TileChoice } from '@/components/shared/TileChoice';
-import { TYPED_SIDES, type KnownRectangle } from '@/hooks/scale/useKnownRectangle';
+import type { KnownRectangle } from '@/hooks/scale/useKnownRectangle';
 import type { ScaleForm } from '@/hooks/scale/useScaleForm';
 import { useStraighten } from '@/hooks/straighten/useStraighten';
 import { palette } from '@/theme';
 
 import { UnitChoice } from './UnitChoice';
 
+const TYPED_SIDES = 'Other size';
 const KINDS = ['A4', 'Letter', 'Bank card', TYPED_SIDES] as const;
 
 export const StraightenForm: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }> = ({
@@ -23,16 +24,16 @@ export const StraightenForm: React.FC<{ form: ScaleForm; rectangle: KnownRectang
   const photo = useStraighten();
   const [hasTried, setTried] = useState(false);
   const { marks, unit } = form.entry;
-  const { sides, isSwapped, handleChange } = rectangle;
+  const { entry, sides, isChanged, handleChange } = rectangle;
   const arranged = rectangle.arrange(marks);
   const problem =
     !arranged.ok && (hasTried || (marks.length === 4 && sides.ok)) ? arranged.reason : photo.error;
 
   async function handleDone(): Promise<void> {
-    if (photo.isStraightened && marks.length === 0) return form.handleLeave();
+    if (photo.isStraightened && !isChanged) return form.handleLeave();
     setTried(true);
     if (!arranged.ok || !sides.ok) return;
-    if (await photo.straighten(marks, sides.value, sides.value.unit, isSwapped)) form.handleLeave();
+    if (await photo.straighten(marks, sides.value, entry)) form.handleLeave();
   }
 
   return (
@@ -41,15 +42,15 @@ export const StraightenForm: React.FC<{ form: ScaleForm; rectangle: KnownRectang
         label="Rectangle"
         layout="row"
         options={KINDS}
-        value={rectangle.kind}
+        value={entry.kind}
         onChange={(kind) => handleChange({ kind })}
       />
-      {rectangle.kind === TYPED_SIDES && (
+      {entry.kind === TYPED_SIDES && (
         <View style={styles.pair}>
           <View style={styles.half}>
             <LengthField
               label="Width"
-              value={rectangle.width}
+              value={entry.width}
               unit={unit}
               onChangeText={(width) => handleChange({ width })}
             />
@@ -57,7 +58,7 @@ export const StraightenForm: React.FC<{ form: ScaleForm; rectangle: KnownRectang
           <View style={styles.half}>
             <LengthField
               label="Height"
-              value={rectangle.height}
+              value={entry.height}
               unit={unit}
               onChangeText={(height) => handleChange({ height })}
             />
@@ -72,12 +73,12 @@ export const StraightenForm: React.FC<{ form: ScaleForm; rectangle: KnownRectang
           label="Swap sides"
           look="outlined"
           disabled={marks.length < 4}
-          onPress={() => handleChange({ isSwapped: !isSwapped })}
+          onPress={() => handleChange({ isSwapped: !entry.isSwapped })}
           style={styles.half}
         />
         <ActionButton label="Done" onPress={handleDone} style={styles.half} />
       </View>
-      {rectangle.kind === TYPED_SIDES && <UnitChoice form={form} />}
+      {entry.kind === TYPED_SIDES && <UnitChoice form={form} />}
       {photo.isStraightened && (
         <ActionButton label="Restore original photo" look="plain" onPress={photo.restoreOriginal} />
       )}

@@ -7,16 +7,18 @@ import { Stage } from '@/components/stage/Stage';
 import { StageHint } from '@/components/stage/StageHint';
 import { cornersTool, lineTool, type MarkTool } from '@/core/scale/marks';
 import { createSignal } from '@/core/signal';
-import { wholePicture } from '@/core/stage/createStageView';
+import { createPictureView, wholePicture } from '@/core/stage/createStageView';
 import { sizeOfPicture } from '@/core/stage/sheetView';
 import type { KnownRectangle } from '@/hooks/scale/useKnownRectangle';
 import type { ScaleForm } from '@/hooks/scale/useScaleForm';
-import { useSheetView } from '@/hooks/stage/useSheetView';
 import type { Point } from '@/types/geometry.types';
 import type { ScaleWay } from '@/types/scale.types';
 import type { StageTouch } from '@/types/stage.types';
 
 import { Marks } from './Marks';
+
+/** The form leaves this stage little height, so its buttons all stand on the left. */
+const INSETS = { left: 58, right: 12, top: 36, bottom: 8 };
 
 const OTHER_END = 'Tap the other end';
 const ADJUST_ENDS = 'Pinch to zoom, and drag each end into place';
@@ -41,7 +43,7 @@ export const MarkStage: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }>
   form,
   rectangle,
 }) => {
-  const view = useSheetView();
+  const [view] = useState(() => createPictureView(sizeOfPicture(form.image), INSETS));
   const [draft] = useState(() => createSignal<Point[] | null>(null));
   const hasNothingToCheck = form.way === 'check' && !form.proposal.ok;
   const marking = hasNothingToCheck ? undefined : MARKING[form.way];
@@ -65,7 +67,7 @@ export const MarkStage: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }>
   };
 
   const handleFit = (): void =>
-    view.jumpTo(wholePicture(sizeOfPicture(form.image), view.live.get().size));
+    view.jumpTo(wholePicture(sizeOfPicture(form.image), view.live.get().size, INSETS));
 
   return (
     <Stage
@@ -78,8 +80,6 @@ export const MarkStage: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }>
       {marking && <StageHint text={marking.hints[marks.length]} />}
       <Rail side="left">
         <RailButton label="Fit to screen" icon="fit-screen" onPress={handleFit} />
-      </Rail>
-      <Rail side="right">
         {marks.length > 0 && (
           <RailButton
             label="Clear marks"

@@ -16,8 +16,21 @@ const FONT_PARTS = ['DescendantFonts', 'FontDescriptor', 'FontFile', 'FontFile2'
 /** Some programs count a line ending or padding in a stream's length. */
 const PADDING_BYTES = [0, 10, 13, 32];
 const MAX_PADDING_COUNT = 3;
-/** A lost disk or download block reads as zeros, which no uncompressed drawing contains. */
-const ZERO_BLOCK = '\0'.repeat(512);
+/** A lost disk or download block reads as zeros. */
+const ZERO_BLOCK_LENGTH = 512;
+/** Image codes that have no checksum, and never produce a block of zeros. JPEG can. */
+const DENSE_FILTERS = ['/JPXDecode', '/JBIG2Decode', '/CCITTFaxDecode'];
+
+/** Zeros at the end of `bytes` are padding, and do not count. */
+function hasZeroBlock(bytes: Uint8Array): boolean {
+  let runLength = 0;
+  for (let index = 0; index < bytes.length; index++) {
+    if (bytes[index] === 0) runLength++;
+    else if (runLength >= ZERO_BLOCK_LENGTH) return true;
+    else runLength = 0;
+  }
+  return false;
+}
 
 const toList = (object: PDFObject | undefined): (PDFObject | undefined)[] =>
   object instanceof PDFArray ? getItems(object) : [object];
@@ -55,16 +68,19 @@ function requireStream(object: PDFObject | undefined): PDFRawStream {
 async function checkStream(stream: PDFRawStream): Promise<void> {
   const isDeflated = getFilters(stream).startsWith('/FlateDecode') && stream.contents.length > 0;
   if (isDeflated) await decodeUnpadded(stream.contents, inflate);
+  else if (DENSE_FILTERS.includes(getFilters(stream)) && hasZeroBlock(stream.contents)) {
+    throw new Error('An image block is zeroed');
+  }
 }
 
 async function readContent(stream: PDFRawStream): Promise<string> {
   const decoder = new TextDecoder('latin1');
   if (stream.contents.length === 0) return '';
   if (getFilters(stream) !== '/FlateDecode') {
-    const content = decoder.decode(decodePDFRawStream(stream).decode());
+    const bytes = decodePDFRawStream(stream).decode();
+    const content = decoder.decode(bytes);
     const hasInlineImage = /\sID\s/.test(content);
-    if (!hasInlineImage && content.includes(ZERO_BLOCK))
-      throw new Error('A content block is zeroed');
+    if (!hasInlineImage && hasZeroBlock(bytes)) throw new Error('A content block is zeroed');
     return content;
   }
   return decodeUnpadded(stream.contents, async (bytes) => {
