@@ -56,7 +56,7 @@ export const ResultRow: React.FC<ResultRowProps> = ({
 );
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: 2, borderBottomWidth: 1, borderBottomColor: palette.cardBorder },
+  container: { paddingVertical: 4, borderBottomWidth: 1, borderBottomColor: palette.cardBorder },
   expanded: { gap: 4, paddingBottom: metrics.gap },
   row: { minHeight: metrics.target, flexDirection: 'row', alignItems: 'center', gap: 8 },
   swatch: { width: 14, height: 14, borderRadius: 7, borderWidth: 1.5, borderColor: palette.white },

@@ -1,14 +1,13 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
+import { useServices } from '@/contexts/ServicesContext';
 import { parsePageNumber } from '@/core/pictures/parsePageNumber';
-import { searchPages, type PageEntry } from '@/core/sheets/searchPages';
+import { createPageLoader, type LoadedPages } from '@/core/sheets/createPageLoader';
+import { searchPages } from '@/core/sheets/searchPages';
+import { useSignal } from '@/hooks/useSignal';
 import type { PageQuestion } from '@/types/pictures.types';
 
-import { usePageIndex } from './usePageIndex';
-
-export interface PageChoice {
-  /** By page number, for the pages that have been read. */
-  entries: PageEntry[];
+export interface PageChoice extends LoadedPages {
   query: string;
   listedPages: number[];
   pageText: string;
@@ -22,22 +21,30 @@ export interface PageChoice {
   handlePageText: (text: string) => void;
   handleSelect: (page: number) => void;
   handleCheck: (page: number) => void;
+  handleVisiblePages: (pages: number[]) => void;
 }
 
 export function usePageChoice({ pdfUri, pageCount, suggested }: PageQuestion): PageChoice {
-  const entries = usePageIndex(pdfUri, pageCount);
+  const services = useServices();
+  const loader = useMemo(() => createPageLoader(services, pdfUri, pageCount), [services, pdfUri, pageCount]);
+  const { entries, previewUris } = useSignal(loader.loaded);
+  const [visiblePages, setVisiblePages] = useState<number[]>([]);
   const [query, setQuery] = useState('');
   // Null while the current page follows the search or the suggestion.
   const [input, setInput] = useState<{ text: string; page: number } | null>(null);
   const [checkedPages, setCheckedPages] = useState<number[]>([]);
+
+  const isSearching = query.trim() !== '';
+  useEffect(() => loader.setDemand({ visiblePages, isSearching }), [loader, visiblePages, isSearching]);
+  useEffect(() => loader.start(), [loader]);
 
   const allPages = useMemo(
     () => Array.from({ length: pageCount }, (_, index) => index + 1),
     [pageCount],
   );
   const matches = useMemo(
-    () => (query.trim() === '' ? null : searchPages(entries, query)),
-    [entries, query],
+    () => (isSearching ? searchPages(allPages.flatMap((page) => entries.get(page) ?? []), query) : null),
+    [allPages, entries, isSearching, query],
   );
   const currentPage = input?.page ?? matches?.at(0) ?? suggested;
   const pageText = input?.text ?? String(currentPage);
@@ -52,6 +59,7 @@ export function usePageChoice({ pdfUri, pageCount, suggested }: PageQuestion): P
 
   return {
     entries,
+    previewUris,
     query,
     listedPages: matches ?? allPages,
     pageText,
@@ -71,5 +79,6 @@ export function usePageChoice({ pdfUri, pageCount, suggested }: PageQuestion): P
     handleSelect: (page) =>
       checkedPages.length > 0 ? handleCheck(page) : setInput({ text: String(page), page }),
     handleCheck,
+    handleVisiblePages: setVisiblePages,
   };
 }

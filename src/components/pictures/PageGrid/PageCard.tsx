@@ -5,20 +5,18 @@ import { AppText } from '@/components/shared/AppText';
 import { cardStyles } from '@/components/shared/Card';
 import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
-import { usePagePreview } from '@/hooks/pictures/usePagePreview';
 import { metrics, palette } from '@/theme';
 
 export const CAPTION_LINES = 3;
 
-const PagePreview: React.FC<{ pdfUri: string; page: number }> = ({ pdfUri, page }) => {
-  const preview = usePagePreview(pdfUri, page);
-  if (!preview) return <ActivityIndicator color={palette.action} aria-hidden />;
-  if (preview.uri === null)
+const PagePreview: React.FC<Pick<PageCardProps, 'page' | 'previewUri'>> = ({ page, previewUri }) => {
+  if (previewUri === undefined) return <ActivityIndicator color={palette.action} aria-hidden />;
+  if (previewUri === null)
     return <AppText variant="caption">This page could not be drawn</AppText>;
   return (
     <Image
       accessibilityLabel={`Preview of page ${page}`}
-      source={{ uri: preview.uri }}
+      source={{ uri: previewUri }}
       resizeMode="contain"
       style={styles.image}
     />
@@ -26,7 +24,8 @@ const PagePreview: React.FC<{ pdfUri: string; page: number }> = ({ pdfUri, page 
 };
 
 interface PageCardProps {
-  pdfUri: string;
+  /** Undefined until it is drawn, and null if it cannot be. */
+  previewUri: string | null | undefined;
   page: number;
   title: string | null;
   /** True if the page is already a sheet of the project. */
@@ -38,7 +37,7 @@ interface PageCardProps {
 }
 
 export const PageCard: React.FC<PageCardProps> = ({
-  pdfUri,
+  previewUri,
   page,
   title,
   isUsed,
@@ -58,7 +57,7 @@ export const PageCard: React.FC<PageCardProps> = ({
         style={[cardStyles.card, styles.card, isChosen && cardStyles.selected]}
       >
         <View style={styles.preview}>
-          <PagePreview pdfUri={pdfUri} page={page} />
+          <PagePreview previewUri={previewUri} page={page} />
         </View>
         <AppText variant="caption" color={palette.white} numberOfLines={CAPTION_LINES}>
           {title ? `${caption}\n${title}` : caption}

@@ -19,12 +19,13 @@ interface PageGridProps {
 }
 
 const PageList: React.FC<PageGridProps & Size> = ({ question, choice, width, height }) => {
-  const { entries, listedPages, currentPage } = choice;
+  const { entries, listedPages, currentPage, handleVisiblePages } = choice;
   const { fontScale } = useWindowDimensions();
   const list = useRef<FlatList<number>>(null);
+  const [firstVisibleRow, setFirstVisibleRow] = useState(0);
   const scrollOffset = useRef(0);
 
-  const columnCount = Math.max(1, Math.floor((width + GAP) / (MIN_CARD_WIDTH + GAP)));
+  const columnCount = Math.max(2, Math.floor((width + GAP) / (MIN_CARD_WIDTH + GAP)));
   const cardWidth = (width + GAP) / columnCount - GAP;
   const captionHeight = CAPTION_LINES * typeScale.caption.lineHeight * fontScale;
   const cardHeight = Math.round(cardWidth * PREVIEW_ASPECT + captionHeight);
@@ -40,15 +41,19 @@ const PageList: React.FC<PageGridProps & Size> = ({ question, choice, width, hei
   };
   useEffect(revealCurrentPage, [currentTop, cardHeight, height]);
 
+  const visibleRowCount = Math.ceil(height / rowHeight) + 1;
+  useEffect(() => {
+    const start = firstVisibleRow * columnCount;
+    handleVisiblePages(listedPages.slice(start, start + visibleRowCount * columnCount));
+  }, [handleVisiblePages, listedPages, firstVisibleRow, visibleRowCount, columnCount]);
+
   return (
     <FlatList
-      // FlatList cannot change `numColumns` while it is mounted.
-      key={columnCount}
       ref={list}
       data={listedPages}
       keyExtractor={String}
       numColumns={columnCount}
-      columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
+      columnWrapperStyle={styles.row}
       getItemLayout={(_, index) => ({ index, length: rowHeight, offset: index * rowHeight })}
       initialNumToRender={Math.ceil(height / rowHeight)}
       windowSize={3}
@@ -56,9 +61,10 @@ const PageList: React.FC<PageGridProps & Size> = ({ question, choice, width, hei
       onContentSizeChange={revealCurrentPage}
       onScroll={({ nativeEvent }) => {
         scrollOffset.current = nativeEvent.contentOffset.y;
+        setFirstVisibleRow(Math.max(0, Math.floor(scrollOffset.current / rowHeight)));
       }}
       ListEmptyComponent={
-        entries.length < question.pageCount ? null : (
+        entries.size < question.pageCount ? null : (
           <AppText variant="secondary">
             No page has this text. A scanned page has none to search.
           </AppText>
@@ -67,9 +73,9 @@ const PageList: React.FC<PageGridProps & Size> = ({ question, choice, width, hei
       renderItem={({ item: page }) => (
         <View style={{ width: cardWidth, height: cardHeight, marginBottom: GAP }}>
           <PageCard
-            pdfUri={question.pdfUri}
+            previewUri={choice.previewUris.get(page)}
             page={page}
-            title={entries.at(page - 1)?.title ?? null}
+            title={entries.get(page)?.title ?? null}
             isUsed={question.usedPages.includes(page)}
             isChosen={choice.chosenPages.includes(page)}
             isChecked={choice.checkedPages.includes(page)}
@@ -90,7 +96,8 @@ export const PageGrid: React.FC<PageGridProps> = (props) => {
       style={styles.grid}
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
-      {size && <PageList {...props} width={size.width} height={size.height} />}
+      {/* FlatList cannot change `numColumns` while it is mounted. */}
+{size && <PageList key={size.width} {...props} width={size.width} height={size.height} />}
     </View>
   );
 };
