@@ -47,6 +47,8 @@ export interface ProjectSummary extends Pick<
   scale: Pick<Scale, 'unit'> | null;
   /** Square metres, or null where there is no figure, as for an image without a scale. */
   totalArea: number | null;
+  /** Absent for a project with one sheet. `unscaled` counts the drawn sheets that `totalArea` omits. */
+  sheetCounts?: { total: number; unscaled: number };
 }
 
 export type ReadFault = 'failed' | 'damaged' | 'newer';

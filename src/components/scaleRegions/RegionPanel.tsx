@@ -67,7 +67,7 @@ export const RegionPanel: React.FC<{ form: RegionForm }> = ({ form }) => {
       )}
       <FieldWithDone onDone={handleDone}>
         {entry.method === 'printed' ? (
-          <TextField label="Scale" {...fieldProps} />
+          <TextField label="Scale" placeholder="Such as 1:20" {...fieldProps} />
         ) : (
           <LengthField label="Length" unit={entry.unit} {...fieldProps} />
         )}

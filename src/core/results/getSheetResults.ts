@@ -19,7 +19,9 @@ export function getSheetResults(sheet: Sheet, materials: readonly Material[] = [
       isCounted: isCounted(layer),
       spansScales: getLayerScale(sheet, layer).spansScales,
       materials:
-        layer.role === 'area' ? materials.filter(({ id }) => layer.materialIds.includes(id)) : [],
+        layer.role === 'area' && layer.materialIds.length > 0
+          ? materials.filter(({ id }) => layer.materialIds.includes(id))
+          : [],
       ...figures,
     });
   }

@@ -32,7 +32,11 @@ interface PageJob {
 }
 
 /** Visible pages come first, except that a search needs the text of all pages before any preview. */
-function findNextJob({ entries, previewUris }: LoadedPages, demand: PageDemand, allPages: number[]): PageJob | null {
+function findNextJob(
+  { entries, previewUris }: LoadedPages,
+  demand: PageDemand,
+  allPages: number[],
+): PageJob | null {
   const unreadPage = [...demand.visiblePages, ...allPages].find((page) => !entries.has(page));
   const undrawnPage = demand.visiblePages.find((page) => !previewUris.has(page));
   const textJob = unreadPage === undefined ? null : ({ kind: 'text', page: unreadPage } as const);
@@ -88,7 +92,8 @@ export function createPageLoader(
     loaded,
     setDemand(nextDemand) {
       demand = nextDemand;
-      const isObsolete = running?.job.kind === 'preview' && !demand.visiblePages.includes(running.job.page);
+      const isObsolete =
+        running?.job.kind === 'preview' && !demand.visiblePages.includes(running.job.page);
       if (isObsolete) running?.controller.abort();
       if (isStarted) void runJobs();
     },

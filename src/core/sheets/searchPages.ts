@@ -26,7 +26,11 @@ export const createPageEntry = (page: number, lines: readonly TextLine[]): PageE
  * Returns the pages that match `query`. Matches in a title come first, because the index and the
  * notes of a drawing set mention most other sheets.
  */
-export function searchPages(entries: readonly PageEntry[], query: string): number[] {
+export function searchPages(
+  entries: readonly PageEntry[],
+  query: string,
+  pageCount = entries.length,
+): number[] {
   const phrase = normaliseText(query);
   const words = query.split(/\s+/).map(normaliseText);
   const hasAllWords = (text: string): boolean => words.every((word) => text.includes(word));
@@ -37,6 +41,10 @@ export function searchPages(entries: readonly PageEntry[], query: string): numbe
     ...entries.filter((entry) => hasAllWords(getTitle(entry))),
     ...entries.filter(({ text }) => text.includes(phrase)),
   ];
-  const found = matches.length > 0 ? matches : entries.filter(({ text }) => hasAllWords(text));
+  // Scattered words count only once no unread page can give a better match.
+  const found =
+    matches.length > 0 || entries.length < pageCount
+      ? matches
+      : entries.filter(({ text }) => hasAllWords(text));
   return [...new Set(found.map(({ page }) => page))];
 }

@@ -1,4 +1,4 @@
-import { measureSheet } from '@/core/measure/measureSheet';
+import { isCounted, measureSheet } from '@/core/measure/measureSheet';
 import { getSurface } from '@/core/surfaces/getSurface';
 import type { Project } from '@/types/drawing.types';
 import type { ProjectSummary } from '@/types/storage.types';
@@ -14,11 +14,30 @@ function measureTotalArea({ sheets }: Project): number | null {
   }
 }
 
+function countSheets({ sheets }: Project): Pick<ProjectSummary, 'sheetCounts'> {
+  if (sheets.length === 1) return {};
+  const unscaledSheets = sheets.filter(
+    (sheet) => !getSurface(sheet).hasScale && sheet.layers.some(isCounted),
+  );
+  return { sheetCounts: { total: sheets.length, unscaled: unscaledSheets.length } };
+}
+
 export function summariseProject(project: Project): ProjectSummary {
   const { id, ownerId, name, updatedAt, metricUnit, imperialUnit } = project;
   const [sheet] = project.sheets;
   const { source } = sheet;
   const scale = sheet.source === 'image' && sheet.scale ? { unit: sheet.scale.unit } : null;
   const totalArea = measureTotalArea(project);
-  return { id, ownerId, name, source, updatedAt, metricUnit, imperialUnit, scale, totalArea };
+  return {
+    id,
+    ownerId,
+    name,
+    source,
+    updatedAt,
+    metricUnit,
+    imperialUnit,
+    scale,
+    totalArea,
+    ...countSheets(project),
+  };
 }

@@ -3,11 +3,14 @@ import { useEffect, useMemo, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { parsePageNumber } from '@/core/pictures/parsePageNumber';
 import { createPageLoader, type LoadedPages } from '@/core/sheets/createPageLoader';
-import { searchPages } from '@/core/sheets/searchPages';
+import { searchPages, type PageEntry } from '@/core/sheets/searchPages';
 import { useSignal } from '@/hooks/useSignal';
 import type { PageQuestion } from '@/types/pictures.types';
 
-export interface PageChoice extends LoadedPages {
+export interface PageChoice {
+  loaded: LoadedPages;
+  /** Of the pages that have been read, in page order. */
+  entries: PageEntry[];
   query: string;
   listedPages: number[];
   pageText: string;
@@ -26,8 +29,11 @@ export interface PageChoice extends LoadedPages {
 
 export function usePageChoice({ pdfUri, pageCount, suggested }: PageQuestion): PageChoice {
   const services = useServices();
-  const loader = useMemo(() => createPageLoader(services, pdfUri, pageCount), [services, pdfUri, pageCount]);
-  const { entries, previewUris } = useSignal(loader.loaded);
+  const loader = useMemo(
+    () => createPageLoader(services, pdfUri, pageCount),
+    [services, pdfUri, pageCount],
+  );
+  const loaded = useSignal(loader.loaded);
   const [visiblePages, setVisiblePages] = useState<number[]>([]);
   const [query, setQuery] = useState('');
   // Null while the current page follows the search or the suggestion.
@@ -35,16 +41,23 @@ export function usePageChoice({ pdfUri, pageCount, suggested }: PageQuestion): P
   const [checkedPages, setCheckedPages] = useState<number[]>([]);
 
   const isSearching = query.trim() !== '';
-  useEffect(() => loader.setDemand({ visiblePages, isSearching }), [loader, visiblePages, isSearching]);
+  useEffect(
+    () => loader.setDemand({ visiblePages, isSearching }),
+    [loader, visiblePages, isSearching],
+  );
   useEffect(() => loader.start(), [loader]);
 
   const allPages = useMemo(
     () => Array.from({ length: pageCount }, (_, index) => index + 1),
     [pageCount],
   );
+  const entries = useMemo(
+    () => allPages.flatMap((page) => loaded.entries.get(page) ?? []),
+    [allPages, loaded.entries],
+  );
   const matches = useMemo(
-    () => (isSearching ? searchPages(allPages.flatMap((page) => entries.get(page) ?? []), query) : null),
-    [allPages, entries, isSearching, query],
+    () => (isSearching ? searchPages(entries, query, pageCount) : null),
+    [entries, isSearching, query, pageCount],
   );
   const currentPage = input?.page ?? matches?.at(0) ?? suggested;
   const pageText = input?.text ?? String(currentPage);
@@ -59,7 +72,7 @@ export function usePageChoice({ pdfUri, pageCount, suggested }: PageQuestion): P
 
   return {
     entries,
-    previewUris,
+    loaded,
     query,
     listedPages: matches ?? allPages,
     pageText,

@@ -24,6 +24,12 @@ function formatDate(moment: string): string {
   return dateFormat.format(new Date(moment));
 }
 
+function describeSheets({ sheetCounts }: ProjectSummary): string[] {
+  if (!sheetCounts) return [];
+  const { total, unscaled } = sheetCounts;
+  return [unscaled > 0 ? `${total} sheets, ${unscaled} without a scale` : `${total} sheets`];
+}
+
 /** The words on a project's card. */
 export function useProjectFacts(project: ProjectSummary): ProjectFacts {
   const { id, source, scale, totalArea, updatedAt } = project;
@@ -40,7 +46,7 @@ export function useProjectFacts(project: ProjectSummary): ProjectFacts {
       .join(' · ');
   return {
     area: totalArea === null ? noArea : formatTotal(totalArea),
-    updated: formatDate(updatedAt),
+    updated: [formatDate(updatedAt), ...describeSheets(project)].join(' · '),
     mark: hasFailedSave ? 'Not saved' : lastOpened,
   };
 }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 
 import { openingEntries } from '@/core/scale/openingEntries';
 import { PROPOSE_SCALE } from '@/core/scale/proposeScale';
-import { useScaleSharing, type ScaleSharing } from '@/hooks/sheets/useScaleSharing';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
@@ -14,9 +13,7 @@ import type { Parsed } from '@/types/units.types';
 
 export interface ScaleForm {
   image: ImageSource;
-  hasRegions: boolean;
   way: ScaleWay;
-  sharing: ScaleSharing;
   entry: ScaleEntry;
   /** What "Done" would store. While checking, that is the last other tab's scale. */
   proposal: Parsed<Scale>;
@@ -40,7 +37,6 @@ export function useScaleForm(sheet: ImageSheet): ScaleForm {
   const [method, setMethod] = useState<ScaleMethod>(scale?.method ?? 'line');
   const [isChecking, setChecking] = useState(false);
   const [refusal, setRefusal] = useState<string | null>(null);
-  const sharing = useScaleSharing(sheet, method);
 
   const way = isChecking ? 'check' : method;
   const typed = PROPOSE_SCALE[method](entries[method], image, notation.decimalMark);
@@ -50,9 +46,7 @@ export function useScaleForm(sheet: ImageSheet): ScaleForm {
 
   return {
     image,
-    hasRegions: sheet.scaleRegions.length > 0,
     way,
-    sharing,
     entry: entries[way],
     proposal:
       scale && (keepsStored || (isChecking && !typed.ok)) ? { ok: true, value: scale } : typed,
@@ -71,7 +65,6 @@ export function useScaleForm(sheet: ImageSheet): ScaleForm {
     handleAccept(proposal) {
       if (!proposal.ok) return setRefusal(proposal.reason);
       dispatch(setSheetScale(proposal.value));
-      void sharing.handleScaleSet(proposal.value);
       handleLeave();
     },
     handleLeave,

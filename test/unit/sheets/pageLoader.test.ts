@@ -36,7 +36,10 @@ test('loads all text first during a search', async () => {
 
 test('continues after a page that cannot be drawn', async () => {
   const { loader } = await loadPages({ visiblePages: [3, 1], isSearching: false });
-  expect([...loader.loaded.get().previewUris]).toEqual([[3, null], [1, 'file:///1.png']]);
+  expect([...loader.loaded.get().previewUris]).toEqual([
+    [3, null],
+    [1, 'file:///1.png'],
+  ]);
 });
 
 test('releases its previews when it stops', async () => {

@@ -51,6 +51,10 @@ describe('a search', () => {
     expect(searchPages(entries, 'finish plan')).toEqual([3, 2, 1]);
   });
 
+  test('withholds loose matches while pages are unread', () => {
+    expect(searchPages(entries, 'paint roof', 40)).toEqual([]);
+  });
+
   test.each([
     ['cafe', [2]],
     ['cpt1', [3]],

@@ -9,10 +9,12 @@ import { metrics, palette } from '@/theme';
 
 export const CAPTION_LINES = 3;
 
-const PagePreview: React.FC<Pick<PageCardProps, 'page' | 'previewUri'>> = ({ page, previewUri }) => {
+const PagePreview: React.FC<Pick<PageCardProps, 'page' | 'previewUri'>> = ({
+  page,
+  previewUri,
+}) => {
   if (previewUri === undefined) return <ActivityIndicator color={palette.action} aria-hidden />;
-  if (previewUri === null)
-    return <AppText variant="caption">This page could not be drawn</AppText>;
+  if (previewUri === null) return <AppText variant="caption">This page could not be drawn</AppText>;
   return (
     <Image
       accessibilityLabel={`Preview of page ${page}`}

@@ -64,7 +64,7 @@ const PageList: React.FC<PageGridProps & Size> = ({ question, choice, width, hei
         setFirstVisibleRow(Math.max(0, Math.floor(scrollOffset.current / rowHeight)));
       }}
       ListEmptyComponent={
-        entries.size < question.pageCount ? null : (
+        entries.length < question.pageCount ? null : (
           <AppText variant="secondary">
             No page has this text. A scanned page has none to search.
           </AppText>
@@ -73,9 +73,9 @@ const PageList: React.FC<PageGridProps & Size> = ({ question, choice, width, hei
       renderItem={({ item: page }) => (
         <View style={{ width: cardWidth, height: cardHeight, marginBottom: GAP }}>
           <PageCard
-            previewUri={choice.previewUris.get(page)}
+            previewUri={choice.loaded.previewUris.get(page)}
             page={page}
-            title={entries.get(page)?.title ?? null}
+            title={choice.loaded.entries.get(page)?.title ?? null}
             isUsed={question.usedPages.includes(page)}
             isChosen={choice.chosenPages.includes(page)}
             isChecked={choice.checkedPages.includes(page)}
@@ -97,7 +97,7 @@ export const PageGrid: React.FC<PageGridProps> = (props) => {
       onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
     >
       {/* FlatList cannot change `numColumns` while it is mounted. */}
-{size && <PageList key={size.width} {...props} width={size.width} height={size.height} />}
+      {size && <PageList key={size.width} {...props} width={size.width} height={size.height} />}
     </View>
   );
 };

@@ -1,0 +1,73 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+
+import { readPhotoDate } from '@/core/pictures/readPhotoDate';
+
+import {
+  dragOnImage,
+  findButton,
+  launchApp,
+  layOutStage,
+  mockPickedPhoto,
+  pressButton,
+  tapOnImage,
+} from './support/phoneApp';
+
+jest.mock('expo-document-picker');
+// The mocked web view never loads, so a thumbnail's timeout would delay Jest's exit.
+jest.mock('@/store/editor/createThumbnail', () => ({ createThumbnail: () => async () => {} }));
+
+async function drawRectangle() {
+  await layOutStage();
+  await tapOnImage([50, 50], [150, 50], [150, 250], [50, 250]);
+  await pressButton('Close');
+}
+
+describe('on a photo with 100 px = 1 m and a rectangle of 2 m²', () => {
+  beforeEach(async () => {
+    launchApp();
+    mockPickedPhoto();
+    await pressButton('Start trial');
+    await pressButton('Image');
+    await layOutStage();
+    await dragOnImage([50, 300], [150, 300]);
+    fireEvent.changeText(screen.getByLabelText('Length'), '1');
+    await pressButton('Done');
+    await drawRectangle();
+  });
+
+  test('the document picker allows several files', () => {
+    expect(getDocumentAsync).toHaveBeenLastCalledWith(expect.objectContaining({ multiple: true }));
+  });
+
+  test('a second sheet adds to the total on Results', async () => {
+    mockPickedPhoto();
+    for (const name of ['More', 'Next image', 'Image', 'Keep scale']) await pressButton(name);
+    await findButton('Edit sheet lawn (2)');
+    await drawRectangle();
+    await pressButton('Results');
+    expect(screen.getByTestId('results-total')).toHaveTextContent(/^Total4 m²/);
+  });
+
+  test('a scale region with 100 px = 2 m makes it 8 m²', async () => {
+    await pressButton('More');
+    await pressButton('Scale regions');
+    await layOutStage();
+    await dragOnImage([10, 10], [300, 300]);
+    await dragOnImage([100, 150], [200, 150]);
+    fireEvent.changeText(screen.getByLabelText('Length'), '2');
+    await pressButton('Done');
+    expect(screen.getByTestId('total-area')).toHaveTextContent(/^8 m²/);
+  });
+});
+
+test("the phone's build of ExifReader reads a date", async () => {
+  const header = 'ffd8 ffe10048 457869660000 4d4d002a00000008';
+  const exifPointer = '0001 8769 0004 00000001 0000001a 00000000';
+  const dateEntry = '0001 9003 0002 00000014 0000002c 00000000';
+  const jpeg = Buffer.concat([
+    Buffer.from(`${header}${exifPointer}${dateEntry}`.replaceAll(' ', ''), 'hex'),
+    Buffer.from('2027:03:14 09:00:00\0'),
+  ]);
+  expect(await readPhotoDate({ size: jpeg.length, read: async () => jpeg })).toBe('2027-03-14');
+});
