@@ -5,8 +5,6 @@ import type { ImageSource } from './pictures.types';
 import type { Scale } from './scale.types';
 import type { ImperialUnit, MetricUnit } from './units.types';
 
-export type { Scale, ScaleMethod } from './scale.types';
-
 export type Vertex = Position & { id: string };
 
 export interface Segment {

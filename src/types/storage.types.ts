@@ -1,5 +1,6 @@
-import type { Project, Scale, Sheet } from './drawing.types';
+import type { Project, Sheet } from './drawing.types';
 import type { UndoStack } from './history.types';
+import type { Scale } from './scale.types';
 
 /** Text by key: AsyncStorage on a phone, and IndexedDB in a browser. */
 export interface KeyValueStore {

@@ -49,7 +49,7 @@ export const ImportSteps: React.FC<{ flow: ImportFlow }> = ({ flow }) => {
         />
       );
     case 'page':
-      return <PageDialog {...step} onClose={handleCancel} />;
+      return <PageDialog key={step.pdfUri} {...step} onClose={handleCancel} />;
     case 'tiffPage':
       return <TiffPageDialog {...step} onClose={handleCancel} />;
     case 'skipped':

@@ -6,7 +6,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Dialog } from '@/components/shared/Dialog';
 import { LIMITS } from '@/constants/limits';
 import { parsePageNumber } from '@/core/pictures/parsePageNumber';
-import { useTiffPreview } from '@/hooks/pictures/usePagePreview';
+import { useTiffPreview } from '@/hooks/pictures/useTiffPreview';
 import { metrics, palette } from '@/theme';
 import type { TiffPageQuestion } from '@/types/pictures.types';
 

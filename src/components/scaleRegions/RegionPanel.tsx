@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { FieldWithDone } from '@/components/setScale/Panel/FieldWithDone';
 import { FormScrollView } from '@/components/shared/FormScrollView';
-import { LengthField } from '@/components/shared/LengthField';
+import { LENGTH_INPUT_PROPS, LengthField } from '@/components/shared/LengthField';
 import { MenuRow } from '@/components/shared/MenuRow';
 import { TextField } from '@/components/shared/TextField';
 import { TileChoice } from '@/components/shared/TileChoice';
@@ -67,7 +67,12 @@ export const RegionPanel: React.FC<{ form: RegionForm }> = ({ form }) => {
       )}
       <FieldWithDone onDone={handleDone}>
         {entry.method === 'printed' ? (
-          <TextField label="Scale" placeholder="Such as 1:20" {...fieldProps} />
+          <TextField
+            {...LENGTH_INPUT_PROPS}
+            label="Scale"
+            placeholder="Such as 1:20"
+            {...fieldProps}
+          />
         ) : (
           <LengthField label="Length" unit={entry.unit} {...fieldProps} />
         )}

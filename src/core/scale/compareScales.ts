@@ -1,6 +1,6 @@
 import { distanceBetween } from '@/core/geometry/vectors';
 import { formatLength } from '@/core/units/format';
-import type { Scale } from '@/types/drawing.types';
+import type { Scale } from '@/types/scale.types';
 import type { DecimalMark } from '@/types/units.types';
 
 /** A careful finger marks a long line to about this part of its length. */

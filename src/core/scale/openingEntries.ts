@@ -1,7 +1,7 @@
 import { lengthUnitOf } from '@/core/units/convert';
-import type { ImageSheet, Scale } from '@/types/drawing.types';
+import type { ImageSheet } from '@/types/drawing.types';
 import type { ImageSource } from '@/types/pictures.types';
-import type { ScaleEntry, ScaleWay } from '@/types/scale.types';
+import type { Scale, ScaleEntry, ScaleWay } from '@/types/scale.types';
 import type { DecimalMark, Notation } from '@/types/units.types';
 
 import { paperPerPixel } from './proposeScale';

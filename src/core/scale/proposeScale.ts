@@ -1,9 +1,8 @@
 import { distanceBetween } from '@/core/geometry/vectors';
 import { readLength } from '@/core/parsing/parseLength';
-import type { Scale, ScaleMethod } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
 import type { ImageSource } from '@/types/pictures.types';
-import type { PrintedScale, ScaleEntry } from '@/types/scale.types';
+import type { PrintedScale, Scale, ScaleEntry, ScaleMethod } from '@/types/scale.types';
 import type { DecimalMark, LengthUnit, Parsed } from '@/types/units.types';
 
 import { parsePixelSize } from './parsePixelSize';

@@ -1,7 +1,7 @@
 import { distanceBetween } from '@/core/geometry/vectors';
 import { metresPer } from '@/core/units/convert';
-import type { Scale, ScaleMethod } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
+import type { Scale, ScaleMethod } from '@/types/scale.types';
 import type { LengthUnit } from '@/types/units.types';
 
 /** Metres per pixel. Far beyond any instrument, and far inside what a project can store. */

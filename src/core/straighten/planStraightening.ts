@@ -2,10 +2,11 @@ import { boxAround } from '@/core/geometry/boxes';
 import { add, distanceBetween, multiply, subtract } from '@/core/geometry/vectors';
 import { WORKING_EDGE } from '@/core/pictures/workingSize';
 import { describeRangeError, scaleFromLine } from '@/core/scale/scaleFromLine';
-import type { ImageSheet, Scale } from '@/types/drawing.types';
+import type { ImageSheet } from '@/types/drawing.types';
 import type { Homography, Point, Size } from '@/types/geometry.types';
 import type { StoredPicture } from '@/types/pictures.types';
 import type { Warp } from '@/types/pixels.types';
+import type { Scale } from '@/types/scale.types';
 import type { LengthUnit, Parsed } from '@/types/units.types';
 
 import { startingAt } from './arrangeCorners';

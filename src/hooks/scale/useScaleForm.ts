@@ -2,18 +2,21 @@ import { useState } from 'react';
 
 import { openingEntries } from '@/core/scale/openingEntries';
 import { PROPOSE_SCALE } from '@/core/scale/proposeScale';
+import { useScaleSharing, type ScaleSharing } from '@/hooks/sheets/useScaleSharing';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
 import { setSheetScale } from '@/store/editor/setSheetScale';
-import type { ImageSheet, Scale, ScaleMethod } from '@/types/drawing.types';
+import type { ImageSheet } from '@/types/drawing.types';
 import type { ImageSource } from '@/types/pictures.types';
-import type { ScaleEntry, ScaleWay } from '@/types/scale.types';
+import type { Scale, ScaleEntry, ScaleMethod, ScaleWay } from '@/types/scale.types';
 import type { Parsed } from '@/types/units.types';
 
 export interface ScaleForm {
   image: ImageSource;
+  hasRegions: boolean;
   way: ScaleWay;
+  sharing: ScaleSharing;
   entry: ScaleEntry;
   /** What "Done" would store. While checking, that is the last other tab's scale. */
   proposal: Parsed<Scale>;
@@ -37,6 +40,7 @@ export function useScaleForm(sheet: ImageSheet): ScaleForm {
   const [method, setMethod] = useState<ScaleMethod>(scale?.method ?? 'line');
   const [isChecking, setChecking] = useState(false);
   const [refusal, setRefusal] = useState<string | null>(null);
+  const sharing = useScaleSharing(sheet, method);
 
   const way = isChecking ? 'check' : method;
   const typed = PROPOSE_SCALE[method](entries[method], image, notation.decimalMark);
@@ -46,7 +50,9 @@ export function useScaleForm(sheet: ImageSheet): ScaleForm {
 
   return {
     image,
+    hasRegions: sheet.scaleRegions.length > 0,
     way,
+    sharing,
     entry: entries[way],
     proposal:
       scale && (keepsStored || (isChecking && !typed.ok)) ? { ok: true, value: scale } : typed,
@@ -65,6 +71,7 @@ export function useScaleForm(sheet: ImageSheet): ScaleForm {
     handleAccept(proposal) {
       if (!proposal.ok) return setRefusal(proposal.reason);
       dispatch(setSheetScale(proposal.value));
+      void sharing.handleScaleSet(proposal.value);
       handleLeave();
     },
     handleLeave,

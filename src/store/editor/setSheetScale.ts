@@ -1,6 +1,6 @@
 import { withScale } from '@/core/editing/edits';
 import type { AppThunk } from '@/store/createAppStore';
-import type { Scale } from '@/types/drawing.types';
+import type { Scale } from '@/types/scale.types';
 
 import { editSheet } from './editProject';
 import { selectActiveSheet } from './editorSelectors';
