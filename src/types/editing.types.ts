@@ -78,6 +78,8 @@ export interface Draft {
   cursor?: Point;
   /** Names what the point has snapped to. A new name gives a haptic tick. */
   snappedTo?: string;
+  /** Where the snap mark goes on screen, if not at `cursor`. */
+  snapPoint?: Point;
   /** Segments of the focused layer to draw dashed. */
   previewSegments?: number[];
   /** Live text, such as an angle and a length, shown in place of the hint. */

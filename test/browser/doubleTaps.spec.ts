@@ -1,7 +1,7 @@
 import { expect, test, type Backend } from './support/backend';
 import { doubleTap, getCentre, installClock, withPausedClock } from './support/doubleTap';
 import type { Person } from './support/Person';
-import { pdfUpload } from './support/pictures';
+import { pdfUpload, pngUpload } from './support/pictures';
 import { drawRoom, projectCards } from './support/saved';
 import { startTrial, TRIAL_PX } from './support/trial';
 
@@ -32,7 +32,27 @@ async function previewCorners(person: Person) {
 async function pickTwoPagePdf(person: Person) {
   await person.press('Start trial');
   await person.pick('Image', await pdfUpload([{}, {}]));
-  await person.page.getByRole('dialog').getByRole('textbox').waitFor();
+  await person.button('Use page').waitFor();
+}
+
+async function pickLockedPdf(person: Person) {
+  await person.press('Start trial');
+  await person.pick('Image', await pdfUpload([{}], 'secret'));
+  await person.page.getByLabel('Password', { exact: true }).fill('secret');
+}
+
+const goBackInDialog = ({ page }: Person) =>
+  page.getByRole('dialog').getByRole('button', { name: 'Back' }).tap();
+
+const drawSecondShape = (person: Person) =>
+  person.tapPicture(TRIAL_PX, [100, 300], [200, 300], [100, 400], [100, 300]);
+
+const startTrialWithScale = (person: Person) => startTrial(person);
+
+async function pickNextImage(person: Person) {
+  await person.press('Next image');
+  await person.pick('Image', await pngUpload(TRIAL_PX, TRIAL_PX));
+  await person.button('Keep scale').waitFor();
 }
 
 const denyLocation = ({ page }: Person) => page.context().grantPermissions([]);
@@ -53,6 +73,12 @@ const DIALOGS: Record<string, Step[]> = {
   'PDF page': [pickTwoPagePdf],
   Import: ['Start trial', 'Map', 'Import'],
   'Import preview': [previewCorners],
+  'Search map': ['Start trial', 'Map', 'Use this view', 'More', 'Search map'],
+  'PDF password': [pickLockedPdf],
+  'Discard import': [previewCorners, goBackInDialog, 'Cancel'],
+  'Add sheet': ['Try a sample', 'More', 'Add sheet'],
+  Group: [drawRoom, drawSecondShape, 'Results', 'Group layers'],
+  'Keep scale': [startTrialWithScale, 'More', pickNextImage],
   Location: [denyLocation, 'Start trial', 'Map', 'My location'],
   'Account menu': [saveProject, 'Menu'],
   'Delete account': [saveProject, 'Menu', 'Settings', 'Delete account'],
@@ -107,6 +133,13 @@ test('a double tap on "Use 1:100" only sets the scale', async ({ person, page })
   await expect(page.getByRole('dialog')).toHaveCount(0);
 });
 
+test("a double tap on Set Scale's Done only returns to the Canvas", async ({ person, page }) => {
+  await person.press('Try a sample', 'More', 'Set Scale');
+  expect(await doubleTap(person, person.button('Done'))).toBe('tap-shield');
+  await expect(person.button('Undo')).toBeDisabled();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+});
+
 test('a double tap on a tool in More tools places no point', async ({ person, page }) => {
   await person.press('Try a sample', 'More tools');
   await doubleTap(person, person.button('Ruler'));
@@ -142,7 +175,7 @@ test("a double tap on a layer's delete button deletes one layer, with Undo", asy
   page,
 }) => {
   await drawRoom(person);
-  await person.tapPicture(TRIAL_PX, [100, 300], [200, 300], [100, 400], [100, 300]);
+  await drawSecondShape(person);
   await doubleTap(person, person.button('Delete Layer 2'));
   await expect(page.getByText('Layer 2 deleted')).toBeVisible();
   await person.press('Undo deletion');

@@ -1,7 +1,7 @@
 import { mergeTests } from '@playwright/test';
 
 import { expect, test as withBackend } from './support/backend';
-import { searchFor, test as withTiles } from './support/maps';
+import { searchFor, startMapTrial, test as withTiles } from './support/maps';
 import { pngUpload } from './support/pictures';
 
 const test = mergeTests(withBackend, withTiles);
@@ -107,6 +107,25 @@ withBackend(
     expect(backend.searches).toEqual(['London']);
   },
 );
+
+test('a search on the Canvas moves the map to the chosen address', async ({
+  person,
+  page,
+  backend,
+}) => {
+  const toPage = await startMapTrial(person, '45, -93');
+  const stageCentre = toPage({ lat: 45, lng: -93 });
+  await person.press('More', 'Search map');
+  await searchFor(person, 'London');
+  await person.press('10 Downing St, London SW1A 2AA, UK', 'Line');
+  await person.tapScreen(stageCentre);
+  await person.press('Select/Move');
+  await person.tapScreen(stageCentre);
+  await expect(page.getByRole('textbox', { name: 'Coordinates' })).toHaveValue(
+    /^51\.503\d+, -0\.127/,
+  );
+  expect(backend.searches).toEqual(['London']);
+});
 
 test('My location explains a denied permission, and centres the map once it is given', async ({
   person,

@@ -10,9 +10,13 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { useSignalPart } from '@/hooks/useSignal';
 import { selectTool } from '@/store/editor/editorSelectors';
 
+import { useRoomBetweenRails } from './SelectionEditor/useRoomBetweenRails';
+
 export const ToolHint: React.FC = () => {
   const readout = useSignalPart(useCanvas().draft, (draft) => draft?.readout);
   const hint = TOOLS[useAppSelector(selectTool)].tool.hint(useEditState());
   const outlineHint = useSignalPart(useOutliner().state, getOutlineHint);
+  // The row of tools takes the hint's place.
+  if (useRoomBetweenRails().railLayout === 'rows') return null;
   return <StageHint text={readout ?? outlineHint ?? hint} />;
 };

@@ -2,6 +2,7 @@ import React, { useState } from 'react';
 
 import { ExportDialog } from '@/components/exchange/ExportDialog';
 import { ImportDialog } from '@/components/exchange/ImportDialog';
+import { SearchDialog } from '@/components/mapSearch/SearchDialog';
 import { SnappingToggle } from '@/components/settings/SnappingToggle';
 import { Dialog } from '@/components/shared/Dialog';
 import { IconButton } from '@/components/shared/IconButton';
@@ -13,7 +14,7 @@ import { useEditState, useOpenProject } from '@/contexts/EditorContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { palette } from '@/theme';
 
-type Opened = 'menu' | 'import' | 'export' | 'addSheet' | 'nextPage' | 'sheet' | null;
+type Opened = 'menu' | 'search' | 'import' | 'export' | 'addSheet' | 'nextPage' | 'sheet' | null;
 
 export const MoreMenu: React.FC = () => {
   const navigation = useAppNavigation();
@@ -40,7 +41,10 @@ export const MoreMenu: React.FC = () => {
           {sheet.source === 'image' ? (
             <MenuRow label="Set Scale" icon="straighten" onPress={() => handleVisit('SetScale')} />
           ) : (
-            <MenuRow label="Import" icon="file-open" onPress={() => setOpened('import')} />
+            <>
+              <MenuRow label="Search map" icon="search" onPress={() => setOpened('search')} />
+              <MenuRow label="Import" icon="file-open" onPress={() => setOpened('import')} />
+            </>
           )}
           {sheet.source === 'image' && sheet.scale && (
             <MenuRow
@@ -61,6 +65,7 @@ export const MoreMenu: React.FC = () => {
       {opened === 'addSheet' && <AddSheetDialog onClose={handleClose} />}
       {opened === 'nextPage' && <AddSheetDialog startsWithNextPage onClose={handleClose} />}
       {opened === 'sheet' && <SheetDialog onClose={handleClose} />}
+      {opened === 'search' && <SearchDialog onClose={handleClose} />}
       {opened === 'import' && <ImportDialog onClose={handleClose} />}
       {opened === 'export' && <ExportDialog onClose={handleClose} />}
     </>

@@ -53,7 +53,7 @@ export const PreviewDrawing: React.FC = () => {
   const draft = useSignal(canvas.draft);
   if (!preview) return null;
 
-  const snapPoint = draft?.snappedTo ? draft.cursor : undefined;
+  const snapPoint = draft?.snappedTo ? (draft.snapPoint ?? draft.cursor) : undefined;
   const { patch, dashedSegments, unfocusedLayers, anchors, color } = preview;
   return (
     <>

@@ -137,6 +137,7 @@ export function dragShape(editState: EditState, context: ToolContext, start: Poi
       lastValidDraft = createLazyDraft(() => applyMove(grip, position), {
         patch: { replaced, excerpt: movedExcerpt, selection, isSimplified },
         snappedTo,
+        snapPoint: viewport.toScreen(position),
       });
     }
     return lastValidDraft;
