@@ -104,6 +104,11 @@ describe('KML', () => {
     expect(layers).toMatchObject([{ visible: true }, { name: 'Old', visible: false }]);
   });
 
+  test('a file whose placemarks are all switched off is shown', async () => {
+    const { layers } = await imported(placemark('Top', FIELD, '<visibility>0</visibility>'));
+    expect(layers).toMatchObject([{ visible: true }]);
+  });
+
   test('a bare ampersand and HTML in a description are tolerated', async () => {
     const text = placemark('Barn & yard &#233;', FIELD, '<description>a < b<br></description>');
     expect((await imported(text)).names).toEqual(['Barn & yard é']);

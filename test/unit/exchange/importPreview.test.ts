@@ -74,6 +74,14 @@ test('the sketch keeps the proportions of the ground, north up', async () => {
   );
 });
 
+test('fields that lie far apart are sketched large enough to see', async () => {
+  const fields = [FIELD, box(-92, 45, -91.999, 45.001)].map((ring) => feature('Polygon', [ring]));
+  const { layers } = await previewFile(geoJson(...fields));
+  const [{ commands }] = createSketch(layers, { width: 300, height: 150 });
+  const [left, , right] = commands.match(/[\d.]+/g).map(Number);
+  expect(right - left).toBeGreaterThan(20);
+});
+
 test.each([
   ['CSV', `lat,lon\n${'45.123456,9.123456\n'.repeat(20_000)}`],
   ['GPX', `<gpx><rte>${'<rtept lat="45.1" lon="9.1"/>'.repeat(20_000)}</rte></gpx>`],

@@ -86,11 +86,11 @@ describe('separate shapes', () => {
       'Lat,Lon',
       writeRows(TOP),
       ',',
-      'Field 2,',
+      '18 Acre,',
       'Lat,Lon',
       writeRows(LONG),
     );
-    expect(await imported(file)).toMatchObject({ names: ['Field 1', 'Field 2'], skipped: [] });
+    expect(await imported(file)).toMatchObject({ names: ['Field 1', '18 Acre'], skipped: [] });
   });
 
   const numberRows = (stem, corners) => writeRows(corners, (number) => `${stem}${number},`);
@@ -138,6 +138,7 @@ describe('separate shapes', () => {
 describe('headings', () => {
   test.each([
     ['Latitude (DD.MMSS),Longitude (DD.MMSS)', '45.303600,-93.153600'],
+    ['Lat (DD.MMSS),Lon (DD.MMSS)', '45.3036E+00,-93.1536E+00'],
     ['Lat DDMMSS,Lon DDDMMSS', '453036N,0931536W'],
     ['Lat (ddmm.mmmm),N/S,Lon (dddmm.mmmm),E/W', '4530.6000,N,09315.6000,W'],
     ['Latitude (N),Longitude (W)', '45.51,93.26'],
@@ -189,6 +190,11 @@ describe('every corner counts', () => {
   test('a corner whose method is “Average” is kept', async () => {
     const methods = writeRows(TOP, (number) => (number === 4 ? 'Average,' : 'RTK,'));
     expectFields(await importArea(createFile('Method,Lat,Lon', methods)), 1);
+  });
+
+  test('row numbers are not read as a coordinate', async () => {
+    const file = createFile('Corner,Latitude', '1,45.1', '2,45.2', '3,45.4');
+    await expect(imported(file)).rejects.toThrow(/only one coordinate/);
   });
 
   test('a row of means is skipped', async () => {

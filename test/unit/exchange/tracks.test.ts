@@ -47,6 +47,13 @@ describe.each([1, 2, 3])('with noise seed %i', (seed) => {
   });
 });
 
+test('two loops from one gate are two simple areas', async () => {
+  const otherField = FIELD.map(([lng, lat]) => [-186 - lng, 90 - lat]);
+  const { layers } = measureSheet((await imported(createFile([...FIELD, ...otherField]))).sheet);
+  const expected = { net: expect.closeTo(FIELD_AREA, 0), crossesItself: false };
+  expect([...layers.values()]).toMatchObject([expected, expected]);
+});
+
 test('a closed segment inside another is a hole', async () => {
   expect(await importArea(createFile(FIELD, HOLE))).toBeCloseTo(FIELD_AREA * 0.75, 2);
 });

@@ -12,7 +12,7 @@ import { metrics, palette } from '@/theme';
 import type { Layer } from '@/types/drawing.types';
 
 const VIEW_BOX = { width: 300, height: 150 };
-const LANDSCAPE_HEIGHT = 90;
+const LANDSCAPE_HEIGHT = 64;
 const FILL_OPACITY = 0.35;
 
 /** Draws the layers, and says where on earth they are. */

@@ -122,6 +122,8 @@ export async function readShapefile(
   const geometries: unknown[] = [];
   for (let offset = HEADER_BYTES; offset + RECORD_HEADER_BYTES < fileBytes;) {
     const start = offset + RECORD_HEADER_BYTES;
+    // Some writers pad the end of the file with zeros.
+    if (view.getUint32(offset) === 0 && view.getUint32(offset + 4) === 0) break;
     offset = start + 2 * view.getUint32(offset + 4);
     assertIntact(offset <= shp.length);
     limitListed(geometries.push(readGeometry(createView(shp.subarray(start, offset)))));
@@ -130,6 +132,7 @@ export async function readShapefile(
 
   const crs = prj?.length ? await loadStatedCrs(ensureString(prj)) : null;
   const records = dbf ? readAttributes(dbf, cpg) : [];
+  assertIntact(records.length <= geometries.length);
   return geometries.flatMap((geometry, index) =>
     records[index] === null ? [] : { attributes: records[index] ?? {}, geometry, crs },
   );

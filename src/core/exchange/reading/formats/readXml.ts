@@ -15,5 +15,8 @@ function createReader(rootName: string, getLine: () => number): XmlReader {
 
 /** Reads KML or GPX as it streams by. The whole tree of a long track would not fit on a phone. */
 export async function readXml(xml: string, context: ReadContext): Promise<SourceFeature[]> {
-  return (await scanXml(xml, createReader, context)).features;
+  const { features } = await scanXml(xml, createReader, context);
+  // A file whose placemarks are all switched off was saved that way by chance.
+  const isAllHidden = features.every(({ visible, geometry }) => visible === false || !geometry);
+  return isAllHidden ? features.map((feature) => ({ ...feature, visible: undefined })) : features;
 }

@@ -14,6 +14,8 @@ import { createRing, type Ring } from './corners';
 const MIN_WALK_POINTS = 6;
 /** Metres. Closer fixes than this trace the receiver's noise, not the boundary. */
 const NOISE_SPACING = 3;
+/** Metres. */
+const REPEAT_DISTANCE = 0.002;
 /** As shares of the side of a square with the enclosed area. */
 const MAX_CLOSING_GAP = 0.3;
 const LAP_TOLERANCE = 0.05;
@@ -43,9 +45,31 @@ function thinPoints(points: readonly Point[], spacing: number): Point[] {
   return kept;
 }
 
+/** Clipper joins loops that touch at a point into one ring, which would count as crossing itself. */
+function splitAtRepeats(ring: readonly Point[]): Point[][] {
+  const loops: Point[][] = [];
+  const path: Point[] = [];
+  const indices = new Map<string, number>();
+  for (const point of ring) {
+    const key = `${point.x.toFixed(3)} ${point.y.toFixed(3)}`;
+    const index = indices.get(key) ?? path.length;
+    if (path[index] && distanceBetween(path[index], point) < REPEAT_DISTANCE)
+      loops.push(path.splice(index));
+    indices.set(key, path.push(point) - 1);
+  }
+  return [...loops, path];
+}
+
+const clipUnion = (paths: readonly Point[][], others: readonly Point[][]): Point[][] =>
+  clipPlane(ClipType.Union, paths, others, Infinity)
+    .flatMap(splitAtRepeats)
+    .filter((ring) => getSignedArea(ring) > 0);
+
 /** The outer rings of the ground that the paths wind around, without the loops that noise leaves. */
 function uniteRings(paths: readonly Point[][], others: readonly Point[][] = []): Point[][] {
-  const rings = clipPlane(ClipType.Union, paths, others, Infinity);
+  let rings = clipUnion(paths, others);
+  // Holes are filled, so a second pass absorbs the islands that lay in them.
+  if (rings.length > 1) rings = clipUnion(rings, []);
   const areas = rings.map(getSignedArea);
   const maxArea = areas.reduce((max, area) => Math.max(max, area), 0);
   return rings.filter((_, index) => areas[index] > maxArea * MIN_PART_AREA);

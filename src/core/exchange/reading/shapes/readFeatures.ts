@@ -65,7 +65,7 @@ async function resolveOpenLines(lines: Line[], contents: Content[], ask: Ask): P
   for (const line of walks || joinLines(lines, JOIN_RULES.ruler)) {
     const content = contents[line.featureIndex];
     if (walks && canEnclose(line)) content.walks.push(line.corners);
-    else content.rulers.push(line.corners);
+    else if (line.corners.length > 1) content.rulers.push(line.corners);
   }
 }
 

@@ -28,7 +28,7 @@ const NOTATIONS: [RegExp, (magnitude: number) => number][] = [
   [/E-?6\b|microdeg/i, (value) => value / 1e6],
 ];
 
-const ONE_NUMBER = /^\D*\d+([.,]\d+)?\D*$/;
+const SEPARATE_MINUTES = /\d(?:[\s°º˚:d-]|deg\w*)+\d/i;
 const NEGATIVE_DIRECTION = /\b(W|S|west|south|ouest|sud|oeste|sur|süd)\b/i;
 const POSITIVE_DIRECTION = /\b(E|N|east|north)\b|neg|minus|[(=] ?[-−]|\bD\W+M\W+S\b/i;
 const POSITIVE_SIGN = /pos|\+/i;
@@ -46,7 +46,7 @@ export function createAngleReader(heading: string): (cell: string) => Angle | nu
     const angle = readAngle(cell);
     if (!angle) return null;
     const written = Math.abs(angle.degrees);
-    const magnitude = toDegrees && ONE_NUMBER.test(cell) ? toDegrees(written) : written;
+    const magnitude = toDegrees && !SEPARATE_MINUTES.test(cell) ? toDegrees(written) : written;
     let sign = angle.degrees < 0 ? -1 : 1;
     if (isNegative && angle.axis === null) sign = isSignReversed ? -sign : -1;
     return Number.isNaN(magnitude) ? null : { degrees: sign * magnitude || 0, axis: angle.axis };

@@ -33,13 +33,13 @@ function readAttributes({ rows, tagColumns }: CornerList, { partition, nameColum
         (records[index][heading] = column.values[runs[first]].replace(/\s+/g, ' ')),
     );
   }
-  partition.forEach(([first], index) => (records[index][TITLE_HEADING] ??= rows[first].title));
-
-  if (!nameColumn) {
-    // One title above one shape is as likely to be a date or the surveyor's name.
-    if (partition.length === 1) delete records[0][TITLE_HEADING];
-    return { records, nameHeading: undefined };
+  // A single title is as likely to be a date or the surveyor's name.
+  const titles = partition.map(([first]) => rows[first].title);
+  if (titles.slice(1).some(Boolean)) {
+    titles.forEach((title, index) => (records[index][TITLE_HEADING] ??= title));
   }
+
+  if (!nameColumn) return { records, nameHeading: undefined };
   const nameHeading = getHeading(nameColumn);
   const owner = perShape
     .filter(({ heading, starts }) => OWNER_HEADING.test(heading) && starts.length > 1)

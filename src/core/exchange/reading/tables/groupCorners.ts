@@ -69,7 +69,7 @@ function groupByHeadings(list: CornerList, indices: number[]): Grouping {
     if (labelsCorners(column, rows.length)) return false;
     const partition = splitByValue(grouping.partition, column, rows.length);
     if (!partition.every(hasEnoughCorners)) return false;
-    grouping.partition = partition.sort((a, b) => a[0] - b[0]);
+    grouping.partition = partition;
     return true;
   }
 

@@ -12,6 +12,8 @@ export const hasEnoughCorners = (group: readonly number[]): boolean =>
 
 export const tidyName = (value: string): string => printable(value).replace(/\s+/g, ' ');
 
+const compareFirstRows = (a: number[], b: number[]): number => a[0] - b[0];
+
 /** For each row, the index of the last of `starts` at or before it. */
 export function expandRuns(starts: readonly number[], rowCount: number): Int32Array {
   const runs = new Int32Array(rowCount).fill(-1);
@@ -25,14 +27,16 @@ export function splitByValue(partition: Partition, column: TagColumn, rowCount: 
   const keys = new Map(
     [...new Set(column.values)].map((value) => [value, tidyName(value).toLowerCase()]),
   );
-  return partition.flatMap((group) => {
-    const groups = new Map<string | undefined, number[]>();
-    for (const index of group) {
-      const key = keys.get(column.values[runs[index]]);
-      if (!groups.get(key)?.push(index)) groups.set(key, [index]);
-    }
-    return [...groups.values()];
-  });
+  return partition
+    .flatMap((group) => {
+      const groups = new Map<string | undefined, number[]>();
+      for (const index of group) {
+        const key = keys.get(column.values[runs[index]]);
+        if (!groups.get(key)?.push(index)) groups.set(key, [index]);
+      }
+      return [...groups.values()];
+    })
+    .sort(compareFirstRows);
 }
 
 /** Cuts before each of `starts`, unless that would leave a part with too few corners. */
@@ -42,17 +46,23 @@ export function splitAtRows(
   rowCount: number,
 ): Partition {
   const runs = expandRuns(starts, rowCount);
-  return partition.flatMap((group) => {
-    const parts: Partition = [];
-    let partStart = 0;
-    for (let position = MIN_CORNER_COUNT; position <= group.length - MIN_CORNER_COUNT; position++) {
-      const isNewRun = runs[group[position]] !== runs[group[position - 1]];
-      if (!isNewRun || position - partStart < MIN_CORNER_COUNT) continue;
-      parts.push(group.slice(partStart, position));
-      partStart = position;
-    }
-    return [...parts, group.slice(partStart)];
-  });
+  return partition
+    .flatMap((group) => {
+      const parts: Partition = [];
+      let partStart = 0;
+      for (
+        let position = MIN_CORNER_COUNT;
+        position <= group.length - MIN_CORNER_COUNT;
+        position++
+      ) {
+        const isNewRun = runs[group[position]] !== runs[group[position - 1]];
+        if (!isNewRun || position - partStart < MIN_CORNER_COUNT) continue;
+        parts.push(group.slice(partStart, position));
+        partStart = position;
+      }
+      return [...parts, group.slice(partStart)];
+    })
+    .sort(compareFirstRows);
 }
 
 /** A corner that repeats the first one closes a ring, as GIS programs write them. */

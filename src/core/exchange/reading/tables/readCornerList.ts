@@ -36,6 +36,9 @@ const NEAR_DEGREES = 0.03;
 const isExportedText = (text: string): boolean =>
   EXPORTED_TEXT_PREFIXES.some((prefix) => prefix.test(text.trimStart().slice(0, PREFIX_LENGTH)));
 
+const startsWithRowNumbers = ({ rows }: CornerList): boolean =>
+  rows.length >= MIN_CORNER_COUNT && rows.every(({ pair }, index) => pair[0].degrees === index + 1);
+
 async function readRows(text: string, context: ReadContext): Promise<CornerList> {
   const opening = getOpening(text);
   if (HEX_WKB_POLYGON.test(opening))
@@ -49,7 +52,11 @@ async function readRows(text: string, context: ReadContext): Promise<CornerList>
     );
   }
   const list = await readLines(text, context);
-  if (!(list instanceof Refusal)) return list;
+  if (!(list instanceof Refusal)) {
+    if (startsWithRowNumbers(list))
+      throw new Refusal('Each line has its number and only one coordinate.');
+    return list;
+  }
   const plainLayout = await findPlainLayout(opening, context.ask);
   if (!plainLayout) throw list;
   return readTable(text, plainLayout, context);

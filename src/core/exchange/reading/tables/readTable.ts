@@ -29,6 +29,8 @@ export interface TableLayout extends CoordinateFormat {
   readPair: (cells: readonly string[]) => Pair | null;
 }
 
+/** Words, as in "18 Acre", and neither a decimal coordinate nor a spreadsheet's "#REF!". */
+const TITLE = /^(?!#\S|.*\d(°|[.,]\d{3})).*[a-z]{3}/i;
 const COMMENT = /^(#|\/\/)/;
 
 /** Whether the labels in `cells` are of the same series as those of the corner in `cornerCells`. */
@@ -115,8 +117,7 @@ export async function readTable(
     );
     if (hasHeader && isRepeatedHeader) return;
     const written = row.cells.join(delimiter);
-    const isTitle =
-      row.cells.filter(Boolean).length === 1 && /^[^\d#]*[a-z]{3}|^# /i.test(formatRow(row));
+    const isTitle = row.cells.filter(Boolean).length === 1 && TITLE.test(formatRow(row));
     const hasFigures = hasHeader
       ? !isTitle && values.some((value) => /[\d#]/.test(value))
       : isMeantAsCorner(row.cells.join('\t'));
