@@ -9,7 +9,11 @@ import { openPicture, startTrial, TRIAL_PX } from './support/trial';
 
 const PAGE_PX = 2048;
 
-async function drawRectangle(person: Person, widthPx: number, [left, top, right, bottom]: number[]) {
+async function drawRectangle(
+  person: Person,
+  widthPx: number,
+  [left, top, right, bottom]: number[],
+) {
   await person.button('Undo').waitFor();
   await person.tapPicture(widthPx, [left, top], [right, top], [right, bottom], [left, bottom]);
   await person.press('Close');
@@ -17,7 +21,10 @@ async function drawRectangle(person: Person, widthPx: number, [left, top, right,
 
 async function createMicrographs(count: number) {
   const picture = await pngUpload(TRIAL_PX, TRIAL_PX);
-  return Array.from({ length: count }, (_, index) => ({ ...picture, name: `well${index + 1}.png` }));
+  return Array.from({ length: count }, (_, index) => ({
+    ...picture,
+    name: `well${index + 1}.png`,
+  }));
 }
 
 async function openWithPixelSize(person: Person, files, pixelSize: string) {
@@ -27,7 +34,10 @@ async function openWithPixelSize(person: Person, files, pixelSize: string) {
   await person.press('Done');
 }
 
-test(`2 in squares at 1/4" and 1/2" = 1' on one page read 64 and 16 ft²`, async ({ person, page }) => {
+test(`2 in squares at 1/4" and 1/2" = 1' on one page read 64 and 16 ft²`, async ({
+  person,
+  page,
+}) => {
   // The page is 8 in square, so 2 in are 512 px.
   const lines = [`PLAN SCALE: 1/4" = 1'-0"`, `DETAIL SCALE: 1/2" = 1'-0"`];
   await openPicture(person, await pdfUpload([{ size: [576, 576], lines }]));
@@ -45,7 +55,10 @@ test(`2 in squares at 1/4" and 1/2" = 1' on one page read 64 and 16 ft²`, async
   await expect(page.getByTestId('total-area')).toContainText('80 ft²');
 });
 
-test('a three-floor house has three subtotals and one order of flooring', async ({ person, page }) => {
+test('a three-floor house has three subtotals and one order of flooring', async ({
+  person,
+  page,
+}) => {
   // At 1:100, this page has 100 px to the metre.
   const side = (204.8 / 25.4) * 72;
   const floors = ['Ground', 'First', 'Attic'].map((floor) => ({
@@ -87,8 +100,13 @@ test('ten micrographs take one pixel size and give one CSV', async ({ person, pa
 
   const download = page.waitForEvent('download');
   await person.press('More', 'Export', 'CSV');
-  const rows = parseCsv(await readFile(await (await download).path()), { bom: true, columns: true });
-  expect(rows.map((row) => [row.File, Math.round(row['Net area (µm²)'])])).toEqual(files.map(({ name }) => [name, 5000]));
+  const rows = parseCsv(await readFile(await (await download).path()), {
+    bom: true,
+    columns: true,
+  });
+  expect(rows.map((row) => [row.File, Math.round(row['Net area (µm²)'])])).toEqual(
+    files.map(({ name }) => [name, 5000]),
+  );
 });
 
 test('a sheet is renamed, moved and deleted, and undo restores it', async ({ person, page }) => {
@@ -117,19 +135,31 @@ test('only the active sheet shows its full picture', async ({ person, page }) =>
 
 test('Compare orders photos by their EXIF dates', async ({ person, page }) => {
   const createPhoto = async (name: string, DateTimeOriginal: string) =>
-    upload(name, 'image/jpeg', await drawing(TRIAL_PX, TRIAL_PX).withExif({ IFD2: { DateTimeOriginal } }).jpeg().toBuffer());
-  const photos = [await createPhoto('a.jpg', '2027:03:15 09:00:00'), await createPhoto('b.jpg', '2027:03:01 09:00:00')];
+    upload(
+      name,
+      'image/jpeg',
+      await drawing(TRIAL_PX, TRIAL_PX).withExif({ IFD2: { DateTimeOriginal } }).jpeg().toBuffer(),
+    );
+  const photos = [
+    await createPhoto('a.jpg', '2027:03:15 09:00:00'),
+    await createPhoto('b.jpg', '2027:03:01 09:00:00'),
+  ];
   await openWithPixelSize(person, photos, '1 cm');
   await drawRectangle(person, TRIAL_PX, [100, 200, 300, 350]);
   await person.press('Show sheet b');
   await drawRectangle(person, TRIAL_PX, [100, 200, 300, 400]);
   await person.press('Results', 'Compare');
-  await expect(page.getByTestId('results-comparison')).toHaveText([/1 Mar 2027/, /15 Mar 2027 · −25%/]);
+  await expect(page.getByTestId('results-comparison')).toHaveText([
+    /1 Mar 2027/,
+    /15 Mar 2027 · −25%/,
+  ]);
   await expect(page.getByTestId('results-total')).toHaveCount(0);
 });
 
 test('"Finish plan" finds its sheet in a 40-page set', async ({ person, page }) => {
-  const pages = Array.from({ length: 40 }, (_, index) => ({ lines: [`Wall section ${index + 1}`] }));
+  const pages = Array.from({ length: 40 }, (_, index) => ({
+    lines: [`Wall section ${index + 1}`],
+  }));
   pages[4].lines.push('', 'See finish plan for floors');
   pages[26].lines = ['LEVEL 2 FINISH PLAN'];
   await person.press('Start trial');
@@ -139,7 +169,11 @@ test('"Finish plan" finds its sheet in a 40-page set', async ({ person, page }) 
   await expect(page.getByRole('textbox', { name: 'Page' })).toHaveValue('27');
 });
 
-test('a project and its duplicate merge into one with both sheets', async ({ person, page, backend }) => {
+test('a project and its duplicate merge into one with both sheets', async ({
+  person,
+  page,
+  backend,
+}) => {
   await backend.signIn(person);
   await startTrial(person);
   await drawRectangle(person, TRIAL_PX, [100, 100, 300, 200]);

@@ -1,3 +1,4 @@
+import { formatSheetDate } from '@/core/sheets/sheetDate';
 import type { SheetComparison, SheetResults } from '@/types/figures.types';
 import type { DecimalMark } from '@/types/units.types';
 
@@ -32,6 +33,12 @@ export function getSeriesPositions(series: readonly SheetComparison[]): number[]
   const range = values[values.length - 1] - values[0];
   return values.map((value) => (range === 0 ? 0 : (value - values[0]) / range));
 }
+
+/** Names the first and the last entry: by date in a time series, and otherwise by sheet name. */
+export const getSeriesEndLabels = (series: readonly SheetComparison[]): string[] =>
+  [series[0], series[series.length - 1]].map(({ sheet }) =>
+    sheet.date && isTimeSeries(series) ? formatSheetDate(sheet.date) : sheet.name,
+  );
 
 /** Formats `fraction` as a signed percentage, such as "−12.5%". */
 export function formatChange(fraction: number, decimalMark: DecimalMark): string {

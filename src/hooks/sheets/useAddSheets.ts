@@ -11,6 +11,8 @@ export function useAddSheets(): (drafts: SheetDraft[]) => void {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   return (drafts) => {
+    // A second tap on a screen that is closing must not add the sheets again.
+    if (!navigation.isFocused()) return;
     dispatch(addSheets(drafts));
     navigation.popTo('Canvas');
     if (!getSurface(drafts[0]).hasScale) navigation.navigate('SetScale');

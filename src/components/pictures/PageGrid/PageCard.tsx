@@ -1,5 +1,5 @@
 import React from 'react';
-import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { cardStyles } from '@/components/shared/Card';
@@ -13,7 +13,7 @@ const PagePreview: React.FC<Pick<PageCardProps, 'page' | 'previewUri'>> = ({
   page,
   previewUri,
 }) => {
-  if (previewUri === undefined) return <ActivityIndicator color={palette.action} aria-hidden />;
+  if (previewUri === undefined) return <Icon name="hourglass-empty" color={palette.sky} />;
   if (previewUri === null) return <AppText variant="caption">This page could not be drawn</AppText>;
   return (
     <Image

@@ -2,7 +2,7 @@ import React from 'react';
 
 import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
-import { formatChange } from '@/core/results/compareSheets';
+import { formatChange, getSeriesEndLabels } from '@/core/results/compareSheets';
 import { useNotation } from '@/hooks/useNotation';
 import type { SheetComparison } from '@/types/figures.types';
 
@@ -17,7 +17,7 @@ export const CompareCard: React.FC<{ series: SheetComparison[] }> = ({ series })
       {change !== null && (
         <Headline
           value={formatChange(change, decimalMark)}
-          detail={`since ${series[0].sheet.name}`}
+          detail={`since ${getSeriesEndLabels(series)[0]}`}
         />
       )}
       {series.length > 1 ? (

@@ -4,8 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/shared/AppText';
 import { dotsPath, writePoint } from '@/core/drawing/svgPath';
-import { getSeriesPositions, isTimeSeries } from '@/core/results/compareSheets';
-import { formatSheetDate } from '@/core/sheets/sheetDate';
+import { getSeriesEndLabels, getSeriesPositions } from '@/core/results/compareSheets';
 import { palette } from '@/theme';
 import type { SheetComparison } from '@/types/figures.types';
 
@@ -23,9 +22,7 @@ export const SeriesChart: React.FC<{ series: SheetComparison[] }> = ({ series })
     y: BASELINE - (series[index].area / maxArea) * (BASELINE - INSET),
   }));
   const line = `M${points.map((point) => writePoint(point)).join('L')}`;
-  const [start, end] = [series[0], series[series.length - 1]].map(({ sheet }) =>
-    sheet.date && isTimeSeries(series) ? formatSheetDate(sheet.date) : sheet.name,
-  );
+  const [start, end] = getSeriesEndLabels(series);
 
   return (
     <View
