@@ -66,3 +66,18 @@ test.describe('without the built-ins that are newer than iOS 16.4', () => {
     expect(new Set(levels[0].data)).toEqual(new Set([255, 0]));
   });
 });
+
+test('a PDF is not sent again after ten idle minutes', async ({ page }) => {
+  const { buffer } = await pdfUpload();
+  let readCount = 0;
+  await page.clock.install();
+  const call = await openHost(page, 'countPages', async () => {
+    readCount++;
+    return new Uint8Array(buffer);
+  });
+  await call('drawPage', FIRST_PAGE);
+  await page.clock.fastForward('10:00');
+  await call('drawPage', FIRST_PAGE);
+  expect(await call('checkPage', FIRST_PAGE)).toBe(true);
+  expect(readCount).toBe(1);
+});

@@ -46,8 +46,13 @@ const getBoxGap = (a: Box, b: Box): number =>
     Math.max(0, a.minY - b.maxY, b.minY - a.maxY),
   );
 
-/** Returns a function that gives the text of the nearest of `labels` to a box, or "". */
-function indexLabels(labels: readonly TextLine[]): (box: Box) => string {
+/** Returns a function that gives the text of the nearest of `candidates` to a box, or "". */
+function indexLabels(candidates: readonly TextLine[]): (box: Box) => string {
+  // One label for each position bounds a search. The lines of an annotation all share a box.
+  const byPosition = new Map(
+    candidates.map((line) => [`${Math.round(line.box.minX)} ${Math.round(line.box.minY)}`, line]),
+  );
+  const labels = [...byPosition.values()];
   const search = indexBoxes(labels.map(({ box }) => box));
   return (box) => {
     const margin = LABEL_DISTANCE * Math.min(box.maxX - box.minX, box.maxY - box.minY);

@@ -60,6 +60,15 @@ describe('a TIFF', () => {
     );
   });
 
+  test.each([
+    ['whose pages form a cycle', 130, 8],
+    ['with a huge count of values', 14, 0xffff_ffff],
+  ])('%s is refused', (_, offset, value) => {
+    const tiff = createTiff([create12BitPage(50)]);
+    tiff.writeUInt32BE(value, offset);
+    expect(() => renderTiff(tiff)).toThrow('damaged');
+  });
+
   test('of 12-bit data spans black to white, despite a hot pixel', () => {
     const samples = create12BitPage(50);
     samples[9999] = 65_535;

@@ -16,7 +16,7 @@ export const UnitChoice: React.FC<{ form: ScaleForm }> = ({ form }) => {
   function scrollToSelection(contentWidth: number): void {
     const position = (LENGTH_UNITS.indexOf(form.entry.unit) + 0.5) / LENGTH_UNITS.length;
     scrollViewRef.current?.scrollTo({
-      x: Math.max(0, position * contentWidth - width / 2),
+      x: Math.max(0, position * contentWidth - width / 3),
       animated: false,
     });
   }

@@ -4,6 +4,8 @@ import { damagedFile } from '@/core/pictures/PictureFault';
 import { findStatedPixelSize, RESOLUTION_UNITS } from '@/core/pictures/statedPixelSize';
 import type { StatedPixelSize } from '@/types/pictures.types';
 
+import { checkDirectories } from './checkDirectories';
+
 /** UTIF's keys for the tags of TIFF 6.0. */
 export const TAGS = {
   subfileType: 't254',
@@ -48,6 +50,7 @@ function getRational(page: IFD, name: TagName): number {
 }
 
 export function listTiffPages(buffer: ArrayBuffer): IFD[] {
+  checkDirectories(buffer);
   const images = decode(buffer).filter(
     (page) => getTag(page, 'width', 0) * getTag(page, 'height', 0) > 0,
   );
