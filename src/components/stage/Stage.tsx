@@ -49,11 +49,11 @@ const Scene: React.FC<Omit<StageProps, 'children'> & { testID?: string }> = ({
         <Overlay viewport={view.settled}>{drawing}</Overlay>
         {preview && <BoundedSvg bounds={preview.bounds}>{preview.drawing}</BoundedSvg>}
       </View>
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <View ref={wheelRef} testID={testID} style={styles.touchArea} />
-        </View>
-      </GestureDetector>
+      <View ref={wheelRef} testID={testID} style={StyleSheet.absoluteFill}>
+        <GestureDetector gesture={gesture}>
+          <View collapsable={false} style={styles.touchArea} />
+        </GestureDetector>
+      </View>
       {magnifier && (
         <Loupe
           view={view}

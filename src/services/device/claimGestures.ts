@@ -8,6 +8,10 @@ export function claimGestures(view: unknown, onZoom: (point: Point, zoom: number
   const element = view as HTMLElement;
   // Chromium takes a quick stroke for a fling, and then swallows the next tap to stop it.
   element.addEventListener('touchstart', (event) => event.cancelable && event.preventDefault());
+  // React, the responder system and the screen's gesture would each process every move.
+  for (const type of ['pointermove', 'touchmove']) {
+    element.addEventListener(type, (event) => event.stopPropagation(), { passive: true });
+  }
   // Otherwise the button that was pressed last would still take Enter.
   element.onpointerdown = () => (document.activeElement as HTMLElement | null)?.blur();
   // Chromium retargets a touch to a nearby button unless the touched element handles clicks too.
