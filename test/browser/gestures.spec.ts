@@ -1,9 +1,16 @@
 import type { Locator } from '@playwright/test';
 
 import { expect, test } from './support/fixtures';
+import { colourAt } from './support/maps';
 import type { XY } from './support/Person';
 import { drawRoom } from './support/saved';
 import { startTrial, TRIAL_PX } from './support/trial';
+
+const SECOND_LAYER_INK = [47, 123, 255];
+const FIRST_LAYER_FILL = [254, 224, 191];
+
+const expectColor = (person, point: XY, color: number[]) =>
+  expect.poll(() => colourAt(person, point)).toEqual(color.map((channel) => expect.closeTo(channel, -1)));
 
 async function getCenter(locator: Locator): Promise<XY> {
   const { x, y, width, height } = (await locator.boundingBox())!;
@@ -72,4 +79,31 @@ test('Undo after straightening shows the original photo', async ({ person, page 
   await person.press('Undo');
   await expect(page.getByTestId('total-area')).toHaveText(/^2 m²/);
   await expect.poll(() => page.getByTestId('backdrop').boundingBox()).toEqual(originalBox);
+});
+
+test('a shape that was off screen comes into view before the fingers lift', async ({ person }) => {
+  await startTrial(person);
+  await person.tapPicture(TRIAL_PX, [420, 200], [490, 200], [490, 300], [420, 300]);
+  await person.press('Close');
+  const shapeCenter = (await person.pictureToPage(TRIAL_PX))([460, 260]);
+  const getFingers = (radius: number): XY[] => [
+    [200, 400 - radius],
+    [200, 400 + radius],
+  ];
+  await person.slide(getFingers(60), getFingers(150));
+  await person.slide(getFingers(150), getFingers(60), { lift: false });
+  await expectColor(person, shapeCenter, FIRST_LAYER_FILL);
+});
+
+test('a layer of one corner stays visible while another layer is focused', async ({
+  person,
+  page,
+}) => {
+  await startTrial(person);
+  await person.tapPicture(TRIAL_PX, [100, 100], [300, 100], [300, 300]);
+  await person.press('Close');
+  await person.tapPicture(TRIAL_PX, [100, 400]);
+  await page.getByTestId('layer-chip').getByText('Layer 1').tap();
+  const corner = (await person.pictureToPage(TRIAL_PX))([100, 400]);
+  await expectColor(person, corner, SECOND_LAYER_INK);
 });

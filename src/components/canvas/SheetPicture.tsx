@@ -10,6 +10,7 @@ import type { Viewport } from '@/types/geometry.types';
 import type { Signal } from '@/types/signal.types';
 import type { BackdropProps } from '@/types/stage.types';
 
+import { OffscreenShapes } from './Drawing/OffscreenShapes';
 import { UnfocusedShapes } from './Drawing/UnfocusedShapes';
 
 const ShapesOverlay: React.FC<{ viewport: Signal<Viewport> }> = ({ viewport }) => (
@@ -33,7 +34,10 @@ export const SheetPicture: React.FC<BackdropProps> = (props) => (
     {props.inLoupe ? (
       <LoupeShapesOverlay live={props.live} />
     ) : (
-      <ShapesOverlay viewport={props.settled} />
+      <>
+<OffscreenShapes settled={props.settled} />
+<ShapesOverlay viewport={props.settled} />
+</>
     )}
   </>
 );

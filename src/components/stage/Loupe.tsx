@@ -42,6 +42,18 @@ const Magnified: React.FC<MagnifiedProps> = ({ source, target, children }) => (
   </G>
 );
 
+/** For a drawing that seldom changes: it is painted larger than the loupe, and then only moved. */
+const MagnifiedOverlay: React.FC<MagnifiedProps> = ({ source, target, children }) => {
+  const overscan = useOverscanViewport(target);
+  return (
+    <Overlay viewport={overscan}>
+      <Magnified source={source} target={overscan}>
+        {children}
+      </Magnified>
+    </Overlay>
+  );
+};
+
 interface LoupeProps {
   view: StageView;
   /** Positions the loupe, on the UI thread. */
@@ -50,6 +62,7 @@ interface LoupeProps {
   cursor: Signal<Point | undefined>;
   Backdrop: React.FC<BackdropProps>;
   drawing: React.ReactNode;
+  /** Without it, `drawing` is taken to change on every frame. */
   preview: React.ReactNode;
 }
 
@@ -69,7 +82,6 @@ export const Loupe: React.FC<LoupeProps> = ({
     return createSignal(createLoupeViewport(stage, stage.toScreen(stage.camera.center)));
   });
   const lensPose = useSharedSignal(lens, getPose);
-  const overscan = useOverscanViewport(lens);
   const position = useAnimatedStyle(() =>
     placedAt({ ...getLoupePosition(pointer.get(), stageSize), scale: 1 }),
   );
@@ -92,17 +104,11 @@ export const Loupe: React.FC<LoupeProps> = ({
       <PoseContext value={lensPose}>
         <View style={styles.glass}>
           <Backdrop live={lens} settled={view.settled} inLoupe />
-          <Overlay viewport={overscan}>
-            {isShown && (
-              <Magnified source={view.settled} target={overscan}>
-                {drawing}
-              </Magnified>
-            )}
-          </Overlay>
+          {preview && <MagnifiedOverlay source={view.settled} target={lens}>{isShown && drawing}</MagnifiedOverlay>}
           <Svg {...LOUPE_SIZE} style={styles.preview}>
             {isShown && (
               <Magnified source={view.settled} target={lens}>
-                {preview}
+                {preview ?? drawing}
               </Magnified>
             )}
             {crosshair}

@@ -25,19 +25,23 @@ function isFarApart(a: Pose, b: Pose): boolean {
  * the live camera, and the inner one changes in the same commit as the drawing. Both are measured
  * from a fixed datum, so neither ever has to wait for the other.
  */
-export const Overlay: React.FC<React.PropsWithChildren<{ viewport: Signal<Viewport> }>> = ({
+export const ViewportOverlay: React.FC<React.PropsWithChildren<{ viewport: Viewport }>> = ({
   viewport,
   children,
 }) => {
-  const settled = useSignal(viewport);
-  const [datum, setDatum] = useState(() => getPose(settled));
-  if (isFarApart(datum, settled)) setDatum(getPose(settled));
+  const [datum, setDatum] = useState(() => getPose(viewport));
+  if (isFarApart(datum, viewport)) setDatum(getPose(viewport));
 
   return (
-    <PlacedView layoutPose={datum} style={settled.size}>
-      <View style={[placedStyles.placed, settled.size, placedAt(placementBetween(settled, datum))]}>
-        <Svg {...settled.size}>{children}</Svg>
+    <PlacedView layoutPose={datum} style={viewport.size}>
+      <View style={[placedStyles.placed, viewport.size, placedAt(placementBetween(viewport, datum))]}>
+        <Svg {...viewport.size}>{children}</Svg>
       </View>
     </PlacedView>
   );
 };
+
+export const Overlay: React.FC<React.PropsWithChildren<{ viewport: Signal<Viewport> }>> = ({
+  viewport,
+  children,
+}) => <ViewportOverlay viewport={useSignal(viewport)}>{children}</ViewportOverlay>;

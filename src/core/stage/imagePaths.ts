@@ -1,8 +1,9 @@
 import { layerPath, writePoint } from '@/core/drawing/svgPath';
 import { boxesMeet } from '@/core/geometry/boxes';
+import { containsBox } from '@/core/geometry/containsBox';
 import { getLayerBounds } from '@/core/geometry/layerBounds';
 import { getOrCompute } from '@/core/measure/getOrCompute';
-import { createImageSurface } from '@/core/surfaces/imageSurface';
+import { getImageSurface } from '@/core/surfaces/getSurface';
 import { visibleBox } from '@/core/surfaces/viewport';
 import type { Layer } from '@/types/drawing.types';
 import type { Box, Position, Viewport } from '@/types/geometry.types';
@@ -10,7 +11,7 @@ import type { Box, Position, Viewport } from '@/types/geometry.types';
 /** Paths are scaled by the camera, so they need more precision than screen coordinates do. */
 const ROUNDING_STEPS_PER_PIXEL = 10_000;
 
-const IMAGE_SURFACE = createImageSurface(null);
+const IMAGE_SURFACE = getImageSurface(null);
 const pathCache = new WeakMap<Layer, string>();
 const boundsCache = new WeakMap<Layer, Box>();
 
@@ -21,8 +22,12 @@ const formatPosition = (position: Position): string =>
 export const getLayerPathData = (layer: Layer): string =>
   getOrCompute(pathCache, layer, () => layerPath(IMAGE_SURFACE, layer, formatPosition));
 
+const getBounds = (layer: Layer): Box =>
+  getOrCompute(boundsCache, layer, () => getLayerBounds(IMAGE_SURFACE, layer));
+
 /** Tests the bounding box of an image project's `layer` against the area that `viewport` shows. */
-export function isLayerInViewport(layer: Layer, viewport: Viewport): boolean {
-  const bounds = getOrCompute(boundsCache, layer, () => getLayerBounds(IMAGE_SURFACE, layer));
-  return boxesMeet(bounds, visibleBox(viewport));
-}
+export const isLayerInViewport = (layer: Layer, viewport: Viewport): boolean =>
+  boxesMeet(getBounds(layer), visibleBox(viewport));
+
+export const extendsBeyondViewport = (layer: Layer, viewport: Viewport): boolean =>
+  layer.segments.length > 0 && !containsBox(visibleBox(viewport), getBounds(layer));

@@ -1,3 +1,4 @@
+import { containsBox } from '@/core/geometry/containsBox';
 import { createViewport, visibleBox } from '@/core/surfaces/viewport';
 import type { Viewport } from '@/types/geometry.types';
 
@@ -9,14 +10,5 @@ export const expandViewport = ({ surface, camera, size }: Viewport, margin: numb
   });
 
 /** True if `outer` has the scale of `inner` and shows everything that `inner` shows. */
-export function containsViewport(outer: Viewport, inner: Viewport): boolean {
-  const outerBox = visibleBox(outer);
-  const innerBox = visibleBox(inner);
-  return (
-    outer.camera.scale === inner.camera.scale &&
-    outerBox.minX <= innerBox.minX &&
-    outerBox.minY <= innerBox.minY &&
-    outerBox.maxX >= innerBox.maxX &&
-    outerBox.maxY >= innerBox.maxY
-  );
-}
+export const containsViewport = (outer: Viewport, inner: Viewport): boolean =>
+  outer.camera.scale === inner.camera.scale && containsBox(visibleBox(outer), visibleBox(inner));

@@ -2,6 +2,7 @@ import { polygonContains } from 'd3-polygon';
 
 import { boxAround, boxesMeet, boxHolds } from '@/core/geometry/boxes';
 import { boxArea } from '@/core/geometry/boxIndex';
+import { containsBox } from '@/core/geometry/containsBox';
 import { sampleLayer } from '@/core/geometry/sampling';
 import { add, distanceBetween, multiply, subtract } from '@/core/geometry/vectors';
 import type { Layer, ScaleRegion, Sheet } from '@/types/drawing.types';
@@ -20,10 +21,6 @@ export interface LayerScale {
 type ReachedRegions = (ScaleRegion | null)[];
 
 const SHEET_SCALE: LayerScale = { scaleRegion: null, spansScales: false };
-
-const containsBox = (outer: Box, inner: Box): boolean =>
-  boxHolds(outer, { x: inner.minX, y: inner.minY }) &&
-  boxHolds(outer, { x: inner.maxX, y: inner.maxY });
 
 /** Returns 0, 1 and each fraction of `delta` at which the edge meets the line of a region's side. */
 function getSplitFractions(from: Point, delta: Point, regions: readonly ScaleRegion[]): number[] {

@@ -1,5 +1,7 @@
 import { createCanvasController } from '@/controllers/canvas/createCanvasController';
 import { TAP_TIMEOUT_MS } from '@/controllers/stage/createStageController';
+import { withLayer } from '@/core/drawing/editState';
+import { splitDraft } from '@/core/stage/draftScene';
 import { createSheetView } from '@/core/stage/sheetView';
 import { createAppStore } from '@/store/createAppStore';
 import { selectEditState } from '@/store/editor/editorSelectors';
@@ -12,7 +14,7 @@ import {
   createTestProject,
   layerOf,
 } from '../../support/projects';
-import { STAGE, TOUCH_OPTIONS } from '../../support/touches';
+import { createEditState, STAGE, TOUCH_OPTIONS } from '../../support/touches';
 import { advanceFrame, createTestStage } from './createTestStage';
 
 const RAIL_RIGHT = 50;
@@ -152,6 +154,25 @@ test('the Line tool previews only the new edge', () => {
     patch: { replaced: { first: 5, count: 0 }, excerpt: { segments: { length: 1 } } },
     dashedSegments: [0],
   });
+});
+
+test('Freehand keeps a corner that was passed between two frames', () => {
+  const { down, move, up, getLayer } = openLayer(layerOf([], { closed: false }), 'freehand');
+  down(100, 100);
+  move(300, 100);
+  move(300, 300);
+  advanceFrame();
+  up(300, 300);
+  expect(getLayer().vertices).toContainEqual(expect.objectContaining({ x: 300, y: 100 }));
+});
+
+test('an unfocused layer that a draft changes moves from the static scene to the preview', () => {
+  const [unfocused, focused] = [createRing(4), createRing(5)];
+  const committed = createEditState(createImageSheet([unfocused, focused]));
+  const changed = { ...createRing(6), id: unfocused.id };
+  const { staticScene, preview } = splitDraft({ editState: withLayer(committed, changed) }, committed);
+  expect(staticScene.layers).toEqual([focused]);
+  expect(preview.unfocusedLayers).toEqual([changed]);
 });
 
 test('"Fit to screen" shows a shape beyond the picture, with its labels clear of the rail', () => {

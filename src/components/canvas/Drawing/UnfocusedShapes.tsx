@@ -1,6 +1,7 @@
 import React, { useId } from 'react';
 import { G, Path } from 'react-native-svg';
 
+import { usePointSize } from '@/contexts/MagnificationContext';
 import { placementOfPlane, svgTransform } from '@/core/stage/camera';
 import { getLayerPathData, isLayerInViewport } from '@/core/stage/imagePaths';
 import { shapeStyle } from '@/theme';
@@ -28,7 +29,7 @@ export const UnfocusedShapes = React.memo<UnfocusedShapesProps>(function Unfocus
   viewport,
 }) {
   const hatchId = useId();
-  const pixelsPerPoint = 1 / viewport.camera.scale;
+  const pixelsPerPoint = usePointSize() / viewport.camera.scale;
   const renderedLayers = layers.filter(
     (layer) => layer.visible && isLayerInViewport(layer, viewport),
   );

@@ -73,12 +73,12 @@ export const freehandTool: Tool = {
     }
 
     return {
-      move(finger) {
-        follow(finger);
+      move(finger, skippedPoints = []) {
+        [...skippedPoints, finger].forEach(follow);
         return { editState: workingOn(editState, trail), cursor: finger };
       },
-      release(finger) {
-        follow(finger);
+      release(finger, skippedPoints = []) {
+        [...skippedPoints, finger].forEach(follow);
         return travel > DRAG_SPAN
           ? { editState: workingOn(editState, appendStroke(layer, points, travel, context)) }
           : { editState: before, refusal: 'Keep your finger down and trace the outline' };

@@ -8,6 +8,8 @@ import type { BackdropProps } from '@/types/stage.types';
 /** Points drawn beyond each side of the frame. The ground moves three times as fast in the loupe. */
 const STAGE_MARGIN = 96;
 const LOUPE_MARGIN = 192;
+/** A pinch enlarges the drawn map by at most this factor before it is drawn again. */
+const MAX_ENLARGEMENT = 2;
 
 function stillCovers({ x, y, scale }: Placement, { width, height }: Size, margin: number): boolean {
   const spans = (shift: number, length: number): boolean =>
@@ -43,7 +45,8 @@ export function followViewport(map: Map, { live, settled, inLoupe }: BackdropPro
     if (shown.size !== drawn?.size) return draw();
     const placement = placementBetween(drawn, shown);
     const { x, y, scale } = placement;
-    if (!stillCovers(placement, shown.size, margin) || (inLoupe && scale !== 1)) return draw();
+    const isBlurred = inLoupe ? scale !== 1 : scale > MAX_ENLARGEMENT;
+    if (isBlurred || !stillCovers(placement, shown.size, margin)) return draw();
     style.transform = `translate(${x}px, ${y}px) scale(${scale})`;
   }
 

@@ -47,7 +47,8 @@ export function openMap(
     attributionControl: false,
     trackResize: false,
     fadeDuration: 0,
-    pixelRatio: Math.min(devicePixelRatio, TILE_DENSITY),
+    // The loupe enlarges the stage's tiles three times, so they have under one pixel a point.
+    pixelRatio: options.inLoupe ? 1 : Math.min(devicePixelRatio, TILE_DENSITY),
     maxZoom: CLOSEST_ZOOM,
     // The stage owns the camera. A map that corrected it would disagree with the finger.
     transformConstrain: (center, zoom) => ({ center, zoom }),
