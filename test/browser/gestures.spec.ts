@@ -10,7 +10,9 @@ const SECOND_LAYER_INK = [47, 123, 255];
 const FIRST_LAYER_FILL = [254, 224, 191];
 
 const expectColor = (person, point: XY, color: number[]) =>
-  expect.poll(() => colourAt(person, point)).toEqual(color.map((channel) => expect.closeTo(channel, -1)));
+  expect
+    .poll(() => colourAt(person, point))
+    .toEqual(color.map((channel) => expect.closeTo(channel, -1)));
 
 async function getCenter(locator: Locator): Promise<XY> {
   const { x, y, width, height } = (await locator.boundingBox())!;

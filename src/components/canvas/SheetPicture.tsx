@@ -35,9 +35,9 @@ export const SheetPicture: React.FC<BackdropProps> = (props) => (
       <LoupeShapesOverlay live={props.live} />
     ) : (
       <>
-<OffscreenShapes settled={props.settled} />
-<ShapesOverlay viewport={props.settled} />
-</>
+        <OffscreenShapes settled={props.settled} />
+        <ShapesOverlay viewport={props.settled} />
+      </>
     )}
   </>
 );

@@ -104,7 +104,11 @@ export const Loupe: React.FC<LoupeProps> = ({
       <PoseContext value={lensPose}>
         <View style={styles.glass}>
           <Backdrop live={lens} settled={view.settled} inLoupe />
-          {preview && <MagnifiedOverlay source={view.settled} target={lens}>{isShown && drawing}</MagnifiedOverlay>}
+          {preview && (
+            <MagnifiedOverlay source={view.settled} target={lens}>
+              {isShown && drawing}
+            </MagnifiedOverlay>
+          )}
           <Svg {...LOUPE_SIZE} style={styles.preview}>
             {isShown && (
               <Magnified source={view.settled} target={lens}>

@@ -34,7 +34,9 @@ export const ViewportOverlay: React.FC<React.PropsWithChildren<{ viewport: Viewp
 
   return (
     <PlacedView layoutPose={datum} style={viewport.size}>
-      <View style={[placedStyles.placed, viewport.size, placedAt(placementBetween(viewport, datum))]}>
+      <View
+        style={[placedStyles.placed, viewport.size, placedAt(placementBetween(viewport, datum))]}
+      >
         <Svg {...viewport.size}>{children}</Svg>
       </View>
     </PlacedView>

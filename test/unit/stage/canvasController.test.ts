@@ -170,7 +170,10 @@ test('an unfocused layer that a draft changes moves from the static scene to the
   const [unfocused, focused] = [createRing(4), createRing(5)];
   const committed = createEditState(createImageSheet([unfocused, focused]));
   const changed = { ...createRing(6), id: unfocused.id };
-  const { staticScene, preview } = splitDraft({ editState: withLayer(committed, changed) }, committed);
+  const { staticScene, preview } = splitDraft(
+    { editState: withLayer(committed, changed) },
+    committed,
+  );
   expect(staticScene.layers).toEqual([focused]);
   expect(preview.unfocusedLayers).toEqual([changed]);
 });

@@ -77,7 +77,7 @@ export function nearestIn(
     for (const { stretch, distance } of findStretches(outline, searchBox, at)) {
       // The nearest edge is never farther than the nearest vertex.
       if (distance * scale > (found.vertex?.gap ?? reach)) break;
-      const { points, positions, owners } = stretch;
+      const { points, positions, owners } = stretch.getPolyline();
       for (let step = 0; step < points.length; step++) {
         const index = owners[step];
         const from = points[step];
@@ -106,8 +106,10 @@ export function isOnFill(layer: Layer, viewport: Viewport, finger: Point): boole
   const at = onPlane(viewport, finger);
   if (!layer.closed || !boxHolds(box, at)) return false;
   // A stretch that the finger is outside of winds around it just as its chord does.
-  const ring = stretches.flatMap(({ points, box: own }) =>
-    boxHolds(own, at) ? points : points[0],
+  const ring = stretches.flatMap((stretch) =>
+    boxHolds(stretch.box, at)
+      ? stretch.getPolyline().points
+      : viewport.surface.toPlane(stretch.start),
   );
   return windingAtOrigin([ring.map((point) => subtract(point, at))], 0) !== 0;
 }
