@@ -6,10 +6,10 @@ export function useLingering(isOn: boolean, ms: number): boolean {
   if (isOn && !lingers) setLingers(true);
 
   useEffect(() => {
-    if (isOn) return;
+    if (isOn || !lingers) return;
     const timer = setTimeout(() => setLingers(false), ms);
     return () => clearTimeout(timer);
-  }, [isOn, ms]);
+  }, [isOn, lingers, ms]);
 
   return lingers;
 }

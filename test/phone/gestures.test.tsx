@@ -3,8 +3,12 @@ import { DeviceEventEmitter } from 'react-native';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { Provider } from 'react-redux';
 
 import { TAP_TIMEOUT_MS } from '@/controllers/stage/createStageController';
+import { editProject } from '@/store/editor/editProject';
+import { selectActiveSheet } from '@/store/editor/editorSelectors';
+import { sheetActivated } from '@/store/editor/editorSlice';
 
 import {
   dragOnImage,
@@ -38,9 +42,9 @@ const getTransform = (testID) =>
     ).transform,
   );
 
-/** Doubles the distance between two pointers around the picture's centre, in ten frames. */
+/** Doubles the distance between two pointers around the picture's centre, in 40 frames. */
 async function spreadPointers() {
-  for (let offset = 44; offset <= 80; offset += 4) {
+  for (let offset = 41; offset <= 80; offset++) {
     await emitTouchEvent(move, [160 - offset, 160], 0);
     await emitTouchEvent(move, [160 + offset, 160], 1);
     await advanceTime(FRAME_MS);
@@ -148,4 +152,24 @@ test('a pinch with one pointer outside the stage adds no vertex', async () => {
   await emitTouchEvent(up, [280, 200]);
 
   expect(screen.getAllByTestId('layer-chip')).toHaveLength(1);
+});
+
+test('another sheet opens fitted, and takes taps at its own camera', async () => {
+  await startPinch();
+  await spreadPointers();
+  await emitTouchEvent(up, [80, 160], 0);
+  await emitTouchEvent(up, [240, 160], 1);
+  const { store } = screen.UNSAFE_getByType(Provider).props;
+  const sheet = { ...selectActiveSheet(store.getState()), id: 'second-sheet' };
+  await act(async () => {
+    store.dispatch(editProject((project) => ({ ...project, sheets: [...project.sheets, sheet] })));
+    store.dispatch(sheetActivated(sheet));
+  });
+
+  await tapOnImage([250, 280]);
+
+  expect(screen.getByTestId('backdrop')).toBeOnTheScreen();
+  expect(selectActiveSheet(store.getState()).layers[1].vertices).toMatchObject([
+    { x: expect.closeTo(250, 6), y: expect.closeTo(280, 6) },
+  ]);
 });

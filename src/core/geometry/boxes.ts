@@ -14,6 +14,10 @@ export function boxAround(points: readonly Point[]): Box {
 export const boxHolds = (box: Box, { x, y }: Point): boolean =>
   x >= box.minX && x <= box.maxX && y >= box.minY && y <= box.maxY;
 
+export const containsBox = (outer: Box, inner: Box): boolean =>
+  boxHolds(outer, { x: inner.minX, y: inner.minY }) &&
+  boxHolds(outer, { x: inner.maxX, y: inner.maxY });
+
 export const boxesMeet = (a: Box, b: Box): boolean =>
   a.minX <= b.maxX && b.minX <= a.maxX && a.minY <= b.maxY && b.minY <= a.maxY;
 

@@ -1,6 +1,5 @@
 import { layerPath, writePoint } from '@/core/drawing/svgPath';
-import { boxesMeet } from '@/core/geometry/boxes';
-import { containsBox } from '@/core/geometry/containsBox';
+import { boxesMeet, containsBox } from '@/core/geometry/boxes';
 import { getLayerBounds } from '@/core/geometry/layerBounds';
 import { getOrCompute } from '@/core/measure/getOrCompute';
 import { getImageSurface } from '@/core/surfaces/getSurface';

@@ -1,4 +1,4 @@
-import { containsBox } from '@/core/geometry/containsBox';
+import { containsBox } from '@/core/geometry/boxes';
 import { createViewport, visibleBox } from '@/core/surfaces/viewport';
 import type { Viewport } from '@/types/geometry.types';
 

@@ -1,12 +1,11 @@
 import { polygonContains } from 'd3-polygon';
 
-import { boxAround, boxesMeet, boxHolds } from '@/core/geometry/boxes';
+import { boxAround, boxesMeet, boxHolds, containsBox } from '@/core/geometry/boxes';
 import { boxArea } from '@/core/geometry/boxIndex';
-import { containsBox } from '@/core/geometry/containsBox';
 import { sampleLayer } from '@/core/geometry/sampling';
 import { add, distanceBetween, multiply, subtract } from '@/core/geometry/vectors';
 import type { Layer, ScaleRegion, Sheet } from '@/types/drawing.types';
-import type { Box, Point, Surface } from '@/types/geometry.types';
+import type { Point, Surface } from '@/types/geometry.types';
 
 import { getImageSurface, getSurface } from './getSurface';
 

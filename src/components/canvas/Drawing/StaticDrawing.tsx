@@ -24,9 +24,9 @@ export const StaticDrawing: React.FC = () => {
   const { sheet } = useEditState();
   const { layers, unfocusedLayers, focusedLayerId, replaced, selection, anchors } =
     useStaticScene();
-  // A map draws its own shapes, except the one that a touch is changing.
-  const isHandingOver = useLingering(replaced !== null, MAP_HANDOVER_MS);
   const isOnMap = viewport.surface.kind === 'map';
+  // A map draws its own shapes, except the one that a touch is changing.
+  const isHandingOver = useLingering(isOnMap && replaced !== null, MAP_HANDOVER_MS);
   const shapeOnMap = isHandingOver ? 'outlined' : 'hidden';
   const shapeOnPicture = replaced ? 'outlined' : 'filled';
 

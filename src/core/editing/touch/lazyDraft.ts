@@ -9,6 +9,7 @@ export function createLazyDraft(
   fields: Omit<Draft, 'editState'> & { patch: LayerPatch },
 ): Draft {
   let editState: EditState | undefined;
+  // Babel can compile an object spread into a copy that calls the getter.
   return Object.assign(
     {
       get editState() {
