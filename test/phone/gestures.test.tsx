@@ -29,6 +29,8 @@ jest.mock('react-native-reanimated', () => ({
   ...jest.requireActual('react-native-reanimated'),
   setGestureState() {},
 }));
+// A second sheet starts this DOM component, which needs Metro's dev server.
+jest.mock('@/services/pixels/PixelHost', () => ({ __esModule: true, default: () => null }));
 
 const { down, move, up } = TOUCH_EVENT_TYPE;
 const FRAME_MS = 17;

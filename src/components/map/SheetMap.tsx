@@ -14,7 +14,8 @@ export const SheetMap: React.FC<BackdropProps> = (backdrop) => {
   const { layers, focusedLayerId: focusedId, replaced } = useStaticScene();
   const [describe] = useState(createShapeDescriber);
 
-  const isDrafted = replaced !== null;
+  // The loupe shows only during a touch, so its map is never sent the focused layer.
+  const isDrafted = backdrop.inLoupe || replaced !== null;
   const shapes = useMemo(() => ({ layers, focusedId, isDrafted }), [layers, focusedId, isDrafted]);
   const parts = useMemo(() => describe(surface, shapes), [describe, surface, shapes]);
 

@@ -1,5 +1,5 @@
 import React from 'react';
-import { G, Path } from 'react-native-svg';
+import { Path } from 'react-native-svg';
 
 import { usePointSize } from '@/contexts/MagnificationContext';
 import { palette, shapeStyle } from '@/theme';
@@ -21,12 +21,13 @@ export const Dots = React.memo<DotsProps>(function Dots({
 }) {
   const point = usePointSize();
   const width = 2 * point * point;
+  const dots = { d: path, fill: 'none', strokeLinecap: 'round' } as const;
   return (
     path !== '' && (
-      <G strokeLinecap="round" fill="none">
-        <Path d={path} stroke={ring} strokeWidth={(radius + shapeStyle.vertexRing) * width} />
-        <Path d={path} stroke={color} strokeWidth={radius * width} />
-      </G>
+      <>
+        <Path {...dots} stroke={ring} strokeWidth={(radius + shapeStyle.vertexRing) * width} />
+        <Path {...dots} stroke={color} strokeWidth={radius * width} />
+      </>
     )
   );
 });

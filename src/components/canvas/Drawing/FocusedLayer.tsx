@@ -50,12 +50,19 @@ export const FocusedLayer: React.FC<FocusedLayerProps> = ({
   const toDots = (positions: Position[]): string => dotsPath(positions.map(viewport.toScreen));
   const selectedPath = getSelectedPath(layer, selection, viewport, outline);
   const dashedPath = getSegmentsPath(layer, dashedSegments, viewport);
+  const selectedDot = selection?.kind === 'vertex' ? toDots([vertices[selection.index]]) : '';
+  // Without the selected vertex, the markers do not change while it is dragged.
+  const largeMarkers = outline.largeMarkers.replace(selectedDot, '');
 
   return (
     <>
       {selectedPath !== '' && <Line path={selectedPath} color={palette.selection} width={10} />}
       {shape !== 'hidden' && outline.path !== '' && (
-        <FocusedShape layer={layer} outline={outline} isFilled={shape === 'filled' && !inLoupe} />
+        <FocusedShape
+          layer={layer}
+          outline={{ ...outline, largeMarkers }}
+          isFilled={shape === 'filled' && !inLoupe}
+        />
       )}
       {dashedPath !== '' && <Line path={dashedPath} color={palette.white} dashed />}
       {!inLoupe && <SegmentLengths layer={layer} outline={outline} surface={surface} />}
@@ -71,9 +78,7 @@ export const FocusedLayer: React.FC<FocusedLayerProps> = ({
           radius={5}
         />
       )}
-      {selection?.kind === 'vertex' && (
-        <Dots path={toDots([vertices[selection.index]])} color={palette.selection} radius={9} />
-      )}
+      <Dots path={selectedDot} color={palette.selection} radius={9} />
     </>
   );
 };

@@ -4,6 +4,7 @@ import { CrossingMarks } from '@/components/canvas/Figures/CrossingMarks';
 import { Dots } from '@/components/stage/Dots';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useEditState } from '@/contexts/EditorContext';
+import { usePointSize } from '@/contexts/MagnificationContext';
 import { dotsPath } from '@/core/drawing/svgPath';
 import { getReplacedEnds } from '@/core/stage/draftScene';
 import { getScreenOutline } from '@/core/stage/outlineRuns';
@@ -27,7 +28,8 @@ export const StaticDrawing: React.FC = () => {
   const isOnMap = viewport.surface.kind === 'map';
   // A map draws its own shapes, except the one that a touch is changing.
   const isHandingOver = useLingering(isOnMap && replaced !== null, MAP_HANDOVER_MS);
-  const shapeOnMap = isHandingOver ? 'outlined' : 'hidden';
+  const inLoupe = usePointSize() < 1;
+  const shapeOnMap = isHandingOver || inLoupe ? 'outlined' : 'hidden';
   const shapeOnPicture = replaced ? 'outlined' : 'filled';
 
   const layer = layers.find(({ id, visible }) => id === focusedLayerId && visible);
