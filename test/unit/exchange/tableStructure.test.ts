@@ -139,6 +139,7 @@ describe('headings', () => {
   test.each([
     ['Latitude (DD.MMSS),Longitude (DD.MMSS)', '45.303600,-93.153600'],
     ['Lat (DD.MMSS),Lon (DD.MMSS)', '45.3036E+00,-93.1536E+00'],
+    ['Lat,Lon\nDD.MMSS,DD.MMSS', '45.303600,-93.153600'],
     ['Lat DDMMSS,Lon DDDMMSS', '453036N,0931536W'],
     ['Lat (ddmm.mmmm),N/S,Lon (dddmm.mmmm),E/W', '4530.6000,N,09315.6000,W'],
     ['Latitude (N),Longitude (W)', '45.51,93.26'],
@@ -187,14 +188,30 @@ describe('every corner counts', () => {
     await expect(imported(`A ${rows[0]}\nB ${rows[1]}\nC\nD ${rows[3]}`)).rejects.toThrow(/Line 3/);
   });
 
-  test('a corner whose method is “Average” is kept', async () => {
-    const methods = writeRows(TOP, (number) => (number === 4 ? 'Average,' : 'RTK,'));
+  test.each(['Average', 'Total'])('a corner whose method is “%s” is kept', async (method) => {
+    const methods = writeRows(TOP, (number) => (number === 4 ? `${method},` : 'RTK,'));
     expectFields(await importArea(createFile('Method,Lat,Lon', methods)), 1);
   });
 
   test('row numbers are not read as a coordinate', async () => {
     const file = createFile('Corner,Latitude', '1,45.1', '2,45.2', '3,45.4');
     await expect(imported(file)).rejects.toThrow(/only one coordinate/);
+  });
+
+  test.each([
+    [['Name,Lat,Lon', `SW,${rows[0]}`, `SE,${rows[1]}`, `NE,${rows[2]}`, 'NW,,'], /Line 5/],
+    [['Name,Lat,Lon', 'SW,,', `SE,${rows[1]}`, `NE,${rows[2]}`, `NW,${rows[3]}`], /Line 2/],
+    [[`1,${rows[0]}`, `2,${rows[1]}`, '3,,', `4,${rows[3]}`], /Line 3/],
+  ])('an empty corner at an end, or without a header, is refused (%#)', async (lines, reason) => {
+    await expect(imported(createFile(lines))).rejects.toThrow(reason);
+  });
+
+  test('the centres of several fields are not joined without a question', async () => {
+    const file = createFile(
+      'Field,Lat,Lon',
+      writeRows(TOP, (number) => `F${number},`),
+    );
+    await expect(imported(file, 'Separate places')).rejects.toThrow(/one point for each/);
   });
 
   test('a row of means is skipped', async () => {

@@ -38,6 +38,7 @@ const AXES: (Omit<CoordinateFormat, 'order'> & { north: RegExp; east: RegExp })[
   },
 ];
 
+const UNIT = /^\W{0,2}(d+[.,]?m[ms.,]*|rad(ians)?|gon|semicircles|m|ft|feet|met(er|re)s)\W{0,2}$/i;
 const MAX_HEADING_LENGTH = 80;
 const MAX_LAYOUT_CHOICES = 6;
 
@@ -149,6 +150,16 @@ function listLayouts({ line, cells: headings }: TextRow, delimiter: string): Tab
   return layouts;
 }
 
+/** A row of units, such as "DD.MMSS", extends the headings directly above it. */
+function listLayoutsWithUnits(header: TableLayout | undefined, row: TextRow): TableLayout[] {
+  if (header?.headerLine !== row.line - 1) return [];
+  if (!header.columns.every((column) => UNIT.test(row.cells[column] ?? ''))) return [];
+  const cells = header.headings.map((heading, column) =>
+    header.columns.includes(column) ? `${heading} ${row.cells[column]}` : heading,
+  );
+  return listLayouts({ ...row, cells }, header.delimiter);
+}
+
 /** From the last header above the first corner, so that a title which names the axes does no harm. */
 function findLayouts(opening: string, delimiter: string): TableLayout[] {
   let layouts: TableLayout[] = [];
@@ -157,7 +168,9 @@ function findLayouts(opening: string, delimiter: string): TableLayout[] {
     if (fitting.length > 0) return fitting;
     const isCorner =
       row.cells.filter((cell) => /^[-+]?\d/.test(cell)).length * 3 > row.cells.length;
-    const found = isCorner ? [] : listLayouts(row, delimiter);
+    if (isCorner) continue;
+    const own = listLayouts(row, delimiter);
+    const found = own.length > 0 ? own : listLayoutsWithUnits(layouts[0], row);
     if (found.length > 0) layouts = found;
   }
   return [];

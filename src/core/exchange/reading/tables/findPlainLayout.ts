@@ -46,7 +46,9 @@ const isSequence = (cells: readonly string[]): boolean =>
 /** The first columns of the adjacent pairs that may hold coordinates. */
 function findPairStarts(rows: readonly string[][]): number[] {
   const kinds = rows[0].slice(0, MAX_SEARCHED_COLUMNS).map((_, column) => {
-    const cells = rows.map((row) => row[column]);
+    // A few empty cells are missing corners, which `readTable` reports by line.
+    const cells = rows.map((row) => row[column]).filter(Boolean);
+    if (cells.length * 2 <= rows.length) return null;
     return /^\d+$/.test(cells[0]) && isSequence(cells) ? null : classifyColumn(cells);
   });
   const starts = kinds.flatMap((kind, column) => (kind && kinds[column + 1] ? column : []));

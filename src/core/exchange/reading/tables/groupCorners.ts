@@ -3,7 +3,7 @@ import type { LatLng } from '@/types/geometry.types';
 import type { ReadContext } from '@/types/import.types';
 
 import { counted } from '../../wording';
-import { quote } from '../Refusal';
+import { quote, Refusal } from '../Refusal';
 import { MIN_CORNER_COUNT } from '../shapes/corners';
 import type { CornerList, TagColumn } from './cornerList';
 import {
@@ -127,6 +127,23 @@ function listSplits({ rows, tagColumns }: CornerList): Split[] {
   return [...byStarts.values()];
 }
 
+/** A table with one row for each field lists their centres, which outline nothing. */
+async function confirmRowsAreCorners(list: CornerList, { ask }: ReadContext): Promise<void> {
+  const rowCount = list.rows.length;
+  const column = findColumns(list, SHAPE_HEADING).find(
+    ({ values }) => new Set(values).size === rowCount,
+  );
+  if (!column || rowCount < MIN_CORNER_COUNT) return;
+  const areCorners = await ask({
+    text: `Each row has its own ${quote(column.heading)}. Are the rows the corners of one shape?`,
+    options: [
+      { label: 'Separate places', detail: listNames(column.values), answer: false },
+      { label: 'Join the points', detail: 'In the order that they are listed', answer: true },
+    ],
+  });
+  if (!areCorners) throw new Refusal('It has one point for each place. Export their outlines.');
+}
+
 /** Divides the rows at `indices` into shapes, and asks where two readings give different areas. */
 export async function groupCorners(
   list: CornerList,
@@ -136,6 +153,7 @@ export async function groupCorners(
 ): Promise<Grouping> {
   const rowCount = list.rows.length;
   const base = groupByHeadings(list, indices);
+  if (base.partition.length === 1 && !base.nameColumn) await confirmRowsAreCorners(list, context);
   const measureArea = (partition: Partition): number =>
     partition
       .flatMap((group) => splitAtClosures(group.map((index) => corners[index])))

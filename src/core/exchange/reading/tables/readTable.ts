@@ -45,6 +45,24 @@ function hasCornerLabels(
   );
 }
 
+/** Where each corner has a name, such as "Oak", a name just outside the list is a corner too. */
+function findNamedEndRow(
+  { rows, tagColumns: [labels] }: CornerList,
+  wordRows: readonly TextRow[],
+): TextRow | undefined {
+  const hasNames =
+    rows.length > 1 &&
+    labels?.values.length === rows.length &&
+    labels.values.every((value) => /^\D{2,}$/.test(value));
+  if (!hasNames) return undefined;
+  const hasLaterTitle = rows.slice(1).some(({ title }) => title !== undefined);
+  const endLines = [hasLaterTitle ? 0 : rows[0].line - 1, rows[rows.length - 1].line + 1];
+  return wordRows.find(
+    ({ line, cells }) =>
+      endLines.includes(line) && cells[labels.cellIndex] && !COMMENT.test(cells[0]),
+  );
+}
+
 /** Sorts the rows below the header into corners, titles and notes. */
 export async function readTable(
   text: string,
@@ -71,6 +89,7 @@ export async function readTable(
   let previousCells: string[] = [];
   /** Rows of words since the previous corner. */
   let wordRows: TextRow[] = [];
+  const allWordRows: TextRow[] = [];
   let gapBefore = 0;
 
   /** A row between two corners, in a list that has no titles, is a corner if it fills their columns. */
@@ -126,6 +145,7 @@ export async function readTable(
     if (hasFigures) throw createLineRefusal(row.line, written);
     if (hasPlaceholders && gapBefore === 0) throw createMissingCornerRefusal(row.line, written);
     wordRows.push(row);
+    allWordRows.push(row);
     addNote(list, row.line, formatRow(row));
   }
 
@@ -147,5 +167,7 @@ export async function readTable(
 
   await visitRows(text, delimiter, readRow, task);
   assertNoMissingCorner([]);
+  const endRow = findNamedEndRow(list, allWordRows);
+  if (endRow) throw createMissingCornerRefusal(endRow.line, endRow.cells.join(delimiter));
   return list;
 }

@@ -7,6 +7,14 @@ const MEAN_TOLERANCE = 0.15;
 const MAX_AVERAGED_ROWS = 5000;
 const MIN_AVERAGED_ROWS = 3;
 
+/** A sum of several corners is far larger than one of them, on some axis. */
+function isSum(pair: Pair, rows: readonly CornerRow[]): boolean {
+  const previous = rows.at(-1)?.pair;
+  return pair.some(
+    ({ degrees }, axis) => Math.abs(degrees) > 1.5 * Math.abs(previous?.[axis].degrees ?? 0),
+  );
+}
+
 function isMean(pair: Pair, rows: readonly CornerRow[]): boolean {
   return (
     rows.length >= MIN_AVERAGED_ROWS &&
@@ -32,7 +40,8 @@ export function isSummaryRow(
   const match = SUMMARY.exec(label);
   if (!match) return false;
   const isTotal = match[1] !== undefined;
-  if (isTotal || !pair) return true;
+  if (!pair) return true;
+  if (isTotal) return isSum(pair, rows);
   if (rows.length > MAX_AVERAGED_ROWS) return false;
   const blockStart = rows.reduce((start, { gapBefore }, index) => (gapBefore ? index : start), 0);
   return isMean(pair, rows) || isMean(pair, rows.slice(blockStart));
