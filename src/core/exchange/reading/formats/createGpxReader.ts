@@ -25,7 +25,7 @@ export function createGpxReader(getLine: () => number): XmlReader {
     throw new Refusal(`The point on line ${getLine()} has no valid ${lat ? 'lon' : 'lat'}.`);
   }
 
-  const addFeature = (geometry: unknown): void =>
+  const beginFeature = (geometry: unknown): void =>
     limitListed(features.push({ attributes: {}, geometry }));
 
   return {
@@ -36,10 +36,10 @@ export function createGpxReader(getLine: () => number): XmlReader {
       } else if (name === 'trkseg') {
         limitListed(segments.push([]));
       } else if (name === 'wpt') {
-        addFeature({ type: 'Point', coordinates: readPosition(attributeText) });
+        beginFeature({ type: 'Point', coordinates: readPosition(attributeText) });
       } else if (name === 'trk' || name === 'rte') {
         segments = [[]];
-        addFeature({ type: 'MultiLineString', coordinates: segments });
+        beginFeature({ type: 'MultiLineString', coordinates: segments });
       }
     },
     close(name, text, parents) {

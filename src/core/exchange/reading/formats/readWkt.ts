@@ -97,7 +97,7 @@ export async function readWkt(source: string, context: ReadContext): Promise<Sou
 
   const features: (SourceFeature & { code: number | null })[] = [];
   let nextIndex = 0;
-  const addFeature = (row: TextRow): void => {
+  const readFeatureRow = (row: TextRow): void => {
     if (header && row.line <= header.line) return;
     const count = row.cells.join('').split(PLACEHOLDER).length - 1;
     const members = extracted.slice(nextIndex, (nextIndex += count));
@@ -114,7 +114,7 @@ export async function readWkt(source: string, context: ReadContext): Promise<Sou
       code: members[0]?.srid ?? rowCode ?? statedCode,
     });
   };
-  await visitRows(table, delimiter, addFeature, context);
+  await visitRows(table, delimiter, readFeatureRow, context);
 
   const systems = new Map<number | null, Crs | null>([[null, null]]);
   for (const { code } of features) {
