@@ -25,6 +25,11 @@ export function createFixedPdf(base: BaseServices, pageCount = 1): PdfServices {
         isIncomplete: false,
       };
     },
+    indexPlanLines: async () => ({ segments: null, isOverLimit: false }),
+    indexPlanWalls: async () => null,
+    preparePlanRooms: async () => false,
+    outlinePlanRoom: async () => null,
+    outlinePlanRooms: async () => [],
     readPageLines: async () => [note],
     readPageScales: async ({ pdfUri }) =>
       findPrintedScales({ lines: pdfUri ? [note] : [], viewports: [], pageSize }),

@@ -1,6 +1,7 @@
 import type { CallOptions } from './bridge.types';
 import type { PickedFile } from './files.types';
 import type { Box, Homography, Size } from './geometry.types';
+import type { PlanServices } from './plan.types';
 import type { PageScales, Scale } from './scale.types';
 
 export type PictureType = 'png' | 'jpeg' | 'gif' | 'tiff' | 'webp' | 'heic' | 'avif';
@@ -97,7 +98,7 @@ export interface TextLine {
 }
 
 /** A `uri` is a name in the file store. Every call rejects while the PDF lacks its password. */
-export interface PdfServices {
+export interface PdfServices extends PlanServices {
   /** Starts loading pdf.js. If that fails, the next call retries and reports the error. */
   preloadPdfReader(): void;
   /** Resolves to the number of pages. The right password holds until the app closes. */

@@ -9,6 +9,8 @@ export interface SnapQuery {
   edgeRadius: number;
   /** The visible layers, without the one being edited. The same array for a whole touch. */
   layers: readonly Layer[];
+  /** The positions that the point will be joined to. */
+  neighbours: readonly Position[];
 }
 
 export interface SnapTarget {

@@ -8,12 +8,15 @@ import { useAppSelector } from '@/hooks/useAppStore';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 import type { SnapSource } from '@/types/snap.types';
 
+import { usePlanSnapSource } from './usePlanSnapSource';
+
 /** What points snap to on the active sheet, highest rank first. */
 export function useSnapSources(): readonly SnapSource[] {
   const { sheet } = useEditState();
   const { snapToShapes } = useAppSelector(selectPreferences);
   const localUri = snapToShapes && sheet.source === 'image' ? sheet.image.localUri : null;
   const levels = useLuminanceLevels(localUri);
+  const planSource = usePlanSnapSource();
 
   return useMemo(() => {
     // Map imagery may not be analysed.
@@ -21,6 +24,6 @@ export function useSnapSources(): readonly SnapSource[] {
       localUri === null
         ? createLayerSource()
         : createLayerSource((target, query) => isAcrossGap(levels, target, query));
-    return [layerSource];
-  }, [localUri, levels]);
+    return planSource ? [planSource, layerSource] : [layerSource];
+  }, [localUri, levels, planSource]);
 }

@@ -2,6 +2,7 @@ import { useCanvas, type CanvasSession } from '@/contexts/CanvasContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { createOutliner, type Outliner } from '@/controllers/outline/createOutliner';
+import { createPlanProvider } from '@/controllers/outline/createPlanProvider';
 import { createRasterProvider } from '@/controllers/outline/createRasterProvider';
 
 const outliners = new WeakMap<CanvasSession, Outliner>();
@@ -12,7 +13,8 @@ export function useOutliner(): Outliner {
   const store = useAppStore();
   const services = useServices();
   const outliner =
-    outliners.get(session) ?? createOutliner(store, [createRasterProvider(services)]);
+    outliners.get(session) ??
+    createOutliner(store, [createPlanProvider(services), createRasterProvider(services)]);
   outliners.set(session, outliner);
   return outliner;
 }

@@ -1,28 +1,15 @@
 import { createOfflineFault } from '@/core/pictures/PictureFault';
+import { createWorkerCaller } from '@/services/bridge/workerCaller';
 import type { Caller } from '@/types/bridge.types';
 import type { FileStore } from '@/types/files.types';
 
 import type { PdfWorkers } from './openDocument';
 import type { PdfJobs } from './pdfJobs';
-
-// `metro.config.js` copies both to `public/vendor/`.
-const PARSER_URL = '/vendor/pdf.worker.mjs';
-const RENDERER_URL = '/vendor/pdf.renderer.mjs';
-
-function refuseOffline(): never {
-  throw createOfflineFault();
-}
-
-/** Resolves at the worker's first message, which pdf.js sends once it is ready. */
-const startWorker = (url: string): Promise<Worker> =>
-  new Promise<Worker>((resolve, reject) => {
-    const worker = new Worker(url, { type: 'module' });
-    worker.addEventListener('message', () => resolve(worker), { once: true });
-    worker.addEventListener('error', reject, { once: true });
-  }).catch(refuseOffline);
+import type { PlanJobs } from './planJobs';
+import { startParser, startRenderer } from './startWorkers';
 
 async function startWorkers(): Promise<PdfWorkers> {
-  const [parser, renderer] = await Promise.all([PARSER_URL, RENDERER_URL].map(startWorker));
+  const [parser, renderer] = await Promise.all([startParser(), startRenderer()]);
   return { parser, renderer };
 }
 
@@ -40,10 +27,19 @@ export function createBrowserPdfCaller(files: FileStore): Caller<PdfJobs> {
       return createInPageCaller(files, async () => unused.pop() ?? startWorkers());
     } catch {
       loading = undefined;
-      return refuseOffline();
+      throw createOfflineFault();
     }
   }
 
   return (name, input, options) =>
     (loading ??= loadCaller()).then((call) => call(name, input, options));
 }
+
+export const createBrowserPlanCaller = (files: FileStore): Caller<PlanJobs> =>
+  createWorkerCaller(
+    {
+      ...files,
+      read: async (name) => (await import('./inPageCaller')).createFileReader(files)(name),
+    },
+    () => new Worker(new URL('./planWorker', window.location.href)),
+  );

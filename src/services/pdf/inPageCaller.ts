@@ -8,11 +8,14 @@ import { pdfJobs, type PdfJobs } from './pdfJobs';
 const download = async (uri: string): Promise<Uint8Array> =>
   new Uint8Array(await (await fetch(uri)).arrayBuffer());
 
+export const createFileReader = (files: FileStore): FileStore['read'] =>
+  withPdfData(files.read, download);
+
 export function createInPageCaller(
   files: FileStore,
   startWorkers: () => Promise<PdfWorkers>,
 ): Caller<PdfJobs> {
-  const readFile = withPdfData(files.read, download);
+  const readFile = createFileReader(files);
   return (name, input, { signal = new AbortController().signal } = {}) =>
     pdfJobs[name](input as never, { signal, readFile, startWorkers }) as never;
 }

@@ -13,7 +13,8 @@ import type { Job } from '@/types/bridge.types';
 
 export interface PdfWorkers {
   parser: Worker;
-  renderer: Worker;
+  /** Undefined where no page is drawn. */
+  renderer?: Worker;
 }
 
 export interface PdfJob extends Pick<Job, 'signal' | 'readFile'> {
@@ -47,7 +48,7 @@ const DATA_FOLDERS = { cMapUrl: 'cmaps', standardFontDataUrl: 'standard_fonts', 
 
 function terminateWorkers(workers?: PdfWorkers): void {
   workers?.parser.terminate();
-  workers?.renderer.terminate();
+  workers?.renderer?.terminate();
 }
 
 function loadDocument(
@@ -73,7 +74,7 @@ function loadDocument(
   const starting = Promise.resolve(startWorkers?.());
   const loading = starting.then((workers) => {
     const worker = PDFWorker.create({ port: workers?.parser, verbosity });
-    if (workers) GlobalWorkerOptions.rendererPorts = [workers.renderer];
+    if (workers?.renderer) GlobalWorkerOptions.rendererPorts = [workers.renderer];
     return getDocument({
       data,
       password,

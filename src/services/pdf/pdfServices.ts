@@ -2,10 +2,12 @@ import { NO_SCALES } from '@/core/scale/findPrintedScales';
 import { storePicture } from '@/services/pictures/storePicture';
 import type { Caller } from '@/types/bridge.types';
 import type { PdfServices } from '@/types/pictures.types';
+import type { PlanPage } from '@/types/plan.types';
 import type { BaseServices } from '@/types/services.types';
 
 import type { PdfAccess } from './openDocument';
 import type { PdfJobs } from './pdfJobs';
+import type { PlanJobs } from './planJobs';
 import type { StructureJobs } from './structure/structureJobs';
 
 /** pdf.js opens files that pdf-lib refuses, so a failure of `callStructure` fails no request. */
@@ -13,10 +15,15 @@ export function createPdfServices(
   base: BaseServices,
   call: Caller<PdfJobs>,
   callStructure: Caller<StructureJobs>,
+  callPlan: Caller<PlanJobs>,
 ): PdfServices {
   // Never written down, so a password is in no saved project and no backup.
   const passwords = new Map<string, string | undefined>();
   const accessTo = (uri: string): PdfAccess => ({ uri, password: passwords.get(uri) });
+  const addPassword = (page: PlanPage): PlanPage & PdfAccess => ({
+    ...page,
+    ...accessTo(page.uri),
+  });
 
   return {
     preloadPdfReader() {
@@ -46,6 +53,13 @@ export function createPdfServices(
       const measures = await callStructure('readMeasures', access, options).catch(() => []);
       return call('readScales', { ...access, measures }, options);
     },
+    indexPlanLines: (page, options) => callPlan('indexPlanLines', addPassword(page), options),
+    indexPlanWalls: (page, options) => callPlan('indexPlanWalls', addPassword(page), options),
+    preparePlanRooms: (page) => callPlan('preparePlanRooms', addPassword(page)),
+    outlinePlanRoom: (page, query, options) =>
+      callPlan('outlinePlanRoom', { ...addPassword(page), query }, options),
+    outlinePlanRooms: (page, query, options) =>
+      callPlan('outlinePlanRooms', { ...addPassword(page), query }, options),
     readPageLines: (uri, page, options) =>
       call('readTextLines', { ...accessTo(uri), page }, options),
   };

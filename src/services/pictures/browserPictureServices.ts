@@ -3,7 +3,7 @@ import { CameraType, launchCameraAsync, launchImageLibraryAsync } from 'expo-ima
 import { workingFormat } from '@/core/pictures/workingSize';
 import { createWorkerCaller } from '@/services/bridge/workerCaller';
 import { pickedInBrowser } from '@/services/files/browserFileServices';
-import { createBrowserPdfCaller } from '@/services/pdf/browserPdfCaller';
+import { createBrowserPdfCaller, createBrowserPlanCaller } from '@/services/pdf/browserPdfCaller';
 import { createPdfServices } from '@/services/pdf/pdfServices';
 import type { StructureJobs } from '@/services/pdf/structure/structureJobs';
 import type { PictureServices } from '@/types/pictures.types';
@@ -22,6 +22,7 @@ export function createBrowserPictureServices(base: BaseServices): PictureService
   // Fetched now, so that a picture still imports after the connection drops.
   call('wake', undefined).catch(() => null);
 
+  const callPlan = createBrowserPlanCaller(base.files);
   const callStructure = createWorkerCaller<StructureJobs>(
     base.files,
     () => new Worker(new URL('../pdf/structure/structureWorker', window.location.href)),
@@ -32,7 +33,7 @@ export function createBrowserPictureServices(base: BaseServices): PictureService
   );
 
   return {
-    ...createPdfServices(base, createBrowserPdfCaller(base.files), callStructure),
+    ...createPdfServices(base, createBrowserPdfCaller(base.files), callStructure, callPlan),
     ...createDecodeServices(base, callDecoder),
     async pickPhotos(origin) {
       const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;

@@ -23,7 +23,7 @@ export function createPhonePictureServices(base: BaseServices): PictureServices 
   if (!isAndroid) freshCacheFolder(PICKER_FOLDER);
   const callPdfHost = createPhonePdfCaller(base);
   return {
-    ...createPdfServices(base, callPdfHost, callPdfHost),
+    ...createPdfServices(base, callPdfHost, callPdfHost, callPdfHost),
     ...createDecodeServices(base, callPdfHost),
     pickPhotos: pickPhonePhotos,
     recoverPhoto: isAndroid ? recoverPhoto : undefined,

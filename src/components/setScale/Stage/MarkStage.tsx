@@ -5,10 +5,11 @@ import { PictureBackdrop } from '@/components/stage/PictureBackdrop';
 import { Rail } from '@/components/stage/Rail';
 import { Stage } from '@/components/stage/Stage';
 import { StageHint } from '@/components/stage/StageHint';
-import { cornersTool, lineTool, type MarkTool } from '@/core/scale/marks';
+import { cornersTool, lineTool, type MarkDraft, type MarkTool } from '@/core/scale/marks';
 import { createSignal } from '@/core/signal';
 import { createPictureView, wholePicture } from '@/core/stage/createStageView';
 import { sizeOfPicture } from '@/core/stage/sheetView';
+import { usePlanSnapSource } from '@/hooks/canvas/usePlanSnapSource';
 import type { KnownRectangle } from '@/hooks/scale/useKnownRectangle';
 import type { ScaleForm } from '@/hooks/scale/useScaleForm';
 import type { Point } from '@/types/geometry.types';
@@ -44,18 +45,19 @@ export const MarkStage: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }>
   rectangle,
 }) => {
   const [view] = useState(() => createPictureView(sizeOfPicture(form.image), INSETS));
-  const [draft] = useState(() => createSignal<Point[] | null>(null));
+  const [draft] = useState(() => createSignal<MarkDraft | null>(null));
+  const planSource = usePlanSnapSource();
   const hasNothingToCheck = form.way === 'check' && !form.proposal.ok;
   const marking = hasNothingToCheck ? undefined : MARKING[form.way];
   const { marks } = form.entry;
 
   const handlePress = (start: Point): StageTouch | null => {
-    const stroke = marking?.tool(marks, start, view.live.get());
+    const stroke = marking?.tool(marks, start, view.live.get(), planSource ? [planSource] : []);
     if (!stroke) return null;
     return {
       move(finger) {
         const next = stroke(finger);
-        draft.set(next.marks);
+        draft.set(next);
         return view.live.get().toScreen(next.held);
       },
       release(finger) {

@@ -3,10 +3,12 @@ import React from 'react';
 import { Dots } from '@/components/stage/Dots';
 import { LengthTag } from '@/components/stage/LengthTag';
 import { Line } from '@/components/stage/Line';
+import { SnapMark } from '@/components/stage/SnapMark';
 import { usePointSize } from '@/contexts/MagnificationContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { dotsPath, writePoint } from '@/core/drawing/svgPath';
 import { midpoint } from '@/core/geometry/vectors';
+import type { MarkDraft } from '@/core/scale/marks';
 import { positionLabel, type LabelSpot } from '@/core/stage/segmentLabel';
 import { formatLength } from '@/core/units/format';
 import type { KnownRectangle } from '@/hooks/scale/useKnownRectangle';
@@ -17,7 +19,7 @@ import type { Signal } from '@/types/signal.types';
 
 interface MarksProps {
   marks: Point[];
-  draft: Signal<Point[] | null>;
+  draft: Signal<MarkDraft | null>;
   settled: Signal<Viewport>;
   rectangle: KnownRectangle;
 }
@@ -35,9 +37,11 @@ function positionSideLabel(corners: readonly Point[], sideIndex: number): LabelS
 export const Marks: React.FC<MarksProps> = ({ marks, draft, settled, rectangle }) => {
   const { decimalMark } = useServices().device;
   const inLoupe = usePointSize() < 1;
-  const live = useSignal(draft) ?? marks;
+  const touch = useSignal(draft);
+  const { toScreen } = useSignal(settled);
+  const live = touch?.marks ?? marks;
   const arranged = rectangle.arrange(live);
-  const points = (arranged.ok ? arranged.value : live).map(useSignal(settled).toScreen);
+  const points = (arranged.ok ? arranged.value : live).map(toScreen);
   if (points.length === 0) return null;
 
   const path = `M${points.map((point) => writePoint(point)).join('L')}${points.length === 4 ? 'Z' : ''}`;
@@ -47,6 +51,7 @@ export const Marks: React.FC<MarksProps> = ({ marks, draft, settled, rectangle }
     <>
       <Line path={path} color={palette.warning} />
       <Dots path={dotsPath(points)} color={palette.warning} />
+      {touch?.snappedTo !== undefined && <SnapMark point={toScreen(touch.held)} />}
       {sides &&
         [sides.width, sides.height].map((metres, sideIndex) => (
           <LengthTag

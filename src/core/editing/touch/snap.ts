@@ -43,7 +43,14 @@ export function createPointSnap(
     const steps = neighbours.map((position) => distanceBetween(viewport.toScreen(position), point));
     const vertexRadius = Math.min(VERTEX_PULL, Math.min(...steps) * MAX_STEP_FRACTION);
     const edgeRadius = Math.min(EDGE_PULL, vertexRadius);
-    const target = findTarget(sources, { point, viewport, vertexRadius, edgeRadius, layers });
+    const target = findTarget(sources, {
+      point,
+      viewport,
+      vertexRadius,
+      edgeRadius,
+      layers,
+      neighbours,
+    });
     const isEscaped = hasEscaped(point, target && viewport.toScreen(target.position));
     return target && !isEscaped ? target : { position: viewport.toWorld(point) };
   };

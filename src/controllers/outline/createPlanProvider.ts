@@ -1,0 +1,26 @@
+import { needsPassword } from '@/core/pictures/PictureFault';
+import { getPlanPage } from '@/core/plan/getPlanPage';
+import { getBoxCenter } from '@/core/plan/planeMath';
+import type { OutlineProvider } from '@/types/outline.types';
+import type { PlanServices } from '@/types/plan.types';
+
+/** Outlines rooms from the paths of a sheet's PDF page. */
+export const createPlanProvider = (services: PlanServices): OutlineProvider => ({
+  async prepare(sheet) {
+    const page = getPlanPage(sheet);
+    return page !== null && services.preparePlanRooms(page);
+  },
+  async findOutline(sheet, query, options) {
+    const page = getPlanPage(sheet, query.seed);
+    if (!page) return null;
+    return services.outlinePlanRoom(page, query, options).catch((error: unknown) => {
+      // The picture of a locked PDF can still be outlined.
+      if (needsPassword(error)) return null;
+      throw error;
+    });
+  },
+  async findRooms(sheet, query, options) {
+    const page = getPlanPage(sheet, getBoxCenter(query.box));
+    return page ? services.outlinePlanRooms(page, query, options) : [];
+  },
+});

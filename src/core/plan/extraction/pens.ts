@@ -1,0 +1,6 @@
+import type { Pen } from '@/types/plan.types';
+
+/** White paths mask what is under a tag or a fitting. They are not lines of the drawing. */
+export const isWhite = (pen: Pen): boolean => /^#(?:f[c-f]){3}$/.test(pen.color);
+
+export const isDark = (pen: Pen): boolean => /^#(?:[0-9a].){3}$/.test(pen.color);

@@ -1,0 +1,111 @@
+import { boxAround, boxHolds } from '@/core/geometry/boxes';
+import { boxArea, boxInBoth } from '@/core/geometry/boxIndex';
+import type { Box, Point } from '@/types/geometry.types';
+
+import { findMaxBy } from '../collections';
+import { expandBox, getBoxCenter } from '../planeMath';
+import { createBoxBand, getBandCorners } from '../walls/axes';
+import type { WallModel } from '../walls/buildWallModel';
+import { isCertainOpening } from '../walls/findOpenings';
+import { divideSpace, isRoomLike, type RoomCore } from './divideSpace';
+import { findDoubts, type Doubt } from './findDoubts';
+import {
+  findFaces,
+  findSpaceAt,
+  getWindows,
+  MAX_SEED_DISTANCE,
+  splitFace,
+  touchesBorder,
+} from './findSpaces';
+import { getRegionArea, getRegionDistance, SQUARE_METRE, type Region } from './regions';
+import { fitToFaces } from './tidyRing';
+
+export interface TracedRoom {
+  region: Region;
+  doubts: Doubt[];
+  /** No partition or uncertain opening bounds the room. */
+  isWalled: boolean;
+}
+
+/** Where a partition or an uncertain opening bounds a room. */
+export type DividerRule = 'outside' | 'betweenRooms' | 'always';
+
+const MIN_ROOM_AREA = 0.3 * SQUARE_METRE;
+const VIEW_MARGIN = 15_000;
+/** As a fraction of the page. */
+const MIN_SHEET_FRAME_AREA = 0.45;
+
+function findWalledFaces(model: WallModel, window: Box): Region[] {
+  const band = createBoxBand(window);
+  const barriers = [
+    ...model.searchWalls(band),
+    ...model.searchOpenings(band).filter(isCertainOpening),
+  ];
+  return findFaces([getBandCorners(band)], barriers);
+}
+
+function findCores(model: WallModel, space: Region, window: Box, rule: DividerRule): RoomCore[] {
+  const band = createBoxBand(boxAround(space[0]));
+  const uncertain = model.searchOpenings(band).filter((opening) => !isCertainOpening(opening));
+  const isDivided = rule !== 'outside' || touchesBorder(space, window);
+  return divideSpace(
+    space,
+    isDivided ? [...model.searchPartitions(band), ...uncertain] : [],
+    (cell) => rule === 'always' || touchesBorder(cell, window) || isRoomLike(cell, model),
+  );
+}
+
+/** A sheet's border can be a double line, which makes a room of the paper around the plan. */
+const isAroundPlan = (region: Region, model: WallModel): boolean =>
+  region.length > 1 && boxArea(boxAround(region[0])) > MIN_SHEET_FRAME_AREA * boxArea(model.bounds);
+
+/** Returns null if the room is not enclosed within `window`. */
+function finishRoom(model: WallModel, core: RoomCore, window: Box): TracedRoom | null {
+  if (touchesBorder(core.cell, window) || isAroundPlan(core.cell, model)) return null;
+  const expanded = core.expand();
+  if (touchesBorder(expanded.region, window)) return null;
+  const region = fitToFaces(expanded.region);
+  return {
+    region,
+    doubts: findDoubts(region, expanded.dividers, model),
+    isWalled: expanded.dividers.length === 0,
+  };
+}
+
+export function traceRoom(
+  model: WallModel,
+  seed: Point,
+  rule: DividerRule,
+): TracedRoom | 'leak' | 'tiny' {
+  for (const window of getWindows(seed, model.bounds)) {
+    const space = findSpaceAt(findWalledFaces(model, window), seed);
+    if (!space) return 'tiny';
+    const core = findMaxBy(
+      findCores(model, space, window, rule),
+      ({ cell }) => -getRegionDistance(cell, seed),
+    );
+    const room = core && finishRoom(model, core, window);
+    if (room) return getRegionDistance(room.region, seed) > MAX_SEED_DISTANCE ? 'leak' : room;
+  }
+  return 'leak';
+}
+
+const findAllCores = (model: WallModel, window: Box, rule: DividerRule): RoomCore[] =>
+  findWalledFaces(model, window)
+    .filter((face) => getRegionArea(face) >= MIN_ROOM_AREA)
+    .flatMap(splitFace)
+    .filter((space) => getRegionArea(space) >= MIN_ROOM_AREA)
+    .flatMap((space) => findCores(model, space, window, rule));
+
+export function traceAllRooms(model: WallModel, view: Box, rule: DividerRule): TracedRoom[] {
+  const window = boxInBoth(expandBox(view, VIEW_MARGIN), model.bounds);
+  return findAllCores(model, window, rule)
+    .filter(({ cell }) => boxHolds(view, getBoxCenter(boxAround(cell[0]))))
+    .flatMap((core) => finishRoom(model, core, window) ?? []);
+}
+
+/** Every room of the page and the space around the building, whose boundaries are the wall faces. */
+export const traceWallFaces = (model: WallModel): Region[] =>
+  findAllCores(model, model.bounds, 'betweenRooms').map((core) =>
+    fitToFaces(touchesBorder(core.cell, model.bounds) ? core.cell : core.expand().region),
+  );

@@ -1,0 +1,52 @@
+import type { PackedSegments, PlanGeometry } from '@/types/plan.types';
+
+import { isWhite } from '../extraction/pens';
+import { getRingEdges } from '../rooms/regions';
+import { traceWallFaces } from '../rooms/traceRoom';
+import type { WallModel } from '../walls/buildWallModel';
+import { packSegments, SEGMENT_STRIDE } from './segmentIndex';
+
+/** In picture pixels. Shorter segments are lettering and stipple. */
+const MIN_SEGMENT_LENGTH = 0.5;
+/** In picture pixels. A long diagonal is cut up, so that its boxes lie close to it. */
+const MAX_BOX_WIDTH = 48;
+const MAX_EXTRA_PIECES = 200_000;
+
+/** Every visible line of the page. A segment's group is the index of the segment that it is cut from. */
+export function indexLines({ coordinates, penIndices, pens }: PlanGeometry): PackedSegments | null {
+  const isInvisible = pens.map(isWhite);
+  const values = new Float32Array(SEGMENT_STRIDE * (penIndices.length + MAX_EXTRA_PIECES));
+  let [length, extraPieces] = [0, 0];
+  for (let index = 0; index < penIndices.length; index++) {
+    const x = coordinates[4 * index];
+    const y = coordinates[4 * index + 1];
+    const dx = coordinates[4 * index + 2] - x;
+    const dy = coordinates[4 * index + 3] - y;
+    if (isInvisible[penIndices[index]] || !(dx * dx + dy * dy >= MIN_SEGMENT_LENGTH ** 2)) continue;
+    const cutCount = Math.floor(Math.min(Math.abs(dx), Math.abs(dy)) / MAX_BOX_WIDTH);
+    const pieceCount = 1 + Math.min(cutCount, MAX_EXTRA_PIECES - extraPieces);
+    extraPieces += pieceCount - 1;
+    for (let piece = 0; piece < pieceCount; piece++) {
+      values[length++] = x + (dx * piece) / pieceCount;
+      values[length++] = y + (dy * piece) / pieceCount;
+      values[length++] = x + (dx * (piece + 1)) / pieceCount;
+      values[length++] = y + (dy * (piece + 1)) / pieceCount;
+      values[length++] = index;
+    }
+  }
+  return packSegments(values.subarray(0, length));
+}
+
+/** The wall faces, each with open floor on its positive side. A segment's group is its room. */
+export function indexWallFaces(model: WallModel): PackedSegments | null {
+  if (!model.hasWalls) return null;
+  const values = traceWallFaces(model).flatMap((region, roomIndex) =>
+    region
+      .flatMap(getRingEdges)
+      .flatMap(({ from, to }) => [
+        ...[from.x, from.y, to.x, to.y].map((value) => value / model.scale),
+        roomIndex,
+      ]),
+  );
+  return packSegments(Float32Array.from(values));
+}

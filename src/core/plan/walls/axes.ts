@@ -1,0 +1,118 @@
+// Lengths in walls/ and rooms/ are millimetres of the building.
+import { boxesMeet, boxHolds } from '@/core/geometry/boxes';
+import type { Box, Point } from '@/types/geometry.types';
+
+import { indexItems } from '../collections';
+import type { Edge } from '../planeMath';
+
+/** A unit direction. In its frame, `x` runs along it and `y` is the offset across it. */
+export type Axis = Point;
+
+/** A rectangle in the frame of `axis`. */
+export interface Band extends Box {
+  axis: Axis;
+}
+
+const X_AXIS = { x: 1, y: 0 };
+
+export const toAxisFrame = (axis: Axis, { x, y }: Point): Point => ({
+  x: x * axis.x + y * axis.y,
+  y: y * axis.x - x * axis.y,
+});
+
+export const fromAxisFrame = (axis: Axis, along: number, offset: number): Point => ({
+  x: along * axis.x - offset * axis.y,
+  y: along * axis.y + offset * axis.x,
+});
+
+export const getBandCorners = ({ axis, minX, minY, maxX, maxY }: Band): Point[] => [
+  fromAxisFrame(axis, minX, minY),
+  fromAxisFrame(axis, maxX, minY),
+  fromAxisFrame(axis, maxX, maxY),
+  fromAxisFrame(axis, minX, maxY),
+];
+
+export const getBandBounds = (band: Band): Box => projectBand(X_AXIS, band);
+export const getBandLength = (band: Box): number => band.maxX - band.minX;
+export const getBandThickness = (band: Box): number => band.maxY - band.minY;
+
+export function createEdgeBand({ from, to }: Edge, thickness = 0): Band {
+  const length = Math.hypot(to.x - from.x, to.y - from.y);
+  const axis = { x: (to.x - from.x) / length, y: (to.y - from.y) / length };
+  const { x, y } = toAxisFrame(axis, from);
+  return { axis, minX: x, maxX: x + length, minY: y - thickness / 2, maxY: y + thickness / 2 };
+}
+
+export const createPolylineBands = (points: Point[]): Band[] =>
+  points.slice(1).map((to, index) => createEdgeBand({ from: points[index], to }));
+
+/** The length of the union of `[minX, maxX]` over `intervals`, within `range`. */
+export function getCoveredLength(
+  intervals: Pick<Box, 'minX' | 'maxX'>[],
+  range: Pick<Box, 'minX' | 'maxX'>,
+): number {
+  let covered = 0;
+  let position = range.minX;
+  for (const { minX, maxX } of [...intervals].sort((a, b) => a.minX - b.minX)) {
+    const end = Math.min(maxX, range.maxX);
+    covered += Math.max(0, end - Math.max(minX, position));
+    position = Math.max(position, end);
+  }
+  return covered;
+}
+
+/** The bounding box of `band` in the frame of `axis`. */
+export function projectBand(axis: Axis, band: Band): Box {
+  if (band.axis === axis) return band;
+  const cosine = band.axis.x * axis.x + band.axis.y * axis.y;
+  const sine = band.axis.y * axis.x - band.axis.x * axis.y;
+  const { minX, minY, maxX, maxY } = band;
+  const x = ((minX + maxX) * cosine - (minY + maxY) * sine) / 2;
+  const y = ((minX + maxX) * sine + (minY + maxY) * cosine) / 2;
+  const halfWidth = ((maxX - minX) * Math.abs(cosine) + (maxY - minY) * Math.abs(sine)) / 2;
+  const halfHeight = ((maxX - minX) * Math.abs(sine) + (maxY - minY) * Math.abs(cosine)) / 2;
+  return { minX: x - halfWidth, minY: y - halfHeight, maxX: x + halfWidth, maxY: y + halfHeight };
+}
+
+export const expandBand = (band: Band, along: number, across = along): Band => ({
+  axis: band.axis,
+  minX: band.minX - along,
+  minY: band.minY - across,
+  maxX: band.maxX + along,
+  maxY: band.maxY + across,
+});
+
+export const createBoxBand = ({ minX, minY, maxX, maxY }: Box): Band => ({
+  axis: X_AXIS,
+  minX,
+  minY,
+  maxX,
+  maxY,
+});
+
+export const createPointBand = ({ x, y }: Point, radius: number): Band =>
+  createBoxBand({ minX: x - radius, minY: y - radius, maxX: x + radius, maxY: y + radius });
+
+export const isInBand = (band: Band, point: Point): boolean =>
+  boxHolds(band, toAxisFrame(band.axis, point));
+
+/** The fraction of the length of `zone` that the items parallel to it cover. */
+export const getParallelCoverage = (zone: Band, search: BandSearch<Band>): number =>
+  getCoveredLength(
+    search(zone).filter((band) => band.axis === zone.axis),
+    zone,
+  ) / getBandLength(zone);
+
+/** Returns the items that intersect `band`. */
+export type BandSearch<Item> = (band: Band) => Item[];
+
+export function indexBands<Item extends Band>(items: readonly Item[]): BandSearch<Item> {
+  const search = indexItems(items, getBandBounds);
+  // The separating axis test.
+  return (band) =>
+    search(getBandBounds(band)).filter(
+      (item) =>
+        boxesMeet(band, projectBand(band.axis, item)) &&
+        boxesMeet(item, projectBand(item.axis, band)),
+    );
+}

@@ -1,0 +1,113 @@
+import { multiply } from '@/core/geometry/vectors';
+import type { Box } from '@/types/geometry.types';
+import type { PlanGeometry, PlanScale } from '@/types/plan.types';
+
+import { scaleBox } from '../planeMath';
+import { getBandLength, indexBands, type Band, type BandSearch } from './axes';
+import { findFinishes, findGlazingFrames, findUnpairedFaces } from './completeWalls';
+import { estimateScale } from './estimateScale';
+import { findArcs, type Arc } from './findArcs';
+import { findDoors, removeLeaves, type Door } from './findDoors';
+import { findOpenings, type Opening } from './findOpenings';
+import { findPatterns } from './findPatterns';
+import { mergeLines, type Line } from './mergeLines';
+import { selectWalls } from './selectWalls';
+import { crossesWall, isInWalls } from './stripNetworks';
+
+/** What a page's paths mean, in millimetres of the building. */
+export interface WallModel {
+  /** Millimetres per picture pixel. */
+  scale: number;
+  /** `scale` is not the sheet's own. */
+  isScaleEstimated: boolean;
+  bounds: Box;
+  imageBoxes: Box[];
+  hasWalls: boolean;
+  doorCount: number;
+  doors: Door[];
+  arcs: Arc[];
+  /** The solid lines, without hatching. */
+  searchLines: BandSearch<Line>;
+  searchWalls: BandSearch<Band>;
+  searchPartitions: BandSearch<Band>;
+  searchOpenings: BandSearch<Opening>;
+}
+
+/** In picture pixels. Printer drivers round coordinates to 600 dpi. */
+const COORDINATE_ERROR = 0.1;
+const MIN_TOLERANCE = 4;
+const MIN_SYMBOL_LINE_LENGTH = 100;
+
+const scaleArc = (arc: Arc, scale: number): Arc => ({
+  ...arc,
+  center: multiply(arc.center, scale),
+  radius: arc.radius * scale,
+  points: arc.points.map((point) => multiply(point, scale)),
+});
+
+function buildAtScale(
+  geometry: PlanGeometry,
+  pixelArcs: Arc[],
+  { millimetresPerPixel: scale, isAssumed }: PlanScale,
+): WallModel {
+  const tolerance = Math.max(MIN_TOLERANCE, COORDINATE_ERROR * scale);
+  const arcs = pixelArcs.map((arc) => scaleArc(arc, scale));
+
+  const allLines = mergeLines(geometry, arcs, scale, tolerance);
+  const { dashes, hatching } = findPatterns(allLines, tolerance);
+  const solidLines = allLines.filter((line) => !dashes.has(line));
+  const searchLines = indexBands(
+    solidLines.filter(
+      (line) => getBandLength(line) >= MIN_SYMBOL_LINE_LENGTH && !hatching.has(line),
+    ),
+  );
+  const doors = findDoors(arcs, searchLines);
+  const lines = removeLeaves(solidLines, doors);
+
+  const selection = selectWalls(lines, hatching, doors, searchLines, scale);
+  const cores = [...selection.strips, ...selection.strokes];
+  const searchCores = indexBands(cores);
+  const faces = findUnpairedFaces(
+    selection,
+    lines.filter((line) => !hatching.has(line)),
+    arcs,
+    searchCores,
+  );
+  const partitions = selection.partitions.filter(
+    (strip) => !isInWalls(strip, searchCores) && !crossesWall(strip, searchCores),
+  );
+  const searchWalls = indexBands([
+    ...cores,
+    ...faces,
+    ...findFinishes(lines, searchCores),
+    ...findGlazingFrames(partitions, indexBands(faces), searchCores),
+  ]);
+  const searchPartitions = indexBands(partitions);
+  const openings = findOpenings(cores, doors, { searchWalls, searchPartitions, searchLines });
+
+  const { width, height } = geometry.size;
+  return {
+    scale,
+    isScaleEstimated: isAssumed,
+    bounds: { minX: 0, minY: 0, maxX: width * scale, maxY: height * scale },
+    imageBoxes: geometry.imageBoxes.map((box) => scaleBox(box, scale)),
+    hasWalls: cores.length > 0,
+    doorCount: openings.filter(({ kind }) => kind === 'door' || kind === 'doorway').length,
+    doors,
+    arcs,
+    searchLines,
+    searchWalls,
+    searchPartitions,
+    searchOpenings: indexBands(openings),
+  };
+}
+
+/** Uses the scale that the page's doors imply instead of `scale`, if more doors then fit its walls. */
+export function buildWallModel(geometry: PlanGeometry, scale: PlanScale): WallModel {
+  const arcs = findArcs(geometry);
+  const model = buildAtScale(geometry, arcs, scale);
+  const millimetresPerPixel = estimateScale(geometry, arcs, scale.millimetresPerPixel);
+  if (millimetresPerPixel === null) return model;
+  const rescaled = buildAtScale(geometry, arcs, { millimetresPerPixel, isAssumed: true });
+  return rescaled.doorCount > model.doorCount ? rescaled : model;
+}

@@ -1,0 +1,109 @@
+import type { Point } from '@/types/geometry.types';
+import type { Pen } from '@/types/plan.types';
+
+import { indexItems } from '../collections';
+import {
+  createPointBand,
+  createPolylineBands,
+  expandBand,
+  getBandLength,
+  getParallelCoverage,
+  type Band,
+  type BandSearch,
+} from './axes';
+import type { Arc } from './findArcs';
+import { isDoorSwing } from './findDoors';
+import type { Line } from './mergeLines';
+import type { WallSelection } from './selectWalls';
+import {
+  crossesWall,
+  isInWalls,
+  MAX_FINISH_THICKNESS,
+  measurePairing,
+  TOUCH_DISTANCE,
+} from './stripNetworks';
+
+/** The end of a wall or the side of a column. */
+const MAX_RETURN_LENGTH = 550;
+const MIN_FINISH_LENGTH = 200;
+const MIN_FACE_FRACTION = 0.6;
+
+/** The lines that follow a wall closely: the plaster or board on its core. */
+export const findFinishes = (lines: Line[], searchWalls: BandSearch<Band>): Band[] =>
+  lines.filter(
+    (line) =>
+      getBandLength(line) >= MIN_FINISH_LENGTH &&
+      isInWalls(line, searchWalls) &&
+      getParallelCoverage(expandBand(line, 0, 2), searchWalls) < 0.5,
+  );
+
+/** The thin sill lines of a screen whose glass alone has the walls' pen. */
+export const findGlazingFrames = (
+  partitions: Band[],
+  searchFaces: BandSearch<Band>,
+  searchWalls: BandSearch<Band>,
+): Band[] =>
+  partitions.filter(
+    (partition) =>
+      getParallelCoverage(partition, searchFaces) > 0.7 &&
+      getParallelCoverage(expandBand(partition, 0, MAX_FINISH_THICKNESS), searchWalls) < 0.3,
+  );
+
+/**
+ * Follows the walls' faces from end point to end point, to the lines that have no parallel partner:
+ * wall ends, columns, chamfers, curved walls and very thick walls.
+ */
+export function findUnpairedFaces(
+  { strips: walls, purePens, isHeavy }: WallSelection,
+  lines: Line[],
+  arcs: Arc[],
+  searchWalls: BandSearch<Band>,
+): Band[] {
+  const getPairedFraction = measurePairing(walls);
+  const faces = new Set(
+    walls
+      .flatMap((wall) => wall.faces)
+      .filter(
+        (face) =>
+          (purePens.has(face.pen) && isHeavy(face.pen)) ||
+          (getPairedFraction(face) >= MIN_FACE_FRACTION &&
+            (getPairedFraction(face) > 0.85 || !crossesWall(face, searchWalls))),
+      ),
+  );
+  const usedPens = new Set(walls.map((wall) => wall.pen));
+  const isCandidate = (line: Line): boolean =>
+    !faces.has(line) &&
+    usedPens.has(line.pen) &&
+    (purePens.has(line.pen) || line.pen.isFill || getBandLength(line) <= MAX_RETURN_LENGTH);
+  const toPath = ({ pen, from, to }: Line): { pen: Pen; points: Point[] } => ({
+    pen,
+    points: [from, to],
+  });
+  const candidates = new Set([
+    ...lines.filter(isCandidate).map(toPath),
+    ...arcs.filter((arc) => usedPens.has(arc.pen) && (arc.pen.isFill || !isDoorSwing(arc))),
+  ]);
+  const getEnds = (points: Point[]): Point[] => [points[0], points[points.length - 1]];
+  const searchEnds = indexItems(
+    [...candidates].flatMap((path) => getEnds(path.points).map((end) => ({ path, end }))),
+    ({ end }) => createPointBand(end, 0),
+  );
+
+  const reached = [...faces].map(toPath);
+  for (const { pen, points } of reached) {
+    for (const end of getEnds(points)) {
+      for (const { path } of searchEnds(createPointBand(end, TOUCH_DISTANCE))) {
+        if (path.pen !== pen || !candidates.delete(path)) continue;
+        if (
+          path.points.length > 2 ||
+          !crossesWall(createPolylineBands(path.points)[0], searchWalls)
+        )
+          reached.push(path);
+      }
+    }
+  }
+  return [
+    ...faces,
+    ...reached.slice(faces.size).flatMap(({ points }) => createPolylineBands(points)),
+  ];
+}

@@ -1,0 +1,79 @@
+import { distanceBetween } from '@/core/geometry/vectors';
+import type { Point } from '@/types/geometry.types';
+import type { Pen, PlanGeometry } from '@/types/plan.types';
+
+import { findCircumcenter } from '../planeMath';
+
+export interface Arc {
+  pen: Pen;
+  center: Point;
+  radius: number;
+  /** In radians, unsigned. */
+  sweep: number;
+  points: Point[];
+  /** The index of its first segment. It has `points.length - 1` consecutive segments. */
+  firstSegment: number;
+}
+
+const MIN_ARC_SEGMENTS = 3;
+const MIN_TURN_COSINE = Math.cos((32 * Math.PI) / 180);
+/** A tangent line is much longer than the chords of the arc that it joins. */
+const MAX_CHORD_RATIO = 3.5;
+const MIN_SWEEP = (8 * Math.PI) / 180;
+/** In picture pixels. Smaller arcs are lettering. */
+const MIN_ARC_LENGTH = 4;
+const JOIN_TOLERANCE = 0.02;
+/** As a fraction of the radius or the arc length, whichever is smaller. */
+const MAX_RADIAL_ERROR = 0.03;
+
+function fitArc(geometry: PlanGeometry, first: number, end: number, length: number): Arc | null {
+  const { coordinates } = geometry;
+  const points = [{ x: coordinates[4 * first], y: coordinates[4 * first + 1] }];
+  for (let index = first; index < end; index++) {
+    points.push({ x: coordinates[4 * index + 2], y: coordinates[4 * index + 3] });
+  }
+  const last = points.length - 1;
+  const isNearlyClosed = distanceBetween(points[0], points[last]) < length / 4;
+  const third = isNearlyClosed ? Math.floor((2 * last) / 3) : last;
+  const center = findCircumcenter(points[0], points[third >> 1], points[third]);
+  const radius = distanceBetween(center, points[0]);
+  const tolerance = MAX_RADIAL_ERROR * Math.min(radius, length);
+  const isArc =
+    length / radius >= MIN_SWEEP &&
+    points.every((point) => Math.abs(distanceBetween(center, point) - radius) <= tolerance);
+  if (!isArc) return null;
+  const pen = geometry.pens[geometry.penIndices[first]];
+  return { pen, center, radius, sweep: length / radius, points, firstSegment: first };
+}
+
+/** Finds circular arcs, in picture pixels, whether the PDF has them as curves or as polylines. */
+export function findArcs(geometry: PlanGeometry): Arc[] {
+  const { coordinates, penIndices } = geometry;
+  const arcs: Arc[] = [];
+  let [first, runLength, previousDx, previousDy, previousLength] = [0, 0, 0, 0, 0];
+  // The last iteration reads past the end, where no comparison holds, and so ends the last run.
+  for (let index = 0; index <= penIndices.length; index++) {
+    const offset = 4 * index;
+    const dx = coordinates[offset + 2] - coordinates[offset];
+    const dy = coordinates[offset + 3] - coordinates[offset + 1];
+    const length = Math.sqrt(dx * dx + dy * dy);
+    const continuesRun =
+      penIndices[index] === penIndices[first] &&
+      Math.abs(coordinates[offset] - coordinates[offset - 2]) < JOIN_TOLERANCE &&
+      Math.abs(coordinates[offset + 1] - coordinates[offset - 1]) < JOIN_TOLERANCE &&
+      dx * previousDx + dy * previousDy > MIN_TURN_COSINE * length * previousLength &&
+      Math.max(length / previousLength, previousLength / length) < MAX_CHORD_RATIO;
+    if (!continuesRun) {
+      const isLongEnough = index - first >= MIN_ARC_SEGMENTS && runLength >= MIN_ARC_LENGTH;
+      const arc = isLongEnough && fitArc(geometry, first, index, runLength);
+      if (arc) arcs.push(arc);
+      first = index;
+      runLength = 0;
+    }
+    runLength += length;
+    previousDx = dx;
+    previousDy = dy;
+    previousLength = length;
+  }
+  return arcs;
+}

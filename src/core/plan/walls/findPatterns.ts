@@ -1,0 +1,100 @@
+import { groupBy, indexItems } from '../collections';
+import { expandBand, getBandLength, getParallelCoverage, indexBands } from './axes';
+import { groupByPenAndAxis, groupCollinear, type Line } from './mergeLines';
+
+const MAX_DASH_GAP = 260;
+const MIN_DASH_COUNT = 4;
+/** A wall face is also broken at regular intervals, by the walls that join it, but less often. */
+const MAX_DASH_LENGTH = 700;
+const MIN_HATCH_LENGTH = 100;
+const MAX_HATCH_SPACING = 650;
+const MIN_HATCH_COUNT = 5;
+/** The layers of a wall are also parallel lines, but never this deep in total. */
+const MIN_HATCH_DEPTH = 700;
+
+const getOverlap = (a: Line, b: Line): number =>
+  Math.min(a.maxX, b.maxX) - Math.max(a.minX, b.minX);
+
+/** Most CAD programs write each dash as a path of its own. */
+function findDashes(collinear: Line[], tolerance: number): Line[] {
+  const dashes: Line[] = [];
+  for (let start = 0; start + MIN_DASH_COUNT <= collinear.length; start++) {
+    if (collinear[start + 1].minX - collinear[start].maxX > MAX_DASH_GAP) continue;
+    const run = collinear.slice(start, start + MIN_DASH_COUNT);
+    const gaps = run.slice(1).map((line, index) => line.minX - run[index].maxX);
+    const isRegular = Math.max(...gaps) - Math.min(...gaps) <= 2 * tolerance;
+    const hasShortDash = run.slice(1, -1).some((line) => getBandLength(line) <= MAX_DASH_LENGTH);
+    if (isRegular && hasShortDash) dashes.push(...run);
+  }
+  return dashes;
+}
+
+/** Hatching, tiles, stair treads and table rows: parallel lines that repeat at one spacing. */
+function findHatching(parallel: Line[], tolerance: number): Set<Line> {
+  const hatching = new Set<Line>();
+  if (parallel.length < MIN_HATCH_COUNT) return hatching;
+  const search = indexItems(parallel, (line) => line);
+  const findBeside = (line: Line, minDistance: number, maxDistance: number): Line[] =>
+    search({
+      minX: line.minX,
+      minY: line.offset + minDistance,
+      maxX: line.maxX,
+      maxY: line.offset + maxDistance,
+    }).filter(
+      (other) =>
+        getOverlap(line, other) > 0.5 * Math.max(getBandLength(line), getBandLength(other)),
+    );
+
+  for (const first of parallel) {
+    if (hatching.has(first)) continue;
+    for (const second of findBeside(first, 4 * tolerance, MAX_HATCH_SPACING)) {
+      const spacing = second.offset - first.offset;
+      const run = [first];
+      for (let line: Line | undefined = second; line;) {
+        run.push(line);
+        [line] = findBeside(line, spacing - 1.5 * tolerance, spacing + 1.5 * tolerance);
+      }
+      if (run.length < MIN_HATCH_COUNT || (run.length - 1) * spacing < MIN_HATCH_DEPTH) continue;
+      for (const line of run) hatching.add(line);
+      break;
+    }
+  }
+  return hatching;
+}
+
+/** A wall that is to be removed keeps its fill, in a colour of its own, within a dashed outline. */
+function findDemolishedFills(lines: Line[], dashes: Set<Line>, tolerance: number): Line[] {
+  const edgesByPen = groupBy(
+    lines.filter(({ pen }) => pen.isFill),
+    ({ pen }) => pen,
+  );
+  const searchDashes = indexBands(edgesByPen.size > 0 ? [...dashes] : []);
+  return [...edgesByPen.values()].flatMap((edges) => {
+    const long = edges.filter((edge) => getBandLength(edge) > MAX_DASH_LENGTH);
+    const dashed = long.filter(
+      (edge) => getParallelCoverage(expandBand(edge, 0, tolerance), searchDashes) > 0.4,
+    );
+    return dashed.length > 0.6 * long.length ? edges : [];
+  });
+}
+
+/** The lines that are part of a dashed line or of hatching, and so are not the face of a wall. */
+export function findPatterns(
+  lines: Line[],
+  tolerance: number,
+): { dashes: Set<Line>; hatching: Set<Line> } {
+  const dashes = new Set(lines.filter((line) => line.pen.isDashed));
+  const hatching = new Set<Line>();
+  const strokes = lines.filter(({ pen }) => !pen.isFill && !pen.isDashed);
+  for (const parallel of groupByPenAndAxis(strokes)) {
+    for (const collinear of groupCollinear(parallel, tolerance)) {
+      for (const dash of findDashes(collinear, tolerance)) dashes.add(dash);
+    }
+    const solid = parallel.filter(
+      (line) => !dashes.has(line) && getBandLength(line) >= MIN_HATCH_LENGTH,
+    );
+    for (const line of findHatching(solid, tolerance)) hatching.add(line);
+  }
+  for (const edge of findDemolishedFills(lines, dashes, tolerance)) dashes.add(edge);
+  return { dashes, hatching };
+}

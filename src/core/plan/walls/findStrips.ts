@@ -1,0 +1,65 @@
+import type { Pen } from '@/types/plan.types';
+
+import { indexItems } from '../collections';
+import { getBandLength, getCoveredLength, type Band } from './axes';
+import { groupByPenAndAxis, type Line } from './mergeLines';
+
+/** The space between two parallel lines of one pen, which may be a wall. */
+export interface Strip extends Band {
+  pen: Pen;
+  /** The lines at `minY` and at `maxY`. */
+  faces: [Line, Line];
+}
+
+/** Glazing and cubicle partitions. */
+const MIN_STRIP_THICKNESS = 8;
+export const MIN_WALL_THICKNESS = 58;
+export const MIN_STUD_THICKNESS = 70;
+export const MAX_WALL_THICKNESS = 520;
+const MAX_MASONRY_THICKNESS = 850;
+const MIN_STRIP_LENGTH = 30;
+/** Shorter lines of a light pen are lettering, symbols and the hatching within walls. */
+const MIN_LIGHT_LINE_LENGTH = 90;
+
+function pairLines(parallel: Line[], isHeavy: boolean): Strip[] {
+  if (parallel.length < 2) return [];
+  const { pen, axis } = parallel[0];
+  const maxThickness = isHeavy ? MAX_MASONRY_THICKNESS : MAX_WALL_THICKNESS;
+  const search = indexItems(parallel, (line) => line);
+
+  return parallel.flatMap((lower) => {
+    if (lower.filledSide < 0) return [];
+    const neighbours = search({
+      minX: lower.minX + MIN_STRIP_LENGTH / 2,
+      minY: lower.offset + (pen.isFill ? 1 : MIN_STRIP_THICKNESS),
+      maxX: lower.maxX - MIN_STRIP_LENGTH / 2,
+      maxY: lower.offset + maxThickness,
+    }).sort((a, b) => a.offset - b.offset);
+    const strips: Strip[] = [];
+    const occluders: Strip[] = [];
+    for (const upper of neighbours) {
+      const strip: Strip = {
+        pen,
+        axis,
+        minX: Math.max(lower.minX, upper.minX),
+        maxX: Math.min(lower.maxX, upper.maxX),
+        minY: lower.offset,
+        maxY: upper.offset,
+        faces: [lower, upper],
+      };
+      if (getBandLength(strip) - getCoveredLength(occluders, strip) < MIN_STRIP_LENGTH) continue;
+      if (upper.filledSide <= 0) strips.push(strip);
+      // A plaster line does not hide the wall's other face.
+      if (pen.isFill || strip.maxY - strip.minY >= MIN_WALL_THICKNESS) occluders.push(strip);
+    }
+    return strips;
+  });
+}
+
+/** Pairs each line with the nearest parallel lines of its pen. */
+export const findStrips = (lines: Line[], isHeavy: boolean): Strip[] =>
+  groupByPenAndAxis(
+    lines.filter(
+      (line) => getBandLength(line) >= (isHeavy ? MIN_STRIP_LENGTH : MIN_LIGHT_LINE_LENGTH),
+    ),
+  ).flatMap((parallel) => pairLines(parallel, isHeavy));

@@ -1,0 +1,178 @@
+import { sumOf } from '@/core/results/statisticsOf';
+import type { Point } from '@/types/geometry.types';
+import type { Pen } from '@/types/plan.types';
+
+import { groupBy } from '../collections';
+import {
+  createPointBand,
+  getBandLength,
+  getBandThickness,
+  indexBands,
+  toAxisFrame,
+  type Band,
+  type BandSearch,
+} from './axes';
+import type { Door } from './findDoors';
+import { findStrips, MIN_WALL_THICKNESS, type Strip } from './findStrips';
+import { keepWallContours } from './keepWallContours';
+import type { Line } from './mergeLines';
+import {
+  findNetworks,
+  findPiers,
+  isInWalls,
+  isLargeNetwork,
+  isSlender,
+  MAX_PARTITION_THICKNESS,
+  measurePairing,
+  removeVoids,
+  TOUCH_DISTANCE,
+} from './stripNetworks';
+
+/** The evidence that a pen draws walls. */
+export interface PenSurvey {
+  pen: Pen;
+  /** The wall-thick strips of the networks that are large or hold a door. */
+  networked: Strip[];
+  /** The other wall-thick strips. */
+  isolated: Strip[];
+  /** Double lines that may be glazing or a light partition, or may be furniture. */
+  partitions: Strip[];
+  /** The partitions that hold a door, which are walls whatever else the pen draws. */
+  doorPartitions: Strip[];
+  /** The length of the slender strips in `networked` that are not within a known wall. */
+  length: number;
+  /** The fraction of the pen's line length that is a face of `networked`. */
+  purity: number;
+  /** The doors that are in this pen's strips and in no known wall. */
+  doors: Door[];
+}
+
+export interface SurveyContext {
+  hatching: Set<Line>;
+  doors: Door[];
+  searchLines: BandSearch<Line>;
+  /** The walls of the heavier pens. */
+  searchWalls: BandSearch<Band>;
+  isInBuilding(line: Line): boolean;
+  isHeavy(pen: Pen): boolean;
+  /** Neither a line weight nor a CAD layer sets the pen apart from the rest of the drawing. */
+  isGeneralPen(pen: Pen): boolean;
+}
+
+export const MIN_SAMPLE_LENGTH = 500;
+/** Keeps the sheet's border from outweighing the walls that share its pen. */
+const MAX_SAMPLE_WEIGHT = 5000;
+const MIN_PARTITION_LENGTH = 250;
+const MIN_DOOR_PARTITION_LENGTH = 900;
+const MIN_PAIRED_FRACTION = 0.7;
+const JAMB_DISTANCE = 160;
+const TAG = { minHeight: 170, minAspect: 1.6, maxWidth: 2000 };
+
+export const getSampleWeight = (band: Band): number =>
+  Math.min(getBandLength(band), MAX_SAMPLE_WEIGHT);
+
+/** The strips that end at the hinge or the tip of `door` when it is closed, in line with it. */
+const findJambs = ({ hinge, tips }: Door, search: BandSearch<Strip>): Strip[] =>
+  tips.flatMap((tip) =>
+    [hinge, tip]
+      .flatMap((point) => search(createPointBand(point, JAMB_DISTANCE)))
+      .filter((strip) => {
+        const [from, to] = [toAxisFrame(strip.axis, hinge), toAxisFrame(strip.axis, tip)];
+        const middle = (from.x + to.x) / 2;
+        return (
+          Math.abs(to.y - from.y) < 0.2 * Math.abs(to.x - from.x) &&
+          (middle < strip.minX || middle > strip.maxX)
+        );
+      }),
+  );
+
+/** A lone, unfilled rectangle of the size of a room tag or a cabinet. */
+const isTagShaped = (strip: Strip): boolean =>
+  !strip.pen.isFill &&
+  getBandThickness(strip) > TAG.minHeight &&
+  getBandLength(strip) > TAG.minAspect * getBandThickness(strip) &&
+  getBandLength(strip) < TAG.maxWidth &&
+  strip.faces.every((face) => getBandLength(face) < getBandLength(strip) + TOUCH_DISTANCE);
+
+const isPartitionShaped = (strip: Strip): boolean =>
+  isSlender(strip) &&
+  getBandLength(strip) >= MIN_PARTITION_LENGTH &&
+  getBandThickness(strip) <= MAX_PARTITION_THICKNESS &&
+  // A thinner fill is a thick line.
+  (!strip.pen.isFill || getBandThickness(strip) >= MIN_WALL_THICKNESS);
+
+/** `lines` all have one pen. */
+export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
+  const { hatching, searchLines, searchWalls } = context;
+  const { pen } = lines[0];
+  const isNew = (band: Band): boolean =>
+    getBandLength(band) >= MIN_SAMPLE_LENGTH && !isInWalls(band, searchWalls);
+  const isNearWall = (point: Point): boolean =>
+    searchWalls(createPointBand(point, JAMB_DISTANCE)).length > 0;
+
+  const plainLines = lines.filter((line) => !hatching.has(line));
+  const strips = findStrips(plainLines, context.isHeavy(pen));
+  const solid = removeVoids(strips);
+  const thick = context.isGeneralPen(pen) ? keepWallContours(solid, plainLines) : solid;
+  const searchThick = indexBands(thick);
+  const searchLong = indexBands(
+    thick.filter(
+      (strip) => getBandLength(strip) >= Math.max(MIN_SAMPLE_LENGTH, 2 * getBandThickness(strip)),
+    ),
+  );
+  const doorways = context.doors.map((door) => ({ door, jambs: findJambs(door, searchLong) }));
+  const ownDoorways = doorways.filter(
+    ({ door, jambs }) =>
+      jambs.some(isNew) && !(isNearWall(door.hinge) && door.tips.some(isNearWall)),
+  );
+  const [allJambs, ownJambs] = [doorways, ownDoorways].map(
+    (list) => new Set(list.flatMap(({ jambs }) => jambs)),
+  );
+
+  const isTag = (strip: Strip): boolean =>
+    isTagShaped(strip) &&
+    !allJambs.has(strip) &&
+    findPiers(strip, searchThick, searchLines).length === 0;
+  const networks = groupBy(
+    findNetworks(
+      thick.filter((strip) => !isTag(strip)),
+      searchThick,
+      searchLines,
+    ),
+    (network) => isLargeNetwork(network) || network.some((strip) => allJambs.has(strip)),
+  );
+  const networked = networks.get(true)?.flat() ?? [];
+
+  const samples = lines.filter((line) => isNew(line) && context.isInBuilding(line));
+  const getMean = (getValue: (line: Line) => number): number =>
+    sumOf(samples, (line) => getSampleWeight(line) * getValue(line)) /
+      sumOf(samples, getSampleWeight) || 0;
+  const getPairedFraction = measurePairing(strips);
+  const isPair = (strip: Strip): boolean =>
+    strip.faces.every((face) => getPairedFraction(face) >= MIN_PAIRED_FRACTION);
+  const isHatchPen = getMean((line) => Number(hatching.has(line))) > 0.5;
+  const isPartition = (strip: Strip): boolean =>
+    !isHatchPen && isPartitionShaped(strip) && isPair(strip);
+  const holdsDoor = (strip: Strip): boolean =>
+    ownJambs.has(strip) && getBandLength(strip) >= MIN_DOOR_PARTITION_LENGTH;
+
+  return {
+    pen,
+    networked,
+    isolated: networks.get(false)?.flat() ?? [],
+    partitions: strips.filter(isPartition),
+    doorPartitions: findNetworks(
+      ownJambs.size > 0 ? thick.filter(isPartition) : [],
+      searchThick,
+      searchLines,
+    )
+      .filter((network) => network.some(holdsDoor))
+      .flat(),
+    length: sumOf(
+      networked.filter((strip) => isSlender(strip) && isPair(strip) && isNew(strip)),
+      getSampleWeight,
+    ),
+    purity: getMean(measurePairing(networked)),
+    doors: ownDoorways.map(({ door }) => door),
+  };
+}

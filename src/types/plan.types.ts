@@ -1,0 +1,73 @@
+import type { CallOptions } from './bridge.types';
+import type { Box, Size } from './geometry.types';
+import type { FoundOutline, OutlineQuery, OutlineResult, RoomsQuery } from './outline.types';
+
+/** The graphics state that a set of segments shares. */
+export interface Pen {
+  /** The segments are the edges of filled areas, with the interior on their positive side. */
+  isFill: boolean;
+  /** In picture pixels. 0 for a fill or a hairline. */
+  width: number;
+  /** `#rrggbb`, or `pattern`. */
+  color: string;
+  opacity: number;
+  isDashed: boolean;
+  /** The id of the optional content group, or the empty string. */
+  layerId: string;
+}
+
+/** The visible paths of a PDF page as line segments, in drawing order and in picture pixels. */
+export interface PlanGeometry {
+  size: Size;
+  /** `x1, y1, x2, y2` of each segment. */
+  coordinates: Float32Array;
+  /** Each segment's index in `pens`. */
+  penIndices: Uint32Array;
+  pens: Pen[];
+  /** The bounds of the page's large raster images. */
+  imageBoxes: Box[];
+}
+
+export interface PlanScale {
+  millimetresPerPixel: number;
+  /** The sheet has no scale yet. */
+  isAssumed: boolean;
+}
+
+/** `uri` is the PDF's name in the file store. */
+export interface PlanPage {
+  uri: string;
+  page: number;
+  scale: PlanScale;
+}
+
+/** Line segments in picture pixels with their R-tree, as bytes that can cross between threads. */
+export interface PackedSegments {
+  values: Uint8Array;
+  tree: Uint8Array;
+}
+
+export interface PlanLines {
+  segments: PackedSegments | null;
+  /** The page has too many segments to be read. */
+  isOverLimit: boolean;
+}
+
+/** Reads the paths of a PDF page. The last page's geometry is cached in memory, and never stored. */
+export interface PlanServices {
+  indexPlanLines(page: PlanPage, options?: CallOptions): Promise<PlanLines>;
+  indexPlanWalls(page: PlanPage, options?: CallOptions): Promise<PackedSegments | null>;
+  /** Resolves to false if the page has no walls among its paths. */
+  preparePlanRooms(page: PlanPage): Promise<boolean>;
+  /** Resolves to null where the raster method should be used. */
+  outlinePlanRoom(
+    page: PlanPage,
+    query: OutlineQuery,
+    options?: CallOptions,
+  ): Promise<OutlineResult | null>;
+  outlinePlanRooms(
+    page: PlanPage,
+    query: RoomsQuery,
+    options?: CallOptions,
+  ): Promise<FoundOutline[]>;
+}

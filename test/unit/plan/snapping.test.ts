@@ -1,0 +1,77 @@
+import { createPointSnap } from '@/core/editing/touch/snap';
+import { add, distanceBetween } from '@/core/geometry/vectors';
+import { createPlanSource } from '@/core/plan/snapping/createPlanSource';
+import { indexLines, indexWallFaces } from '@/core/plan/snapping/indexPlan';
+import { lineTool } from '@/core/scale/marks';
+import { getImageSurface } from '@/core/surfaces/getSurface';
+import { createViewport } from '@/core/surfaces/viewport';
+import type { Point, Position } from '@/types/geometry.types';
+
+import { drawHouse, toPlanPixels, type XY } from '../../support/floorPlans';
+import { createGeometry, createModel } from '../../support/planGeometry';
+
+const paths = drawHouse('hatched');
+const source = createPlanSource(
+  indexLines(createGeometry(paths)),
+  indexWallFaces(createModel(paths)),
+);
+// About 68 pt to the metre, so a partition is 6.8 pt thick.
+const viewport = createViewport(
+  getImageSurface(null),
+  { center: toPlanPixels([2.5, 2]), scale: 0.7 },
+  { width: 390, height: 520 },
+);
+
+const getFinger = (point: XY, [x, y]: XY) => add(viewport.toScreen(toPlanPixels(point)), { x, y });
+
+const snapNear = (point: XY, offset: XY, neighbours: XY[] = []) =>
+  createPointSnap([source], viewport)(
+    getFinger(point, offset),
+    neighbours.map((each) => toPlanPixels(each)),
+  );
+
+function expectAt(position: Position, expected: XY) {
+  expect(distanceBetween(position as Point, toPlanPixels(expected))).toBeLessThan(0.2);
+}
+
+test.each<XY>([
+  [4, 4],
+  [-4, 4],
+  [4, -4],
+  [-4, -4],
+])('a touch %d, %d pt from the next corner of a room snaps to it', (x, y) => {
+  expectAt(snapNear([5, 4], [x, y], [[5, 0]]).position, [5, 4]);
+});
+
+test('the face on the side of the finger wins', () => {
+  expectAt(snapNear([5.05, 3], [-5, 0]).position, [5, 3]);
+  expectAt(snapNear([5.05, 3], [5, 0]).position, [5.1, 3]);
+});
+
+test('a wall outranks a nearer dimension line', () => {
+  const { position } = snapNear([5, 1.2], [-4, 1]);
+  expect((position as Point).x).toBeCloseTo(toPlanPixels([5, 0]).x, 0);
+});
+
+test('a wall outranks the hatching within it', () => {
+  expectAt(snapNear([0, 3], [-4, 0]).position, [0, 3]);
+});
+
+test('two lines that cross give a corner', () => {
+  expectAt(snapNear([2.2, 1.2], [4, -4]).position, [2.2, 1.2]);
+});
+
+test('the end of a line attracts', () => {
+  expectAt(snapNear([9.6, 1.2], [4, 4]).position, [9.6, 1.2]);
+});
+
+test('open floor does not snap', () => {
+  expect(snapNear([3.5, 0.6], [0, 0]).snappedTo).toBeUndefined();
+});
+
+test('both ends of a scale line snap', () => {
+  const stroke = lineTool([], getFinger([-0.3, -0.3], [-4, -4]), viewport, [source]);
+  const { marks } = stroke!(getFinger([8.9, -0.3], [4, -4]));
+  expectAt(marks[0], [-0.3, -0.3]);
+  expectAt(marks[1], [8.9, -0.3]);
+});
