@@ -1,9 +1,10 @@
+import type { Constraint, LayerSketch } from './constraints.types';
 import type { Box, Position } from './geometry.types';
 import type { Material } from './materials.types';
 import type { LayerDetection } from './outline.types';
 import type { ImageSource } from './pictures.types';
 import type { Scale } from './scale.types';
-import type { ImperialUnit, MetricUnit } from './units.types';
+import type { ImperialUnit, LengthUnit, MetricUnit } from './units.types';
 
 export type Vertex = Position & { id: string };
 
@@ -33,6 +34,9 @@ export interface Layer {
   materialIds: string[];
   /** Only on a layer that Auto outline made. */
   detection?: LayerDetection;
+  /** Typed diagonals and angles. Edits may outdate them, so read them with `getConstraints`. */
+  constraints?: Constraint[];
+  sketch?: LayerSketch;
   vertices: Vertex[];
   /** `segments[i]` runs from `vertices[i]` to the next vertex, so an open layer has one fewer. */
   segments: Segment[];
@@ -65,8 +69,15 @@ export interface MapSheetSource {
   map: MapSource;
 }
 
+/** A blank sheet with true scale. Its positions are centimetres, with y down and north up. */
+export interface GridSheetSource {
+  source: 'grid';
+  /** `unit` picks the system that lengths are typed in. Null follows the project. */
+  grid: { unit: LengthUnit | null };
+}
+
 /** What a sheet is drawn on. */
-export type SheetSource = ImageSheetSource | MapSheetSource;
+export type SheetSource = ImageSheetSource | MapSheetSource | GridSheetSource;
 
 /** What a new sheet is made from. One without a `name` is numbered. */
 export type SheetDraft = SheetSource & {
@@ -97,8 +108,10 @@ export interface ImageSheet extends SheetContent, ImageSheetSource {
 
 export type MapSheet = SheetContent & MapSheetSource;
 
+export type GridSheet = SheetContent & GridSheetSource;
+
 /** One source with its scales and layers. Tools see only the active sheet. */
-export type Sheet = ImageSheet | MapSheet;
+export type Sheet = ImageSheet | MapSheet | GridSheet;
 
 /** A named set of layers, from any sheets, with a subtotal. */
 export interface LayerGroup {

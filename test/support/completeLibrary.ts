@@ -9,6 +9,7 @@ import { mapViewMoved, projectOpened } from '@/store/editor/editorSlice';
 import { countingIds } from './baseServices';
 import type { Launch } from './launch';
 import {
+  createGridSheet,
   createImageSheet,
   createMapSheet,
   createTestProject,
@@ -119,7 +120,21 @@ async function saveField(app: Launch) {
   await app.close();
 }
 
-export const PROJECT_IDS = ['plan', 'sibling', 'photo', 'field'];
+async function saveGrid(app: Launch) {
+  const sheet = { ...createGridSheet(), grid: { unit: 'ft' } };
+  openNewProject(app, sheet, { id: 'grid', name: 'Taped plot' });
+  const layer = layerOf(rectangle(0, 0, 400, 300));
+  const [a, b, c] = layer.vertices.map(({ id }) => id);
+  layer.constraints = [
+    { kind: 'diagonal', vertexIds: [a, c], value: 5 },
+    { kind: 'angle', vertexIds: [a, b, c], value: Math.PI / 2 },
+  ];
+  layer.sketch = { points: rectangle(0, 0, 5, 3), checksum: 14 };
+  app.edit(() => ({ layers: [layer] }));
+  await app.close();
+}
+
+export const PROJECT_IDS = ['plan', 'sibling', 'photo', 'field', 'grid'];
 
 /** Saves the projects of `PROJECT_IDS`, which together use every field of the data model. */
 export async function saveCompleteLibrary(app: Launch) {
@@ -128,4 +143,5 @@ export async function saveCompleteLibrary(app: Launch) {
   await app.close();
   await savePhoto(app);
   await saveField(app);
+  await saveGrid(app);
 }

@@ -64,6 +64,10 @@ export const createImageSheet = (layers: Layer[] = [], metersPerPixel: number | 
     layers,
   ) as ImageSheet;
 
+/** 100 units are 1 m. */
+export const createGridSheet = (layers: Layer[] = []) =>
+  createSheetWithLayers({ source: 'grid', grid: { unit: null } }, layers);
+
 export function createMapSheet(layers: Layer[] = []) {
   const { lat, lng } = (layers[0]?.vertices[0] ?? { lat: 51.5, lng: -0.12 }) as LatLng;
   const map = { centerLat: lat, centerLng: lng, zoom: 18, query: '', formattedAddress: null };

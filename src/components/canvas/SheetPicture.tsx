@@ -1,5 +1,6 @@
 import React from 'react';
 
+import { GridBackdrop } from '@/components/grid/GridBackdrop';
 import { SheetRegionOutlines } from '@/components/scaleRegions/RegionOutlines';
 import { Overlay } from '@/components/stage/Overlay';
 import { PictureBackdrop } from '@/components/stage/PictureBackdrop';
@@ -25,12 +26,13 @@ const LoupeShapesOverlay: React.FC<Pick<BackdropProps, 'live'>> = ({ live }) => 
 );
 
 /**
- * The image with every layer except the focused one. These layers have their own `Svg`, because
+ * The image or grid with every layer except the focused one. These layers have their own `Svg`, because
  * react-native-svg rasterises a whole `Svg` again when one of its paths changes during a drag.
  */
 export const SheetPicture: React.FC<BackdropProps> = (props) => (
   <>
     <PictureBackdrop {...props} />
+    <GridBackdrop {...props} />
     {props.inLoupe ? (
       <LoupeShapesOverlay live={props.live} />
     ) : (

@@ -1,6 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { MeasurementsCard } from '@/components/grid/MeasurementsCard';
 import { ChoiceCard } from '@/components/pictures/ChoiceCard';
 import { ImportSteps } from '@/components/pictures/ImportSteps';
 import { PictureSources } from '@/components/pictures/PictureSources';
@@ -11,7 +12,8 @@ import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { metrics } from '@/theme';
 
 export const NewProjectForm: React.FC = () => {
-  const { typedName, nameError, pictureImport, handleName, handleMap } = useNewProject();
+  const { typedName, nameError, pictureImport, handleName, handleMap, handleBegin } =
+    useNewProject();
   const isLandscape = useIsLandscape();
   const sectionStyle = [styles.section, isLandscape && styles.column];
   return (
@@ -45,6 +47,7 @@ export const NewProjectForm: React.FC = () => {
             disabled={nameError !== null}
             onPress={handleMap}
           />
+          <MeasurementsCard disabled={nameError !== null} onChoose={handleBegin} />
         </View>
       </View>
     </View>

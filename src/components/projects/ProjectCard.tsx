@@ -13,6 +13,7 @@ import type { ProjectSummary } from '@/types/storage.types';
 import type { DialogState } from './ProjectDialogs';
 import { SwipeToDelete } from './SwipeToDelete';
 
+const SOURCE_ICONS = { image: 'image', map: 'map', grid: 'grid-on' } as const;
 const MARK_COLORS = { 'Not saved': palette.errorOnNavy, 'Last opened': palette.action };
 
 interface ProjectCardProps {
@@ -45,7 +46,7 @@ export const ProjectCard = React.memo<ProjectCardProps>(function ProjectCard({
             {busy ? (
               <ActivityIndicator color={palette.action} aria-hidden />
             ) : (
-              <Icon name={source} color={palette.sky} />
+              <Icon name={SOURCE_ICONS[source]} color={palette.sky} />
             )}
           </View>
           <View style={styles.words}>

@@ -1,11 +1,13 @@
 import React, { useEffect, useEffectEvent } from 'react';
 
+import { MeasurementsCard } from '@/components/grid/MeasurementsCard';
 import { ChoiceCard } from '@/components/pictures/ChoiceCard';
 import { ImportSteps } from '@/components/pictures/ImportSteps';
 import { PictureSources } from '@/components/pictures/PictureSources';
 import { Dialog } from '@/components/shared/Dialog';
 import type { IconName } from '@/components/shared/Icon';
 import { useEditState, useOpenProject } from '@/contexts/EditorContext';
+import { useAddSheets } from '@/hooks/sheets/useAddSheets';
 import { useSheetImport } from '@/hooks/sheets/useSheetImport';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
@@ -28,6 +30,7 @@ export const AddSheetDialog: React.FC<AddSheetDialogProps> = ({ startsWithNextPa
   const { name } = useOpenProject();
   const { sheet } = useEditState();
   const flow = useSheetImport(onClose);
+  const addSheets = useAddSheets();
 
   const handleMount = useEffectEvent(() => {
     if (startsWithNextPage) flow.handleNextPage();
@@ -64,6 +67,12 @@ export const AddSheetDialog: React.FC<AddSheetDialogProps> = ({ startsWithNextPa
         ({ isAvailable, ...choice }) =>
           isAvailable && <ChoiceCard key={choice.label} {...choice} />,
       )}
+      <MeasurementsCard
+        onChoose={(draft) => {
+          onClose();
+          addSheets([draft]);
+        }}
+      />
     </Dialog>
   );
 };

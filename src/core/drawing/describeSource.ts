@@ -9,6 +9,7 @@ export function describeSource(sheet: SheetSource, decimalMark: DecimalMark): st
     const place = `Map at ${centerLat.toFixed(5)}, ${centerLng.toFixed(5)}`;
     return formattedAddress ? [formattedAddress, place] : [place];
   }
+  if (sheet.source === 'grid') return ['Drawn from measurements'];
   const { image, scale } = sheet;
   const kind = image.pdfPage === null ? 'Image' : `PDF page ${image.pdfPage}`;
   return [

@@ -8,11 +8,14 @@ import type { CameraLimits, StageView } from '@/types/stage.types';
 
 import { fitCameraToBox, getImageLimits, getPictureBox, MAP_LIMITS } from './camera';
 import { createMapView, createStageView } from './createStageView';
+import { GRID_LIMITS, INITIAL_GRID_CAMERA } from './gridView';
 
 /** Close enough for a flower bed, and what a single point is shown at. */
 const CLOSEST_FIT = 2 ** 20;
 /** The screen points that length labels take above and to the left of a shape. */
 const LABEL_MARGIN = 26;
+/** Leaves room for labels and the right rail, as a grid has no picture margin. */
+const GRID_FILL_RATIO = 0.8;
 
 export const sizeOfPicture = ({ widthPx, heightPx }: StoredPicture): Size => ({
   width: widthPx,
@@ -48,17 +51,28 @@ function fitImageSheet(sheet: ImageSheet, size: Size): Camera {
   return fitLayers(getImageSurface(null), getVisibleLayers(sheet), [pictureBox], size);
 }
 
+function fitGridSheet(sheet: Sheet, size: Size): Camera {
+  const layers = getVisibleLayers(sheet).filter(({ segments }) => segments.length > 0);
+  if (layers.length === 0) return INITIAL_GRID_CAMERA;
+  const { center, scale } = fitLayers(getImageSurface(null), layers, [], size);
+  return { center, scale: scale * GRID_FILL_RATIO };
+}
+
 /** On an image, the camera ranges over the picture and any shapes beyond it. */
 export function getSheetLimits(sheet: Sheet): CameraLimits {
   if (sheet.source === 'map') return MAP_LIMITS;
+  if (sheet.source === 'grid') return GRID_LIMITS;
   const layerBoxes = sheet.layers.map((layer) => getLayerBounds(getImageSurface(null), layer));
   return getImageLimits(mergeBoxes([getPictureBox(sizeOfPicture(sheet.image)), ...layerBoxes]));
 }
 
+const fitPlanarSheet = (sheet: Sheet, size: Size): Camera =>
+  sheet.source === 'image' ? fitImageSheet(sheet, size) : fitGridSheet(sheet, size);
+
 export const createSheetView = (sheet: Sheet): StageView =>
-  sheet.source === 'image'
-    ? createStageView(getSheetLimits(sheet), (size) => fitImageSheet(sheet, size))
-    : createMapView(getMapCamera(sheet.map));
+  sheet.source === 'map'
+    ? createMapView(getMapCamera(sheet.map))
+    : createStageView(getSheetLimits(sheet), (size) => fitPlanarSheet(sheet, size));
 
 /** The camera that shows these map layers, or null if they hold no vertex. */
 export function cameraAroundLayers(layers: readonly Layer[], size: Size): Camera | null {
@@ -71,6 +85,6 @@ export function cameraAroundLayers(layers: readonly Layer[], size: Size): Camera
 
 /** Returns the camera that shows `sheet`'s picture and visible layers, or null for an empty map. */
 export const fitCameraToSheet = (sheet: Sheet, size: Size): Camera | null =>
-  sheet.source === 'image'
-    ? fitImageSheet(sheet, size)
-    : cameraAroundLayers(getVisibleLayers(sheet), size);
+  sheet.source === 'map'
+    ? cameraAroundLayers(getVisibleLayers(sheet), size)
+    : fitPlanarSheet(sheet, size);

@@ -1,3 +1,4 @@
+import type { Constraint, LayerSketch } from '@/types/constraints.types';
 import type { Layer, ScaleRegion, Segment, Sheet } from '@/types/drawing.types';
 import type { LatLng, Point, Position } from '@/types/geometry.types';
 import type { LayerRef, UndoStep } from '@/types/history.types';
@@ -5,7 +6,14 @@ import type { LayerDetection } from '@/types/outline.types';
 import type { ProjectSnapshot } from '@/types/storage.types';
 
 import { checkField, checkItems, expectField } from './InvalidFieldError';
-import { imageSchema, mapSchema, projectSchema, scaleSchema, sheetSchema } from './recordSchemas';
+import {
+  gridSchema,
+  imageSchema,
+  mapSchema,
+  projectSchema,
+  scaleSchema,
+  sheetSchema,
+} from './recordSchemas';
 
 // Layers are checked without yup, which would take seconds over a few hundred thousand vertices.
 
@@ -68,6 +76,24 @@ function checkDetection({ seed, sensitivity, printedArea, isCutByBorder }: Layer
   expectField('isCutByBorder', typeof isCutByBorder === 'boolean', 'a boolean');
 }
 
+function checkConstraint({ kind, vertexIds, value }: Constraint): void {
+  expectField('kind', kind === 'diagonal' || kind === 'angle', 'diagonal or angle');
+  const idCount = kind === 'angle' ? 3 : 2;
+  const hasIds = Array.isArray(vertexIds) && vertexIds.length === idCount;
+  expectField('vertexIds', hasIds && vertexIds.every(isString), `${idCount} strings`);
+  expectField('value', isWithin(value, MAX_MAGNITUDE), BOUNDED_NUMBER);
+}
+
+function checkSketch({ points, checksum }: LayerSketch): void {
+  checkItemsOnce('points', points, checkPixel);
+  expectField('checksum', isWithin(checksum, MAX_MAGNITUDE), BOUNDED_NUMBER);
+}
+
+function checkTypedValues({ constraints, sketch }: Layer): void {
+  if (constraints !== undefined) checkItemsOnce('constraints', constraints, checkConstraint);
+  if (sketch !== undefined) checkField('sketch', () => checkSketch(sketch));
+}
+
 function checkLayer(layer: Layer, checkPosition: PositionCheck): void {
   const { vertices, segments, closed, detection } = layer;
   expectField('id', isString(layer.id), 'a string');
@@ -80,6 +106,7 @@ function checkLayer(layer: Layer, checkPosition: PositionCheck): void {
   expectField('groupId', isNullableString(layer.groupId), 'a string or null');
   expectField('materialIds', layer.materialIds?.every(isString), 'an array of strings');
   if (detection !== undefined) checkField('detection', () => checkDetection(detection));
+  checkTypedValues(layer);
   checkItemsOnce('vertices', vertices, (vertex) => {
     expectField('id', isString(vertex.id), 'a string');
     checkPosition(vertex);
@@ -117,6 +144,7 @@ function checkSheet(sheet: Sheet): void {
   if (validSheets.has(sheet)) return;
   sheetSchema.validateSync(sheet);
   if (sheet.source === 'map') checkField('map', () => mapSchema.validateSync(sheet.map));
+  else if (sheet.source === 'grid') checkField('grid', () => gridSchema.validateSync(sheet.grid));
   else {
     checkField('image', () => imageSchema.validateSync(sheet.image));
     checkField('scale', () => scaleSchema.validateSync(sheet.scale));

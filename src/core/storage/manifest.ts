@@ -11,7 +11,7 @@ function isValidSummary(summary: ProjectSummary): boolean {
   const { name, source, updatedAt, metricUnit, imperialUnit, scale, totalArea } = summary;
   return (
     isString(name) &&
-    (source === 'image' || source === 'map') &&
+    ['image', 'map', 'grid'].includes(source) &&
     isString(updatedAt) &&
     !Number.isNaN(Date.parse(updatedAt)) &&
     (metricUnit === null || METRIC_UNITS.includes(metricUnit)) &&

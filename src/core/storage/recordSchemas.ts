@@ -43,7 +43,7 @@ export const sheetSchema = object({
   id: text,
   name: text,
   date: text.matches(/^\d{4}-\d{2}-\d{2}$/).nullable(),
-  source: text.oneOf(['image', 'map']),
+  source: text.oneOf(['image', 'map', 'grid']),
 })
   .required()
   .strict();
@@ -97,6 +97,10 @@ export const mapSchema = object({
   query: text,
   formattedAddress: text.nullable(),
 })
+  .required()
+  .strict();
+
+export const gridSchema = object({ unit: text.oneOf(LENGTH_UNITS).nullable() })
   .required()
   .strict();
 

@@ -6,6 +6,8 @@ import { createMapSurface } from './mapSurface';
 
 const REFERENCE_STEP_DEG = 90;
 
+export const GRID_METRES_PER_UNIT = 0.01;
+
 const made = new Map<string, Surface>();
 
 function once(key: string, create: () => Surface): Surface {
@@ -28,5 +30,6 @@ export const getImageSurface = (metersPerPixel: number | null): Surface =>
  */
 export function getSurface(sheet: SheetSource): Surface {
   if (sheet.source === 'map') return mapSurfaceAround(sheet.map.centerLng);
+  if (sheet.source === 'grid') return getImageSurface(GRID_METRES_PER_UNIT);
   return getImageSurface(sheet.scale?.metersPerPixel ?? null);
 }

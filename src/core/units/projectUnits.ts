@@ -1,7 +1,6 @@
 import { isImperial } from '@/constants/units';
 import type { Project, Sheet } from '@/types/drawing.types';
 import type { Preferences } from '@/types/preferences.types';
-import type { Scale } from '@/types/scale.types';
 import type { DisplayUnit, LengthUnit, UnitPair } from '@/types/units.types';
 
 /** The parts of a project that decide its units. */
@@ -9,9 +8,12 @@ export type UnitChoices = Pick<Project, 'metricUnit' | 'imperialUnit'> & {
   scale?: { unit: LengthUnit } | null;
 };
 
-/** Returns the scale of the first of `sheets` that has one. */
-export function findFirstScale(sheets: readonly Sheet[]): Scale | null {
-  for (const sheet of sheets) if (sheet.source === 'image' && sheet.scale) return sheet.scale;
+/** Returns the scale of the first of `sheets` that has one. A grid's unit counts as its scale. */
+export function findFirstScale(sheets: readonly Sheet[]): UnitChoices['scale'] {
+  for (const sheet of sheets) {
+    if (sheet.source === 'image' && sheet.scale) return sheet.scale;
+    if (sheet.source === 'grid' && sheet.grid.unit) return { unit: sheet.grid.unit };
+  }
   return null;
 }
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { parseName } from '@/core/parsing/parseName';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBeginProject } from '@/hooks/useBeginProject';
+import type { SheetDraft } from '@/types/drawing.types';
 
 import { usePictureImport, type PictureImport } from './usePictureImport';
 
@@ -12,6 +13,7 @@ interface NewProject {
   pictureImport: PictureImport;
   handleName: (text: string) => void;
   handleMap: () => void;
+  handleBegin: (draft: SheetDraft) => void;
 }
 
 export function useNewProject(): NewProject {
@@ -27,5 +29,6 @@ export function useNewProject(): NewProject {
     pictureImport: usePictureImport((drafts) => beginProject(name, ...drafts)),
     handleName: setTypedName,
     handleMap: () => navigation.navigate('MapSearch', { name }),
+    handleBegin: (draft) => beginProject(name, draft),
   };
 }

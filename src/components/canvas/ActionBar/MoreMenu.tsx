@@ -38,9 +38,10 @@ export const MoreMenu: React.FC = () => {
       />
       {opened === 'menu' && (
         <Dialog title={project.name} closeLabel="Done" closesOnScrim onClose={handleClose}>
-          {sheet.source === 'image' ? (
+          {sheet.source === 'image' && (
             <MenuRow label="Set Scale" icon="straighten" onPress={() => handleVisit('SetScale')} />
-          ) : (
+          )}
+          {sheet.source === 'map' && (
             <>
               <MenuRow label="Search map" icon="search" onPress={() => setOpened('search')} />
               <MenuRow label="Import" icon="file-open" onPress={() => setOpened('import')} />

@@ -11,6 +11,7 @@ import { useThumbnail } from '@/hooks/sheets/useThumbnail';
 import { palette } from '@/theme';
 import type { Sheet } from '@/types/drawing.types';
 
+const SOURCE_ICONS = { image: 'image', map: 'satellite-alt', grid: 'grid-on' } as const;
 const MARGIN = 6;
 export const CARD_PITCH = 152;
 
@@ -39,7 +40,7 @@ export const SheetCard = React.memo<SheetCardProps>(function SheetCard({
         {thumbnailUri ? (
           <Image aria-hidden source={{ uri: thumbnailUri }} style={StyleSheet.absoluteFill} />
         ) : (
-          <Icon name={sheet.source === 'map' ? 'satellite-alt' : 'image'} color={palette.sky} />
+          <Icon name={SOURCE_ICONS[sheet.source]} color={palette.sky} />
         )}
         {isActive && (
           <View style={styles.editBadge}>

@@ -34,7 +34,7 @@ export const frameOfShapes = ({ box }: Plan, margin = 0.1): Box =>
 
 /** The shapes, and as much of the picture as lies within `reach` times their size of them. */
 export function frameWithPicture(plan: Plan, reach = Infinity): Box {
-  if (plan.sheet.source === 'map') return frameOfShapes(plan);
+  if (plan.sheet.source !== 'image') return frameOfShapes(plan);
   const picture = boxAt({ x: 0, y: 0 }, sizeOfPicture(plan.sheet.image));
   if (plan.shapes.length === 0) return picture;
   return boxInBoth(boxAroundBoth(picture, plan.box), frameOfShapes(plan, reach));
@@ -42,7 +42,7 @@ export function frameWithPicture(plan: Plan, reach = Infinity): Box {
 
 /** Map imagery is never exported. */
 export function pictureOn({ toScene, scale }: Easel, { sheet }: Plan): PaintScene['picture'] {
-  if (sheet.source === 'map') return null;
+  if (sheet.source !== 'image') return null;
   const { localUri, widthPx, heightPx } = sheet.image;
   return { localUri, ...toScene({ x: 0, y: 0 }), width: widthPx * scale, height: heightPx * scale };
 }

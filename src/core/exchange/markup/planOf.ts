@@ -5,6 +5,7 @@ import { boxAroundBoth } from '@/core/geometry/boxIndex';
 import { traceLayer } from '@/core/geometry/sampling';
 import { add, midpoint, multiply, subtract } from '@/core/geometry/vectors';
 import { netOutlines } from '@/core/measure/netOutlines';
+import { metresPerUnit } from '@/core/measure/outline';
 import { getSheetResults } from '@/core/results/getSheetResults';
 import { mapSurfaceAround, getSurface } from '@/core/surfaces/getSurface';
 import { getLayerScale } from '@/core/surfaces/layerScale';
@@ -61,7 +62,7 @@ function deepestPoint(polygons: readonly Position[][][], flatten: Flatten, box: 
 }
 
 function flattenerFor(sheet: Sheet, outlines: readonly Position[][]): Flatten {
-  if (sheet.source === 'image' || outlines.length === 0) return getSurface(sheet).toPlane;
+  if (sheet.source !== 'map' || outlines.length === 0) return getSurface(sheet).toPlane;
   const { toPlane, fromPlane } = mapSurfaceAround((outlines[0][0] as LatLng).lng);
   const box = boxAround(outlines.flatMap((outline) => thinned(outline, toPlane)));
   const flatten = equalAreaAround(fromPlane(centreOf(box)) as LatLng);
@@ -110,7 +111,7 @@ export function planOf(
     sheet,
     shapes,
     box: longSide(box) > 0 ? box : padded(box, 1),
-    metresPerUnit: sheet.source === 'map' ? 1 : (sheet.scale?.metersPerPixel ?? null),
+    metresPerUnit: surface.hasScale ? metresPerUnit(surface) : null,
     isTrueScale,
   };
 }

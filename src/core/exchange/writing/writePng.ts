@@ -9,14 +9,14 @@ import { LEGEND_HEIGHT } from '../markup/scaleBars';
 const FEWEST_PIXELS = 1400;
 /** A square of this side and its scale bars stay within the 16.7 megapixels of an iOS canvas. */
 const MOST_PIXELS = 3960;
-const MAP_PIXELS = 2048;
+const PIXELS_WITHOUT_PICTURE = 2048;
 
 export function writePng({ sheet, notation, paintScene }: ExportJob): Promise<Uint8Array> {
   const plan = planOf(sheet);
   const frame = frameWithPicture(plan);
   const pixels =
-    sheet.source === 'map'
-      ? MAP_PIXELS
+    sheet.source !== 'image'
+      ? PIXELS_WITHOUT_PICTURE
       : Math.min(MOST_PIXELS, Math.max(FEWEST_PIXELS, longSide(frame)));
   const easel = easelFor(frame, pixels / longSide(frame));
   return paintScene({
