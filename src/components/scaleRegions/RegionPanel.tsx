@@ -1,7 +1,7 @@
 import React from 'react';
-import { StyleSheet } from 'react-native';
 
 import { FieldWithDone } from '@/components/setScale/Panel/FieldWithDone';
+import { scalePanelStyles } from '@/components/setScale/Panel/ScalePanel';
 import { FormScrollView } from '@/components/shared/FormScrollView';
 import { LENGTH_INPUT_PROPS, LengthField } from '@/components/shared/LengthField';
 import { MenuRow } from '@/components/shared/MenuRow';
@@ -13,7 +13,6 @@ import { formatScale } from '@/core/scale/formatScale';
 import { findUnusedScales } from '@/core/scale/scaleRegions';
 import { usePrintedScales } from '@/hooks/scale/usePrintedScales';
 import type { RegionForm } from '@/hooks/scale/useRegionForm';
-import { metrics } from '@/theme';
 
 const PDF_METHODS = ['printed', 'line'] as const;
 
@@ -32,7 +31,7 @@ export const RegionPanel: React.FC<{ form: RegionForm }> = ({ form }) => {
   };
 
   return (
-    <FormScrollView contentStyle={styles.panel}>
+    <FormScrollView contentStyle={scalePanelStyles.panel}>
       {sheet.scaleRegions.length > 0 && (
         <TileChoice
           label="Region"
@@ -83,13 +82,3 @@ export const RegionPanel: React.FC<{ form: RegionForm }> = ({ form }) => {
     </FormScrollView>
   );
 };
-
-const styles = StyleSheet.create({
-  panel: {
-    width: '100%',
-    maxWidth: metrics.formWidth + 2 * metrics.gap,
-    alignSelf: 'center',
-    gap: 8,
-    padding: metrics.gap,
-  },
-});

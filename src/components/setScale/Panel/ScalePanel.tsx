@@ -22,7 +22,7 @@ export const ScalePanel: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }
   form,
   rectangle,
 }) => (
-  <FormScrollView contentStyle={styles.panel}>
+  <FormScrollView contentStyle={scalePanelStyles.panel}>
     <TileChoice
       label="Way to set the scale"
       layout="row"
@@ -52,7 +52,7 @@ export const ScalePanel: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }
   </FormScrollView>
 );
 
-const styles = StyleSheet.create({
+export const scalePanelStyles = StyleSheet.create({
   panel: {
     width: '100%',
     maxWidth: metrics.formWidth + 2 * metrics.gap,
