@@ -1,4 +1,4 @@
-import type { Scheduler, TaskContext } from '@/types/tasks.types';
+import type { Scheduler, Steps, TaskContext } from '@/types/tasks.types';
 
 /** A phone resumes after a yield only at its next frame, so a shorter slice would mostly wait. */
 const TIME_SLICE_MS = 30;
@@ -35,3 +35,22 @@ export const createSubtask = (task: TaskContext, start: number, end: number): Ta
   checkpoint: (fraction) =>
     task.checkpoint(fraction === undefined ? undefined : start + fraction * (end - start)),
 });
+
+export function runSteps<Result>(steps: Steps<Result>): Result {
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+export async function runStepsInTask<Result>(
+  steps: Steps<Result>,
+  task: TaskContext,
+): Promise<Result> {
+  let fraction: number | undefined;
+  let step = steps.next();
+  for (; !step.done; step = steps.next()) {
+    fraction = step.value ?? fraction;
+    if (task.shouldYield()) await task.checkpoint(fraction);
+  }
+  return step.value;
+}

@@ -30,6 +30,16 @@ export interface NetRegion {
   cutouts: readonly Region[];
 }
 
+/** Bounds a shape by both an upright box and a rotated one, which fits a slanted strip tightly. */
+export interface OrientedBox {
+  box: Box;
+  center: Point;
+  /** The unit vector along the rotated box's length. */
+  axis: Point;
+  halfLength: number;
+  halfWidth: number;
+}
+
 export interface Disc {
   center: Position;
   radius: number;
@@ -55,6 +65,8 @@ export interface Space {
   areaOf(sumOfShares: number): number;
   /** On the sphere, a box's x is the longitude and its y the latitude. */
   boxOf(points: readonly Position[], sumOfShares: number): Box;
+  /** In box coordinates. */
+  fitBounds(ring: Ring): OrientedBox;
   /** A disc that holds the box. For a box that is too wide, a boundless one about `inside`. */
   discAround(box: Box, inside: Position): Disc;
   /** The radius up to which a disc is convex. */

@@ -17,3 +17,9 @@ export interface TaskContext {
    */
   checkpoint(fraction?: number): Promise<void>;
 }
+
+/**
+ * A computation that yields between short steps, optionally with its progress from 0 to 1. One
+ * implementation then serves both `runSteps`, which blocks, and `runStepsInTask`, which does not.
+ */
+export type Steps<Result = void> = Generator<number | void, Result, void>;

@@ -3,11 +3,12 @@ import type { Feature, MultiPoint, Position } from 'geojson';
 import { traceLayer } from '@/core/geometry/sampling';
 import { longitudeNear } from '@/core/geometry/sphere';
 import { distanceBetween } from '@/core/geometry/vectors';
-import { polygonsOf } from '@/core/measure/netOutlines';
+import { groupRingsInSteps } from '@/core/measure/netOutlines';
 import { outlineOf } from '@/core/measure/outline';
 import { fillRing } from '@/core/measure/regions';
 import { getOrCompute } from '@/core/measure/getOrCompute';
 import { SPHERE_SPACE } from '@/core/measure/sphereSpace';
+import { runSteps } from '@/core/tasks';
 import { MIN_MARKER_SPACING } from '@/core/stage/outlineRuns';
 import type { Layer } from '@/types/drawing.types';
 import type { LatLng, Surface } from '@/types/geometry.types';
@@ -40,7 +41,7 @@ function describeOutline(surface: Surface, layer: Layer): Feature[] {
   if (crossings.length === 0) return [feature(filling, { type: 'Polygon', coordinates: [line] })];
   // MapLibre fills a ring that crosses itself wrongly, and drops one whose lobes cancel out.
   const lobes = fillRing(SPHERE_SPACE, checked.ring);
-  const coordinates = (lobes ? polygonsOf(SPHERE_SPACE, lobes) : []).map((rings) =>
+  const coordinates = (lobes ? runSteps(groupRingsInSteps(SPHERE_SPACE, lobes)) : []).map((rings) =>
     rings.map((ring) => lineThrough(ring as LatLng[], true)),
   );
   return [unfilled, feature(filling, { type: 'MultiPolygon', coordinates })];

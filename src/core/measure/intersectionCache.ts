@@ -30,14 +30,13 @@ export function storeIntersection(region: Region, other: Region, result: Region 
   getOrCompute(intersectionsByRegion, region, () => new WeakMap()).set(other, result);
 }
 
-/** Records that an edit turned `previous` into `region`, for `findReusableIntersection`. */
-export function linkPreviousVersion(space: Space, region: Region, previous: Region): void {
-  const intersections = intersectionsByRegion.get(previous);
-  if (!intersections || region.rings.length > 1 || previous.rings.length > 1) return;
+/** Returns a box outside which the two regions are identical, or null if there is no simple one. */
+export function findDirtyBox(space: Space, region: Region, previous: Region): Box | null {
+  if (region.rings.length > 1 || previous.rings.length > 1) return null;
   const oldPoints = previous.rings[0].points;
   const newPoints = region.rings[0].points;
   const { head, tail } = unchangedBetween(oldPoints, newPoints);
-  if (head + tail === 0) return;
+  if (head + tail === 0) return null;
 
   // The versions differ only inside the loop that follows the old points out and the new ones back.
   const sliceChanged = (points: readonly Position[]): Position[] =>
@@ -45,7 +44,14 @@ export function linkPreviousVersion(space: Space, region: Region, previous: Regi
   const start = newPoints[head === 0 ? newPoints.length - 1 : head - 1];
   const end = newPoints[tail === 0 ? 0 : newPoints.length - tail];
   const loop = [start, ...sliceChanged(oldPoints), end, ...sliceChanged(newPoints).reverse()];
-  const dirtyBox = measureRing(space, loop).box;
+  return measureRing(space, loop).box;
+}
+
+/** Records that an edit turned `previous` into `region`, for `findReusableIntersection`. */
+export function linkPreviousVersion(space: Space, region: Region, previous: Region): void {
+  const intersections = intersectionsByRegion.get(previous);
+  const dirtyBox = intersections && findDirtyBox(space, region, previous);
+  if (!dirtyBox) return;
   previousVersions.set(region, { intersections, box: previous.box, area: previous.area, dirtyBox });
 }
 

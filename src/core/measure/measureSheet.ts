@@ -1,21 +1,21 @@
-import { getSurface } from '@/core/surfaces/getSurface';
-import { getLayerScale } from '@/core/surfaces/layerScale';
-import type { Layer, ScaleRegion, Sheet } from '@/types/drawing.types';
+import { runSteps } from '@/core/tasks';
+import type { Layer, Sheet } from '@/types/drawing.types';
 import type { LayerFigures, SheetFigures } from '@/types/figures.types';
-import type { Surface } from '@/types/geometry.types';
 import type { NetRegion } from '@/types/measure.types';
+import type { Steps } from '@/types/tasks.types';
 
-import { createNetRegionLookup, measureCutoutArea } from './cutouts';
-import { metresPerUnit, outlineOf, spaceOf } from './outline';
-import { measureOverlapArea } from './overlaps';
+import { NET_REGION_OPERATIONS } from './cutouts';
+import {
+  isCounted,
+  measureLayersInSteps,
+  subtractArea,
+  type SheetMeasurement,
+} from './measureLayers';
+import { spaceOf } from './outline';
+import { createGraphBuilder, measureOverlapArea } from './overlapGraph';
 import { ROUNDING } from './regions';
 
-export const isCounted = (layer: Layer): boolean =>
-  layer.closed && layer.visible && layer.role === 'area';
-
-/** Returns exactly 0 if the difference is negative or only rounding error. */
-const subtractArea = (area: number, removedArea: number): number =>
-  removedArea < area * (1 - ROUNDING) ? area - removedArea : 0;
+export { isCounted };
 
 interface CountedRegions {
   regions: NetRegion[];
@@ -23,76 +23,50 @@ interface CountedRegions {
   enclosedArea: number;
 }
 
-function measureLayers(sheet: Sheet): SheetFigures {
-  const { layers } = sheet;
-  const surface = getSurface(sheet);
-  const space = spaceOf(surface);
-  const sheetUnit = metresPerUnit(surface);
-  const getNetRegion = createNetRegionLookup(surface, layers);
+const buildAreaGraph = createGraphBuilder(NET_REGION_OPERATIONS);
 
-  const figures = new Map<string, LayerFigures>();
+/** Returns the area of the counted layers' union, or null if one has too many crossings to clip. */
+function* measureCoveredArea({ surface, measurements }: SheetMeasurement): Steps<number | null> {
   // Only layers at the same scale can cover the same ground.
   const countedByUnit = new Map<number, CountedRegions>();
-  let total = 0;
-  let isCoverageKnown = true;
-  for (const layer of layers) {
-    const { area, length, crossings, checked } = outlineOf(surface, layer);
-    const hasTooManyCrossings = checked?.crossings === null;
-    const netRegion = getNetRegion(layer);
-    const cutoutArea = netRegion ? measureCutoutArea(space, netRegion) : 0;
-    const unit = getLayerScale(sheet, layer).scaleRegion?.scale.metersPerPixel ?? sheetUnit;
-    const net = subtractArea(area, cutoutArea) * unit * unit;
-    figures.set(layer.id, {
-      gross: area * unit * unit,
-      net,
-      perimeter: length * unit,
-      crossesItself: hasTooManyCrossings || crossings.length > 0,
-      crossings,
-    });
-
+  for (const { layer, outline, unit, clipped } of measurements) {
     if (!isCounted(layer)) continue;
-    total += net;
-    if (hasTooManyCrossings) isCoverageKnown = false;
-    if (!netRegion) continue;
-    const counted = countedByUnit.get(unit) ?? { regions: [], enclosedArea: 0 };
-    counted.regions.push(netRegion);
-    counted.enclosedArea += subtractArea(netRegion.region.area, cutoutArea);
-    countedByUnit.set(unit, counted);
+    if (outline.checked?.crossings === null) return null;
+    if (!clipped) continue;
+    let counted = countedByUnit.get(unit);
+    if (!counted) countedByUnit.set(unit, (counted = { regions: [], enclosedArea: 0 }));
+    counted.regions.push(clipped.netRegion);
+    counted.enclosedArea += subtractArea(clipped.netRegion.region.area, clipped.cutoutArea);
   }
-  if (!isCoverageKnown) return { layers: figures, total, covers: null };
 
-  let covers = 0;
+  let coveredArea = 0;
   for (const [unit, { regions, enclosedArea }] of countedByUnit) {
-    covers += subtractArea(enclosedArea, measureOverlapArea(space, regions)) * unit * unit;
+    const overlapArea =
+      regions.length > 1
+        ? yield* measureOverlapArea(yield* buildAreaGraph(spaceOf(surface), regions))
+        : 0;
+    coveredArea += subtractArea(enclosedArea, overlapArea) * unit * unit;
   }
-  return {
-    layers: figures,
-    total,
-    covers: Math.abs(covers - total) > total * ROUNDING ? covers : null,
-  };
+  return coveredArea;
 }
 
-interface CacheEntry {
-  surface: Surface;
-  scaleRegions: ScaleRegion[] | null;
-  figures: SheetFigures;
+/** Run this in a task before the first `measureSheet` of a sheet that may be large. */
+export function* measureSheetInSteps(sheet: Sheet): Steps<SheetFigures> {
+  const measurement = yield* measureLayersInSteps(sheet);
+  if (measurement.figures) return measurement.figures;
+  const { measurements, total } = measurement;
+  const coveredArea = (yield* measureCoveredArea(measurement)) ?? total;
+  const covers = Math.abs(coveredArea - total) > total * ROUNDING ? coveredArea : null;
+  const layers = new Map<string, LayerFigures>();
+  for (const { layer, figures } of measurements) layers.set(layer.id, figures);
+  return (measurement.figures ??= { layers, total, covers });
 }
-
-const measured = new WeakMap<Layer[], CacheEntry>();
 
 /** The figures keep their identity until a layer or a scale changes. */
-export function measureSheet(sheet: Sheet): SheetFigures {
-  const surface = getSurface(sheet);
-  const scaleRegions = sheet.source === 'image' ? sheet.scaleRegions : null;
-  const known = measured.get(sheet.layers);
-  if (known?.surface === surface && known.scaleRegions === scaleRegions) return known.figures;
-  const figures = measureLayers(sheet);
-  measured.set(sheet.layers, { surface, scaleRegions, figures });
-  return figures;
-}
+export const measureSheet = (sheet: Sheet): SheetFigures => runSteps(measureSheetInSteps(sheet));
 
 export function measureLayer(sheet: Sheet, { id }: Layer): LayerFigures {
   const figures = measureSheet(sheet).layers.get(id);
-  if (!figures) throw new Error('The layer is not part of the project');
+  if (!figures) throw new Error(`The sheet has no layer with id ${id}`);
   return figures;
 }

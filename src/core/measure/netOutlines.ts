@@ -1,19 +1,20 @@
 import { indexBoxes } from '@/core/geometry/boxIndex';
-import { getSurface } from '@/core/surfaces/getSurface';
+import { runSteps } from '@/core/tasks';
 import type { Sheet } from '@/types/drawing.types';
 import type { Position } from '@/types/geometry.types';
-import type { Region, Space } from '@/types/measure.types';
+import type { NetRegion, Region, Space } from '@/types/measure.types';
+import type { Steps } from '@/types/tasks.types';
 
-import { createCutoutLookup, createNetRegionLookup } from './cutouts';
+import { measureLayersInSteps } from './measureLayers';
 import { spaceOf } from './outline';
-import { subtractCutouts } from './overlaps';
 import { intersectRegions, regionIn } from './regions';
+import { subtractCutoutsInSteps } from './subtractCutouts';
 
 /** An outer ring, then its holes. No ring repeats its first point. */
 type Polygon = Position[][];
 
 /** Clipping turns outer rings one way and holes the other. Each hole lies in the smallest around it. */
-export function polygonsOf(space: Space, { rings }: Region): Polygon[] {
+export function* groupRingsInSteps(space: Space, { rings }: Region): Steps<Polygon[]> {
   const outers = rings
     .filter(({ signedArea }) => signedArea > 0)
     .sort((a, b) => a.signedArea - b.signedArea);
@@ -26,27 +27,34 @@ export function polygonsOf(space: Space, { rings }: Region): Polygon[] {
       (index) => index === around.at(-1) || intersectRegions(space, regionIn(outers[index]), hole),
     );
     if (owner !== undefined) polygons[owner].push([...ring.points]);
+    yield;
   }
   return polygons.reverse();
 }
 
-/** What is left of each layer that cut-outs reduce, by its id. Other layers are absent. */
-export function netOutlines(sheet: Sheet): ReadonlyMap<string, Polygon[]> {
-  const surface = getSurface(sheet);
+const polygonsByNetRegion = new WeakMap<NetRegion, Polygon[]>();
+
+/** Returns what is left of each layer that cut-outs reduce, by its id. Other layers are absent. */
+export function* getNetOutlinesInSteps(sheet: Sheet): Steps<ReadonlyMap<string, Polygon[]>> {
+  const { surface, measurements, findCutouts } = yield* measureLayersInSteps(sheet);
   const space = spaceOf(surface);
-  const getNetRegion = createNetRegionLookup(surface, sheet.layers);
-  const findCutouts = createCutoutLookup(surface, sheet.layers);
   const outlines = new Map<string, Polygon[]>();
-  for (const layer of sheet.layers) {
-    const netRegion = getNetRegion(layer);
-    if (!netRegion?.cutouts.length) continue;
-    // A clipped cut-out runs along the area's edge, where rounding would leave zero-width spikes.
-    const { region } = netRegion;
-    const remainder = subtractCutouts(space, {
-      region,
-      cutouts: findCutouts(layer.id, region.box),
-    });
-    outlines.set(layer.id, remainder ? polygonsOf(space, remainder) : []);
+  for (const { layer, clipped } of measurements) {
+    if (!clipped?.netRegion.cutouts.length) continue;
+    let polygons = polygonsByNetRegion.get(clipped.netRegion);
+    if (!polygons) {
+      // A clipped cut-out runs along the area's edge, where rounding would leave zero-width spikes.
+      const { region } = clipped.netRegion;
+      const cutouts = findCutouts(layer.id, region);
+      const remainder = yield* subtractCutoutsInSteps(space, { region, cutouts });
+      polygons = remainder ? yield* groupRingsInSteps(space, remainder) : [];
+      polygonsByNetRegion.set(clipped.netRegion, polygons);
+      yield;
+    }
+    outlines.set(layer.id, polygons);
   }
   return outlines;
 }
+
+export const netOutlines = (sheet: Sheet): ReadonlyMap<string, Polygon[]> =>
+  runSteps(getNetOutlinesInSteps(sheet));

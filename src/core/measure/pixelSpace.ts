@@ -1,7 +1,11 @@
 import { boxAround } from '@/core/geometry/boxes';
+import { fitOrientedBox } from '@/core/geometry/orientedBox';
 import { add, distanceBetween, subtract } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 import type { Chart, Space } from '@/types/measure.types';
+
+/** As a fraction of an edge's length. */
+const SNAP_TOLERANCE = 1e-7;
 
 const PIXELS: Chart = {
   name: 'pixels',
@@ -24,6 +28,8 @@ export const PIXEL_SPACE: Space = {
   datumOf: () => 0,
   areaOf: (sumOfShares) => sumOfShares,
   boxOf: boxAround,
+  fitBounds: ({ points, box, perimeter }) =>
+    fitOrientedBox(points as Point[], box, perimeter * SNAP_TOLERANCE),
   discAround: ({ minX, minY, maxX, maxY }) => ({
     center: { x: (minX + maxX) / 2, y: (minY + maxY) / 2 },
     radius: Math.hypot(maxX - minX, maxY - minY) / 2,
@@ -36,5 +42,5 @@ export const PIXEL_SPACE: Space = {
     fromPlane: (point) => add(point, center),
   }),
   chartFor: () => PIXELS,
-  getSnapTolerance: (edgeLength) => edgeLength * 1e-7,
+  getSnapTolerance: (edgeLength) => edgeLength * SNAP_TOLERANCE,
 };

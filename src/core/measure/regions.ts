@@ -3,11 +3,14 @@ import { areaD, ClipType } from 'clipper2-ts';
 import { boxesMeet, boxHolds } from '@/core/geometry/boxes';
 import { boxAroundBoth, boxInBoth } from '@/core/geometry/boxIndex';
 import { clipPlane } from '@/core/geometry/clipPlane';
+import { toOrientedBox } from '@/core/geometry/orientedBox';
 import { windingAtOrigin } from '@/core/geometry/winding';
 import type { Box, Point, Position } from '@/types/geometry.types';
-import type { Chart, Region, Ring, Space } from '@/types/measure.types';
+import type { Chart, OrientedBox, Region, Ring, Space } from '@/types/measure.types';
+import type { Steps } from '@/types/tasks.types';
 
 import { cropRing } from './crop';
+import { getOrCompute } from './getOrCompute';
 import { findReusableIntersection, storeIntersection } from './intersectionCache';
 import { memoizePair } from './memoizePair';
 import { measureRing, straightened } from './ring';
@@ -18,6 +21,9 @@ const STRAIGHT_PIECE = 10_000;
 export const ROUNDING = 1e-9;
 /** A sliver is dropped only if it is less than this part of the smaller shape. */
 const LARGEST_SLIVER = 1e-3;
+
+/** A longer ring keeps its upright box, which a drag does not have to fit again on each frame. */
+const MAX_FITTED_POINT_COUNT = 2000;
 
 /** A square so far out in a chart of the sphere that only a few square metres lie beyond it. */
 const HORIZON = [
@@ -94,6 +100,21 @@ export const regionIn = (ring: Ring, area = Math.abs(ring.signedArea)): Region =
 export const fillRing = (space: Space, ring: Ring): Region | null =>
   clipOperands(space, ClipType.Union, projectOperands(space, [ring], [], ring.box));
 
+const regionBounds = new WeakMap<Region, OrientedBox>();
+
+export const getRegionBounds = (space: Space, region: Region): OrientedBox =>
+  getOrCompute(regionBounds, region, () =>
+    region.rings.length === 1 && region.rings[0].points.length <= MAX_FITTED_POINT_COUNT
+      ? space.fitBounds(region.rings[0])
+      : toOrientedBox(region.box),
+  );
+
+/** True only if `inner` lies in `outer` without touching its edge. May be false near that edge. */
+export function isWellInside(space: Space, inner: Region, outer: Region): boolean {
+  const { other, radius } = projectOperands(space, inner.rings, outer.rings, inner.box);
+  return Boolean(windingAtOrigin(other, radius));
+}
+
 /** True if the ring's mean width is within the snap tolerance for its length. */
 function isSliver(space: Space, { signedArea, perimeter }: Ring): boolean {
   const length = perimeter / 2;
@@ -134,7 +155,7 @@ export const subtractRegion = memoizePair((space, a: Region, b) => {
   return result && result.area > a.area * ROUNDING ? result : null;
 });
 
-const uniteRegions = memoizePair((space, a: Region, b): Region => {
+export const uniteRegions = memoizePair((space, a: Region, b): Region => {
   const box = boxAroundBoth(a.box, b.box);
   if (!boxesMeet(a.box, b.box)) {
     return { rings: [...a.rings, ...b.rings], box, area: a.area + b.area };
@@ -143,10 +164,14 @@ const uniteRegions = memoizePair((space, a: Region, b): Region => {
 });
 
 /** The ground in any of them. Halves are joined, so a change to one costs only log n unions. */
-export function uniteAll(space: Space, regions: readonly (Region | null)[]): Region | null {
+export function* uniteAllInSteps(
+  space: Space,
+  regions: readonly (Region | null)[],
+): Steps<Region | null> {
   if (regions.length < 2) return regions[0] ?? null;
   const half = regions.length >> 1;
-  const first = uniteAll(space, regions.slice(0, half));
-  const second = uniteAll(space, regions.slice(half));
+  const first = yield* uniteAllInSteps(space, regions.slice(0, half));
+  const second = yield* uniteAllInSteps(space, regions.slice(half));
+  yield;
   return first && second ? uniteRegions(space, first, second) : (first ?? second);
 }

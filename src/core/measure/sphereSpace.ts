@@ -1,3 +1,4 @@
+import { fitOrientedBox, toOrientedBox } from '@/core/geometry/orientedBox';
 import {
   alongGreatCircle,
   EARTH_RADIUS,
@@ -8,13 +9,16 @@ import { nearerPole, sizeArcs, smallerSide } from '@/core/geometry/sphericalExce
 import { stereographicChart } from '@/core/geometry/stereographic';
 import { MAX_LATITUDE } from '@/core/surfaces/mercator';
 import type { Box, LatLng } from '@/types/geometry.types';
-import type { Chart, Disc, Space } from '@/types/measure.types';
+import type { Chart, Disc, OrientedBox, Ring, Space } from '@/types/measure.types';
 
 /** Metres. Up to this length an edge is drawn straight, and bows by about a centimetre. */
 const SHORT_EDGE = 1000;
 /** Metres. Up to this radius, a chart stretches a disc about its centre by less than `DISC_SLACK`. */
 const WIDEST_DISC = 3_000_000;
 const DISC_SLACK = 1.05;
+/** Up to this width plus height, the second-order estimate of a great circle's bow holds. */
+const MAX_FITTED_DEGREES = 1;
+const DEGREE_ROUNDING = 1e-12;
 
 /** Points that share a latitude or a longitude line up exactly here, as they do on screen. */
 const GRATICULE: Chart = {
@@ -66,6 +70,17 @@ function boxOf(points: readonly LatLng[], sumOfShares: number): Box {
   };
 }
 
+function fitBounds({ points, box }: Ring): OrientedBox {
+  const width = box.maxX - box.minX;
+  const height = box.maxY - box.minY;
+  const maxLatitude = Math.max(-box.minY, box.maxY);
+  if (width + height > MAX_FITTED_DEGREES || maxLatitude > MAX_LATITUDE) return toOrientedBox(box);
+  // Twice the most that a great circle inside the box deviates from its chord, in degrees.
+  const slope = Math.tan(maxLatitude * RADIANS_PER_DEGREE);
+  const bow = width * RADIANS_PER_DEGREE * (width / 8 + (height * slope) / 2);
+  return fitOrientedBox(points.map(GRATICULE.toPlane), box, bow + DEGREE_ROUNDING);
+}
+
 function discAround({ minX, minY, maxX, maxY }: Box, inside: LatLng): Disc {
   if (maxX - minX > 180) {
     // The offset is small for a small shape, and irrational so that no vertex is at the antipode.
@@ -103,6 +118,7 @@ export const SPHERE_SPACE: Space = {
   datumOf: nearerPole,
   areaOf: smallerSide,
   boxOf,
+  fitBounds,
   discAround,
   convexRadius: WIDEST_DISC,
   subdivide,

@@ -1,7 +1,7 @@
 import { polygonCentroid } from 'd3-polygon';
 
-import { createNetRegionLookup } from '@/core/measure/cutouts';
 import { getOrCompute } from '@/core/measure/getOrCompute';
+import { getNetRegion } from '@/core/measure/measureLayers';
 import { measureLayer } from '@/core/measure/measureSheet';
 import { metresPerUnit, outlineOf, spaceOf } from '@/core/measure/outline';
 import { getSurface } from '@/core/surfaces/getSurface';
@@ -9,13 +9,12 @@ import { getLayerSurface } from '@/core/surfaces/layerScale';
 import type { Layer, Sheet } from '@/types/drawing.types';
 import type { ShapeFigures, SheetResults } from '@/types/figures.types';
 import type { Position } from '@/types/geometry.types';
-import type { NetRegion, Ring } from '@/types/measure.types';
+import type { Ring } from '@/types/measure.types';
 
 import { greatestWidth } from './greatestWidth';
 import { measureWgs84NetArea } from './wgs84Area';
 
 const widths = new WeakMap<Ring, number>();
-const netRegionLookups = new WeakMap<Layer[], (layer: Layer) => NetRegion | null>();
 
 function getClosedRing(sheet: Sheet, layer: Layer): Ring | undefined {
   const { length, sampled } = outlineOf(getSurface(sheet), layer);
@@ -26,10 +25,7 @@ function getClosedRing(sheet: Sheet, layer: Layer): Ring | undefined {
 export function getWgs84Area(sheet: Sheet, layer: Layer): number | null {
   const ring = sheet.source === 'map' && getClosedRing(sheet, layer);
   if (!ring) return null;
-  const getNetRegion = getOrCompute(netRegionLookups, sheet.layers, () =>
-    createNetRegionLookup(getSurface(sheet), sheet.layers),
-  );
-  return measureWgs84NetArea(ring, getNetRegion(layer), measureLayer(sheet, layer));
+  return measureWgs84NetArea(ring, getNetRegion(sheet, layer), measureLayer(sheet, layer));
 }
 
 /** Yields each counted layer's share of the WGS84 total. A layer on a picture gives its net area. */

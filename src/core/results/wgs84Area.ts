@@ -1,9 +1,9 @@
 import { Geodesic } from 'geographiclib-geodesic';
 
-import { subtractCutouts } from '@/core/measure/overlaps';
 import { ROUNDING } from '@/core/measure/regions';
 import { getOrCompute } from '@/core/measure/getOrCompute';
 import { SPHERE_SPACE } from '@/core/measure/sphereSpace';
+import { subtractCutouts } from '@/core/measure/subtractCutouts';
 import type { LayerFigures } from '@/types/figures.types';
 import type { LatLng } from '@/types/geometry.types';
 import type { NetRegion, Ring } from '@/types/measure.types';
