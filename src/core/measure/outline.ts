@@ -141,9 +141,10 @@ export function outlineOf(surface: Surface, layer: Layer): Outline {
   if (vertices.length === 0) return NOTHING;
   const known = measured.get(vertices);
   if (
-    known?.surface === surface &&
-    known.layer.segments === segments &&
-    known.layer.closed === closed
+    known?.layer.segments === segments &&
+    known.layer.closed === closed &&
+    // Only the sampling of a curve depends on the surface.
+    (known.surface === surface || known.outline.sampled?.points === vertices)
   ) {
     return known.outline;
   }

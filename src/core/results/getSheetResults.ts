@@ -1,15 +1,20 @@
-import { isCounted, measureSheet } from '@/core/measure/measureSheet';
+import { isCounted, measureSheetInSteps } from '@/core/measure/measureSheet';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { getLayerScale } from '@/core/surfaces/layerScale';
+import { runSteps } from '@/core/tasks';
 import type { Sheet } from '@/types/drawing.types';
 import type { LayerResult, SheetResults } from '@/types/figures.types';
 import type { Material } from '@/types/materials.types';
+import type { Steps } from '@/types/tasks.types';
 
 import { statisticsOf, sumOf } from './statisticsOf';
 
 /** Returns a row for each drawn layer of `sheet`, and their subtotal. */
-export function getSheetResults(sheet: Sheet, materials: readonly Material[] = []): SheetResults {
-  const { layers: figuresById, total, covers } = measureSheet(sheet);
+export function* getSheetResultsInSteps(
+  sheet: Sheet,
+  materials: readonly Material[] = [],
+): Steps<SheetResults> {
+  const { layers: figuresById, total, covers } = yield* measureSheetInSteps(sheet);
   const rows: LayerResult[] = [];
   for (const layer of sheet.layers) {
     const figures = figuresById.get(layer.id);
@@ -24,6 +29,7 @@ export function getSheetResults(sheet: Sheet, materials: readonly Material[] = [
           : [],
       ...figures,
     });
+    yield;
   }
   const countedRows = rows.filter((row) => row.isCounted);
   return {
@@ -39,3 +45,6 @@ export function getSheetResults(sheet: Sheet, materials: readonly Material[] = [
     statistics: statisticsOf(countedRows.map(({ net }) => net)),
   };
 }
+
+export const getSheetResults = (sheet: Sheet, materials?: readonly Material[]): SheetResults =>
+  runSteps(getSheetResultsInSteps(sheet, materials));

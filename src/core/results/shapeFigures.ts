@@ -6,15 +6,18 @@ import { measureLayer } from '@/core/measure/measureSheet';
 import { metresPerUnit, outlineOf, spaceOf } from '@/core/measure/outline';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { getLayerSurface } from '@/core/surfaces/layerScale';
+import { runSteps } from '@/core/tasks';
 import type { Layer, Sheet } from '@/types/drawing.types';
-import type { ShapeFigures, SheetResults } from '@/types/figures.types';
+import type { LayerFigures, ShapeFigures, SheetResults } from '@/types/figures.types';
 import type { Position } from '@/types/geometry.types';
 import type { Ring } from '@/types/measure.types';
+import type { Steps } from '@/types/tasks.types';
 
 import { greatestWidth } from './greatestWidth';
 import { measureWgs84NetArea } from './wgs84Area';
 
 const widths = new WeakMap<Ring, number>();
+const wgs84Areas = new WeakMap<LayerFigures, number>();
 
 function getClosedRing(sheet: Sheet, layer: Layer): Ring | undefined {
   const { length, sampled } = outlineOf(getSurface(sheet), layer);
@@ -22,27 +25,38 @@ function getClosedRing(sheet: Sheet, layer: Layer): Ring | undefined {
 }
 
 /** Returns the net area on the WGS84 ellipsoid, or null on an image and for an open layer. */
-export function getWgs84Area(sheet: Sheet, layer: Layer): number | null {
+export function* getWgs84AreaInSteps(sheet: Sheet, layer: Layer): Steps<number | null> {
   const ring = sheet.source === 'map' && getClosedRing(sheet, layer);
   if (!ring) return null;
-  return measureWgs84NetArea(ring, getNetRegion(sheet, layer), measureLayer(sheet, layer));
+  const figures = measureLayer(sheet, layer);
+  const area =
+    wgs84Areas.get(figures) ??
+    (yield* measureWgs84NetArea(ring, getNetRegion(sheet, layer), figures));
+  wgs84Areas.set(figures, area);
+  return area;
 }
 
-/** Yields each counted layer's share of the WGS84 total. A layer on a picture gives its net area. */
-export function* iterateWgs84Areas(sheets: readonly SheetResults[]): Generator<number, void> {
+export const getWgs84Area = (sheet: Sheet, layer: Layer): number | null =>
+  runSteps(getWgs84AreaInSteps(sheet, layer));
+
+/** Returns the total with the maps measured on WGS84, or null if none of `sheets` is a map. */
+export function* getWgs84TotalInSteps(sheets: readonly SheetResults[]): Steps<number | null> {
+  if (!includesMap(sheets)) return null;
+  let total = 0;
   for (const { sheet, rows } of sheets.filter(({ hasScale }) => hasScale)) {
     for (const { layer, isCounted, net } of rows) {
-      if (isCounted) yield getWgs84Area(sheet, layer) ?? net;
+      if (isCounted) total += (yield* getWgs84AreaInSteps(sheet, layer)) ?? net;
+      yield;
     }
   }
+  return total;
 }
 
 export const includesMap = (sheets: readonly SheetResults[]): boolean =>
   sheets.some(({ sheet }) => sheet.source === 'map');
 
-/** Returns the total with the maps measured on WGS84, or null if none of `sheets` is a map. */
 export const getWgs84Total = (sheets: readonly SheetResults[]): number | null =>
-  includesMap(sheets) ? [...iterateWgs84Areas(sheets)].reduce((sum, area) => sum + area, 0) : null;
+  runSteps(getWgs84TotalInSteps(sheets));
 
 export function getShapeFigures(sheet: Sheet, layer: Layer): ShapeFigures {
   const ring = getClosedRing(sheet, layer);

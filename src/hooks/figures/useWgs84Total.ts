@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { includesMap, iterateWgs84Areas } from '@/core/results/shapeFigures';
+import { getWgs84TotalInSteps, includesMap } from '@/core/results/shapeFigures';
 import type { SheetResults } from '@/types/figures.types';
 
 const TIME_SLICE_MS = 12;
@@ -10,18 +10,18 @@ const TIME_SLICE_MS = 12;
  * layers take seconds, so they are summed in time slices after the render.
  */
 export function useWgs84Total(sheets: SheetResults[]): number | null {
-  const [result, setResult] = useState<{ sheets: SheetResults[]; total: number } | null>(null);
+  const [result, setResult] = useState<{ sheets: SheetResults[]; total: number | null } | null>(
+    null,
+  );
 
   useEffect(() => {
     if (!includesMap(sheets)) return;
-    const areas = iterateWgs84Areas(sheets);
-    let total = 0;
+    const steps = getWgs84TotalInSteps(sheets);
     function sumSlice(): void {
       const deadline = performance.now() + TIME_SLICE_MS;
       while (performance.now() < deadline) {
-        const next = areas.next();
-        if (next.done) return setResult({ sheets, total });
-        total += next.value;
+        const step = steps.next();
+        if (step.done) return setResult({ sheets, total: step.value });
       }
       timer = setTimeout(sumSlice);
     }

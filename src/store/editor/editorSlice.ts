@@ -27,11 +27,12 @@ export const editorSlice = createSlice({
   name: 'editor',
   initialState,
   reducers: {
-    projectOpened(_, { payload }: PayloadAction<{ project: Project; history?: UndoStack }>) {
+    projectOpened(state, { payload }: PayloadAction<{ project: Project; history?: UndoStack }>) {
       const { project, history = initialState.history } = payload;
       const sheet = getSheet(project, history.past.at(-1)?.focusAfter.sheetId);
       const focus = getInitialFocus(sheet);
-      return { ...initialState, project, history, activeSheetId: sheet.id, focus };
+      // Immer would search every vertex of a returned state for drafts.
+      Object.assign(state, initialState, { project, history, activeSheetId: sheet.id, focus });
     },
     projectClosed: () => initialState,
     projectEdited(state, { payload }: PayloadAction<Omit<EditorState, 'tool'>>) {

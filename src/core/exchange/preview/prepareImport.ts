@@ -1,5 +1,5 @@
-import { outlineOf } from '@/core/measure/outline';
-import { getSurface } from '@/core/surfaces/getSurface';
+import { measureSheetInSteps } from '@/core/measure/measureSheet';
+import { runStepsInTask } from '@/core/tasks';
 import type { Layer } from '@/types/drawing.types';
 import type { Findings, FoundShape, PreparedImport } from '@/types/import.types';
 import type { TaskContext } from '@/types/tasks.types';
@@ -48,11 +48,7 @@ export async function prepareImport(
   let usedCount = 0;
   const layers = layersFor(shapes, existing, () => ids[usedCount++]);
 
-  const surface = getSurface(createPreviewSheet(layers));
-  for (const layer of layers) {
-    await task.checkpoint();
-    outlineOf(surface, layer);
-  }
+  await runStepsInTask(measureSheetInSteps(createPreviewSheet(layers)), task);
   const containers = await findContainers(shapes, task);
   return { ...findings, layers, containers, nameColumns: listNameColumns(shapes, nameColumn) };
 }
