@@ -30,6 +30,12 @@ export interface Layer {
   role: LayerRole;
   /** The one layer that this cut-out comes off, or null for every layer. */
   cutFromId: string | null;
+  /** On an area or a path: the layers that lose the ground under it. It keeps its own area. */
+  takenOutOfIds?: string[];
+  /** Metres. It makes a ruler the centre line of a path, which has an area. */
+  width?: number;
+  /** Rise over run. Absent on a level layer. */
+  slope?: number;
   groupId: string | null;
   materialIds: string[];
   /** Only on a layer that Auto outline made. */

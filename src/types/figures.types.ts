@@ -4,12 +4,16 @@ import type { Material, MaterialQuantity } from './materials.types';
 
 /** Metres and square metres, or pixels for an image that has no scale. */
 export interface LayerFigures {
-  /** The spec's area. Zero until the layer is closed. */
+  /** The spec's area. Zero for an open layer, unless it is a path. */
   gross: number;
   /** The gross area less its cut-outs. */
   net: number;
-  /** For an open layer, its length so far. */
+  /** The net area measured along the layer's slope. It equals `net` on a level layer. */
+  surface: number;
+  /** For an open layer, its length so far. For a path, that of its centre line. */
   perimeter: number;
+  /** The length around the area: `perimeter`, or both sides and both ends of a path. */
+  edgeLength: number;
   /** True if a closed outline crosses or touches itself. */
   crossesItself: boolean;
   /** Where it does. Empty for a scribble that has too many to list. */
@@ -18,15 +22,17 @@ export interface LayerFigures {
 
 export interface SheetFigures {
   layers: ReadonlyMap<string, LayerFigures>;
-  /** The net areas of the closed, visible area layers. */
+  /** The net areas of the visible paths and closed areas. */
   total: number;
   /** The ground really covered, where overlaps or crossings make it differ from the total. */
   covers: number | null;
+  /** The part of the total that comes from counting ground more than once. */
+  overlap: number;
 }
 
 export interface LayerResult extends LayerFigures {
   layer: Layer;
-  /** True for a closed, visible area layer: one that is part of the totals. */
+  /** True for a visible path or closed area: one that is part of the totals. */
   isCounted: boolean;
   /** True if it covers parts of the picture that have different scales. */
   spansScales: boolean;
@@ -47,8 +53,10 @@ export interface ShapeFigures {
 export interface Totals {
   net: number;
   gross: number;
+  surface: number;
   perimeter: number;
   covers: number | null;
+  overlap: number;
 }
 
 /** Of the counted layers' net areas. */

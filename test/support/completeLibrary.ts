@@ -64,10 +64,17 @@ async function savePlan(app: Launch) {
     layerOf([], { name: 'Bay', ...shapeThrough(bayCorners, true, countingIds(), bayControls) }),
     layerOf(rectangle(1000, 0, 1200, 100), {
       name: 'Porch',
+      takenOutOfIds: [room.id],
+      slope: 0.5,
       visible: false,
       detection: { seed: { x: 1100, y: 50 }, sensitivity: 60, printedArea: 2, isCutByBorder: true },
     }),
-    layerOf(points([0, 0], [300, 400]), { name: 'Diagonal', role: 'ruler', closed: false }),
+    layerOf(points([0, 0], [300, 400]), {
+      name: 'Diagonal',
+      role: 'ruler',
+      closed: false,
+      width: 1.2,
+    }),
     layerOf(points([1100, 500], [1100, 700]), { name: 'Unfinished', closed: false }),
   ];
   app.edit(() => ({ layers }));

@@ -5,7 +5,10 @@ import type { Edit } from '@/types/editing.types';
 import { createLayer, vertexAt } from './layers';
 import { focusEmptyLayer, focusOn, withAddedLayer, withLayer, withLayers } from './editState';
 
-export type LayerTraits = Pick<Layer, 'name' | 'color' | 'visible' | 'role' | 'cutFromId'>;
+export type LayerTraits = Pick<
+  Layer,
+  'name' | 'color' | 'visible' | 'role' | 'cutFromId' | 'takenOutOfIds' | 'width' | 'slope'
+>;
 
 /** A ruler never closes, so it cannot stand in the way. */
 export const allowsNextLayer = (current: Layer): boolean =>
@@ -32,18 +35,22 @@ export const restyleLayer = (id: string, traits: Partial<LayerTraits>): Edit =>
     focus: focusOn(editState.focus.layerId),
   }));
 
+/** Also deletes the cut-outs that come off this layer alone. */
 export const deleteLayer = (id: string): Edit =>
   editOfLayer(id, (deleted) => (editState, { newId }) => {
     const { layers } = editState.sheet;
-    // Left showing, a cut-out of this layer alone would start to come off all the others.
+    const isKept = (layer: Layer): boolean => layer !== deleted && layer.cutFromId !== id;
     const rest = layers
-      .filter((layer) => layer !== deleted)
+      .filter(isKept)
       .map((layer) =>
-        layer.cutFromId === id ? { ...layer, cutFromId: null, visible: false } : layer,
+        layer.takenOutOfIds?.includes(id)
+          ? { ...layer, takenOutOfIds: layer.takenOutOfIds.filter((other) => other !== id) }
+          : layer,
       );
     if (rest.length === 0) rest.push(createLayer(newId(), []));
-    const neighbour = rest[Math.max(0, layers.indexOf(deleted) - 1)];
-    const focus = editState.focus.layerId === id ? focusOn(neighbour.id) : editState.focus;
+    const neighbour = layers.slice(0, layers.indexOf(deleted)).findLast(isKept) ?? rest[0];
+    const keepsFocus = rest.some((layer) => layer.id === editState.focus.layerId);
+    const focus = keepsFocus ? editState.focus : focusOn(neighbour.id);
     return { ...withLayers(editState, rest), focus };
   });
 

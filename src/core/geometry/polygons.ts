@@ -12,6 +12,11 @@ const OFFSET_DECIMALS = 3;
 /** Keeps corners sharp down to about 15°. */
 const MITER_LIMIT = 8;
 
+/** A path's corners stay sharp down to about 40°. */
+const POLYLINE_MITER_LIMIT = 3;
+/** The offset of a shape that spans this many units is exact to 1 part in 10¹². */
+export const EXACT_OFFSET_SPAN = 1e9;
+
 export function getSignedArea(ring: readonly Point[]): number {
   let sum = 0;
   for (let index = 0, from = ring[ring.length - 1]; index < ring.length; from = ring[index++]) {
@@ -103,3 +108,16 @@ export const offsetPolygons = (polygons: readonly Polygon[], distance: number): 
       OFFSET_DECIMALS,
     ),
   );
+
+/** Returns the rings around all within `distance` of `line`, with mitred corners and flat ends. */
+export function offsetPolyline(line: Point[], distance: number): Point[][] {
+  const isLoop = line.length > 3 && distanceBetween(line[0], line[line.length - 1]) === 0;
+  return inflatePathsD(
+    [line],
+    distance,
+    JoinType.Miter,
+    isLoop ? EndType.Joined : EndType.Butt,
+    POLYLINE_MITER_LIMIT,
+    OFFSET_DECIMALS,
+  );
+}

@@ -1,3 +1,4 @@
+import { hasArea } from '@/core/drawing/layerKinds';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { getLayerScale } from '@/core/surfaces/layerScale';
 import { runSteps } from '@/core/tasks';
@@ -15,11 +16,13 @@ import {
   type CutoutLookup,
 } from './cutouts';
 import { createPreviousVersionCache, haveSameItems } from './listChanges';
-import { metresPerUnit, outlineOf, spaceOf, type Outline } from './outline';
+import { metresPerUnit, spaceOf, type Outline } from './outline';
+import { getLayerOutline } from './pathOutline';
 import { ROUNDING } from './regions';
 
-export const isCounted = (layer: Layer): boolean =>
-  layer.closed && layer.visible && layer.role === 'area';
+export const isCounted = (layer: Layer): boolean => layer.visible && hasArea(layer);
+
+const NO_CUTOUTS: readonly Cutout[] = [];
 
 /** Returns exactly 0 if the difference is negative or only rounding error. */
 export const subtractArea = (area: number, removedArea: number): number =>
@@ -31,9 +34,9 @@ interface LayerMeasurement {
   /** Metres per unit of the sheet's space. */
   unit: number;
   figures: LayerFigures;
-  /** Null unless the layer is a visible cut-out with an interior. */
-  cutout: Cutout | null;
-  /** Null unless the layer is an area with an interior. */
+  /** What the layer removes from others, as a cut-out or by being taken out of them. */
+  cutouts: readonly Cutout[];
+  /** Null unless the layer is an area or a path with an interior. */
   clipped: ClippedCutouts | null;
 }
 
@@ -50,31 +53,51 @@ export interface SheetMeasurement {
   figures: SheetFigures | null;
 }
 
+const getSurfaceArea = ({ slope }: Layer, planArea: number): number =>
+  slope === undefined ? planArea : planArea * Math.hypot(1, slope);
+
+function listCutouts(layer: Layer, { region }: Outline): readonly Cutout[] {
+  if (!region || !layer.visible) return NO_CUTOUTS;
+  if (layer.role === 'cutout') return [{ region, cutFromId: layer.cutFromId }];
+  return layer.takenOutOfIds?.map((cutFromId) => ({ region, cutFromId })) ?? NO_CUTOUTS;
+}
+
 function measureGrossArea(sheet: Sheet, surface: Surface, layer: Layer): LayerMeasurement {
-  const outline = outlineOf(surface, layer);
-  const { area, length, crossings, checked } = outline;
+  const outline = getLayerOutline(sheet, layer, surface);
+  const { area, length, crossings, checked, region } = outline;
   const unit =
     getLayerScale(sheet, layer).scaleRegion?.scale.metersPerPixel ?? metresPerUnit(surface);
   const gross = area * unit * unit;
   const crossesItself = checked?.crossings === null || crossings.length > 0;
-  const cutoutRegion = layer.role === 'cutout' && layer.visible ? outline.region : null;
+  const edgeLength =
+    layer.closed || !region ? length : region.rings.reduce((sum, ring) => sum + ring.perimeter, 0);
   return {
     layer,
     outline,
     unit,
-    figures: { gross, net: gross, perimeter: length * unit, crossesItself, crossings },
-    cutout: cutoutRegion && { region: cutoutRegion, cutFromId: layer.cutFromId },
+    figures: {
+      gross,
+      net: gross,
+      surface: getSurfaceArea(layer, gross),
+      perimeter: length * unit,
+      edgeLength: edgeLength * unit,
+      crossesItself,
+      crossings,
+    },
+    cutouts: listCutouts(layer, outline),
     clipped: null,
   };
 }
 
 function applyCutouts(measurement: LayerMeasurement, clipped: ClippedCutouts): LayerMeasurement {
   if (measurement.clipped === clipped) return measurement;
-  const { layer, outline, unit, cutout } = measurement;
+  const { layer, outline, unit, cutouts } = measurement;
   const net = subtractArea(outline.area, clipped.cutoutArea) * unit * unit;
   const figures =
-    net === measurement.figures.net ? measurement.figures : { ...measurement.figures, net };
-  return { layer, outline, unit, figures, cutout, clipped };
+    net === measurement.figures.net
+      ? measurement.figures
+      : { ...measurement.figures, net, surface: getSurfaceArea(layer, net) };
+  return { layer, outline, unit, figures, cutouts, clipped };
 }
 
 /** Reuses from `previous` each layer that has kept its distance from either end of the list. */
@@ -97,7 +120,7 @@ function* computeMeasurement(
       yield;
     }
     measurements.push(measurement);
-    if (measurement.cutout) cutouts.push(measurement.cutout);
+    if (measurement.cutouts.length > 0) cutouts.push(...measurement.cutouts);
   }
 
   const hasSameCutouts = previous && haveSameItems(cutouts, previous.cutouts);
@@ -107,7 +130,7 @@ function* computeMeasurement(
   let total = 0;
   for (let index = 0; index < layers.length; index++) {
     const { layer, outline, clipped } = measurements[index];
-    if (layer.role !== 'area') continue;
+    if (!hasArea(layer)) continue;
     if (outline.region && !(clipped && hasSameCutouts)) {
       const candidates = findCutouts(layer.id, outline.region);
       const reclipped = yield* clipCutouts(
@@ -153,8 +176,8 @@ export function* measureLayersInSteps(sheet: Sheet): Steps<SheetMeasurement> {
 /** Returns null if the layer has no interior. */
 export function getNetRegion(sheet: Sheet, layer: Layer): NetRegion | null {
   const { surface, findCutouts } = runSteps(measureLayersInSteps(sheet));
-  const { region } = outlineOf(surface, layer);
+  const { region } = getLayerOutline(sheet, layer);
   if (!region) return null;
-  if (layer.role !== 'area') return { region, cutouts: [] };
+  if (!hasArea(layer)) return { region, cutouts: [] };
   return runSteps(clipCutouts(spaceOf(surface), region, findCutouts(layer.id, region))).netRegion;
 }

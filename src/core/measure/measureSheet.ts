@@ -25,8 +25,14 @@ interface CountedRegions {
 
 const buildAreaGraph = createGraphBuilder(NET_REGION_OPERATIONS);
 
-/** Returns the area of the counted layers' union, or null if one has too many crossings to clip. */
-function* measureCoveredArea({ surface, measurements }: SheetMeasurement): Steps<number | null> {
+interface Coverage {
+  /** The area of the counted layers' union. */
+  coveredArea: number;
+  overlap: number;
+}
+
+/** Returns null if a counted layer has too many crossings to clip. */
+function* measureCoverage({ surface, measurements }: SheetMeasurement): Steps<Coverage | null> {
   // Only layers at the same scale can cover the same ground.
   const countedByUnit = new Map<number, CountedRegions>();
   for (const { layer, outline, unit, clipped } of measurements) {
@@ -40,14 +46,16 @@ function* measureCoveredArea({ surface, measurements }: SheetMeasurement): Steps
   }
 
   let coveredArea = 0;
+  let overlap = 0;
   for (const [unit, { regions, enclosedArea }] of countedByUnit) {
     const overlapArea =
       regions.length > 1
         ? yield* measureOverlapArea(yield* buildAreaGraph(spaceOf(surface), regions))
         : 0;
     coveredArea += subtractArea(enclosedArea, overlapArea) * unit * unit;
+    overlap += overlapArea * unit * unit;
   }
-  return coveredArea;
+  return { coveredArea, overlap };
 }
 
 /** Run this in a task before the first `measureSheet` of a sheet that may be large. */
@@ -55,11 +63,11 @@ export function* measureSheetInSteps(sheet: Sheet): Steps<SheetFigures> {
   const measurement = yield* measureLayersInSteps(sheet);
   if (measurement.figures) return measurement.figures;
   const { measurements, total } = measurement;
-  const coveredArea = (yield* measureCoveredArea(measurement)) ?? total;
+  const { coveredArea = total, overlap = 0 } = (yield* measureCoverage(measurement)) ?? {};
   const covers = Math.abs(coveredArea - total) > total * ROUNDING ? coveredArea : null;
   const layers = new Map<string, LayerFigures>();
   for (const { layer, figures } of measurements) layers.set(layer.id, figures);
-  return (measurement.figures ??= { layers, total, covers });
+  return (measurement.figures ??= { layers, total, covers, overlap });
 }
 
 /** The figures keep their identity until a layer or a scale changes. */

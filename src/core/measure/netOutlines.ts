@@ -1,3 +1,4 @@
+import { isPath } from '@/core/drawing/layerKinds';
 import { indexBoxes } from '@/core/geometry/boxIndex';
 import { runSteps } from '@/core/tasks';
 import type { Sheet } from '@/types/drawing.types';
@@ -34,13 +35,13 @@ export function* groupRingsInSteps(space: Space, { rings }: Region): Steps<Polyg
 
 const polygonsByNetRegion = new WeakMap<NetRegion, Polygon[]>();
 
-/** Returns what is left of each layer that cut-outs reduce, by its id. Other layers are absent. */
+/** Returns the net polygons of each path, and of each layer that cut-outs reduce, by its id. */
 export function* getNetOutlinesInSteps(sheet: Sheet): Steps<ReadonlyMap<string, Polygon[]>> {
   const { surface, measurements, findCutouts } = yield* measureLayersInSteps(sheet);
   const space = spaceOf(surface);
   const outlines = new Map<string, Polygon[]>();
   for (const { layer, clipped } of measurements) {
-    if (!clipped?.netRegion.cutouts.length) continue;
+    if (!clipped || (clipped.netRegion.cutouts.length === 0 && !isPath(layer))) continue;
     let polygons = polygonsByNetRegion.get(clipped.netRegion);
     if (!polygons) {
       // A clipped cut-out runs along the area's edge, where rounding would leave zero-width spikes.

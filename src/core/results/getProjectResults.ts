@@ -10,6 +10,8 @@ import { statisticsOf, sumOf } from './statisticsOf';
 const sumTotals = (subtotals: readonly Totals[]): Totals => ({
   net: sumOf(subtotals, ({ net }) => net),
   gross: sumOf(subtotals, ({ gross }) => gross),
+  surface: sumOf(subtotals, ({ surface }) => surface),
+  overlap: sumOf(subtotals, ({ overlap }) => overlap),
   perimeter: sumOf(subtotals, ({ perimeter }) => perimeter),
   covers: subtotals.some(({ covers }) => covers !== null)
     ? sumOf(subtotals, ({ covers, net }) => covers ?? net)

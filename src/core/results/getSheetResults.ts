@@ -1,3 +1,4 @@
+import { isPath } from '@/core/drawing/layerKinds';
 import { isCounted, measureSheetInSteps } from '@/core/measure/measureSheet';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { getLayerScale } from '@/core/surfaces/layerScale';
@@ -14,7 +15,7 @@ export function* getSheetResultsInSteps(
   sheet: Sheet,
   materials: readonly Material[] = [],
 ): Steps<SheetResults> {
-  const { layers: figuresById, total, covers } = yield* measureSheetInSteps(sheet);
+  const { layers: figuresById, total, covers, overlap } = yield* measureSheetInSteps(sheet);
   const rows: LayerResult[] = [];
   for (const layer of sheet.layers) {
     const figures = figuresById.get(layer.id);
@@ -24,7 +25,7 @@ export function* getSheetResultsInSteps(
       isCounted: isCounted(layer),
       spansScales: getLayerScale(sheet, layer).spansScales,
       materials:
-        layer.role === 'area' && layer.materialIds.length > 0
+        (layer.role === 'area' || isPath(layer)) && layer.materialIds.length > 0
           ? materials.filter(({ id }) => layer.materialIds.includes(id))
           : [],
       ...figures,
@@ -39,8 +40,10 @@ export function* getSheetResultsInSteps(
     totals: {
       net: total,
       gross: sumOf(countedRows, ({ gross }) => gross),
-      perimeter: sumOf(countedRows, ({ perimeter }) => perimeter),
+      surface: sumOf(countedRows, ({ surface }) => surface),
+      perimeter: sumOf(countedRows, ({ edgeLength }) => edgeLength),
       covers,
+      overlap,
     },
     statistics: statisticsOf(countedRows.map(({ net }) => net)),
   };

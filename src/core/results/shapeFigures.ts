@@ -4,6 +4,7 @@ import { getOrCompute } from '@/core/measure/getOrCompute';
 import { getNetRegion } from '@/core/measure/measureLayers';
 import { measureLayer } from '@/core/measure/measureSheet';
 import { metresPerUnit, outlineOf, spaceOf } from '@/core/measure/outline';
+import { getLayerOutline } from '@/core/measure/pathOutline';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { getLayerSurface } from '@/core/surfaces/layerScale';
 import { runSteps } from '@/core/tasks';
@@ -24,14 +25,16 @@ function getClosedRing(sheet: Sheet, layer: Layer): Ring | undefined {
   return layer.closed && length > 0 ? sampled : undefined;
 }
 
-/** Returns the net area on the WGS84 ellipsoid, or null on an image and for an open layer. */
+/** Returns the net area on the WGS84 ellipsoid, or null on an image and for a layer with no area. */
 export function* getWgs84AreaInSteps(sheet: Sheet, layer: Layer): Steps<number | null> {
-  const ring = sheet.source === 'map' && getClosedRing(sheet, layer);
-  if (!ring) return null;
+  if (sheet.source !== 'map') return null;
+  const ring = getClosedRing(sheet, layer);
+  const rings = ring ? [ring] : getLayerOutline(sheet, layer).region?.rings;
+  if (!rings) return null;
   const figures = measureLayer(sheet, layer);
   const area =
     wgs84Areas.get(figures) ??
-    (yield* measureWgs84NetArea(ring, getNetRegion(sheet, layer), figures));
+    (yield* measureWgs84NetArea(rings, getNetRegion(sheet, layer), figures));
   wgs84Areas.set(figures, area);
   return area;
 }

@@ -34,18 +34,18 @@ function* measureRingsOnWgs84(rings: readonly Ring[]): Steps<number> {
 
 /** Returns a map layer's net area on the ellipsoid, given its outline and its spherical figures. */
 export function* measureWgs84NetArea(
-  outline: Ring,
+  outline: readonly Ring[],
   netRegion: NetRegion | null,
   { net, gross }: LayerFigures,
 ): Steps<number> {
   if (net === 0) return 0;
-  if (!netRegion || net === gross) return yield* measureRingsOnWgs84([outline]);
+  if (!netRegion || net === gross) return yield* measureRingsOnWgs84(outline);
 
   // Disjoint cut-outs need no clipping, unless so little remains that subtraction loses precision.
   const { cutouts } = netRegion;
   const overlapArea = sumOf(cutouts, ({ area }) => area) - (gross - net);
   if (overlapArea < gross * ROUNDING && net > gross / 10) {
-    let netArea = yield* measureRingsOnWgs84([outline]);
+    let netArea = yield* measureRingsOnWgs84(outline);
     for (const { rings } of cutouts) netArea -= yield* measureRingsOnWgs84(rings);
     return netArea;
   }

@@ -35,6 +35,9 @@ function copyLayers(
   return copies.map((layer) => ({
     ...layer,
     cutFromId: layerIds.get(layer.cutFromId) ?? layer.cutFromId,
+    ...(layer.takenOutOfIds && {
+      takenOutOfIds: layer.takenOutOfIds.flatMap((id) => layerIds.get(id) ?? []),
+    }),
     groupId: groupIds.get(layer.groupId) ?? null,
     materialIds: [...new Set(layer.materialIds.flatMap((id) => materialIds.get(id) ?? []))],
   }));

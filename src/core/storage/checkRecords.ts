@@ -30,6 +30,9 @@ const isNullableString = (value: unknown): boolean => value === null || isString
 const isWithin = (value: unknown, limit: number): boolean =>
   typeof value === 'number' && Math.abs(value) <= limit;
 
+const isOptionalPositive = (value: number | undefined): boolean =>
+  value === undefined || (isWithin(value, MAX_MAGNITUDE) && value > 0);
+
 const hasUniqueIds = (items: { id: string }[]): boolean =>
   new Set(items.map(({ id }) => id)).size === items.length;
 
@@ -103,6 +106,9 @@ function checkLayer(layer: Layer, checkPosition: PositionCheck): void {
   expectField('visible', typeof layer.visible === 'boolean', 'a boolean');
   expectField('closed', typeof closed === 'boolean', 'a boolean');
   expectField('cutFromId', isNullableString(layer.cutFromId), 'a string or null');
+  expectField('takenOutOfIds', (layer.takenOutOfIds ?? []).every(isString), 'an array of strings');
+  expectField('width', isOptionalPositive(layer.width), 'a positive number');
+  expectField('slope', isOptionalPositive(layer.slope), 'a positive number');
   expectField('groupId', isNullableString(layer.groupId), 'a string or null');
   expectField('materialIds', layer.materialIds?.every(isString), 'an array of strings');
   if (detection !== undefined) checkField('detection', () => checkDetection(detection));

@@ -15,7 +15,15 @@ describe.each([
     createImageSheet([layerOf(orderVertices(points(...pairs)))]);
   const measurePolygon = (...pairs: number[][]) => measureFirstLayer(createSheet(...pairs));
   const bowTie = createSheet([0, 0], [200, 200], [200, 0], [0, 200]);
-  const triangleFigures = { gross: 6, net: 6, perimeter: 12, crossesItself: false, crossings: [] };
+  const triangleFigures = {
+    gross: 6,
+    net: 6,
+    surface: 6,
+    perimeter: 12,
+    edgeLength: 12,
+    crossesItself: false,
+    crossings: [],
+  };
 
   test('a 3-4-5 triangle is 6 m² with a perimeter of 12 m', () => {
     expect(measurePolygon([0, 0], [300, 0], [300, 400])).toEqual(triangleFigures);

@@ -36,7 +36,14 @@ describe('a project with every kind of layer', () => {
   const { rows, totals, statistics } = getSheetResults(createImageSheet(layers));
 
   test('sums only the closed, visible areas', () => {
-    expect(totals).toEqual({ net: 15, gross: 16, perimeter: 38, covers: null });
+    expect(totals).toEqual({
+      net: 15,
+      surface: 15,
+      overlap: 0,
+      gross: 16,
+      perimeter: 38,
+      covers: null,
+    });
   });
 
   test('has the count, mean and sample standard deviation of those net areas', () => {
