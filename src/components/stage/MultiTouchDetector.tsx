@@ -17,7 +17,7 @@ export const MultiTouchDetector: React.FC<React.PropsWithChildren> = ({ children
       .minDistance(UNREACHABLE_DISTANCE)
       .onTouchesDown(({ numberOfTouches }, stateManager) => {
         isMultiTouch.set(numberOfTouches > 1);
-        // Failing resets the count, so a resting thumb blocks only one touch.
+        // Failing resets the count, so that a lost pointer cannot block every later touch.
         if (numberOfTouches > 1) stateManager.fail();
       });
     return { screenGesture, isMultiTouch };
