@@ -27,12 +27,7 @@ export type OutlineFailure = 'leak' | 'tiny' | 'outside' | 'border';
 
 export type OutlineResult =
   | { ok: true; outline: FoundOutline }
-  | {
-      ok: false;
-      failure: OutlineFailure;
-      /** A sensitivity at which the same tap was tried and gave an outline. */
-      workingSensitivity?: number;
-    };
+  | { ok: false; failure: OutlineFailure };
 
 export interface OutlineSettings {
   /** From 0, where only bold edges stop the outline, to 100, where faint ones do. */
@@ -128,6 +123,7 @@ export interface OutlineNotice {
     | 'noPiece'
     | 'notCrossed'
     | 'noOutline';
+  /** A sensitivity at which the same tap was tried and gave an outline. */
   workingSensitivity?: number;
 }
 

@@ -13,16 +13,15 @@ export interface Warp extends Size {
   fromOriginal: Homography;
 }
 
-export interface OutlineRequest {
+export interface OutlineRequest extends OutlineQuery {
   localUri: string;
-  seed: Point;
-  /** From 0, where only bold edges stop the outline, to 100, where faint ones do. */
-  sensitivity: number;
+  /** The picture serves only this request, and must not displace the cached one. */
+  isTemporary?: boolean;
 }
 
-export type OutlineFailure = 'leak' | 'tiny' | 'outside';
-
-export type Outline = { ok: true; corners: Point[] } | { ok: false; failure: OutlineFailure };
+export interface SimilarRequest extends SimilarQuery {
+  localUri: string;
+}
 
 /** Filled by the even-odd rule, and stroked with round joins. */
 export interface PathMark {
@@ -71,7 +70,8 @@ export interface PaintedWords extends Size {
 export interface PixelServices {
   /** Decodes a picture ahead of the first `findOutline` on it. */
   prepareOutlines(localUri: string): Promise<void>;
-  findOutline(request: OutlineRequest, options?: CallOptions): Promise<Outline>;
+  findOutline(request: OutlineRequest, options?: CallOptions): Promise<OutlineResult>;
+  findSimilar(request: SimilarRequest, options?: CallOptions): Promise<FoundOutline[]>;
   /** The picture in greyscale, from fine to coarse. Snapping looks for walls in it. */
   readLuminanceLevels(localUri: string, options?: CallOptions): Promise<LuminanceLevel[]>;
   /** The straightened picture as a JPEG. */

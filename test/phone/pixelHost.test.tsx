@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import React from 'react';
 
+import { DEFAULT_OUTLINE_SETTINGS } from '@/core/outline/sensitivity';
 import { IDENTITY } from '@/core/straighten/homography';
 import { createPhonePixelServices } from '@/services/pixels/phonePixelServices';
 
@@ -39,7 +40,7 @@ Object.assign(globalThis, {
 /** Large enough for its bytes to cross the bridge in several frames. */
 const SIDE = 400;
 const WARP = { localUri: 'square.png', fromOriginal: IDENTITY, width: SIDE, height: SIDE };
-const REQUEST = { localUri: 'square.png', seed: { x: 150, y: 150 }, sensitivity: 50 };
+const REQUEST = { localUri: 'square.png', seed: { x: 150, y: 150 }, extent: 'whole', ...DEFAULT_OUTLINE_SETTINGS } as const;
 
 /** A grey square from 100 to 300 on white. */
 function createPicture(): Uint8Array {
@@ -85,7 +86,7 @@ test('an outline is computed in the web view from a stored picture', async () =>
   }));
   expect(await runJob(() => findOutline(REQUEST))).toEqual({
     ok: true,
-    corners: expect.arrayContaining(corners),
+    outline: expect.objectContaining({ corners: expect.arrayContaining(corners) }),
   });
   expect(screen.getByTestId('web-view').props.source.uri).toContain('PixelHost');
 });

@@ -12,7 +12,7 @@ import { selectEditState } from '@/store/editor/editorSelectors';
 import { focusMoved } from '@/store/editor/editorSlice';
 import type { ImageSheet, Layer } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
-import type { EditableOutline } from '@/types/outline.types';
+import type { EditableOutline, OutlineNotice, OutlineQuery } from '@/types/outline.types';
 
 import type { OutlinerContext } from './outlinerContext';
 
@@ -24,6 +24,29 @@ export interface TapOutliner {
   answerQuestion(isConfirmed: boolean): void;
   /** Forgets the last tap, with its notice or its question. */
   reset(): void;
+}
+
+const ADVISED_SENSITIVITIES = [50, 70, 30, 90];
+/** A finger that is still moving the slider replaces the notice sooner than this. */
+const ADVICE_DELAY_MS = 250;
+
+/** Tries a failed `query` at other sensitivities, and adds the first that works to its notice. */
+async function addAdvice(
+  { state, updateState, findOutline }: OutlinerContext,
+  sheet: ImageSheet,
+  query: OutlineQuery,
+  signal: AbortSignal,
+): Promise<void> {
+  const { notice } = state.get();
+  await new Promise((resolve) => setTimeout(resolve, ADVICE_DELAY_MS));
+  if (!notice || state.get().notice !== notice) return;
+  for (const sensitivity of ADVISED_SENSITIVITIES.filter((value) => value !== query.sensitivity)) {
+    const result = await findOutline(sheet, { ...query, sensitivity }, signal);
+    if (state.get().notice !== notice) return;
+    if (result.ok && !result.outline.isUnsure) {
+      return updateState({ notice: { ...notice, workingSensitivity: sensitivity } });
+    }
+  }
 }
 
 /** Outlines single taps. An outline and its redraws are one undo step. */
@@ -58,16 +81,19 @@ export function createTapOutliner(context: OutlinerContext): TapOutliner {
     redrawnLayer?: Layer,
   ): Promise<void> {
     const { settings } = state.get();
-    const result = await context.findOutline(sheet, { ...settings, seed, extent: 'whole' }, signal);
+    const query: OutlineQuery = { ...settings, seed, extent: 'whole' };
+    const result = await context.findOutline(sheet, query, signal);
     const currentSheet = context.getImageSheet();
     if (!currentSheet || !context.isActive(sheet)) return;
     if (redrawnLayer && redrawnLayer !== getFocusedLayer()) return;
 
     unresolvedSeed = redrawnLayer ? null : seed;
     if (!result.ok) {
-      const { failure, workingSensitivity } = result;
-      const kind = redrawnLayer ? 'unchanged' : failure;
-      return updateState({ question: null, notice: { kind, workingSensitivity } });
+      const notice: OutlineNotice = { kind: redrawnLayer ? 'unchanged' : result.failure };
+      updateState({ question: null, notice });
+      // Not awaited, so that the next tap need not wait. Without advice, the notice still holds.
+      if (notice.kind === 'leak') addAdvice(context, sheet, query, signal).catch(() => undefined);
+      return;
     }
     const layerId = redrawnLayer?.id;
     // A layer around the seed is no neighbour: the seed lies in one of its cut-outs.

@@ -1,4 +1,4 @@
-import { SENSITIVITY } from '@/core/outline/sensitivity';
+import { DEFAULT_OUTLINE_SETTINGS } from '@/core/outline/sensitivity';
 import { createSignal } from '@/core/signal';
 import type { AppStore } from '@/store/createAppStore';
 import { selectActiveSheet } from '@/store/editor/editorSelectors';
@@ -30,7 +30,7 @@ export function createOutlinerContext(
   providers: readonly OutlineProvider[],
 ): OutlinerContext {
   const state = createSignal<OutlinerState>({
-    settings: { sensitivity: SENSITIVITY.default, findsHoles: false, isBorderEdge: false },
+    settings: DEFAULT_OUTLINE_SETTINGS,
     mode: 'outline',
     isAdjusting: false,
     searchKind: null,

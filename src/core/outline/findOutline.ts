@@ -1,64 +1,56 @@
 import { boxHolds } from '@/core/geometry/boxes';
-import type { Point } from '@/types/geometry.types';
-import type { Outline, OutlineFailure } from '@/types/pixels.types';
+import type { OutlineQuery, OutlineResult } from '@/types/outline.types';
 
-import { chooseFitOptions, isClean, isNoisy } from './contour/fitOptions';
-import { fitPolygon } from './contour/fitPolygon';
-import { refineContour, type RefinedContour } from './contour/refineContour';
-import { removeCrossings } from './contour/removeCrossings';
-import { moveToWallFaces } from './contour/wallFaces';
+import { findObject, getSalience } from './objects/findObject';
+import { locateObject } from './objects/locateObject';
+import { learnObjectModel, REGULARISATION } from './objects/objectModel';
+import { getObjectOptions } from './objects/options';
+import { getBorderShare } from './objects/traceObject';
 import type { Pyramid } from './pyramid';
-import { findRegions } from './region/findRegions';
-import { findSeeds } from './region/seeds';
-import type { Region } from './region/segmentRegion';
-import { MIN_REGION_AREA } from './region/threshold';
-import { getSegmentationOptions } from './sensitivity';
+import { findRoom } from './region/findRoom';
+import { isAmongLines } from './region/isAmongLines';
+import { findSeed } from './region/seeds';
 
 /** The coarsest level of a narrower picture could be empty. */
 const MIN_PICTURE_EDGE = 8;
+/** At this sensitivity, the thinnest line bounds a region. */
+const PIECE_SENSITIVITY = 80;
 
-/** True if segmentation ignored thin lines, which must not attract a wall's edge. */
-const mayContainLines = ({ isStroked, patch }: Region, { original }: Pyramid): boolean =>
-  isStroked && !original.includes(patch.level);
+const RETRY_EDGE_RISE = 0.1;
 
-/** Prefers the original pixels, because the median filter shrinks curves slightly. */
-function refineRegion(region: Region, pyramid: Pyramid): RefinedContour | null {
-  const hasLines = mayContainLines(region, pyramid);
-  const exact = refineContour(pyramid.original[0], region);
-  if (exact && (hasLines ? isClean(exact) : !isNoisy(exact, region))) return exact;
-  const smoothed = refineContour(pyramid.filtered[0], region);
-  return smoothed && (hasLines || !isNoisy(smoothed, region)) ? smoothed : null;
+const LEAK = { ok: false, failure: 'leak' } as const;
+
+/** Segments by colour or, for a scratch assay, by texture if that sets the region apart better. */
+function outlineObject(pyramid: Pyramid, query: OutlineQuery): OutlineResult {
+  const options = getObjectOptions(query, query.extent);
+  const [best] = [pyramid.extended, ...(query.isBorderEdge ? [pyramid.getTexture()] : [])]
+    .flatMap((levels) => {
+      const example = locateObject(levels, query.seed, options);
+      const model = example && learnObjectModel(levels, example);
+      return model ? { levels, model, salience: getSalience(levels, model) } : [];
+    })
+    .sort((a, b) => b.salience - a.salience);
+  if (!best) return LEAK;
+  const { levels, model } = best;
+  const result = findObject(levels, query.seed, model, options);
+  if (result.ok || getBorderShare(levels[0], model.example) > 0) return result;
+
+  // An enclosed region has leaked, as it does into a shadow that is about as dark.
+  const hueModel = learnObjectModel(levels, model.example, REGULARISATION.shadowed);
+  const retried = hueModel && findObject(levels, query.seed, hueModel, { ...options, edgeFraction: options.edgeFraction + RETRY_EDGE_RISE });
+  return retried?.ok ? retried : result;
 }
 
-/** Empty if the region follows no edge. */
-function fitRegion(region: Region, pyramid: Pyramid): Point[] {
-  const contour = refineRegion(region, pyramid);
-  if (!contour) return [];
-  const options = chooseFitOptions(contour, region);
-  const polygon = fitPolygon(contour.points, options);
-  const moved = mayContainLines(region, pyramid) && moveToWallFaces(pyramid, contour, polygon);
-  return moved ? fitPolygon(moved, options) : polygon;
-}
-
-/** The polygon of the region around `tap`, in picture pixels. */
-export function findOutline(pyramid: Pyramid, tap: Point, sensitivity: number): Outline {
+/** Outlines the room or the solid object at `query.seed`, in picture pixels. */
+export function findOutline(pyramid: Pyramid, query: OutlineQuery): OutlineResult {
   const [{ width, height }] = pyramid.original;
-  if (!boxHolds({ minX: 0, minY: 0, maxX: width, maxY: height }, tap)) {
+  if (!boxHolds({ minX: 0, minY: 0, maxX: width, maxY: height }, query.seed)) {
     return { ok: false, failure: 'outside' };
   }
-
   if (Math.min(width, height) < MIN_PICTURE_EDGE) return { ok: false, failure: 'tiny' };
 
-  let failure: OutlineFailure = 'leak';
-  for (const seed of findSeeds(pyramid.filtered[0], tap)) {
-    for (const region of findRegions(pyramid, seed, getSegmentationOptions(sensitivity))) {
-      if (region.component.area < MIN_REGION_AREA) {
-        failure = 'tiny';
-        continue;
-      }
-      const corners = removeCrossings(fitRegion(region, pyramid));
-      if (corners.length >= 3) return { ok: true, corners };
-    }
-  }
-  return { ok: false, failure };
+  const seed = findSeed(pyramid.filtered[0], query.seed);
+  const sensitivity = query.extent === 'piece' ? PIECE_SENSITIVITY : query.sensitivity;
+  const corners = isAmongLines(pyramid.original[0], seed) && findRoom(pyramid, seed, sensitivity);
+  return corners ? { ok: true, outline: { corners } } : outlineObject(pyramid, query);
 }

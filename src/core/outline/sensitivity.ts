@@ -1,4 +1,12 @@
+import type { OutlineSettings } from '@/types/outline.types';
+
 export const SENSITIVITY = { min: 0, default: 50, max: 100 } as const;
+
+export const DEFAULT_OUTLINE_SETTINGS: OutlineSettings = { sensitivity: SENSITIVITY.default, findsHoles: false, isBorderEdge: false };
+
+/** From -1 to 1, and 0 at the default. */
+export const getSensitivityOffset = (sensitivity: number): number =>
+  (sensitivity - SENSITIVITY.default) / (SENSITIVITY.max - SENSITIVITY.default);
 
 export interface SegmentationOptions {
   /** The contrast, out of 255, that an edge is expected to reach. */
@@ -10,7 +18,7 @@ export interface SegmentationOptions {
 }
 
 export function getSegmentationOptions(sensitivity: number): SegmentationOptions {
-  const offset = (sensitivity - SENSITIVITY.default) / (SENSITIVITY.max - SENSITIVITY.default);
+  const offset = getSensitivityOffset(sensitivity);
   return {
     edgeContrast: 60 * 2.8 ** -offset,
     maxGapRatio: 0.47 + 0.25 * offset,

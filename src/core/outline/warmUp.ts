@@ -1,12 +1,12 @@
 import { findOutline } from './findOutline';
 import { createPyramid } from './pyramid';
-import { SENSITIVITY } from './sensitivity';
+import { DEFAULT_OUTLINE_SETTINGS } from './sensitivity';
 
 const SIDE = 320;
 const CENTRE = { x: SIDE / 2, y: SIDE / 2 };
-const RING = { innerRadius: 130, outerRadius: 138, gapWidth: 10 };
+const RING = { innerRadius: 130, outerRadius: 150, gapWidth: 10 };
 
-/** Outlines a generated ring with a gap, so that the JIT compiles every step before the first tap. */
+/** Outlines the inside and the body of a generated ring, so that the JIT compiles every step. */
 export function warmUpOutline(): void {
   const colours = new Int32Array(SIDE * SIDE).map((_, index) => {
     const x = (index % SIDE) - CENTRE.x;
@@ -17,5 +17,9 @@ export function warmUpOutline(): void {
     return isInk ? 0xff202020 : 0xffffffff;
   });
   const raster = { data: new Uint8ClampedArray(colours.buffer), width: SIDE, height: SIDE };
-  findOutline(createPyramid(raster), CENTRE, SENSITIVITY.default);
+  const pyramid = createPyramid(raster);
+  const onRing = { ...CENTRE, x: CENTRE.x + (RING.innerRadius + RING.outerRadius) / 2 };
+  for (const seed of [CENTRE, onRing]) {
+    findOutline(pyramid, { ...DEFAULT_OUTLINE_SETTINGS, seed, extent: 'whole' });
+  }
 }

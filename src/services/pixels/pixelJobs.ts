@@ -1,5 +1,5 @@
 import { readLuminanceLevels } from './luminance';
-import { outlinePicture, prepareOutlines } from './outlining';
+import { outlinePicture, outlineSimilar, prepareOutlines } from './outlining';
 import { paintScene, paintWords } from './painting';
 import { warpPicture } from './warping';
 
@@ -7,6 +7,7 @@ import { warpPicture } from './warping';
 export const PIXEL_JOBS = {
   prepareOutlines,
   outlinePicture,
+  outlineSimilar,
   readLuminanceLevels,
   warpPicture,
   paintScene,

@@ -1,3 +1,4 @@
+import { formatNotice } from '@/core/outline/editing/wording';
 import { undo } from '@/store/editor/editProject';
 
 import { createOutlinerFixture, flushPromises } from '../../support/outliner';
@@ -168,4 +169,18 @@ test('the slider leaves a corrected outline alone', async () => {
   await touch([52, 1]);
   await moveSlider(20);
   expect(getAreas()).toEqual([5050]);
+});
+
+test('advice names a sensitivity that was tried and works', async () => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+  const { tapPicture, outliner, findOutline } = createOutlinerFixture();
+  findOutline.mockImplementation(async (_, { sensitivity }) =>
+    sensitivity < 40 ? { ok: true, outline: SQUARE } : LEAK,
+  );
+  await tapPicture();
+  await jest.runAllTimersAsync();
+  jest.useRealTimers();
+  expect(formatNotice(outliner.state.get().notice!, 50)).toBe(
+    'The region leaks. Lower the sensitivity to 30.',
+  );
 });

@@ -51,8 +51,8 @@ test('a cell with a dark membrane is measured inside the membrane', async () => 
   expect(getRelativeError(area, Math.PI * 50 ** 2)).toBeLessThan(0.01);
 });
 
-test('a shape that the border of the picture cuts off is a leak', async () => {
-  expect((await tapCentre('<circle cx="450" cy="200" r="180" fill="#444"/>')).failure).toBe('leak');
+test('a shape that the border of the picture cuts off is refused', async () => {
+  expect((await tapCentre('<circle cx="450" cy="200" r="180" fill="#444"/>')).failure).toBe('border');
 });
 
 test('noise alone is a leak', async () => {

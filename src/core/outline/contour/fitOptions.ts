@@ -12,11 +12,11 @@ const MAX_WALL_DEFECT = { length: 0.45, side: 0.075 };
 
 const MIN_TOLERANCE_PX = { stroked: 1.2, solid: 0.25 };
 /** Nearly every point lies within this multiple of the median jitter from the true edge. */
-const JITTER_PEAK_FACTOR = 3.7;
+export const JITTER_PEAK_FACTOR = 3.7;
 const MAX_CLEAN_JITTER_PX = 0.3;
 
 /** A quantile of the contour's fourth difference, which is near zero on lines and smooth curves. */
-function measureJitter({ points, blurSigma }: RefinedContour, fraction: number): number {
+export function measureJitter({ points, blurSigma }: RefinedContour, fraction: number): number {
   const span = Math.ceil((blurSigma * points.length) / getPerimeter(points)) + 1;
   const sagittas = points.map((_, index) =>
     dot(getNormal(points, index, span), getSagitta(points, index, span)),

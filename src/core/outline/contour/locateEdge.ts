@@ -15,8 +15,6 @@ export interface EdgeSearch {
   searchRadius: number;
   /** The distance between the three parallel profiles that are averaged. */
   profileSpacing: number;
-  /** The fraction of the colour step at which the edge lies. */
-  edgeFraction: number;
 }
 
 export interface Edge {
@@ -79,7 +77,7 @@ function findCrossing(profile: readonly number[], startIndex: number, value: num
 
 /** The steepest edge along `normal` through `point`, with sub-pixel precision. */
 export function locateEdge(level: Level, point: Point, normal: Point, search: EdgeSearch): Edge {
-  const { blurSigma, searchRadius, profileSpacing, edgeFraction } = search;
+  const { blurSigma, searchRadius, profileSpacing } = search;
   const step = Math.max(0.5, blurSigma / 2, searchRadius / 8);
   const searchSteps = Math.ceil(searchRadius / step);
   const marginSteps = Math.ceil((EDGE_HALF_WIDTH * blurSigma + 0.5) / step) + 1;
@@ -110,7 +108,7 @@ export function locateEdge(level: Level, point: Point, normal: Point, search: Ed
   const getOffset = (fraction: number): number =>
     (findCrossing(profile, steepest, low + fraction * contrast) - centre) * step;
   return {
-    offset: getOffset(edgeFraction),
+    offset: getOffset(0.5),
     contrast,
     blurSigma: (getOffset(0.75) - getOffset(0.25)) / GAUSSIAN_IQR,
   };

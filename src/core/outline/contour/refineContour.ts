@@ -71,7 +71,7 @@ const smoothRing = (ring: readonly Point[], count: number): Point[] =>
 /** Moves a region's contour onto the sub-pixel edges of `level`. Null if it follows no edge. */
 export function refineContour(
   level: Level,
-  { contour, patch, plateauRatio }: Region,
+  { contour, patch }: Region,
 ): RefinedContour | null {
   const { scale } = patch.level;
   const perimeter = getPerimeter(contour);
@@ -79,7 +79,6 @@ export function refineContour(
   const spacing = perimeter / count;
   const createSearch = (blurSigma: number, uncertainty = scale + blurSigma): EdgeSearch => ({
     blurSigma,
-    edgeFraction: plateauRatio / 2,
     searchRadius: 1.5 * uncertainty + 0.5,
     profileSpacing: Math.max(0.7, spacing / 3, blurSigma / 2),
   });

@@ -10,7 +10,7 @@ import { getOutlineArea } from './outlinePolygons';
 
 /** The stops of the size slider. */
 export const SIZE_FACTORS = [1.25, 1.5, 2, 3, 4, 6, 8, 12, 20, 50, 100];
-export const DEFAULT_SIZE_FACTOR = 8;
+export const DEFAULT_SIZE_FACTOR = 20;
 /** An outline with less than this share outside the existing layers is one of them, found again. */
 const MIN_NEW_SHARE = 0.5;
 

@@ -18,7 +18,7 @@ import { findSteadyAreaRatio } from './printedAreas';
 export const CUT_BY_BORDER = 'Cut by the border, so left out of statistics';
 
 const NOTICES: Record<OutlineNotice['kind'], { problem: string; advice?: string }> = {
-  leak: { problem: 'The region leaks.', advice: 'Tap a clearer part, or draw it by hand.' },
+  leak: { problem: 'The region leaks.', advice: 'Draw it by hand, or tap elsewhere.' },
   tiny: { problem: 'That spot is too small to outline.', advice: 'Tap a larger one.' },
   border: { problem: "The region leaks over the picture's border." },
   outside: { problem: 'Tap inside the picture.' },

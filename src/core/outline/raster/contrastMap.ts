@@ -5,17 +5,13 @@ import type { Grid } from './grid';
 import { TILE_SIZE } from './illumination';
 import type { Level } from './level';
 
-/**
- * Each cell's contrast with the colour that `illumination` expects there. With `backgroundColour`,
- * the difference is projected on the direction towards that colour.
- */
+/** Each cell's contrast with the colour that `illumination` expects there. */
 export function computeContrastMap(
   { colours, width: stride }: Level,
   { x: left, y: top, width, height }: Point & Size,
   illumination: Grid<Int32Array>,
-  backgroundColour?: number,
 ): Uint8Array {
-  const contrasts = new Uint8ClampedArray(width * height);
+  const contrasts = new Uint8Array(width * height);
   illumination.cells.forEach((expected, tile) => {
     const startX = (tile % illumination.width) * TILE_SIZE;
     const startY = Math.floor(tile / illumination.width) * TILE_SIZE;
@@ -24,10 +20,6 @@ export function computeContrastMap(
     const expectedR = getRed(expected);
     const expectedG = getGreen(expected);
     const expectedB = getBlue(expected);
-    const axisR = getRed(backgroundColour ?? expected) - expectedR;
-    const axisG = getGreen(backgroundColour ?? expected) - expectedG;
-    const axisB = getBlue(backgroundColour ?? expected) - expectedB;
-    const weight = getMaxNorm(axisR, axisG, axisB) / (axisR ** 2 + axisG ** 2 + axisB ** 2);
 
     for (let y = startY; y < endY; y++) {
       const rowStart = (top + y) * stride + left;
@@ -36,10 +28,9 @@ export function computeContrastMap(
         const r = getRed(colour) - expectedR;
         const g = getGreen(colour) - expectedG;
         const b = getBlue(colour) - expectedB;
-        if (backgroundColour === undefined) contrasts[y * width + x] = getMaxNorm(r, g, b);
-        else contrasts[y * width + x] = (r * axisR + g * axisG + b * axisB) * weight;
+        contrasts[y * width + x] = getMaxNorm(r, g, b);
       }
     }
   });
-  return new Uint8Array(contrasts.buffer);
+  return contrasts;
 }

@@ -1,19 +1,11 @@
-import { add, multiply } from '@/core/geometry/vectors';
-
-import { getNormal, getPerimeter, resampleRing } from '../contour/rings';
-import { getMedianColour } from '../raster/colours';
-import { getColourAt } from '../raster/level';
-
 import { MAX_THIN_LINE_WIDTH } from './boundary';
 import { removeGridLines } from './gridLines';
-import { extractPatch } from './patch';
 import type { SearchContext } from './searchContext';
 import { segmentRegion, type Region } from './segmentRegion';
 import {
   computeAreaCurve,
   getGrowth,
   isStable,
-  THRESHOLD_RANGE,
   type AreaSample,
 } from './threshold';
 
@@ -22,13 +14,10 @@ const DOMINANT_EDGE_RATIO = 0.55;
 const STRONG_EDGE_CONTRAST = 160;
 /** Adjacent hairlines merge into a line that survives the median, but is fainter than a wall. */
 const MAX_GRID_LINE_RATIO = 0.8;
-/** Values of `getGrowth` at a sharp edge and in texture. */
-const GROWTH = { sharp: 0.02, textured: 0.1 };
+/** The value of `getGrowth` above which a boundary runs through texture. */
+const TEXTURED_GROWTH = 0.1;
 /** Relative gains in area. */
 const GAIN = { negligible: 0.01, small: 0.35 };
-const BACKGROUND_SAMPLE_COUNT = 64;
-/** As a fraction of the contour's perimeter. */
-const BACKGROUND_DISTANCE = 0.03;
 
 const hasThickWalls = (
   { isStroked, minStrokeWidth, patch }: Region,
@@ -54,7 +43,7 @@ function expandToWalls(region: Region, context: SearchContext): Region {
   return expanded?.isStroked ? expanded : region;
 }
 
-/** Expands a region across veins, faint lines and texture, to a much stronger edge beyond them. */
+/** Expands a region across faint lines and texture, to a much stronger edge beyond them. */
 function expandToDominantEdge(region: Region, context: SearchContext): Region {
   const { scale } = region.patch.level;
   const initialCurve = context.analyseLevel(region.patch.level).curve;
@@ -71,7 +60,7 @@ function expandToDominantEdge(region: Region, context: SearchContext): Region {
       const gain = getGain('area');
       const crossesLine = getGain('matchingArea') > gain / 2;
       const isSharper =
-        getGrowth(curve, threshold) < growth / 2 && (gain < GAIN.small || growth > GROWTH.textured);
+        getGrowth(curve, threshold) < growth / 2 && (gain < GAIN.small || growth > TEXTURED_GROWTH);
       if (gain > GAIN.negligible && (crossesLine || isSharper)) {
         const expanded = segmentRegion(patch, threshold, context.maxGapRatio);
         if (expanded && !(expanded.isStroked && hasThickWalls(region, context))) return expanded;
@@ -82,36 +71,6 @@ function expandToDominantEdge(region: Region, context: SearchContext): Region {
   return region;
 }
 
-function sampleBackgroundColour({ patch: { level }, contour }: Region): number {
-  const points = resampleRing(contour, BACKGROUND_SAMPLE_COUNT);
-  const distance = BACKGROUND_DISTANCE * getPerimeter(points);
-  return getMedianColour(
-    points.map((point, index) =>
-      getColourAt(level, add(point, multiply(getNormal(points, index, 4), distance))),
-    ),
-  );
-}
-
-/** Expands a textured solid to all that differs from its background, however unlike the seed. */
-function expandToBackground(region: Region, context: SearchContext): Region {
-  const { scale } = region.patch.level;
-  const growth = getGrowth(context.analyseLevel(region.patch.level).curve, region.threshold);
-  if (region.isStroked || growth < GROWTH.sharp) return region;
-
-  const backgroundColour = sampleBackgroundColour(region);
-  const minThreshold = THRESHOLD_RANGE.min * context.edgeContrast;
-  for (const level of context.levels.filter((candidate) => candidate.scale >= scale)) {
-    const patch = extractPatch(level, context.seed, backgroundColour);
-    const curve = computeAreaCurve(patch);
-    const threshold = Math.round(DOMINANT_EDGE_RATIO * curve.length);
-    if (threshold < minThreshold || !isStable(curve, threshold)) continue;
-    const gain = (curve[threshold].area * (level.scale / scale) ** 2) / region.component.area - 1;
-    if (gain <= GAIN.negligible) return region;
-    return segmentRegion(patch, threshold, context.maxGapRatio) ?? region;
-  }
-  return region;
-}
-
-/** The nearest edge may be a detail inside the object, so this looks for the object's own edge. */
+/** The nearest edge may be a detail inside the room, so this looks for the room's own edge. */
 export const expandRegion = (region: Region, context: SearchContext): Region =>
-  expandToBackground(expandToDominantEdge(expandToWalls(region, context), context), context);
+  expandToDominantEdge(expandToWalls(region, context), context);

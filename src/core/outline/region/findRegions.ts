@@ -11,7 +11,6 @@ import { segmentRegion, type Region } from './segmentRegion';
 import { findStableThreshold, THRESHOLD_RANGE } from './threshold';
 import { exceedsPatch } from './wideOpening';
 
-const MIN_FAINT_THRESHOLD = 5;
 /** The largest colour step that is still noise, with and without the median filter. */
 const MAX_NOISE_STEP = { filtered: 12, unfiltered: 24 };
 
@@ -19,7 +18,7 @@ const MAX_NOISE_STEP = { filtered: 12, unfiltered: 24 };
 const selectLevels = ({ levels, seed }: SearchContext, maxNoiseStep: number): Level[] =>
   levels.filter((level) => level === levels.at(-1) || !exceedsPatch(level, seed, maxNoiseStep));
 
-/** Yields an attempt per level, from fine to coarse: first for clear edges, then for faint ones. */
+/** Yields an attempt per level, from fine to coarse. */
 function* segmentLevels(
   levels: readonly Level[],
   context: SearchContext,
@@ -39,11 +38,6 @@ function* segmentLevels(
       const region = segmentRegion(patch, Math.max(patch.noiseFloor, edgeContrast), maxGapRatio);
       if (threshold === null || region?.isStroked) yield region;
     }
-    if (threshold !== null) yield segmentRegion(patch, threshold, maxGapRatio);
-  }
-  for (const { patch, curve } of levels.map(analyseLevel)) {
-    const min = Math.max(patch.noiseFloor / 2, MIN_FAINT_THRESHOLD);
-    const threshold = findStableThreshold(curve, min, edgeContrast, edgeContrast);
     if (threshold !== null) yield segmentRegion(patch, threshold, maxGapRatio);
   }
 }

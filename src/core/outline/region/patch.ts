@@ -43,14 +43,13 @@ export function getPatchCrop(level: Level, point: Point): Point & Size {
   };
 }
 
-/** With `backgroundColour`, only a difference towards that colour counts as contrast. */
-export function extractPatch(level: Level, seed: Seed, backgroundColour?: number): Patch {
+export function extractPatch(level: Level, seed: Seed): Patch {
   const crop = getPatchCrop(level, seed);
   const { x, y, ...size } = crop;
   const origin = { x, y };
   const centre = subtract(toCell(level, seed), origin);
   const illumination = estimateIllumination(level, crop, centre, seed.colour);
-  const cells = computeContrastMap(level, crop, illumination, backgroundColour);
+  const cells = computeContrastMap(level, crop, illumination);
 
   // The tapped cell itself may be a noise outlier.
   let seedIndex = centre.y * size.width + centre.x;

@@ -43,8 +43,8 @@ function isOnStroke(level: Level, seed: Seed, contrast: number, maxWidth: number
   return 2 * area <= maxWidth * perimeter && perimeter ** 2 >= MIN_STROKE_ELONGATION * area;
 }
 
-/** Candidate seeds, the likeliest first. A tap on a glyph or a vein selects the surface around it. */
-export function findSeeds(level: Level, tap: Point): Seed[] {
+/** A tap on a glyph or a line selects the surface around it. */
+export function findSeed(level: Level, tap: Point): Seed {
   const centre = toCell(level, tap);
   const tapped = { ...tap, colour: sampleMedianColour(level, centre, 2) };
   const maxWidth = Math.ceil(
@@ -53,12 +53,12 @@ export function findSeeds(level: Level, tap: Point): Seed[] {
   const colour = sampleMedianColour(level, centre, 3 * maxWidth);
   const contrast = getContrast(colour, tapped.colour);
   if (contrast < MIN_STROKE_CONTRAST || !isOnStroke(level, tapped, contrast, maxWidth)) {
-    return [tapped];
+    return tapped;
   }
 
   const isSurface = (index: number): boolean =>
     getContrast(level.colours[index], colour) < contrast / 8;
   const nearest = findNearestCell(level, centre, 3 * maxWidth, isSurface);
-  if (!nearest) return [tapped];
-  return [{ x: nearest.x * level.scale, y: nearest.y * level.scale, colour }, tapped];
+  if (!nearest) return tapped;
+  return { x: nearest.x * level.scale, y: nearest.y * level.scale, colour };
 }

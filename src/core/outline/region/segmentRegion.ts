@@ -13,7 +13,7 @@ import { getMaxLabelHeight, removeLabels } from './labels';
 import type { Patch } from './patch';
 import { hasWideOpening } from './wideOpening';
 
-/** Solid shapes split only at a much narrower neck, so that a leaf keeps its lobes. */
+/** A region with a step edge has no doors, so it splits only at a much narrower neck. */
 const MIN_WIDENING = { stroked: 1.2, solid: 4 };
 /** In radii of the region's largest inscribed circle. */
 const MAX_NOTCH_WIDTH = { stroked: 0.2, solid: 0.03 };

@@ -1,0 +1,59 @@
+import { getMedian, getQuantile } from '../quantile';
+import { getContrast } from '../raster/colours';
+import type { Level } from '../raster/level';
+import { getMaxLabelHeight } from './labels';
+import type { Seed } from './patch';
+
+const RAY_COUNT = 32;
+const MIN_INK_CONTRAST = 30;
+/** As fractions of the ink's contrast: where ink starts, where it ends, and an even surface. */
+const CONTRAST_RATIO = { ink: 0.4, beyond: 0.25, surface: 0.12 };
+/** How far a ray is followed past the first ink: a fraction of the longer rays' distance to it. */
+const DEPTH = { ratio: 0.6, quantile: 0.88, minCells: 10 };
+/** The share of rays that meet ink, of those that cross a line, and of a ray's cells beyond one. */
+const MIN_SHARE = { hits: 0.7, lines: 0.5, beyond: 0.3 };
+
+/** The contrast with the seed's colour at each cell along a ray, up to the picture's border. */
+function castRay({ colours, width, height, scale }: Level, seed: Seed, angle: number): number[] {
+  const [dx, dy] = [Math.cos(angle), Math.sin(angle)];
+  const contrasts: number[] = [];
+  for (let x = seed.x / scale, y = seed.y / scale; x >= 0 && y >= 0 && x < width && y < height; ) {
+    contrasts.push(getContrast(colours[(y | 0) * width + (x | 0)], seed.colour));
+    x += dx;
+    y += dy;
+  }
+  return contrasts;
+}
+
+function mostRaysCrossLines(rays: number[][]): boolean {
+  const inkContrast = getMedian(rays.map((ray) => ray.reduce((max, cell) => Math.max(max, cell), 0)));
+  const hits = rays
+    .map((ray) => ({ ray, distance: ray.findIndex((contrast) => contrast > CONTRAST_RATIO.ink * inkContrast) }))
+    .filter(({ distance }) => distance >= 0);
+  if (inkContrast < MIN_INK_CONTRAST || hits.length < MIN_SHARE.hits * rays.length) return false;
+
+  const depth = Math.max(DEPTH.minCells, DEPTH.ratio * getQuantile(hits.map(({ distance }) => distance), DEPTH.quantile));
+  const crossings = hits.filter(({ ray, distance }) => {
+    const before = ray.slice(0, distance + 1);
+    const beyond = ray.slice(distance, distance + depth);
+    const clearCells = beyond.filter((contrast) => contrast < CONTRAST_RATIO.beyond * inkContrast);
+    return (
+      getMedian(before) <= CONTRAST_RATIO.surface * inkContrast &&
+      clearCells.length > MIN_SHARE.beyond * beyond.length
+    );
+  });
+  return crossings.length > MIN_SHARE.lines * hits.length;
+}
+
+/**
+ * True if most rays from `seed` first meet a line, with the seed's own colour beyond it, as in a
+ * plan. Around a solid object they meet a step to another colour instead.
+ */
+export function isAmongLines(level: Level, seed: Seed): boolean {
+  const rays = Array.from({ length: RAY_COUNT }, (_, index) =>
+    castRay(level, seed, (2 * Math.PI * (index + 0.5)) / RAY_COUNT),
+  );
+  // The letters of a label around the seed would stop every ray.
+  const pastLabel = rays.map((ray) => ray.slice(getMaxLabelHeight(level) / 2));
+  return mostRaysCrossLines(rays) || mostRaysCrossLines(pastLabel);
+}
