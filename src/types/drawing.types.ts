@@ -1,7 +1,6 @@
 import type { Constraint, LayerSketch } from './constraints.types';
-import type { Box, Position } from './geometry.types';
+import type { Box, Point, Position } from './geometry.types';
 import type { Material } from './materials.types';
-import type { LayerDetection } from './outline.types';
 import type { ImageSource } from './pictures.types';
 import type { Scale } from './scale.types';
 import type { ImperialUnit, LengthUnit, MetricUnit } from './units.types';
@@ -20,6 +19,17 @@ export interface Segment {
 
 /** An area counts, a cut-out comes off the areas that it overlaps, and a ruler stays open. */
 export type LayerRole = 'area' | 'cutout' | 'ruler';
+
+/** What Auto outline records on a layer that it made. */
+export interface LayerDetection {
+  /** The point to outline again when a setting changes. Null once the outline is corrected. */
+  seed: Point | null;
+  sensitivity: number;
+  /** The area that the drawing states, in m². */
+  printedArea: number | null;
+  /** The object continues beyond the picture, so statistics leave it out. */
+  isCutByBorder: boolean;
+}
 
 export interface Layer {
   id: string;

@@ -1,5 +1,3 @@
-import type { CallOptions } from './bridge.types';
-import type { ImageSheet } from './drawing.types';
 import type { Box, Point } from './geometry.types';
 
 /** A simple closed ring in the sheet's picture pixels, in either direction. */
@@ -26,8 +24,7 @@ export interface FoundOutline extends OutlineRing {
 export type OutlineFailure = 'leak' | 'tiny' | 'outside' | 'border';
 
 export type OutlineResult =
-  | { ok: true; outline: FoundOutline }
-  | { ok: false; failure: OutlineFailure };
+  { ok: true; outline: FoundOutline } | { ok: false; failure: OutlineFailure };
 
 export interface OutlineSettings {
   /** From 0, where only bold edges stop the outline, to 100, where faint ones do. */
@@ -51,94 +48,4 @@ export interface RoomsQuery extends OutlineSettings {
 export interface SimilarQuery extends OutlineSettings {
   /** The object to match, which may be on another sheet's picture. */
   example: { localUri: string; corners: Point[] };
-}
-
-/** One method of outlining. The outliner asks its providers in order, until one gives a result. */
-export interface OutlineProvider {
-  /** Loads `sheet` ahead of the first tap. Resolves to false if this provider cannot read it. */
-  prepare(sheet: ImageSheet): Promise<boolean>;
-  /** Resolves to null to leave `query` to the next provider. */
-  findOutline(
-    sheet: ImageSheet,
-    query: OutlineQuery,
-    options: CallOptions,
-  ): Promise<OutlineResult | null>;
-  /** "Find all rooms". Offered if this is the first provider whose `prepare` resolved to true. */
-  findRooms?(sheet: ImageSheet, query: RoomsQuery, options: CallOptions): Promise<FoundOutline[]>;
-  /** "Find all like this", at any size. The outliner filters by size. */
-  findSimilar?(
-    sheet: ImageSheet,
-    query: SimilarQuery,
-    options: CallOptions,
-  ): Promise<FoundOutline[]>;
-}
-
-/** What Auto outline records on a layer that it made. */
-export interface LayerDetection {
-  /** The point to outline again when a setting changes. Null once the outline is corrected. */
-  seed: Point | null;
-  sensitivity: number;
-  /** The area that the drawing states, in m². */
-  printedArea: number | null;
-  /** The object continues beyond the picture, so statistics leave it out. */
-  isCutByBorder: boolean;
-}
-
-/** An outline under review, or the shape of a layer. Corrections treat both alike. */
-export interface EditableOutline extends FoundOutline {
-  layerId?: string;
-  seed?: Point;
-}
-
-/** Returns `outlines` itself if it changes nothing. Unchanged outlines keep their identity. */
-export type Correction = (outlines: EditableOutline[]) => EditableOutline[];
-
-export type ReviewSearch =
-  | { kind: 'rooms'; box: Box }
-  | { kind: 'similar'; example: SimilarQuery['example']; metersPerPixel: number | null };
-
-/** The result of a "Find all", which is not in the project until the user keeps it. */
-export interface Review {
-  search: ReviewSearch;
-  sheetId: string;
-  isAllSheets: boolean;
-  /** How many times larger or smaller than the example's area a similar object's may be. */
-  sizeFactor: number;
-  /** By sheet id. */
-  found: Record<string, FoundOutline[]>;
-  /** By sheet id. They are applied again whenever a setting changes `found`. */
-  corrections: Record<string, Correction[]>;
-}
-
-export type OutlineMode = 'outline' | 'add' | 'remove' | 'divide' | 'drop';
-
-export interface OutlineNotice {
-  kind:
-    | OutlineFailure
-    | 'unchanged'
-    | 'unreadable'
-    | 'unfinished'
-    | 'covered'
-    | 'notAdjacent'
-    | 'noPiece'
-    | 'notCrossed'
-    | 'noOutline';
-  /** A sensitivity at which the same tap was tried and gave an outline. */
-  workingSensitivity?: number;
-}
-
-export interface OutlinerState {
-  settings: OutlineSettings;
-  mode: OutlineMode;
-  /** True while the corrections and options are shown. */
-  isAdjusting: boolean;
-  /** The kind of "Find all" that the active sheet offers. */
-  searchKind: ReviewSearch['kind'] | null;
-  isBusy: boolean;
-  /** From 0 to 1, during a "Find all". */
-  progress?: number;
-  notice: OutlineNotice | null;
-  /** An unsure outline that waits for the user's answer. */
-  question: EditableOutline | null;
-  review: Review | null;
 }

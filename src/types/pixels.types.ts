@@ -1,5 +1,6 @@
 import type { CallOptions } from './bridge.types';
 import type { Homography, Point, Size } from './geometry.types';
+import type { FoundOutline, OutlineQuery, OutlineResult, SimilarQuery } from './outline.types';
 import type { LuminanceLevel } from './snap.types';
 
 /** Opaque RGBA pixels, row by row. The pixel (x, y) covers x to x + 1 and y to y + 1. */

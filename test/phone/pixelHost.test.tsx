@@ -40,7 +40,12 @@ Object.assign(globalThis, {
 /** Large enough for its bytes to cross the bridge in several frames. */
 const SIDE = 400;
 const WARP = { localUri: 'square.png', fromOriginal: IDENTITY, width: SIDE, height: SIDE };
-const REQUEST = { localUri: 'square.png', seed: { x: 150, y: 150 }, extent: 'whole', ...DEFAULT_OUTLINE_SETTINGS } as const;
+const REQUEST = {
+  localUri: 'square.png',
+  seed: { x: 150, y: 150 },
+  extent: 'whole',
+  ...DEFAULT_OUTLINE_SETTINGS,
+} as const;
 
 /** A grey square from 100 to 300 on white. */
 function createPicture(): Uint8Array {

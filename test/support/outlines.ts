@@ -12,11 +12,26 @@ import { computeArea } from './syntheticShapes';
 /** Returns a function that outlines a tap on `raster`. Its `area` is NaN after a failure. */
 export function createTapper(raster: Raster) {
   const pyramid = createPyramid(raster);
-  return (seed: Point, sensitivity: number = SENSITIVITY.default, query: Partial<OutlineQuery> = {}) => {
-    const result = findOutline(pyramid, { ...DEFAULT_OUTLINE_SETTINGS, extent: 'whole', seed, sensitivity, ...query });
+  return (
+    seed: Point,
+    sensitivity: number = SENSITIVITY.default,
+    query: Partial<OutlineQuery> = {},
+  ) => {
+    const result = findOutline(pyramid, {
+      ...DEFAULT_OUTLINE_SETTINGS,
+      extent: 'whole',
+      seed,
+      sensitivity,
+      ...query,
+    });
     if (!result.ok) return { vertices: [], area: NaN, outline: null, failure: result.failure };
     const { outline } = result;
-    return { vertices: outline.corners, area: computeArea(outline.corners), outline, failure: null };
+    return {
+      vertices: outline.corners,
+      area: computeArea(outline.corners),
+      outline,
+      failure: null,
+    };
   };
 }
 

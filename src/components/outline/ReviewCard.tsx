@@ -10,7 +10,7 @@ import { useOutliner } from '@/hooks/outline/useOutliner';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNotation } from '@/hooks/useNotation';
 import { palette } from '@/theme';
-import type { Review } from '@/types/outline.types';
+import type { Review } from '@/types/outliner.types';
 
 import { OutlineButton } from './OutlineButton';
 import { OutlineCard } from './OutlineCard';

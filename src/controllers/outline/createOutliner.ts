@@ -4,13 +4,8 @@ import type { AppStore } from '@/store/createAppStore';
 import { editProject } from '@/store/editor/editProject';
 import { selectEditState } from '@/store/editor/editorSelectors';
 import type { Box, Point } from '@/types/geometry.types';
-import type {
-  OutlineMode,
-  OutlineProvider,
-  OutlinerState,
-  OutlineSettings,
-  Review,
-} from '@/types/outline.types';
+import type { OutlineSettings } from '@/types/outline.types';
+import type { OutlineMode, OutlineProvider, OutlinerState, Review } from '@/types/outliner.types';
 import type { Signal } from '@/types/signal.types';
 
 import { correctOutlines } from './correctOutlines';

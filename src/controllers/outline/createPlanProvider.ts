@@ -1,7 +1,7 @@
 import { needsPassword } from '@/core/pictures/PictureFault';
 import { getPlanPage } from '@/core/plan/getPlanPage';
 import { getBoxCenter } from '@/core/plan/planeMath';
-import type { OutlineProvider } from '@/types/outline.types';
+import type { OutlineProvider } from '@/types/outliner.types';
 import type { PlanServices } from '@/types/plan.types';
 
 /** Outlines rooms from the paths of a sheet's PDF page. */

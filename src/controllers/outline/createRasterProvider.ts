@@ -2,12 +2,8 @@ import { boxAround, expandBox } from '@/core/geometry/boxes';
 import { getOutlineArea } from '@/core/outline/editing/outlinePolygons';
 import { touchesOriginalBorder } from '@/core/straighten/originalBorder';
 import type { CallOptions } from '@/types/bridge.types';
-import type {
-  FoundOutline,
-  OutlineProvider,
-  OutlineQuery,
-  OutlineRing,
-} from '@/types/outline.types';
+import type { FoundOutline, OutlineQuery, OutlineRing } from '@/types/outline.types';
+import type { OutlineProvider } from '@/types/outliner.types';
 import type { ImageSource, PageCrop } from '@/types/pictures.types';
 import type { Services } from '@/types/services.types';
 
@@ -63,7 +59,11 @@ async function refineOnPage(
   const toPage = ({ corners }: OutlineRing): OutlineRing => ({
     corners: corners.map(({ x, y }) => ({ x: box.minX + x / zoom, y: box.minY + y / zoom })),
   });
-  const refined = { ...outline, ...toPage(result.outline), holes: result.outline.holes?.map(toPage) };
+  const refined = {
+    ...outline,
+    ...toPage(result.outline),
+    holes: result.outline.holes?.map(toPage),
+  };
   const change = Math.abs(getOutlineArea(refined) / getOutlineArea(outline) - 1);
   return change <= MAX_DETAIL_CHANGE ? refined : outline;
 }

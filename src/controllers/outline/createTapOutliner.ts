@@ -12,7 +12,8 @@ import { selectEditState } from '@/store/editor/editorSelectors';
 import { focusMoved } from '@/store/editor/editorSlice';
 import type { ImageSheet, Layer } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
-import type { EditableOutline, OutlineNotice, OutlineQuery } from '@/types/outline.types';
+import type { OutlineQuery } from '@/types/outline.types';
+import type { EditableOutline, OutlineNotice } from '@/types/outliner.types';
 
 import type { OutlinerContext } from './outlinerContext';
 

@@ -3,12 +3,8 @@ import { createSignal } from '@/core/signal';
 import type { AppStore } from '@/store/createAppStore';
 import { selectActiveSheet } from '@/store/editor/editorSelectors';
 import type { ImageSheet } from '@/types/drawing.types';
-import type {
-  OutlineProvider,
-  OutlineQuery,
-  OutlineResult,
-  OutlinerState,
-} from '@/types/outline.types';
+import type { OutlineQuery, OutlineResult } from '@/types/outline.types';
+import type { OutlineProvider, OutlinerState } from '@/types/outliner.types';
 import type { Signal } from '@/types/signal.types';
 
 /** What the parts of an outliner share. */

@@ -6,7 +6,8 @@ import { selectEditState } from '@/store/editor/editorSelectors';
 import type { CallOptions } from '@/types/bridge.types';
 import type { ImageSheet } from '@/types/drawing.types';
 import type { Box } from '@/types/geometry.types';
-import type { FoundOutline, Review, ReviewSearch } from '@/types/outline.types';
+import type { FoundOutline } from '@/types/outline.types';
+import type { Review, ReviewSearch } from '@/types/outliner.types';
 
 import type { OutlinerContext } from './outlinerContext';
 

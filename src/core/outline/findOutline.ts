@@ -37,7 +37,12 @@ function outlineObject(pyramid: Pyramid, query: OutlineQuery): OutlineResult {
 
   // An enclosed region has leaked, as it does into a shadow that is about as dark.
   const hueModel = learnObjectModel(levels, model.example, REGULARISATION.shadowed);
-  const retried = hueModel && findObject(levels, query.seed, hueModel, { ...options, edgeFraction: options.edgeFraction + RETRY_EDGE_RISE });
+  const retried =
+    hueModel &&
+    findObject(levels, query.seed, hueModel, {
+      ...options,
+      edgeFraction: options.edgeFraction + RETRY_EDGE_RISE,
+    });
   return retried?.ok ? retried : result;
 }
 

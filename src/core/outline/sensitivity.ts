@@ -2,7 +2,11 @@ import type { OutlineSettings } from '@/types/outline.types';
 
 export const SENSITIVITY = { min: 0, default: 50, max: 100 } as const;
 
-export const DEFAULT_OUTLINE_SETTINGS: OutlineSettings = { sensitivity: SENSITIVITY.default, findsHoles: false, isBorderEdge: false };
+export const DEFAULT_OUTLINE_SETTINGS: OutlineSettings = {
+  sensitivity: SENSITIVITY.default,
+  findsHoles: false,
+  isBorderEdge: false,
+};
 
 /** From -1 to 1, and 0 at the default. */
 export const getSensitivityOffset = (sensitivity: number): number =>

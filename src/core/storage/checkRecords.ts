@@ -1,8 +1,7 @@
 import type { Constraint, LayerSketch } from '@/types/constraints.types';
-import type { Layer, ScaleRegion, Segment, Sheet } from '@/types/drawing.types';
+import type { Layer, LayerDetection, ScaleRegion, Segment, Sheet } from '@/types/drawing.types';
 import type { LatLng, Point, Position } from '@/types/geometry.types';
 import type { LayerRef, UndoStep } from '@/types/history.types';
-import type { LayerDetection } from '@/types/outline.types';
 import type { ProjectSnapshot } from '@/types/storage.types';
 
 import { checkField, checkItems, expectField } from './InvalidFieldError';

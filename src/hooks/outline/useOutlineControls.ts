@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useSignal } from '@/hooks/useSignal';
 import type { Outliner } from '@/controllers/outline/createOutliner';
-import type { OutlinerState } from '@/types/outline.types';
+import type { OutlinerState } from '@/types/outliner.types';
 
 import { useOutliner } from './useOutliner';
 

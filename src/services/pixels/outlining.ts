@@ -53,7 +53,10 @@ export async function outlinePicture(request: OutlineRequest, job: Job): Promise
 }
 
 /** Cached, so that a search over many sheets decodes the example's picture once. */
-async function loadModel(example: SimilarRequest['example'], job: Job): Promise<ObjectModel | null> {
+async function loadModel(
+  example: SimilarRequest['example'],
+  job: Job,
+): Promise<ObjectModel | null> {
   const key = JSON.stringify(example);
   if (modelCache?.key !== key) {
     const { extended } = await loadPyramid(example.localUri, job);

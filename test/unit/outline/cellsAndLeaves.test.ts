@@ -9,11 +9,16 @@ const drawDisc = (x: number, y: number, radius: number, fill: string) =>
   `<circle cx="${x}" cy="${y}" r="${radius}" fill="${fill}"/>`;
 
 const renderScene = (background: string, ...shapes: string[]) =>
-  renderRaster(600, 400, `<rect width="600" height="400" fill="${background}"/>${shapes.join('')}`, {
-    blurSigma: 1,
-    noiseSigma: 2,
-    falloff: 0.3,
-  });
+  renderRaster(
+    600,
+    400,
+    `<rect width="600" height="400" fill="${background}"/>${shapes.join('')}`,
+    {
+      blurSigma: 1,
+      noiseSigma: 2,
+      falloff: 0.3,
+    },
+  );
 
 const expectArea = (actual: number, expected: number, tolerance = 0.02) =>
   expect(getRelativeError(actual, expected)).toBeLessThan(tolerance);
@@ -27,7 +32,11 @@ describe('a tap', () => {
   });
 
   test('separates a cell from one that it touches', async () => {
-    const raster = await renderScene('#111', drawDisc(300, 200, 25, '#999'), drawDisc(346, 200, 25, '#999'));
+    const raster = await renderScene(
+      '#111',
+      drawDisc(300, 200, 25, '#999'),
+      drawDisc(346, 200, 25, '#999'),
+    );
     expectArea(createTapper(raster)(CENTRE).area, Math.PI * 25 ** 2, 0.03);
   });
 
@@ -41,7 +50,9 @@ describe('a tap', () => {
     ['a leaflet', 300],
     ['the stalk', 210],
   ])('on %s keeps a compound leaf whole', async (_, x) => {
-    const leaflets = [120, 300, 480].map((cx) => `<ellipse cx="${cx}" cy="200" rx="45" ry="90" fill="#2a5018"/>`);
+    const leaflets = [120, 300, 480].map(
+      (cx) => `<ellipse cx="${cx}" cy="200" rx="45" ry="90" fill="#2a5018"/>`,
+    );
     const stalk = '<rect x="120" y="196" width="360" height="8" fill="#2a5018"/>';
     const { area } = createTapper(await renderScene('white', stalk, ...leaflets))({ x, y: 200 });
     expectArea(area, 3 * Math.PI * 45 * 90 + 2 * 90 * 8, 0.01);
@@ -78,7 +89,9 @@ describe('with the border as an edge', () => {
   const tapGap = (raster) => createTapper(raster)(CENTRE, 50, { isBorderEdge: true });
 
   test('a dark scratch is outlined from border to border', async () => {
-    const { area, outline } = tapGap(await renderScene('#aaa', '<rect x="230" width="140" height="400" fill="#333"/>'));
+    const { area, outline } = tapGap(
+      await renderScene('#aaa', '<rect x="230" width="140" height="400" fill="#333"/>'),
+    );
     expectArea(area, 140 * 400, 0.01);
     expect(outline?.isCutByBorder).toBe(false);
   });
@@ -95,31 +108,53 @@ describe('with the border as an edge', () => {
 
 describe('"Find all like this"', () => {
   test('measures dim and bright cells alike', async () => {
-    const cells = ['#fff', '#888', '#333'].map((fill, index) => drawDisc(200 + 100 * index, 200, 20, fill));
+    const cells = ['#fff', '#888', '#333'].map((fill, index) =>
+      drawDisc(200 + 100 * index, 200, 20, fill),
+    );
     const outlines = findAllLike(await renderScene('#0a0a0a', ...cells), CENTRE);
     expect(outlines).toHaveLength(3);
     for (const { corners } of outlines) expectArea(computeArea(corners), Math.PI * 20 ** 2);
   });
 
   test('counts each cell of a clump', async () => {
-    const clump = [[100, 100], [136, 100], [100, 136], [136, 136]].map(([x, y]) => drawDisc(x, y, 20, '#748'));
+    const clump = [
+      [100, 100],
+      [136, 100],
+      [100, 136],
+      [136, 136],
+    ].map(([x, y]) => drawDisc(x, y, 20, '#748'));
     const raster = await renderScene('#eee', drawDisc(300, 200, 20, '#748'), ...clump);
     expect(findAllLike(raster, CENTRE)).toHaveLength(5);
   });
 
   test('marks a cell that the border cuts', async () => {
-    const raster = await renderScene('#111', drawDisc(300, 200, 20, '#999'), drawDisc(595, 300, 20, '#999'));
-    expect(findAllLike(raster, CENTRE).map(({ isCutByBorder }) => isCutByBorder)).toEqual([false, true]);
+    const raster = await renderScene(
+      '#111',
+      drawDisc(300, 200, 20, '#999'),
+      drawDisc(595, 300, 20, '#999'),
+    );
+    expect(findAllLike(raster, CENTRE).map(({ isCutByBorder }) => isCutByBorder)).toEqual([
+      false,
+      true,
+    ]);
   });
 
   test('leaves out objects of another colour', async () => {
-    const cells = ['#c22', '#2c2', '#191'].map((fill, index) => drawDisc(200 + 100 * index, 200, 20, fill));
+    const cells = ['#c22', '#2c2', '#191'].map((fill, index) =>
+      drawDisc(200 + 100 * index, 200, 20, fill),
+    );
     expect(findAllLike(await renderScene('#eee', ...cells), CENTRE)).toHaveLength(2);
   });
 
   test('finds fainter cells at a higher sensitivity', async () => {
-    const raster = await renderScene('#111', drawDisc(300, 200, 20, '#eee'), drawDisc(100, 200, 20, '#303030'));
-    const counts = [50, 90].map((sensitivity) => findAllLike(raster, CENTRE, { sensitivity }).length);
+    const raster = await renderScene(
+      '#111',
+      drawDisc(300, 200, 20, '#eee'),
+      drawDisc(100, 200, 20, '#303030'),
+    );
+    const counts = [50, 90].map(
+      (sensitivity) => findAllLike(raster, CENTRE, { sensitivity }).length,
+    );
     expect(counts).toEqual([1, 2]);
   });
 });

@@ -19,7 +19,11 @@ async function tapPicture(imageFields, detailCorners = ROOM) {
   };
   const sheet = createImageSheet();
   const image = { ...sheet.image, widthPx: 2048, heightPx: 2048, ...imageFields };
-  const result = await createRasterProvider(services as never).findOutline({ ...sheet, image }, QUERY, {});
+  const result = await createRasterProvider(services as never).findOutline(
+    { ...sheet, image },
+    QUERY,
+    {},
+  );
   return { result, services };
 }
 

@@ -52,7 +52,9 @@ test('a cell with a dark membrane is measured inside the membrane', async () => 
 });
 
 test('a shape that the border of the picture cuts off is refused', async () => {
-  expect((await tapCentre('<circle cx="450" cy="200" r="180" fill="#444"/>')).failure).toBe('border');
+  expect((await tapCentre('<circle cx="450" cy="200" r="180" fill="#444"/>')).failure).toBe(
+    'border',
+  );
 });
 
 test('noise alone is a leak', async () => {

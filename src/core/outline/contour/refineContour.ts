@@ -69,10 +69,7 @@ const smoothRing = (ring: readonly Point[], count: number): Point[] =>
   offsetBySagitta(offsetBySagitta(resampleRing(ring, count), 1, -0.5), 1, -0.5);
 
 /** Moves a region's contour onto the sub-pixel edges of `level`. Null if it follows no edge. */
-export function refineContour(
-  level: Level,
-  { contour, patch }: Region,
-): RefinedContour | null {
+export function refineContour(level: Level, { contour, patch }: Region): RefinedContour | null {
   const { scale } = patch.level;
   const perimeter = getPerimeter(contour);
   const count = Math.max(POINT_COUNT.min, Math.min(POINT_COUNT.max, Math.round(perimeter / scale)));

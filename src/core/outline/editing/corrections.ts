@@ -2,7 +2,8 @@ import { boxesMeet, expandBox } from '@/core/geometry/boxes';
 import { getPolygonArea, isInPolygon } from '@/core/geometry/polygons';
 import { splitPolygon } from '@/core/geometry/splitPolygon';
 import type { Point } from '@/types/geometry.types';
-import type { Correction, EditableOutline, FoundOutline } from '@/types/outline.types';
+import type { FoundOutline } from '@/types/outline.types';
+import type { Correction, EditableOutline } from '@/types/outliner.types';
 
 import { joinPolygons, measureGap, subtractPolygons } from './combinePolygons';
 import { fitDividingLine, measureLengthInside } from './dividingLine';

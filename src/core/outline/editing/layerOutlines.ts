@@ -7,7 +7,8 @@ import { fitName } from '@/core/parsing/parseName';
 import type { Layer, LayerRole, Sheet } from '@/types/drawing.types';
 import type { Edit } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
-import type { Correction, EditableOutline, OutlineRing } from '@/types/outline.types';
+import type { OutlineRing } from '@/types/outline.types';
+import type { Correction, EditableOutline } from '@/types/outliner.types';
 
 import { findOutlineAt, toPolygon } from './outlinePolygons';
 

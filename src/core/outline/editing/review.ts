@@ -2,7 +2,8 @@ import { getSignedArea } from '@/core/geometry/polygons';
 import { getOrCompute } from '@/core/measure/getOrCompute';
 import type { Sheet } from '@/types/drawing.types';
 import type { ProjectEdit } from '@/types/editing.types';
-import type { EditableOutline, FoundOutline, Review } from '@/types/outline.types';
+import type { FoundOutline } from '@/types/outline.types';
+import type { EditableOutline, Review } from '@/types/outliner.types';
 
 import { stopAtOutlines } from './corrections';
 import { listOutlines, writeOutlines } from './layerOutlines';

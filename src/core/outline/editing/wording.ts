@@ -9,7 +9,7 @@ import type {
   OutlineNotice,
   OutlinerState,
   Review,
-} from '@/types/outline.types';
+} from '@/types/outliner.types';
 import type { DecimalMark, Notation } from '@/types/units.types';
 
 import { isHoleOf } from './layerOutlines';

@@ -95,7 +95,9 @@ export function getSalience(levels: readonly Level[], model: ObjectModel): numbe
     min = Math.min(min, value);
     max = Math.max(max, value);
   }
-  return model.contrast / (NOISE.levels + NOISE.clutter * model.clutter + NOISE.range * (max - min));
+  return (
+    model.contrast / (NOISE.levels + NOISE.clutter * model.clutter + NOISE.range * (max - min))
+  );
 }
 
 /** Outlines the object at `seed`, starting from the `model` of its rough extent. */
@@ -106,7 +108,8 @@ export function findObject(
   options: ObjectOptions,
 ): OutlineResult {
   const minSalience = options.contrastFactor ** 0.3;
-  const match = getSalience(levels, model) >= minSalience && matchObject(levels, seed, model, options);
+  const match =
+    getSalience(levels, model) >= minSalience && matchObject(levels, seed, model, options);
   if (!match) return { ok: false, failure: 'leak' };
   const borderShare = getBorderShare(match.segmentation.crop.level, match.contour);
   if (borderShare > MAX_BORDER_SHARE[options.isBorderEdge ? 'asEdge' : 'grazing']) {

@@ -19,7 +19,11 @@ const COLOUR_SAMPLE_COUNT = 50;
 const MIN_HUE_COSINE = 0.87;
 
 /** True if `blob` differs from the background in about the same hue as the example does. */
-function hasSimilarHue({ crop, heights, labels }: Segmentation, blob: Blob, model: ObjectModel): boolean {
+function hasSimilarHue(
+  { crop, heights, labels }: Segmentation,
+  blob: Blob,
+  model: ObjectModel,
+): boolean {
   const colours: number[] = [];
   const sampleStep = Math.ceil(blob.area / COLOUR_SAMPLE_COUNT);
   let cellCount = 0;

@@ -50,7 +50,11 @@ function measureObjectHeight(descending: Float32Array, initial: number): number 
  * Thresholds each hill of `heights` at a fraction of its own height, so that dim objects keep their
  * size. Cells above `localMeans` count for more, so that a pale stalk stays connected.
  */
-export function findForeground(heights: Field, localMeans: Field, options: ForegroundOptions): Foreground {
+export function findForeground(
+  heights: Field,
+  localMeans: Field,
+  options: ForegroundOptions,
+): Foreground {
   const { contrast, minContrast, edgeFraction } = options;
   const { labels, labelCount, order } = findBasins(
     heights,
@@ -88,7 +92,11 @@ export function findForeground(heights: Field, localMeans: Field, options: Foreg
 export function fillShallowHoles({ mask, getThreshold }: Foreground, heights: Field): void {
   const { cells, width } = mask;
   fillComponent(mask, 0, FILLED);
-  for (let first = cells.indexOf(BACKGROUND); first >= 0; first = cells.indexOf(BACKGROUND, first)) {
+  for (
+    let first = cells.indexOf(BACKGROUND);
+    first >= 0;
+    first = cells.indexOf(BACKGROUND, first)
+  ) {
     const { minX, minY, maxX, maxY, area } = fillComponent(mask, first, FILLED);
     let lowest = Infinity;
     for (let y = minY; y <= maxY; y++) {

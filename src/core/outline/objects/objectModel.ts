@@ -118,7 +118,11 @@ function findDiscriminant(inside: number[], outside: number[], regularisation: n
 }
 
 /** Null if `example`, a ring in picture pixels, does not differ from its surroundings. */
-export function learnObjectModel(levels: readonly Level[], example: Point[], regularisation: number = REGULARISATION.default): ObjectModel | null {
+export function learnObjectModel(
+  levels: readonly Level[],
+  example: Point[],
+  regularisation: number = REGULARISATION.default,
+): ObjectModel | null {
   const margin = 4 + (3.5 * Math.abs(getSignedArea(example))) / getPerimeter(example);
   const crop = cropWithin(levels, expandBox(boxAround(example), margin), MAX_CROP_CELLS);
   const mask = rasteriseRing(crop, example);
@@ -128,7 +132,9 @@ export function learnObjectModel(levels: readonly Level[], example: Point[], reg
   const interior = samplePoints(crop, (index) => depths[index] > 0.2 * maxDepth);
   const surroundings = samplePoints(
     crop,
-    (index) => distances[index] > CHAMFER_UNIT + SURROUNDINGS.near * maxDepth && distances[index] < SURROUNDINGS.far * maxDepth + 3 * CHAMFER_UNIT,
+    (index) =>
+      distances[index] > CHAMFER_UNIT + SURROUNDINGS.near * maxDepth &&
+      distances[index] < SURROUNDINGS.far * maxDepth + 3 * CHAMFER_UNIT,
   );
   if (interior.length === 0 || surroundings.length === 0) return null;
 
@@ -153,6 +159,22 @@ export function learnObjectModel(levels: readonly Level[], example: Point[], reg
       return Math.abs((left + right) / 2 - insideValues[sample]);
     }),
   );
-  const smoothing = Math.min(radius * SMOOTHING.maxRadii, (SMOOTHING.perRoughness * level.scale * roughness) / contrast);
-  return { example, axis, regularisation, colour: getMedianColour(inside), backgroundColour: getMedianColour(outside.filter((_, sample) => outsideValues[sample] <= middle)), contrast, clutter: middle - low, radius, smoothing, surroundings };
+  const smoothing = Math.min(
+    radius * SMOOTHING.maxRadii,
+    (SMOOTHING.perRoughness * level.scale * roughness) / contrast,
+  );
+  return {
+    example,
+    axis,
+    regularisation,
+    colour: getMedianColour(inside),
+    backgroundColour: getMedianColour(
+      outside.filter((_, sample) => outsideValues[sample] <= middle),
+    ),
+    contrast,
+    clutter: middle - low,
+    radius,
+    smoothing,
+    surroundings,
+  };
 }

@@ -12,7 +12,10 @@ const MIN_STALK_ELONGATION = 5;
 const MAX_DEVIATION = { edgeWidths: 2, radii: 0.2 };
 
 /** The long, thin stretches of foreground that an opening removes, each with one of its labels. */
-function findStalks({ depths, labels, order }: Partition, radius: number): { label: number; length: number }[] {
+function findStalks(
+  { depths, labels, order }: Partition,
+  radius: number,
+): { label: number; length: number }[] {
   const maxDepth = STALK.maxHalfWidth * radius * CHAMFER_UNIT;
   const thin = { ...depths, cells: new Uint8Array(labels.length).fill(FOREGROUND) };
   for (let rank = 0; rank < order.length; rank++) {
@@ -24,10 +27,15 @@ function findStalks({ depths, labels, order }: Partition, radius: number): { lab
     if (coreDistances[order[rank]] > maxDepth + CHAMFER_UNIT) thin.cells[order[rank]] = FOREGROUND;
   }
   const stalks = [];
-  for (let index = thin.cells.indexOf(FOREGROUND); index >= 0; index = thin.cells.indexOf(FOREGROUND, index)) {
+  for (
+    let index = thin.cells.indexOf(FOREGROUND);
+    index >= 0;
+    index = thin.cells.indexOf(FOREGROUND, index)
+  ) {
     const { minX, minY, maxX, maxY, area } = fillComponent(thin, index, FILLED);
     const length = Math.hypot(maxX - minX, maxY - minY);
-    if (length >= STALK.minLength * radius && length ** 2 >= MIN_STALK_ELONGATION * area) stalks.push({ label: labels[index], length });
+    if (length >= STALK.minLength * radius && length ** 2 >= MIN_STALK_ELONGATION * area)
+      stalks.push({ label: labels[index], length });
   }
   return stalks;
 }
@@ -62,7 +70,8 @@ export function rejoinLobes(partition: Partition, objectRadius: number, edgeWidt
   const balances = new Float64Array(parts.length);
   for (const label of new Set(junctions.flatMap((junction) => junction.labels))) {
     const { moments, radius } = parts[label];
-    const isEllipse = deviations[label] <= MAX_DEVIATION.edgeWidths * edgeWidth + MAX_DEVIATION.radii * radius;
+    const isEllipse =
+      deviations[label] <= MAX_DEVIATION.edgeWidths * edgeWidth + MAX_DEVIATION.radii * radius;
     balances[findRoot(parents, label)] += isEllipse ? moments.area : -moments.area;
   }
   for (const { label, length } of findStalks(partition, objectRadius)) {

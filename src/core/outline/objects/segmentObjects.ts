@@ -50,7 +50,16 @@ function collectBlobs(labels: Int32Array, { cells, width, height }: Field): Map<
       if (label === 0) continue;
       if (blob?.label !== label) blob = blobs.get(label);
       if (!blob) {
-        blob = { label, firstIndex: index, area: 0, heightSum: 0, minX: x, minY: y, maxX: x, maxY: y };
+        blob = {
+          label,
+          firstIndex: index,
+          area: 0,
+          heightSum: 0,
+          minX: x,
+          minY: y,
+          maxX: x,
+          maxY: y,
+        };
         blobs.set(label, blob);
       }
       blob.area++;
@@ -70,7 +79,8 @@ function measureEdgeWidth({ mask, getThreshold }: Foreground, { cells, width }: 
     if (!mask.cells[index] || (mask.cells[index - 1] && mask.cells[index - width])) continue;
     heightSum += 2 * getThreshold(index);
     slopeSum +=
-      Math.hypot(cells[index + 1] - cells[index - 1], cells[index + width] - cells[index - width]) / 2;
+      Math.hypot(cells[index + 1] - cells[index - 1], cells[index + width] - cells[index - width]) /
+      2;
   }
   return heightSum / slopeSum;
 }
@@ -93,9 +103,16 @@ export function segmentObjects(
 ): Segmentation {
   const { scale } = crop.level;
   const radius = model.radius / scale;
-  const field = blurField(projectCrop(crop, model.axis), Math.max(MIN_SMOOTHING_PX, model.smoothing) / scale);
+  const field = blurField(
+    projectCrop(crop, model.axis),
+    Math.max(MIN_SMOOTHING_PX, model.smoothing) / scale,
+  );
   const longEdge = Math.max(crop.width, crop.height);
-  const heights = subtractBackground(field, Math.max(BACKGROUND_RADIUS.radii * radius, BACKGROUND_RADIUS.cropShare * longEdge), longEdge / MIN_BACKGROUND_TILE_COUNT);
+  const heights = subtractBackground(
+    field,
+    Math.max(BACKGROUND_RADIUS.radii * radius, BACKGROUND_RADIUS.cropShare * longEdge),
+    longEdge / MIN_BACKGROUND_TILE_COUNT,
+  );
 
   const samples =
     surroundings?.map((point) => heights.cells[toFieldIndex(crop, point)]) ??
@@ -106,13 +123,23 @@ export function segmentObjects(
 
   const minContrast = Math.min(
     MIN_CONTRAST.maxShare * model.contrast,
-    options.contrastFactor * Math.max(MIN_CONTRAST.share * model.contrast, MIN_CONTRAST.deviations * (baseline - low)),
+    options.contrastFactor *
+      Math.max(MIN_CONTRAST.share * model.contrast, MIN_CONTRAST.deviations * (baseline - low)),
   );
-  const foreground = findForeground(heights, blurField(heights, Math.max(RIDGE_BLUR.minCells, RIDGE_BLUR.radii * radius)), { ...options, contrast: model.contrast, minContrast });
+  const foreground = findForeground(
+    heights,
+    blurField(heights, Math.max(RIDGE_BLUR.minCells, RIDGE_BLUR.radii * radius)),
+    { ...options, contrast: model.contrast, minContrast },
+  );
   const edgeWidth = measureEdgeWidth(foreground, heights);
   fillShallowHoles(foreground, heights);
   const hueShare = 1 - Math.abs(model.axis[0] + model.axis[1] + model.axis[2]);
-  const partition = separateObjects(foreground.mask, heights, radius, options.minSeparation + HUE_SEPARATION_MARGIN * hueShare);
+  const partition = separateObjects(
+    foreground.mask,
+    heights,
+    radius,
+    options.minSeparation + HUE_SEPARATION_MARGIN * hueShare,
+  );
   if (options.keepsLobes) rejoinLobes(partition, radius, edgeWidth);
   const { labels } = partition;
   const { getThreshold } = foreground;

@@ -1,5 +1,9 @@
 // Splits the foreground into many fragments, then merges those that no neck or valley separates.
-import { CHAMFER_UNIT, computeDistanceTransform, type DistanceMap } from '../raster/distanceTransform';
+import {
+  CHAMFER_UNIT,
+  computeDistanceTransform,
+  type DistanceMap,
+} from '../raster/distanceTransform';
 import type { Grid } from '../raster/grid';
 import { findBasins, findRoot, type Basins } from './basins';
 import { blurField, type Field } from './field';
@@ -63,7 +67,8 @@ function findFragments(mask: Grid, heights: Field, radius: number): Partition {
   const weight = RELIEF_HEIGHT_WEIGHT * radius;
   for (let index = 0; index < relief.length; index++) {
     if (distances[index] === 0) continue;
-    relief[index] = distances[index] / CHAMFER_UNIT + weight * Math.log(2 + Math.max(0, heights.cells[index]));
+    relief[index] =
+      distances[index] / CHAMFER_UNIT + weight * Math.log(2 + Math.max(0, heights.cells[index]));
   }
   const dyn = MIN_DYNAMICS.cells + MIN_DYNAMICS.radii * radius;
   const basins = findBasins({ ...mask, cells: relief }, 0, (peak) => peak - dyn);
@@ -108,7 +113,13 @@ function scoreSeparation({ length, heightSum, radius }: Junction, a: Part, b: Pa
     getEllipticity(union);
   const evidence = neck + valley;
   // An L also falls into rounder parts, so the gain only amplifies other evidence.
-  return evidence + Math.min(ELLIPTICITY.weight * ellipticityGain, ELLIPTICITY.maxAmplification * Math.max(0, evidence - ELLIPTICITY.minEvidence));
+  return (
+    evidence +
+    Math.min(
+      ELLIPTICITY.weight * ellipticityGain,
+      ELLIPTICITY.maxAmplification * Math.max(0, evidence - ELLIPTICITY.minEvidence),
+    )
+  );
 }
 
 /** Merges are made in rounds with a rising limit, so that the clearest come first. */

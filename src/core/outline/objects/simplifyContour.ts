@@ -33,7 +33,11 @@ function matchArea(ring: Point[], area: number, { width, height, scale }: Level)
 }
 
 /** The corners of a shape with a few straight sides, which blur has rounded. Null for any other. */
-function fitStraightSides(contour: Point[], width: number, segmentation: Segmentation): Point[] | null {
+function fitStraightSides(
+  contour: Point[],
+  width: number,
+  segmentation: Segmentation,
+): Point[] | null {
   const { scale } = segmentation.crop.level;
   const maxTolerance = TOLERANCE.maxShare * width;
   if (getSignedArea(contour) < POLYGONAL.minArea * scale ** 2) return null;
@@ -44,7 +48,11 @@ function fitStraightSides(contour: Point[], width: number, segmentation: Segment
   const jitter = JITTER_PEAK_FACTOR * measureJitter({ points, blurSigma }, 0.5);
   const cornerLength = 6 * blurSigma + 4 * scale;
   const corners = fitPolygon(points, {
-    tolerance: Math.max(TOLERANCE.minCells * scale, TOLERANCE.minShare * width, Math.min(jitter, maxTolerance / 2)),
+    tolerance: Math.max(
+      TOLERANCE.minCells * scale,
+      TOLERANCE.minShare * width,
+      Math.min(jitter, maxTolerance / 2),
+    ),
     maxDefectLength: cornerLength,
     maxDefectArea: cornerLength ** 2,
   });

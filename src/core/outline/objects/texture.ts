@@ -15,9 +15,14 @@ export function measureTexture(level: Level): Level {
   for (let index = 0; index < steps.length; index++) {
     const beside = colours[index % width > 0 ? index - 1 : index + 1];
     const above = colours[index >= width ? index - width : index + width];
-    steps[index] = Math.sqrt(getContrast(colours[index], beside) + getContrast(colours[index], above));
+    steps[index] = Math.sqrt(
+      getContrast(colours[index], beside) + getContrast(colours[index], above),
+    );
   }
   const { cells } = blurField({ cells: steps, width, height }, BLUR_SIGMA * getLongEdge(level));
   const gain = 255 / cells.reduce((max, cell) => Math.max(max, cell), 1);
-  return { ...level, colours: colours.map((_, index) => Math.floor(gain * cells[index]) * 0x010101) };
+  return {
+    ...level,
+    colours: colours.map((_, index) => Math.floor(gain * cells[index]) * 0x010101),
+  };
 }

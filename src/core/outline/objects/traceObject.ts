@@ -12,7 +12,11 @@ import type { Blob, Segmentation } from './segmentObjects';
 const MIN_EDGE_OFFSET = 0.05;
 
 /** Follows the boundary that starts above the cell `firstIndex`, with the object on its right. */
-export function traceEdge(segmentation: Segmentation, firstIndex: number, visitedTops?: Set<number>): Point[] {
+export function traceEdge(
+  segmentation: Segmentation,
+  firstIndex: number,
+  visitedTops?: Set<number>,
+): Point[] {
   const { crop, heights, labels, getThreshold } = segmentation;
   const { cells, width } = heights;
   const label = labels[firstIndex];
@@ -40,7 +44,9 @@ export function traceEdge(segmentation: Segmentation, firstIndex: number, visite
 /** The share of `contour` that lies on the picture's border. */
 export function getBorderShare(level: Level, contour: Point[]): number {
   const [right, bottom] = [level.width * level.scale, level.height * level.scale];
-  const onBorder = contour.filter(({ x, y }) => Math.min(x, y, right - x, bottom - y) < level.scale / 2);
+  const onBorder = contour.filter(
+    ({ x, y }) => Math.min(x, y, right - x, bottom - y) < level.scale / 2,
+  );
   return onBorder.length / contour.length;
 }
 
@@ -51,7 +57,8 @@ function traceHoles(segmentation: Segmentation, blob: Blob): Point[][] {
   const contours: Point[][] = [];
   forEachCell(heights, blob, (index) => {
     const isTop = labels[index] === blob.label && labels[index - heights.width] !== blob.label;
-    if (isTop && !visitedTops.has(index)) contours.push(traceEdge(segmentation, index, visitedTops));
+    if (isTop && !visitedTops.has(index))
+      contours.push(traceEdge(segmentation, index, visitedTops));
   });
   return contours.slice(1).map((contour) => contour.reverse());
 }
@@ -68,5 +75,9 @@ export function outlineBlob(
   const holes = (findsHoles ? traceHoles(segmentation, blob) : [])
     .map((hole) => ({ corners: simplifyContour(hole, segmentation) }))
     .filter((hole) => hole.corners.length >= 3);
-  return { corners, holes, isCutByBorder: !isBorderEdge && getBorderShare(segmentation.crop.level, contour) > 0 };
+  return {
+    corners,
+    holes,
+    isCutByBorder: !isBorderEdge && getBorderShare(segmentation.crop.level, contour) > 0,
+  };
 }

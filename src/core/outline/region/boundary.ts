@@ -68,9 +68,7 @@ export function classifyBoundary(
       MAX_STROKE_WIDTH * radius + RAY_PADDING_CELLS,
     ),
   );
-  const strokes = profiles.map((profile) =>
-    measureStroke(profile, threshold),
-  );
+  const strokes = profiles.map((profile) => measureStroke(profile, threshold));
   const widths = strokes.map(({ width }) => width);
   const peaks = strokes.map(({ peak }) => peak);
   const isStroked = getMedian(widths) < Infinity;

@@ -2,12 +2,7 @@ import { MAX_THIN_LINE_WIDTH } from './boundary';
 import { removeGridLines } from './gridLines';
 import type { SearchContext } from './searchContext';
 import { segmentRegion, type Region } from './segmentRegion';
-import {
-  computeAreaCurve,
-  getGrowth,
-  isStable,
-  type AreaSample,
-} from './threshold';
+import { getGrowth, isStable, type AreaSample } from './threshold';
 
 /** A threshold at this fraction of an edge's contrast ignores whatever is much fainter. */
 const DOMINANT_EDGE_RATIO = 0.55;

@@ -37,10 +37,10 @@ function fitRegion(region: Region, pyramid: Pyramid): Point[] {
 
 /** The polygon that lines enclose around `seed`, in picture pixels. */
 export function findRoom(pyramid: Pyramid, seed: Seed, sensitivity: number): Point[] | null {
-    for (const region of findRegions(pyramid, seed, getSegmentationOptions(sensitivity))) {
-      if (region.component.area < MIN_REGION_AREA) continue;
-      const corners = removeCrossings(fitRegion(region, pyramid));
-      if (corners.length >= 3) return corners;
+  for (const region of findRegions(pyramid, seed, getSegmentationOptions(sensitivity))) {
+    if (region.component.area < MIN_REGION_AREA) continue;
+    const corners = removeCrossings(fitRegion(region, pyramid));
+    if (corners.length >= 3) return corners;
   }
   return null;
 }

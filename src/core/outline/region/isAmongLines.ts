@@ -17,7 +17,7 @@ const MIN_SHARE = { hits: 0.7, lines: 0.5, beyond: 0.3 };
 function castRay({ colours, width, height, scale }: Level, seed: Seed, angle: number): number[] {
   const [dx, dy] = [Math.cos(angle), Math.sin(angle)];
   const contrasts: number[] = [];
-  for (let x = seed.x / scale, y = seed.y / scale; x >= 0 && y >= 0 && x < width && y < height; ) {
+  for (let x = seed.x / scale, y = seed.y / scale; x >= 0 && y >= 0 && x < width && y < height;) {
     contrasts.push(getContrast(colours[(y | 0) * width + (x | 0)], seed.colour));
     x += dx;
     y += dy;
@@ -26,13 +26,25 @@ function castRay({ colours, width, height, scale }: Level, seed: Seed, angle: nu
 }
 
 function mostRaysCrossLines(rays: number[][]): boolean {
-  const inkContrast = getMedian(rays.map((ray) => ray.reduce((max, cell) => Math.max(max, cell), 0)));
+  const inkContrast = getMedian(
+    rays.map((ray) => ray.reduce((max, cell) => Math.max(max, cell), 0)),
+  );
   const hits = rays
-    .map((ray) => ({ ray, distance: ray.findIndex((contrast) => contrast > CONTRAST_RATIO.ink * inkContrast) }))
+    .map((ray) => ({
+      ray,
+      distance: ray.findIndex((contrast) => contrast > CONTRAST_RATIO.ink * inkContrast),
+    }))
     .filter(({ distance }) => distance >= 0);
   if (inkContrast < MIN_INK_CONTRAST || hits.length < MIN_SHARE.hits * rays.length) return false;
 
-  const depth = Math.max(DEPTH.minCells, DEPTH.ratio * getQuantile(hits.map(({ distance }) => distance), DEPTH.quantile));
+  const depth = Math.max(
+    DEPTH.minCells,
+    DEPTH.ratio *
+      getQuantile(
+        hits.map(({ distance }) => distance),
+        DEPTH.quantile,
+      ),
+  );
   const crossings = hits.filter(({ ray, distance }) => {
     const before = ray.slice(0, distance + 1);
     const beyond = ray.slice(distance, distance + depth);
