@@ -1,7 +1,8 @@
 import type { Constraint, LayerSketch } from './constraints.types';
 import type { Box, Point, Position } from './geometry.types';
-import type { Material } from './materials.types';
+import type { Material, Omission } from './materials.types';
 import type { ImageSource } from './pictures.types';
+import type { Quote } from './quote.types';
 import type { Scale } from './scale.types';
 import type { ImperialUnit, LengthUnit, MetricUnit } from './units.types';
 
@@ -48,6 +49,8 @@ export interface Layer {
   slope?: number;
   groupId: string | null;
   materialIds: string[];
+  /** At most one for each of `materialIds`. */
+  omissions?: Omission[];
   /** Only on a layer that Auto outline made. */
   detection?: LayerDetection;
   /** Typed diagonals and angles. Edits may outdate them, so read them with `getConstraints`. */
@@ -147,6 +150,9 @@ export interface Project {
   sheets: Sheet[];
   groups: LayerGroup[];
   materials: Material[];
+  /** The ISO 4217 code of every price. Absent until a material or the quote is saved. */
+  currency?: string;
+  quote?: Quote;
   /** Units picked for this project alone, or null to follow Settings. */
   metricUnit: MetricUnit | null;
   imperialUnit: ImperialUnit | null;

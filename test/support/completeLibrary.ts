@@ -29,6 +29,23 @@ const SCREED = {
   price: 80,
 } as const;
 
+const MEASURED_MATERIALS = [
+  ['m', { kind: 'length' }],
+  ['m²', { kind: 'wall', height: 2.4 }],
+  ['each', { kind: 'spacing', spacing: 0.3, basis: 'area' }],
+  ['L', { kind: 'rate', rate: 12, rateUnit: 'm²/L', coats: 2, height: 2.4 }],
+  ['each', { kind: 'count', count: 2 }],
+].map(([unit, measure]) => ({ ...SCREED, id: measure.kind, depth: null, unit, measure }));
+
+const QUOTE = {
+  client: 'Jo Müller\n1 Farm Road',
+  reference: 'Q-12',
+  notes: 'Valid for 30 days',
+  tax: { name: 'VAT', percent: 20 },
+  extraLines: [{ id: 'labour', name: 'Labour', quantity: 1.5, price: 200 }],
+  photos: [{ localUri: 'site.jpeg', widthPx: 800, heightPx: 600, caption: 'Gate' }],
+};
+
 /** Each file holds its own name, so that a test can identify it after a restore renames it. */
 const writeFile = (app: Launch, name: string) =>
   app.files.write(name, new TextEncoder().encode(name));
@@ -137,6 +154,11 @@ async function saveGrid(app: Launch) {
     { kind: 'angle', vertexIds: [a, b, c], value: Math.PI / 2 },
   ];
   layer.sketch = { points: rectangle(0, 0, 5, 3), checksum: 14 };
+  layer.materialIds = MEASURED_MATERIALS.map(({ id }) => id);
+  layer.omissions = [{ materialId: 'length', sides: [{ fromId: a, toId: b }], length: 0.9 }];
+  await writeFile(app, 'site.jpeg');
+  const pricing = { materials: MEASURED_MATERIALS, currency: 'GBP', quote: QUOTE };
+  app.dispatch(editProject((project) => ({ ...project, ...pricing })));
   app.edit(() => ({ layers: [layer] }));
   await app.close();
 }

@@ -11,7 +11,7 @@ import type { QuantityUnit } from '@/types/materials.types';
 
 import { NumberField } from './NumberField';
 
-const UNITS = Object.keys(QUANTITY_UNITS) as QuantityUnit[];
+const UNITS: QuantityUnit[] = ['m²', 'ha', 'ft²', 'yd²', 'acres', 'm³', 'L', 'ft³', 'yd³'];
 
 export const MaterialFields: React.FC<{ state: MaterialFormState }> = ({ state }) => {
   const { form, fields, isSubmitted, getInputProps, handleUnitChange } = state;

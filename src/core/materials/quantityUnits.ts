@@ -21,6 +21,14 @@ export const QUANTITY_UNITS: Record<QuantityUnit, UnitFacts> = {
   L: { size: 0.001, isVolume: true, depthUnit: 'cm' },
   'ft³': { size: metresPer('ft') ** 3, isVolume: true, depthUnit: 'in' },
   'yd³': { size: metresPer('yd') ** 3, isVolume: true, depthUnit: 'in' },
+  gal: { size: 231 * metresPer('in') ** 3, isVolume: true, depthUnit: 'in' },
+  m: { size: 1, isVolume: false, depthUnit: 'cm' },
+  ft: { size: metresPer('ft'), isVolume: false, depthUnit: 'in' },
+  yd: { size: metresPer('yd'), isVolume: false, depthUnit: 'in' },
+  kg: { size: 1, isVolume: false, depthUnit: 'cm' },
+  t: { size: 1000, isVolume: false, depthUnit: 'cm' },
+  lb: { size: 0.45359237, isVolume: false, depthUnit: 'in' },
+  each: { size: 1, isVolume: false, depthUnit: 'cm' },
 };
 
 /** `amount` is in square or cubic metres. */

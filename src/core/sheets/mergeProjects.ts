@@ -40,6 +40,12 @@ function copyLayers(
     }),
     groupId: groupIds.get(layer.groupId) ?? null,
     materialIds: [...new Set(layer.materialIds.flatMap((id) => materialIds.get(id) ?? []))],
+    ...(layer.omissions && {
+      omissions: layer.omissions.map((omission) => ({
+        ...omission,
+        materialId: materialIds.get(omission.materialId) ?? omission.materialId,
+      })),
+    }),
   }));
 }
 

@@ -2,6 +2,7 @@ import type { Constraint, LayerSketch } from '@/types/constraints.types';
 import type { Layer, LayerDetection, ScaleRegion, Segment, Sheet } from '@/types/drawing.types';
 import type { LatLng, Point, Position } from '@/types/geometry.types';
 import type { LayerRef, UndoStep } from '@/types/history.types';
+import type { Omission } from '@/types/materials.types';
 import type { ProjectSnapshot } from '@/types/storage.types';
 
 import { checkField, checkItems, expectField } from './InvalidFieldError';
@@ -96,6 +97,15 @@ function checkTypedValues({ constraints, sketch }: Layer): void {
   if (sketch !== undefined) checkField('sketch', () => checkSketch(sketch));
 }
 
+function checkOmission({ materialId, sides, length }: Omission): void {
+  expectField('materialId', isString(materialId), 'a string');
+  checkItems('sides', sides, ({ fromId, toId }) => {
+    expectField('fromId', isString(fromId), 'a string');
+    expectField('toId', isString(toId), 'a string');
+  });
+  expectField('length', isWithin(length, MAX_MAGNITUDE) && length >= 0, 'a number from 0');
+}
+
 function checkLayer(layer: Layer, checkPosition: PositionCheck): void {
   const { vertices, segments, closed, detection } = layer;
   expectField('id', isString(layer.id), 'a string');
@@ -111,6 +121,7 @@ function checkLayer(layer: Layer, checkPosition: PositionCheck): void {
   expectField('groupId', isNullableString(layer.groupId), 'a string or null');
   expectField('materialIds', layer.materialIds?.every(isString), 'an array of strings');
   if (detection !== undefined) checkField('detection', () => checkDetection(detection));
+  if (layer.omissions !== undefined) checkItemsOnce('omissions', layer.omissions, checkOmission);
   checkTypedValues(layer);
   checkItemsOnce('vertices', vertices, (vertex) => {
     expectField('id', isString(vertex.id), 'a string');

@@ -1,28 +1,15 @@
 import { array, boolean, number, object, string } from 'yup';
 
 import { IMPERIAL_UNITS, LENGTH_UNITS, METRIC_UNITS } from '@/constants/units';
-import { QUANTITY_UNITS } from '@/core/materials/quantityUnits';
 
-const LARGEST = 1e50;
+import { amount, picture, positive, text } from './fieldSchemas';
+import { currencySchema, materialSchema, quoteSchema } from './quoteSchemas';
+
 /** Below this, squared lengths can underflow to 0 and make ratios NaN. */
 const MIN_METERS_PER_PIXEL = 1e-50;
 
-const text = string().defined();
-const amount = number().required().min(-LARGEST).max(LARGEST);
-const positive = amount.positive();
 const moment = text.test((value) => !Number.isNaN(Date.parse(value)));
 const point = object({ x: amount, y: amount }).required();
-const picture = object({ localUri: text, widthPx: positive, heightPx: positive }).required();
-
-const material = object({
-  id: text,
-  name: text,
-  wastePercent: amount.min(0),
-  depth: positive.nullable(),
-  unit: text.oneOf(Object.keys(QUANTITY_UNITS)),
-  packSize: positive.nullable(),
-  price: amount.min(0).nullable(),
-}).required();
 
 export const projectSchema = object({
   // It becomes part of a storage key, and a key of plain objects.
@@ -32,7 +19,9 @@ export const projectSchema = object({
   createdAt: moment,
   updatedAt: moment,
   groups: array(object({ id: text, name: text }).required()).required(),
-  materials: array(material).required(),
+  materials: array(materialSchema.shape({ id: text })).required(),
+  currency: currencySchema,
+  quote: quoteSchema,
   metricUnit: text.oneOf(METRIC_UNITS).nullable(),
   imperialUnit: text.oneOf(IMPERIAL_UNITS).nullable(),
 })

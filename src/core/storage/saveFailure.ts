@@ -24,6 +24,7 @@ const FIELD_LABELS: [RegExp, string][] = [
   [/\.segments/, 'A segment'],
   [/\.layers/, 'A layer'],
   [/\.materials/, 'A material'],
+  [/\.quote/, 'The quote'],
   [/\.image/, 'The picture'],
   [/\.map/, 'The map view'],
 ];
