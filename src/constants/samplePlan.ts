@@ -1,5 +1,6 @@
 /** The floor plan behind "Try a sample". `dev/artwork` draws it from these figures. */
 export const SAMPLE_PLAN = {
+  fileName: 'Ambit sample plan.png',
   widthPx: 1400,
   heightPx: 1900,
   pixelsPerMetre: 150,

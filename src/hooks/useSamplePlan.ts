@@ -5,16 +5,19 @@ import planPicture from '@/assets/sample-plan.png';
 import { SAMPLE_PLAN } from '@/constants/samplePlan';
 import { useServices } from '@/contexts/ServicesContext';
 import { scaleFromLine } from '@/core/scale/scaleFromLine';
-import type { SheetSource } from '@/types/drawing.types';
+import { toolChosen } from '@/store/editor/editorSlice';
+import type { SheetDraft } from '@/types/drawing.types';
 
 import { notify } from './notify';
+import { useAppDispatch } from './useAppStore';
 import { useBeginProject } from './useBeginProject';
 
-function sampleGround(localUri: string): SheetSource {
-  const { widthPx, heightPx, pixelsPerMetre, scaleBar } = SAMPLE_PLAN;
+function createSampleDraft(localUri: string): SheetDraft {
+  const { fileName, widthPx, heightPx, pixelsPerMetre, scaleBar } = SAMPLE_PLAN;
   const { x, y, metres } = scaleBar;
   return {
     source: 'image',
+    fileName,
     image: {
       localUri,
       widthPx,
@@ -40,6 +43,7 @@ function sampleGround(localUri: string): SheetSource {
 
 export function useSamplePlan(): { isOpening: boolean; handleOpen: () => Promise<void> } {
   const { files, device } = useServices();
+  const dispatch = useAppDispatch();
   const beginProject = useBeginProject();
   const [isOpening, setOpening] = useState(false);
 
@@ -49,7 +53,8 @@ export function useSamplePlan(): { isOpening: boolean; handleOpen: () => Promise
       const asset = await Asset.fromModule(planPicture).downloadAsync();
       const name = `${device.newId()}.png`;
       await files.adopt(name, asset.localUri ?? asset.uri);
-      beginProject('Sample plan', sampleGround(name));
+      beginProject('Sample plan', createSampleDraft(name));
+      dispatch(toolChosen('outline'));
     } catch {
       notify("Couldn't open file", 'error');
     } finally {

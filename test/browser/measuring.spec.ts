@@ -136,12 +136,13 @@ test('Settings, reached in a trial, changes the units of the figures', async ({ 
   await expect(page.getByTestId('total-area')).toHaveText('20,000 cm² 2.392 yd²');
 });
 
-test('the sample opens ready to draw, and its kitchen has the size that it states', async ({
+test('the sample asks for a tap on a room, and its kitchen has the size that it states', async ({
   person,
   page,
 }) => {
   await person.press('Try a sample');
-  await person.tapPicture(1400, [850, 280], [1300, 280], [1300, 880], [850, 880], [850, 280]);
+  await expect(page.getByTestId('hint')).toHaveText('Tap a room');
+  await person.tapPicture(1400, [1075, 450]);
   await expect(page.getByTestId('total-area')).toHaveText(/^12 m²/);
   expect((await page.getByTestId('stage').boundingBox())!.height).toBeGreaterThan(844 * 0.6);
 });

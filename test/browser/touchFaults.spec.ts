@@ -17,7 +17,7 @@ test("the inside corners of the sample's rooms do not snap across its walls", as
   person,
   page,
 }) => {
-  await person.press('Try a sample');
+  await person.press('Try a sample', 'Line');
   for (const { corners, area } of SAMPLE_ROOMS) {
     await person.tapPicture(SAMPLE_PX, ...corners, corners[0]);
     await expect(page.getByTestId('layer-area')).toContainText(area);
@@ -29,7 +29,7 @@ test("a tap 9 pt from the first corner closes the sample's living room", async (
   person,
   page,
 }) => {
-  await person.press('Try a sample');
+  await person.press('Try a sample', 'Line');
   const toPage = await person.pictureToPage(SAMPLE_PX);
   const corners = toSamplePixels('0,1.2 0.6,1.2 2.4,0.2 4.2,1.2 4.8,1.2 4.8,5.2 0,5.2').map(toPage);
   await person.tapScreen(...corners, [corners[0][0] + 7, corners[0][1] - 7]);

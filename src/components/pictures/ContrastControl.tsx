@@ -56,6 +56,7 @@ export const ContrastControl: React.FC<{ image: ImageSource }> = ({ image }) => 
       {isOpen && <GainSlider gain={displayGain} />}
       <RailButton
         label="Contrast"
+        caption="Contrast"
         icon="contrast"
         active={isOpen}
         repeatable={false}

@@ -13,8 +13,20 @@ export const PositionCapture: React.FC = () => {
   const request = usePositionCapture();
   return (
     <>
-      <RailButton label="Add my position" icon="add-location-alt" onPress={request.handleAsk} />
-      {isOn && <RailButton label="Stop GPS" icon="location-disabled" onPress={locator.stop} />}
+      <RailButton
+        label="Add my position"
+        caption="GPS"
+        icon="add-location-alt"
+        onPress={request.handleAsk}
+      />
+      {isOn && (
+        <RailButton
+          label="Stop GPS"
+          caption="Stop"
+          icon="location-disabled"
+          onPress={locator.stop}
+        />
+      )}
       {request.isHeldUp && <FixDialog request={request} />}
     </>
   );

@@ -3,27 +3,46 @@ import { StyleSheet } from 'react-native';
 
 import { effects, metrics, palette } from '@/theme';
 
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface IconButtonProps extends TouchableProps {
   icon: IconName;
+  /** One short word under the icon. */
+  caption?: string;
   color?: string;
   /** Makes it a toggle, teal while on. */
   active?: boolean;
 }
 
-export const IconButton: React.FC<IconButtonProps> = ({ icon, color, active, style, ...rest }) => (
-  <Touchable
-    repeatable
-    {...rest}
-    aria-pressed={active}
-    accessibilityState={{ selected: active }}
-    style={[styles.button, style, active && styles.active]}
-  >
-    <Icon name={icon} color={active ? palette.deepNavy : color} />
-  </Touchable>
-);
+export const IconButton: React.FC<IconButtonProps> = ({
+  icon,
+  caption,
+  color = palette.white,
+  active,
+  style,
+  ...rest
+}) => {
+  const contentColor = active ? palette.deepNavy : color;
+  return (
+    <Touchable
+      repeatable
+      {...rest}
+      aria-pressed={active}
+      accessibilityState={{ selected: active }}
+      style={[styles.button, style, active && styles.active]}
+    >
+      <Icon name={icon} color={contentColor} size={caption === undefined ? 24 : 22} />
+      {caption !== undefined && (
+        // As in a system tab bar, the caption keeps its size, because the button cannot grow.
+        <AppText variant="caption" color={contentColor} numberOfLines={1} maxFontSizeMultiplier={1}>
+          {caption}
+        </AppText>
+      )}
+    </Touchable>
+  );
+};
 
 /** A white button that floats over the stage. `main` makes it the amber one. */
 export const RailButton: React.FC<IconButtonProps & { main?: boolean }> = ({ main, ...rest }) => (
@@ -32,13 +51,13 @@ export const RailButton: React.FC<IconButtonProps & { main?: boolean }> = ({ mai
 
 const styles = StyleSheet.create({
   button: {
-    width: metrics.target,
+    minWidth: metrics.target,
     height: metrics.target,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: metrics.radius,
   },
   active: { backgroundColor: palette.selection },
-  floating: { backgroundColor: palette.white, ...effects.floating },
+  floating: { paddingHorizontal: 2, backgroundColor: palette.white, ...effects.floating },
   main: { backgroundColor: palette.action },
 });

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 /** The top clears the hint, and the bottom clears a map's credits. */
 export const RAIL = { top: 40, bottom: 36, gap: 6 } as const;
+/** Six tools in a column fit the 320 pt stage of the smallest phone in landscape. */
+export const TOOL_GAP = 2;
 /** Five buttons in a row fit the 248 pt stage of the smallest phone in landscape. */
 export const RAIL_ROW_GAP = 4;
 
@@ -23,7 +25,13 @@ const styles = StyleSheet.create({
     right: RAIL.gap,
     pointerEvents: 'box-none',
   },
-  left: { flexWrap: 'wrap', alignContent: 'flex-start', alignItems: 'flex-start' },
+  left: {
+    bottom: RAIL.gap,
+    rowGap: TOOL_GAP,
+    flexWrap: 'wrap',
+    alignContent: 'flex-start',
+    alignItems: 'flex-start',
+  },
   top: { top: RAIL.gap, flexDirection: 'row', alignItems: 'flex-start', gap: RAIL_ROW_GAP },
   right: {
     flexDirection: 'column-reverse',

@@ -16,6 +16,7 @@ export const StageHint: React.FC<{ text: string }> = ({ text }) => (
 const styles = StyleSheet.create({
   strip: {
     position: 'absolute',
+    zIndex: 1,
     top: 6,
     left: 6,
     right: 6,

@@ -10,6 +10,7 @@ import { useShortcuts } from './useShortcuts';
 
 interface ToolChoice {
   tool: ToolId;
+  railTools: ToolId[];
   moreTools: ToolId[];
   isFlyoutOpen: boolean;
   handleChoose: (tool: ToolId) => void;
@@ -24,6 +25,7 @@ export function useToolChoice(): ToolChoice {
 
   return {
     tool: useAppSelector(selectTool),
+    railTools: onPicture ? toolsIn('rail', 'picture') : toolsIn('rail'),
     moreTools: onPicture ? toolsIn('more', 'picture') : toolsIn('more'),
     isFlyoutOpen,
     handleChoose(tool) {

@@ -23,9 +23,16 @@ export const ActionBar = React.memo(function ActionBar() {
 
   return (
     <View style={styles.bar}>
-      <IconButton label="Back" icon="arrow-back" color={color} onPress={navigation.goBack} />
+      <IconButton
+        label="Back"
+        caption="Back"
+        icon="arrow-back"
+        color={color}
+        onPress={navigation.goBack}
+      />
       <IconButton
         label="Undo"
+        caption="Undo"
         icon="undo"
         color={color}
         disabled={!canUndo}
@@ -33,6 +40,7 @@ export const ActionBar = React.memo(function ActionBar() {
       />
       <IconButton
         label="Redo"
+        caption="Redo"
         icon="redo"
         color={color}
         disabled={!canRedo}
@@ -40,14 +48,23 @@ export const ActionBar = React.memo(function ActionBar() {
       />
       <IconButton
         label="Magnifier"
-        icon="search"
+        caption="Magnify"
+        icon="loupe"
         color={color}
         active={magnifier}
+        style={styles.padded}
         onPress={() => dispatch(preferencesChanged({ magnifier: !magnifier }))}
       />
-      <IconButton label="Fit to screen" icon="fit-screen" color={color} onPress={fitToScreen} />
+      <IconButton
+        label="Fit to screen"
+        caption="Fit"
+        icon="fit-screen"
+        color={color}
+        onPress={fitToScreen}
+      />
       <IconButton
         label="Results"
+        caption="Results"
         icon="list-alt"
         color={color}
         onPress={() => navigation.navigate('Results')}
@@ -60,11 +77,11 @@ export const ActionBar = React.memo(function ActionBar() {
 const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
-    justifyContent: 'space-between',
-    paddingHorizontal: 6,
+    justifyContent: 'space-around',
     paddingVertical: 2,
     borderBottomWidth: 1,
     borderBottomColor: palette.hairline,
     backgroundColor: palette.paper,
   },
+  padded: { paddingHorizontal: 3 },
 });

@@ -1,19 +1,25 @@
-import { RAIL } from '@/components/stage/Rail';
+import { RAIL, TOOL_GAP } from '@/components/stage/Rail';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { actionsFor, hasSelectionEditor } from '@/core/editing/actions';
 import { toolsIn } from '@/core/editing/toolTable';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { useSignalPart } from '@/hooks/useSignal';
 import type { RootState } from '@/store/createAppStore';
-import { selectEditState } from '@/store/editor/editorSelectors';
+import { selectActiveSheet, selectEditState } from '@/store/editor/editorSelectors';
 import { metrics } from '@/theme';
 
 const PITCH = metrics.target + RAIL.gap;
-const TOOL_BUTTONS = toolsIn('rail').length + 1;
+const TOOL_PITCH = metrics.target + TOOL_GAP;
 const MIN_EDITOR_SIZE = { width: 200, height: 80 } as const;
 
-/** How far down the stage the tools reach in one column, with the gap after them. */
-export const TOOL_RAIL_END = RAIL.top + TOOL_BUTTONS * PITCH;
+/** Includes "More tools". */
+const selectToolButtonCount = (state: RootState): number =>
+  1 +
+  (selectActiveSheet(state)?.source === 'image' ? toolsIn('rail', 'picture') : toolsIn('rail'))
+    .length;
+
+const getRailWidth = (buttonCount: number, maxRowCount: number): number =>
+  RAIL.gap + Math.ceil(buttonCount / Math.max(1, Math.floor(maxRowCount))) * PITCH;
 
 /** Zero unless the selection has an editor. A map adds its position button. */
 function selectActionCountBesideEditor(state: RootState): number {
@@ -33,12 +39,11 @@ interface Room {
 
 export function useRoomBetweenRails(): Room {
   const { width, height } = useSignalPart(useCanvas().view.settled, ({ size }) => size);
+  const toolCount = useAppSelector(selectToolButtonCount);
   const actionCount = useAppSelector(selectActionCountBesideEditor);
   const { top, bottom, gap } = RAIL;
-  const perColumn = Math.max(1, Math.floor((height - top - bottom + gap) / PITCH));
-  const [left, right] = [TOOL_BUTTONS, actionCount].map(
-    (buttons) => gap + Math.ceil(buttons / perColumn) * PITCH,
-  );
+  const left = getRailWidth(toolCount, (height - top - gap + TOOL_GAP) / TOOL_PITCH);
+  const right = getRailWidth(actionCount, (height - top - bottom + gap) / PITCH);
   const fitsEditor = (insets: Room['insets']): boolean =>
     width - insets.left - insets.right >= MIN_EDITOR_SIZE.width &&
     height - insets.top - insets.bottom >= MIN_EDITOR_SIZE.height;

@@ -1,7 +1,6 @@
 import React from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { TOOL_RAIL_END } from '@/components/canvas/SelectionEditor/useRoomBetweenRails';
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { Scrim } from '@/components/shared/Scrim';
@@ -22,7 +21,7 @@ interface ToolFlyoutProps {
 export const ToolFlyout: React.FC<ToolFlyoutProps> = ({ tools, current, onChoose, onClose }) => (
   <>
     <Scrim onPress={onClose} style={styles.scrim} />
-    <View style={styles.place}>
+    <View style={styles.container}>
       <ScrollView role="group" aria-label="More tools" style={styles.list}>
         {tools.map((id) => (
           <Touchable
@@ -45,15 +44,12 @@ export const ToolFlyout: React.FC<ToolFlyoutProps> = ({ tools, current, onChoose
 const styles = StyleSheet.create({
   // On Android the stage's gesture receives touches through a view that has no background.
   scrim: { backgroundColor: palette.scrim },
-  // Ends level with the rail's last button, or with the stage where that is shorter.
-  place: {
+  container: {
     position: 'absolute',
     zIndex: 1,
     left: metrics.target + 2 * RAIL.gap,
-    height: TOOL_RAIL_END,
-    maxHeight: '100%',
-    paddingVertical: RAIL.gap,
-    justifyContent: 'flex-end',
+    top: RAIL.top,
+    bottom: RAIL.gap,
     pointerEvents: 'box-none',
   },
   list: {

@@ -1,5 +1,6 @@
 import simplify from 'simplify-js';
 
+import { SAMPLE_PLAN } from '@/constants/samplePlan';
 import { distanceBetween } from '@/core/geometry/vectors';
 import type { Tool } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
@@ -10,7 +11,10 @@ import { betweenShapes } from '../touch/betweenShapes';
 const FINGER_TOLERANCE = 7;
 
 export const outlineTool: Tool = betweenShapes({
-  hint: () => 'Tap inside a room, a leaf or a cell',
+  hint: ({ sheet }) =>
+    sheet.source === 'image' && sheet.fileName === SAMPLE_PLAN.fileName
+      ? 'Tap a room'
+      : 'Tap inside a room, a leaf or a cell',
   press(start, editState, { surface, viewport }) {
     const points = [start];
 
