@@ -1,4 +1,6 @@
 import type { Page } from '@playwright/test';
+import { parse as parseCsv } from 'csv-parse/sync';
+import { readFile } from 'node:fs/promises';
 
 import { encodeJpeg, renderRaster } from '../support/rasters';
 import { createTiltedScene, PHOTO_SIZE } from '../support/tiltedPhoto';
@@ -22,27 +24,73 @@ async function startOutlining(person: Person, pixelSize: string) {
   await person.press('Done', 'More tools', 'Auto outline');
 }
 
-test('forty cells take forty taps', async ({ person, page }) => {
-  const cells = Array.from({ length: 40 }, (_, index) => ({
-    x: 300 + 110 * (index % 5),
-    y: 110 + 110 * Math.floor(index / 5),
-    radius: 25 + (index % 7) * 3,
-  }));
-  const svg = cells.map(
+const CELLS = Array.from({ length: 40 }, (_, index) => ({
+  x: 300 + 110 * (index % 5),
+  y: 110 + 110 * Math.floor(index / 5),
+  radius: 25 + (index % 7) * 3,
+}));
+const CELLS_AREA = CELLS.reduce((sum, { radius }) => sum + Math.PI * radius ** 2, 0);
+
+async function createMicrograph(seed = 0) {
+  const svg = CELLS.map(
     ({ x, y, radius }) => `<circle cx="${x}" cy="${y}" r="${radius}" fill="#8a4a9c"/>`,
   );
-  const raster = await renderRaster(1000, 1000, svg.join(''), {
-    blurSigma: 1.5,
-    noiseSigma: 6,
-    falloff: 0.5,
-  });
-  await openPicture(person, upload('cells.jpg', 'image/jpeg', await encodeJpeg(raster)));
+  const degradation = { blurSigma: 1.5, noiseSigma: 6, falloff: 0.5, seed };
+  const raster = await renderRaster(1000, 1000, svg.join(''), degradation);
+  return upload(`well${seed}.jpg`, 'image/jpeg', await encodeJpeg(raster));
+}
+
+test('forty cells take forty taps', async ({ person, page }) => {
+  await openPicture(person, await createMicrograph());
   await startOutlining(person, '1 µm');
 
-  await person.tapPicture(1000, ...cells.map(({ x, y }): XY => [x, y]));
-  const expectedArea = cells.reduce((sum, { radius }) => sum + Math.PI * radius ** 2, 0);
-  await expectArea(page, 'total-area', expectedArea, 'µm²');
+  await person.tapPicture(1000, ...CELLS.map(({ x, y }): XY => [x, y]));
+  await expectArea(page, 'total-area', CELLS_AREA, 'µm²');
   await expect(page.getByText('Layer 40').first()).toBeVisible();
+});
+
+test('"Find all like this" turns three micrographs into one CSV', async ({ person, page }) => {
+  await openPicture(person, await Promise.all([1, 2, 3].map(createMicrograph)));
+  await startOutlining(person, '1 µm');
+  await person.tapPicture(1000, [520, 330]);
+  await person.press('Find all like this', 'All sheets');
+  await expect(page.getByTestId('review-count')).toHaveText('119 more found on 3 sheets', {
+    timeout: 60_000,
+  });
+
+  const download = page.waitForEvent('download');
+  await person.press('Keep', 'More', 'Export', 'CSV');
+  const rows = parseCsv(await readFile(await (await download).path()), {
+    bom: true,
+    columns: true,
+  });
+  const totalArea = rows.reduce((sum, row) => sum + Number(row['Net area (µm²)']), 0);
+  expect(rows).toHaveLength(120);
+  expect(totalArea / (3 * CELLS_AREA)).toBeCloseTo(1, 2);
+});
+
+test('a stroke divides an outline, and a tap drops one part', async ({ person, page }) => {
+  await openPicture(
+    person,
+    await pngUpload(500, 500, '<rect x="100" y="100" width="300" height="200"/>'),
+  );
+  await startOutlining(person, '1 cm');
+  await person.tapPicture(500, [200, 200]);
+  await person.press('Adjust outlines', 'Divide');
+  await person.dragPicture(500, [298, 130], [302, 270]);
+  await person.press('Drop');
+  await person.tapPicture(500, [350, 200]);
+  await expectArea(page, 'total-area', 4, 'm²');
+});
+
+test('"Holes" gives the share of a leaf that is eaten', async ({ person, page }) => {
+  const leaf =
+    '<circle cx="250" cy="220" r="150" fill="green"/><circle cx="300" cy="220" r="45" fill="white"/>';
+  await openPicture(person, await pngUpload(500, 500, leaf));
+  await startOutlining(person, '1 cm');
+  await person.tapPicture(500, [180, 220]);
+  await person.press('Adjust outlines', 'Holes');
+  await expect(page.getByText(/^1 hole, (8\.9\d|9|9\.0\d)% of the area$/)).toBeVisible();
 });
 
 test('one tap on its label measures a room of a PDF plan inside the walls', async ({
