@@ -11,6 +11,7 @@ const NEEDS_TRANSFORM = [
   '@turf',
   'birpc',
   'clipper2-ts',
+  'country-to-currency',
   'd3-',
   'ensure-string',
   'flatbush',
