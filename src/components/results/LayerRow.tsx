@@ -1,5 +1,6 @@
 import React, { useState } from 'react';
 
+import { isPath } from '@/core/drawing/layerKinds';
 import {
   formatLayerResult,
   getLayerSubtitle,
@@ -12,6 +13,7 @@ import {
   formatLayerScale,
   getLeadingValues,
 } from '@/core/results/wording';
+import { formatArea } from '@/core/units/format';
 import { useNotation } from '@/hooks/useNotation';
 import type { Sheet } from '@/types/drawing.types';
 import type { LayerResult } from '@/types/figures.types';
@@ -28,9 +30,11 @@ export const LayerRow = React.memo<{ sheet: Sheet; result: LayerResult }>(functi
   const notation = useNotation();
   const [isExpanded, setExpanded] = useState(false);
   const { layer } = result;
-  const formatMainFigure = layer.closed ? formatLayerArea : formatLayerLength;
+  const formatMainFigure = layer.closed || isPath(layer) ? formatLayerArea : formatLayerLength;
   const notes = [
     getLayerSubtitle(result, sheet.layers),
+    result.surface > result.net &&
+      `Surface area ${formatArea(result.surface, notation.leadingUnit, notation.decimalMark)}`,
     formatLayerScale(sheet, layer, notation.decimalMark),
   ];
   return (

@@ -3,6 +3,8 @@ import type { Layer } from '@/types/drawing.types';
 import type { LayerFigures } from '@/types/figures.types';
 import type { DecimalMark, DisplayUnit } from '@/types/units.types';
 
+import { isPath } from './layerKinds';
+
 /** The few words under a layer's name. Without a scale there are no figures. */
 export function describeLayer(
   layer: Layer,
@@ -13,8 +15,9 @@ export function describeLayer(
   if (layer.vertices.length === 0) return 'Empty';
   if (!layer.closed && layer.role !== 'ruler') return 'Drawing';
   if (!figures) return 'No scale';
-  if (layer.role === 'ruler') return formatLength(figures.perimeter, unit, decimalMark);
+  if (layer.role === 'ruler' && !isPath(layer))
+    return formatLength(figures.perimeter, unit, decimalMark);
   return layer.role === 'cutout'
-    ? `−${formatArea(figures.gross, unit, decimalMark)}`
+    ? `−${formatArea(figures.net, unit, decimalMark)}`
     : formatArea(figures.net, unit, decimalMark);
 }

@@ -31,8 +31,16 @@ function findIntersections(ring: Point[], line: Point[], tolerance: number): Int
   const intersections: Intersection[] = [];
   line.slice(1).forEach((end, lineIndex) => {
     const start = line[lineIndex];
+    const dx = end.x - start.x;
+    const dy = end.y - start.y;
+    const margin = tolerance * Math.hypot(dx, dy);
     ring.forEach((from, ringIndex) => {
       const to = ring[(ringIndex + 1) % ring.length];
+      // Most edges lie wholly on one side of the line.
+      const fromSide = dx * (from.y - start.y) - dy * (from.x - start.x);
+      const toSide = dx * (to.y - start.y) - dy * (to.x - start.x);
+      if ((fromSide > margin && toSide > margin) || (fromSide < -margin && toSide < -margin))
+        return;
       const touches = [
         ...[from, to].filter((point) => getDistanceToSegment(start, end, point) <= tolerance),
         ...[start, end].filter((point) => getDistanceToSegment(from, to, point) <= tolerance),

@@ -53,7 +53,7 @@ export interface SheetMeasurement {
   figures: SheetFigures | null;
 }
 
-const getSurfaceArea = ({ slope }: Layer, planArea: number): number =>
+export const getSurfaceArea = ({ slope }: Pick<Layer, 'slope'>, planArea: number): number =>
   slope === undefined ? planArea : planArea * Math.hypot(1, slope);
 
 function listCutouts(layer: Layer, { region }: Outline): readonly Cutout[] {

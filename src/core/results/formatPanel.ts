@@ -1,5 +1,5 @@
 import { focusedLayer } from '@/core/drawing/editState';
-import { measureLayer, measureSheet } from '@/core/measure/measureSheet';
+import { measureSheet } from '@/core/measure/measureSheet';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { getLayerScale } from '@/core/surfaces/layerScale';
 import type { Layer } from '@/types/drawing.types';
@@ -7,8 +7,10 @@ import type { EditState } from '@/types/editing.types';
 import type { Figure, SheetFigures } from '@/types/figures.types';
 import type { Notation } from '@/types/units.types';
 
+import { getLayerFigures, getProvisionalArea } from './getLayerFigures';
 import {
   areaFigure,
+  formatAreaDetails,
   CROSSING_WARNING,
   formatLayerArea,
   formatLayerLength,
@@ -20,9 +22,12 @@ import {
 /** Returns the focused layer's area, the project's total and the focused layer's perimeter. */
 export function formatPanelFigures(editState: EditState, notation: Notation): Figure[] {
   const layer = focusedLayer(editState);
-  const layerFigures = measureLayer(editState.sheet, layer);
+  const layerFigures = getLayerFigures(editState.sheet, layer);
+  const provisionalArea = getProvisionalArea(editState.sheet, layer);
   return [
-    formatLayerArea(layer, layerFigures, notation),
+    provisionalArea === null
+      ? formatLayerArea(layer, layerFigures, notation)
+      : areaFigure('Provisional', provisionalArea, notation),
     areaFigure('Total', measureSheet(editState.sheet).total, notation),
     formatLayerLength(layer, layerFigures, notation),
   ];
@@ -36,14 +41,14 @@ function formatCovers({ covers, total }: SheetFigures, notation: Notation): Figu
   return figure.values.every((value, index) => value !== totalValues[index]) && figure;
 }
 
-/** Returns those of the "Scale", "Gross" and "Covers" lines that add information. */
+/** Returns the lines above the figures, such as "Gross" and "Covers", that add information. */
 export function formatPanelNotes(editState: EditState, notation: Notation): string[] {
   if (!getSurface(editState.sheet).hasScale) return [];
-  const { net, gross } = measureLayer(editState.sheet, focusedLayer(editState));
-  const scale = formatLayerScale(editState.sheet, focusedLayer(editState), notation.decimalMark);
+  const layer = focusedLayer(editState);
+  const scale = formatLayerScale(editState.sheet, layer, notation.decimalMark);
   return [
     scale !== null && { caption: 'Scale', values: [scale] },
-    net < gross && areaFigure('Gross', gross, notation),
+    ...formatAreaDetails(layer, getLayerFigures(editState.sheet, layer), 'Gross', notation),
     formatCovers(measureSheet(editState.sheet), notation),
   ]
     .filter((figure) => figure !== false)

@@ -1,4 +1,6 @@
+import { hasArea, isPath } from '@/core/drawing/layerKinds';
 import { counted } from '@/core/exchange/wording';
+import { isSignificantOverlap } from '@/core/measure/findOverlaps';
 import { formatSheetDate } from '@/core/sheets/sheetDate';
 import { formatNumber } from '@/core/units/format';
 import type { Layer, Sheet } from '@/types/drawing.types';
@@ -16,21 +18,26 @@ import type { Notation } from '@/types/units.types';
 import {
   areaFigure,
   CROSSING_WARNING,
+  formatAreaDetails,
+  formatDeduction,
   formatLayerArea,
   formatLayerLength,
+  formatTakenOutOf,
   lengthFigure,
   MIXED_SCALE_WARNING,
+  OVERLAP_WARNING,
 } from './wording';
 
 /** Returns the figures that accompany the net total. */
 export const formatTotalDetails = (
-  { net, gross, perimeter, covers }: Totals,
+  { net, gross, surface, perimeter, covers }: Totals,
   wgs84: number | null,
   notation: Notation,
 ): Figure[] =>
   [
+    surface > net && areaFigure('Surface area', surface, notation),
     wgs84 !== null && areaFigure('WGS84 area', wgs84, notation),
-    net < gross && areaFigure('Gross area', gross, notation),
+    ...formatDeduction({ net, gross }, 'Gross area', notation),
     covers !== null && areaFigure('Covers', covers, notation),
     lengthFigure('Perimeter', perimeter, notation),
   ].filter((figure) => figure !== false);
@@ -50,11 +57,11 @@ export function formatLayerResult(
   { wgs84, circularity, greatestWidth }: ShapeFigures,
   notation: Notation,
 ): Figure[] {
-  const { layer, net, gross } = result;
+  const { layer } = result;
   return [
-    layer.closed && formatLayerArea(layer, result, notation),
+    (layer.closed || isPath(layer)) && formatLayerArea(layer, result, notation),
     wgs84 !== null && areaFigure('WGS84 area', wgs84, notation),
-    net < gross && areaFigure('Gross area', gross, notation),
+    ...formatAreaDetails(layer, result, 'Gross area', notation),
     formatLayerLength(layer, result, notation),
     greatestWidth !== null && lengthFigure('Greatest width', greatestWidth, notation),
     circularity !== null && {
@@ -84,11 +91,14 @@ function formatUnscaledWarning(sheets: readonly Sheet[]): string {
 }
 
 /** Returns each reason why the project's total may be wrong or incomplete. */
-export function getTotalWarnings({ sheets, unscaledSheets }: ProjectResults): string[] {
+export function getTotalWarnings({ sheets, unscaledSheets, totals }: ProjectResults): string[] {
   const suspectRows = sheets.flatMap(({ rows }) =>
     rows.filter((row) => row.layer.visible && (row.crossesItself || row.spansScales)),
   );
   const warnings = [...new Set(suspectRows.flatMap(getLayerWarnings))];
+  if (isSignificantOverlap(totals.overlap, totals.net)) {
+    warnings.push(OVERLAP_WARNING);
+  }
   return unscaledSheets.length > 0
     ? [formatUnscaledWarning(unscaledSheets), ...warnings]
     : warnings;
@@ -100,9 +110,17 @@ export function getLayerSubtitle(
   layers: readonly Layer[],
 ): string | null {
   if (!layer.visible) return 'Hidden, so not counted';
+  if (hasArea(layer)) {
+    const takenOutOf = formatTakenOutOf(layer, layers);
+    const notes = [
+      isPath(layer) && 'Path',
+      takenOutOf && `Taken out of ${takenOutOf}`,
+      materials.map(({ name }) => name).join(', '),
+    ];
+    return notes.filter(Boolean).join(' · ') || null;
+  }
   if (layer.role === 'ruler') return 'Ruler';
   if (!layer.closed) return 'Not closed, so not counted';
-  if (layer.role === 'area') return materials.map(({ name }) => name).join(', ') || null;
   if (layer.cutFromId === null) return 'Cut out of every layer';
   return `Cut out of ${layers.find(({ id }) => id === layer.cutFromId)?.name ?? 'no layer'}`;
 }

@@ -31,12 +31,35 @@ test('the figures are the net area, the total and the perimeter, in both systems
 
 test.each([
   ['a plain layer', [room], []],
-  ['a layer with a cut-out', [room, cutout], ['Gross 6 m² · 64.58 ft²']],
+  [
+    'a layer with a cut-out',
+    [room, cutout],
+    ['Gross 6 m² · 64.58 ft²', 'Deducted 1 m² · 10.76 ft²'],
+  ],
+  [
+    'a cut-out that overhangs',
+    [createCutout(rectangle(200, 0, 400, 100)), room],
+    ['Whole shape 2 m² · 21.53 ft²'],
+  ],
+  [
+    'a roof',
+    [layerOf(rectangle(0, 0, 1000, 1000), { slope: 0.5 })],
+    ['Surface area (6:12) 111.8 m² · 1,203 ft²'],
+  ],
   ['overlapping layers', [room, layerOf(rectangle(200, 0, 400, 200))], ['Covers 8 m² · 86.11 ft²']],
   ['an overlap too small to display', [room, layerOf(rectangle(299.99, 0, 400, 200))], []],
   ['a bow-tie', [bowTie], ['Covers 2 m² · 21.53 ft²']],
 ])('the notes for %s', (_, layers, expected) => {
   expect(formatPanelNotes(focusFirstLayer(layers), NOTATION)).toEqual(expected);
+});
+
+test('an open shape has a provisional area that is not in the total', () => {
+  const open = layerOf(points([0, 300], [300, 300], [300, 700]), { closed: false });
+  expect(formatPanelFigures(focusFirstLayer([open]), NOTATION).map(inOneLine)).toEqual([
+    'Provisional 6 m² · 64.58 ft²',
+    'Total 0 m² · 0 ft²',
+    'Length 7 m · 22.97 ft',
+  ]);
 });
 
 test('there are no notes without a scale', () => {

@@ -4,9 +4,9 @@ import { FlatList } from 'react-native';
 import { useEditState } from '@/contexts/EditorContext';
 import { describeLayer } from '@/core/drawing/describeLayer';
 import { focusedLayer } from '@/core/drawing/editState';
+import { getLayerFigures } from '@/core/results/getLayerFigures';
 import { getSurface } from '@/core/surfaces/getSurface';
 import type { LayerActions } from '@/hooks/canvas/useLayerActions';
-import { useFigures } from '@/hooks/figures/useFigures';
 import { useNotation } from '@/hooks/useNotation';
 import type { Layer } from '@/types/drawing.types';
 
@@ -21,7 +21,6 @@ interface LayerChipsProps {
 /** Only the chips in view are rendered, so any number of layers costs the same. */
 export const LayerChips: React.FC<LayerChipsProps> = ({ isColumn, actions, onEditing }) => {
   const editState = useEditState();
-  const figures = useFigures();
   const notation = useNotation();
   const list = useRef<FlatList<Layer>>(null);
 
@@ -56,7 +55,7 @@ export const LayerChips: React.FC<LayerChipsProps> = ({ isColumn, actions, onEdi
           layer={item}
           figure={describeLayer(
             item,
-            hasScale ? figures.layers.get(item.id) : undefined,
+            hasScale ? getLayerFigures(sheet, item) : undefined,
             unit,
             notation.decimalMark,
           )}
