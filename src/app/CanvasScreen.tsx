@@ -5,6 +5,7 @@ import { CanvasStage } from '@/components/canvas/CanvasStage';
 import { FigurePanel } from '@/components/canvas/Figures/FigurePanel';
 import { LayerStrip } from '@/components/canvas/LayerStrip/LayerStrip';
 import { TitleStrip } from '@/components/canvas/TitleStrip/TitleStrip';
+import { MeasurementPanel } from '@/components/measurements/MeasurementPanel';
 import { LeaveGuard } from '@/components/saving/LeaveGuard';
 import { OtherScaleNotice } from '@/components/scaleRegions/OtherScaleNotice';
 import { Filmstrip } from '@/components/sheets/Filmstrip/Filmstrip';
@@ -23,7 +24,12 @@ export const CanvasScreen: React.FC = () => (
           <Filmstrip />
         </>
       }
-      stage={<CanvasStage />}
+      stage={
+        <>
+          <CanvasStage />
+          <MeasurementPanel />
+        </>
+      }
       below={
         <>
           <OtherScaleNotice />

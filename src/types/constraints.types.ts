@@ -16,3 +16,22 @@ export interface LayerSketch {
   /** The sum of the layer's chords in metres after the last typed value. It detects later edits. */
   checksum: number;
 }
+
+/** A measurable part of a layer. */
+export interface Dimension {
+  kind: 'side' | Constraint['kind'];
+  /** Vertex indices, ordered as `vertexIds`. A side's first index is also that of its segment. */
+  indices: number[];
+}
+
+export interface Measurement extends Dimension {
+  /** In the units of `Constraint.value`. */
+  value: number;
+}
+
+export interface MeasurementPlan {
+  /** The shape's remaining degrees of freedom. */
+  missingCount: number;
+  /** The next few dimensions to measure, the best first. */
+  suggestions: Dimension[];
+}

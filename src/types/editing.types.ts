@@ -12,6 +12,8 @@ export type ToolId =
   | 'ellipse'
   | 'freehand'
   | 'ruler'
+  | 'typed'
+  | 'dimensions'
   | 'outline';
 
 /** A part of the focused layer. */

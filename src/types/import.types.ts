@@ -38,7 +38,14 @@ export interface Findings {
 export type RefusalKind = 'invalid' | 'siteGrid' | 'bearings';
 
 export type ImportResult =
-  { ok: true; value: Findings } | { ok: false; reason: string; kind: RefusalKind };
+  | { ok: true; value: Findings }
+  | {
+      ok: false;
+      reason: string;
+      kind: RefusalKind;
+      /** The decoded text, if `kind` is `siteGrid` or `bearings`. */
+      surveyText?: string;
+    };
 
 export interface Question<Answer = unknown> {
   text: string;

@@ -29,6 +29,13 @@ async function previewCorners(person: Person) {
   await person.button('Add to map').waitFor();
 }
 
+async function typeDeed(person: Person) {
+  await person.press('Start trial', 'Measurements', 'Deed or site grid');
+  await person.type('Calls or points', 'N 30 E 150\nS 60 E 100\nS 30 W 150\nN 60 W 100');
+}
+
+const waitForDeedPreview = (person: Person) => person.button('Add to grid').waitFor();
+
 async function pickTwoPagePdf(person: Person) {
   await person.press('Start trial');
   await person.pick('Image', await pdfUpload([{}, {}]));
@@ -76,6 +83,9 @@ const DIALOGS: Record<string, Step[]> = {
   'Search map': ['Start trial', 'Map', 'Use this view', 'More', 'Search map'],
   'PDF password': [pickLockedPdf],
   'Discard import': [previewCorners, goBackInDialog, 'Cancel'],
+  Deed: [typeDeed],
+  'Deed preview': [typeDeed, 'Preview', waitForDeedPreview],
+  'Discard deed': [typeDeed, 'Cancel'],
   'Add sheet': ['Try a sample', 'More', 'Add sheet'],
   Group: [drawRoom, drawSecondShape, 'Results', 'Group layers'],
   'Keep scale': [startTrialWithScale, 'More', pickNextImage],

@@ -2,6 +2,7 @@ import React from 'react';
 
 import { MapNotices } from '@/components/map/MapNotices';
 import { SheetMap } from '@/components/map/SheetMap';
+import { DimensionMarks } from '@/components/measurements/DimensionMarks';
 import { DividingLine } from '@/components/outline/DividingLine';
 import { OutlineActions } from '@/components/outline/OutlineActions';
 import { OutlineMarks } from '@/components/outline/OutlineMarks';
@@ -28,6 +29,7 @@ import { ToolRail } from './ToolRail/ToolRail';
 const staticDrawing = (
   <>
     <StaticDrawing />
+    <DimensionMarks />
     <OutlineMarks />
   </>
 );

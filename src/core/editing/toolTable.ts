@@ -2,6 +2,7 @@ import type { Tool, ToolId } from '@/types/editing.types';
 
 import { constrainedTool } from './tools/constrainedTool';
 import { curveTool } from './tools/curveTool';
+import { dimensionsTool } from './tools/dimensionsTool';
 import { ellipseTool } from './tools/ellipseTool';
 import { freehandTool } from './tools/freehandTool';
 import { lineTool } from './tools/lineTool';
@@ -9,6 +10,7 @@ import { outlineTool } from './tools/outlineTool';
 import { rectangleTool } from './tools/rectangleTool';
 import { rulerTool } from './tools/rulerTool';
 import { selectTool } from './tools/selectTool';
+import { typedTool } from './tools/typedTool';
 
 interface ToolRow {
   tool: Tool;
@@ -33,6 +35,13 @@ export const TOOLS = {
   ellipse: { tool: ellipseTool, label: 'Ellipse', icon: 'panorama-fish-eye', group: 'more' },
   freehand: { tool: freehandTool, label: 'Freehand', icon: 'gesture', group: 'more' },
   ruler: { tool: rulerTool, label: 'Ruler', icon: 'straighten', group: 'more' },
+  typed: { tool: typedTool, label: 'Type lengths', icon: 'dialpad', group: 'more' },
+  dimensions: {
+    tool: dimensionsTool,
+    label: 'Diagonals and angles',
+    icon: 'architecture',
+    group: 'more',
+  },
   outline: { tool: outlineTool, label: 'Auto outline', icon: 'auto-fix-high', group: 'picture' },
 } as const satisfies Record<ToolId, ToolRow>;
 

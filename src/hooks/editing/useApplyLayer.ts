@@ -11,19 +11,29 @@ import type { Parsed } from '@/types/units.types';
 
 import type { LengthEntry } from './useLengthEntry';
 
-/** Commits the layer that typed lengths gave, or says under the first one why there is none. */
-export function useApplyLayer(): (result: Parsed<Layer>, entries: LengthEntry[]) => void {
+/** Returns a function that commits the layer that a typed value gave, or says why it cannot. */
+export function useCommitLayer(): (result: Parsed<Layer>) => Parsed<Layer> {
   const dispatch = useAppDispatch();
   const current = useEditState();
-  return (result, entries) => {
-    if (!result.ok) return entries[0].refuse(result.reason);
+  return (result) => {
+    if (!result.ok) return result;
     const typedSurface = getLayerSurface(current.sheet, focusedLayer(current));
     if (getLayerSurface(current.sheet, result.value) !== typedSurface) {
-      return entries[0].refuse('That would move the shape to another scale');
+      return { ok: false, reason: 'That would move the shape to another scale' };
     }
     dispatch(
       editSheet((editState) => workingOn(editState, result.value, editState.focus.selection)),
     );
+    return result;
+  };
+}
+
+/** Commits the layer that typed lengths gave, or says under the first one why there is none. */
+export function useApplyLayer(): (result: Parsed<Layer>, entries: LengthEntry[]) => void {
+  const commitLayer = useCommitLayer();
+  return (typedResult, entries) => {
+    const result = commitLayer(typedResult);
+    if (!result.ok) return entries[0].refuse(result.reason);
     entries.forEach((entry) => entry.reset());
     Keyboard.dismiss();
   };

@@ -10,11 +10,13 @@ import { MenuRow } from '@/components/shared/MenuRow';
 import { AddSheetDialog } from '@/components/sheets/AddSheetDialog';
 import { NextSheetRows } from '@/components/sheets/NextSheetRows';
 import { SheetDialog } from '@/components/sheets/SheetDialog';
+import { GridSurveyDialog } from '@/components/survey/GridSurveyDialog';
 import { useEditState, useOpenProject } from '@/contexts/EditorContext';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { palette } from '@/theme';
 
-type Opened = 'menu' | 'search' | 'import' | 'export' | 'addSheet' | 'nextPage' | 'sheet' | null;
+type Opened =
+  'menu' | 'search' | 'import' | 'survey' | 'export' | 'addSheet' | 'nextPage' | 'sheet' | null;
 
 export const MoreMenu: React.FC = () => {
   const navigation = useAppNavigation();
@@ -57,6 +59,13 @@ export const MoreMenu: React.FC = () => {
           {sheet.source === 'image' && sheet.image.mime !== 'pdf' && (
             <MenuRow label="Photo date" icon="event" onPress={() => setOpened('sheet')} />
           )}
+          {sheet.source === 'grid' && (
+            <MenuRow
+              label="Deed or site grid"
+              icon="description"
+              onPress={() => setOpened('survey')}
+            />
+          )}
           <NextSheetRows onOpen={setOpened} onClose={handleClose} />
           <MenuRow label="Export" icon="ios-share" onPress={() => setOpened('export')} />
           <MenuRow label="Settings" icon="settings" onPress={() => handleVisit('Settings')} />
@@ -68,6 +77,7 @@ export const MoreMenu: React.FC = () => {
       {opened === 'sheet' && <SheetDialog onClose={handleClose} />}
       {opened === 'search' && <SearchDialog onClose={handleClose} />}
       {opened === 'import' && <ImportDialog onClose={handleClose} />}
+      {opened === 'survey' && <GridSurveyDialog onClose={handleClose} />}
       {opened === 'export' && <ExportDialog onClose={handleClose} />}
     </>
   );

@@ -7,6 +7,7 @@ export class Refusal extends Error {
   constructor(
     message: string,
     readonly kind: RefusalKind = 'invalid',
+    readonly surveyText?: string,
   ) {
     super(message);
   }

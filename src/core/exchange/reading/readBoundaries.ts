@@ -16,15 +16,23 @@ import { readCornerList } from './tables/readCornerList';
 const BINARY_PREFIX = /^%PDF|([\0-\b][^\0-\b]*){4}/;
 const PREFIX_LENGTH = 1024;
 
+export const isBinaryText = (text: string): boolean =>
+  BINARY_PREFIX.test(text.slice(0, PREFIX_LENGTH));
+
 async function readText(text: string, isTyped: boolean, context: ReadContext): Promise<Findings> {
   if (!/\S/.test(text)) throw new Refusal('It is empty.');
   await context.checkpoint();
   const features = await readTextFeatures(text, context);
   if (features) return readFeatures(features, context);
-  if (BINARY_PREFIX.test(text.slice(0, PREFIX_LENGTH))) {
+  if (isBinaryText(text)) {
     throw new Refusal('It is not GeoJSON, KML, KMZ, GPX, CSV, WKT or a zipped shapefile.');
   }
-  return readCornerList(text, isTyped, context);
+  try {
+    return await readCornerList(text, isTyped, context);
+  } catch (error) {
+    const isSurvey = error instanceof Refusal && error.kind !== 'invalid';
+    throw isSurvey ? new Refusal(error.message, error.kind, text) : error;
+  }
 }
 
 async function readSource(source: string | Uint8Array, context: ReadContext): Promise<Findings> {
@@ -79,7 +87,9 @@ export async function readBoundaries(
     }
     return { ok: true, value: { ...findings, nameColumn } };
   } catch (error) {
-    if (error instanceof Refusal) return { ok: false, reason: error.message, kind: error.kind };
+    if (error instanceof Refusal) {
+      return { ok: false, reason: error.message, kind: error.kind, surveyText: error.surveyText };
+    }
     throw error;
   }
 }

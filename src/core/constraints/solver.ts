@@ -1,0 +1,3 @@
+// Loaded on first use, with the matrix library.
+export { applyMeasurement } from './applyMeasurement';
+export { planMeasurements } from './planMeasurements';
