@@ -5,6 +5,7 @@ export const palette = {
   deepNavy: '#011E2D',
   selection: '#219DBB',
   selectionWash: 'rgba(33, 157, 187, 0.3)',
+  selectionOnPaper: '#DDF0F5',
   sky: '#8DC9E5',
   action: '#FFB603',
   warning: '#FA8400',
@@ -48,12 +49,15 @@ export const metrics = {
   formWidth: 400,
   dialogWidth: 442,
   pageWidth: 640,
+  sidePanelWidth: 320,
 } as const;
 
 /** How shapes are drawn, in screen points: on the stage, on the map and in exports. */
 export const shapeStyle = {
   lineWidth: 3,
   fillOpacity: 0.25,
+  /** Light enough that the picture or the map shows through. */
+  stageFillOpacity: 0.12,
   vertexRadius: 6,
   smallVertexRadius: 2,
   vertexRing: 2,

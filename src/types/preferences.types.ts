@@ -9,4 +9,5 @@ export interface Preferences {
   lastProjectId: string | null;
   snapToShapes: boolean;
   magnifier: boolean;
+  hasSeenPanHint: boolean;
 }

@@ -5,10 +5,9 @@ import { ScreenFrame } from '@/components/shared/ScreenFrame';
 import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
 import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
+import { metrics } from '@/theme';
 
 import { MultiTouchDetector } from './MultiTouchDetector';
-
-const SIDE_WIDTH = 320;
 
 interface StageLayoutProps {
   above: React.ReactNode;
@@ -16,20 +15,28 @@ interface StageLayoutProps {
   below: React.ReactNode;
   /** For a screen that is typed into on its stage: the panels below make way for a keyboard. */
   typesOnStage?: boolean;
+  /** Puts the panels beside the stage in portrait too. */
+  hasSidePanel?: boolean;
 }
 
 /** Panels above and below a stage, or in landscape beside it. Turning the phone remounts nothing. */
-export const StageLayout: React.FC<StageLayoutProps> = ({ above, stage, below, typesOnStage }) => {
-  const isLandscape = useIsLandscape();
+export const StageLayout: React.FC<StageLayoutProps> = ({
+  above,
+  stage,
+  below,
+  typesOnStage,
+  hasSidePanel,
+}) => {
+  const isSideBySide = useIsLandscape() || hasSidePanel;
   const makesWay = useIsKeyboardUp() && typesOnStage;
   const under = makesWay ? styles.folded : styles.below;
   return (
     <ScreenFrame>
       <MaxFontScaleContext value={MAX_FONT_SCALE.fixed}>
         <MultiTouchDetector>
-          <View style={isLandscape && styles.side}>{above}</View>
-          <View style={isLandscape ? styles.stageBeside : styles.stageBetween}>{stage}</View>
-          <View style={isLandscape ? [styles.side, styles.fill] : under}>{below}</View>
+          <View style={isSideBySide && styles.side}>{above}</View>
+          <View style={isSideBySide ? styles.stageBeside : styles.stageBetween}>{stage}</View>
+          <View style={isSideBySide ? [styles.side, styles.fill] : under}>{below}</View>
         </MultiTouchDetector>
       </MaxFontScaleContext>
     </ScreenFrame>
@@ -38,9 +45,9 @@ export const StageLayout: React.FC<StageLayoutProps> = ({ above, stage, below, t
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  side: { width: SIDE_WIDTH, alignSelf: 'flex-end' },
+  side: { width: metrics.sidePanelWidth, alignSelf: 'flex-end' },
   stageBetween: { flex: 1, minHeight: '25%' },
-  stageBeside: { position: 'absolute', top: 0, bottom: 0, left: 0, right: SIDE_WIDTH },
+  stageBeside: { position: 'absolute', top: 0, bottom: 0, left: 0, right: metrics.sidePanelWidth },
   below: { flexShrink: 1 },
   folded: { height: 0, overflow: 'hidden' },
 });

@@ -13,7 +13,7 @@ export const outlineLayers = (source: string): SceneLayer[] => [
     // The outline covers a fill's edge, so smoothing that would be a wasted pass.
     paint: {
       'fill-color': ['get', 'color'],
-      'fill-opacity': shapeStyle.fillOpacity,
+      'fill-opacity': shapeStyle.stageFillOpacity,
       'fill-antialias': false,
     },
   },

@@ -35,24 +35,39 @@ export const restyleLayer = (id: string, traits: Partial<LayerTraits>): Edit =>
     focus: focusOn(editState.focus.layerId),
   }));
 
-/** Also deletes the cut-outs that come off this layer alone. */
-export const deleteLayer = (id: string): Edit =>
-  editOfLayer(id, (deleted) => (editState, { newId }) => {
+export const updateLayers =
+  (ids: ReadonlySet<string>, fields: Partial<Pick<Layer, 'visible' | 'color' | 'groupId'>>): Edit =>
+  (editState) => {
+    const layers = editState.sheet.layers.map((layer) =>
+      ids.has(layer.id) ? { ...layer, ...fields } : layer,
+    );
+    return { ...withLayers(editState, layers), focus: focusOn(editState.focus.layerId) };
+  };
+
+/** Also deletes the cut-outs that come off one of these layers alone. */
+export const deleteLayers =
+  (ids: ReadonlySet<string>): Edit =>
+  (editState, { newId }) => {
     const { layers } = editState.sheet;
-    const isKept = (layer: Layer): boolean => layer !== deleted && layer.cutFromId !== id;
+    const firstIndex = layers.findIndex(({ id }) => ids.has(id));
+    if (firstIndex < 0) return editState;
+    const isKept = ({ id, cutFromId }: Layer): boolean =>
+      !ids.has(id) && (cutFromId === null || !ids.has(cutFromId));
     const rest = layers
       .filter(isKept)
       .map((layer) =>
-        layer.takenOutOfIds?.includes(id)
-          ? { ...layer, takenOutOfIds: layer.takenOutOfIds.filter((other) => other !== id) }
+        layer.takenOutOfIds?.some((id) => ids.has(id))
+          ? { ...layer, takenOutOfIds: layer.takenOutOfIds.filter((id) => !ids.has(id)) }
           : layer,
       );
     if (rest.length === 0) rest.push(createLayer(newId(), []));
-    const neighbour = layers.slice(0, layers.indexOf(deleted)).findLast(isKept) ?? rest[0];
+    const neighbour = layers.slice(0, firstIndex).findLast(isKept) ?? rest[0];
     const keepsFocus = rest.some((layer) => layer.id === editState.focus.layerId);
     const focus = keepsFocus ? editState.focus : focusOn(neighbour.id);
     return { ...withLayers(editState, rest), focus };
-  });
+  };
+
+export const deleteLayer = (id: string): Edit => deleteLayers(new Set([id]));
 
 /** The copy lies exactly on the original, selected and ready to be moved. */
 export const duplicateLayer = (id: string): Edit =>

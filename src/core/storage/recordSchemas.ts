@@ -101,4 +101,5 @@ export const preferencesSchema = object({
   lastProjectId: string().nullable(),
   snapToShapes: boolean(),
   magnifier: boolean(),
+  hasSeenPanHint: boolean(),
 }).strict();

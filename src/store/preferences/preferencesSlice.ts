@@ -9,6 +9,7 @@ const initialState: Preferences = {
   lastProjectId: null,
   snapToShapes: true,
   magnifier: true,
+  hasSeenPanHint: false,
 };
 
 export const preferencesSlice = createSlice({

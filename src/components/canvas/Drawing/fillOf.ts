@@ -5,5 +5,5 @@ export function fillOf(layer: Layer, hatchId: string): { fill: string; fillOpaci
   if (!layer.closed) return { fill: 'none', fillOpacity: 0 };
   return layer.role === 'cutout'
     ? { fill: `url(#${hatchId})`, fillOpacity: 1 }
-    : { fill: layer.color, fillOpacity: shapeStyle.fillOpacity };
+    : { fill: layer.color, fillOpacity: shapeStyle.stageFillOpacity };
 }
