@@ -1,5 +1,6 @@
 import type { Project, Sheet } from './drawing.types';
 import type { UndoStack } from './history.types';
+import type { Scheduler } from './tasks.types';
 import type { Scale } from './scale.types';
 
 /** Text by key: AsyncStorage on a phone, and IndexedDB in a browser. */
@@ -12,6 +13,8 @@ export interface KeyValueStore {
   keysUnder(prefix: string): Promise<string[]>;
   /** Runs jobs one at a time, in the order asked, across every tab. Jobs must not nest. */
   runExclusive<Result>(job: () => Promise<Result>): Promise<Result>;
+  /** For long reads and saves. It uses no timer, because timers stop in the background. */
+  scheduler: Scheduler;
 }
 
 /** Each call returns the way to stop listening. */

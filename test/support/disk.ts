@@ -41,6 +41,7 @@ export function createDisk(
       },
       keysUnder: async (prefix: string) => disk.keys(prefix),
       runExclusive: createQueue(),
+      scheduler: { now: () => 0, yieldToEventLoop: async () => {} },
     },
   };
   return disk;

@@ -2,6 +2,7 @@ import { parseChunked } from '@discoveryjs/json-ext';
 import { buf as crc32 } from 'crc-32';
 
 import { fromRecords } from '@/core/storage/records';
+import { UnreadableError } from '@/core/storage/UnreadableError';
 import { expectKnownVersion, formatVersion } from '@/core/storage/versions';
 import type { Project } from '@/types/drawing.types';
 import type { ByteSource, WriteChunk } from '@/types/files.types';
@@ -79,7 +80,11 @@ export async function openBackup(zip: ByteSource, task: TaskContext): Promise<Ba
     projectPaths,
     async readProject(path) {
       const records = await readJson(path);
-      return decodeBackupData(() => fromRecords(records, index.version).project);
+      try {
+        return (await fromRecords(records, index.version, task)).project;
+      } catch (error) {
+        throw error instanceof UnreadableError ? new BackupError('damaged', error) : error;
+      }
     },
     hasFile: (name) => FILE_ENTRIES + name in index.entries,
     async readFile(name, writeChunk) {

@@ -42,7 +42,7 @@ export async function planBackup(
     await task.checkpoint(index / loaders.length);
     // A backup may be given to someone else, so it holds neither the owner nor the undo stack.
     const loadRecords = async (): Promise<ProjectSnapshot> =>
-      toRecords(withoutHistory({ ...(await loadProject()), ownerId: null }));
+      toRecords(withoutHistory({ ...(await loadProject()), ownerId: null }), task);
     const records = await loadRecords().catch(() => null);
     if (!records) {
       plan.unreadCount++;

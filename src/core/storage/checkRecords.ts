@@ -1,11 +1,13 @@
+import { runSteps } from '@/core/tasks';
 import type { Constraint, LayerSketch } from '@/types/constraints.types';
 import type { Layer, LayerDetection, ScaleRegion, Segment, Sheet } from '@/types/drawing.types';
 import type { LatLng, Point, Position } from '@/types/geometry.types';
 import type { LayerRef, UndoStep } from '@/types/history.types';
 import type { Omission } from '@/types/materials.types';
 import type { ProjectSnapshot } from '@/types/storage.types';
+import type { Steps } from '@/types/tasks.types';
 
-import { checkField, checkItems, expectField } from './InvalidFieldError';
+import { checkField, checkItems, checkItemsInSteps, checkLargeItems, expectField } from './InvalidFieldError';
 import {
   gridSchema,
   imageSchema,
@@ -64,11 +66,14 @@ function checkSegment(segment: Segment, checkPosition: PositionCheck): void {
 // Each save is checked, and an edit leaves most lists as they were.
 const validLists = new WeakSet<unknown[]>();
 
-function checkItemsOnce<Item>(path: string, items: Item[], checkItem: (item: Item) => void): void {
+function* checkLongListOnce<Item>(path: string, items: Item[], checkItem: (item: Item) => void): Steps {
   if (validLists.has(items)) return;
-  checkItems(path, items, checkItem);
+  yield* checkItemsInSteps(path, items, checkItem);
   validLists.add(items);
 }
+
+const checkItemsOnce = <Item>(path: string, items: Item[], checkItem: (item: Item) => void): void =>
+  runSteps(checkLongListOnce(path, items, checkItem));
 
 function checkDetection({ seed, sensitivity, printedArea, isCutByBorder }: LayerDetection): void {
   if (seed !== null) checkField('seed', () => checkPixel(seed));
@@ -106,7 +111,7 @@ function checkOmission({ materialId, sides, length }: Omission): void {
   expectField('length', isWithin(length, MAX_MAGNITUDE) && length >= 0, 'a number from 0');
 }
 
-function checkLayer(layer: Layer, checkPosition: PositionCheck): void {
+function* checkLayer(layer: Layer, checkPosition: PositionCheck): Steps {
   const { vertices, segments, closed, detection } = layer;
   expectField('id', isString(layer.id), 'a string');
   expectField('name', isString(layer.name), 'a string');
@@ -123,11 +128,11 @@ function checkLayer(layer: Layer, checkPosition: PositionCheck): void {
   if (detection !== undefined) checkField('detection', () => checkDetection(detection));
   if (layer.omissions !== undefined) checkItemsOnce('omissions', layer.omissions, checkOmission);
   checkTypedValues(layer);
-  checkItemsOnce('vertices', vertices, (vertex) => {
+  yield* checkLongListOnce('vertices', vertices, (vertex) => {
     expectField('id', isString(vertex.id), 'a string');
     checkPosition(vertex);
   });
-  checkItemsOnce('segments', segments, (segment) => checkSegment(segment, checkPosition));
+  yield* checkLongListOnce('segments', segments, (segment) => checkSegment(segment, checkPosition));
   expectField('vertices', !closed || vertices.length >= 3, 'at least 3 in a closed layer');
   const segmentCount = closed ? vertices.length : Math.max(0, vertices.length - 1);
   expectField('segments', segments.length === segmentCount, 'one for each pair of vertices');
@@ -156,7 +161,7 @@ function checkScaleRegion({ id, box, scale }: ScaleRegion): void {
 
 const validSheets = new WeakSet<Sheet>();
 
-function checkSheet(sheet: Sheet): void {
+function* checkSheet(sheet: Sheet): Steps {
   if (validSheets.has(sheet)) return;
   sheetSchema.validateSync(sheet);
   if (sheet.source === 'map') checkField('map', () => mapSchema.validateSync(sheet.map));
@@ -181,18 +186,18 @@ function checkSheet(sheet: Sheet): void {
   }
   const { layers } = sheet;
   const checkPosition = sheet.source === 'map' ? checkLatLng : checkPixel;
-  checkItems('layers', layers, (layer) => checkLayer(layer, checkPosition));
+  yield* checkLargeItems('layers', layers, (layer) => checkLayer(layer, checkPosition));
   expectField('layers', layers.length > 0 && hasUniqueIds(layers), 'one or more, with unique ids');
   validSheets.add(sheet);
 }
 
 /** Throws an `InvalidFieldError` unless the app can use these records. Unknown fields are kept. */
-export function checkRecords(value: unknown): ProjectSnapshot {
+export function* checkRecordsInSteps(value: unknown): Steps<ProjectSnapshot> {
   const snapshot = value as ProjectSnapshot;
   const { project, history } = snapshot;
   checkField('project', () => projectSchema.validateSync(project));
   const { sheets } = project;
-  checkItems('project.sheets', sheets, checkSheet);
+  yield* checkLargeItems('project.sheets', sheets, checkSheet);
   expectField(
     'project.sheets',
     sheets.length > 0 && hasUniqueIds(sheets),
@@ -204,3 +209,6 @@ export function checkRecords(value: unknown): ProjectSnapshot {
   });
   return snapshot;
 }
+
+export const checkRecords = (value: unknown): ProjectSnapshot =>
+  runSteps(checkRecordsInSteps(value));

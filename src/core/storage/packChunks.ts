@@ -1,12 +1,15 @@
 import type { Chunk } from '@/types/storage.types';
+import type { Steps } from '@/types/tasks.types';
 
 import { allChunks, CHUNK_LIST, CHUNK_SIZE } from './chunks';
 
 const NUMBER_SIZE = 20;
 const PUNCTUATION_SIZE = 3;
-/** A smaller chunk is written again with its neighbours, or a list would crumble as it is edited. */
-const SMALLEST_REUSED = CHUNK_SIZE / 4;
+/** A smaller chunk is written again with its neighbours, or edits would fragment a list. */
+const MIN_REUSED_SIZE = CHUNK_SIZE / 4;
+const ITEMS_PER_STEP = 128;
 
+type Fields = Record<string, unknown>;
 type Tally = Pick<Chunk, 'size' | 'nested'>;
 
 interface PackedItem extends Tally {
@@ -20,102 +23,129 @@ interface Packing {
   fresh: { id: string; json: unknown[] }[];
 }
 
-const sizeOf = (run: PackedItem[]): number => run.reduce((sum, { size }) => sum + size, 0);
+const sumSizes = (run: PackedItem[]): number => run.reduce((sum, { size }) => sum + size, 0);
+
+function getKeySize(key: string): number {
+  if (key === CHUNK_LIST) throw new RangeError(`No field can be named ${CHUNK_LIST}`);
+  return key.length + PUNCTUATION_SIZE;
+}
+
+/** Returns the approximate length of the JSON of `value`, or null if it contains a list. */
+function getListFreeSize(value: unknown): number | null {
+  if (typeof value === 'string') return value.length + PUNCTUATION_SIZE;
+  if (typeof value !== 'object' || value === null) return NUMBER_SIZE;
+  if (Array.isArray(value)) return null;
+  let size = 0;
+  for (const key in value) {
+    const fieldSize = getListFreeSize((value as Fields)[key]);
+    if (fieldSize === null) return null;
+    size += getKeySize(key) + fieldSize;
+  }
+  return size;
+}
+
+/** Adds the size of `value` to `tally` and returns true, unless `value` contains a list. */
+function tallyIfListFree(value: unknown, tally: Tally): boolean {
+  const size = getListFreeSize(value);
+  tally.size += size ?? 0;
+  return size !== null;
+}
 
 /**
  * Cuts the long lists of a JSON value, at any depth, into chunks. It goes by identity: a run of
  * items that `stored` already holds keeps its chunk, so an edit writes only what it touched.
  */
-export function packChunks(value: object, stored: Chunk | null, newId: () => string): Packing {
+export function* packChunks(value: object, stored: Chunk | null, newId: () => string): Steps<Packing> {
   const fresh: Packing['fresh'] = [];
-  const byFirstItem = new Map<unknown, Chunk[]>();
+  const chunksByFirstItem = new Map<unknown, Chunk[]>();
 
-  function offer(chunk: Chunk): void {
-    if (chunk.size < SMALLEST_REUSED) return;
-    byFirstItem.set(chunk.items[0], [...(byFirstItem.get(chunk.items[0]) ?? []), chunk]);
+  function addReusableChunk(chunk: Chunk): void {
+    if (chunk.size < MIN_REUSED_SIZE) return;
+    const [firstItem] = chunk.items;
+    chunksByFirstItem.set(firstItem, [...(chunksByFirstItem.get(firstItem) ?? []), chunk]);
   }
 
-  function seal(run: PackedItem[]): Chunk {
+  const findReusableChunk = (list: unknown[], start: number): Chunk | undefined =>
+    chunksByFirstItem
+      .get(list[start])
+      ?.find(({ items }) => items.every((item, offset) => item === list[start + offset]));
+
+  function createChunk(run: PackedItem[]): Chunk {
     const chunk = {
       id: newId(),
       items: run.map(({ item }) => item),
       nested: run.flatMap(({ nested }) => nested),
-      size: sizeOf(run),
+      size: sumSizes(run),
     };
     fresh.push({ id: chunk.id, json: run.map(({ json }) => json) });
-    offer(chunk);
+    addReusableChunk(chunk);
     return chunk;
   }
 
-  function sealEvenly(run: PackedItem[], chunks: Chunk[]): void {
-    const total = sizeOf(run);
-    const share = total / Math.ceil(total / CHUNK_SIZE);
+  /** Appends `run` to `chunks` in parts of about equal size. */
+  function* splitRun(run: PackedItem[], chunks: Chunk[]): Steps {
+    const totalSize = sumSizes(run);
+    const targetSize = totalSize / Math.ceil(totalSize / CHUNK_SIZE);
     let start = 0;
     let size = 0;
-    run.forEach((packed, at) => {
-      size += packed.size;
-      if (size < share && at < run.length - 1) return;
-      chunks.push(seal(run.slice(start, at + 1)));
-      start = at + 1;
+    for (let index = 0; index < run.length; index++) {
+      size += run[index].size;
+      if (size < targetSize && index < run.length - 1) continue;
+      chunks.push(createChunk(run.slice(start, index + 1)));
+      start = index + 1;
       size = 0;
-    });
+      yield;
+    }
   }
 
-  function packItem(item: unknown): PackedItem {
-    const packed: PackedItem = { item, json: null, size: 1, nested: [] };
-    packed.json = pack(item, packed);
-    return packed;
-  }
-
-  function packList(list: unknown[], tally: Tally): unknown {
+  function* packList(list: unknown[], tally: Tally): Steps<unknown> {
     const chunks: Chunk[] = [];
     let run: PackedItem[] = [];
-    let at = 0;
-    const startsHere = ({ items }: Chunk): boolean =>
-      items.every((item, offset) => item === list[at + offset]);
-    while (at < list.length) {
-      const unchanged = byFirstItem.get(list[at])?.find(startsHere);
-      if (unchanged) {
-        sealEvenly(run, chunks);
-        chunks.push(unchanged);
+    for (let index = 0; index < list.length; ) {
+      const reusable = findReusableChunk(list, index);
+      if (reusable) {
+        yield* splitRun(run, chunks);
+        chunks.push(reusable);
         run = [];
-        at += unchanged.items.length;
-      } else run.push(packItem(list[at++]));
+        index += reusable.items.length;
+      } else {
+        const item = list[index++];
+        const packed: PackedItem = { item, json: item, size: 1, nested: [] };
+        if (!tallyIfListFree(item, packed)) packed.json = yield* packLists(item, packed);
+        run.push(packed);
+      }
+      if (run.length % ITEMS_PER_STEP === 0) yield;
     }
 
-    if (chunks.length === 0 && sizeOf(run) <= CHUNK_SIZE) {
-      tally.size += sizeOf(run);
+    const runSize = sumSizes(run);
+    if (chunks.length === 0 && runSize <= CHUNK_SIZE) {
+      tally.size += runSize;
       run.forEach(({ nested }) => tally.nested.push(...nested));
       return run.map(({ json }) => json);
     }
-    sealEvenly(run, chunks);
+    yield* splitRun(run, chunks);
     tally.nested.push(...chunks);
-    return { [CHUNK_LIST]: chunks.map(({ id }) => pack(id, tally)) };
+    chunks.forEach(({ id }) => tallyIfListFree(id, tally));
+    return { [CHUNK_LIST]: chunks.map(({ id }) => id) };
   }
 
-  function packFields(fields: Record<string, unknown>, tally: Tally): unknown {
-    let json = fields;
-    for (const key in fields) {
-      if (key === CHUNK_LIST) throw new RangeError(`No field can be named ${CHUNK_LIST}`);
-      tally.size += key.length + PUNCTUATION_SIZE;
-      const field = pack(fields[key], tally);
-      if (field === fields[key]) continue;
-      if (json === fields) json = { ...fields };
-      json[key] = field;
+  function* packFields(fields: Fields, tally: Tally): Steps<Fields> {
+    const json = { ...fields };
+    for (const key of Object.keys(fields)) {
+      tally.size += getKeySize(key);
+      if (!tallyIfListFree(fields[key], tally)) json[key] = yield* packLists(fields[key], tally);
     }
+    yield;
     return json;
   }
 
-  function pack(part: unknown, tally: Tally): unknown {
-    if (typeof part === 'object' && part !== null) {
-      return Array.isArray(part)
-        ? packList(part, tally)
-        : packFields(part as Record<string, unknown>, tally);
-    }
-    tally.size += typeof part === 'string' ? part.length + PUNCTUATION_SIZE : NUMBER_SIZE;
-    return part;
+  /** `part` is a list, or an object that contains one. */
+  function packLists(part: unknown, tally: Tally): Steps<unknown> {
+    return Array.isArray(part) ? packList(part, tally) : packFields(part as Fields, tally);
   }
 
-  if (stored) allChunks(stored).forEach(offer);
-  return { root: seal([packItem(value)]), fresh };
+  if (stored) allChunks(stored).forEach(addReusableChunk);
+  const packedRoot: PackedItem = { item: value, json: null, size: 1, nested: [] };
+  packedRoot.json = yield* packLists(value, packedRoot);
+  return { root: createChunk([packedRoot]), fresh };
 }

@@ -1,5 +1,6 @@
 import type { KeyValueStore, Manifest, ProjectRef, StoredRevision } from '@/types/storage.types';
 
+import { createStorageTask } from './createStorageTask';
 import { chunksOf, manifestKey } from './keys';
 import { parseManifest } from './manifest';
 import { fromRecords } from './records';
@@ -24,10 +25,12 @@ export async function readProject(
 ): Promise<StoredRevision> {
   const manifest = await readManifest(storage, projectRef);
   try {
-    const root = await unpackChunks(manifest.rootChunkId, (ids) =>
-      storage.read(ids.map((id) => chunksOf(projectRef) + id)),
-    );
-    const snapshot = fromRecords(root.items[0], manifest.version);
+    const task = createStorageTask(storage);
+    const root = await unpackChunks(manifest.rootChunkId, async (ids) => {
+      await task.checkpoint();
+      return storage.read(ids.map((id) => chunksOf(projectRef) + id));
+    });
+    const snapshot = await fromRecords(root.items[0], manifest.version, task);
     expectIntact(manifestKey(snapshot.project) === manifestKey(projectRef));
     return { snapshot, root };
   } catch (error) {

@@ -1,17 +1,32 @@
+import { runStepsInTask } from '@/core/tasks';
 import type { Project } from '@/types/drawing.types';
 import type { ProjectSnapshot } from '@/types/storage.types';
+import type { Steps, TaskContext } from '@/types/tasks.types';
 
-import { checkRecords } from './checkRecords';
-import { decoded } from './UnreadableError';
+import { checkRecordsInSteps } from './checkRecords';
+import { UnreadableError } from './UnreadableError';
 import { upgrade } from './versions';
 
-/** Throws for a snapshot that could not be read back, which must never replace a good save. */
-export const toRecords = ({ project, history }: ProjectSnapshot): ProjectSnapshot =>
-  checkRecords({ project, history });
+/** Rejects for a snapshot that could not be read back, which must never replace a good save. */
+export const toRecords = (
+  { project, history }: ProjectSnapshot,
+  task: TaskContext,
+): Promise<ProjectSnapshot> => runStepsInTask(checkRecordsInSteps({ project, history }), task);
 
-/** Migrates and validates records of a known version. Throws an `UnreadableError` if invalid. */
-export const fromRecords = (stored: unknown, version: number): ProjectSnapshot =>
-  decoded(() => checkRecords(upgrade(stored, version)));
+function* decodeRecords(stored: unknown, version: number): Steps<ProjectSnapshot> {
+  try {
+    return yield* checkRecordsInSteps(upgrade(stored, version));
+  } catch (error) {
+    throw new UnreadableError('damaged', error);
+  }
+}
+
+/** Migrates and validates records of a known version. Rejects with an `UnreadableError` if invalid. */
+export const fromRecords = (
+  stored: unknown,
+  version: number,
+  task: TaskContext,
+): Promise<ProjectSnapshot> => runStepsInTask(decodeRecords(stored, version), task);
 
 export const withoutHistory = (project: Project): ProjectSnapshot => ({
   project,

@@ -30,31 +30,33 @@ export async function unpackChunks(
   readChunks: (ids: string[]) => Promise<(string | null)[]>,
 ): Promise<Chunk> {
   const chunksById = new Map<string, Chunk>();
+  const getLoadedChunk = (id: string): Chunk => chunksById.get(id) as Chunk;
 
   async function parseChunk(id: string, text: string, ancestorIds: string[]): Promise<Chunk> {
     const items: unknown = decoded(() => JSON.parse(text));
     expectIntact(Array.isArray(items) && !ancestorIds.includes(id));
     const chunk: Chunk = { id, items, nested: [], size: text.length };
     const references = text.includes(CHUNK_LIST) ? findChunkReferences(items) : [];
+    expectIntact(references.every(({ ids }) => Array.isArray(ids)));
+    await loadChunks(references.flatMap(({ ids }) => ids), [...ancestorIds, id]);
     for (const { parent, key, ids } of references) {
-      expectIntact(Array.isArray(ids));
-      const parts = await loadChunks(ids, [...ancestorIds, id]);
+      const parts = ids.map(getLoadedChunk);
       chunk.nested.push(...parts);
       parent[key] = ([] as unknown[]).concat(...parts.map((part) => part.items));
     }
     return chunk;
   }
 
-  async function loadChunks(ids: string[], ancestorIds: string[]): Promise<Chunk[]> {
-    for (const batch of inBatches(ids.filter((id) => !chunksById.has(id)))) {
+  async function loadChunks(ids: string[], ancestorIds: string[]): Promise<void> {
+    for (const batch of inBatches([...new Set(ids)].filter((id) => !chunksById.has(id)))) {
       const texts = await readChunks(batch);
       for (const [index, id] of batch.entries()) {
+        if (chunksById.has(id)) continue;
         chunksById.set(id, await parseChunk(id, texts[index] ?? '', ancestorIds));
       }
     }
-    return ids.map((id) => chunksById.get(id) as Chunk);
   }
 
-  const [root] = await loadChunks([rootId], []);
-  return root;
+  await loadChunks([rootId], []);
+  return getLoadedChunk(rootId);
 }

@@ -1,15 +1,18 @@
+import { runStepsInTask } from '@/core/tasks';
 import type { FileStore } from '@/types/files.types';
 import type { Services } from '@/types/services.types';
 import type { Chunk, Manifest, ProjectSnapshot, StoredRevision } from '@/types/storage.types';
+import type { TaskContext } from '@/types/tasks.types';
 
 import { allChunks, inBatches } from './chunks';
+import { createStorageTask } from './createStorageTask';
 import { markGcCandidates, unmarkGcCandidates } from './fileGarbage';
 import { listFileNames } from './fileNames';
 import { chunksOf, manifestKey } from './keys';
 import { parseManifest } from './manifest';
 import { packChunks } from './packChunks';
 import { toRecords } from './records';
-import { summariseProject } from './summariseProject';
+import { summariseProjectInSteps } from './summariseProject';
 import { formatVersion } from './versions';
 
 /** In characters. Android writes a value of over 2 MB, but cannot read it back. */
@@ -36,11 +39,14 @@ async function writeChunks(
   services: WriteServices,
   snapshot: ProjectSnapshot,
   stored: Chunk | null,
+  task: TaskContext,
 ): Promise<Chunk> {
   const prefix = chunksOf(snapshot.project);
-  const { root, fresh } = packChunks(toRecords(snapshot), stored, services.device.newId);
+  const packing = packChunks(await toRecords(snapshot, task), stored, services.device.newId);
+  const { root, fresh } = await runStepsInTask(packing, task);
   try {
     for (const batch of inBatches(fresh)) {
+      await task.checkpoint();
       await services.storage.write(batch.map(({ id, json }) => [prefix + id, toValue(json)]));
     }
   } catch (error) {
@@ -74,13 +80,14 @@ export async function writeProject(
   await markGcCandidates(storage, [...addedNames, ...removedNames]);
   for (const name of addedNames) await keepIfThere(services.files, name);
 
-  const root = await writeChunks(services, snapshot, storedRoot);
+  const task = createStorageTask(storage);
+  const root = await writeChunks(services, snapshot, storedRoot, task);
   const manifest: Manifest = {
     version: formatVersion(),
     rootChunkId: root.id,
     launchId,
     fileNames,
-    summary: summariseProject(snapshot.project),
+    summary: await runStepsInTask(summariseProjectInSteps(snapshot.project), task),
   };
   await storage.write([[key, toValue(manifest)]]);
 

@@ -12,6 +12,7 @@ import type { BaseServices } from '@/types/services.types';
 import type { KeyValueStore, StorageServices } from '@/types/storage.types';
 
 import { onForegroundChange } from './appForeground';
+import { createStorageScheduler } from './createStorageScheduler';
 
 /** Only a listing reads this many keys at once, and its keys are adjacent. */
 const RANGE_READ_MIN_KEYS = 32;
@@ -52,6 +53,7 @@ function createIndexedStore(): KeyValueStore {
         return (await promisifyRequest(store.getAllKeys(range))) as string[];
       }),
     runExclusive: async (job) => navigator.locks.request('ambit-storage', job),
+    scheduler: createStorageScheduler((key) => getMany([key], values)),
   };
 }
 

@@ -5,6 +5,7 @@ import type { BaseServices } from '@/types/services.types';
 import type { StorageServices } from '@/types/storage.types';
 
 import { onForegroundChange } from './appForeground';
+import { createStorageScheduler } from './createStorageScheduler';
 
 function onUncaughtError(listener: (error: Error) => void): () => void {
   const report = ErrorUtils.getGlobalHandler();
@@ -26,5 +27,6 @@ export const createPhoneStorageServices = ({ device }: BaseServices): StorageSer
     keysUnder: async (prefix) =>
       (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)),
     runExclusive: createQueue(),
+    scheduler: createStorageScheduler((key) => AsyncStorage.getItem(key)),
   },
 });

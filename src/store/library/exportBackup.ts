@@ -28,7 +28,7 @@ export interface BackupReport {
 const PLANNING_FRACTION = 0.05;
 
 const resolveScope =
-  (scope: BackupScope): AppThunk<Promise<{ title: string; loaders: ProjectLoader[] }>> =>
+  (scope: BackupScope, task: TaskContext): AppThunk<Promise<{ title: string; loaders: ProjectLoader[] }>> =>
   async (dispatch, getState) => {
     const createLoader =
       (projectRef: ProjectRef): ProjectLoader =>
@@ -38,7 +38,7 @@ const resolveScope =
       const project = selectOpenProject(getState());
       if (!project) return { title: '', loaders: [] };
       // Throws the error that names an invalid field, which `planBackup` would only count.
-      toRecords(withoutHistory(project));
+      await toRecords(withoutHistory(project), task);
       return { title: project.name, loaders: [async () => project] };
     }
     if (scope !== 'all' && 'id' in scope) {
@@ -55,7 +55,7 @@ const formatLocalDate = (date: Date): string =>
 export const exportBackup =
   (scope: BackupScope, sendFile: SendFile, task: TaskContext): AppThunk<Promise<BackupReport>> =>
   async (dispatch, _, { device, files }) => {
-    const { title, loaders } = await dispatch(resolveScope(scope));
+    const { title, loaders } = await dispatch(resolveScope(scope, task));
     const stem = `${fileStemOf(title)} backup ${formatLocalDate(device.now())}`;
     const planningTask = createSubtask(task, 0, PLANNING_FRACTION);
     const { volumes, ...counts } = await planBackup(loaders, files, planningTask);

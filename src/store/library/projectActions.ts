@@ -4,6 +4,7 @@ import { withoutHistory } from '@/core/storage/records';
 import { summariseProject } from '@/core/storage/summariseProject';
 import type { AppThunk, RootState } from '@/store/createAppStore';
 import { projectOpened } from '@/store/editor/editorSlice';
+import { measureActiveSheet, measureLargeSheets } from '@/store/editor/measureInBackground';
 import { eraseProjects } from '@/store/persistence/eraseProjects';
 import { loadSnapshot, showStored } from '@/store/persistence/loadSnapshot';
 import { saveChanges } from '@/store/persistence/saveChanges';
@@ -41,9 +42,11 @@ export const openProject =
   (place: ProjectRef, isStillWanted: () => boolean): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
     const { snapshot, revision } = await dispatch(loadSnapshot(place));
+    await dispatch(measureActiveSheet(snapshot));
     if (selectLibrary(getState()).ownerId !== place.ownerId || !isStillWanted()) return false;
     if (revision) dispatch(showStored(revision));
     else dispatch(projectOpened(snapshot));
+    void dispatch(measureLargeSheets(snapshot.project));
     return true;
   };
 

@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import { allChunks, CHUNK_SIZE } from '@/core/storage/chunks';
 import { packChunks } from '@/core/storage/packChunks';
 import { unpackChunks } from '@/core/storage/unpackChunks';
+import { runSteps } from '@/core/tasks';
 
 import { countingIds } from '../../support/baseServices';
 
@@ -13,7 +14,7 @@ function shelf() {
   return {
     texts,
     put(value) {
-      const packing = packChunks(value, root, newId);
+      const packing = runSteps(packChunks(value, root, newId));
       root = packing.root;
       packing.fresh.forEach(({ id, json }) => texts.set(id, JSON.stringify(json)));
       const needed = new Set([...allChunks(root)].map(({ id }) => id));
