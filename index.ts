@@ -7,6 +7,7 @@ import { createPhoneBasemapServices } from '@/services/basemap/phoneBasemapServi
 import { createPhoneDevice } from '@/services/device/phoneDevice';
 import { createPhoneExchangeServices } from '@/services/exchange/phoneExchangeServices';
 import { createPhoneFileServices } from '@/services/files/phoneFileServices';
+import { createIncomingFiles } from '@/services/files/phoneIncomingFiles';
 import { createPhonePictureServices } from '@/services/pictures/phonePictureServices';
 import { createPhonePixelServices } from '@/services/pixels/phonePixelServices';
 import { createPhoneStorageServices } from '@/services/storage/phoneStorageServices';
@@ -16,6 +17,7 @@ const base: BaseServices = {
   device: createPhoneDevice(),
   hiddenViews: [],
   ...createPhoneFileServices(),
+  incomingFiles: createIncomingFiles(),
 };
 
 startApp({

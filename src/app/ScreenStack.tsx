@@ -12,6 +12,7 @@ import { CanvasScreen } from './CanvasScreen';
 import { HomeScreen } from './HomeScreen';
 import { MapSearchScreen } from './MapSearchScreen';
 import { NewProjectScreen } from './NewProjectScreen';
+import { OpenFileScreen } from './OpenFileScreen';
 import { EditorProvider } from './EditorProvider';
 import { ResultsScreen } from './ResultsScreen';
 import { ScaleRegionsScreen } from './ScaleRegionsScreen';
@@ -40,6 +41,8 @@ export const ScreenStack: React.FC = () => {
       >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="NewProject" component={NewProjectScreen} />
+        {/* It shows a dialog at once, which iOS cannot present during a transition. */}
+        <Stack.Screen name="OpenFile" component={OpenFileScreen} options={{ animation: 'none' }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         {/* From iOS 26 a swipe anywhere goes back, which would take every rightward stroke. */}
         <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>

@@ -37,7 +37,7 @@ export interface Imagery {
 }
 
 export type ImageryProblem =
-  'offline' | 'unkeyed' | 'refused' | 'limited' | 'unreachable' | 'undrawable';
+  'offline' | 'unkeyed' | 'refused' | 'limited' | 'unreachable' | 'captivePortal' | 'undrawable';
 
 /** A provider of satellite tiles. Both calls reject with an `ImageryFailure`. */
 export interface TileSource {

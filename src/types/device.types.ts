@@ -2,12 +2,21 @@ import type { Point } from './geometry.types';
 import type { Signal } from './signal.types';
 import type { DecimalMark } from './units.types';
 
+export interface XyzTileSettings {
+  /** With `{z}`, `{x}` and `{y}`. */
+  url: string;
+  credit: string;
+  maxZoom: number;
+}
+
 /** The settings that `app.config.ts` bakes into a build. One that is not set is empty. */
 export interface AppExtra {
   apiUrl: string;
   tilesUrl: string;
   tileKeys: { ios: string; android: string; web: string };
   androidCertSha1: string;
+  /** Replaces Google's imagery. */
+  xyzTiles?: XyzTileSettings;
   /** The bundle id, the Android package and the link scheme. */
   appId: string;
 }

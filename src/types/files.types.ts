@@ -52,7 +52,23 @@ export type SendFile = (file: OutgoingFile) => Promise<DeliveryStatus>;
 
 export type FileDestination = 'share' | 'folder';
 
+/** A file that another app has opened with Ambit. */
+export interface IncomingFile {
+  url: string;
+  /** Android repeats the intent that started a task when it restores that task after a kill. */
+  mayBeRedelivered: boolean;
+}
+
+export interface IncomingFiles {
+  /** Delivers each file once, including those that arrived earlier. Returns the way to stop. */
+  subscribe(listener: (incoming: IncomingFile) => void): () => void;
+  /** Resolves to the app's own copy. Call it once for each delivery. */
+  receive(url: string): Promise<PickedFile>;
+}
+
 export interface FileServices {
+  /** Only on a phone. */
+  incomingFiles?: IncomingFiles;
   files: FileStore;
   /** Resolves to null if the user cancels. */
   pickDocument(mimeTypes: string[]): Promise<PickedFile | null>;

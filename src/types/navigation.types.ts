@@ -1,7 +1,10 @@
+import type { IncomingFile } from './files.types';
+
 export type Routes = {
   /** Welcome, or Projects once signed in. */
   Home: undefined;
   NewProject: undefined;
+  OpenFile: IncomingFile;
   MapSearch: { name: string };
   SetScale: undefined;
   ScaleRegions: undefined;

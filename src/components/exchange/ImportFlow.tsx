@@ -6,6 +6,7 @@ import { Progress } from '@/components/shared/Progress';
 import { applyChoices } from '@/core/exchange/preview/applyChoices';
 import { useBoundaryImport } from '@/hooks/exchange/useBoundaryImport';
 import type { Layer } from '@/types/drawing.types';
+import type { ByteSource } from '@/types/files.types';
 import type { Notation } from '@/types/units.types';
 
 import { ImportPreview } from './ImportPreview/ImportPreview';
@@ -14,6 +15,8 @@ import { ImportSources } from './ImportSources';
 
 interface ImportFlowProps {
   existing: readonly Layer[];
+  /** Skips the choice of a source. */
+  file?: ByteSource;
   notation: Notation;
   onImport: (layers: Layer[]) => void;
   onClose: () => void;
@@ -22,14 +25,17 @@ interface ImportFlowProps {
 /** One dialog that leads from a source, through any questions, to a preview. */
 export const ImportFlow: React.FC<ImportFlowProps> = ({
   existing,
+  file,
   notation,
   onImport,
   onClose,
 }) => {
   const [text, setText] = useState('');
   const [isConfirmingDiscard, setConfirmingDiscard] = useState(false);
-  const { step, handleReadText, handlePickFile, handleChoose, handleBack } =
-    useBoundaryImport(existing);
+  const { step, handleReadText, handlePickFile, handleChoose, handleBack } = useBoundaryImport(
+    existing,
+    file,
+  );
 
   const handleAdd = (layers: Layer[]): void => {
     onClose();

@@ -16,6 +16,7 @@ const NOTICES = {
   refused: 'No imagery: the map key was refused',
   limited: 'Map usage limit reached. Retrying…',
   unreachable: "Can't reach the map. Retrying…",
+  captivePortal: "Can't reach the map. Sign in to this Wi-Fi network",
   undrawable: 'No imagery: this browser lacks WebGL',
 } as const satisfies Record<ImageryProblem, string>;
 

@@ -13,7 +13,7 @@ import { AppText } from './AppText';
 import { TextField, type TextFieldProps } from './TextField';
 import { Tile } from './Tile';
 
-/** Each opens on digits and also has ' " / and letters, which a decimal pad lacks. */
+/** Each shows digits and also has ' " / : and letters, which a scale or a pixel size needs. */
 const KEYPAD = Platform.select({
   android: 'visible-password',
   default: 'numbers-and-punctuation',
@@ -73,6 +73,7 @@ export const LengthField: React.FC<LengthFieldProps> = ({
       <TextField
         label={label}
         {...LENGTH_INPUT_PROPS}
+        keyboardType="numbers-and-punctuation"
         {...rest}
         error={complaint?.reason ?? error}
         note={note ?? (read.ok ? echoLength(read.value, unit, decimalMark) : null)}

@@ -4,10 +4,12 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
 import { ScrollToFieldContext } from '@/contexts/ScrollToFieldContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useKeypad } from '@/hooks/useKeypad';
 import { fonts, metrics, palette } from '@/theme';
 
 import { AppText } from './AppText';
 import { clearShield, recordInput } from './tapShield/shieldState';
+import { Tile } from './Tile';
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -31,12 +33,21 @@ export const TextField: React.FC<TextFieldProps> = ({
   const fieldRef = useRef<View>(null);
   const scrollToField = useContext(ScrollToFieldContext);
   const maxFontScale = useContext(MaxFontScaleContext);
+  const { keyboardType, keypadSwitch } = useKeypad(rest);
   useAnnouncement(error);
 
   // `error` and `note` are dependencies because they change the field's height.
   useEffect(() => {
     if (isFocused && fieldRef.current) scrollToField?.(fieldRef.current);
   }, [isFocused, scrollToField, error, note]);
+
+  const message = error ? (
+    <AppText variant="secondary" color={palette.errorOnNavy} role="alert">
+      {error}
+    </AppText>
+  ) : (
+    Boolean(note) && <AppText variant="secondary">{note}</AppText>
+  );
 
   return (
     <View ref={fieldRef} style={styles.field}>
@@ -53,6 +64,7 @@ export const TextField: React.FC<TextFieldProps> = ({
           placeholderTextColor={palette.sky}
           selectionColor={palette.selection}
           {...rest}
+          keyboardType={keyboardType}
           onFocus={(event) => {
             setFocused(true);
             rest.onFocus?.(event);
@@ -73,12 +85,13 @@ export const TextField: React.FC<TextFieldProps> = ({
         />
         {trailing}
       </View>
-      {error ? (
-        <AppText variant="secondary" color={palette.errorOnNavy} role="alert">
-          {error}
-        </AppText>
+      {isFocused && keypadSwitch ? (
+        <View style={styles.footer}>
+          <View style={styles.message}>{message}</View>
+          <Tile {...keypadSwitch} repeatable />
+        </View>
       ) : (
-        Boolean(note) && <AppText variant="secondary">{note}</AppText>
+        message
       )}
     </View>
   );
@@ -94,6 +107,8 @@ const styles = StyleSheet.create({
     borderColor: palette.outline,
     backgroundColor: palette.deepNavy,
   },
+  footer: { flexDirection: 'row', gap: 6 },
+  message: { flex: 1 },
   focused: { borderColor: palette.action },
   invalid: { borderColor: palette.errorOnNavy },
   input: {

@@ -4,6 +4,7 @@ const FIRST_DELAY_MS = 1000;
 export const LONGEST_DELAY_MS = 60_000;
 /** A view this many levels short of the imagery's last has no need to know exactly where that is. */
 const LEVELS_TO_SPARE = 3;
+const TRANSIENT_PROBLEMS: ImageryProblem[] = ['limited', 'unreachable', 'captivePortal'];
 
 /** `chance` runs from 0 to 1, and keeps many phones from coming back at the same moment. */
 export const retryDelay = (earlierFailures: number, chance: number): number =>
@@ -30,6 +31,6 @@ export function withImagery(
 /** Tiles that are already on screen outlast a passing problem. */
 export const withProblem = (state: ImageryState, problem: ImageryProblem): ImageryState => ({
   ...state,
-  imagery: problem === 'limited' || problem === 'unreachable' ? state.imagery : null,
+  imagery: TRANSIENT_PROBLEMS.includes(problem) ? state.imagery : null,
   problem,
 });

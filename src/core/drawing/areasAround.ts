@@ -1,5 +1,5 @@
 import { boxAround, boxesMeet } from '@/core/geometry/boxes';
-import { sampleLayer } from '@/core/geometry/sampling';
+import { outlineOf } from '@/core/measure/outline';
 import { getSurface } from '@/core/surfaces/getSurface';
 import type { Layer, Sheet } from '@/types/drawing.types';
 import type { Box } from '@/types/geometry.types';
@@ -16,7 +16,7 @@ export function areasAround(cutout: Layer, sheet: Sheet): Layer[] {
   if (areas.length <= EASY_TO_SCAN) return areas;
 
   const surface = getSurface(sheet);
-  const boxOf = (layer: Layer): Box => boxAround(sampleLayer(surface, layer).map(surface.toPlane));
-  const reach = boxOf(cutout);
-  return areas.filter((area) => isTied(area) || boxesMeet(reach, boxOf(area)));
+  const getBox = (layer: Layer): Box => outlineOf(surface, layer).sampled?.box ?? boxAround([]);
+  const reach = getBox(cutout);
+  return areas.filter((area) => isTied(area) || boxesMeet(reach, getBox(area)));
 }

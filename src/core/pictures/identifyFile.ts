@@ -13,6 +13,8 @@ const HEADER_BYTES = 256 * 1024;
 const PDF_SIGNATURE_REACH = 1024;
 const IMAGE_NAME = /\.(png|jpe?g|gif|pdf)$/i;
 const OTHER_NAME = /\.(tiff?|webp|hei[cf]|avif)$/i;
+const PDF_SIGNATURE = '%PDF-';
+const JPEG_SIGNATURE = '\xFF\xD8';
 const TIFF_SIGNATURES = ['II*\0', 'MM\0*'];
 const BIG_TIFF_SIGNATURES = ['II+\0', 'MM\0+'];
 
@@ -29,6 +31,19 @@ function refuseUnknownType(name: string, origin: PictureOrigin): PictureFault {
     return unusable('Choose a PNG, JPG, GIF or PDF. “Other file” opens TIFF, WebP and HEIC.');
   }
   return OTHER_NAME.test(name) ? damagedFile() : unusable('Choose a TIFF, WebP or HEIC picture.');
+}
+
+/** True if the name or the first bytes are those of a picture or a PDF, even of an unusable one. */
+export async function isPictureFile(file: PickedFile): Promise<boolean> {
+  const start = await file.read(HEADER_BYTES);
+  const opening = String.fromCharCode(...start.subarray(0, PDF_SIGNATURE_REACH));
+  const signatures = [...TIFF_SIGNATURES, ...BIG_TIFF_SIGNATURES, JPEG_SIGNATURE];
+  return (
+    [IMAGE_NAME, OTHER_NAME].some((pattern) => pattern.test(file.name)) ||
+    signatures.some((signature) => opening.startsWith(signature)) ||
+    opening.includes(PDF_SIGNATURE) ||
+    imageDimensionsFromData(start) !== undefined
+  );
 }
 
 /** Tells a file's type from its bytes, or throws the `PictureFault` that refuses it. */
@@ -51,10 +66,10 @@ export async function identifyFile(
   // A camera can put megabytes of depth data ahead of a JPEG's size.
   const found =
     imageDimensionsFromData(start) ??
-    (opening.startsWith('\xFF\xD8') ? imageDimensionsFromData(await file.read()) : undefined);
+    (opening.startsWith(JPEG_SIGNATURE) ? imageDimensionsFromData(await file.read()) : undefined);
 
   if (!found) {
-    if (opening.includes('%PDF-')) return { mime: 'pdf' };
+    if (opening.includes(PDF_SIGNATURE)) return { mime: 'pdf' };
     throw refuseUnknownType(file.name, origin);
   }
   const { type, width, height } = found;

@@ -10,11 +10,7 @@ import type { Steps } from '@/types/tasks.types';
 
 import { statisticsOf, sumOf } from './statisticsOf';
 
-/** Returns a row for each drawn layer of `sheet`, and their subtotal. */
-export function* getSheetResultsInSteps(
-  sheet: Sheet,
-  materials: readonly Material[] = [],
-): Steps<SheetResults> {
+function* computeSheetResults(sheet: Sheet, materials: readonly Material[]): Steps<SheetResults> {
   const { layers: figuresById, total, covers, overlap } = yield* measureSheetInSteps(sheet);
   const rows: LayerResult[] = [];
   for (const layer of sheet.layers) {
@@ -47,6 +43,23 @@ export function* getSheetResultsInSteps(
     },
     statistics: statisticsOf(countedRows.map(({ net }) => net)),
   };
+}
+
+const cachedResults = new WeakMap<
+  Sheet,
+  { materials: readonly Material[]; results: SheetResults }
+>();
+
+/** Returns a row for each drawn layer of `sheet`, and their subtotal. */
+export function* getSheetResultsInSteps(
+  sheet: Sheet,
+  materials: readonly Material[] = [],
+): Steps<SheetResults> {
+  const cached = cachedResults.get(sheet);
+  if (cached?.materials === materials) return cached.results;
+  const results = yield* computeSheetResults(sheet, materials);
+  cachedResults.set(sheet, { materials, results });
+  return results;
 }
 
 export const getSheetResults = (sheet: Sheet, materials?: readonly Material[]): SheetResults =>

@@ -7,7 +7,13 @@ import type { Omission } from '@/types/materials.types';
 import type { ProjectSnapshot } from '@/types/storage.types';
 import type { Steps } from '@/types/tasks.types';
 
-import { checkField, checkItems, checkItemsInSteps, checkLargeItems, expectField } from './InvalidFieldError';
+import {
+  checkField,
+  checkItems,
+  checkItemsInSteps,
+  checkLargeItems,
+  expectField,
+} from './InvalidFieldError';
 import {
   gridSchema,
   imageSchema,
@@ -66,7 +72,11 @@ function checkSegment(segment: Segment, checkPosition: PositionCheck): void {
 // Each save is checked, and an edit leaves most lists as they were.
 const validLists = new WeakSet<unknown[]>();
 
-function* checkLongListOnce<Item>(path: string, items: Item[], checkItem: (item: Item) => void): Steps {
+function* checkLongListOnce<Item>(
+  path: string,
+  items: Item[],
+  checkItem: (item: Item) => void,
+): Steps {
   if (validLists.has(items)) return;
   yield* checkItemsInSteps(path, items, checkItem);
   validLists.add(items);

@@ -55,7 +55,11 @@ function tallyIfListFree(value: unknown, tally: Tally): boolean {
  * Cuts the long lists of a JSON value, at any depth, into chunks. It goes by identity: a run of
  * items that `stored` already holds keeps its chunk, so an edit writes only what it touched.
  */
-export function* packChunks(value: object, stored: Chunk | null, newId: () => string): Steps<Packing> {
+export function* packChunks(
+  value: object,
+  stored: Chunk | null,
+  newId: () => string,
+): Steps<Packing> {
   const fresh: Packing['fresh'] = [];
   const chunksByFirstItem = new Map<unknown, Chunk[]>();
 
@@ -101,7 +105,7 @@ export function* packChunks(value: object, stored: Chunk | null, newId: () => st
   function* packList(list: unknown[], tally: Tally): Steps<unknown> {
     const chunks: Chunk[] = [];
     let run: PackedItem[] = [];
-    for (let index = 0; index < list.length; ) {
+    for (let index = 0; index < list.length;) {
       const reusable = findReusableChunk(list, index);
       if (reusable) {
         yield* splitRun(run, chunks);

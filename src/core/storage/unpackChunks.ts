@@ -38,7 +38,10 @@ export async function unpackChunks(
     const chunk: Chunk = { id, items, nested: [], size: text.length };
     const references = text.includes(CHUNK_LIST) ? findChunkReferences(items) : [];
     expectIntact(references.every(({ ids }) => Array.isArray(ids)));
-    await loadChunks(references.flatMap(({ ids }) => ids), [...ancestorIds, id]);
+    await loadChunks(
+      references.flatMap(({ ids }) => ids),
+      [...ancestorIds, id],
+    );
     for (const { parent, key, ids } of references) {
       const parts = ids.map(getLoadedChunk);
       chunk.nested.push(...parts);

@@ -7,7 +7,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { useTask, type RunningTask } from '@/hooks/useTask';
 import { exportBackup, type BackupScope } from '@/store/library/exportBackup';
 import { restoreBackup } from '@/store/library/restoreBackup';
-import type { FileDestination } from '@/types/files.types';
+import type { FileDestination, PickedFile } from '@/types/files.types';
 
 import {
   describeBackup,
@@ -55,15 +55,16 @@ export function useBackup(scope: BackupScope, destination: FileDestination): Bac
   return { runningTask, ...useOutcome(runBackup, describeBackupError) };
 }
 
-export function useRestore(ownerId: string): BackupJob {
+/** Asks the user for a file, unless `givenFile` is one. */
+export function useRestore(ownerId: string, givenFile?: PickedFile): BackupJob {
   const dispatch = useAppDispatch();
   const { pickDocument } = useServices();
   const { runningTask, runTask } = useTask();
   async function runRestore(): Promise<Outcome | null> {
-    const file = await pickDocument(ZIP_TYPES);
+    const file = givenFile ?? (await pickDocument(ZIP_TYPES));
     if (!file) return null;
     const restoring = runTask((task) => dispatch(restoreBackup(file, ownerId, task)));
-    const report = await restoring.finally(file.discard);
+    const report = await (givenFile ? restoring : restoring.finally(file.discard));
     // A toast, because leaving the screen also cancels.
     if (!report) notify('Restore cancelled. Nothing was changed.');
     return report && describeRestore(report);

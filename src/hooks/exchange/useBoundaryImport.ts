@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { LIMITS } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
@@ -7,6 +7,7 @@ import { TOO_LARGE } from '@/core/exchange/reading/Refusal';
 import { createSubtask, TaskCancelledError } from '@/core/tasks';
 import { useTask } from '@/hooks/useTask';
 import type { Layer } from '@/types/drawing.types';
+import type { ByteSource } from '@/types/files.types';
 import type {
   Ask,
   ImportChoices,
@@ -15,6 +16,8 @@ import type {
   RefusalKind,
 } from '@/types/import.types';
 import type { TaskContext } from '@/types/tasks.types';
+
+import { afterPaint } from './afterPaint';
 
 const TRY_AGAIN = "It couldn't be read. Try again.";
 /** The share of the progress that parsing takes. The rest is the building of layers. */
@@ -41,11 +44,14 @@ interface BoundaryImport {
   handleBack: () => void;
 }
 
-/** Takes a file or typed corners as far as layers that could join `existing`. */
-export function useBoundaryImport(existing: readonly Layer[]): BoundaryImport {
+/** Takes a file or typed corners as far as layers that could join `existing`. Reads `initialFile` at once. */
+export function useBoundaryImport(
+  existing: readonly Layer[],
+  initialFile?: ByteSource,
+): BoundaryImport {
   const { pickDocument, device } = useServices();
   const { runningTask, runTask } = useTask();
-  const [step, setStep] = useState<ImportStep>({ kind: 'choosing' });
+  const [step, setStep] = useState<ImportStep>({ kind: initialFile ? 'reading' : 'choosing' });
 
   const showRefusal = (
     origin: ImportRefusal['origin'],
@@ -85,16 +91,22 @@ export function useBoundaryImport(existing: readonly Layer[]): BoundaryImport {
     setStep(nextStep ?? { kind: 'choosing' });
   }
 
+  async function readFile(file: ByteSource): Promise<void> {
+    if (file.size > LIMITS.fileBytes) showRefusal('file', `${TOO_LARGE}.`);
+    else await readSource('file', () => file.read());
+  }
+
+  const readInitialFile = useEffectEvent((file: ByteSource) =>
+    readFile(file).catch(() => showRefusal('file', TRY_AGAIN)),
+  );
+  useEffect(() => {
+    if (initialFile) void afterPaint().then(() => readInitialFile(initialFile));
+  }, [initialFile]);
+
   async function pickAndRead(): Promise<void> {
     // Phones know no type for GPX or GeoJSON, and would grey such files out.
     const file = await pickDocument(['*/*']);
-    if (!file) return;
-    try {
-      if (file.size > LIMITS.fileBytes) showRefusal('file', `${TOO_LARGE}.`);
-      else await readSource('file', () => file.read());
-    } finally {
-      file.discard();
-    }
+    if (file) await readFile(file).finally(file.discard);
   }
 
   return {

@@ -16,6 +16,8 @@ import { BASE_STYLE, ceilingOf, CLOSEST_ZOOM, HATCH } from '@/core/basemap/baseS
 import { poseOf } from '@/core/basemap/mapArea';
 import type { ScenePart, SceneViewProps } from '@/types/basemap.types';
 
+import { configureTileCache } from './phoneTileCache';
+
 const IMAGES = { [HATCH.id]: hatchPicture };
 
 /** The stage takes the touches and shows the credits. */
@@ -85,7 +87,10 @@ export const PhoneSceneView: React.FC<SceneViewProps> = ({
       mapStyle={BASE_STYLE}
       // Android can clip and fade only a texture.
       androidView={inLoupe ? 'texture' : 'surface'}
-      onDidFinishLoadingStyle={() => setReady(true)}
+      onDidFinishLoadingStyle={() => {
+        configureTileCache();
+        setReady(true);
+      }}
       style={StyleSheet.absoluteFill}
     >
       <Camera ref={camera} initialViewState={opening} maxZoom={CLOSEST_ZOOM} />

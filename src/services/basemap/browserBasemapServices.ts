@@ -3,11 +3,11 @@ import type { BasemapServices } from '@/types/basemap.types';
 import type { BaseServices } from '@/types/services.types';
 
 import { BrowserSceneView } from './browserMap/BrowserSceneView';
-import { createGoogleImagery } from './google/googleImagery';
+import { createImagery } from './createImagery';
 import { watchBrowserLocation } from './location/watchBrowserLocation';
 
 export const createBrowserBasemapServices = ({ device }: BaseServices): BasemapServices => ({
   SceneView: BrowserSceneView,
-  imageryOf: createGoogleImagery(device, { key: device.extra.tileKeys.web }),
+  imageryOf: createImagery(device, { key: device.extra.tileKeys.web }),
   locator: createLocator(watchBrowserLocation),
 });

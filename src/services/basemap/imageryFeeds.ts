@@ -96,8 +96,10 @@ function createFeed(
       lookAfresh();
     },
     reportTileFailure() {
-      if (isBackingOff() || reloads >= MOST_RELOADS_PER_VIEW) return;
+      if (hasGaps || reloads >= MOST_RELOADS_PER_VIEW) return;
       hasGaps = true;
+      // The retry that is already scheduled reloads the tiles too.
+      if (failures > 0) return;
       dropLooks();
       lookAfter(retryDelay(reloads++, Math.random()));
     },

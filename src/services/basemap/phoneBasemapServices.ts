@@ -1,4 +1,4 @@
-import { OfflineManager, TransformRequestManager } from '@maplibre/maplibre-react-native';
+import { TransformRequestManager } from '@maplibre/maplibre-react-native';
 import { Platform } from 'react-native';
 
 import { createLocator } from '@/core/position/createLocator';
@@ -6,7 +6,7 @@ import type { BasemapServices } from '@/types/basemap.types';
 import type { AppExtra } from '@/types/device.types';
 import type { BaseServices } from '@/types/services.types';
 
-import { createGoogleImagery } from './google/googleImagery';
+import { createImagery } from './createImagery';
 import { watchPhoneLocation } from './location/watchPhoneLocation';
 import { PhoneSceneView } from './PhoneSceneView';
 
@@ -29,12 +29,10 @@ export function createPhoneBasemapServices({ device }: BaseServices): BasemapSer
   for (const [name, value] of Object.entries(access.headers)) {
     TransformRequestManager.addHeader({ id: name, name, value, match: '/v1/2dtiles/' });
   }
-  // Google forbids storing tiles, which MapLibre does by default.
-  void OfflineManager.setMaximumAmbientCacheSize(0);
 
   return {
     SceneView: PhoneSceneView,
-    imageryOf: createGoogleImagery(device, access),
+    imageryOf: createImagery(device, access),
     locator: createLocator(watchPhoneLocation),
   };
 }

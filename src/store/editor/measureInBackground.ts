@@ -14,7 +14,10 @@ const cacheFigures =
     runStepsInTask(measureSheetInSteps(sheet), createStorageTask(storage)).catch(() => null);
 
 /** Measures the sheet that the Canvas will open on, which would otherwise block its first render. */
-export const measureActiveSheet = ({ project, history }: ProjectSnapshot): AppThunk<Promise<unknown>> =>
+export const measureActiveSheet = ({
+  project,
+  history,
+}: ProjectSnapshot): AppThunk<Promise<unknown>> =>
   cacheFigures(getSheet(project, history.past.at(-1)?.focusAfter.sheetId));
 
 /** Measures each sheet that would block a switch to it, for as long as `project` stays open. */

@@ -28,7 +28,10 @@ export interface BackupReport {
 const PLANNING_FRACTION = 0.05;
 
 const resolveScope =
-  (scope: BackupScope, task: TaskContext): AppThunk<Promise<{ title: string; loaders: ProjectLoader[] }>> =>
+  (
+    scope: BackupScope,
+    task: TaskContext,
+  ): AppThunk<Promise<{ title: string; loaders: ProjectLoader[] }>> =>
   async (dispatch, getState) => {
     const createLoader =
       (projectRef: ProjectRef): ProjectLoader =>

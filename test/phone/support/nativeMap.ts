@@ -6,7 +6,11 @@ const subscription = () => ({ remove() {} });
 export const nativeMap = {
   MLRNCameraModule: { setStop: jest.fn() },
   MLRNLogModule: { onLog: jest.fn((_listener) => subscription()) },
-  MLRNOfflineModule: { getPacks: async () => [], setMaximumAmbientCacheSize: jest.fn() },
+  MLRNOfflineModule: {
+    getPacks: async () => [],
+    setMaximumAmbientCacheSize: jest.fn(),
+    clearAmbientCache: jest.fn(),
+  },
   MLRNTransformRequestModule: { addHeader: jest.fn() },
 };
 

@@ -29,7 +29,7 @@ jest.mock('expo-constants', () => ({
 }));
 
 /** The header of a 320 × 320 px JPEG. A 390 × 600 stage shows it at scale 1, at `IMAGE_ORIGIN`. */
-const JPEG_HEADER = Uint8Array.from(Buffer.from('ffd8ffc000110801400140', 'hex'));
+export const JPEG_HEADER = Uint8Array.from(Buffer.from('ffd8ffc000110801400140', 'hex'));
 const IMAGE_SIZE = { width: 320, height: 320 };
 const STAGE_LAYOUT = { x: 0, y: 0, width: 390, height: 600 };
 export const IMAGE_ORIGIN = { x: 58, y: 117 };
@@ -42,7 +42,7 @@ const WAIT_OPTIONS = { timeout: 30_000 };
 export const recordCommit = jest.fn();
 
 /** Renders the app on the services that `index.ts` builds, with a new store. */
-export function launchApp() {
+export function launchApp(createOverrides = () => ({})) {
   jest.requireActual('../../../index');
   const [services] = jest.mocked(startApp).mock.lastCall;
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
@@ -51,6 +51,7 @@ export function launchApp() {
     ...services,
     preloadPdfReader() {},
     readLuminanceLevels: () => new Promise(() => {}),
+    ...createOverrides(),
   });
   const [, getRootComponent] = registerComponent.mock.lastCall;
   const App = getRootComponent();

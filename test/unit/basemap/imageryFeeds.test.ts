@@ -151,3 +151,15 @@ test('one tile that always fails has the view fetched again only five times', as
   }
   expect(feed.get().edition).toBe(edition + 5);
 });
+
+test('tiles that fail behind a Wi-Fi sign-in page are reloaded after signing in', async () => {
+  const { source, feed, pan } = await watch();
+  const { edition } = feed.get();
+  source.describe.mockRejectedValueOnce(new ImageryFailure('captivePortal'));
+  pan();
+  await wait(300);
+  feed.reportTileFailure();
+  expect(feed.get()).toMatchObject({ problem: 'captivePortal', imagery: IMAGERY });
+  await wait(1000);
+  expect(feed.get()).toMatchObject({ problem: null, edition: edition + 1 });
+});

@@ -31,7 +31,9 @@ test('an edit that is made while a save yields is saved too', async () => {
   const disk = createDisk();
   const app = await launch(disk);
   let time = 0;
-  const yieldToEventLoop = jest.fn().mockImplementationOnce(() => app.edit(() => ({ name: 'Late' })));
+  const yieldToEventLoop = jest
+    .fn()
+    .mockImplementationOnce(() => app.edit(() => ({ name: 'Late' })));
   disk.storage.scheduler = { now: () => (time += 1000), yieldToEventLoop };
   const id = await app.begin(createImageSheet([createLongLayer()]));
   await app.save();

@@ -1,7 +1,7 @@
 import React, { useMemo } from 'react';
 
 import { AppText } from '@/components/shared/AppText';
-import { TileChoice } from '@/components/shared/TileChoice';
+import { LongTileChoice } from '@/components/shared/LongTileChoice';
 import { useEditState } from '@/contexts/EditorContext';
 import { areasAround } from '@/core/drawing/areasAround';
 import type { Layer } from '@/types/drawing.types';
@@ -18,7 +18,7 @@ export const CutFromChoice: React.FC<CutFromChoiceProps> = ({ cutout, value, onC
   return (
     <>
       <AppText variant="secondary">Comes off</AppText>
-      <TileChoice
+      <LongTileChoice
         label="Comes off"
         options={[null, ...areas]}
         value={areas.find(({ id }) => id === value) ?? null}

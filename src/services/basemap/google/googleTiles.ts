@@ -1,11 +1,12 @@
-import axios, { isAxiosError } from 'axios';
+import { isAxiosError } from 'axios';
 
 import { ImageryFailure } from '@/core/basemap/ImageryFailure';
 import { boundsHold, DEEPEST_TILE_LEVEL, tileAtCenter } from '@/core/basemap/mapArea';
 import type { Bounds, ImageryProblem, TileSource } from '@/types/basemap.types';
 import type { LatLng } from '@/types/geometry.types';
 
-const TIMEOUT_MS = 10_000;
+import { createTileClient } from '../tileClient';
+
 const RENEW_EARLY_MS = 3_600_000;
 
 export interface GoogleTileOptions {
@@ -33,6 +34,7 @@ interface Coverage {
 type Credentials = { session: string; key: string };
 
 function diagnose(error: unknown): ImageryProblem | 'noSuchTile' {
+  if (error instanceof ImageryFailure) return error.problem;
   if (!isAxiosError<{ error?: { errors?: { reason?: string }[] } }>(error) || !error.response) {
     return 'unreachable';
   }
@@ -54,14 +56,13 @@ function deepestLevelAt(center: LatLng, { maxZoomRects = [] }: Coverage): number
 /** Satellite tiles from Google's Map Tiles API. */
 export function createGoogleTiles(options: GoogleTileOptions): TileSource {
   const { url, key, headers, language, region, highDpi, now } = options;
-  const client = axios.create({ baseURL: url, timeout: TIMEOUT_MS, headers });
+  const client = createTileClient({ baseURL: url, headers });
   let token: Token | undefined;
 
   async function renewToken(): Promise<Token> {
     const density = highDpi && { scale: 'scaleFactor2x', highDpi };
     const wanted = { mapType: 'satellite', language, region, ...density };
     const { data } = await client.post<Token>('/v1/createSession', wanted, { params: { key } });
-    // A Wi-Fi network's sign-in page answers any request with success.
     if (!data.session) throw new Error('The reply holds no token');
     return (token = data);
   }

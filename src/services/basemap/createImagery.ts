@@ -4,17 +4,19 @@ import { PixelRatio } from 'react-native';
 import type { BasemapServices } from '@/types/basemap.types';
 import type { Device } from '@/types/device.types';
 
-import { createImageryFeeds } from '../imageryFeeds';
-import { createGoogleTiles, type GoogleTileOptions } from './googleTiles';
+import { createGoogleTiles, type GoogleTileOptions } from './google/googleTiles';
+import { createImageryFeeds } from './imageryFeeds';
+import { createXyzTiles } from './xyzTiles';
 
-/** Google's imagery in this device's language and pixel density. */
-export function createGoogleImagery(
+/** The build's own XYZ imagery, or else Google's in this device's language and pixel density. */
+export function createImagery(
   { extra, now, online }: Device,
-  access: Pick<GoogleTileOptions, 'key' | 'headers'>,
+  googleAccess: Pick<GoogleTileOptions, 'key' | 'headers'>,
 ): BasemapServices['imageryOf'] {
+  if (extra.xyzTiles) return createImageryFeeds(createXyzTiles(extra.xyzTiles), online);
   const [{ languageTag, regionCode }] = getLocales();
   const tiles = createGoogleTiles({
-    ...access,
+    ...googleAccess,
     url: extra.tilesUrl,
     language: languageTag,
     // Google requires a country, which "en" and "es-419" do not name.

@@ -1,0 +1,50 @@
+import React, { useMemo } from 'react';
+import { useWindowDimensions } from 'react-native';
+
+import { useServices } from '@/contexts/ServicesContext';
+import { addImportedLayers, createImportGround } from '@/core/exchange/importedLayers';
+import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
+import { editSheet } from '@/store/editor/editProject';
+import { selectPreferences } from '@/store/preferences/preferencesSlice';
+import type { Layer, SheetDraft } from '@/types/drawing.types';
+import type { ByteSource } from '@/types/files.types';
+
+import { ImportFlow } from './ImportFlow';
+
+/** The least of a window's height that the Canvas gives to its stage. */
+const STAGE_SHARE = 0.5;
+
+interface ImportAsSheetProps {
+  file?: ByteSource;
+  /** Must make `draft` the active sheet, which then gets the imported layers. */
+  onOpenSheet: (draft: SheetDraft) => void;
+  onClose: () => void;
+}
+
+/** Imports boundaries onto a new map sheet. */
+export const ImportAsSheet: React.FC<ImportAsSheetProps> = ({ file, onOpenSheet, onClose }) => {
+  const dispatch = useAppDispatch();
+  const { width, height } = useWindowDimensions();
+  const { decimalMark } = useServices().device;
+  const { metricUnit: metric, imperialUnit: imperial } = useAppSelector(selectPreferences);
+  const notation = useMemo(
+    () => ({ metric, imperial, leadingUnit: metric, decimalMark }),
+    [metric, imperial, decimalMark],
+  );
+
+  const handleImport = (layers: Layer[]): void => {
+    const stage = { width: Math.min(width, height), height: height * STAGE_SHARE };
+    onOpenSheet(createImportGround(layers, stage));
+    dispatch(editSheet(addImportedLayers(layers)));
+  };
+
+  return (
+    <ImportFlow
+      existing={[]}
+      file={file}
+      notation={notation}
+      onImport={handleImport}
+      onClose={onClose}
+    />
+  );
+};
