@@ -1,11 +1,12 @@
-import { useCanvas, type CanvasSession } from '@/contexts/CanvasContext';
+import { useCanvas } from '@/contexts/CanvasContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { createOutliner, type Outliner } from '@/controllers/outline/createOutliner';
 import { createPlanProvider } from '@/controllers/outline/createPlanProvider';
 import { createRasterProvider } from '@/controllers/outline/createRasterProvider';
+import type { CanvasController } from '@/types/canvas.types';
 
-const outliners = new WeakMap<CanvasSession, Outliner>();
+const outliners = new WeakMap<CanvasController, Outliner>();
 
 /** The one outliner that a Canvas's stage and its controls share. */
 export function useOutliner(): Outliner {

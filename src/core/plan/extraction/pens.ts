@@ -4,3 +4,6 @@ import type { Pen } from '@/types/plan.types';
 export const isWhite = (pen: Pen): boolean => /^#(?:f[c-f]){3}$/.test(pen.color);
 
 export const isDark = (pen: Pen): boolean => /^#(?:[0-9a].){3}$/.test(pen.color);
+
+/** Neither dark nor grey. */
+export const isTint = (pen: Pen): boolean => !isDark(pen) && !/^#(.).\1.\1.$/.test(pen.color);

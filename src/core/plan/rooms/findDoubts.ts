@@ -34,7 +34,7 @@ const SLOTS = { maxWidth: 700, maxAreaFraction: 0.06 };
 const isInnerDoor = (door: Door, region: Region): boolean =>
   isRoomDoor(door) &&
   door.width >= INNER_DOOR.minWidth &&
-  door.tips
+  (door.bareTips.length === 1 ? door.bareTips : door.tips)
     .map((tip) => midpoint(door.hinge, tip))
     .every(
       (point) =>
@@ -48,7 +48,8 @@ export function findDoubts(region: Region, dividers: Band[], model: WallModel): 
   const minPartArea = Math.max(NECK.minPartArea, NECK.minPartFraction * area);
   const checks: Record<Doubt, boolean> = {
     passage: dividers.some((band) => 'kind' in band && band.kind === 'passage'),
-    noEntrance: findAlongBoundary(region, model.searchOpenings, ENTRANCE_DISTANCE).length === 0,
+    noEntrance: findAlongBoundary(region, model.searchOpenings, ENTRANCE_DISTANCE).length === 0 &&
+      !model.doors.some(({ hinge, leafLines }) => leafLines.length > 0 && getBoundaryDistance(region, hinge) < 2 * ENTRANCE_DISTANCE),
     innerDoor:
       area > INNER_DOOR.minRoomArea && model.doors.some((door) => isInnerDoor(door, region)),
     neck:

@@ -1,5 +1,5 @@
 import { boxAround, boxHolds } from '@/core/geometry/boxes';
-import { boxInBoth } from '@/core/geometry/boxIndex';
+import { boxArea, boxInBoth } from '@/core/geometry/boxIndex';
 import type { Box, Point } from '@/types/geometry.types';
 
 import { findMaxBy } from '../collections';
@@ -72,7 +72,9 @@ export function findSpaceAt(faces: Region[], seed: Point): Region | null {
 
 /** Ever larger parts of `bounds` around `seed`. Most rooms are within the first. */
 export const getWindows = (seed: Point, bounds: Box): Box[] =>
-  WINDOW_RADII.map((radius) => boxInBoth(expandBox(boxAround([seed]), radius), bounds));
+  WINDOW_RADII.map((radius) => boxInBoth(expandBox(boxAround([seed]), radius), bounds)).filter(
+    (window, index, windows) => index === 0 || boxArea(window) > boxArea(windows[index - 1]),
+  );
 
 export function touchesBorder([outer]: Region, window: Box): boolean {
   const inner = expandBox(window, -BARRIER_MARGIN);

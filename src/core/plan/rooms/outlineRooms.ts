@@ -16,7 +16,7 @@ import { readRoomLabel } from './readRoomLabel';
 import { getRegionArea, SQUARE_METRE } from './regions';
 import { fitCurves } from './ringArcs';
 import { tracePiece } from './tracePiece';
-import { traceAllRooms, traceRoom, type DividerRule, type TracedRoom } from './traceRoom';
+import { traceAllRooms, traceOpenRoom, traceRoom, type DividerRule, type TracedRoom } from './traceRoom';
 
 /** From this sensitivity, any solid line bounds the outline. */
 const PIECE_SENSITIVITY = 90;
@@ -39,7 +39,7 @@ function toOutline(
     corners: corners.map(toPixels),
     controls: controls.map((control) => control && toPixels(control)),
   }));
-  const { name, printedArea, areaTagCount } = readRoomLabel(
+  const { name, printedArea, areaTagCount, hasOtherNumber } = readRoomLabel(
     region.map((ring) => ring.map(toPixels)),
     lines,
   );
@@ -49,7 +49,7 @@ function toOutline(
     printedArea !== undefined &&
     !model.isScaleEstimated &&
     Math.abs(getRegionArea(region) / SQUARE_METRE / printedArea - 1) > MAX_PRINTED_AREA_ERROR;
-  const isUnsure = doubts.length > 0 || (disagrees && (!isPlain || areaTagCount > 1));
+  const isUnsure = doubts.length > 0 || (hasOtherNumber && printedArea === undefined) || (disagrees && (!isPlain || areaTagCount > 1));
   return { ...outer, holes, name, printedArea, isUnsure };
 }
 
@@ -73,6 +73,8 @@ export function outlineRoom(
   const isPieceQuery = query.extent === 'piece' || query.sensitivity >= PIECE_SENSITIVITY;
   if (isPieceQuery || typeof room === 'string') {
     if (typeof room === 'string' && model.doorCount === 0) return null;
+    const openRoom = room === 'leak' && !isPieceQuery ? traceOpenRoom(model, seed) : null;
+    if (openRoom) return succeed(openRoom);
     const region = tracePiece(model, seed);
     if (!region) return { ok: false, failure: room === 'leak' ? 'leak' : 'tiny' };
     return succeed({ region, doubts: isPieceQuery ? [] : ['noEntrance'], isWalled: false });

@@ -15,6 +15,8 @@ export interface RoomLabel {
   printedArea?: number;
   /** How many tags within the region state a room's area. */
   areaTagCount: number;
+  /** Another tag of the same style has another room number. */
+  hasOtherNumber: boolean;
 }
 
 const NUMBER = String.raw`(\d{1,3}(?:[.,]\d{3})+(?:[.,]\d+)?|\d+(?:[.,]\d+)?)`;
@@ -66,6 +68,10 @@ function isStackedUnder(upper: TextLine, lower: TextLine): boolean {
   return lower.box.minY - upper.box.maxY < MAX_LINE_GAP * size && shift < 1.2 * size;
 }
 
+const transposeLine = ({ text, box }: TextLine): TextLine => ({ text, box: { minX: box.minY, minY: box.minX, maxX: box.maxY, maxY: box.maxX } });
+
+const isSideways = ({ text, box }: TextLine): boolean => text.length > 2 && getHeight(box) > box.maxX - box.minX;
+
 function groupIntoTags(lines: TextLine[]): TextLine[][] {
   const tags: TextLine[][] = [];
   for (const line of [...lines].sort((a, b) => a.box.minY - b.box.minY)) {
@@ -78,7 +84,9 @@ function groupIntoTags(lines: TextLine[]): TextLine[][] {
   return tags;
 }
 
-interface Tag extends Omit<RoomLabel, 'areaTagCount'> {
+interface Tag extends Pick<RoomLabel, 'name' | 'printedArea'> {
+  number?: string;
+  size: number;
   score: number;
   hasOwnAreaLine: boolean;
 }
@@ -112,6 +120,8 @@ function readTag(lines: TextLine[], region: Region): Tag {
     // The most complete tag wins, then the largest, then the most central.
     score: 2 ** clues * size * (1 + (0.1 * clearance) / (clearance + size)),
     hasOwnAreaLine,
+    number,
+    size,
   };
 }
 
@@ -122,13 +132,16 @@ export function readRoomLabel(region: Region, lines: readonly TextLine[]): RoomL
     const center = getBoxCenter(box);
     return boxHolds(bounds, center) && isInsideRegion(region, center);
   });
-  const tags = groupIntoTags(inside)
+  const sideways = groupIntoTags(inside.filter(isSideways).map(transposeLine));
+  const tags = [...groupIntoTags(inside.filter((line) => !isSideways(line))), ...sideways.map((tag) => tag.map(transposeLine))]
     .map((tag) => readTag(tag, region))
     .filter(({ name, printedArea }) => name !== undefined || printedArea !== undefined);
   const best = findMaxBy(tags, (tag) => tag.score);
   return {
     name: best?.name,
     printedArea: best?.printedArea,
+    hasOtherNumber: tags.some(
+      ({ number, size }) => best !== undefined && number !== best.number && number?.length === best.number?.length && Math.abs(size / best.size - 1) < 0.02),
     areaTagCount: tags.filter((tag) => tag.hasOwnAreaLine).length,
   };
 }

@@ -3,7 +3,7 @@ import type { Point } from '@/types/geometry.types';
 
 import { findMaxBy } from '../collections';
 import { intersectLines, type Edge } from '../planeMath';
-import { createEdgeBand, toAxisFrame } from '../walls/axes';
+import { createEdgeBand, fromAxisFrame, toAxisFrame } from '../walls/axes';
 import { BARRIER_MARGIN } from './findSpaces';
 import { getRegionArea, getRingEdges, offsetRings, type Region } from './regions';
 import { findRingArcs, rotateToCorner } from './ringArcs';
@@ -32,9 +32,14 @@ function countContinuing(edge: Edge, following: Point[]): number {
   return count;
 }
 
-function joinSides(before: Edge, after: Edge, corner: Point): Point {
+/** Where the two sides meet, or the step between them if they are nearly parallel. */
+function joinSides(before: Edge, after: Edge, corner: Point): Point[] {
   const intersection = intersectLines(before, after);
-  return distanceBetween(intersection, corner) <= MAX_CORNER_SHIFT ? intersection : corner;
+  if (distanceBetween(intersection, corner) <= MAX_CORNER_SHIFT) return [intersection];
+  return [before, after].map((side) => {
+    const { axis, minY } = createEdgeBand(side);
+    return fromAxisFrame(axis, toAxisFrame(axis, corner).x, minY);
+  });
 }
 
 /** Straightens each wall's face past the trim on it. Its longest edge gives the line. */

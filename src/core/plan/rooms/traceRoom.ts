@@ -4,7 +4,7 @@ import type { Box, Point } from '@/types/geometry.types';
 
 import { findMaxBy } from '../collections';
 import { expandBox, getBoxCenter } from '../planeMath';
-import { createBoxBand, getBandCorners } from '../walls/axes';
+import { createBoxBand, getBandCorners, type Band, type BandSearch } from '../walls/axes';
 import type { WallModel } from '../walls/buildWallModel';
 import { isCertainOpening } from '../walls/findOpenings';
 import { divideSpace, isRoomLike, type RoomCore } from './divideSpace';
@@ -31,6 +31,7 @@ export interface TracedRoom {
 export type DividerRule = 'outside' | 'betweenRooms' | 'always';
 
 const MIN_ROOM_AREA = 0.3 * SQUARE_METRE;
+const MAX_OPEN_ROOM_RADIUS = 11_000;
 const VIEW_MARGIN = 15_000;
 /** As a fraction of the page. */
 const MIN_SHEET_FRAME_AREA = 0.45;
@@ -88,6 +89,14 @@ export function traceRoom(
     if (room) return getRegionDistance(room.region, seed) > MAX_SEED_DISTANCE ? 'leak' : room;
   }
   return 'leak';
+}
+
+/** For a room that leaks: lets a single line from wall to wall close it, as an unsure outline. */
+export function traceOpenRoom(model: WallModel, seed: Point): TracedRoom | null {
+  const bounds = boxInBoth(expandBox(boxAround([seed]), MAX_OPEN_ROOM_RADIUS), model.bounds);
+  const searchPartitions: BandSearch<Band> = (band) => [...model.searchPartitions(band), ...model.searchSpans(band)];
+  const room = traceRoom({ ...model, bounds, searchPartitions }, seed, 'betweenRooms');
+  return typeof room === 'string' ? null : { ...room, doubts: ['passage'] };
 }
 
 const findAllCores = (model: WallModel, window: Box, rule: DividerRule): RoomCore[] =>

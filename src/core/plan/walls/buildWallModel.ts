@@ -4,7 +4,7 @@ import type { PlanGeometry, PlanScale } from '@/types/plan.types';
 
 import { scaleBox } from '../planeMath';
 import { getBandLength, indexBands, type Band, type BandSearch } from './axes';
-import { findFinishes, findGlazingFrames, findUnpairedFaces } from './completeWalls';
+import { findFinishes, findGlazingFrames, findMixedPairs, findSpans, findUnpairedFaces } from './completeWalls';
 import { estimateScale } from './estimateScale';
 import { findArcs, type Arc } from './findArcs';
 import { findDoors, removeLeaves, type Door } from './findDoors';
@@ -30,6 +30,8 @@ export interface WallModel {
   searchLines: BandSearch<Line>;
   searchWalls: BandSearch<Band>;
   searchPartitions: BandSearch<Band>;
+  /** Single lines from wall to wall. */
+  searchSpans: BandSearch<Band>;
   searchOpenings: BandSearch<Opening>;
 }
 
@@ -67,9 +69,8 @@ function buildAtScale(
   const selection = selectWalls(lines, hatching, doors, searchLines, scale);
   const cores = [...selection.strips, ...selection.strokes];
   const searchCores = indexBands(cores);
-  const faces = findUnpairedFaces(
-    selection,
-    lines.filter((line) => !hatching.has(line)),
+  const plainLines = lines.filter((line) => !hatching.has(line));
+  const faces = findUnpairedFaces(selection, plainLines,
     arcs,
     searchCores,
   );
@@ -82,7 +83,8 @@ function buildAtScale(
     ...findFinishes(lines, searchCores),
     ...findGlazingFrames(partitions, indexBands(faces), searchCores),
   ]);
-  const searchPartitions = indexBands(partitions);
+  const spans = findSpans(plainLines, searchCores);
+  const searchPartitions = indexBands([...partitions, ...findMixedPairs(spans, selection.purePens)]);
   const openings = findOpenings(cores, doors, { searchWalls, searchPartitions, searchLines });
 
   const { width, height } = geometry.size;
@@ -98,6 +100,7 @@ function buildAtScale(
     searchLines,
     searchWalls,
     searchPartitions,
+    searchSpans: indexBands(spans),
     searchOpenings: indexBands(openings),
   };
 }

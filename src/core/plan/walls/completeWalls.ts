@@ -2,17 +2,20 @@ import type { Point } from '@/types/geometry.types';
 import type { Pen } from '@/types/plan.types';
 
 import { indexItems } from '../collections';
+import { isDark } from '../extraction/pens';
 import {
   createPointBand,
   createPolylineBands,
   expandBand,
   getBandLength,
+  getBandThickness,
   getParallelCoverage,
   type Band,
   type BandSearch,
 } from './axes';
 import type { Arc } from './findArcs';
 import { isDoorSwing } from './findDoors';
+import { findStrips, MIN_WALL_THICKNESS } from './findStrips';
 import type { Line } from './mergeLines';
 import type { WallSelection } from './selectWalls';
 import {
@@ -26,6 +29,8 @@ import {
 /** The end of a wall or the side of a column. */
 const MAX_RETURN_LENGTH = 550;
 const MIN_FINISH_LENGTH = 200;
+const MIN_SPAN_LENGTH = 1200;
+const MAX_SPAN_GAP = 340;
 const MIN_FACE_FRACTION = 0.6;
 
 /** The lines that follow a wall closely: the plaster or board on its core. */
@@ -49,6 +54,28 @@ export const findGlazingFrames = (
       getParallelCoverage(expandBand(partition, 0, MAX_FINISH_THICKNESS), searchWalls) < 0.3,
   );
 
+/** The lines that run from wall to wall: railings, shopfronts, match lines, and counters too. */
+export const findSpans = (lines: Line[], searchWalls: BandSearch<Band>): Line[] =>
+  lines.filter(
+    (line) =>
+      !line.pen.isFill &&
+      getBandLength(line) >= MIN_SPAN_LENGTH &&
+      [line.from, line.to].every((end) => searchWalls(createPointBand(end, MAX_SPAN_GAP)).length > 0) &&
+      !isInWalls(line, searchWalls) &&
+      !crossesWall(line, searchWalls),
+  );
+
+/** The walls among `spans` that have only one of their faces in a wall's pen. */
+export function findMixedPairs(spans: Line[], wallPens: Set<Pen>): Band[] {
+  const originalPens = new Map(spans.map((span) => [{ ...span, pen: spans[0].pen }, span.pen]));
+  return findStrips([...originalPens.keys()], false).filter(
+    (strip) =>
+      getBandThickness(strip) >= MIN_WALL_THICKNESS &&
+      strip.faces.every((face) => getBandLength(strip) >= 0.85 * getBandLength(face)) &&
+      strip.faces.filter((face) => wallPens.has(originalPens.get(face) ?? face.pen)).length === 1,
+  );
+}
+
 /**
  * Follows the walls' faces from end point to end point, to the lines that have no parallel partner:
  * wall ends, columns, chamfers, curved walls and very thick walls.
@@ -71,17 +98,18 @@ export function findUnpairedFaces(
       ),
   );
   const usedPens = new Set(walls.map((wall) => wall.pen));
+  const isWallsOnly = (pen: Pen): boolean => purePens.has(pen) || (pen.isFill && isDark(pen));
   const isCandidate = (line: Line): boolean =>
     !faces.has(line) &&
     usedPens.has(line.pen) &&
-    (purePens.has(line.pen) || line.pen.isFill || getBandLength(line) <= MAX_RETURN_LENGTH);
+    (isWallsOnly(line.pen) || getBandLength(line) <= MAX_RETURN_LENGTH);
   const toPath = ({ pen, from, to }: Line): { pen: Pen; points: Point[] } => ({
     pen,
     points: [from, to],
   });
   const candidates = new Set([
     ...lines.filter(isCandidate).map(toPath),
-    ...arcs.filter((arc) => usedPens.has(arc.pen) && (arc.pen.isFill || !isDoorSwing(arc))),
+    ...arcs.filter((arc) => usedPens.has(arc.pen) && (arc.pen.isFill ? isWallsOnly(arc.pen) : !isDoorSwing(arc) && (isHeavy(arc.pen) || arc.radius > MAX_RETURN_LENGTH))),
   ]);
   const getEnds = (points: Point[]): Point[] => [points[0], points[points.length - 1]];
   const searchEnds = indexItems(

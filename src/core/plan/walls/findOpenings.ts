@@ -25,6 +25,9 @@ export interface Opening extends Band {
 }
 
 const MAX_PIER_THICKNESS = 420;
+const MIN_WALL_LENGTH = 700;
+/** The piece of a partition beside a hinge may be too short to have been found. */
+const MAX_NIB_LENGTH = 300;
 const JAMB_DISTANCE = 150;
 const FRAME_DISTANCE = 100;
 const LEAF_THICKNESS = 60;
@@ -102,7 +105,7 @@ function closeSwing(
     );
   };
   const isJamb = (point: Point): boolean => {
-    const zone = createPointBand(point, JAMB_DISTANCE);
+    const zone = createPointBand(point, point === door.hinge ? MAX_NIB_LENGTH : JAMB_DISTANCE);
     // The two leaves of a double door close against each other.
     return (
       searchWalls(zone).length + searchPartitions(zone).length > 0 ||
@@ -161,7 +164,18 @@ export function findOpenings(
     ...searchDoorOpenings(band),
   ];
   const sources = new Set(wallGaps.filter((gap) => !doorGaps.has(gap)).map((gap) => gap.source));
-  const others = castBothWays([...sources], searchClosed).flatMap((gap) => {
+  // The hatching within a wall pairs up too, but along an axis that no wall has.
+  const wallAxes = new Set(
+    walls
+      .filter(
+        (wall) => getBandLength(wall) >= Math.max(MIN_WALL_LENGTH, 2 * getBandThickness(wall)),
+      )
+      .map(({ axis }) => axis),
+  );
+  const others = castBothWays(
+    [...sources].filter(({ axis }) => wallAxes.has(axis)),
+    searchClosed,
+  ).flatMap((gap) => {
     const kind = classifyGap(gap, context);
     return kind ? [toOpening(gap, kind)] : [];
   });

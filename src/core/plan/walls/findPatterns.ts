@@ -1,6 +1,7 @@
 import { groupBy, indexItems } from '../collections';
 import { expandBand, getBandLength, getParallelCoverage, indexBands } from './axes';
 import { groupByPenAndAxis, groupCollinear, type Line } from './mergeLines';
+import { indexJoins } from './removeVoids';
 
 const MAX_DASH_GAP = 260;
 const MIN_DASH_COUNT = 4;
@@ -86,9 +87,12 @@ export function findPatterns(
   const dashes = new Set(lines.filter((line) => line.pen.isDashed));
   const hatching = new Set<Line>();
   const strokes = lines.filter(({ pen }) => !pen.isFill && !pen.isDashed);
+  const searchJoins = indexJoins(strokes.filter((line) => getBandLength(line) > MAX_DASH_LENGTH));
+  const isWallFace = (line: Line): boolean =>
+    getBandLength(line) > MAX_DASH_LENGTH && searchJoins(line).flat().some(({ pen }) => pen === line.pen);
   for (const parallel of groupByPenAndAxis(strokes)) {
     for (const collinear of groupCollinear(parallel, tolerance)) {
-      for (const dash of findDashes(collinear, tolerance)) dashes.add(dash);
+      for (const dash of findDashes(collinear, tolerance)) if (!isWallFace(dash)) dashes.add(dash);
     }
     const solid = parallel.filter(
       (line) => !dashes.has(line) && getBandLength(line) >= MIN_HATCH_LENGTH,

@@ -1,9 +1,16 @@
 import { sumOf } from '@/core/results/statisticsOf';
 
-import { indexItems } from '../collections';
-import { createPointBand, expandBand, getBandLength, getBandThickness, indexBands } from './axes';
+import {
+  expandBand,
+  getBandLength,
+  getBandThickness,
+  getParallelCoverage,
+  indexBands,
+  type BandSearch,
+} from './axes';
 import type { Strip } from './findStrips';
 import type { Line } from './mergeLines';
+import type { JoinSearch } from './removeVoids';
 import {
   areAligned,
   crossesWall,
@@ -21,6 +28,9 @@ const THICKNESS_BIN = 5;
 /** A thickness is common if this fraction of the runs has it, within these bounds of their length. */
 const COMMON = { fraction: 0.05, minLength: 4000, maxLength: 15_000 };
 const MAX_ALIGNMENT_DISTANCE = 8000;
+/** The depth of a counter or a wardrobe. */
+const MAX_FURNITURE_GAP = 560;
+const MAX_EXTENSION_ROUNDS = 3;
 
 /** Returns a test for the thicknesses that much of `runs` has. A building has only a few. */
 function findCommonThicknesses(runs: Strip[]): (strip: Strip) => boolean {
@@ -36,22 +46,22 @@ function findCommonThicknesses(runs: Strip[]): (strip: Strip) => boolean {
   return (strip) => (lengths.get(getBin(strip)) ?? 0) >= minLength;
 }
 
+/** True if `strip` touches a wall, but neither crosses one nor lies along one as furniture does. */
+function extendsWalls(strip: Strip, searchWalls: BandSearch<Strip>): boolean {
+  const beside = expandBand(strip, -TOUCH_DISTANCE, MAX_FURNITURE_GAP);
+  return (
+    searchWalls(expandBand(strip, MAX_PARTITION_THICKNESS, TOUCH_DISTANCE)).length > 0 &&
+    getParallelCoverage(beside, searchWalls) < 0.5 &&
+    !strip.faces.some((face) => crossesWall(face, searchWalls))
+  );
+}
+
 /**
  * Selects the walls among the `strips` of a pen that also draws furniture and dimensions.
  * The faces of walls meet end to end, and so form contours. Other lines only abut or cross them.
  */
-export function keepWallContours(strips: Strip[], lines: Line[]): Strip[] {
-  if (strips.length === 0) return [];
-  const searchEnds = indexItems(
-    lines.flatMap((line) => [line.from, line.to].map((end) => ({ line, end }))),
-    ({ end }) => createPointBand(end, 0),
-  );
-  const findJoined = (line: Line): Line[] =>
-    [line.from, line.to]
-      .flatMap((end) => searchEnds(createPointBand(end, TOUCH_DISTANCE / 2)))
-      .map((joined) => joined.line)
-      .filter((joined) => joined.axis !== line.axis);
-
+export function keepWallContours(strips: Strip[], hatched: Set<Strip>, searchJoins: JoinSearch): Strip[] {
+  const findJoined = (line: Line): Line[] => searchJoins(line).flat();
   const getPairedFraction = measurePairing(strips);
   const pairs = strips.filter(
     (strip) =>
@@ -60,7 +70,18 @@ export function keepWallContours(strips: Strip[], lines: Line[]): Strip[] {
   );
   const runs = pairs.filter((strip) => strip.faces.every((face) => findJoined(face).length > 0));
   const isCommon = findCommonThicknesses(runs);
-  const seeds = runs.filter((run) => isCommon(run) || getBandLength(run) > MAX_FURNITURE_LENGTH);
+  const longAxes = new Set(runs.filter((run) => getBandLength(run) > MAX_FURNITURE_LENGTH).map(({ axis }) => axis));
+  const plainSeeds = runs.filter((run) => !hatched.has(run) && ((isCommon(run) && (getBandThickness(run) <= MAX_PARTITION_THICKNESS || longAxes.has(run.axis))) || getBandLength(run) > MAX_FURNITURE_LENGTH));
+  // Where most walls are hatched, so are the rest, and plain strips are kept only as their windows.
+  if (sumOf([...hatched], getBandLength) > sumOf(plainSeeds, getBandLength)) {
+    const searchHatched = indexBands([...hatched]);
+    return strips.filter(
+      (strip) =>
+        searchHatched(expandBand(strip, MAX_FURNITURE_LENGTH, 0)).some((wall) => areAligned(wall, strip)) ||
+        (plainSeeds.includes(strip) && getBandThickness(strip) <= MAX_PARTITION_THICKNESS && extendsWalls(strip, searchHatched)),
+    );
+  }
+  const seeds = [...hatched, ...plainSeeds];
   const searchSeeds = indexBands(seeds);
   // A partition may abut the faces of the walls at both of its ends.
   const abutting = pairs.filter(
@@ -79,11 +100,27 @@ export function keepWallContours(strips: Strip[], lines: Line[]): Strip[] {
       if (!contours.has(joined) && !crossesWall(joined, searchSeeds)) contours.add(joined);
     }
   }
-  return strips.filter(
-    (strip) =>
-      strip.faces.every((face) => contours.has(face)) ||
-      searchSeeds(expandBand(strip, MAX_ALIGNMENT_DISTANCE, 0)).some((seed) =>
-        areAligned(seed, strip),
-      ),
+  const kept = new Set(
+    strips.filter(
+      (strip) =>
+        strip.faces.every((face) => contours.has(face)) ||
+        searchSeeds(expandBand(strip, MAX_ALIGNMENT_DISTANCE, 0)).some((seed) =>
+          areAligned(seed, strip),
+        ),
+    ),
   );
+
+  // Plaster lines, columns and dimension lines break contours, so walls are also followed end to end.
+  const wallLike = strips.filter(
+    (strip) =>
+      (isCommon(strip) && getBandLength(strip) >= 2 * getBandThickness(strip)) ||
+      (getBandLength(strip) >= 2 * MIN_RUN_LENGTH &&
+        strip.faces.every((face) => getPairedFraction(face) >= MIN_PAIRED_FRACTION)),
+  );
+  for (let round = 0; round < MAX_EXTENSION_ROUNDS; round++) {
+    const searchKept = indexBands([...kept]);
+    for (const strip of wallLike)
+      if (!kept.has(strip) && extendsWalls(strip, searchKept)) kept.add(strip);
+  }
+  return [...kept];
 }

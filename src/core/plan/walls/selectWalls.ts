@@ -2,6 +2,7 @@ import { sumOf } from '@/core/results/statisticsOf';
 import type { Pen } from '@/types/plan.types';
 
 import { findMaxBy, groupBy } from '../collections';
+import { isTint } from '../extraction/pens';
 import {
   createPointBand,
   expandBand,
@@ -39,6 +40,8 @@ export interface WallSelection {
 }
 
 const MIN_WALL_PURITY = 0.55;
+const MIN_FILL_PURITY = 0.3;
+const MAX_HATCH_LINE_LENGTH = 1200;
 const MIN_PURE_PEN_PURITY = 0.62;
 const MIN_DOOR_COUNT = 2;
 const MIN_PLAN_WALL_LENGTH = 6000;
@@ -55,10 +58,11 @@ const MIN_STROKE_WALL_WIDTH = 40;
 const getPenRank = (pen: Pen): number => (pen.isFill ? Number.MAX_VALUE : pen.width);
 
 function isWallPen(
-  { pen, purity, length, doors, networked }: PenSurvey,
+  { pen, purity, length, doors }: PenSurvey,
   heavier: PenSurvey[],
 ): boolean {
-  if (pen.isFill && pen.opacity === 1) return networked.length > 0;
+  // A floor's fill is narrow only here and there, between pieces of furniture.
+  if (pen.isFill && pen.opacity === 1) return length > 0 && (purity >= MIN_FILL_PURITY || doors.length > 0 || !isTint(pen));
   const knownDoorCount = sumOf(heavier, (survey) => survey.doors.length);
   const main = findMaxBy(
     heavier.filter((survey) => !survey.pen.isFill),
@@ -104,6 +108,7 @@ function createContext(
     hatching,
     doors,
     searchLines,
+    searchStrokes: indexBands(lines.filter((line) => !line.pen.isFill && getBandLength(line) >= MIN_STUD_THICKNESS && getBandLength(line) <= MAX_HATCH_LINE_LENGTH)),
     searchWalls: () => [],
     isInBuilding: (line) => doors.length <= MIN_DOOR_COUNT || searchDoors(line).length > 0,
     isHeavy,
@@ -140,7 +145,7 @@ export function selectWalls(
 ): WallSelection {
   const context = createContext(lines, hatching, doors, searchLines);
   const surveys: PenSurvey[] = [];
-  const accepted: PenSurvey[] = [];
+  let accepted: PenSurvey[] = [];
   function acceptPen(survey: PenSurvey): void {
     accepted.push(survey);
     context.searchWalls = indexBands(accepted.flatMap(({ networked }) => networked));
@@ -152,6 +157,13 @@ export function selectWalls(
     surveys.push(survey);
     if (isWallPen(survey, accepted)) acceptPen(survey);
   }
+
+  // A pen that draws one counter is as pure as a pen that draws one wall.
+  const minLength = Math.min(MIN_PLAN_WALL_LENGTH, sumOf(accepted, ({ length }) => length) / 10);
+  accepted = accepted.filter(
+    ({ pen, length, doors: ownDoors, networked }) =>
+      pen.isFill || length >= minLength || ownDoors.length > 0 || networked.every((strip) => getBandThickness(strip) <= MAX_PARTITION_THICKNESS),
+  );
 
   // Without line weights or door swings, the walls are in the pen that has the most double lines.
   const best = findMaxBy(surveys, ({ length, purity }) => length * purity);
@@ -166,15 +178,17 @@ export function selectWalls(
             ...survey.networked,
             ...survey.isolated.filter((strip) => continuesWall(strip, context.searchWalls)),
           ]
-        : survey.doorPartitions,
+        : survey.evidentWalls,
     ),
     strokes: findStrokeWalls(
       lines.filter((line) => !hatching.has(line)),
       accepted,
       scale,
     ),
-    partitions: surveys.flatMap(({ partitions, networked, purity }) =>
-      purity >= MIN_WALL_PURITY ? [...new Set([...partitions, ...networked])] : partitions,
+    partitions: surveys.flatMap((survey) =>
+      survey.purity >= MIN_WALL_PURITY || accepted.includes(survey)
+        ? [...new Set([...survey.partitions, ...survey.candidates])]
+        : survey.partitions,
     ),
     isHeavy: context.isHeavy,
     purePens: new Set(

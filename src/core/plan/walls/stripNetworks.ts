@@ -12,12 +12,11 @@ import {
   type Band,
   type BandSearch,
 } from './axes';
-import { MAX_WALL_THICKNESS, MIN_WALL_THICKNESS, type Strip } from './findStrips';
+import type { Strip } from './findStrips';
 import type { Line } from './mergeLines';
 
 export const TOUCH_DISTANCE = 20;
 const MIN_NETWORK_EXTENT = 2200;
-const MIN_LEAF_THICKNESS = 30;
 const MIN_WINDOW_WIDTH = 400;
 export const MAX_WINDOW_WIDTH = 4000;
 const MAX_SILL_OVERHANG = 150;
@@ -102,7 +101,8 @@ export const isLargeNetwork = (network: Strip[]): boolean =>
   MIN_NETWORK_EXTENT *
     (network.some((strip) => isSlender(strip) && getBandLength(strip) >= MIN_LONG_STRIP) ? 1 : 1.8);
 
-const groupByFace = (strips: Strip[]): Map<Line, Strip[]>[] =>
+/** The strips above each line, and the strips below it. */
+export const groupByFace = (strips: Strip[]): Map<Line, Strip[]>[] =>
   [0, 1].map((side) => groupBy(strips, (strip) => strip.faces[side]));
 
 /** Gives the fraction of a line that is a face of one of `strips`. */
@@ -114,48 +114,6 @@ export function measurePairing(strips: Strip[]): (line: Line) => number {
     fractions.set(line, getCoveredLength(beside, line) / getBandLength(line));
   }
   return (line) => fractions.get(line) ?? 0;
-}
-
-/** Removes the floor between two walls, and between a wall and a line that is drawn near it. */
-export function removeVoids(strips: Strip[]): Strip[] {
-  const stripsByFace = groupByFace(strips);
-  return strips.filter((strip) => {
-    const [thickness, length] = [getBandThickness(strip), getBandLength(strip)];
-    if (thickness < MIN_WALL_THICKNESS) return false;
-    if (strip.pen.isFill) return true;
-    const isBacked = (side: number, accepts: (backing: Strip) => boolean): boolean => {
-      const backings = stripsByFace[1 - side].get(strip.faces[side]) ?? [];
-      return getCoveredLength(backings.filter(accepts), strip) > length / 2;
-    };
-    // A layer of a wall follows the wall's next layer for most of that layer's length.
-    const isLayer = (side: number): boolean => {
-      const face = strip.faces[side];
-      const alike = (stripsByFace[side].get(face) ?? []).filter(
-        (other) => Math.abs(getBandThickness(other) - thickness) < TOUCH_DISTANCE,
-      );
-      return getCoveredLength(alike, face) >= getBandLength(face) / 2;
-    };
-    const [wallCount, leafCount] = [
-      [MIN_WALL_THICKNESS, thickness],
-      [MIN_LEAF_THICKNESS, thickness],
-    ].map(
-      ([min, max]) =>
-        [0, 1].filter((side) =>
-          isBacked(
-            side,
-            (backing) => getBandThickness(backing) >= min && getBandThickness(backing) < max,
-          ),
-        ).length,
-    );
-    const isBetweenWalls =
-      wallCount > 0 &&
-      (thickness > MAX_WALL_THICKNESS || (thickness > MAX_PARTITION_THICKNESS && leafCount === 2));
-    const isAgainstWall = [0, 1].some(
-      (side) =>
-        isBacked(side, (backing) => getBandLength(backing) > 1.5 * length + 300) && !isLayer(side),
-    );
-    return !isBetweenWalls && !isAgainstWall;
-  });
 }
 
 /** True if most of `band` lies within walls that are parallel to it, or in their finish. */

@@ -3,6 +3,7 @@ import type { Point } from '@/types/geometry.types';
 import type { Pen } from '@/types/plan.types';
 
 import { groupBy } from '../collections';
+import { isTint } from '../extraction/pens';
 import {
   createPointBand,
   getBandLength,
@@ -13,9 +14,10 @@ import {
   type BandSearch,
 } from './axes';
 import type { Door } from './findDoors';
-import { findStrips, MIN_WALL_THICKNESS, type Strip } from './findStrips';
+import { findStrips, MAX_WALL_THICKNESS, MIN_WALL_THICKNESS, type Strip } from './findStrips';
 import { keepWallContours } from './keepWallContours';
 import type { Line } from './mergeLines';
+import { indexJoins, isHatched, removeVoids } from './removeVoids';
 import {
   findNetworks,
   findPiers,
@@ -24,7 +26,6 @@ import {
   isSlender,
   MAX_PARTITION_THICKNESS,
   measurePairing,
-  removeVoids,
   TOUCH_DISTANCE,
 } from './stripNetworks';
 
@@ -35,10 +36,12 @@ export interface PenSurvey {
   networked: Strip[];
   /** The other wall-thick strips. */
   isolated: Strip[];
+  /** Every wall-thick strip that is longer than it is thick. */
+  candidates: Strip[];
   /** Double lines that may be glazing or a light partition, or may be furniture. */
   partitions: Strip[];
-  /** The partitions that hold a door, which are walls whatever else the pen draws. */
-  doorPartitions: Strip[];
+  /** The partitions that are hatched or hold a door, which are walls whatever else the pen draws. */
+  evidentWalls: Strip[];
   /** The length of the slender strips in `networked` that are not within a known wall. */
   length: number;
   /** The fraction of the pen's line length that is a face of `networked`. */
@@ -51,6 +54,8 @@ export interface SurveyContext {
   hatching: Set<Line>;
   doors: Door[];
   searchLines: BandSearch<Line>;
+  /** The short strokes of every pen, hatching included. */
+  searchStrokes: BandSearch<Line>;
   /** The walls of the heavier pens. */
   searchWalls: BandSearch<Band>;
   isInBuilding(line: Line): boolean;
@@ -111,9 +116,13 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
     searchWalls(createPointBand(point, JAMB_DISTANCE)).length > 0;
 
   const plainLines = lines.filter((line) => !hatching.has(line));
-  const strips = findStrips(plainLines, context.isHeavy(pen));
-  const solid = removeVoids(strips);
-  const thick = context.isGeneralPen(pen) ? keepWallContours(solid, plainLines) : solid;
+  const strips = findStrips(plainLines, context.isHeavy(pen)).filter(
+    // A wide strip in a pale colour is the floor of a corridor.
+    (strip) => !pen.isFill || !isTint(pen) || getBandThickness(strip) <= MAX_WALL_THICKNESS);
+  const hatched = new Set(strips.filter((strip) => !pen.isFill && isHatched(strip, context.searchStrokes)));
+  const searchJoins = indexJoins(strips.length > 0 && !pen.isFill ? plainLines : []);
+  const solid = removeVoids(strips, hatched, searchJoins);
+  const thick = context.isGeneralPen(pen) ? keepWallContours(solid, hatched, searchJoins) : solid;
   const searchThick = indexBands(thick);
   const searchLong = indexBands(
     thick.filter(
@@ -153,20 +162,24 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
   const isHatchPen = getMean((line) => Number(hatching.has(line))) > 0.5;
   const isPartition = (strip: Strip): boolean =>
     !isHatchPen && isPartitionShaped(strip) && isPair(strip);
-  const holdsDoor = (strip: Strip): boolean =>
-    ownJambs.has(strip) && getBandLength(strip) >= MIN_DOOR_PARTITION_LENGTH;
+  const isEvidentWall = (strip: Strip): boolean =>
+    (ownJambs.has(strip) || hatched.has(strip)) && getBandLength(strip) >= MIN_DOOR_PARTITION_LENGTH;
 
   return {
     pen,
     networked,
+    candidates: solid.filter(
+      (strip) =>
+        getBandLength(strip) >= 2 * getBandThickness(strip) && isPair(strip) && !isTagShaped(strip),
+    ),
     isolated: networks.get(false)?.flat() ?? [],
     partitions: strips.filter(isPartition),
-    doorPartitions: findNetworks(
-      ownJambs.size > 0 ? thick.filter(isPartition) : [],
+    evidentWalls: findNetworks(
+      ownJambs.size + hatched.size > 0 ? thick.filter(isPartition) : [],
       searchThick,
       searchLines,
     )
-      .filter((network) => network.some(holdsDoor))
+      .filter((network) => network.some(isEvidentWall))
       .flat(),
     length: sumOf(
       networked.filter((strip) => isSlender(strip) && isPair(strip) && isNew(strip)),
