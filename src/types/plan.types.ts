@@ -47,16 +47,16 @@ export interface PackedSegments {
   tree: Uint8Array;
 }
 
-export interface PlanLines {
+export interface PlanIndex {
   segments: PackedSegments | null;
-  /** The page has too many segments to be read. */
+  /** The page has too many segments for this index. */
   isOverLimit: boolean;
 }
 
 /** Reads the paths of a PDF page. The last page's geometry is cached in memory, and never stored. */
 export interface PlanServices {
-  indexPlanLines(page: PlanPage, options?: CallOptions): Promise<PlanLines>;
-  indexPlanWalls(page: PlanPage, options?: CallOptions): Promise<PackedSegments | null>;
+  indexPlanLines(page: PlanPage, options?: CallOptions): Promise<PlanIndex>;
+  indexPlanWalls(page: PlanPage, options?: CallOptions): Promise<PlanIndex>;
   /** Resolves to false if the page has no walls among its paths. */
   preparePlanRooms(page: PlanPage): Promise<boolean>;
   /** Resolves to null where the raster method should be used. */

@@ -20,7 +20,7 @@ export const WALL_STYLES = ['filled', 'hatched', 'double line', 'hairline', 'thi
 export type WallStyle = (typeof WALL_STYLES)[number];
 
 export const THIN = 0.007;
-const HEAVY = 0.025;
+export const HEAVY = 0.025;
 
 export const ROOMS = {
   LIVING: { box: [0, 0, 5, 4], area: 20, tap: [3, 2.4] },

@@ -12,10 +12,12 @@ import type { SnapSource } from '@/types/snap.types';
 
 const OVER_LIMIT_MESSAGE =
   'This page has over a million lines, so points won’t snap to them. Auto outline uses its picture instead.';
+const TOO_DENSE_MESSAGE =
+  'This page’s lines are too dense to find walls in. Auto outline uses its picture instead.';
 /** A read fails while a PDF awaits its password, or while a browser cannot fetch the reader. */
 const FIRST_RETRY_DELAY_MS = 3000;
 
-interface PlanIndex {
+interface LoadedIndex {
   pageKey: string;
   lines: PackedSegments | null;
   walls: PackedSegments | null;
@@ -29,7 +31,7 @@ export function usePlanSnapSource(): SnapSource | null {
   const { uri, page, scale } = (snapToShapes ? getPlanPage(sheet) : null) ?? {};
   const { millimetresPerPixel = 0, isAssumed = true } = scale ?? {};
   const pageKey = `${page} ${uri}`;
-  const [index, setIndex] = useState<PlanIndex>();
+  const [index, setIndex] = useState<LoadedIndex>();
 
   useEffect(() => {
     if (uri === undefined || page === undefined) return;
@@ -45,7 +47,9 @@ export function usePlanSnapSource(): SnapSource | null {
         if (!lines) return;
         // The walls take longer to find, so the lines are used in the meantime.
         setIndex({ pageKey, lines, walls: null });
-        setIndex({ pageKey, lines, walls: await indexPlanWalls(planPage, options) });
+        const walls = await indexPlanWalls(planPage, options);
+        if (walls.isOverLimit) notify(TOO_DENSE_MESSAGE);
+        setIndex({ pageKey, lines, walls: walls.segments });
       } catch {
         if (!request.signal.aborted)
           retryTimer = setTimeout(() => loadIndex(2 * retryDelayMs), retryDelayMs);

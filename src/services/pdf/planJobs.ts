@@ -6,7 +6,7 @@ import { indexLines, indexWallFaces } from '@/core/plan/snapping/indexPlan';
 import { buildWallModel, type WallModel } from '@/core/plan/walls/buildWallModel';
 import type { FoundOutline, OutlineQuery, OutlineResult, RoomsQuery } from '@/types/outline.types';
 import type { TextLine } from '@/types/pictures.types';
-import type { PackedSegments, PlanGeometry, PlanLines, PlanScale } from '@/types/plan.types';
+import type { PlanGeometry, PlanIndex, PlanScale } from '@/types/plan.types';
 
 import {
   getRasterViewport,
@@ -80,14 +80,14 @@ async function loadModel(access: PlanAccess, job: PdfJob): Promise<WallModel | n
 const loadTextLines = async (access: PageAccess, job: PdfJob): Promise<TextLine[]> =>
   (loadPage(access, job).textLines ??= await readTextLines(access, job));
 
-async function indexPlanLines(access: PageAccess, job: PdfJob): Promise<PlanLines> {
+async function indexPlanLines(access: PageAccess, job: PdfJob): Promise<PlanIndex> {
   const geometry = await loadPage(access, job).geometry;
   return { segments: geometry && indexLines(geometry), isOverLimit: geometry === null };
 }
 
-async function indexPlanWalls(access: PlanAccess, job: PdfJob): Promise<PackedSegments | null> {
+async function indexPlanWalls(access: PlanAccess, job: PdfJob): Promise<PlanIndex> {
   const model = await loadModel(access, job);
-  return model && indexWallFaces(model);
+  return { segments: model && indexWallFaces(model), isOverLimit: model?.isOverLimit ?? true };
 }
 
 async function preparePlanRooms(access: PlanAccess, job: PdfJob): Promise<boolean> {

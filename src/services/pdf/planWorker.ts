@@ -6,7 +6,11 @@ import type { PdfWorkers } from './openDocument';
 import { planJobs } from './planJobs';
 import { startParser } from './startWorkers';
 
-const startWorkers = async (): Promise<PdfWorkers> => ({ parser: await startParser() });
+// The first parser starts while the first file is being read. Its job reports a failure.
+const unusedParsers = [startParser()];
+unusedParsers[0].catch(() => null);
+
+const startWorkers = async (): Promise<PdfWorkers> => ({ parser: await (unusedParsers.pop() ?? startParser()) });
 
 const jobs = Object.entries(planJobs).map(([name, runJob]) => [
   name,

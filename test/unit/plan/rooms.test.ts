@@ -8,6 +8,7 @@ import {
   drawHouse,
   drawLine,
   drawRectangle,
+  HEAVY,
   ROOMS,
   THIN,
   toPlanPixels,
@@ -123,6 +124,24 @@ test.each([0.5, 2, 10])(
   },
 );
 
+test('a section line in the pen of the walls does not bound a room', () => {
+  const section = { rings: [drawLine(5.55, -4, 5.55, 10)], width: HEAVY };
+  const model = createModel([...drawHouse('double line'), section]);
+  expect(getOutlineArea(outlineAt(model, ROOMS.BEDROOM.tap))).toBeCloseTo(14, 1);
+});
+
+test('a coloured floor that is cut out around the furniture is not a wall', () => {
+  const floor = { rings: [drawRectangle(ROOMS.BEDROOM.box), drawRectangle([6.6, 0.4, 8.2, 2.4])], color: '#becd89' };
+  const model = createModel([floor, ...drawHouse('double line')]);
+  expect(getOutlineArea(outlineAt(model, ROOMS.BEDROOM.tap))).toBeCloseTo(14, 1);
+});
+
+test('a bare gap in a glazed screen makes the room unsure', () => {
+  const screen = { rings: [drawRectangle([0, 2.8, 3, 2.83]), drawRectangle([4, 2.8, 5, 2.83])], width: THIN, color: '#0000ff' };
+  const outline = outlineAt(createModel([...drawHouse('double line'), screen]), [3, 1]);
+  expect(outline.isUnsure).toBe(true);
+});
+
 test('a piece is the smallest area that solid lines enclose', () => {
   expect(getOutlineArea(outlineAt(house, [1, 3.7], { extent: 'piece' }))).toBeCloseTo(1.56, 1);
 });
@@ -164,6 +183,11 @@ describe('where there is no room', () => {
     const outline = outlineAt(createModel([...drawHouse('double line'), terrace]), [10, 4]);
     expect(outline.isUnsure).toBe(true);
     expect(getOutlineArea(outline)).toBeCloseTo(12, 1);
+  });
+
+  test('a page of too many nearby lines is over the limit', () => {
+    const rings = Array.from({ length: 12_000 }, (_, index) => drawLine(index / 7000, 0, 1 + Math.cos(index), 2));
+    expect(createModel([{ rings, width: THIN }])).toMatchObject({ isOverLimit: true, hasWalls: false });
   });
 
   test('a page without walls is left to the raster method', () => {

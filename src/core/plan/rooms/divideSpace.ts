@@ -41,7 +41,7 @@ const MIN_ROOM_AREAS: Record<OpeningKind, number> = {
   door: 1.5,
   doorway: 1.5,
   archway: 2.5,
-  swing: 4,
+  swing: 3.3,
   passage: 4,
   window: 7,
   glazing: 7,
@@ -50,7 +50,7 @@ const MIN_CLOSED_ROOM_AREA = 7;
 /** Twice the area over the perimeter, which is the width of a long, narrow cell. */
 const MIN_ROOM_BREADTH = 400;
 /** Reaches the far lines of a glazed screen from the room on one side of it. */
-const MAX_DIVIDER_DEPTH = 250;
+const MAX_DIVIDER_DEPTH = 220;
 /** How far past its core a room may extend through cubicles and stairs. */
 const MAX_ANNEX_DEPTH = 4500;
 
@@ -79,9 +79,13 @@ export function divideSpace(
   if (cells.length < 2) return [{ cell: space, expand: () => ({ region: space, dividers: [] }) }];
 
   const searchCandidates = indexBands(candidates);
-  const dividersByCell = cells.map((cell) =>
-    findAlongBoundary(cell, searchCandidates, MAX_DIVIDER_DEPTH),
+  const searchMiddles = indexBands(
+    candidates.map((band) => ({ ...expandBand(band, 0, -getBandThickness(band) / 2), band })),
   );
+  const dividersByCell = cells.map((cell) => [
+    ...findAlongBoundary(cell, searchCandidates, MAX_SLOT_WIDTH),
+    ...findAlongBoundary(cell, searchMiddles, MAX_DIVIDER_DEPTH).map(({ band }) => band),
+  ]);
   return cells.map((cell, index) => ({
     cell,
     expand() {

@@ -1,4 +1,5 @@
 import { midpoint } from '@/core/geometry/vectors';
+import type { Point } from '@/types/geometry.types';
 
 import type { Band } from '../walls/axes';
 import type { WallModel } from '../walls/buildWallModel';
@@ -46,10 +47,13 @@ const isInnerDoor = (door: Door, region: Region): boolean =>
 export function findDoubts(region: Region, dividers: Band[], model: WallModel): Doubt[] {
   const area = getRegionArea(region);
   const minPartArea = Math.max(NECK.minPartArea, NECK.minPartFraction * area);
+  const isAtBoundary = (point: Point): boolean =>
+    getBoundaryDistance(region, point) < 2 * ENTRANCE_DISTANCE;
   const checks: Record<Doubt, boolean> = {
     passage: dividers.some((band) => 'kind' in band && band.kind === 'passage'),
-    noEntrance: findAlongBoundary(region, model.searchOpenings, ENTRANCE_DISTANCE).length === 0 &&
-      !model.doors.some(({ hinge, leafLines }) => leafLines.length > 0 && getBoundaryDistance(region, hinge) < 2 * ENTRANCE_DISTANCE),
+    noEntrance:
+      findAlongBoundary(region, model.searchOpenings, ENTRANCE_DISTANCE).length === 0 &&
+      !model.doors.some(({ hinge, tips }) => isAtBoundary(hinge) && tips.some(isAtBoundary)),
     innerDoor:
       area > INNER_DOOR.minRoomArea && model.doors.some((door) => isInnerDoor(door, region)),
     neck:

@@ -16,7 +16,13 @@ import { readRoomLabel } from './readRoomLabel';
 import { getRegionArea, SQUARE_METRE } from './regions';
 import { fitCurves } from './ringArcs';
 import { tracePiece } from './tracePiece';
-import { traceAllRooms, traceOpenRoom, traceRoom, type DividerRule, type TracedRoom } from './traceRoom';
+import {
+  traceAllRooms,
+  traceOpenRoom,
+  traceRoom,
+  type DividerRule,
+  type TracedRoom,
+} from './traceRoom';
 
 /** From this sensitivity, any solid line bounds the outline. */
 const PIECE_SENSITIVITY = 90;
@@ -49,7 +55,10 @@ function toOutline(
     printedArea !== undefined &&
     !model.isScaleEstimated &&
     Math.abs(getRegionArea(region) / SQUARE_METRE / printedArea - 1) > MAX_PRINTED_AREA_ERROR;
-  const isUnsure = doubts.length > 0 || (hasOtherNumber && printedArea === undefined) || (disagrees && (!isPlain || areaTagCount > 1));
+  const isUnsure =
+    doubts.some((doubt) => doubt !== 'noEntrance' || name === undefined) ||
+    (hasOtherNumber && printedArea === undefined) ||
+    (disagrees && (!isPlain || areaTagCount > 1));
   return { ...outer, holes, name, printedArea, isUnsure };
 }
 
@@ -108,7 +117,7 @@ export function outlineAllRooms(
     .filter(
       ({ room, outline }) =>
         !room.doubts.includes('noEntrance') ||
-        outline.printedArea !== undefined ||
+        outline.name !== undefined ||
         getRegionArea(room.region) >= MIN_UNMARKED_ROOM_AREA * SQUARE_METRE,
     )
     .sort((a, b) => a.box.minY - b.box.minY || a.box.minX - b.box.minX)

@@ -68,9 +68,13 @@ function isStackedUnder(upper: TextLine, lower: TextLine): boolean {
   return lower.box.minY - upper.box.maxY < MAX_LINE_GAP * size && shift < 1.2 * size;
 }
 
-const transposeLine = ({ text, box }: TextLine): TextLine => ({ text, box: { minX: box.minY, minY: box.minX, maxX: box.maxY, maxY: box.maxX } });
+const transposeLine = ({ text, box }: TextLine): TextLine => ({
+  text,
+  box: { minX: box.minY, minY: box.minX, maxX: box.maxY, maxY: box.maxX },
+});
 
-const isSideways = ({ text, box }: TextLine): boolean => text.length > 2 && getHeight(box) > box.maxX - box.minX;
+const isSideways = ({ text, box }: TextLine): boolean =>
+  text.length > 2 && getHeight(box) > box.maxX - box.minX;
 
 function groupIntoTags(lines: TextLine[]): TextLine[][] {
   const tags: TextLine[][] = [];
@@ -133,7 +137,10 @@ export function readRoomLabel(region: Region, lines: readonly TextLine[]): RoomL
     return boxHolds(bounds, center) && isInsideRegion(region, center);
   });
   const sideways = groupIntoTags(inside.filter(isSideways).map(transposeLine));
-  const tags = [...groupIntoTags(inside.filter((line) => !isSideways(line))), ...sideways.map((tag) => tag.map(transposeLine))]
+  const tags = [
+    ...groupIntoTags(inside.filter((line) => !isSideways(line))),
+    ...sideways.map((tag) => tag.map(transposeLine)),
+  ]
     .map((tag) => readTag(tag, region))
     .filter(({ name, printedArea }) => name !== undefined || printedArea !== undefined);
   const best = findMaxBy(tags, (tag) => tag.score);
@@ -141,7 +148,12 @@ export function readRoomLabel(region: Region, lines: readonly TextLine[]): RoomL
     name: best?.name,
     printedArea: best?.printedArea,
     hasOtherNumber: tags.some(
-      ({ number, size }) => best !== undefined && number !== best.number && number?.length === best.number?.length && Math.abs(size / best.size - 1) < 0.02),
+      ({ number, size }) =>
+        best !== undefined &&
+        number !== best.number &&
+        number?.length === best.number?.length &&
+        Math.abs(size / best.size - 1) < 0.02,
+    ),
     areaTagCount: tags.filter((tag) => tag.hasOwnAreaLine).length,
   };
 }

@@ -94,7 +94,10 @@ export function traceRoom(
 /** For a room that leaks: lets a single line from wall to wall close it, as an unsure outline. */
 export function traceOpenRoom(model: WallModel, seed: Point): TracedRoom | null {
   const bounds = boxInBoth(expandBox(boxAround([seed]), MAX_OPEN_ROOM_RADIUS), model.bounds);
-  const searchPartitions: BandSearch<Band> = (band) => [...model.searchPartitions(band), ...model.searchSpans(band)];
+  const searchPartitions: BandSearch<Band> = (band) => [
+    ...model.searchPartitions(band),
+    ...model.searchSpans(band),
+  ];
   const room = traceRoom({ ...model, bounds, searchPartitions }, seed, 'betweenRooms');
   return typeof room === 'string' ? null : { ...room, doubts: ['passage'] };
 }

@@ -3,13 +3,20 @@ import type { Box } from '@/types/geometry.types';
 import type { PlanGeometry, PlanScale } from '@/types/plan.types';
 
 import { scaleBox } from '../planeMath';
-import { getBandLength, indexBands, type Band, type BandSearch } from './axes';
-import { findFinishes, findGlazingFrames, findMixedPairs, findSpans, findUnpairedFaces } from './completeWalls';
+import { createBoxBand, getBandLength, indexBands, type Band, type BandSearch } from './axes';
+import {
+  findFinishes,
+  findGlazingFrames,
+  findMixedPairs,
+  findSpans,
+  findUnpairedFaces,
+} from './completeWalls';
 import { estimateScale } from './estimateScale';
 import { findArcs, type Arc } from './findArcs';
 import { findDoors, removeLeaves, type Door } from './findDoors';
 import { findOpenings, type Opening } from './findOpenings';
 import { findPatterns } from './findPatterns';
+import { isTooDense } from './isTooDense';
 import { mergeLines, type Line } from './mergeLines';
 import { selectWalls } from './selectWalls';
 import { crossesWall, isInWalls } from './stripNetworks';
@@ -22,6 +29,8 @@ export interface WallModel {
   isScaleEstimated: boolean;
   bounds: Box;
   imageBoxes: Box[];
+  /** The lines are too dense for walls to be looked for. */
+  isOverLimit: boolean;
   hasWalls: boolean;
   doorCount: number;
   doors: Door[];
@@ -55,7 +64,9 @@ function buildAtScale(
   const tolerance = Math.max(MIN_TOLERANCE, COORDINATE_ERROR * scale);
   const arcs = pixelArcs.map((arc) => scaleArc(arc, scale));
 
-  const allLines = mergeLines(geometry, arcs, scale, tolerance);
+  const mergedLines = mergeLines(geometry, arcs, scale, tolerance);
+  const isOverLimit = isTooDense(mergedLines);
+  const allLines = isOverLimit ? [] : mergedLines;
   const { dashes, hatching } = findPatterns(allLines, tolerance);
   const solidLines = allLines.filter((line) => !dashes.has(line));
   const searchLines = indexBands(
@@ -70,30 +81,39 @@ function buildAtScale(
   const cores = [...selection.strips, ...selection.strokes];
   const searchCores = indexBands(cores);
   const plainLines = lines.filter((line) => !hatching.has(line));
-  const faces = findUnpairedFaces(selection, plainLines,
-    arcs,
-    searchCores,
-  );
+  const faces = findUnpairedFaces(selection, plainLines, arcs, searchCores);
   const partitions = selection.partitions.filter(
     (strip) => !isInWalls(strip, searchCores) && !crossesWall(strip, searchCores),
   );
   const searchWalls = indexBands([
     ...cores,
     ...faces,
-    ...findFinishes(lines, searchCores),
+    ...findFinishes(lines, searchCores, selection),
     ...findGlazingFrames(partitions, indexBands(faces), searchCores),
   ]);
   const spans = findSpans(plainLines, searchCores);
-  const searchPartitions = indexBands([...partitions, ...findMixedPairs(spans, selection.purePens)]);
-  const openings = findOpenings(cores, doors, { searchWalls, searchPartitions, searchLines });
+  const searchPartitions = indexBands([
+    ...partitions,
+    ...findMixedPairs(spans, selection.purePens),
+  ]);
+  const openings = findOpenings(cores, partitions, doors, {
+    searchWalls,
+    searchPartitions,
+    searchLines,
+  });
 
+  const imageBoxes = geometry.imageBoxes.map((box) => scaleBox(box, scale));
+  const overImages = new Set(imageBoxes.flatMap((box) => searchCores(createBoxBand(box))));
+  // A shaded view is printed as images, with only its grids, tags and dimensions as paths.
+  const isAnnotatedImage = overImages.size > cores.length / 2 && !openings.some(({ kind }) => kind === 'door');
   const { width, height } = geometry.size;
   return {
     scale,
     isScaleEstimated: isAssumed,
     bounds: { minX: 0, minY: 0, maxX: width * scale, maxY: height * scale },
-    imageBoxes: geometry.imageBoxes.map((box) => scaleBox(box, scale)),
-    hasWalls: cores.length > 0,
+    imageBoxes,
+    isOverLimit,
+    hasWalls: cores.length > 0 && !isAnnotatedImage,
     doorCount: openings.filter(({ kind }) => kind === 'door' || kind === 'doorway').length,
     doors,
     arcs,

@@ -39,7 +39,7 @@ export interface GapContext {
 }
 
 const FRAME_WIDTH = 140;
-const MAX_DOORWAY_WIDTH = 1300;
+export const MAX_DOORWAY_WIDTH = 1300;
 const MAX_PASSAGE_WIDTH = 2600;
 const MAX_REVEAL_DEPTH = 300;
 /** A line that passes an opening's end by more than this is a grid or dimension line. */

@@ -34,12 +34,19 @@ const MAX_SPAN_GAP = 340;
 const MIN_FACE_FRACTION = 0.6;
 
 /** The lines that follow a wall closely: the plaster or board on its core. */
-export const findFinishes = (lines: Line[], searchWalls: BandSearch<Band>): Band[] =>
+export const findFinishes = (
+  lines: Line[],
+  searchWalls: BandSearch<Band>,
+  { isHeavy }: WallSelection,
+): Band[] =>
   lines.filter(
     (line) =>
       getBandLength(line) >= MIN_FINISH_LENGTH &&
       isInWalls(line, searchWalls) &&
-      getParallelCoverage(expandBand(line, 0, 2), searchWalls) < 0.5,
+      getParallelCoverage(expandBand(line, 0, 2), searchWalls) < 0.5 &&
+      // A light line farther out is tiling, a skirting board or the back of a cupboard.
+      (isHeavy(line.pen) ||
+        getParallelCoverage(expandBand(line, 0, TOUCH_DISTANCE), searchWalls) > 0.5),
   );
 
 /** The thin sill lines of a screen whose glass alone has the walls' pen. */
@@ -60,7 +67,9 @@ export const findSpans = (lines: Line[], searchWalls: BandSearch<Band>): Line[] 
     (line) =>
       !line.pen.isFill &&
       getBandLength(line) >= MIN_SPAN_LENGTH &&
-      [line.from, line.to].every((end) => searchWalls(createPointBand(end, MAX_SPAN_GAP)).length > 0) &&
+      [line.from, line.to].every(
+        (end) => searchWalls(createPointBand(end, MAX_SPAN_GAP)).length > 0,
+      ) &&
       !isInWalls(line, searchWalls) &&
       !crossesWall(line, searchWalls),
   );
@@ -109,7 +118,13 @@ export function findUnpairedFaces(
   });
   const candidates = new Set([
     ...lines.filter(isCandidate).map(toPath),
-    ...arcs.filter((arc) => usedPens.has(arc.pen) && (arc.pen.isFill ? isWallsOnly(arc.pen) : !isDoorSwing(arc) && (isHeavy(arc.pen) || arc.radius > MAX_RETURN_LENGTH))),
+    ...arcs.filter(
+      (arc) =>
+        usedPens.has(arc.pen) &&
+        (arc.pen.isFill
+          ? isWallsOnly(arc.pen)
+          : !isDoorSwing(arc) && (isHeavy(arc.pen) || arc.radius > MAX_RETURN_LENGTH)),
+    ),
   ]);
   const getEnds = (points: Point[]): Point[] => [points[0], points[points.length - 1]];
   const searchEnds = indexItems(

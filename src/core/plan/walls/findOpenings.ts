@@ -8,15 +8,23 @@ import {
   expandBand,
   getBandLength,
   getBandThickness,
+  getParallelCoverage,
   indexBands,
   type Band,
   type BandSearch,
 } from './axes';
-import { classifyGap, findSwings, type GapContext, type OpeningKind } from './classifyGap';
+import {
+  classifyGap,
+  findSwings,
+  MAX_DOORWAY_WIDTH,
+  type GapContext,
+  type OpeningKind,
+} from './classifyGap';
 import { isRoomDoor, type Door } from './findDoors';
 import { castWall, type Gap } from './findGaps';
 import { findSills } from './findSills';
 import { MIN_STUD_THICKNESS } from './findStrips';
+import { MAX_FURNITURE_LENGTH } from './keepWallContours';
 import type { Line } from './mergeLines';
 import { MAX_PARTITION_THICKNESS } from './stripNetworks';
 
@@ -132,6 +140,7 @@ function closeSwing(
 
 export function findOpenings(
   walls: Band[],
+  partitions: Band[],
   doors: Door[],
   { searchWalls, searchPartitions, searchLines }: OpeningContext,
 ): Opening[] {
@@ -184,5 +193,21 @@ export function findOpenings(
     ...searchPartitions(band),
   ];
   const sills = walls.flatMap((wall) => findSills(wall, searchLines, searchWalls, searchBehind));
-  return [...doorOpenings, ...swings, ...others, ...sills.map((sill) => toOpening(sill, 'window'))];
+  const screens = partitions.filter((band) => getBandLength(band) > MAX_FURNITURE_LENGTH);
+  const screenGaps = castBothWays(screens, searchBehind)
+    .filter(
+      (gap) =>
+        gap.isAligned &&
+        getBandLength(gap) <= MAX_DOORWAY_WIDTH &&
+        findSwings(gap, context).length === 0,
+    )
+    .filter((gap) => getParallelCoverage(expandBand(gap, 0, JAMB_DISTANCE), searchLines) < 0.5)
+    .map((gap) => toOpening(gap, 'passage'));
+  return [
+    ...screenGaps,
+    ...doorOpenings,
+    ...swings,
+    ...others,
+    ...sills.map((sill) => toOpening(sill, 'window')),
+  ];
 }

@@ -7,11 +7,14 @@ const MAX_DASH_GAP = 260;
 const MIN_DASH_COUNT = 4;
 /** A wall face is also broken at regular intervals, by the walls that join it, but less often. */
 const MAX_DASH_LENGTH = 700;
-const MIN_HATCH_LENGTH = 100;
+const MIN_HATCH_LENGTH = 60;
 const MAX_HATCH_SPACING = 650;
 const MIN_HATCH_COUNT = 5;
 /** The layers of a wall are also parallel lines, but never this deep in total. */
 const MIN_HATCH_DEPTH = 700;
+
+/** Short, close lines that do not run the way of the building are the hatching within a wall. */
+const WALL_HATCH = { maxLength: 1000, reach: 160, minCount: 6 };
 
 const getOverlap = (a: Line, b: Line): number =>
   Math.min(a.maxX, b.maxX) - Math.max(a.minX, b.minX);
@@ -31,7 +34,7 @@ function findDashes(collinear: Line[], tolerance: number): Line[] {
 }
 
 /** Hatching, tiles, stair treads and table rows: parallel lines that repeat at one spacing. */
-function findHatching(parallel: Line[], tolerance: number): Set<Line> {
+function findHatching(parallel: Line[], tolerance: number, isMainAxis: boolean): Set<Line> {
   const hatching = new Set<Line>();
   if (parallel.length < MIN_HATCH_COUNT) return hatching;
   const search = indexItems(parallel, (line) => line);
@@ -48,6 +51,13 @@ function findHatching(parallel: Line[], tolerance: number): Set<Line> {
 
   for (const first of parallel) {
     if (hatching.has(first)) continue;
+    if (!isMainAxis && getBandLength(first) <= WALL_HATCH.maxLength) {
+      const close = findBeside(first, -WALL_HATCH.reach, WALL_HATCH.reach);
+      if (close.length >= WALL_HATCH.minCount) {
+        for (const line of close) hatching.add(line);
+        continue;
+      }
+    }
     for (const second of findBeside(first, 4 * tolerance, MAX_HATCH_SPACING)) {
       const spacing = second.offset - first.offset;
       const run = [first];
@@ -87,17 +97,24 @@ export function findPatterns(
   const dashes = new Set(lines.filter((line) => line.pen.isDashed));
   const hatching = new Set<Line>();
   const strokes = lines.filter(({ pen }) => !pen.isFill && !pen.isDashed);
+  const longLines = strokes.filter((line) => getBandLength(line) > WALL_HATCH.maxLength);
+  const longLinesByAxis = groupBy(longLines, ({ axis }) => axis);
   const searchJoins = indexJoins(strokes.filter((line) => getBandLength(line) > MAX_DASH_LENGTH));
   const isWallFace = (line: Line): boolean =>
-    getBandLength(line) > MAX_DASH_LENGTH && searchJoins(line).flat().some(({ pen }) => pen === line.pen);
+    getBandLength(line) > MAX_DASH_LENGTH &&
+    searchJoins(line)
+      .flat()
+      .some(({ pen }) => pen === line.pen);
   for (const parallel of groupByPenAndAxis(strokes)) {
     for (const collinear of groupCollinear(parallel, tolerance)) {
       for (const dash of findDashes(collinear, tolerance)) if (!isWallFace(dash)) dashes.add(dash);
     }
+    const isMainAxis =
+      (longLinesByAxis.get(parallel[0].axis)?.length ?? 0) >= longLines.length / 10;
     const solid = parallel.filter(
       (line) => !dashes.has(line) && getBandLength(line) >= MIN_HATCH_LENGTH,
     );
-    for (const line of findHatching(solid, tolerance)) hatching.add(line);
+    for (const line of findHatching(solid, tolerance, isMainAxis)) hatching.add(line);
   }
   for (const edge of findDemolishedFills(lines, dashes, tolerance)) dashes.add(edge);
   return { dashes, hatching };

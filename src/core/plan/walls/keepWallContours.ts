@@ -22,7 +22,7 @@ import {
 
 const MIN_RUN_LENGTH = 900;
 /** Longer than a bed, a bath or a sofa. */
-const MAX_FURNITURE_LENGTH = 2600;
+export const MAX_FURNITURE_LENGTH = 2600;
 const MIN_PAIRED_FRACTION = 0.55;
 const THICKNESS_BIN = 5;
 /** A thickness is common if this fraction of the runs has it, within these bounds of their length. */
@@ -60,7 +60,11 @@ function extendsWalls(strip: Strip, searchWalls: BandSearch<Strip>): boolean {
  * Selects the walls among the `strips` of a pen that also draws furniture and dimensions.
  * The faces of walls meet end to end, and so form contours. Other lines only abut or cross them.
  */
-export function keepWallContours(strips: Strip[], hatched: Set<Strip>, searchJoins: JoinSearch): Strip[] {
+export function keepWallContours(
+  strips: Strip[],
+  hatched: Set<Strip>,
+  searchJoins: JoinSearch,
+): Strip[] {
   const findJoined = (line: Line): Line[] => searchJoins(line).flat();
   const getPairedFraction = measurePairing(strips);
   const pairs = strips.filter(
@@ -70,15 +74,23 @@ export function keepWallContours(strips: Strip[], hatched: Set<Strip>, searchJoi
   );
   const runs = pairs.filter((strip) => strip.faces.every((face) => findJoined(face).length > 0));
   const isCommon = findCommonThicknesses(runs);
-  const longAxes = new Set(runs.filter((run) => getBandLength(run) > MAX_FURNITURE_LENGTH).map(({ axis }) => axis));
-  const plainSeeds = runs.filter((run) => !hatched.has(run) && ((isCommon(run) && (getBandThickness(run) <= MAX_PARTITION_THICKNESS || longAxes.has(run.axis))) || getBandLength(run) > MAX_FURNITURE_LENGTH));
+  const longAxes = new Set(
+    runs.filter((run) => getBandLength(run) > MAX_FURNITURE_LENGTH).map(({ axis }) => axis),
+  );
+  const plainSeeds = runs.filter(
+    (run) => !hatched.has(run) && (isCommon(run) || getBandLength(run) > MAX_FURNITURE_LENGTH),
+  );
   // Where most walls are hatched, so are the rest, and plain strips are kept only as their windows.
   if (sumOf([...hatched], getBandLength) > sumOf(plainSeeds, getBandLength)) {
     const searchHatched = indexBands([...hatched]);
     return strips.filter(
       (strip) =>
-        searchHatched(expandBand(strip, MAX_FURNITURE_LENGTH, 0)).some((wall) => areAligned(wall, strip)) ||
-        (plainSeeds.includes(strip) && getBandThickness(strip) <= MAX_PARTITION_THICKNESS && extendsWalls(strip, searchHatched)),
+        searchHatched(expandBand(strip, MAX_FURNITURE_LENGTH, 0)).some((wall) =>
+          areAligned(wall, strip),
+        ) ||
+        (plainSeeds.includes(strip) &&
+          getBandThickness(strip) <= MAX_PARTITION_THICKNESS &&
+          extendsWalls(strip, searchHatched)),
     );
   }
   const seeds = [...hatched, ...plainSeeds];
@@ -122,5 +134,12 @@ export function keepWallContours(strips: Strip[], hatched: Set<Strip>, searchJoi
     for (const strip of wallLike)
       if (!kept.has(strip) && extendsWalls(strip, searchKept)) kept.add(strip);
   }
-  return [...kept];
+  // The crosses on a row of cupboards pair up, along an axis that no wall has.
+  return [...kept].filter(
+    (strip) =>
+      getBandThickness(strip) <= MAX_PARTITION_THICKNESS ||
+      longAxes.has(strip.axis) ||
+      hatched.has(strip) ||
+      isSlender(strip),
+  );
 }

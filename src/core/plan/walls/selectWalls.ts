@@ -57,12 +57,10 @@ const MIN_STROKE_WALL_WIDTH = 40;
 /** Drafting convention gives what the plan cuts through a fill or the heaviest line. */
 const getPenRank = (pen: Pen): number => (pen.isFill ? Number.MAX_VALUE : pen.width);
 
-function isWallPen(
-  { pen, purity, length, doors }: PenSurvey,
-  heavier: PenSurvey[],
-): boolean {
+function isWallPen({ pen, purity, length, doors }: PenSurvey, heavier: PenSurvey[]): boolean {
   // A floor's fill is narrow only here and there, between pieces of furniture.
-  if (pen.isFill && pen.opacity === 1) return length > 0 && (purity >= MIN_FILL_PURITY || doors.length > 0 || !isTint(pen));
+  if (pen.isFill && pen.opacity === 1)
+    return length > 0 && (purity >= MIN_FILL_PURITY || doors.length > 0 || !isTint(pen));
   const knownDoorCount = sumOf(heavier, (survey) => survey.doors.length);
   const main = findMaxBy(
     heavier.filter((survey) => !survey.pen.isFill),
@@ -108,7 +106,14 @@ function createContext(
     hatching,
     doors,
     searchLines,
-    searchStrokes: indexBands(lines.filter((line) => !line.pen.isFill && getBandLength(line) >= MIN_STUD_THICKNESS && getBandLength(line) <= MAX_HATCH_LINE_LENGTH)),
+    searchStrokes: indexBands(
+      lines.filter(
+        (line) =>
+          !line.pen.isFill &&
+          getBandLength(line) >= MIN_STUD_THICKNESS &&
+          getBandLength(line) <= MAX_HATCH_LINE_LENGTH,
+      ),
+    ),
     searchWalls: () => [],
     isInBuilding: (line) => doors.length <= MIN_DOOR_COUNT || searchDoors(line).length > 0,
     isHeavy,
@@ -162,7 +167,10 @@ export function selectWalls(
   const minLength = Math.min(MIN_PLAN_WALL_LENGTH, sumOf(accepted, ({ length }) => length) / 10);
   accepted = accepted.filter(
     ({ pen, length, doors: ownDoors, networked }) =>
-      pen.isFill || length >= minLength || ownDoors.length > 0 || networked.every((strip) => getBandThickness(strip) <= MAX_PARTITION_THICKNESS),
+      pen.isFill ||
+      length >= minLength ||
+      ownDoors.length > 0 ||
+      networked.every((strip) => getBandThickness(strip) <= MAX_PARTITION_THICKNESS),
   );
 
   // Without line weights or door swings, the walls are in the pen that has the most double lines.

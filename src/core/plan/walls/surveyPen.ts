@@ -17,7 +17,7 @@ import type { Door } from './findDoors';
 import { findStrips, MAX_WALL_THICKNESS, MIN_WALL_THICKNESS, type Strip } from './findStrips';
 import { keepWallContours } from './keepWallContours';
 import type { Line } from './mergeLines';
-import { indexJoins, isHatched, removeVoids } from './removeVoids';
+import { indexJoins, isHatched, removeSectionLines, removeVoids } from './removeVoids';
 import {
   findNetworks,
   findPiers,
@@ -118,10 +118,13 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
   const plainLines = lines.filter((line) => !hatching.has(line));
   const strips = findStrips(plainLines, context.isHeavy(pen)).filter(
     // A wide strip in a pale colour is the floor of a corridor.
-    (strip) => !pen.isFill || !isTint(pen) || getBandThickness(strip) <= MAX_WALL_THICKNESS);
-  const hatched = new Set(strips.filter((strip) => !pen.isFill && isHatched(strip, context.searchStrokes)));
+    (strip) => !pen.isFill || !isTint(pen) || getBandThickness(strip) <= MAX_WALL_THICKNESS,
+  );
+  const hatched = new Set(
+    strips.filter((strip) => !pen.isFill && isHatched(strip, context.searchStrokes)),
+  );
   const searchJoins = indexJoins(strips.length > 0 && !pen.isFill ? plainLines : []);
-  const solid = removeVoids(strips, hatched, searchJoins);
+  const solid = removeSectionLines(removeVoids(strips, hatched, searchJoins));
   const thick = context.isGeneralPen(pen) ? keepWallContours(solid, hatched, searchJoins) : solid;
   const searchThick = indexBands(thick);
   const searchLong = indexBands(
@@ -163,7 +166,8 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
   const isPartition = (strip: Strip): boolean =>
     !isHatchPen && isPartitionShaped(strip) && isPair(strip);
   const isEvidentWall = (strip: Strip): boolean =>
-    (ownJambs.has(strip) || hatched.has(strip)) && getBandLength(strip) >= MIN_DOOR_PARTITION_LENGTH;
+    (ownJambs.has(strip) || hatched.has(strip)) &&
+    getBandLength(strip) >= MIN_DOOR_PARTITION_LENGTH;
 
   return {
     pen,
