@@ -26,7 +26,7 @@ export function createFixedPdf(base: BaseServices, pageCount = 1): PdfServices {
       };
     },
     indexPlanLines: async () => ({ segments: null, isOverLimit: false }),
-    indexPlanWalls: async () => null,
+    indexPlanWalls: async () => ({ segments: null, isOverLimit: false }),
     preparePlanRooms: async () => false,
     outlinePlanRoom: async () => null,
     outlinePlanRooms: async () => [],

@@ -2,7 +2,6 @@ import { createContext, useContext } from 'react';
 
 import type { CanvasController } from '@/types/canvas.types';
 
-
 export const CanvasContext = createContext<CanvasController | null>(null);
 
 export function useCanvas(): CanvasController {

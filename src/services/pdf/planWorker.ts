@@ -10,7 +10,9 @@ import { startParser } from './startWorkers';
 const unusedParsers = [startParser()];
 unusedParsers[0].catch(() => null);
 
-const startWorkers = async (): Promise<PdfWorkers> => ({ parser: await (unusedParsers.pop() ?? startParser()) });
+const startWorkers = async (): Promise<PdfWorkers> => ({
+  parser: await (unusedParsers.pop() ?? startParser()),
+});
 
 const jobs = Object.entries(planJobs).map(([name, runJob]) => [
   name,

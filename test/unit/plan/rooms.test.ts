@@ -131,13 +131,20 @@ test('a section line in the pen of the walls does not bound a room', () => {
 });
 
 test('a coloured floor that is cut out around the furniture is not a wall', () => {
-  const floor = { rings: [drawRectangle(ROOMS.BEDROOM.box), drawRectangle([6.6, 0.4, 8.2, 2.4])], color: '#becd89' };
+  const floor = {
+    rings: [drawRectangle(ROOMS.BEDROOM.box), drawRectangle([6.6, 0.4, 8.2, 2.4])],
+    color: '#becd89',
+  };
   const model = createModel([floor, ...drawHouse('double line')]);
   expect(getOutlineArea(outlineAt(model, ROOMS.BEDROOM.tap))).toBeCloseTo(14, 1);
 });
 
 test('a bare gap in a glazed screen makes the room unsure', () => {
-  const screen = { rings: [drawRectangle([0, 2.8, 3, 2.83]), drawRectangle([4, 2.8, 5, 2.83])], width: THIN, color: '#0000ff' };
+  const screen = {
+    rings: [drawRectangle([0, 2.8, 3, 2.83]), drawRectangle([4, 2.8, 5, 2.83])],
+    width: THIN,
+    color: '#0000ff',
+  };
   const outline = outlineAt(createModel([...drawHouse('double line'), screen]), [3, 1]);
   expect(outline.isUnsure).toBe(true);
 });
@@ -186,8 +193,13 @@ describe('where there is no room', () => {
   });
 
   test('a page of too many nearby lines is over the limit', () => {
-    const rings = Array.from({ length: 12_000 }, (_, index) => drawLine(index / 7000, 0, 1 + Math.cos(index), 2));
-    expect(createModel([{ rings, width: THIN }])).toMatchObject({ isOverLimit: true, hasWalls: false });
+    const rings = Array.from({ length: 12_000 }, (_, index) =>
+      drawLine(index / 7000, 0, 1 + Math.cos(index), 2),
+    );
+    expect(createModel([{ rings, width: THIN }])).toMatchObject({
+      isOverLimit: true,
+      hasWalls: false,
+    });
   });
 
   test('a page without walls is left to the raster method', () => {

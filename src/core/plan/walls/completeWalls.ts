@@ -30,6 +30,7 @@ import {
 const MAX_RETURN_LENGTH = 550;
 const MIN_FINISH_LENGTH = 200;
 const MIN_SPAN_LENGTH = 1200;
+const MIN_CUT_WALL_COUNT = 3;
 const MAX_SPAN_GAP = 340;
 const MIN_FACE_FRACTION = 0.6;
 
@@ -62,17 +63,21 @@ export const findGlazingFrames = (
   );
 
 /** The lines that run from wall to wall: railings, shopfronts, match lines, and counters too. */
-export const findSpans = (lines: Line[], searchWalls: BandSearch<Band>): Line[] =>
-  lines.filter(
+export function findSpans(lines: Line[], searchWalls: BandSearch<Band>): Line[] {
+  const isAtWall = (end: Point): boolean =>
+    searchWalls(createPointBand(end, MAX_SPAN_GAP)).length > 0;
+  const cutsWallsOff = (line: Line): boolean =>
+    searchWalls(expandBand(line, 0, TOUCH_DISTANCE)).filter(({ axis }) => axis !== line.axis)
+      .length >= MIN_CUT_WALL_COUNT;
+  return lines.filter(
     (line) =>
       !line.pen.isFill &&
       getBandLength(line) >= MIN_SPAN_LENGTH &&
-      [line.from, line.to].every(
-        (end) => searchWalls(createPointBand(end, MAX_SPAN_GAP)).length > 0,
-      ) &&
+      ((isAtWall(line.from) && isAtWall(line.to)) || cutsWallsOff(line)) &&
       !isInWalls(line, searchWalls) &&
       !crossesWall(line, searchWalls),
   );
+}
 
 /** The walls among `spans` that have only one of their faces in a wall's pen. */
 export function findMixedPairs(spans: Line[], wallPens: Set<Pen>): Band[] {

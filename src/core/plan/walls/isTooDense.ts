@@ -14,7 +14,9 @@ const MIN_LINE_LENGTH = 100;
 export function isTooDense(lines: Band[]): boolean {
   const boxes = lines.filter((line) => getBandLength(line) >= MIN_LINE_LENGTH).map(getBandBounds);
   const step = Math.ceil(boxes.length / SAMPLE_COUNT);
-  const samples = boxes.filter((_, index) => index % step === step >> 1).map((box) => expandBox(box, MAX_WALL_THICKNESS));
+  const samples = boxes
+    .filter((_, index) => index % step === step >> 1)
+    .map((box) => expandBox(box, MAX_WALL_THICKNESS));
   const counts = samples.map((sample) => sumOf(boxes, (box) => Number(boxesMeet(sample, box))));
   // The median, because one long diagonal is near half of the page.
   return boxes.length * (counts.sort((a, b) => a - b)[counts.length >> 1] ?? 0) > MAX_NEARBY_PAIRS;
