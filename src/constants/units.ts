@@ -19,6 +19,7 @@ export const LAND_UNITS = {
   acres: { squareMetres: 4046.8564224, lengthUnit: 'ft' },
 } as const;
 
+export const UNIT_SYSTEMS = ['metric', 'imperial'] as const;
 export const LENGTH_UNITS = ['nm', 'µm', 'mm', 'cm', 'm', 'km', 'in', 'ft', 'yd', 'mi'] as const;
 export const METRIC_UNITS = ['nm', 'µm', 'mm', 'cm', 'm', 'km', 'ha'] as const;
 export const IMPERIAL_UNITS = ['in', 'ft', 'yd', 'mi', 'acres'] as const;

@@ -1,6 +1,6 @@
 import type { Point } from './geometry.types';
 import type { Signal } from './signal.types';
-import type { DecimalMark } from './units.types';
+import type { DecimalMark, UnitSystem } from './units.types';
 
 export interface XyzTileSettings {
   /** With `{z}`, `{x}` and `{y}`. */
@@ -26,6 +26,8 @@ export type Shortcut = 'undo' | 'redo' | 'confirm' | 'delete' | 'cancel';
 export interface Device {
   extra: AppExtra;
   decimalMark: DecimalMark;
+  /** The system that is usual in the device's region. */
+  unitSystem: UnitSystem;
   online: Signal<boolean>;
   newId(): string;
   now(): Date;

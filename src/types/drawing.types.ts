@@ -4,7 +4,7 @@ import type { Material, Omission } from './materials.types';
 import type { ImageSource } from './pictures.types';
 import type { Quote } from './quote.types';
 import type { Scale } from './scale.types';
-import type { ImperialUnit, LengthUnit, MetricUnit } from './units.types';
+import type { ImperialUnit, LengthUnit, MetricUnit, UnitSystem } from './units.types';
 
 export type Vertex = Position & { id: string };
 
@@ -156,4 +156,5 @@ export interface Project {
   /** Units picked for this project alone, or null to follow Settings. */
   metricUnit: MetricUnit | null;
   imperialUnit: ImperialUnit | null;
+  leadingSystem?: UnitSystem | null;
 }

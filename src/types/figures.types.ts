@@ -110,4 +110,6 @@ export interface SheetComparison {
 export interface Figure {
   caption: string;
   values: string[];
+  /** True if the second value, the imperial one, is the leading figure. */
+  isImperialLeading?: boolean;
 }

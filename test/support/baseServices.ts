@@ -54,6 +54,7 @@ export function baseServices() {
         appId: 'app.ambit.measure',
       },
       decimalMark: '.' as const,
+      unitSystem: 'metric' as const,
       online: createSignal(true),
       newId: countingIds(),
       now: () => new Date(Date.UTC(2027, 0, 1) + 1000 * tick++),

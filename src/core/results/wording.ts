@@ -2,11 +2,11 @@ import { isImperial } from '@/constants/units';
 import { ROUNDING } from '@/core/measure/regions';
 import { formatScale } from '@/core/scale/formatScale';
 import { getLayerScale } from '@/core/surfaces/layerScale';
-import { formatArea, formatLength } from '@/core/units/format';
+import { formatArea, formatMeasuredLength } from '@/core/units/format';
 import { formatSlope } from '@/core/units/formatSlope';
 import type { Layer, Sheet } from '@/types/drawing.types';
 import type { Figure, LayerFigures } from '@/types/figures.types';
-import type { DecimalMark, Notation } from '@/types/units.types';
+import type { DecimalMark, DisplayUnit, Notation } from '@/types/units.types';
 
 export const CROSSING_WARNING = 'Shape crosses itself; area may be wrong';
 export const MIXED_SCALE_WARNING = 'Shape spans two scales; area may be wrong';
@@ -24,15 +24,20 @@ export function formatLayerScale(
   return scale && layer.vertices.length > 0 ? formatScale(scale, sheet.image, decimalMark) : null;
 }
 
-const inBothSystems =
-  (format: typeof formatArea) =>
-  (caption: string, value: number, { metric, imperial, decimalMark }: Notation): Figure => ({
-    caption,
-    values: [format(value, metric, decimalMark), format(value, imperial, decimalMark)],
-  });
+function createFigure(
+  caption: string,
+  { metric, imperial, leadingUnit }: Notation,
+  formatValue: (unit: DisplayUnit) => string,
+): Figure {
+  const figure = { caption, values: [metric, imperial].map(formatValue) };
+  return isImperial(leadingUnit) ? { ...figure, isImperialLeading: true } : figure;
+}
 
-export const areaFigure = inBothSystems(formatArea);
-export const lengthFigure = inBothSystems(formatLength);
+export const areaFigure = (caption: string, area: number, notation: Notation): Figure =>
+  createFigure(caption, notation, (unit) => formatArea(area, unit, notation.decimalMark));
+
+export const lengthFigure = (caption: string, metres: number, notation: Notation): Figure =>
+  createFigure(caption, notation, (unit) => formatMeasuredLength(metres, notation, unit));
 
 /** Returns the two values of `figure` with that of the leading unit first. */
 export const getLeadingValues = ({ values }: Figure, { leadingUnit }: Notation): string[] =>

@@ -1,6 +1,6 @@
 import { array, boolean, number, object, string } from 'yup';
 
-import { IMPERIAL_UNITS, LENGTH_UNITS, METRIC_UNITS } from '@/constants/units';
+import { IMPERIAL_UNITS, LENGTH_UNITS, METRIC_UNITS, UNIT_SYSTEMS } from '@/constants/units';
 
 import { amount, picture, positive, text } from './fieldSchemas';
 import { currencySchema, materialSchema, quoteSchema } from './quoteSchemas';
@@ -22,6 +22,7 @@ export const projectSchema = object({
   materials: array(materialSchema.shape({ id: text })).required(),
   currency: currencySchema,
   quote: quoteSchema,
+  leadingSystem: string().oneOf(UNIT_SYSTEMS).nullable(),
   metricUnit: text.oneOf(METRIC_UNITS).nullable(),
   imperialUnit: text.oneOf(IMPERIAL_UNITS).nullable(),
 })
@@ -97,6 +98,8 @@ export const gridSchema = object({ unit: text.oneOf(LENGTH_UNITS).nullable() })
 export const preferencesSchema = object({
   metricUnit: string().oneOf(METRIC_UNITS),
   imperialUnit: string().oneOf(IMPERIAL_UNITS),
+  leadingSystem: string().oneOf(UNIT_SYSTEMS).nullable(),
+  feetAndInches: boolean(),
   snapStepDeg: number().oneOf([15, 30, 45]),
   lastProjectId: string().nullable(),
   snapToShapes: boolean(),

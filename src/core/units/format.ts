@@ -1,4 +1,4 @@
-import type { DecimalMark, DisplayUnit } from '@/types/units.types';
+import type { DecimalMark, DisplayUnit, Notation } from '@/types/units.types';
 
 import { areaSymbol, lengthUnitOf, metresPer, squareMetresPer } from './convert';
 
@@ -34,6 +34,33 @@ export function formatNumber(
 
 export const formatLength = (metres: number, unit: DisplayUnit, decimalMark: DecimalMark): string =>
   `${formatNumber(metres / metresPer(unit), decimalMark)} ${lengthUnitOf(unit)}`;
+
+const INCH_FRACTIONS = ['', ' 1/8', ' 1/4', ' 3/8', ' 1/2', ' 5/8', ' 3/4', ' 7/8'];
+/** From here, a whole inch is about as precise as four significant figures. */
+const MIN_INCHES_WITHOUT_FRACTION = 1200;
+const MAX_COMPOUND_INCHES = 120_000;
+
+function formatFeetAndInches(inches: number): string {
+  const eighths = Math.round(
+    8 * (inches < MIN_INCHES_WITHOUT_FRACTION ? inches : Math.round(inches)),
+  );
+  const wholeInches = Math.floor(eighths / 8);
+  const inchText = `${wholeInches % 12}${INCH_FRACTIONS[eighths % 8]}″`;
+  return wholeInches < 12 ? inchText : `${Math.floor(wholeInches / 12)}′-${inchText}`;
+}
+
+/** Like `formatLength`, but follows `notation.feetAndInches` from 1 inch to 10,000 feet. */
+export function formatMeasuredLength(
+  metres: number,
+  notation: Notation,
+  unit: DisplayUnit = notation.leadingUnit,
+): string {
+  const inches = metres / metresPer('in');
+  const isCompound = notation.feetAndInches && lengthUnitOf(unit) === 'ft';
+  return isCompound && inches >= 1 && inches < MAX_COMPOUND_INCHES
+    ? formatFeetAndInches(inches)
+    : formatLength(metres, unit, notation.decimalMark);
+}
 
 export function formatArea(
   squareMetres: number,

@@ -1,37 +1,64 @@
 import { isImperial } from '@/constants/units';
+import type { Device } from '@/types/device.types';
 import type { Project, Sheet } from '@/types/drawing.types';
 import type { Preferences } from '@/types/preferences.types';
-import type { DisplayUnit, LengthUnit, UnitPair } from '@/types/units.types';
+import type { MetricUnit, Notation, ScaleUnits, UnitSystem } from '@/types/units.types';
 
 /** The parts of a project that decide its units. */
-export type UnitChoices = Pick<Project, 'metricUnit' | 'imperialUnit'> & {
-  scale?: { unit: LengthUnit } | null;
+export type UnitChoices = Partial<
+  Pick<Project, 'metricUnit' | 'imperialUnit' | 'leadingSystem'>
+> & {
+  scale?: ScaleUnits | null;
 };
 
+type UnitPreferences = Pick<
+  Preferences,
+  'metricUnit' | 'imperialUnit' | 'leadingSystem' | 'feetAndInches'
+>;
+
 /** Returns the scale of the first of `sheets` that has one. A grid's unit counts as its scale. */
-export function findFirstScale(sheets: readonly Sheet[]): UnitChoices['scale'] {
+export function findFirstScale(sheets: readonly Sheet[]): ScaleUnits | null {
   for (const sheet of sheets) {
-    if (sheet.source === 'image' && sheet.scale) return sheet.scale;
     if (sheet.source === 'grid' && sheet.grid.unit) return { unit: sheet.grid.unit };
+    if (sheet.source === 'image' && sheet.scale) {
+      const { unit, metersPerPixel } = sheet.scale;
+      return { unit, pictureWidth: sheet.image.widthPx * metersPerPixel };
+    }
   }
   return null;
 }
 
-export function unitsOf(
-  { metricUnit, imperialUnit, scale }: UnitChoices,
-  preferences: Pick<Preferences, 'metricUnit' | 'imperialUnit'>,
-): UnitPair {
-  const microscopic = scale?.unit === 'nm' || scale?.unit === 'µm' ? scale.unit : null;
-  return {
-    metric: metricUnit ?? microscopic ?? preferences.metricUnit,
-    imperial: imperialUnit ?? preferences.imperialUnit,
-  };
+function getSmallScaleUnit({ unit, pictureWidth = Infinity }: ScaleUnits): MetricUnit | null {
+  if (unit === 'nm' || unit === 'µm') return unit;
+  return (unit === 'mm' || unit === 'cm') && pictureWidth < 1 ? unit : null;
 }
 
-/** The unit for places with room for only one: that of the system the user is working in. */
-export function getLeadingUnit(choices: UnitChoices, units: UnitPair): DisplayUnit {
-  const worksInImperial = choices.scale
-    ? isImperial(choices.scale.unit)
-    : choices.imperialUnit !== null && choices.metricUnit === null;
-  return worksInImperial ? units.imperial : units.metric;
+/** A user who has picked a unit in only one system works in that system. */
+function getCustomisedSystem(hasMetricUnit: boolean, hasImperialUnit: boolean): UnitSystem | null {
+  if (hasMetricUnit === hasImperialUnit) return null;
+  return hasMetricUnit ? 'metric' : 'imperial';
 }
+
+const findLeadingSystem = (choices: UnitChoices, preferences: UnitPreferences): UnitSystem | null =>
+  choices.leadingSystem ??
+  preferences.leadingSystem ??
+  (choices.scale && (isImperial(choices.scale.unit) ? 'imperial' : 'metric')) ??
+  getCustomisedSystem(Boolean(choices.metricUnit), Boolean(choices.imperialUnit)) ??
+  getCustomisedSystem(preferences.metricUnit !== 'm', preferences.imperialUnit !== 'ft');
+
+export function getNotation(
+  choices: UnitChoices,
+  preferences: UnitPreferences,
+  { decimalMark, unitSystem }: Pick<Device, 'decimalMark' | 'unitSystem'>,
+): Notation {
+  const metric =
+    choices.metricUnit ??
+    (choices.scale && getSmallScaleUnit(choices.scale)) ??
+    preferences.metricUnit;
+  const imperial = choices.imperialUnit ?? preferences.imperialUnit;
+  const leadingUnit = { metric, imperial }[findLeadingSystem(choices, preferences) ?? unitSystem];
+  return { metric, imperial, leadingUnit, feetAndInches: preferences.feetAndInches, decimalMark };
+}
+
+export const unitsOf = (choices: UnitChoices, preferences: UnitPreferences): Notation =>
+  getNotation(choices, preferences, { decimalMark: '.', unitSystem: 'metric' });

@@ -3,7 +3,7 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { editProject } from '@/store/editor/editProject';
 import type { Project } from '@/types/drawing.types';
 
-type UnitChange = Partial<Pick<Project, 'metricUnit' | 'imperialUnit'>>;
+type UnitChange = Partial<Pick<Project, 'metricUnit' | 'imperialUnit' | 'leadingSystem'>>;
 
 interface ProjectUnits {
   usesDefaults: boolean;
@@ -13,12 +13,12 @@ interface ProjectUnits {
 
 export function useProjectUnits(): ProjectUnits {
   const dispatch = useAppDispatch();
-  const { metricUnit, imperialUnit } = useOpenProject();
+  const { metricUnit, imperialUnit, leadingSystem } = useOpenProject();
   const handleChange = (change: UnitChange): void =>
-    dispatch(editProject((project) => ({ ...project, ...change })));
+    dispatch(editProject((project) => ({ ...project, ...change }), { keepRedo: true }));
   return {
-    usesDefaults: metricUnit === null && imperialUnit === null,
+    usesDefaults: metricUnit === null && imperialUnit === null && !leadingSystem,
     handleChange,
-    handleReset: () => handleChange({ metricUnit: null, imperialUnit: null }),
+    handleReset: () => handleChange({ metricUnit: null, imperialUnit: null, leadingSystem: null }),
   };
 }

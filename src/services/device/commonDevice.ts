@@ -4,6 +4,9 @@ import { v4 as uuid } from 'uuid';
 
 import type { AppExtra, Device } from '@/types/device.types';
 
+/** Browsers do not report `measurementSystem`. */
+const IMPERIAL_REGIONS = ['US', 'LR', 'MM'];
+
 const ID_BYTES = 16;
 
 // On a phone each draw is a native call, and one import can need 200,000 ids.
@@ -19,9 +22,13 @@ function newId(): string {
   return uuid({ random: pool.subarray(used - ID_BYTES, used) });
 }
 
-export const commonDevice = (): Pick<Device, 'extra' | 'decimalMark' | 'newId' | 'now'> => ({
+export const commonDevice = (): Pick<
+  Device,
+  'extra' | 'decimalMark' | 'unitSystem' | 'newId' | 'now'
+> => ({
   extra: Constants.expoConfig?.extra as AppExtra,
   decimalMark: getLocales()[0].decimalSeparator === ',' ? ',' : '.',
+  unitSystem: IMPERIAL_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'imperial' : 'metric',
   newId,
   now: () => new Date(),
 });

@@ -23,6 +23,8 @@ interface EditOptions {
   amend?: boolean;
   /** Makes the edited project the earliest state that undo can restore. */
   clearHistory?: boolean;
+  /** Keeps the redo steps, for an edit that none of them depends on. */
+  keepRedo?: boolean;
 }
 
 interface ProjectEditOptions extends EditOptions {
@@ -39,7 +41,11 @@ const commitResult =
 
 /** Commits `result` as one undo step, unless it only moves the focus. */
 const recordEdit =
-  (project: Project, result: EditResult, { amend, clearHistory }: EditOptions): AppThunk =>
+  (
+    project: Project,
+    result: EditResult,
+    { amend, clearHistory, keepRedo }: EditOptions,
+  ): AppThunk =>
   (dispatch, getState, { device }) => {
     const { activeSheetId, focus, history } = getState().editor;
     const changes = findChanges(project, result.project);
@@ -60,7 +66,7 @@ const recordEdit =
     };
     const earlierSteps = amendedStep ? history.past.slice(0, -1) : history.past;
     const past = limitSteps([...earlierSteps, step]);
-    dispatch(commitResult(result, { past, future: [] }));
+    dispatch(commitResult(result, { past, future: keepRedo ? history.future : [] }));
   };
 
 /** Applies `edit` to the active sheet as one undo step. */

@@ -5,6 +5,8 @@ import type { Preferences } from '@/types/preferences.types';
 const initialState: Preferences = {
   metricUnit: 'm',
   imperialUnit: 'ft',
+  leadingSystem: null,
+  feetAndInches: false,
   snapStepDeg: 15,
   lastProjectId: null,
   snapToShapes: true,

@@ -13,6 +13,7 @@ import { useNotation } from '@/hooks/useNotation';
 import { palette } from '@/theme';
 
 import { DragHeightLock } from './DragHeightLock';
+import { LandUnitsOffer } from './LandUnitsOffer';
 import { LiveChips } from './LiveChips';
 import { LiveNotes } from './LiveNotes';
 
@@ -27,10 +28,13 @@ export const FigurePanel: React.FC = () => {
       <View style={styles.panel}>
         <LiveNotes />
         {getSurface(editState.sheet).hasScale ? (
-          <UnitsButton figures={formatPanelFigures(editState, notation)} style={styles.chips}>
-            <LiveChips />
-            {editState.sheet.source === 'map' && <AccuracyChip />}
-          </UnitsButton>
+          <View style={styles.row}>
+            <UnitsButton figures={formatPanelFigures(editState, notation)} style={styles.chips}>
+              <LiveChips />
+              {editState.sheet.source === 'map' && <AccuracyChip />}
+            </UnitsButton>
+            <LandUnitsOffer />
+          </View>
         ) : (
           <ActionButton
             testID="layer-area"
@@ -55,6 +59,7 @@ const styles = StyleSheet.create({
     borderTopColor: palette.navy,
     backgroundColor: palette.paper,
   },
-  chips: { flexDirection: 'row', gap: 4 },
+  row: { flexDirection: 'row', gap: 4 },
+  chips: { flex: 1, flexDirection: 'row', gap: 4 },
   needsScale: { marginVertical: 8 },
 });

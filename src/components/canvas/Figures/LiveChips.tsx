@@ -7,15 +7,20 @@ import { useNotation } from '@/hooks/useNotation';
 
 const TEST_IDS = ['layer-area', 'total-area', 'perimeter'];
 
-/** All props are strings, so `React.memo` skips frames in which the text is unchanged. */
-const Chip = React.memo<{ caption: string; text: string; testID: string }>(function Chip({
-  text,
-  ...rest
-}) {
-  return <ValueChip values={[text]} {...rest} />;
+interface ChipProps {
+  caption: string;
+  /** The figure's values, one on each line. */
+  text: string;
+  isImperialLeading?: boolean;
+  testID: string;
+}
+
+/** All props are primitives, so `React.memo` skips frames in which the text is unchanged. */
+const Chip = React.memo<ChipProps>(function Chip({ text, ...rest }) {
+  return <ValueChip values={text.split('\n')} isPrimary={rest.testID === 'total-area'} {...rest} />;
 });
 
 export const LiveChips: React.FC = () =>
-  formatPanelFigures(useLiveEditState(), useNotation()).map(({ caption, values }, index) => (
-    <Chip key={index} caption={caption} text={values.join('\n')} testID={TEST_IDS[index]} />
+  formatPanelFigures(useLiveEditState(), useNotation()).map(({ values, ...figure }, index) => (
+    <Chip key={index} {...figure} text={values.join('\n')} testID={TEST_IDS[index]} />
   ));

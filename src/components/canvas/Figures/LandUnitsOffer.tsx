@@ -1,0 +1,44 @@
+import React from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { Touchable } from '@/components/shared/Touchable';
+import { LAND_UNITS } from '@/constants/units';
+import { useEditState } from '@/contexts/EditorContext';
+import { measureSheet } from '@/core/measure/measureSheet';
+import { useProjectUnits } from '@/hooks/figures/useProjectUnits';
+import { useNotation } from '@/hooks/useNotation';
+import { metrics, palette } from '@/theme';
+
+/** Appears from a total of one acre, unless the user has picked units. */
+export const LandUnitsOffer: React.FC = () => {
+  const { usesDefaults, handleChange } = useProjectUnits();
+  const { leadingUnit } = useNotation();
+  const isField = measureSheet(useEditState().sheet).total >= LAND_UNITS.acres.squareMetres;
+  if (!isField || !usesDefaults || (leadingUnit !== 'm' && leadingUnit !== 'ft')) return null;
+  return (
+    <Touchable
+      label="Show hectares and acres"
+      onPress={() => handleChange({ metricUnit: 'ha', imperialUnit: 'acres' })}
+      style={styles.button}
+    >
+      <AppText variant="caption" color={palette.navy} style={styles.text}>
+        {'Use ha,\nacres'}
+      </AppText>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: {
+    alignSelf: 'flex-end',
+    justifyContent: 'center',
+    minWidth: metrics.target,
+    minHeight: 48,
+    paddingHorizontal: 4,
+    borderWidth: 1,
+    borderRadius: 4,
+    borderColor: palette.navy,
+  },
+  text: { textAlign: 'center' },
+});
