@@ -41,6 +41,18 @@ export interface ProjectSnapshot {
 
 export type ProjectRef = Pick<Project, 'id' | 'ownerId'>;
 
+/** What tells a project's card from the others. */
+export interface ProjectCover {
+  /** A file name or an address. */
+  caption: string | null;
+  /** Fitted into the same square as `paths`. */
+  thumbnailUri: string | null;
+  /** `data` is SVG path data in a square of `COVER_SIZE`. */
+  paths: { color: string; isFilled: boolean; data: string }[];
+}
+
+export type ProjectWarning = 'crossing' | 'overlap';
+
 /** What the list shows of a project without reading it. */
 export interface ProjectSummary extends Pick<
   Project,
@@ -53,6 +65,10 @@ export interface ProjectSummary extends Pick<
   totalArea: number | null;
   /** Absent for a project with one sheet. `unscaled` counts the drawn sheets that `totalArea` omits. */
   sheetCounts?: { total: number; unscaled: number };
+  /** Absent in format version 1. */
+  cover?: ProjectCover;
+  /** Reasons to doubt `totalArea`. Absent if there are none. */
+  warnings?: ProjectWarning[];
 }
 
 export type ReadFault = 'failed' | 'damaged' | 'newer';

@@ -1,5 +1,5 @@
 import React from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { cardStyles } from '@/components/shared/Card';
@@ -10,6 +10,7 @@ import { useProjectFacts } from '@/hooks/projects/useProjectFacts';
 import { metrics, palette } from '@/theme';
 import type { ProjectSummary } from '@/types/storage.types';
 
+import { CoverThumbnail } from './CoverThumbnail';
 import type { DialogState } from './ProjectDialogs';
 import { SwipeToDelete } from './SwipeToDelete';
 
@@ -31,31 +32,42 @@ export const ProjectCard = React.memo<ProjectCardProps>(function ProjectCard({
   onShowDialog,
 }) {
   const { name, source } = project;
-  const { area, updated, mark } = useProjectFacts(project);
-  const label = [name, `${source} project`, area, updated, mark].filter(Boolean).join(', ');
+  const { sourceName, area, warnings, updated, mark } = useProjectFacts(project);
+  const label = [name, `${source} project`, area, updated, mark, ...warnings]
+    .filter(Boolean)
+    .join(', ');
   return (
     <SwipeToDelete onDelete={() => onShowDialog({ kind: 'delete', projects: [project] })}>
       <View style={[cardStyles.card, styles.card]}>
         <Touchable
           label={label}
+          accessibilityHint={sourceName}
           disabled={busy}
           onPress={() => onOpen(project)}
           style={styles.opener}
         >
-          <View style={styles.source}>
-            {busy ? (
-              <ActivityIndicator color={palette.action} aria-hidden />
-            ) : (
-              <Icon name={SOURCE_ICONS[source]} color={palette.sky} />
-            )}
-          </View>
+          <CoverThumbnail cover={project.cover} fallbackIcon={SOURCE_ICONS[source]} busy={busy} />
           <View style={styles.words}>
             <AppText variant="strong" numberOfLines={2}>
               {name}
             </AppText>
+            <View style={styles.iconLine}>
+              <Icon name={SOURCE_ICONS[source]} size={16} color={palette.sky} />
+              <AppText variant="caption" numberOfLines={2} style={styles.iconText}>
+                {sourceName}
+              </AppText>
+            </View>
             <AppText variant="secondary" color={palette.white}>
               {area}
             </AppText>
+            {warnings.map((warning) => (
+              <View key={warning} style={styles.iconLine}>
+                <Icon name="warning-amber" size={16} color={palette.action} />
+                <AppText variant="caption" color={palette.action} style={styles.iconText}>
+                  {warning}
+                </AppText>
+              </View>
+            ))}
             <View style={styles.footnotes}>
               <AppText variant="caption">{updated}</AppText>
               {mark && (
@@ -87,14 +99,8 @@ const styles = StyleSheet.create({
     paddingVertical: metrics.gap,
     paddingLeft: metrics.gap,
   },
-  source: {
-    width: metrics.target,
-    height: metrics.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: metrics.radius,
-    backgroundColor: palette.deepNavy,
-  },
+  iconLine: { flexDirection: 'row', gap: 4 },
+  iconText: { flex: 1 },
   words: { flex: 1, gap: 2 },
   footnotes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: metrics.gap },
 });

@@ -1,15 +1,10 @@
+import { createSearchMatcher } from '@/core/parsing/createSearchMatcher';
 import type { ProjectSummary } from '@/types/storage.types';
 
-const fold = (text: string): string =>
-  text
-    .normalize('NFKD')
-    .replace(/[\u0300-\u036F'’]/g, '')
-    .toLowerCase();
-
-/** Newest first. A name must hold every word of the query, in any case, with or without accents. */
+/** Searches names and cover captions. Returns the newest first. */
 export function findProjects(summaries: ProjectSummary[], query: string): ProjectSummary[] {
-  const words = fold(query).split(/\s+/).filter(Boolean);
+  const matches = createSearchMatcher(query);
   return summaries
-    .filter(({ name }) => words.every((word) => fold(name).includes(word)))
+    .filter(({ name, cover }) => matches(`${name} ${cover?.caption ?? ''}`))
     .sort((a, b) => Number(a.updatedAt < b.updatedAt) - Number(a.updatedAt > b.updatedAt));
 }

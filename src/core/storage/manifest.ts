@@ -1,5 +1,5 @@
 import { IMPERIAL_UNITS, LENGTH_UNITS, METRIC_UNITS } from '@/constants/units';
-import type { Manifest, ProjectSummary } from '@/types/storage.types';
+import type { Manifest, ProjectCover, ProjectSummary } from '@/types/storage.types';
 
 import { formatVersion } from './versions';
 
@@ -32,11 +32,30 @@ function isValidManifest({ version, rootChunkId, fileNames, summary }: Manifest)
   );
 }
 
+const isValidCover = (cover: ProjectCover | undefined): boolean =>
+  Array.isArray(cover?.paths) &&
+  cover.paths.every((path) => isString(path?.color) && /^M[-\d MZ]+$/.test(path.data)) &&
+  [cover.caption, cover.thumbnailUri].every((value) => value === null || isString(value));
+
+/** The next save rebuilds these fields, so a fault in them must not make a project unreadable. */
+function removeInvalidCardFields(summary: ProjectSummary): void {
+  const { cover, warnings } = summary;
+  if (!isValidCover(cover)) delete summary.cover;
+  if (
+    !Array.isArray(warnings) ||
+    !warnings.every((kind) => ['crossing', 'overlap'].includes(kind))
+  ) {
+    delete summary.warnings;
+  }
+}
+
 /** Returns null if `text` is not a valid manifest of any format version. */
 export function parseManifest(text: string | null): Manifest | null {
   try {
     const manifest: Manifest = JSON.parse(text ?? '');
-    return isValidManifest(manifest) ? manifest : null;
+    if (!isValidManifest(manifest)) return null;
+    if (manifest.version <= formatVersion()) removeInvalidCardFields(manifest.summary);
+    return manifest;
   } catch {
     return null;
   }

@@ -1,20 +1,36 @@
 import { isCounted, measureLayersInSteps } from '@/core/measure/measureLayers';
+import { measureSheetInSteps } from '@/core/measure/measureSheet';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { runSteps } from '@/core/tasks';
 import type { Project } from '@/types/drawing.types';
-import type { ProjectSummary } from '@/types/storage.types';
+import type { ProjectSummary, ProjectWarning } from '@/types/storage.types';
 import type { Steps } from '@/types/tasks.types';
 
+import { createCover } from './createCover';
+
+/** A larger sheet's overlap is reported only if it is cached, so that no save waits for it. */
+const MAX_LAYERS_TO_INTERSECT = 200;
+
 /** A drawing that cannot be measured must still be saved. */
-function* measureTotalArea({ sheets }: Project): Steps<number | null> {
+function* measureProject({
+  sheets,
+}: Project): Steps<Pick<ProjectSummary, 'totalArea' | 'warnings'>> {
   const scaledSheets = sheets.filter((sheet) => getSurface(sheet).hasScale);
-  if (scaledSheets.length === 0) return null;
+  if (scaledSheets.length === 0) return { totalArea: null };
   try {
     let totalArea = 0;
-    for (const sheet of scaledSheets) totalArea += (yield* measureLayersInSteps(sheet)).total;
-    return totalArea;
+    const warnings = new Set<ProjectWarning>();
+    for (const sheet of scaledSheets) {
+      if (sheet.layers.length <= MAX_LAYERS_TO_INTERSECT) yield* measureSheetInSteps(sheet);
+      const { total, measurements, figures } = yield* measureLayersInSteps(sheet);
+      totalArea += total;
+      if (measurements.some((each) => each.layer.visible && each.figures.crossesItself))
+        warnings.add('crossing');
+      if (figures && figures.overlap > 0) warnings.add('overlap');
+    }
+    return warnings.size > 0 ? { totalArea, warnings: [...warnings] } : { totalArea };
   } catch {
-    return null;
+    return { totalArea: null };
   }
 }
 
@@ -31,7 +47,6 @@ export function* summariseProjectInSteps(project: Project): Steps<ProjectSummary
   const [sheet] = project.sheets;
   const { source } = sheet;
   const scale = sheet.source === 'image' && sheet.scale ? { unit: sheet.scale.unit } : null;
-  const totalArea = yield* measureTotalArea(project);
   return {
     id,
     ownerId,
@@ -41,7 +56,8 @@ export function* summariseProjectInSteps(project: Project): Steps<ProjectSummary
     metricUnit,
     imperialUnit,
     scale,
-    totalArea,
+    ...(yield* measureProject(project)),
+    cover: createCover(project),
     ...countSheets(project),
   };
 }

@@ -1,4 +1,5 @@
 import { useServices } from '@/contexts/ServicesContext';
+import { CROSSING_WARNING, OVERLAP_WARNING } from '@/core/results/wording';
 import { formatArea } from '@/core/units/format';
 import { unitsOf } from '@/core/units/projectUnits';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -6,7 +7,12 @@ import { selectPreferences } from '@/store/preferences/preferencesSlice';
 import { selectHasFailedSave } from '@/store/persistence/savingSelectors';
 import type { ProjectSummary } from '@/types/storage.types';
 
+const SOURCE_NAMES = { image: 'Image', map: 'Map', grid: 'Measurements' } as const;
+const WARNINGS = { crossing: CROSSING_WARNING, overlap: OVERLAP_WARNING } as const;
+
 interface ProjectFacts {
+  sourceName: string;
+  warnings: string[];
   area: string;
   updated: string;
   mark: 'Not saved' | 'Last opened' | null;
@@ -45,6 +51,8 @@ export function useProjectFacts(project: ProjectSummary): ProjectFacts {
       .map((unit) => formatArea(squareMetres, unit, decimalMark).replace(' × ', '\u00A0×\u00A0'))
       .join(' · ');
   return {
+    sourceName: project.cover?.caption ?? SOURCE_NAMES[source],
+    warnings: project.warnings?.map((kind) => WARNINGS[kind]) ?? [],
     area: totalArea === null ? noArea : formatTotal(totalArea),
     updated: [formatDate(updatedAt), ...describeSheets(project)].join(' · '),
     mark: hasFailedSave ? 'Not saved' : lastOpened,
