@@ -1,5 +1,8 @@
 import type { Project, Sheet } from './drawing.types';
+import type { FileBytes, FileStore } from './files.types';
+import type { PdfServices } from './pictures.types';
 import type { PixelServices } from './pixels.types';
+import type { TaskContext } from './tasks.types';
 import type { Notation } from './units.types';
 
 /** TrueType files. */
@@ -12,8 +15,19 @@ export interface ExchangeServices {
   readReportFonts(): Promise<ReportFonts>;
 }
 
+export interface ExportOptions {
+  /** Gives an SVG the real size of what it shows, in place of the viewer's size. */
+  isRealSize?: boolean;
+}
+
 export interface ExportJob
-  extends ExchangeServices, Pick<PixelServices, 'paintScene' | 'paintWords'> {
+  extends
+    ExportOptions,
+    ExchangeServices,
+    Pick<PixelServices, 'paintScene' | 'paintWords'>,
+    Pick<PdfServices, 'rasterisePdf'> {
+  files: Pick<FileStore, 'release'>;
+  task: TaskContext;
   project: Project;
   /** The active sheet, which the drawing formats export. */
   sheet: Sheet;
@@ -21,5 +35,5 @@ export interface ExportJob
   madeAt: Date;
 }
 
-/** Text is saved as UTF-8. */
-export type Writer = (job: ExportJob) => string | Promise<Uint8Array>;
+/** Resolves to one file, or to several if one would be too large for Ambit to import. */
+export type Writer = (job: ExportJob) => Promise<FileBytes[]>;

@@ -48,16 +48,19 @@ export interface TextMark extends Words, Point {
   kind: 'text';
   size: number;
   align?: 'left' | 'center' | 'right';
-  halo?: string;
+  /** Clockwise about (`x`, `y`), in radians. */
+  angle?: number;
   maxWidth?: number;
 }
 
 export type Mark = PathMark | TextMark;
 
-/** Marks over a picture on white, all in the scene's pixels. */
+/** Marks over a picture on white. The picture is placed in the scene's pixels. */
 export interface PaintScene extends Size {
   picture: (Point & Size & { localUri: string }) | null;
   marks: Mark[];
+  /** Pixels per unit of `marks`. By default, 1. */
+  markScale?: number;
   format: 'png' | 'jpeg';
 }
 

@@ -1,4 +1,4 @@
-import React, { useState } from 'react';
+import React, { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BackupRow } from '@/components/backup/BackupRow';
@@ -11,6 +11,7 @@ import { TaskProgress } from '@/components/shared/TaskProgress';
 import { ToggleRow } from '@/components/shared/ToggleRow';
 import { useEditState, useOpenProject } from '@/contexts/EditorContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { describeExportScope } from '@/core/exchange/describeExportScope';
 import { EXPORT_FORMATS, type Extension } from '@/core/exchange/exportFormats';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { useExport, type Exporter, type ExportStatus } from '@/hooks/exchange/useExport';
@@ -34,9 +35,10 @@ interface FormatRowProps {
 }
 
 function describeDelivery(status: ExportStatus | null): string | null {
-  if (status?.state === 'saved') return `Made ${status.fileName}`;
-  if (status?.state === 'unconfirmed') return `Check that ${status.fileName} was saved or sent`;
-  return null;
+  if (!status || !('fileNames' in status)) return null;
+  const names = status.fileNames.join(', ');
+  if (status.state === 'saved') return `Made ${names}`;
+  return `Check that ${names} ${status.fileNames.length > 1 ? 'were' : 'was'} saved or sent`;
 }
 
 const FormatRow: React.FC<FormatRowProps> = ({ extension, exporter }) => {
@@ -67,10 +69,12 @@ const FormatRow: React.FC<FormatRowProps> = ({ extension, exporter }) => {
 
 export const ExportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => {
   const { sheet } = useEditState();
-  const sheetCount = useOpenProject().sheets.length;
+  const project = useOpenProject();
+  const scopeNotes = useMemo(() => describeExportScope(project, sheet), [project, sheet]);
   const { pickFolder } = useServices();
   const [destination, setDestination] = useState<FileDestination>('share');
-  const exporter = useExport(destination);
+  const [isRealSize, setRealSize] = useState(false);
+  const exporter = useExport(destination, { isRealSize });
   const cellStyle = [styles.cell, useIsLandscape() && styles.halfCell];
   const extensions = (Object.keys(EXPORT_FORMATS) as Extension[]).filter(
     (extension) => sheet.source === 'map' || !EXPORT_FORMATS[extension].needsMap,
@@ -78,11 +82,7 @@ export const ExportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => 
 
   return (
     <Dialog title="Export" closeLabel="Done" closesOnScrim onClose={onClose}>
-      {sheetCount > 1 && (
-        <AppText variant="secondary">
-          The PDF report and the CSV cover all {sheetCount} sheets. A drawing shows “{sheet.name}”.
-        </AppText>
-      )}
+      {scopeNotes.length > 0 && <AppText variant="secondary">{scopeNotes.join(' ')}</AppText>}
       {!getSurface(sheet).hasScale && (
         <Notice title="No scale is set" detail="CSV, SVG and DXF will be in pixels." />
       )}
@@ -104,6 +104,12 @@ export const ExportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => 
           <BackupRow scope="open" destination={destination} />
         </View>
       </View>
+      <ToggleRow
+        label="Real size"
+        detail="For an SVG that goes to CAD or a cutter"
+        value={isRealSize}
+        onChange={setRealSize}
+      />
     </Dialog>
   );
 };

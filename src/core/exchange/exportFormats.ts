@@ -1,7 +1,7 @@
 import type { ExportJob, Writer } from '@/types/exchange.types';
 import type { OutgoingFile } from '@/types/files.types';
 
-import { fileStemOf } from './wording';
+import { fileStemOf, getSheetTitle } from './wording';
 
 interface ExportFormat {
   label: string;
@@ -37,7 +37,7 @@ const FORMATS = {
   },
   svg: {
     label: 'SVG',
-    detail: 'Shapes at true scale',
+    detail: 'A drawing that stays sharp',
     mimeType: 'image/svg+xml',
     loadWriter: async () => (await import('./textFormats')).writeSvg,
   },
@@ -67,12 +67,18 @@ export type Extension = keyof typeof FORMATS;
 
 export const EXPORT_FORMATS: Record<Extension, ExportFormat> = FORMATS;
 
-export async function exportFile(extension: Extension, job: ExportJob): Promise<OutgoingFile> {
+/** Most formats do their work only while the returned files are being saved. */
+export async function createExportFiles(
+  extension: Extension,
+  job: ExportJob,
+): Promise<OutgoingFile[]> {
   const { mimeType, coversProject, loadWriter } = EXPORT_FORMATS[extension];
-  const content = await (await loadWriter())(job);
-  const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
-  const { project, sheet } = job;
-  const isWholeProject = coversProject || project.sheets.length === 1;
-  const title = isWholeProject ? project.name : `${project.name} - ${sheet.name}`;
-  return { name: `${fileStemOf(title)}.${extension}`, mimeType, bytes };
+  const writeFiles = await loadWriter();
+  await job.task.checkpoint();
+  const parts = await writeFiles(job);
+  const stem = fileStemOf(coversProject ? job.project.name : getSheetTitle(job.project, job.sheet));
+  return parts.map((bytes, index) => {
+    const suffix = parts.length > 1 ? ` (${index + 1} of ${parts.length})` : '';
+    return { name: `${stem}${suffix}.${extension}`, mimeType, bytes };
+  });
 }

@@ -1,7 +1,7 @@
 import sanitize from 'sanitize-filename';
 
 import { formatNumber } from '@/core/units/format';
-import type { Layer } from '@/types/drawing.types';
+import type { Layer, Project, Sheet } from '@/types/drawing.types';
 import type { Material } from '@/types/materials.types';
 
 const ALL_DIGITS = 15;
@@ -25,6 +25,9 @@ const UNSHAREABLE = /^\.+|[[\]^]/g;
 export const fileStemOf = (name: string): string =>
   sanitize(printable(name).replace(UNSHAREABLE, ''), { replacement: '-' }).replace(/^-$/, '') ||
   'Ambit';
+
+export const getSheetTitle = (project: Project, sheet: Sheet): string =>
+  project.sheets.length > 1 ? `${project.name} - ${sheet.name}` : project.name;
 
 const ROLE_NAMES = { area: 'Area', cutout: 'Cut-out', ruler: 'Ruler' } as const;
 

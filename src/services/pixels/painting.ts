@@ -4,7 +4,6 @@ import type { PaintedWords, PathMark, PaintScene, TextMark, Words } from '@/type
 import { clearCanvas, decodePicture, encodeCanvas, whiteCanvas, type Brush } from './canvas';
 
 // In multiples of the text's size.
-const HALO_WIDTH = 0.25;
 const LINE_HEIGHT = 1.4;
 const BASELINE = 1.05;
 
@@ -29,20 +28,17 @@ function paintPath(brush: Brush, mark: PathMark): void {
 }
 
 function paintText(brush: Brush, mark: TextMark): void {
-  const { text, x, y, size, halo, maxWidth } = mark;
+  const { text, x, y, size, angle = 0, maxWidth } = mark;
   brush.font = fontOf(mark, size);
   brush.textAlign = mark.align ?? 'left';
-  if (halo) {
-    brush.strokeStyle = halo;
-    brush.lineWidth = size * HALO_WIDTH;
-    brush.strokeText(text, x, y, maxWidth);
-  }
   brush.fillStyle = mark.color;
-  brush.fillText(text, x, y, maxWidth);
+  brush.translate(x, y);
+  brush.rotate(angle);
+  brush.fillText(text, 0, 0, maxWidth);
 }
 
 export async function paintScene(scene: PaintScene, job: Job): Promise<Uint8Array> {
-  const { picture, marks, format } = scene;
+  const { picture, marks, markScale = 1, format } = scene;
   const brush = whiteCanvas(scene);
   if (picture) {
     const bitmap = await decodePicture(picture.localUri, job);
@@ -50,6 +46,7 @@ export async function paintScene(scene: PaintScene, job: Job): Promise<Uint8Arra
     brush.drawImage(bitmap, picture.x, picture.y, picture.width, picture.height);
     bitmap.close();
   }
+  brush.scale(markScale, markScale);
   brush.lineJoin = 'round';
   brush.lineCap = 'round';
   for (const mark of marks) {

@@ -96,8 +96,14 @@ const TRUE_SCALE = [
 ] as const;
 
 describe('SVG', () => {
-  test.each(TRUE_SCALE)('of %s has the true area', async (_, sheet, squareMetres) => {
-    const [svg] = elementsIn(await exportedText('svg', sheet), 'svg');
+  test('has no fixed size by default, so a browser fits it to the window', async () => {
+    const [{ attributes }] = elementsIn(await exportedText('svg', quarterSection()), 'svg');
+    expect(attributes).toHaveProperty('viewBox');
+    expect([attributes.width, attributes.height]).toEqual([undefined, undefined]);
+  });
+
+  test.each(TRUE_SCALE)('of %s has the true area at real size', async (_, sheet, squareMetres) => {
+    const [svg] = elementsIn(await exportedText('svg', sheet, { isRealSize: true }), 'svg');
     const { width, height, viewBox } = svg.attributes;
     const [, , across, down] = viewBox.split(' ').map(Number);
     const metres = (size) => Number(/^(.*)mm$/.exec(size)![1]) / 1000;
@@ -127,6 +133,15 @@ describe('DXF', () => {
     expect(area / squareMetres).toBeCloseTo(1, 8);
     expect(outlines).toMatchObject([{ shape: true, layer: 'Areas', color: 0xfa8400 }]);
     expect(units).toBe(6);
+  });
+
+  test('has a handle seed above every handle, and one end', async () => {
+    const lines = (await exportedText('dxf', createImageSheet(cutRoom()))).trim().split('\n');
+    const [seed, ...handles] = lines
+      .filter((_, index) => index % 2 === 1 && lines[index - 1] === '5')
+      .map((handle) => parseInt(handle, 16));
+    expect(seed).toBeGreaterThan(Math.max(...handles));
+    expect(lines.indexOf('EOF')).toBe(lines.length - 1);
   });
 
   test("is upright, in the project's unit", async () => {

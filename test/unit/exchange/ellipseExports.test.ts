@@ -42,7 +42,9 @@ test.each([
       [200, 100],
     ).editState;
     const notation = { metric: 'µm', imperial: 'in', leadingUnit: 'µm', decimalMark: '.' } as const;
-    const [area, perimeter] = measure(await exportedText(format, sheet, { notation }));
+    const [area, perimeter] = measure(
+      await exportedText(format, sheet, { notation, isRealSize: true }),
+    );
     expect(Math.abs(area / EXPECTED_AREA_UM2 - 1)).toBeLessThan(TOLERANCE);
     expect(Math.abs(perimeter / EXPECTED_PERIMETER_UM - 1)).toBeLessThan(TOLERANCE);
   },

@@ -7,8 +7,9 @@ import { layOutReport } from '@/core/exchange/report/layOutReport';
 import { compareSheets, formatChange, getSeriesPositions } from '@/core/results/compareSheets';
 import { getTotalWarnings } from '@/core/results/formatResults';
 import { getProjectResults } from '@/core/results/getProjectResults';
+import { runSteps } from '@/core/tasks';
 
-import { exportedText } from '../../support/exports';
+import { createExportJob, exportedText } from '../../support/exports';
 import {
   createImageSheet,
   createMapSheet,
@@ -50,13 +51,8 @@ async function readCsvRows(project) {
 }
 
 function readReportPages(project) {
-  const { pages } = layOutReport({
-    project,
-    sheet: project.sheets[0],
-    notation: NOTATION,
-    madeAt: new Date(0),
-  });
-  return pages.map((marks) => marks.flatMap((mark) => mark.text ?? []).join('|'));
+  const { pages } = runSteps(layOutReport(createExportJob(project.sheets[0], { project })));
+  return pages.map(({ marks }) => marks.flatMap((mark) => mark.text ?? []).join('|'));
 }
 
 describe('a three-floor house', () => {

@@ -1,3 +1,4 @@
+import { isImperial } from '@/constants/units';
 import { boxAround, boxesMeet } from '@/core/geometry/boxes';
 import { boxInBoth } from '@/core/geometry/boxIndex';
 import { formatScale } from '@/core/scale/formatScale';
@@ -8,86 +9,96 @@ import type { Point } from '@/types/geometry.types';
 import type { Mark, TextMark } from '@/types/pixels.types';
 import type { Notation } from '@/types/units.types';
 
-import { boxAt, sizeOf, type Easel } from './frames';
+import type { Plan } from './createPlan';
+import { boxAt, centreOf, getBoxCorners, sizeOf, type PlanView } from './frames';
+import { createTextBlock, placeTextBlock } from './labels/label';
+import type { LabelGrid } from './labels/LabelGrid';
+import { createTextMarks } from './labels/labelMarks';
 import { boxPath, pathThrough } from './marks';
-import type { Plan } from './planOf';
 
-/** The strip under a drawing that holds its scale bars, in points. */
-export const LEGEND_HEIGHT = 34;
-const LONGEST_BAR = 0.4;
+// In points.
+/** The strip under a drawing that holds its scale bars. */
+export const SCALE_STRIP_HEIGHT = 34;
+const CAPTION_SIZE = 8;
+const CAPTION_INSET = 3;
 
-/** The largest of 1, 2 and 5 times a power of ten that is no more than `most`. */
-function roundFigureUpTo(most: number): number {
-  const power = 10 ** Math.floor(Math.log10(most));
-  return power * ([5, 2].find((step) => step * power <= most) ?? 1);
+/** As a fraction of the drawing's width. */
+const MAX_BAR_LENGTH = 0.4;
+
+/** Returns the largest of 1, 2 and 5 times a power of ten that is at most `max`. */
+function roundDownToStep(max: number): number {
+  const power = 10 ** Math.floor(Math.log10(max));
+  return power * ([5, 2].find((step) => step * power <= max) ?? 1);
 }
 
-/** Outlines and captions each part of the picture to which the scale bars do not apply. */
-export function createScaleRegionMarks(plan: Plan, easel: Easel, notation: Notation): Mark[] {
-  const { sheet, isTrueScale } = plan;
-  const { area, point, toScene } = easel;
+/** Outlines each part of the picture that has another scale, and reserves its caption in `grid`. */
+export function createScaleRegionMarks(
+  { sheet, isTrueScale }: Plan,
+  { area, toPage }: PlanView,
+  notation: Notation,
+  grid: LabelGrid,
+): Mark[] {
   if (sheet.source !== 'image' || isTrueScale) return [];
   return sheet.scaleRegions.flatMap(({ box, scale }): Mark[] => {
-    const corners = [
-      { x: box.minX, y: box.minY },
-      { x: box.maxX, y: box.maxY },
-    ];
-    const sceneBox = boxAround(corners.map(toScene));
-    if (!boxesMeet(sceneBox, area)) return [];
-    const visibleBox = boxInBoth(sceneBox, area);
+    const pageBox = boxAround(getBoxCorners(box).map(toPage));
+    if (!boxesMeet(pageBox, area)) return [];
+    const visibleBox = boxInBoth(pageBox, area);
+    const text = formatScale(scale, sheet.image, notation.decimalMark);
+    const block = createTextBlock([text], CAPTION_SIZE);
+    const corner = { x: visibleBox.minX + CAPTION_INSET, y: visibleBox.minY + CAPTION_INSET };
+    const caption = placeTextBlock(block, centreOf(boxAt(corner, block)));
+    grid.reserveLabel(caption);
     return [
       {
         kind: 'path',
         d: boxPath(visibleBox),
         stroke: palette.navy,
-        strokeWidth: 0.8 * point,
-        dash: [4 * point, 3 * point],
+        strokeWidth: 0.8,
+        dash: [4, 3],
       },
-      {
-        kind: 'text',
-        text: formatScale(scale, sheet.image, notation.decimalMark),
-        x: visibleBox.minX + 4 * point,
-        y: visibleBox.minY + 11 * point,
-        size: 8 * point,
-        color: palette.navy,
-        halo: palette.white,
-      },
+      ...createTextMarks(caption),
     ];
   });
 }
 
-/** A bar for each system of units and, for a map, a north arrow. */
-export function scaleBars(plan: Plan, easel: Easel, notation: Notation): Mark[] {
-  const { area, point, scale } = easel;
-  const { metresPerUnit } = plan;
-  const at = (x: number, y: number): Point => ({
-    x: (x < 0 ? area.maxX : area.minX) + x * point,
-    y: area.maxY + y * point,
+/** Returns a bar for each system of units and, for a map, a north arrow. */
+export function createScaleBarMarks(plan: Plan, view: PlanView, notation: Notation): Mark[] {
+  const { area, scale } = view;
+  const { metric, imperial, leadingUnit, decimalMark } = notation;
+  /** A negative `x` is measured from the right edge. */
+  const toStrip = (x: number, y: number): Point => ({
+    x: (x < 0 ? area.maxX : area.minX) + x,
+    y: area.maxY + y,
   });
-  const caption = (text: string, place: Point): TextMark => ({
+  const createCaption = (text: string, point: Point): TextMark => ({
     kind: 'text',
     text,
-    ...place,
-    size: 8 * point,
+    ...point,
+    size: CAPTION_SIZE,
     color: palette.navy,
   });
-  if (metresPerUnit === null) return [caption('No scale is set', at(10, 20))];
+  if (plan.metresPerUnit === null) return [createCaption('No scale is set', toStrip(10, 20))];
 
-  const perMetre = scale / metresPerUnit;
-  const bars = [notation.metric, notation.imperial].flatMap((unit, index): Mark[] => {
-    const most = (sizeOf(area).width * LONGEST_BAR) / perMetre;
-    const metres = roundFigureUpTo(most / metresPer(unit)) * metresPer(unit);
-    const length = (metres * perMetre) / point;
+  const pointsPerMetre = scale / plan.metresPerUnit;
+  const maxMetres = (sizeOf(area).width * MAX_BAR_LENGTH) / pointsPerMetre;
+  const units = isImperial(leadingUnit) ? [imperial, metric] : [metric, imperial];
+  const bars = units.flatMap((unit, index): Mark[] => {
+    const metres = roundDownToStep(maxMetres / metresPer(unit)) * metresPer(unit);
+    const length = metres * pointsPerMetre;
     const top = 9 + index * 12;
-    const bar = (part: number): string =>
-      boxPath(boxAt(at(10, top), { width: length * point * part, height: 4 * point }));
+    const createBar = (width: number): string =>
+      boxPath(boxAt(toStrip(10, top), { width, height: 4 }));
     return [
-      { kind: 'path', d: bar(0.5), fill: palette.navy },
-      { kind: 'path', d: bar(1), stroke: palette.navy, strokeWidth: 0.6 * point },
-      caption(formatLength(metres, unit, notation.decimalMark), at(15 + length, top + 5)),
+      { kind: 'path', d: createBar(length / 2), fill: palette.navy },
+      { kind: 'path', d: createBar(length), stroke: palette.navy, strokeWidth: 0.6 },
+      createCaption(formatLength(metres, unit, decimalMark), toStrip(15 + length, top + 5)),
     ];
   });
-  if (plan.sheet.source === 'image') return bars;
-  const arrow = pathThrough([at(-16, 8), at(-10, 26), at(-16, 22), at(-22, 26)], true);
-  return [...bars, { kind: 'path', d: arrow, fill: palette.navy }, caption('N', at(-31, 20))];
+  if (plan.sheet.source !== 'map') return bars;
+  const arrow = [toStrip(-16, 8), toStrip(-10, 26), toStrip(-16, 22), toStrip(-22, 26)];
+  return [
+    ...bars,
+    { kind: 'path', d: pathThrough(arrow, true), fill: palette.navy },
+    createCaption('N', toStrip(-31, 20)),
+  ];
 }

@@ -1,5 +1,7 @@
+import { mapInSteps } from '@/core/steps';
 import { palette } from '@/theme';
 import type { Figure } from '@/types/figures.types';
+import type { Steps } from '@/types/tasks.types';
 
 import { wrapText } from '../markup/marks';
 import { LINE, QUIET, TEXT_SIZES, type PageFlow } from './PageFlow';
@@ -22,15 +24,18 @@ const HEAD_HEIGHT = 20;
 const GAP_ABOVE = 16;
 
 /** Adds a table whose head comes again on each page. A column that no row fills is left out. */
-export function addTable(
+export function* addTable(
   flow: PageFlow,
   title: string,
   captions: string[],
   rows: TableRow[],
-): void {
-  const columns = captions.filter((caption) =>
-    rows.some(({ figures }) => figures.some((figure) => figure.caption === caption)),
-  );
+): Steps {
+  const filledCaptions = new Set<string>();
+  for (const { figures } of rows) {
+    for (const { caption } of figures) filledCaptions.add(caption);
+    yield;
+  }
+  const columns = captions.filter((caption) => filledCaptions.has(caption));
   const rightOf = (caption: string): number =>
     flow.width - (columns.length - 1 - columns.indexOf(caption)) * COLUMN;
   const left = rows.some(({ key }) => key) ? KEY_WIDTH : 0;
@@ -45,7 +50,7 @@ export function addTable(
     flow.rule(palette.navy, 1.5);
   }
 
-  rows.forEach(({ key, name, note, figures, bold }, index) => {
+  yield* mapInSteps(rows, ({ key, name, note, figures, bold }, index) => {
     const lines = [
       ...wrapText(name, TEXT_SIZES.body, maxWidth).map((text) => ({ text, style: { bold } })),
       ...(note ? wrapText(note, TEXT_SIZES.small, maxWidth) : []).map((text) => ({

@@ -1,159 +1,170 @@
 import * as fontkit from '@cantoo/fontkit';
-import {
-  beginText,
-  concatTransformationMatrix,
-  endMarkedContent,
-  endText,
-  PDFHexString,
-  PDFName,
-  PDFOperator,
-  PDFOperatorNames,
-  popGraphicsState,
-  pushGraphicsState,
-  setFillingColor,
-  setFontAndSize,
-  setTextRenderingMode,
-  setTextRise,
-  showText,
-  TextRenderingMode,
-  type PDFDocument,
-  type PDFFont,
-  type PDFPage,
-} from '@cantoo/pdf-lib';
+import { PDFHexString, type PDFDocument, type PDFFont, type PDFImage } from '@cantoo/pdf-lib';
 
-import { getOrCompute } from '@/core/measure/getOrCompute';
 import { sumOf } from '@/core/results/statisticsOf';
 import type { ExportJob } from '@/types/exchange.types';
+import type { Box } from '@/types/geometry.types';
 import type { TextMark, Words } from '@/types/pixels.types';
 
-import { linePath } from '../markup/marks';
-import { drawPath, inkOf } from './drawPath';
+import { roundOperand, type PageContent } from './PageContent';
 
-/** A line of text at size 1, drawn from the origin. */
-interface Lettering {
+export interface Typesetter {
+  /** Must be awaited before `drawText` is called for any of `marks`. */
+  prepareTexts(marks: readonly TextMark[]): Promise<void>;
+  drawText(content: PageContent, mark: TextMark): void;
+}
+
+/** Glyph codes in hexadecimal, and their width at size 1. */
+interface EncodedText {
+  codes: string;
   width: number;
-  draw(page: PDFPage): void;
+}
+
+interface Face {
+  font: PDFFont;
+  encodeText(text: string): EncodedText;
+}
+
+/** `box` is at size 1, with the start of the baseline at the origin. */
+interface PaintedLine {
+  image: PDFImage;
+  box: Box;
 }
 
 /** The font lacks most raised digits, so an exponent is set in small plain ones. */
 const EXPONENT = /(⁻[⁰¹²³⁴-⁹]+|[⁰¹²³⁴-⁹]{2,}|[⁰⁵-⁹])/;
+const EXPONENT_LETTERS = '⁻⁰⁵⁶⁷⁸⁹';
 const RAISED = { size: 0.65, rise: 0.35 };
 /** The height in pixels of painted letters: about 400 dots to the inch in a table. */
 const PAINTED_SIZE = 56;
+const PAINT_BATCH_SIZE = 50;
+const ALIGN_FRACTIONS = { left: 0, center: 0.5, right: 1 };
 
-function chooseFont(page: PDFPage, font: PDFFont, size: number): PDFOperator {
-  const name = PDFName.of(`Font${font.ref.objectNumber}`);
-  page.node.setFontDictionary(name, font.ref);
-  return setFontAndSize(name, size);
+/** Encodes letter by letter, which is far quicker than laying out each line and makes no ligatures. */
+function createFace(font: PDFFont): Face {
+  const glyphs = new Map<string, EncodedText>();
+  function encodeText(text: string): EncodedText {
+    let codes = '';
+    let width = 0;
+    for (const letter of text) {
+      let glyph = glyphs.get(letter);
+      if (!glyph) {
+        const glyphCodes = font.encodeText(letter).asString();
+        glyph = { codes: glyphCodes, width: font.widthOfTextAtSize(letter, 1) };
+        glyphs.set(letter, glyph);
+      }
+      codes += glyph.codes;
+      width += glyph.width;
+    }
+    return { codes, width };
+  }
+  return { font, encodeText };
 }
 
-interface Glyph {
-  code: string;
-  width: number;
+/** Maps a line of `width` at size 1 onto the page. `ySign` is -1 for glyphs, whose y runs up. */
+function formatTextMatrix(mark: TextMark, width: number, ySign: number): string {
+  const { size, angle = 0, align = 'left', maxWidth = Infinity } = mark;
+  const xScale = Math.min(size, maxWidth / width);
+  const yScale = size * ySign;
+  const indent = width * xScale * ALIGN_FRACTIONS[align];
+  const cos = Math.cos(angle);
+  const sin = Math.sin(angle);
+  const x = mark.x - indent * cos;
+  const y = mark.y - indent * sin;
+  return [xScale * cos, xScale * sin, -yScale * sin, yScale * cos, x, y]
+    .map(roundOperand)
+    .join(' ');
 }
 
-const glyphs = new WeakMap<PDFFont, Map<string, Glyph>>();
-
-/** Letter by letter, which is far quicker than laying out each line and makes no ligatures. */
-function glyphsOf(text: string, font: PDFFont): Glyph[] {
-  const known = getOrCompute(glyphs, font, () => new Map<string, Glyph>());
-  return [...text].map((letter) => {
-    const glyph = known.get(letter) ?? {
-      code: font.encodeText(letter).asString(),
-      width: font.widthOfTextAtSize(letter, 1),
-    };
-    known.set(letter, glyph);
-    return glyph;
-  });
-}
-
-function typed({ text, color }: Words, font: PDFFont): Lettering {
-  const runs = text
+function drawGlyphs(content: PageContent, mark: TextMark, { font, encodeText }: Face): void {
+  const runs = mark.text
     .split(EXPONENT)
-    .map((run, index) =>
+    .map((text, index) =>
       index % 2
-        ? { letters: glyphsOf(run.normalize('NFKC'), font), ...RAISED }
-        : { letters: glyphsOf(run, font), size: 1, rise: 0 },
+        ? { encoded: encodeText(text.normalize('NFKC')), ...RAISED }
+        : { encoded: encodeText(text), size: 1, rise: 0 },
     );
-  return {
-    width: sumOf(runs, ({ letters, size }) => sumOf(letters, ({ width }) => width) * size),
-    draw(page) {
-      const shown = runs.flatMap(({ letters, size, rise }) => [
-        chooseFont(page, font, size),
-        setTextRise(rise),
-        showText(PDFHexString.of(letters.map(({ code }) => code).join(''))),
-      ]);
-      page.pushOperators(setFillingColor(inkOf(color)), beginText(), ...shown, endText());
-    },
-  };
+  const width = sumOf(runs, ({ encoded, size }) => encoded.width * size);
+  content.write(`BT ${formatTextMatrix(mark, width, -1)} Tm`);
+  for (const { encoded, size, rise } of runs) {
+    content.setTextStyle(font, mark.color, size, rise);
+    content.write(`<${encoded.codes}> Tj`);
+  }
+  content.write('ET');
 }
 
-/** Unseen letters that stand for a painted line, so that it can be found, copied and read aloud. */
-function hiddenText(page: PDFPage, font: PDFFont, text: string, width: number): PDFOperator[] {
-  const filler = '_'.repeat(Math.max(1, width / font.widthOfTextAtSize('_', 1)));
-  const meaning = page.doc.context.obj({ ActualText: PDFHexString.fromText(text) });
-  return [
-    beginText(),
-    chooseFont(page, font, 1),
-    setTextRenderingMode(TextRenderingMode.Invisible),
-    PDFOperator.of(PDFOperatorNames.BeginMarkedContentSequence, [PDFName.of('Span'), `${meaning}`]),
-    showText(font.encodeText(filler)),
-    endMarkedContent(),
-    endText(),
-  ];
+/** Invisible glyphs carry the line's text, so that it can be found, copied and read aloud. */
+function drawPaintedLine(
+  content: PageContent,
+  mark: TextMark,
+  line: PaintedLine,
+  face: Face,
+): void {
+  const width = line.box.maxX;
+  content.write(`q ${formatTextMatrix(mark, width, 1)} cm`);
+  content.drawImage(line.image, line.box);
+  content.write('Q');
+
+  const filler = face.encodeText('_');
+  const codes = filler.codes.repeat(Math.max(1, width / filler.width));
+  const span = `/Span <</ActualText ${PDFHexString.fromText(mark.text)}>> BDC <${codes}> Tj EMC`;
+  content.setTextStyle(face.font, mark.color);
+  content.write(`BT ${formatTextMatrix(mark, width, -1)} Tm 3 Tr ${span} 0 Tr ET`);
 }
 
-const keyOf = ({ text, color, bold = false }: Words): string => `${color} ${bold} ${text}`;
+const getLineKey = ({ text, color, bold = false }: Words): string => `${color} ${bold} ${text}`;
 
 /**
- * Returns the way to draw these marks. They are set in Ambit's font where it has their letters.
- * Any other line is painted by the device, which knows how to shape Arabic, CJK and emoji.
+ * Sets text in Ambit's font where it has the letters. Any other line is painted by the device,
+ * which knows how to shape Arabic, CJK and emoji.
  */
-export async function createTypesetter(
-  pdf: PDFDocument,
-  marks: readonly TextMark[],
-  { readReportFonts, paintWords }: ExportJob,
-): Promise<(page: PDFPage, mark: TextMark) => void> {
+export async function createTypesetter(pdf: PDFDocument, job: ExportJob): Promise<Typesetter> {
+  const { readReportFonts, paintWords, task } = job;
   const files = await readReportFonts();
   pdf.registerFontkit(fontkit);
-  const regular = await pdf.embedFont(files.regular, { subset: true });
-  const bold = await pdf.embedFont(files.bold, { subset: true });
+  const regular = createFace(await pdf.embedFont(files.regular, { subset: true }));
+  await task.checkpoint();
+  const bold = createFace(await pdf.embedFont(files.bold, { subset: true }));
+  await task.checkpoint();
+  const letters = new Set(
+    String.fromCodePoint(...regular.font.getCharacterSet()) + EXPONENT_LETTERS,
+  );
+  const paintedLines = new Map<string, PaintedLine>();
 
-  const known = new Set(regular.getCharacterSet().map((code) => String.fromCodePoint(code)));
-  const isForeign = ({ text }: Words): boolean =>
-    [...text].some((letter) => !known.has(letter) && !/[⁻⁰⁵-⁹]/.test(letter));
-  const foreign = [...new Map(marks.filter(isForeign).map((mark) => [keyOf(mark), mark])).values()];
-  const lines = foreign.map((mark) => ({ text: mark.text, color: mark.color, bold: mark.bold }));
-  const pictures = lines.length > 0 ? await paintWords(lines, PAINTED_SIZE) : [];
-
-  const letterings = new Map<string, Lettering>();
-  for (const [index, { png, ...pixels }] of pictures.entries()) {
-    const image = await pdf.embedPng(png);
-    const width = pixels.width / PAINTED_SIZE;
-    const height = pixels.height / PAINTED_SIZE;
-    letterings.set(keyOf(foreign[index]), {
-      width,
-      draw(page) {
-        page.drawImage(image, { x: 0, y: pixels.baseline / PAINTED_SIZE - height, width, height });
-        page.pushOperators(...hiddenText(page, regular, foreign[index].text, width));
-      },
-    });
+  async function paintLines(lines: Words[]): Promise<void> {
+    for (const [index, painted] of (await paintWords(lines, PAINTED_SIZE)).entries()) {
+      const image = await pdf.embedPng(painted.png);
+      // This frees the decoded pixels, which would otherwise stay until the document is saved.
+      await image.embed();
+      const minY = -painted.baseline / PAINTED_SIZE;
+      const maxY = minY + painted.height / PAINTED_SIZE;
+      const box = { minX: 0, minY, maxX: painted.width / PAINTED_SIZE, maxY };
+      paintedLines.set(getLineKey(lines[index]), { image, box });
+      await task.checkpoint();
+    }
   }
 
-  return (page, mark) => {
-    const lettering = letterings.get(keyOf(mark)) ?? typed(mark, mark.bold ? bold : regular);
-    const { size, halo, align = 'left', maxWidth = Infinity } = mark;
-    const across = Math.min(size, maxWidth / lettering.width);
-    const width = lettering.width * across;
-    const x = mark.x - width * { left: 0, center: 0.5, right: 1 }[align];
-    if (halo) {
-      const y = mark.y - size * 0.33;
-      const d = linePath({ x: x + size / 3, y }, { x: x + width - size / 3, y });
-      drawPath(page, { kind: 'path', d, stroke: halo, strokeWidth: size * 1.27 });
-    }
-    const placement = concatTransformationMatrix(across, 0, 0, size, x, page.getHeight() - mark.y);
-    page.pushOperators(pushGraphicsState(), placement);
-    lettering.draw(page);
-    page.pushOperators(popGraphicsState());
+  function isInFont(text: string): boolean {
+    for (const letter of text) if (!letters.has(letter)) return false;
+    return true;
+  }
+
+  return {
+    async prepareTexts(marks) {
+      const missing = new Map<string, Words>();
+      for (const { text, color, bold: isBold } of marks.filter((mark) => !isInFont(mark.text))) {
+        const line = { text, color, bold: isBold };
+        if (!paintedLines.has(getLineKey(line))) missing.set(getLineKey(line), line);
+      }
+      const lines = [...missing.values()];
+      for (let start = 0; start < lines.length; start += PAINT_BATCH_SIZE) {
+        await paintLines(lines.slice(start, start + PAINT_BATCH_SIZE));
+      }
+    },
+    drawText(content, mark) {
+      const paintedLine = paintedLines.size > 0 && paintedLines.get(getLineKey(mark));
+      if (paintedLine) drawPaintedLine(content, mark, paintedLine, regular);
+      else drawGlyphs(content, mark, mark.bold ? bold : regular);
+    },
   };
 }

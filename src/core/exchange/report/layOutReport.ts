@@ -1,35 +1,23 @@
-import { isImperial } from '@/constants/units';
-import { getProjectResults } from '@/core/results/getProjectResults';
-import { getWgs84Total } from '@/core/results/shapeFigures';
-import { areaFigure, lengthFigure, NEEDS_SCALE } from '@/core/results/wording';
+import { getTotalWarnings } from '@/core/results/formatResults';
+import { getWgs84TotalInSteps } from '@/core/results/shapeFigures';
+import { NEEDS_SCALE } from '@/core/results/wording';
+import { chainSteps, scaleProgress } from '@/core/steps';
 import { palette } from '@/theme';
 import type { ExportJob } from '@/types/exchange.types';
 import type { Figure, ProjectResults } from '@/types/figures.types';
-import type { Size } from '@/types/geometry.types';
-import type { Mark } from '@/types/pixels.types';
+import type { Steps } from '@/types/tasks.types';
 import type { Notation } from '@/types/units.types';
 
 import { wrapText } from '../markup/marks';
-import { counted, printable } from '../wording';
-import { LINE, MARGIN, PageFlow, TEXT_SIZES } from './PageFlow';
-import {
-  addDrawingWithTables,
-  addSheetFigures,
-  addSheetPages,
-  formatSheetDetails,
-  type Backdrop,
-} from './sheetPages';
+import { getProjectResultsInSteps } from '../measureInSteps';
+import { counted } from '../wording';
+import { formatAreaFigure, formatLengthFigure } from './figures';
+import { formatSheetDetails } from './formatSheetDetails';
+import { getPaperSize, LINE, MARGIN, PageFlow, TEXT_SIZES, WARNING } from './PageFlow';
+import { addDrawingWithTables, addSheetFigures, addSheetPages } from './sheetPages';
 import { addGroupTable, addMaterialTable, addSheetTable } from './tables';
 
-interface Report {
-  paper: Size;
-  pages: Mark[][];
-  backdrops: Backdrop[];
-}
-
-// In points.
-const A4 = { width: 595.28, height: 841.89 };
-const LETTER = { width: 612, height: 792 };
+/** In points. */
 const GAP = 10;
 
 function addBanner(flow: PageFlow, { project, sheet, notation, madeAt }: ExportJob): void {
@@ -59,19 +47,19 @@ function addBanner(flow: PageFlow, { project, sheet, notation, madeAt }: ExportJ
   flow.top = height + 3 + GAP;
 }
 
-function formatTotalFigures(
+function* formatTotalFigures(
   { hasScale, totals, sheets }: ProjectResults,
   notation: Notation,
-): Figure[] {
+): Steps<Figure[]> {
   if (!hasScale) return [{ caption: 'Total area', values: [NEEDS_SCALE] }];
   const { net, gross, covers, perimeter } = totals;
-  const wgs84 = getWgs84Total(sheets);
+  const wgs84 = yield* getWgs84TotalInSteps(sheets);
   return [
-    areaFigure('Total area', net, notation),
-    wgs84 !== null && areaFigure('WGS84 area', wgs84, notation),
-    gross > net && areaFigure('Before cut-outs', gross, notation),
-    covers !== null && areaFigure('Covers', covers, notation),
-    lengthFigure('Total perimeter', perimeter, notation),
+    formatAreaFigure('Total area', net, notation),
+    wgs84 !== null && formatAreaFigure('WGS84 area', wgs84, notation),
+    gross > net && formatAreaFigure('Before cut-outs', gross, notation),
+    covers !== null && formatAreaFigure('Covers', covers, notation),
+    formatLengthFigure('Total perimeter', perimeter, notation),
   ].filter((figure) => figure !== false);
 }
 
@@ -93,57 +81,45 @@ function addChips(flow: PageFlow, figures: readonly Figure[]): void {
   flow.top += 55 + GAP;
 }
 
-function addFooters({ pages, paper }: PageFlow, name: string): void {
-  const look = { y: paper.height - 28, size: TEXT_SIZES.small, color: palette.grey };
-  pages.forEach((marks, index) => {
-    const text = `Page ${index + 1} of ${pages.length}`;
-    marks.push(
-      { ...look, kind: 'text', text: printable(name), x: MARGIN, maxWidth: paper.width * 0.7 },
-      { ...look, kind: 'text', text, x: paper.width - MARGIN, align: 'right' },
-    );
-  });
+function addWarnings(flow: PageFlow, results: ProjectResults): void {
+  const warnings = getTotalWarnings(results);
+  if (warnings.length === 0 || !results.hasScale) return;
+  flow.top -= GAP / 2;
+  for (const warning of warnings) flow.note(warning, WARNING);
+  flow.top += GAP;
 }
 
-function addProjectTables(flow: PageFlow, results: ProjectResults, notation: Notation): void {
-  addGroupTable(flow, results, notation);
-  addMaterialTable(flow, results, notation);
+function* addProjectTables(flow: PageFlow, results: ProjectResults, notation: Notation): Steps {
+  yield* addGroupTable(flow, results, notation);
+  yield* addMaterialTable(flow, results, notation);
 }
 
-function addSingleSheetBody(
-  flow: PageFlow,
-  results: ProjectResults,
-  notation: Notation,
-): Backdrop[] {
+function addSingleSheetBody(flow: PageFlow, results: ProjectResults, notation: Notation): Steps {
   const [sheetResults] = results.sheets;
-  const backdrop = addDrawingWithTables(flow, sheetResults.sheet, notation, (target) => {
-    addSheetFigures(target, sheetResults, notation);
-    addProjectTables(target, results, notation);
+  return addDrawingWithTables(flow, sheetResults, notation, function* addTables(target) {
+    yield* addSheetFigures(target, sheetResults, notation);
+    yield* addProjectTables(target, results, notation);
   });
-  return backdrop ? [backdrop] : [];
 }
 
 /** A summary of the project, and then the pages of each sheet that has a drawing. */
-function addMultiSheetBody(
-  flow: PageFlow,
-  results: ProjectResults,
-  notation: Notation,
-): Backdrop[] {
-  addSheetTable(flow, results, notation);
-  addProjectTables(flow, results, notation);
-  return results.sheets
-    .filter(({ rows }) => rows.length > 0)
-    .flatMap((sheetResults) => addSheetPages(flow, sheetResults, notation) ?? []);
+function* addMultiSheetBody(flow: PageFlow, results: ProjectResults, notation: Notation): Steps {
+  yield* scaleProgress(0, 0, addSheetTable(flow, results, notation));
+  yield* scaleProgress(0, 0, addProjectTables(flow, results, notation));
+  const drawnSheets = results.sheets.filter(({ rows }) => rows.length > 0);
+  yield* chainSteps(drawnSheets, (sheetResults) => addSheetPages(flow, sheetResults, notation));
 }
 
-export function layOutReport(job: ExportJob): Report {
+export function* layOutReport(job: ExportJob): Steps<PageFlow> {
   const { project, notation } = job;
-  const results = getProjectResults(project);
-  const paper = isImperial(notation.leadingUnit) ? LETTER : A4;
-  const flow = new PageFlow(paper);
+  const results = yield* scaleProgress(0, 0.1, getProjectResultsInSteps(project));
+  const flow = new PageFlow(getPaperSize(notation));
   addBanner(flow, job);
-  addChips(flow, formatTotalFigures(results, notation));
+  addChips(flow, yield* scaleProgress(0.1, 0.3, formatTotalFigures(results, notation)));
+  addWarnings(flow, results);
+  yield;
   const addBody = project.sheets.length > 1 ? addMultiSheetBody : addSingleSheetBody;
-  const backdrops = addBody(flow, results, notation);
-  addFooters(flow, project.name);
-  return { paper, pages: flow.pages, backdrops };
+  yield* scaleProgress(0.3, 1, addBody(flow, results, notation));
+  flow.addFooters(project.name);
+  return flow;
 }

@@ -2,21 +2,25 @@ import { describeMaterial, quantityFigures } from '@/core/materials/describeMate
 import { formatCost } from '@/core/materials/quantityUnits';
 import { compareSheets, formatChange, isTimeSeries } from '@/core/results/compareSheets';
 import { formatSheetSummary, getLayerWarnings } from '@/core/results/formatResults';
-import { getWgs84Area, getWgs84Total } from '@/core/results/shapeFigures';
+import { getWgs84AreaInSteps, getWgs84TotalInSteps } from '@/core/results/shapeFigures';
 import { sumOf } from '@/core/results/statisticsOf';
-import { areaFigure, formatLayerScale, lengthFigure } from '@/core/results/wording';
+import { formatLayerScale } from '@/core/results/wording';
+import { chainSteps, scaleProgress } from '@/core/steps';
 import type { Figure, LayerResult, ProjectResults, SheetResults } from '@/types/figures.types';
+import type { Steps } from '@/types/tasks.types';
 import type { Notation } from '@/types/units.types';
 
 import { counted, kindOf } from '../wording';
 import { addTable, type TableRow } from './addTable';
+import { formatAreaFigure, formatLengthFigure } from './figures';
 import type { PageFlow } from './PageFlow';
 
 const listed = (...parts: (string | false | null | undefined)[]): string =>
   parts.filter(Boolean).join(' · ');
 
-export function addLayerTable(flow: PageFlow, results: SheetResults, notation: Notation): void {
+export function* addLayerTable(flow: PageFlow, results: SheetResults, notation: Notation): Steps {
   const { sheet, rows, hasScale, totals, statistics } = results;
+  const wgs84Total = yield* getWgs84TotalInSteps([results]);
   const names = new Map(rows.map(({ layer }) => [layer.id, layer.name]));
   const hasCutouts = rows.some(({ layer }) => layer.role === 'cutout');
   const netCaption = hasCutouts ? 'Net area' : 'Area';
@@ -24,14 +28,14 @@ export function addLayerTable(flow: PageFlow, results: SheetResults, notation: N
     ? 'Perimeter'
     : 'Perimeter or length';
 
-  function figuresOf({ layer, net, gross, perimeter }: LayerResult): Figure[] {
-    const wgs84 = getWgs84Area(sheet, layer);
+  function* formatFigures({ layer, net, gross, perimeter }: LayerResult): Steps<Figure[]> {
     const isArea = layer.closed && layer.role === 'area';
+    const wgs84 = isArea ? yield* getWgs84AreaInSteps(sheet, layer) : null;
     return [
-      layer.closed && hasCutouts && areaFigure('Gross area', gross, notation),
-      isArea && areaFigure(netCaption, net, notation),
-      isArea && wgs84 !== null && areaFigure('WGS84', wgs84, notation),
-      lengthFigure(lengthCaption, perimeter, notation),
+      layer.closed && hasCutouts && formatAreaFigure('Gross area', gross, notation),
+      isArea && formatAreaFigure(netCaption, net, notation),
+      isArea && wgs84 !== null && formatAreaFigure('WGS84', wgs84, notation),
+      formatLengthFigure(lengthCaption, perimeter, notation),
     ].filter((figure) => figure !== false);
   }
 
@@ -47,27 +51,31 @@ export function addLayerTable(flow: PageFlow, results: SheetResults, notation: N
     );
   }
 
-  const tableRows = rows.map((row, index): TableRow => ({
-    key: { number: index + 1, color: row.layer.color },
-    name: row.layer.name,
-    note: noteOn(row),
-    figures: hasScale ? figuresOf(row) : [],
-  }));
+  function* createRow(row: LayerResult, index: number): Steps<TableRow> {
+    return {
+      key: { number: index + 1, color: row.layer.color },
+      name: row.layer.name,
+      note: noteOn(row),
+      figures: hasScale ? yield* formatFigures(row) : [],
+    };
+  }
+
+  const tableRows = yield* scaleProgress(0, 0.4, chainSteps(rows, createRow));
   if (hasScale && statistics.count > 1) {
-    const wgs84 = getWgs84Total([results]);
     const figures = [
-      hasCutouts && areaFigure('Gross area', totals.gross, notation),
-      areaFigure(netCaption, totals.net, notation),
-      wgs84 !== null && areaFigure('WGS84', wgs84, notation),
-      lengthFigure(lengthCaption, totals.perimeter, notation),
+      hasCutouts && formatAreaFigure('Gross area', totals.gross, notation),
+      formatAreaFigure(netCaption, totals.net, notation),
+      wgs84Total !== null && formatAreaFigure('WGS84', wgs84Total, notation),
+      formatLengthFigure(lengthCaption, totals.perimeter, notation),
     ].filter((figure) => figure !== false);
     tableRows.push({ name: 'Total', note: counted(statistics.count, 'area'), figures, bold: true });
   }
-  addTable(flow, 'Layers', ['Gross area', netCaption, 'WGS84', lengthCaption], tableRows);
+  const captions = ['Gross area', netCaption, 'WGS84', lengthCaption];
+  yield* scaleProgress(0.4, 1, addTable(flow, 'Layers', captions, tableRows));
 }
 
 /** Lists each sheet's subtotal and, for a series of dated sheets, its change from the previous one. */
-export function addSheetTable(flow: PageFlow, results: ProjectResults, notation: Notation): void {
+export function* addSheetTable(flow: PageFlow, results: ProjectResults, notation: Notation): Steps {
   const series = compareSheets(results.sheets);
   const changes = new Map(
     isTimeSeries(series)
@@ -77,8 +85,8 @@ export function addSheetTable(flow: PageFlow, results: ProjectResults, notation:
   const formatFigures = ({ hasScale, totals }: SheetResults | ProjectResults): Figure[] =>
     hasScale
       ? [
-          areaFigure('Area', totals.net, notation),
-          lengthFigure('Perimeter', totals.perimeter, notation),
+          formatAreaFigure('Area', totals.net, notation),
+          formatLengthFigure('Perimeter', totals.perimeter, notation),
         ]
       : [];
 
@@ -92,29 +100,29 @@ export function addSheetTable(flow: PageFlow, results: ProjectResults, notation:
   });
   const note = counted(results.statistics.count, 'area');
   rows.push({ name: 'Total', note, figures: formatFigures(results), bold: true });
-  addTable(flow, 'Sheets', ['Area', 'Change', 'Perimeter'], rows);
+  yield* addTable(flow, 'Sheets', ['Area', 'Change', 'Perimeter'], rows);
 }
 
-export function addGroupTable(
+export function* addGroupTable(
   flow: PageFlow,
   { groups }: ProjectResults,
   notation: Notation,
-): void {
+): Steps {
   const rows = groups
     .filter(({ layerCount }) => layerCount > 0)
     .map(({ group, layerCount, net }) => ({
       name: group.name,
       note: counted(layerCount, 'area'),
-      figures: [areaFigure('Area', net, notation)],
+      figures: [formatAreaFigure('Area', net, notation)],
     }));
-  addTable(flow, 'Groups', ['Area'], rows);
+  yield* addTable(flow, 'Groups', ['Area'], rows);
 }
 
-export function addMaterialTable(
+export function* addMaterialTable(
   flow: PageFlow,
   { materials }: ProjectResults,
   notation: Notation,
-): void {
+): Steps {
   const { decimalMark } = notation;
   const used = materials.filter(({ layerCount }) => layerCount > 0);
   const hasWaste = used.some(({ material }) => material.wastePercent > 0);
@@ -134,5 +142,5 @@ export function addMaterialTable(
     const figures = [{ caption: 'Cost', values: [formatCost(total, decimalMark)] }];
     rows.push({ name: 'Total cost', note: '', figures, bold: true });
   }
-  addTable(flow, 'Materials', [areaCaption, 'Volume', 'Packs', 'Cost'], rows);
+  yield* addTable(flow, 'Materials', [areaCaption, 'Volume', 'Packs', 'Cost'], rows);
 }

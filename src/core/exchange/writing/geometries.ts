@@ -1,25 +1,34 @@
 import { ClipType } from 'clipper2-ts';
-import { polygonArea, polygonContains } from 'd3-polygon';
+import { polygonContains } from 'd3-polygon';
 import type { Geometry } from 'geojson';
 
 import { clipPlane } from '@/core/geometry/clipPlane';
 import { longitudeNear } from '@/core/geometry/sphere';
+import { mapInSteps, POINTS_PER_STEP } from '@/core/steps';
 import type { LatLng } from '@/types/geometry.types';
+import type { Steps } from '@/types/tasks.types';
 
 // RFC 7946 wants outer rings anticlockwise, holes clockwise, and a cut along the 180th meridian.
 
 type Ring = [lng: number, lat: number][];
 
-/** Longitudes that run on past ±180° instead of jumping. */
-function unwrapped(places: readonly LatLng[], near = places[0].lng): Ring {
+/** Returns longitudes near `near` that run on past ±180° instead of jumping. */
+function unwrapRing(positions: readonly LatLng[], near: number): Steps<Ring> {
   let last = near;
-  return places.map(({ lat, lng }) => [(last = longitudeNear(lng, last)), lat]);
+  const unwrap = ({ lat, lng }: LatLng): Ring[number] => [(last = longitudeNear(lng, last)), lat];
+  return mapInSteps(positions, unwrap, POINTS_PER_STEP);
 }
 
 function isAnticlockwise(ring: Ring): boolean {
-  const [[west, south]] = ring;
-  // Measured from a corner, or a flower bed's area would drown in rounding. For d3, y runs down.
-  return polygonArea(ring.map(([lng, lat]) => [lng - west, lat - south])) <= 0;
+  // Latitudes are measured from a corner, or a flower bed's area would be lost to rounding.
+  const datum = 2 * ring[0][1];
+  let doubleArea = 0;
+  let from = ring[ring.length - 1];
+  for (const to of ring) {
+    doubleArea += (from[0] - to[0]) * (from[1] + to[1] - datum);
+    from = to;
+  }
+  return doubleArea >= 0;
 }
 
 function piecesWithin(rings: readonly Ring[], middle: number): Ring[][] {
@@ -46,17 +55,27 @@ function piecesWithin(rings: readonly Ring[], middle: number): Ring[][] {
   return pieces;
 }
 
-function piecesOf(polygon: readonly LatLng[][]): Ring[][] {
-  const rings = polygon
-    .map((ring) => unwrapped(ring, polygon[0][0].lng))
-    .map((ring, index) => (isAnticlockwise(ring) === (index === 0) ? ring : ring.reverse()));
-  if (rings[0].every(([lng]) => Math.abs(lng) <= 180)) return [rings];
+function* splitAtAntimeridian(polygon: readonly LatLng[][]): Steps<Ring[][]> {
+  const rings: Ring[] = [];
+  for (const positions of polygon) {
+    const ring = yield* unwrapRing(positions, polygon[0][0].lng);
+    const isOuter = rings.length === 0;
+    rings.push(isAnticlockwise(ring) === isOuter ? ring : ring.reverse());
+    yield;
+  }
+  if (rings[0].every((position) => Math.abs(position[0]) <= 180)) return [rings];
   return [-360, 0, 360].flatMap((middle) => piecesWithin(rings, middle));
 }
 
 /** Takes polygons as an outer ring and its holes. */
-export function polygonGeometry(polygons: readonly LatLng[][][]): Geometry | null {
-  const pieces = polygons.flatMap(piecesOf).map((rings) => rings.map((ring) => [...ring, ring[0]]));
+export function* createPolygonGeometry(polygons: readonly LatLng[][][]): Steps<Geometry | null> {
+  const pieces: Ring[][] = [];
+  for (const polygon of polygons) {
+    for (const rings of yield* splitAtAntimeridian(polygon)) {
+      for (const ring of rings) ring.push(ring[0]);
+      pieces.push(rings);
+    }
+  }
   if (pieces.length > 1) return { type: 'MultiPolygon', coordinates: pieces };
   return pieces.length === 1 ? { type: 'Polygon', coordinates: pieces[0] } : null;
 }

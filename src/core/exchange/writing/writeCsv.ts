@@ -2,18 +2,21 @@ import { unparse } from 'papaparse';
 
 import { metresPerUnit } from '@/core/measure/outline';
 import { getLayerWarnings } from '@/core/results/formatResults';
-import { getSheetResults } from '@/core/results/getSheetResults';
-import { getCentroid, getShapeFigures } from '@/core/results/shapeFigures';
+import { getSheetResultsInSteps } from '@/core/results/getSheetResults';
+import { getCentroid, getShapeFigures, getWgs84AreaInSteps } from '@/core/results/shapeFigures';
 import { formatLayerScale } from '@/core/results/wording';
+import { chainSteps, scaleProgress } from '@/core/steps';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { areaSymbol, lengthUnitOf, metresPer, squareMetresPer } from '@/core/units/convert';
 import type { Project, Sheet } from '@/types/drawing.types';
-import type { ExportJob } from '@/types/exchange.types';
+import type { ExportJob, Writer } from '@/types/exchange.types';
 import type { LayerResult, ShapeFigures } from '@/types/figures.types';
 import type { Position } from '@/types/geometry.types';
+import type { Steps } from '@/types/tasks.types';
 import type { DisplayUnit, Notation } from '@/types/units.types';
 
 import { formatMaterialNames, kindOf, printable } from '../wording';
+import { streamText, type WriteText } from './streamText';
 
 interface CsvRow extends LayerResult, ShapeFigures {
   sheet: Sheet;
@@ -33,16 +36,17 @@ const DIGITS = 15;
 /** Matches a cell that a spreadsheet would run. A negative number, such as a longitude, is none. */
 const FORMULA_START = /^(?!-[\d.,]+(e[+-]\d+)?$)[=+\-@\t\r]/;
 
-function getSheetRows(sheet: Sheet, { materials }: Project): CsvRow[] {
-  const { rows, hasScale } = getSheetResults(sheet, materials);
-  return rows.map((row, index) => ({
-    ...row,
-    ...getShapeFigures(sheet, row.layer),
-    sheet,
-    hasScale,
-    number: index + 1,
-    centroid: getCentroid(sheet, row.layer),
-  }));
+function* visitSheetRows(sheet: Sheet, project: Project, visit: (row: CsvRow) => void): Steps {
+  const measuring = getSheetResultsInSteps(sheet, project.materials);
+  const { rows, hasScale } = yield* scaleProgress(0, 0.1, measuring);
+  function* visitRow(row: LayerResult, index: number): Steps {
+    // This fills the cache that `getShapeFigures` reads.
+    yield* getWgs84AreaInSteps(sheet, row.layer);
+    const figures = getShapeFigures(sheet, row.layer);
+    const centroid = getCentroid(sheet, row.layer);
+    visit({ ...row, ...figures, sheet, hasScale, number: index + 1, centroid });
+  }
+  yield* scaleProgress(0.1, 1, chainSteps(rows, visitRow));
 }
 
 /** Returns a factory of one column for each of `units`, in which null stands for pixels. */
@@ -128,19 +132,27 @@ function createColumns(project: Project, { metric, imperial, decimalMark }: Nota
   ];
 }
 
-/** A row for each layer of each sheet. Only counted layers have a net area, so it sums to the total. */
-export function writeCsv({ project, notation }: ExportJob): string {
+function* writeRows({ project, notation }: ExportJob, write: WriteText): Steps {
   const { decimalMark } = notation;
   const columns = createColumns(project, notation);
+  // Where the decimal mark is a comma, spreadsheets expect semicolons between cells.
+  const options = { delimiter: decimalMark === ',' ? ';' : ',', escapeFormulae: FORMULA_START };
+  const writeCells = (cells: (string | null)[]): void => write(`${unparse([cells], options)}\r\n`);
   const formatRow = (row: CsvRow): (string | null)[] =>
     columns.map(([, getCell]) => {
       const cell = getCell(row);
       if (typeof cell !== 'number') return cell;
       return String(Number(cell.toPrecision(DIGITS))).replace('.', decimalMark);
     });
-  const data = project.sheets.flatMap((sheet) => getSheetRows(sheet, project).map(formatRow));
-  // Where the decimal mark is a comma, spreadsheets expect semicolons between cells.
-  const options = { delimiter: decimalMark === ',' ? ';' : ',', escapeFormulae: FORMULA_START };
-  const fields = columns.map(([heading]) => heading);
-  return `${BYTE_ORDER_MARK}${unparse({ fields, data }, options)}\r\n`;
+
+  write(BYTE_ORDER_MARK);
+  writeCells(columns.map(([heading]) => heading));
+  yield* chainSteps(project.sheets, (sheet) =>
+    visitSheetRows(sheet, project, (row) => writeCells(formatRow(row))),
+  );
 }
+
+/** A row for each layer of each sheet. Only counted layers have a net area, so it sums to the total. */
+export const writeCsv: Writer = async (job) => [
+  streamText(job.task, (write) => writeRows(job, write)),
+];

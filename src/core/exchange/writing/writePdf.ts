@@ -1,44 +1,13 @@
-import {
-  LineCapStyle,
-  LineJoinStyle,
-  PDFDocument,
-  setLineCap,
-  setLineJoin,
-  type PDFPage,
-} from '@cantoo/pdf-lib';
+import { createSubtask, runStepsInTask } from '@/core/tasks';
+import type { Writer } from '@/types/exchange.types';
 
-import type { ExportJob } from '@/types/exchange.types';
-
-import { sizeOf } from '../markup/frames';
-import { createTypesetter } from '../report/createTypesetter';
-import { drawPath } from '../report/drawPath';
 import { layOutReport } from '../report/layOutReport';
-import type { Backdrop } from '../report/sheetPages';
-import { printable } from '../wording';
+import { renderPdf } from '../report/renderPdf';
 
-async function drawBackdrop(page: PDFPage, { scene, area }: Backdrop, job: ExportJob) {
-  const picture = await page.doc.embedJpg(await job.paintScene(scene));
-  page.drawImage(picture, { x: area.minX, y: page.getHeight() - area.maxY, ...sizeOf(area) });
-}
+const LAYOUT_SHARE = 0.45;
 
-export async function writePdf(job: ExportJob): Promise<Uint8Array> {
-  const { paper, pages, backdrops } = layOutReport(job);
-  const pdf = await PDFDocument.create({ updateMetadata: false });
-  pdf.setTitle(printable(job.project.name), { showInWindowTitleBar: true });
-  pdf.setCreator('Ambit');
-  pdf.setCreationDate(job.madeAt);
-
-  const texts = pages.flat().filter((mark) => mark.kind === 'text');
-  const drawText = await createTypesetter(pdf, texts, job);
-  for (const [pageIndex, marks] of pages.entries()) {
-    const page = pdf.addPage([paper.width, paper.height]);
-    const backdrop = backdrops.find((candidate) => candidate.pageIndex === pageIndex);
-    if (backdrop) await drawBackdrop(page, backdrop, job);
-    page.pushOperators(setLineCap(LineCapStyle.Round), setLineJoin(LineJoinStyle.Round));
-    for (const mark of marks) {
-      if (mark.kind === 'path') drawPath(page, mark);
-      else drawText(page, mark);
-    }
-  }
-  return pdf.save();
-}
+export const writePdf: Writer = async (job) => {
+  const flow = await runStepsInTask(layOutReport(job), createSubtask(job.task, 0, LAYOUT_SHARE));
+  const task = createSubtask(job.task, LAYOUT_SHARE, 1);
+  return [await renderPdf({ ...job, task }, flow, job.project.name)];
+};

@@ -1,29 +1,46 @@
-import type { ExportJob } from '@/types/exchange.types';
+import { getSheetResultsInSteps } from '@/core/results/getSheetResults';
+import { scaleProgress } from '@/core/steps';
+import { runStepsInTask } from '@/core/tasks';
+import type { Sheet } from '@/types/drawing.types';
+import type { ExportJob, Writer } from '@/types/exchange.types';
+import type { Steps } from '@/types/tasks.types';
 
+import { createPlan, getCroppedFrame, getFullFrame } from '../markup/createPlan';
 import { longSide } from '../markup/frames';
-import { easelFor, frameWithPicture, markUp, pictureOn } from '../markup/markUp';
-import { planOf } from '../markup/planOf';
-import { LEGEND_HEIGHT } from '../markup/scaleBars';
+import { paintOverPicture } from '../markup/paintOverPicture';
+import { layOutSheetImage, type SheetImage } from '../report/layOutSheetImage';
 
+// The drawing's long side, in pixels.
 /** A small picture is enlarged so that its labels are sharp. */
-const FEWEST_PIXELS = 1400;
-/** A square of this side and its scale bars stay within the 16.7 megapixels of an iOS canvas. */
-const MOST_PIXELS = 3960;
-const PIXELS_WITHOUT_PICTURE = 2048;
+const MIN_PHOTO_SIDE = 1400;
+const MAX_PHOTO_SIDE = 3960;
+const PLAN_SIDE = 2400;
 
-export function writePng({ sheet, notation, paintScene }: ExportJob): Promise<Uint8Array> {
-  const plan = planOf(sheet);
-  const frame = frameWithPicture(plan);
-  const pixels =
-    sheet.source !== 'image'
-      ? PIXELS_WITHOUT_PICTURE
-      : Math.min(MOST_PIXELS, Math.max(FEWEST_PIXELS, longSide(frame)));
-  const easel = easelFor(frame, pixels / longSide(frame));
-  return paintScene({
-    width: Math.max(1, Math.round(easel.area.maxX)),
-    height: Math.round(easel.area.maxY + LEGEND_HEIGHT * easel.point),
-    picture: pictureOn(easel, plan),
-    marks: markUp(plan, easel, notation),
-    format: 'png',
-  });
+/** An iOS canvas holds at most 16.7 megapixels. */
+const MAX_PIXEL_COUNT = 16_500_000;
+
+/** A photo is exported whole. On a PDF page, the shapes are often too small a part to label. */
+const isPhoto = (sheet: Sheet): boolean => sheet.source === 'image' && sheet.image.pdfPage === null;
+
+function* layOutPng(job: ExportJob): Steps<SheetImage> {
+  const results = yield* scaleProgress(0, 0.1, getSheetResultsInSteps(job.sheet));
+  const plan = yield* scaleProgress(0.1, 0.4, createPlan(results));
+  const frame = isPhoto(job.sheet) ? getFullFrame(plan) : getCroppedFrame(plan);
+  return yield* scaleProgress(0.4, 0.9, layOutSheetImage(job, { results, plan, frame }));
 }
+
+function getPixelsPerPoint(sheet: Sheet, { view, width, height }: SheetImage): number {
+  const drawingSide = isPhoto(sheet)
+    ? Math.min(MAX_PHOTO_SIDE, Math.max(MIN_PHOTO_SIDE, longSide(view.frame)))
+    : PLAN_SIDE;
+  return Math.min(drawingSide / longSide(view.area), Math.sqrt(MAX_PIXEL_COUNT / (width * height)));
+}
+
+export const writePng: Writer = async (job) => {
+  const image = await runStepsInTask(layOutPng(job), job.task);
+  const width = Math.round(image.width * getPixelsPerPoint(job.sheet, image));
+  const markScale = width / image.width;
+  const height = Math.floor(image.height * markScale);
+  const scene = { width, height, marks: image.marks, markScale, format: 'png' } as const;
+  return [await paintOverPicture(job, job.sheet, image.view.frame, scene)];
+};

@@ -1,74 +1,88 @@
-import type { ExportJob } from '@/types/exchange.types';
+import { getSheetResultsInSteps } from '@/core/results/getSheetResults';
+import { mapInSteps, scaleProgress } from '@/core/steps';
+import { palette } from '@/theme';
+import type { ExportJob, Writer } from '@/types/exchange.types';
 import type { PathMark, TextMark } from '@/types/pixels.types';
+import type { Steps } from '@/types/tasks.types';
 
-import { longSide } from '../markup/frames';
-import { easelFor, frameOfShapes, markUp } from '../markup/markUp';
-import { planOf } from '../markup/planOf';
-import { LEGEND_HEIGHT } from '../markup/scaleBars';
-import { printable } from '../wording';
-import { tag, writeXml, type Tag } from './writeXml';
+import { createPlan, getShapesFrame, type Plan } from '../markup/createPlan';
+import type { DrawingMark } from '../markup/marks';
+import { layOutSheetImage, type SheetImage } from '../report/layOutSheetImage';
+import { getSheetTitle, printable } from '../wording';
+import { streamText, type WriteText } from './streamText';
+import { formatElement, formatStartTag, formatTextElement, XML_DECLARATION } from './xml';
 
-/** Renderers mangle tiny text and huge numbers, so a drawing spans 1,000 to 10,000 user units. */
-const FEWEST_UNITS = 1000;
-const STEPS_PER_UNIT = 1e6;
-const ANCHORS = { left: undefined, center: 'middle', right: 'end' } as const;
+/** Keeps an outline's area to about one part in 10⁹. */
+const STEPS_PER_POINT = 1e7;
+const SIZE_DIGITS = 12;
+const TEXT_ANCHORS = { left: undefined, center: 'middle', right: 'end' } as const;
 
-const tidy = (value: number): number => Number(value.toPrecision(6));
+const roundDigits = (value: number, digits = 6): number => Number(value.toPrecision(digits));
 
-function pathTags(mark: PathMark, id: string, title?: string): Tag[] {
-  const path = tag('path', title === undefined ? [] : [tag('title', title)], {
+function formatPath(mark: PathMark & DrawingMark, clipId: string): string {
+  const title = mark.title === undefined ? '' : formatTextElement('title', mark.title);
+  const path = formatElement('path', title, {
     d: mark.d,
     fill: mark.fill ?? 'none',
     'fill-opacity': mark.fillOpacity,
     stroke: mark.stroke,
-    'stroke-width': mark.strokeWidth && tidy(mark.strokeWidth),
-    'clip-path': mark.clip && `url(#${id})`,
+    'stroke-width': mark.strokeWidth && roundDigits(mark.strokeWidth),
+    'clip-path': mark.clip && `url(#${clipId})`,
   });
-  return mark.clip ? [tag('clipPath', [tag('path', [], { d: mark.clip })], { id }), path] : [path];
+  if (!mark.clip) return path;
+  return (
+    formatElement('clipPath', formatElement('path', '', { d: mark.clip }), { id: clipId }) + path
+  );
 }
 
-const textTag = (mark: TextMark): Tag =>
-  tag('text', mark.text, {
-    x: tidy(mark.x),
-    y: tidy(mark.y),
-    'font-size': tidy(mark.size),
+function formatText({ text, angle, align = 'left', ...mark }: TextMark): string {
+  const [x, y] = [roundDigits(mark.x), roundDigits(mark.y)];
+  return formatTextElement('text', text, {
+    x,
+    y,
+    transform: angle ? `rotate(${roundDigits((angle * 180) / Math.PI)} ${x} ${y})` : undefined,
+    'font-size': mark.size,
     'font-weight': mark.bold ? 'bold' : undefined,
-    'text-anchor': ANCHORS[mark.align ?? 'left'],
+    'text-anchor': TEXT_ANCHORS[align],
     fill: mark.color,
-    ...(mark.halo && {
-      stroke: mark.halo,
-      'stroke-width': tidy(mark.size / 3),
-      'paint-order': 'stroke',
-    }),
   });
+}
 
-/** The document is as large as what it shows, and a user unit is a power of ten of a metre. */
-export function writeSvg({ project, sheet, notation }: ExportJob): string {
-  const plan = planOf(sheet, { isTrueScale: true });
-  const frame = frameOfShapes(plan);
-  const [perPlanUnit, unit] = plan.metresPerUnit ? [plan.metresPerUnit * 1000, 'mm'] : [1, 'px'];
-  const userUnit = 10 ** Math.floor(Math.log10((longSide(frame) * perPlanUnit) / FEWEST_UNITS));
-  const easel = easelFor(frame, perPlanUnit / userUnit);
-  const width = Math.ceil(easel.area.maxX);
-  const height = Math.ceil(easel.area.maxY + LEGEND_HEIGHT * easel.point);
-
-  const drawing = markUp(plan, easel, notation, STEPS_PER_UNIT).flatMap((mark, index) =>
-    mark.kind === 'path' ? pathTags(mark, `cut-${index}`, mark.title) : textTag(mark),
-  );
-  const about = [
-    tag('title', printable(project.name)),
-    tag('desc', `One user unit is ${tidy(userUnit)} ${unit}.`),
-  ];
-  return writeXml(
-    'http://www.w3.org/2000/svg',
-    tag('svg', [...about, ...drawing], {
-      width: `${tidy(width * userUnit)}${unit}`,
-      height: `${tidy(height * userUnit)}${unit}`,
+/** Without a width and a height, a browser fits the drawing to its window. */
+function formatHeader(job: ExportJob, { metresPerUnit }: Plan, image: SheetImage): string {
+  const unit = metresPerUnit === null ? 'px' : 'mm';
+  const userUnit = (metresPerUnit === null ? 1 : metresPerUnit * 1000) / image.view.scale;
+  const [width, height] = [image.width, image.height].map((side) => roundDigits(side));
+  const toRealSize = (points: number): number => roundDigits(points * userUnit, SIZE_DIGITS);
+  return [
+    formatStartTag('svg', {
+      xmlns: 'http://www.w3.org/2000/svg',
+      ...(job.isRealSize && { width: toRealSize(width) + unit, height: toRealSize(height) + unit }),
       viewBox: `0 0 ${width} ${height}`,
       'fill-rule': 'evenodd',
       'stroke-linejoin': 'round',
       'stroke-linecap': 'round',
-      'font-family': "'Roboto Slab', sans-serif",
+      'font-family': "'Roboto Slab', Arial, Helvetica, sans-serif",
     }),
-  );
+    formatTextElement('title', printable(getSheetTitle(job.project, job.sheet))),
+    formatTextElement('desc', `One user unit is ${toRealSize(1)} ${unit}.`),
+    formatElement('rect', '', { width, height, fill: palette.white }),
+  ].join('\n');
 }
+
+function* writeDocument(job: ExportJob, write: WriteText): Steps {
+  const results = yield* scaleProgress(0, 0.1, getSheetResultsInSteps(job.sheet));
+  const plan = yield* scaleProgress(0.1, 0.35, createPlan(results, { isTrueScale: true }));
+  const input = { results, plan, frame: getShapesFrame(plan), stepsPerPoint: STEPS_PER_POINT };
+  const image = yield* scaleProgress(0.35, 0.85, layOutSheetImage(job, input));
+  const writeMark = (mark: DrawingMark, index: number): void =>
+    write(`\n${mark.kind === 'path' ? formatPath(mark, `cut-${index}`) : formatText(mark)}`);
+
+  write(XML_DECLARATION + formatHeader(job, plan, image));
+  yield* scaleProgress(0.85, 1, mapInSteps(image.marks, writeMark));
+  write('\n</svg>\n');
+}
+
+export const writeSvg: Writer = async (job) => [
+  streamText(job.task, (write) => writeDocument(job, write)),
+];
