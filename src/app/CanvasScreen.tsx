@@ -6,6 +6,7 @@ import { FigurePanel } from '@/components/canvas/Figures/FigurePanel';
 import { LayerStrip } from '@/components/canvas/LayerStrip/LayerStrip';
 import { TitleStrip } from '@/components/canvas/TitleStrip/TitleStrip';
 import { MeasurementPanel } from '@/components/measurements/MeasurementPanel';
+import { OverlapNotice } from '@/components/reshaping/OverlapNotice';
 import { LeaveGuard } from '@/components/saving/LeaveGuard';
 import { OtherScaleNotice } from '@/components/scaleRegions/OtherScaleNotice';
 import { Filmstrip } from '@/components/sheets/Filmstrip/Filmstrip';
@@ -33,6 +34,7 @@ export const CanvasScreen: React.FC = () => (
       below={
         <>
           <OtherScaleNotice />
+          <OverlapNotice />
           <LayerStrip />
           <FigurePanel />
         </>

@@ -1,6 +1,7 @@
 import type { Layer, Project, Sheet } from './drawing.types';
 import type { Point, Position, Surface, Viewport } from './geometry.types';
 import type { SnapSource } from './snap.types';
+import type { PendingSplit } from './split.types';
 import type { Notation } from './units.types';
 
 export type ToolId =
@@ -25,6 +26,8 @@ export interface Focus {
   selection: Selection | null;
   /** Points that a tool holds between touches, such as the one that a curve will pass through. */
   anchors: Position[];
+  /** Present while the focused layer is being split. Any new focus cancels it. */
+  split?: PendingSplit;
 }
 
 export interface EditState {

@@ -20,6 +20,10 @@ export interface FoundShape extends Pick<Layer, 'role' | 'closed'> {
   controls?: (LatLng | undefined)[];
   /** The one shape that this cut-out comes off. */
   cutFrom?: FoundShape;
+  /** Only Ambit's own exports have these three. */
+  takenOutOf?: FoundShape[];
+  width?: number;
+  slope?: number;
   color?: string;
   visible?: boolean;
 }

@@ -1,6 +1,6 @@
 import { focusOn } from '@/core/drawing/editState';
 import { createLayerSource } from '@/core/editing/snapping/layerSource';
-import { TOOLS } from '@/core/editing/toolTable';
+import { getActiveTool } from '@/core/editing/toolTable';
 import { distanceBetween } from '@/core/geometry/vectors';
 import { TAP_SLOP } from '@/core/stage/createTouchRouter';
 import { getSurface } from '@/core/surfaces/getSurface';
@@ -53,7 +53,7 @@ export function touch(
   editState: EditState,
   context: ToolContext,
 ): Draft {
-  const stroke = TOOLS[tool].tool.press(path[0], editState, context);
+  const stroke = getActiveTool(tool, editState).press(path[0], editState, context);
   const isTap = path.every((finger) => distanceBetween(path[0], finger) <= TAP_SLOP);
   if (stroke.pans && !isTap) return { editState };
   const reportedPath = stroke.ignoresTapJitter && isTap ? path.slice(0, 1) : path;

@@ -9,6 +9,10 @@ import { OutlineMarks } from '@/components/outline/OutlineMarks';
 import { OutlinePanel } from '@/components/outline/OutlinePanel';
 import { ContrastControl } from '@/components/pictures/ContrastControl';
 import { PositionCapture } from '@/components/position/PositionCapture';
+import { OverlapMarks } from '@/components/reshaping/OverlapMarks';
+import { PathFills } from '@/components/reshaping/PathFills';
+import { ShapeMenu } from '@/components/reshaping/ShapeMenu';
+import { SplitMarks, SplitPreview } from '@/components/reshaping/SplitMarks';
 import { Rail } from '@/components/stage/Rail';
 import { Stage } from '@/components/stage/Stage';
 import { useCanvas } from '@/contexts/CanvasContext';
@@ -28,7 +32,10 @@ import { ToolRail } from './ToolRail/ToolRail';
 
 const staticDrawing = (
   <>
+    <PathFills />
+    <OverlapMarks />
     <StaticDrawing />
+    <SplitMarks />
     <DimensionMarks />
     <OutlineMarks />
   </>
@@ -37,6 +44,7 @@ const previewDrawing = (
   <>
     <PreviewDrawing />
     <DividingLine />
+    <SplitPreview />
   </>
 );
 
@@ -64,6 +72,7 @@ export const CanvasStage: React.FC = () => {
         {onMap && <PositionCapture />}
         {isOutlining && <OutlineActions />}
         <SelectionActions />
+        {!isOutlining && <ShapeMenu />}
       </Rail>
       <ToolRail />
       <SelectionEditor />

@@ -3,7 +3,7 @@ import React from 'react';
 import { StageHint } from '@/components/stage/StageHint';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useEditState } from '@/contexts/EditorContext';
-import { TOOLS } from '@/core/editing/toolTable';
+import { getActiveTool } from '@/core/editing/toolTable';
 import { getOutlineHint } from '@/core/outline/editing/wording';
 import { useOutliner } from '@/hooks/outline/useOutliner';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -14,7 +14,8 @@ import { useRoomBetweenRails } from './SelectionEditor/useRoomBetweenRails';
 
 export const ToolHint: React.FC = () => {
   const readout = useSignalPart(useCanvas().draft, (draft) => draft?.readout);
-  const hint = TOOLS[useAppSelector(selectTool)].tool.hint(useEditState());
+  const editState = useEditState();
+  const hint = getActiveTool(useAppSelector(selectTool), editState).hint(editState);
   const outlineHint = useSignalPart(useOutliner().state, getOutlineHint);
   // The row of tools takes the hint's place.
   if (useRoomBetweenRails().railLayout === 'rows') return null;

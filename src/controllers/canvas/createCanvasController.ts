@@ -1,5 +1,5 @@
 import { focusedLayer } from '@/core/drawing/editState';
-import { TOOLS } from '@/core/editing/toolTable';
+import { getActiveTool } from '@/core/editing/toolTable';
 import { isDoubleTap, type TimedTouch } from '@/core/editing/touch/doubleTap';
 import { getCameraRevealingLayer } from '@/core/stage/revealLayer';
 import { fitCameraToSheet, mapViewOf } from '@/core/stage/sheetView';
@@ -57,7 +57,7 @@ export function createCanvasController(
       const surface = getSurface(editState.sheet);
       const viewport = createViewport(surface, camera, size);
       const context = { ...toolInputs, surface, viewport, snapStepDeg, snapToShapes, newId };
-      return TOOLS[selectTool(state)].tool.press(start, editState, context);
+      return getActiveTool(selectTool(state), editState).press(start, editState, context);
     }
 
     // The sheet can change during a touch, as when an outline arrives. The stroke then restarts on

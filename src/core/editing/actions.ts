@@ -1,5 +1,6 @@
 import { deleteLayer } from '@/core/drawing/layerEdits';
 import { focusedLayer } from '@/core/drawing/editState';
+import { applySplit, canApplySplit } from '@/core/reshaping/splitLayer';
 import { getSurface } from '@/core/surfaces/getSurface';
 import type { Edit, EditState } from '@/types/editing.types';
 
@@ -12,6 +13,8 @@ const SIZE_LABELS = { rectangle: 'Type sides', ellipse: 'Type diameter' } as con
 export interface OfferedAction {
   label:
     | 'Close'
+    | 'Split'
+    | 'Cancel split'
     | 'Delete vertex'
     | 'Insert vertex'
     | 'Bend'
@@ -27,8 +30,14 @@ const selectShape: Edit = (editState) =>
 /** Lets go of the selection, and of any point that a tool holds. */
 export const letGo: Edit = (editState) => workingOn(editState, focusedLayer(editState));
 
+function getSplitActions(editState: EditState): OfferedAction[] {
+  const cancel: OfferedAction = { label: 'Cancel split', edit: letGo };
+  return canApplySplit(editState) ? [cancel, { label: 'Split', edit: applySplit }] : [cancel];
+}
+
 /** What can be done to the focused layer and its selection, the most wanted first. */
 export function actionsFor(editState: EditState): OfferedAction[] {
+  if (editState.focus.split) return getSplitActions(editState);
   const layer = focusedLayer(editState);
   const { selection, anchors } = editState.focus;
   const actions: OfferedAction[] = isClosable(editState)
@@ -53,6 +62,7 @@ export function actionsFor(editState: EditState): OfferedAction[] {
 /** Whether the selection has something to type: coordinates, a length or a size. */
 export function hasSelectionEditor(editState: EditState): boolean {
   const { sheet, focus } = editState;
+  if (focus.split) return getSurface(sheet).hasScale;
   switch (focus.selection?.kind) {
     case 'vertex':
       return sheet.source === 'map';

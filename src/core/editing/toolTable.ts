@@ -1,4 +1,4 @@
-import type { Tool, ToolId } from '@/types/editing.types';
+import type { EditState, Tool, ToolId } from '@/types/editing.types';
 
 import { constrainedTool } from './tools/constrainedTool';
 import { curveTool } from './tools/curveTool';
@@ -11,6 +11,7 @@ import { rectangleTool } from './tools/rectangleTool';
 import { rulerTool } from './tools/rulerTool';
 import { selectTool } from './tools/selectTool';
 import { typedTool } from './tools/typedTool';
+import { splitTool } from './tools/splitTool';
 
 interface ToolRow {
   tool: Tool;
@@ -47,3 +48,7 @@ export const TOOLS = {
 
 export const toolsIn = (...groups: ToolRow['group'][]): ToolId[] =>
   (Object.keys(TOOLS) as ToolId[]).filter((id) => groups.includes(TOOLS[id].group));
+
+/** Returns the tool that receives touches. */
+export const getActiveTool = (toolId: ToolId, { focus }: EditState): Tool =>
+  focus.split ? splitTool : TOOLS[toolId].tool;

@@ -45,8 +45,14 @@ export function layersFor(
   });
   const ids = new Map(shapes.map((shape, index) => [shape, layers[index].id]));
   return layers.map((layer, index) => {
-    const { cutFrom } = shapes[index];
-    return cutFrom ? { ...layer, cutFromId: ids.get(cutFrom) ?? null } : layer;
+    const { cutFrom, takenOutOf, width, slope } = shapes[index];
+    return {
+      ...layer,
+      ...(cutFrom && { cutFromId: ids.get(cutFrom) ?? null }),
+      ...(takenOutOf && { takenOutOfIds: takenOutOf.flatMap((shape) => ids.get(shape) ?? []) }),
+      ...(width && { width }),
+      ...(slope && { slope }),
+    };
   });
 }
 

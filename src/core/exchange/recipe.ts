@@ -9,12 +9,17 @@ export const RECIPE_PROPERTY = 'ambit';
  * Other tools see a layer's net outline. Its recipe holds what that outline loses, such as curves
  * and the parts of cut-outs that overhang, so that Ambit can rebuild the layer itself.
  */
-export interface Recipe extends Pick<Layer, 'role' | 'closed' | 'visible' | 'color'> {
+export interface Recipe extends Pick<
+  Layer,
+  'role' | 'closed' | 'visible' | 'color' | 'width' | 'slope'
+> {
   /** `sealOf` all the features of the export. Once they are edited elsewhere, it no longer fits. */
   seal: number;
   order: number;
   /** The `order` of the one layer that this cut-out comes off. */
   cutFrom?: number;
+  /** The `order` of each layer that this one is taken out of. */
+  takenOutOf?: number[];
   /** Left out where the feature's geometry is just these corners. */
   corners?: LngLat[];
   controls?: (LngLat | null)[];

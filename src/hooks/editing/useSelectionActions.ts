@@ -2,6 +2,7 @@ import { useEditState } from '@/contexts/EditorContext';
 import { focusedLayer } from '@/core/drawing/editState';
 import { actionsFor, deleteSelected, letGo, type OfferedAction } from '@/core/editing/actions';
 import { closeLayer } from '@/core/editing/edits';
+import { applySplit } from '@/core/reshaping/splitLayer';
 import { notifyDeletion } from '@/hooks/notifyDeletion';
 import { useAppStore } from '@/hooks/useAppStore';
 import { editSheet, redo, undo } from '@/store/editor/editProject';
@@ -28,7 +29,7 @@ export function useSelectionActions(): SelectionActionControls {
   useShortcuts({
     undo: () => dispatch(undo()),
     redo: () => dispatch(redo()),
-    confirm: () => dispatch(editSheet(closeLayer)),
+    confirm: () => dispatch(editSheet(editState.focus.split ? applySplit : closeLayer)),
     delete: handleDeleteKey,
     cancel: () => dispatch(editSheet(letGo)),
   });

@@ -8,9 +8,10 @@ import { RAIL_ROW_GAP } from '@/components/stage/Rail';
 import type { OfferedAction } from '@/core/editing/actions';
 import { useSelectionActions } from '@/hooks/editing/useSelectionActions';
 
-import { CloseButton } from './CloseButton';
+import { FinishButton } from './FinishButton';
 
-const ICONS: Record<Exclude<OfferedAction['label'], 'Close'>, IconName> = {
+const ICONS: Record<Exclude<OfferedAction['label'], 'Close' | 'Split'>, IconName> = {
+  'Cancel split': 'close',
   'Delete vertex': 'delete-outline',
   'Insert vertex': 'add-circle-outline',
   Bend: 'looks',
@@ -27,8 +28,8 @@ export const SelectionActions: React.FC = () => {
 
   const buttons = actions.map((action) => {
     const { label } = action;
-    return label === 'Close' ? (
-      <CloseButton key={label} onPress={() => handlePress(action)} />
+    return label === 'Close' || label === 'Split' ? (
+      <FinishButton key={label} label={label} onPress={() => handlePress(action)} />
     ) : (
       <RailButton
         key={label}

@@ -1,5 +1,6 @@
 import React from 'react';
 
+import { SplitEditor } from '@/components/reshaping/SplitEditor';
 import { useEditState } from '@/contexts/EditorContext';
 import { focusedLayer } from '@/core/drawing/editState';
 import { sizableOf } from '@/core/editing/shapes/typedSize';
@@ -13,9 +14,10 @@ import { StagePanel } from './StagePanel';
 import { VertexEditor } from './VertexEditor';
 
 function editorFor(editState: EditState): React.ReactNode {
-  const { selection } = editState.focus;
+  const { selection, split } = editState.focus;
   const layer = focusedLayer(editState);
   const surface = getLayerSurface(editState.sheet, layer);
+  if (split) return surface.hasScale && <SplitEditor split={split} />;
 
   switch (selection?.kind) {
     case 'vertex': {

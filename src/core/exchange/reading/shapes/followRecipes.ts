@@ -1,5 +1,6 @@
 import type { Geometry } from 'geojson';
 
+import { LIMITS } from '@/constants/limits';
 import type { FoundShape, SourceFeature } from '@/types/import.types';
 
 import { positionsOf, RECIPE_PROPERTY, sealOf, type Recipe } from '../../recipe';
@@ -50,6 +51,9 @@ function parseRecipe(text: unknown): Recipe | null {
   }
 }
 
+const readPositive = (value: unknown): number | undefined =>
+  typeof value === 'number' && value > 0 && value <= LIMITS.typedLength ? value : undefined;
+
 function rebuildShape({ attributes, geometry, recipe }: ExportedFeature): FoundShape {
   const { role, color } = recipe;
   const corners = readPositions(
@@ -65,14 +69,19 @@ function rebuildShape({ attributes, geometry, recipe }: ExportedFeature): FoundS
     ),
     closed: recipe.closed === true && role !== 'ruler' && corners.length >= MIN_CORNER_COUNT,
     visible: recipe.visible !== false,
+    width: readPositive(recipe.width),
+    slope: readPositive(recipe.slope),
   };
 }
 
 function rebuildShapes(features: readonly ExportedFeature[]): FoundShape[] {
   const shapes = features.map(rebuildShape);
   const byOrder = new Map(features.map(({ recipe }, index) => [recipe.order, shapes[index]]));
-  features.forEach(({ recipe: { cutFrom } }, index) => {
+  features.forEach(({ recipe: { cutFrom, takenOutOf } }, index) => {
     if (cutFrom !== undefined) shapes[index].cutFrom = byOrder.get(cutFrom);
+    if (Array.isArray(takenOutOf)) {
+      shapes[index].takenOutOf = takenOutOf.flatMap((order) => byOrder.get(order) ?? []);
+    }
   });
   return shapes;
 }

@@ -7,11 +7,14 @@ import { Touchable } from '@/components/shared/Touchable';
 import { effects, metrics, palette } from '@/theme';
 
 /** The Canvas's main action, so unlike the rail's other buttons it is spelt out. */
-export const CloseButton: React.FC<{ onPress: () => void }> = ({ onPress }) => (
-  <Touchable label="Close" onPress={onPress} style={styles.button}>
+export const FinishButton: React.FC<{ label: string; onPress: () => void }> = ({
+  label,
+  onPress,
+}) => (
+  <Touchable label={label} onPress={onPress} style={styles.button}>
     <Icon name="check" color={palette.navy} size={20} />
     <AppText variant="caption" color={palette.navy}>
-      Close
+      {label}
     </AppText>
   </Touchable>
 );
