@@ -1,7 +1,7 @@
 import type { Project, Sheet } from './drawing.types';
 import type { UndoStack } from './history.types';
 import type { Scheduler } from './tasks.types';
-import type { Scale } from './scale.types';
+import type { ScaleUnits } from './units.types';
 
 /** Text by key: AsyncStorage on a phone, and IndexedDB in a browser. */
 export interface KeyValueStore {
@@ -56,11 +56,11 @@ export type ProjectWarning = 'crossing' | 'overlap';
 /** What the list shows of a project without reading it. */
 export interface ProjectSummary extends Pick<
   Project,
-  'id' | 'ownerId' | 'name' | 'updatedAt' | 'metricUnit' | 'imperialUnit'
+  'id' | 'ownerId' | 'name' | 'updatedAt' | 'metricUnit' | 'imperialUnit' | 'leadingSystem'
 > {
-  /** Of the first sheet, as is `scale`. */
+  /** Of the first sheet. */
   source: Sheet['source'];
-  scale: Pick<Scale, 'unit'> | null;
+  scale: ScaleUnits | null;
   /** Square metres, or null where there is no figure, as for an image without a scale. */
   totalArea: number | null;
   /** Absent for a project with one sheet. `unscaled` counts the drawn sheets that `totalArea` omits. */

@@ -2,6 +2,7 @@ import { isCounted, measureLayersInSteps } from '@/core/measure/measureLayers';
 import { measureSheetInSteps } from '@/core/measure/measureSheet';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { runSteps } from '@/core/tasks';
+import { findFirstScale } from '@/core/units/projectUnits';
 import type { Project } from '@/types/drawing.types';
 import type { ProjectSummary, ProjectWarning } from '@/types/storage.types';
 import type { Steps } from '@/types/tasks.types';
@@ -46,7 +47,7 @@ export function* summariseProjectInSteps(project: Project): Steps<ProjectSummary
   const { id, ownerId, name, updatedAt, metricUnit, imperialUnit } = project;
   const [sheet] = project.sheets;
   const { source } = sheet;
-  const scale = sheet.source === 'image' && sheet.scale ? { unit: sheet.scale.unit } : null;
+  const scale = findFirstScale(project.sheets);
   return {
     id,
     ownerId,
@@ -55,6 +56,7 @@ export function* summariseProjectInSteps(project: Project): Steps<ProjectSummary
     updatedAt,
     metricUnit,
     imperialUnit,
+    leadingSystem: project.leadingSystem,
     scale,
     ...(yield* measureProject(project)),
     cover: createCover(project),

@@ -59,6 +59,3 @@ export function getNotation(
   const leadingUnit = { metric, imperial }[findLeadingSystem(choices, preferences) ?? unitSystem];
   return { metric, imperial, leadingUnit, feetAndInches: preferences.feetAndInches, decimalMark };
 }
-
-export const unitsOf = (choices: UnitChoices, preferences: UnitPreferences): Notation =>
-  getNotation(choices, preferences, { decimalMark: '.', unitSystem: 'metric' });

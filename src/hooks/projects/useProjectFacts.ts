@@ -1,7 +1,6 @@
 import { useServices } from '@/contexts/ServicesContext';
-import { CROSSING_WARNING, OVERLAP_WARNING } from '@/core/results/wording';
-import { formatArea } from '@/core/units/format';
-import { unitsOf } from '@/core/units/projectUnits';
+import { CROSSING_WARNING, OVERLAP_WARNING , areaFigure, getLeadingValues } from '@/core/results/wording';
+import { getNotation } from '@/core/units/projectUnits';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 import { selectHasFailedSave } from '@/store/persistence/savingSelectors';
@@ -39,16 +38,16 @@ function describeSheets({ sheetCounts }: ProjectSummary): string[] {
 /** The words on a project's card. */
 export function useProjectFacts(project: ProjectSummary): ProjectFacts {
   const { id, source, scale, totalArea, updatedAt } = project;
-  const { decimalMark } = useServices().device;
+  const { device } = useServices();
   const preferences = useAppSelector(selectPreferences);
   const hasFailedSave = useAppSelector((state) => selectHasFailedSave(state, id));
-  const { metric, imperial } = unitsOf(project, preferences);
+  const notation = getNotation(project, preferences, device);
   const noArea = source === 'image' && !scale ? 'Set scale to see area' : 'Open to see area';
   const lastOpened = preferences.lastProjectId === id ? 'Last opened' : null;
   // No-break spaces keep a number in scientific notation on one line of a narrow card.
   const formatTotal = (squareMetres: number): string =>
-    [metric, imperial]
-      .map((unit) => formatArea(squareMetres, unit, decimalMark).replace(' × ', '\u00A0×\u00A0'))
+    getLeadingValues(areaFigure('Total', squareMetres, notation), notation)
+      .map((value) => value.replace(' × ', '\u00A0×\u00A0'))
       .join(' · ');
   return {
     sourceName: project.cover?.caption ?? SOURCE_NAMES[source],

@@ -4,7 +4,7 @@ import { LengthTag } from '@/components/stage/LengthTag';
 import { segmentLength } from '@/core/geometry/sampling';
 import type { ScreenOutline } from '@/core/stage/outlineRuns';
 import { spreadOut } from '@/core/stage/segmentLabel';
-import { formatLength } from '@/core/units/format';
+import { formatMeasuredLength } from '@/core/units/format';
 import { useNotation } from '@/hooks/useNotation';
 import type { Layer } from '@/types/drawing.types';
 import type { Surface } from '@/types/geometry.types';
@@ -17,14 +17,14 @@ interface SegmentLengthsProps {
 }
 
 export const SegmentLengths: React.FC<SegmentLengthsProps> = ({ layer, outline, surface }) => {
-  const { leadingUnit, decimalMark } = useNotation();
+  const notation = useNotation();
   if (!surface.hasScale) return null;
 
   return spreadOut(outline.labelledSegments).map(({ index, ...spot }) => (
     <LengthTag
       key={index}
       {...spot}
-      text={formatLength(segmentLength(surface, layer, index), leadingUnit, decimalMark)}
+      text={formatMeasuredLength(segmentLength(surface, layer, index), notation)}
       isLocked={layer.segments[index].lockedLength !== null}
     />
   ));

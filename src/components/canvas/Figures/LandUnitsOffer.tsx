@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/shared/AppText';
 import { Touchable } from '@/components/shared/Touchable';
 import { LAND_UNITS } from '@/constants/units';
-import { useEditState } from '@/contexts/EditorContext';
+import { useEditState, useOpenProject } from '@/contexts/EditorContext';
 import { measureSheet } from '@/core/measure/measureSheet';
 import { useProjectUnits } from '@/hooks/figures/useProjectUnits';
 import { useNotation } from '@/hooks/useNotation';
@@ -12,10 +12,12 @@ import { metrics, palette } from '@/theme';
 
 /** Appears from a total of one acre, unless the user has picked units. */
 export const LandUnitsOffer: React.FC = () => {
-  const { usesDefaults, handleChange } = useProjectUnits();
+  const { handleChange } = useProjectUnits();
+  const { metricUnit, imperialUnit } = useOpenProject();
   const { leadingUnit } = useNotation();
   const isField = measureSheet(useEditState().sheet).total >= LAND_UNITS.acres.squareMetres;
-  if (!isField || !usesDefaults || (leadingUnit !== 'm' && leadingUnit !== 'ft')) return null;
+  if (!isField || metricUnit || imperialUnit || (leadingUnit !== 'm' && leadingUnit !== 'ft'))
+    return null;
   return (
     <Touchable
       label="Show hectares and acres"

@@ -1,7 +1,7 @@
 import { focusedLayer } from '@/core/drawing/editState';
 import { metresPerUnit } from '@/core/measure/outline';
 import { getLayerSurface } from '@/core/surfaces/layerScale';
-import { formatLength, formatNumber } from '@/core/units/format';
+import { formatMeasuredLength, formatNumber } from '@/core/units/format';
 import type { ToolContext, EditState } from '@/types/editing.types';
 
 /**
@@ -16,5 +16,5 @@ export function liveLength(
   if (!surface.hasScale) return `${formatNumber(length, notation.decimalMark)} px`;
   const layerSurface = getLayerSurface(draftState.sheet, focusedLayer(draftState));
   const metres = length * (metresPerUnit(layerSurface) / metresPerUnit(surface));
-  return formatLength(metres, notation.leadingUnit, notation.decimalMark);
+  return formatMeasuredLength(metres, notation);
 }

@@ -1,7 +1,7 @@
 import { segmentLength, traceSegment } from '@/core/geometry/sampling';
 import { distanceBetween } from '@/core/geometry/vectors';
 import { getLayerSurface } from '@/core/surfaces/layerScale';
-import { formatLength } from '@/core/units/format';
+import { formatMeasuredLength } from '@/core/units/format';
 import type { Layer } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
 import type { Steps } from '@/types/tasks.types';
@@ -103,7 +103,7 @@ export function* placeDimensions(
   grid: LabelGrid,
   shapes: readonly PageShape[],
   plan: Plan,
-  { leadingUnit, decimalMark }: Notation,
+  notation: Notation,
 ): Steps<Label[]> {
   const labels: Label[] = [];
   if (plan.metresPerUnit === null || plan.shapes.length > MAX_DIMENSIONED_COUNT) return labels;
@@ -113,7 +113,7 @@ export function* placeDimensions(
     if (!hasDimensions(layer)) continue;
     const surface = getLayerSurface(plan.sheet, layer);
     const lengths = layer.segments.map((_, index) =>
-      formatLength(segmentLength(surface, layer, index), leadingUnit, decimalMark),
+      formatMeasuredLength(segmentLength(surface, layer, index), notation),
     );
     const placeOnAnySide = (indices: number[]): Label | null => {
       for (const placement of PLACEMENTS) {
