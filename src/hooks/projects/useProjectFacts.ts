@@ -1,5 +1,10 @@
 import { useServices } from '@/contexts/ServicesContext';
-import { CROSSING_WARNING, OVERLAP_WARNING , areaFigure, getLeadingValues } from '@/core/results/wording';
+import {
+  CROSSING_WARNING,
+  OVERLAP_WARNING,
+  areaFigure,
+  getLeadingValues,
+} from '@/core/results/wording';
 import { getNotation } from '@/core/units/projectUnits';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
