@@ -9,6 +9,7 @@ import { palette } from '@/theme';
 import type { Routes } from '@/types/navigation.types';
 
 import { CanvasScreen } from './CanvasScreen';
+import { HelpScreen } from './HelpScreen';
 import { HomeScreen } from './HomeScreen';
 import { MapSearchScreen } from './MapSearchScreen';
 import { NewProjectScreen } from './NewProjectScreen';
@@ -44,6 +45,7 @@ export const ScreenStack: React.FC = () => {
         {/* It shows a dialog at once, which iOS cannot present during a transition. */}
         <Stack.Screen name="OpenFile" component={OpenFileScreen} options={{ animation: 'none' }} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Help" component={HelpScreen} />
         {/* From iOS 26 a swipe anywhere goes back, which would take every rightward stroke. */}
         <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
           <Stack.Screen name="MapSearch" component={MapSearchScreen} />

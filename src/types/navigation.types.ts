@@ -11,4 +11,5 @@ export type Routes = {
   Canvas: undefined;
   Results: undefined;
   Settings: undefined;
+  Help: undefined;
 };

@@ -17,7 +17,7 @@ export const ToolHint: React.FC = () => {
   const editState = useEditState();
   const hint = getActiveTool(useAppSelector(selectTool), editState).hint(editState);
   const outlineHint = useSignalPart(useOutliner().state, getOutlineHint);
-  // The row of tools takes the hint's place.
-  if (useRoomBetweenRails().railLayout === 'rows') return null;
+  // The row of tools takes the hint's place. A readout covers that row until the finger lifts.
+  if (useRoomBetweenRails().railLayout === 'rows' && !readout) return null;
   return <StageHint text={readout ?? outlineHint ?? hint} />;
 };

@@ -43,7 +43,12 @@ export const SearchStage: React.FC<{ flow: MapSearch }> = ({ flow }) => {
     >
       <MapNotices view={view} />
       <Rail side="right">
-        <RailButton label="My location" icon="my-location" onPress={myLocation.handleAsk} />
+        <RailButton
+          label="My location"
+          caption="GPS"
+          icon="my-location"
+          onPress={myLocation.handleAsk}
+        />
       </Rail>
       <SearchFindings flow={flow} />
       {myLocation.isHeldUp && <FixDialog request={myLocation} />}

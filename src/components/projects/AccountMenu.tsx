@@ -31,6 +31,12 @@ export const AccountMenu: React.FC = () => {
             onPress={closeThen(() => navigation.navigate('Settings'))}
           />
           <MenuRow
+            label="Help"
+            detail="The main jobs, step by step"
+            icon="help-outline"
+            onPress={closeThen(() => navigation.navigate('Help'))}
+          />
+          <MenuRow
             label="Sign out"
             detail={user?.email}
             icon="logout"

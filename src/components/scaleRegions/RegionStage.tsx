@@ -103,12 +103,13 @@ export const RegionStage: React.FC<{ form: RegionForm }> = ({ form }) => {
     >
       <StageHint text={getHint(entry)} />
       <Rail side="left">
-        <RailButton label="Fit to screen" icon="fit-screen" onPress={handleFit} />
+        <RailButton label="Fit to screen" caption="Fit" icon="fit-screen" onPress={handleFit} />
       </Rail>
       <Rail side="right">
         {entry.corners.length > 0 && (
           <RailButton
             label="Clear marks"
+            caption="Clear"
             icon="close"
             onPress={() => form.handleChange({ corners: [], marks: [] })}
           />

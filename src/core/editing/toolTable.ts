@@ -23,7 +23,7 @@ interface ToolRow {
 }
 
 export const TOOLS = {
-  line: { tool: lineTool, label: 'Line', icon: 'timeline', group: 'rail' },
+  line: { tool: lineTool, label: 'Line', icon: 'polyline', group: 'rail' },
   constrained: {
     tool: constrainedTool,
     label: 'Constrained line',
@@ -31,7 +31,7 @@ export const TOOLS = {
     group: 'rail',
   },
   curve: { tool: curveTool, label: 'Curve', icon: 'looks', group: 'rail' },
-  select: { tool: selectTool, label: 'Select/Move', icon: 'open-with', group: 'rail' },
+  select: { tool: selectTool, label: 'Select/Move', icon: 'highlight-alt', group: 'rail' },
   rectangle: { tool: rectangleTool, label: 'Rectangle', icon: 'crop-square', group: 'more' },
   ellipse: { tool: ellipseTool, label: 'Ellipse', icon: 'panorama-fish-eye', group: 'more' },
   freehand: { tool: freehandTool, label: 'Freehand', icon: 'gesture', group: 'more' },

@@ -25,7 +25,7 @@ export const MoreMenu: React.FC = () => {
   const [opened, setOpened] = useState<Opened>(null);
   const handleClose = (): void => setOpened(null);
 
-  const handleVisit = (screen: 'SetScale' | 'ScaleRegions' | 'Settings'): void => {
+  const handleVisit = (screen: 'SetScale' | 'ScaleRegions' | 'Settings' | 'Help'): void => {
     handleClose();
     navigation.navigate(screen);
   };
@@ -34,6 +34,7 @@ export const MoreMenu: React.FC = () => {
     <>
       <IconButton
         label="More"
+        caption="More"
         icon="more-vert"
         color={palette.navy}
         onPress={() => setOpened('menu')}
@@ -69,6 +70,7 @@ export const MoreMenu: React.FC = () => {
           <NextSheetRows onOpen={setOpened} onClose={handleClose} />
           <MenuRow label="Export" icon="ios-share" onPress={() => setOpened('export')} />
           <MenuRow label="Settings" icon="settings" onPress={() => handleVisit('Settings')} />
+          <MenuRow label="Help" icon="help-outline" onPress={() => handleVisit('Help')} />
           <SnappingToggle />
         </Dialog>
       )}

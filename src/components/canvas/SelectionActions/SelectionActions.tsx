@@ -10,15 +10,17 @@ import { useSelectionActions } from '@/hooks/editing/useSelectionActions';
 
 import { FinishButton } from './FinishButton';
 
-const ICONS: Record<Exclude<OfferedAction['label'], 'Close' | 'Split'>, IconName> = {
-  'Cancel split': 'close',
-  'Delete vertex': 'delete-outline',
-  'Insert vertex': 'add-circle-outline',
-  Bend: 'looks',
-  Straighten: 'horizontal-rule',
-  Deselect: 'close',
-  'Type sides': 'aspect-ratio',
-  'Type diameter': 'aspect-ratio',
+type IconAction = Exclude<OfferedAction['label'], 'Close' | 'Split'>;
+
+const BUTTON_PROPS: Record<IconAction, { icon: IconName; caption: string }> = {
+  'Cancel split': { icon: 'close', caption: 'Cancel' },
+  'Delete vertex': { icon: 'remove-circle-outline', caption: 'Corner' },
+  'Insert vertex': { icon: 'add-circle-outline', caption: 'Corner' },
+  Bend: { icon: 'looks', caption: 'Bend' },
+  Straighten: { icon: 'horizontal-rule', caption: 'Flatten' },
+  Deselect: { icon: 'close', caption: 'Done' },
+  'Type sides': { icon: 'aspect-ratio', caption: 'Size' },
+  'Type diameter': { icon: 'aspect-ratio', caption: 'Size' },
 };
 
 export const SelectionActions: React.FC = () => {
@@ -34,7 +36,7 @@ export const SelectionActions: React.FC = () => {
       <RailButton
         key={label}
         label={label}
-        icon={ICONS[label]}
+        {...BUTTON_PROPS[label]}
         onPress={() => handlePress(action)}
       />
     );

@@ -81,10 +81,11 @@ export const MarkStage: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }>
     >
       {marking && <StageHint text={marking.hints[marks.length]} />}
       <Rail side="left">
-        <RailButton label="Fit to screen" icon="fit-screen" onPress={handleFit} />
+        <RailButton label="Fit to screen" caption="Fit" icon="fit-screen" onPress={handleFit} />
         {marks.length > 0 && (
           <RailButton
             label="Clear marks"
+            caption="Clear"
             icon="close"
             onPress={() => form.handleEntry({ marks: [] })}
           />
