@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useState } from 'react';
 
 import { ActionBar } from '@/components/canvas/ActionBar/ActionBar';
 import { CanvasStage } from '@/components/canvas/CanvasStage';
@@ -13,33 +13,44 @@ import { Filmstrip } from '@/components/sheets/Filmstrip/Filmstrip';
 import { StageLayout } from '@/components/stage/StageLayout';
 import { CanvasContext } from '@/contexts/CanvasContext';
 import { useCanvasController } from '@/hooks/canvas/useCanvasController';
+import { useCoverThumbnail } from '@/hooks/sheets/useThumbnail';
+import { useHasSidePanel } from '@/hooks/useHasSidePanel';
+import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 
-export const CanvasScreen: React.FC = () => (
-  <CanvasContext value={useCanvasController()}>
-    <StageLayout
-      typesOnStage
-      above={
-        <>
-          <TitleStrip />
-          <ActionBar />
-          <Filmstrip />
-        </>
-      }
-      stage={
-        <>
-          <CanvasStage />
-          <MeasurementPanel />
-        </>
-      }
-      below={
-        <>
-          <OtherScaleNotice />
-          <OverlapNotice />
-          <LayerStrip />
-          <FigurePanel />
-        </>
-      }
-    />
-    <LeaveGuard />
-  </CanvasContext>
-);
+export const CanvasScreen: React.FC = () => {
+  const [isSearchFocused, setSearchFocused] = useState(false);
+  const isSearching = useIsKeyboardUp() && isSearchFocused;
+  const hasSidePanel = useHasSidePanel();
+  useCoverThumbnail();
+
+  return (
+    <CanvasContext value={useCanvasController()}>
+      <StageLayout
+        typesOnStage={!isSearching}
+        hasSidePanel={hasSidePanel}
+        above={
+          <>
+            <TitleStrip />
+            <ActionBar />
+            <Filmstrip />
+          </>
+        }
+        stage={
+          <>
+            <CanvasStage />
+            <MeasurementPanel />
+          </>
+        }
+        below={
+          <>
+            <OtherScaleNotice />
+            <OverlapNotice />
+            <LayerStrip onSearchFocusChange={setSearchFocused} />
+            {!isSearching && <FigurePanel />}
+          </>
+        }
+      />
+      <LeaveGuard />
+    </CanvasContext>
+  );
+};

@@ -23,7 +23,9 @@ import { selectTool } from '@/store/editor/editorSelectors';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 
 import { PreviewDrawing } from './Drawing/PreviewDrawing';
+import { ShapeLabels } from './Drawing/ShapeLabels';
 import { StaticDrawing } from './Drawing/StaticDrawing';
+import { PanHint } from './PanHint';
 import { SheetPicture } from './SheetPicture';
 import { SelectionActions } from './SelectionActions/SelectionActions';
 import { SelectionEditor } from './SelectionEditor/SelectionEditor';
@@ -34,6 +36,7 @@ const staticDrawing = (
   <>
     <PathFills />
     <OverlapMarks />
+    <ShapeLabels />
     <StaticDrawing />
     <SplitMarks />
     <DimensionMarks />
@@ -65,6 +68,7 @@ export const CanvasStage: React.FC = () => {
       onPress={handlePress}
     >
       <ToolHint />
+      <PanHint />
       {onMap && <MapNotices view={view} />}
       {isOutlining && <OutlinePanel />}
       <Rail side="right">

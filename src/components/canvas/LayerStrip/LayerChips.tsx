@@ -1,68 +1,69 @@
-import React, { useEffect, useRef } from 'react';
+import React, { useCallback } from 'react';
 import { FlatList } from 'react-native';
 
+import { FIGURE_WIDTH, getNameWidth } from '@/components/canvas/LayerList/layerMetrics';
 import { useEditState } from '@/contexts/EditorContext';
-import { describeLayer } from '@/core/drawing/describeLayer';
-import { focusedLayer } from '@/core/drawing/editState';
-import { getLayerFigures } from '@/core/results/getLayerFigures';
-import { getSurface } from '@/core/surfaces/getSurface';
+import { estimateTextWidth } from '@/core/stage/estimateTextWidth';
 import type { LayerActions } from '@/hooks/canvas/useLayerActions';
-import { useNotation } from '@/hooks/useNotation';
+import { useLayerScroll } from '@/hooks/canvas/useLayerScroll';
+import { useLayerFigureFormat } from '@/hooks/figures/useLayerFigureFormat';
+import { useFontScale } from '@/hooks/useFontScale';
+import { typeScale } from '@/theme';
 import type { Layer } from '@/types/drawing.types';
 
-import { CHIP_PITCH, LayerChip } from './LayerChip';
+import { CHIP_FRAME_WIDTH, LayerChip } from './LayerChip';
+
+/** Only the list shows a longer name in full. */
+const MAX_NAME_WIDTH = 200;
+/** The widest figure of this many layers sets the minimum width of every chip. */
+const FIGURE_SAMPLE_SIZE = 20;
 
 interface LayerChipsProps {
-  isColumn: boolean;
   actions: LayerActions;
-  onEditing: (isEditing: boolean) => void;
+  onEdit: () => void;
 }
 
-/** Only the chips in view are rendered, so any number of layers costs the same. */
-export const LayerChips: React.FC<LayerChipsProps> = ({ isColumn, actions, onEditing }) => {
-  const editState = useEditState();
-  const notation = useNotation();
-  const list = useRef<FlatList<Layer>>(null);
-
-  const { sheet } = editState;
-  const { hasScale } = getSurface(sheet);
-  const unit = notation.leadingUnit;
-  const focusedIndex = sheet.layers.indexOf(focusedLayer(editState));
-  const pitch = isColumn ? CHIP_PITCH.down : CHIP_PITCH.across;
-  const focusedExtra = isColumn ? 0 : CHIP_PITCH.focusedExtra;
-
-  const scrollToFocusedChip = (): void =>
-    list.current?.scrollToIndex({ index: focusedIndex, viewPosition: 0.5, animated: false });
-  useEffect(scrollToFocusedChip, [focusedIndex]);
+/** Only the chips in view are rendered. */
+export const LayerChips: React.FC<LayerChipsProps> = ({ actions, onEdit }) => {
+  const { layers } = useEditState().sheet;
+  const fontScale = useFontScale();
+  const formatFigure = useLayerFigureFormat();
+  const minTextWidth = Math.max(
+    FIGURE_WIDTH,
+    ...layers
+      .slice(0, FIGURE_SAMPLE_SIZE)
+      .map((layer) => estimateTextWidth(formatFigure(layer), typeScale.caption.fontSize)),
+  );
+  const getWidth = useCallback(
+    (layer: Layer) => {
+      const textWidth = Math.max(minTextWidth, Math.min(getNameWidth(layer), MAX_NAME_WIDTH));
+      return CHIP_FRAME_WIDTH + Math.ceil(textWidth * fontScale);
+    },
+    [minTextWidth, fontScale],
+  );
+  const { focusedId, listProps, handleSelect } = useLayerScroll(
+    layers,
+    getWidth,
+    actions.handleSelect,
+    0,
+  );
 
   return (
     <FlatList
-      ref={list}
-      horizontal={!isColumn}
+      {...listProps}
+      horizontal
       showsHorizontalScrollIndicator={false}
-      data={sheet.layers}
       initialNumToRender={4}
       windowSize={5}
-      onLayout={scrollToFocusedChip}
-      onContentSizeChange={scrollToFocusedChip}
-      getItemLayout={(_, index) => ({
-        index,
-        length: pitch + (index === focusedIndex ? focusedExtra : 0),
-        offset: pitch * index + (index > focusedIndex ? focusedExtra : 0),
-      })}
-      renderItem={({ item, index }) => (
+      renderItem={({ item }) => (
         <LayerChip
           layer={item}
-          figure={describeLayer(
-            item,
-            hasScale ? getLayerFigures(sheet, item) : undefined,
-            unit,
-            notation.decimalMark,
-          )}
-          isFocused={index === focusedIndex}
-          isColumn={isColumn}
-          actions={actions}
-          onEditing={onEditing}
+          width={getWidth(item)}
+          figure={formatFigure(item)}
+          isFocused={item.id === focusedId}
+          onSelect={handleSelect}
+          onEdit={onEdit}
+          onRestyle={actions.handleRestyle}
         />
       )}
     />

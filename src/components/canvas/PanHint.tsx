@@ -1,0 +1,63 @@
+import React, { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/shared/AppText';
+import { Icon } from '@/components/shared/Icon';
+import { useCanvas } from '@/contexts/CanvasContext';
+import { useAppStore } from '@/hooks/useAppStore';
+import { preferencesChanged, selectPreferences } from '@/store/preferences/preferencesSlice';
+import { effects, metrics, palette } from '@/theme';
+
+import { useRoomBetweenRails } from './SelectionEditor/useRoomBetweenRails';
+
+const VISIBILITY_MS = 12_000;
+
+/** Shown on the first Canvas after installation, until a pan, a pinch or the timeout. */
+export const PanHint: React.FC = () => {
+  const { dispatch, getState } = useAppStore();
+  const { view } = useCanvas();
+  const { top, left } = useRoomBetweenRails().insets;
+  const [isShown, setShown] = useState(() => !selectPreferences(getState()).hasSeenPanHint);
+
+  useEffect(() => {
+    if (!isShown) return;
+    dispatch(preferencesChanged({ hasSeenPanHint: true }));
+    const timer = setTimeout(() => setShown(false), VISIBILITY_MS);
+    const unsubscribe = view.settled.subscribe(() => {
+      const isMovedByGesture = view.settled.get() !== view.requested.get();
+      if (isMovedByGesture) setShown(false);
+    });
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
+  }, [isShown, dispatch, view]);
+
+  if (!isShown) return null;
+  return (
+    <View style={[styles.container, { top, left, right: left }]}>
+      <View style={styles.hint}>
+        <Icon name="pinch" color={palette.navy} size={20} />
+        <AppText variant="caption" color={palette.navy} style={styles.text}>
+          Use two fingers to move and zoom
+        </AppText>
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: { position: 'absolute', alignItems: 'center', pointerEvents: 'none' },
+  hint: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: metrics.radius,
+    backgroundColor: palette.sky,
+    ...effects.floating,
+  },
+  text: { flexShrink: 1 },
+});

@@ -1,0 +1,122 @@
+import { isUnfinished } from '@/core/drawing/editState';
+import { boxesMeet, containsBox } from '@/core/geometry/boxes';
+import { getCoarseOutline, type CoarseOutline } from '@/core/geometry/coarseOutline';
+import { toScreenBox, visibleBox } from '@/core/surfaces/viewport';
+import type { Layer } from '@/types/drawing.types';
+import type { Box, Point, Size, Viewport } from '@/types/geometry.types';
+
+import { estimateTextWidth } from './estimateTextWidth';
+import { findLabelCenter } from './findLabelCenter';
+
+// Sizes are in screen points.
+export const SHAPE_LABEL = { fontSize: 12, lineHeight: 14, padding: 2 } as const;
+const MIN_SHAPE_WIDTH = 32;
+/** The focused layer's length tags lie this far inside its right and bottom sides. */
+const LENGTH_TAG_DEPTH = 27;
+/** Only this many of the largest shapes in view are tried. */
+const MAX_LABEL_COUNT = 80;
+
+export interface ShapeLabel {
+  layerId: string;
+  /** The name, and the figure if that fits too. */
+  lines: string[];
+  /** In screen points. */
+  box: Box;
+}
+
+interface Shape extends CoarseOutline {
+  layer: Layer;
+}
+
+const getBoxArea = ({ minX, minY, maxX, maxY }: Box): number => (maxX - minX) * (maxY - minY);
+
+const createBox = ({ x, y }: Point, { width, height }: Size): Box => ({
+  minX: x - width / 2,
+  minY: y - height / 2,
+  maxX: x + width / 2,
+  maxY: y + height / 2,
+});
+
+function measureLabel(lines: string[], scale: number): Size {
+  const { fontSize, lineHeight, padding } = SHAPE_LABEL;
+  const textWidth = Math.max(...lines.map((line) => estimateTextWidth(line, fontSize)));
+  return {
+    width: (textWidth + 2 * padding) / scale,
+    height: (lines.length * lineHeight + 2 * padding) / scale,
+  };
+}
+
+/** Returns the shapes in view that may be large enough for a label, smallest first. */
+function listShapes(layers: readonly Layer[], viewport: Viewport): Shape[] {
+  const view = visibleBox(viewport);
+  const minExtent = MIN_SHAPE_WIDTH / viewport.camera.scale;
+  const shapes: Shape[] = [];
+  for (const layer of layers) {
+    if (!layer.visible) continue;
+    const { box, points } = getCoarseOutline(viewport.surface, layer);
+    const isLarge =
+      box.maxX - box.minX >= minExtent || (!layer.closed && box.maxY - box.minY >= minExtent);
+    if (isLarge && boxesMeet(box, view) && !isUnfinished(layer))
+      shapes.push({ layer, box, points });
+  }
+  return shapes.sort((a, b) => getBoxArea(a.box) - getBoxArea(b.box)).slice(-MAX_LABEL_COUNT);
+}
+
+function getLineMiddle(points: readonly Point[]): Point {
+  const index = Math.floor(points.length / 2);
+  const [from, to] = [points[index - 1], points[index]];
+  return { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
+}
+
+/** Labels each shape in view that has room. No label covers another, or a shape inside its own. */
+export function layOutShapeLabels(
+  layers: readonly Layer[],
+  focusedLayerId: string,
+  viewport: Viewport,
+  formatFigure: ((layer: Layer) => string) | null,
+): ShapeLabel[] {
+  const { scale } = viewport.camera;
+  const view = visibleBox(viewport);
+  const shapes = listShapes(layers, viewport);
+  const labelBoxes: Box[] = [];
+
+  function fitOnLine({ points }: Shape, size: Size): Point | null {
+    const center = getLineMiddle(points);
+    const box = createBox(center, size);
+    return containsBox(view, box) && !labelBoxes.some((other) => boxesMeet(box, other))
+      ? center
+      : null;
+  }
+
+  function fitInside({ layer, points, box }: Shape, size: Size): Point | null {
+    const inset = layer.id === focusedLayerId && formatFigure ? LENGTH_TAG_DEPTH / scale : 0;
+    const bounds = {
+      minX: Math.max(box.minX, view.minX),
+      minY: Math.max(box.minY, view.minY),
+      maxX: Math.min(box.maxX - inset, view.maxX),
+      maxY: Math.min(box.maxY - inset, view.maxY),
+    };
+    const obstacles = labelBoxes.filter((other) => boxesMeet(box, other));
+    for (const other of shapes) {
+      if (other.layer === layer) break;
+      if (other.layer.closed && boxesMeet(box, other.box) && containsBox(box, other.box))
+        obstacles.push(other.box);
+    }
+    return findLabelCenter(points, bounds, obstacles, size);
+  }
+
+  return shapes.flatMap((shape) => {
+    const { id, name, closed } = shape.layer;
+    // A focused line shows its lengths instead.
+    if (!closed && id === focusedLayerId) return [];
+    for (const lines of formatFigure ? [[name, formatFigure(shape.layer)], [name]] : [[name]]) {
+      const size = measureLabel(lines, scale);
+      const center = closed ? fitInside(shape, size) : fitOnLine(shape, size);
+      if (!center) continue;
+      const box = createBox(center, size);
+      labelBoxes.push(box);
+      return { layerId: id, lines, box: toScreenBox(box, viewport) };
+    }
+    return [];
+  });
+}
