@@ -1,4 +1,3 @@
-import polylabel from 'polylabel';
 import React from 'react';
 import { G } from 'react-native-svg';
 
@@ -7,15 +6,17 @@ import { Line } from '@/components/stage/Line';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useEditState } from '@/contexts/EditorContext';
 import { writePoint } from '@/core/drawing/svgPath';
+import { boxAround } from '@/core/geometry/boxes';
 import { getSplitPlan } from '@/core/reshaping/splitLayer';
-import { SPLIT_SPAN } from '@/core/reshaping/splitShape';
 import { formatPartAreas } from '@/core/reshaping/wording';
+import { findLabelCenter } from '@/core/stage/findLabelCenter';
 import { useNotation } from '@/hooks/useNotation';
 import { useSignal, useSignalPart } from '@/hooks/useSignal';
 import { palette } from '@/theme';
 import type { Position } from '@/types/geometry.types';
 
-const LABEL_PRECISION = SPLIT_SPAN / 50;
+/** A part's tag is shown even where it overflows the part. */
+const ANCHOR_SIZE = { width: 1, height: 1 };
 
 const DashedLines: React.FC<{ lines: Position[][] }> = ({ lines }) => {
   const { toScreen } = useSignal(useCanvas().view.settled);
@@ -40,8 +41,8 @@ const PlannedParts: React.FC = () => {
     <G testID="split-marks">
       <DashedLines lines={lines.map((line) => line.map(plane.unproject))} />
       {parts.map(({ ring, suffix }, index) => {
-        const [x, y] = polylabel([ring.map((point) => [point.x, point.y])], LABEL_PRECISION);
-        const centre = toScreen(plane.unproject({ x, y }));
+        const points = ring.map((point) => toScreen(plane.unproject(point)));
+        const centre = findLabelCenter(points, boxAround(points), [], ANCHOR_SIZE) ?? points[0];
         return <LengthTag key={suffix} {...centre} angle={0} room={Infinity} text={areas[index]} />;
       })}
     </G>
