@@ -7,7 +7,7 @@ import { drawRoom } from './support/saved';
 import { startTrial, TRIAL_PX } from './support/trial';
 
 const SECOND_LAYER_INK = [47, 123, 255];
-const FIRST_LAYER_FILL = [254, 224, 191];
+const FIRST_LAYER_FILL = [254, 240, 224];
 
 const expectColor = (person, point: XY, color: number[]) =>
   expect
@@ -87,7 +87,7 @@ test('a shape that was off screen comes into view before the fingers lift', asyn
   await startTrial(person);
   await person.tapPicture(TRIAL_PX, [420, 200], [490, 200], [490, 300], [420, 300]);
   await person.press('Close');
-  const shapeCenter = (await person.pictureToPage(TRIAL_PX))([460, 260]);
+  const shapeCenter = (await person.pictureToPage(TRIAL_PX))([460, 285]);
   const getFingers = (radius: number): XY[] => [
     [200, 400 - radius],
     [200, 400 + radius],

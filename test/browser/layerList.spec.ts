@@ -23,13 +23,11 @@ test('a shape shows its name and area on the stage', async ({ page }) => {
 });
 
 test('selecting a layer in the strip moves none of its buttons', async ({ person }) => {
-  await person
-    .button('Select Layer 2')
-    .evaluate((button) => button.scrollIntoView({ inline: 'center' }));
-  const centre = await getCentre(person.button('Hide Layer 2'));
-  await person.press('Select Layer 2');
-  await person.button('Edit Layer 2').tap({ trial: true });
-  expect(await getCentre(person.button('Hide Layer 2'))).toEqual(centre);
+  const centre = await getCentre(person.button('Select Layer 2'));
+  const expectedBox = await person.button('Hide Layer 2').boundingBox();
+  await person.tapScreen(centre);
+  await person.button('Edit Layer 2').waitFor();
+  expect(await person.button('Hide Layer 2').boundingBox()).toEqual(expectedBox);
 });
 
 test('an upward swipe on the strip opens the list', async ({ person, page }) => {

@@ -1,7 +1,14 @@
 import type { Box, Point, Size } from '@/types/geometry.types';
 
-/** The rows to try, as fractions of the height that the label can range over. */
-const ROW_FRACTIONS = [0.5, 0.35, 0.65, 0.2, 0.8, 0.05, 0.95];
+/** The rows to try in order, as fractions of the height that the label can range over. */
+const ROW_FRACTIONS = {
+  middle: [0.5, 0.35, 0.65, 0.2, 0.8, 0.05, 0.95],
+  top: [0.12, 0.88, 0.28, 0.72, 0.5],
+} as const;
+/** A row ends the search if it is this many times as wide as the label. Otherwise the widest wins. */
+const AMPLE_WIDTH_RATIO = 1.4;
+
+export type LabelAlignment = keyof typeof ROW_FRACTIONS;
 
 type Span = [start: number, end: number];
 
@@ -41,20 +48,24 @@ export function findLabelCenter(
   bounds: Box,
   obstacles: readonly Box[],
   { width, height }: Size,
+  alignment: LabelAlignment = 'middle',
 ): Point | null {
   const rangeY = bounds.maxY - bounds.minY - height;
   if (rangeY < 0 || bounds.maxX - bounds.minX < width) return null;
-  for (const fraction of ROW_FRACTIONS) {
+  let best: { center: Point | null; spanWidth: number } = { center: null, spanWidth: width };
+  for (const fraction of ROW_FRACTIONS[alignment]) {
     const top = bounds.minY + fraction * rangeY;
     const blockedSpans = obstacles
       .filter(({ minY, maxY }) => minY < top + height && maxY > top)
       .map(({ minX, maxX }): Span => [minX, maxX]);
     blockedSpans.push([-Infinity, bounds.minX], [bounds.maxX, Infinity]);
-    const [widest] = blockedSpans
-      .reduce(subtractSpan, getInteriorSpans(ring, top, top + height))
-      .sort((a, b) => b[1] - b[0] - (a[1] - a[0]));
-    if (widest && widest[1] - widest[0] >= width)
-      return { x: (widest[0] + widest[1]) / 2, y: top + height / 2 };
+    const spans = blockedSpans.reduce(subtractSpan, getInteriorSpans(ring, top, top + height));
+    for (const [start, end] of spans) {
+      // The factor keeps rounding errors from displacing an earlier row.
+      if (end - start < best.spanWidth * (best.center ? 1.05 : 1)) continue;
+      best = { center: { x: (start + end) / 2, y: top + height / 2 }, spanWidth: end - start };
+    }
+    if (best.spanWidth >= width * AMPLE_WIDTH_RATIO) break;
   }
-  return null;
+  return best.center;
 }

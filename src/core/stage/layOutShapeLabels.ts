@@ -6,12 +6,12 @@ import type { Layer } from '@/types/drawing.types';
 import type { Box, Point, Size, Viewport } from '@/types/geometry.types';
 
 import { estimateTextWidth } from './estimateTextWidth';
-import { findLabelCenter } from './findLabelCenter';
+import { findLabelCenter, type LabelAlignment } from './findLabelCenter';
 
 // Sizes are in screen points.
 export const SHAPE_LABEL = { fontSize: 12, lineHeight: 14, padding: 2 } as const;
 const MIN_SHAPE_WIDTH = 32;
-/** The focused layer's length tags lie this far inside its right and bottom sides. */
+/** The focused layer's length tags reach this far above and to the left of its sides. */
 const LENGTH_TAG_DEPTH = 27;
 /** Only this many of the largest shapes in view are tried. */
 const MAX_LABEL_COUNT = 80;
@@ -22,6 +22,13 @@ export interface ShapeLabel {
   lines: string[];
   /** In screen points. */
   box: Box;
+}
+
+interface LabelOptions {
+  focusedLayerId: string;
+  /** Null on a sheet without a scale. */
+  formatFigure: ((layer: Layer) => string) | null;
+  alignment?: LabelAlignment;
 }
 
 interface Shape extends CoarseOutline {
@@ -71,14 +78,16 @@ function getLineMiddle(points: readonly Point[]): Point {
 /** Labels each shape in view that has room. No label covers another, or a shape inside its own. */
 export function layOutShapeLabels(
   layers: readonly Layer[],
-  focusedLayerId: string,
   viewport: Viewport,
-  formatFigure: ((layer: Layer) => string) | null,
+  { focusedLayerId, formatFigure, alignment }: LabelOptions,
 ): ShapeLabel[] {
   const { scale } = viewport.camera;
   const view = visibleBox(viewport);
   const shapes = listShapes(layers, viewport);
   const labelBoxes: Box[] = [];
+
+  const getTagDepth = ({ id }: Layer): number =>
+    id === focusedLayerId && formatFigure ? LENGTH_TAG_DEPTH / scale : 0;
 
   function fitOnLine({ points }: Shape, size: Size): Point | null {
     const center = getLineMiddle(points);
@@ -89,7 +98,7 @@ export function layOutShapeLabels(
   }
 
   function fitInside({ layer, points, box }: Shape, size: Size): Point | null {
-    const inset = layer.id === focusedLayerId && formatFigure ? LENGTH_TAG_DEPTH / scale : 0;
+    const inset = getTagDepth(layer);
     const bounds = {
       minX: Math.max(box.minX, view.minX),
       minY: Math.max(box.minY, view.minY),
@@ -99,10 +108,12 @@ export function layOutShapeLabels(
     const obstacles = labelBoxes.filter((other) => boxesMeet(box, other));
     for (const other of shapes) {
       if (other.layer === layer) break;
-      if (other.layer.closed && boxesMeet(box, other.box) && containsBox(box, other.box))
-        obstacles.push(other.box);
+      if (!other.layer.closed || !boxesMeet(box, other.box) || !containsBox(box, other.box))
+        continue;
+      const depth = getTagDepth(other.layer);
+      obstacles.push({ ...other.box, minX: other.box.minX - depth, minY: other.box.minY - depth });
     }
-    return findLabelCenter(points, bounds, obstacles, size);
+    return findLabelCenter(points, bounds, obstacles, size, alignment);
   }
 
   return shapes.flatMap((shape) => {

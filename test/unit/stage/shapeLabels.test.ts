@@ -14,12 +14,19 @@ const viewport = createViewport(
   { center: { x: 200, y: 300 }, scale: 1 },
   { width: 400, height: 600 },
 );
-const layOut = (...layers: Layer[]) => layOutShapeLabels(layers, '', viewport, () => '12.34 m²');
+const layOut = (...layers: Layer[]) =>
+  layOutShapeLabels(layers, viewport, { focusedLayerId: '', formatFigure: () => '12.34 m²' });
 
 test('a room has its name and area at its centre', () => {
   const [{ lines, box }] = layOut(layerOf(rectangle(100, 100, 300, 200), { name: 'Kitchen' }));
   expect(lines).toEqual(['Kitchen', '12.34 m²']);
   expect([(box.minX + box.maxX) / 2, (box.minY + box.maxY) / 2]).toEqual([200, 150]);
+});
+
+test("on a picture, a label leaves the room's centre free for its printed name", () => {
+  const options = { focusedLayerId: '', formatFigure: null, alignment: 'top' } as const;
+  const [{ box }] = layOutShapeLabels([layerOf(rectangle(100, 100, 300, 200))], viewport, options);
+  expect(box.maxY).toBeLessThan(135);
 });
 
 test('a low shape has only its name', () => {

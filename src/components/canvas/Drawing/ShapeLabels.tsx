@@ -58,16 +58,16 @@ const StageLabels: React.FC = () => {
   const formatFigure = useLayerFigureFormat();
   const labels = useMemo(
     () =>
-      layOutShapeLabels(
-        sheet.layers,
-        focus.layerId,
-        viewport,
-        getSurface(sheet).hasScale ? formatFigure : null,
-      ),
+      layOutShapeLabels(sheet.layers, viewport, {
+        focusedLayerId: focus.layerId,
+        formatFigure: getSurface(sheet).hasScale ? formatFigure : null,
+        // A plan prints each room's name at its centre.
+        alignment: sheet.source === 'image' ? 'top' : 'middle',
+      }),
     [sheet, focus.layerId, viewport, formatFigure],
   );
-  // The label of a layer that a touch is changing would be out of date.
-  const draftedLayerId = replaced ? focusedLayerId : null;
+  // The label of a layer that a touch or a split is changing would be out of date.
+  const draftedLayerId = replaced || focus.split ? focusedLayerId : null;
   return labels
     .filter(({ layerId }) => layerId !== draftedLayerId)
     .map(({ layerId, lines: [name, figure], box }) => (
