@@ -5,6 +5,7 @@ import { CanvasStage } from '@/components/canvas/CanvasStage';
 import { FigurePanel } from '@/components/canvas/Figures/FigurePanel';
 import { LayerStrip } from '@/components/canvas/LayerStrip/LayerStrip';
 import { TitleStrip } from '@/components/canvas/TitleStrip/TitleStrip';
+import { MaterialPanel } from '@/components/materials/Assign/MaterialPanel';
 import { MeasurementPanel } from '@/components/measurements/MeasurementPanel';
 import { OverlapNotice } from '@/components/reshaping/OverlapNotice';
 import { LeaveGuard } from '@/components/saving/LeaveGuard';
@@ -14,13 +15,16 @@ import { StageLayout } from '@/components/stage/StageLayout';
 import { CanvasContext } from '@/contexts/CanvasContext';
 import { useCanvasController } from '@/hooks/canvas/useCanvasController';
 import { useCoverThumbnail } from '@/hooks/sheets/useThumbnail';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useHasSidePanel } from '@/hooks/useHasSidePanel';
 import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
+import { selectIsAssigningMaterials } from '@/store/editor/editorSelectors';
 
 export const CanvasScreen: React.FC = () => {
   const [isSearchFocused, setSearchFocused] = useState(false);
   const isSearching = useIsKeyboardUp() && isSearchFocused;
   const hasSidePanel = useHasSidePanel();
+  const isAssigningMaterials = useAppSelector(selectIsAssigningMaterials);
   useCoverThumbnail();
 
   return (
@@ -45,8 +49,14 @@ export const CanvasScreen: React.FC = () => {
           <>
             <OtherScaleNotice />
             <OverlapNotice />
-            <LayerStrip onSearchFocusChange={setSearchFocused} />
-            {!isSearching && <FigurePanel />}
+            {isAssigningMaterials ? (
+              <MaterialPanel />
+            ) : (
+              <>
+                <LayerStrip onSearchFocusChange={setSearchFocused} />
+                {!isSearching && <FigurePanel />}
+              </>
+            )}
           </>
         }
       />

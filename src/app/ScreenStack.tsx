@@ -15,6 +15,7 @@ import { MapSearchScreen } from './MapSearchScreen';
 import { NewProjectScreen } from './NewProjectScreen';
 import { OpenFileScreen } from './OpenFileScreen';
 import { EditorProvider } from './EditorProvider';
+import { QuoteScreen } from './QuoteScreen';
 import { ResultsScreen } from './ResultsScreen';
 import { ScaleRegionsScreen } from './ScaleRegionsScreen';
 import { SetScaleScreen } from './SetScaleScreen';
@@ -54,6 +55,7 @@ export const ScreenStack: React.FC = () => {
             <Stack.Screen name="ScaleRegions" component={ScaleRegionsScreen} />
             <Stack.Screen name="Canvas" component={CanvasScreen} />
             <Stack.Screen name="Results" component={ResultsScreen} />
+            <Stack.Screen name="Quote" component={QuoteScreen} />
           </Stack.Group>
         </Stack.Group>
       </Stack.Navigator>

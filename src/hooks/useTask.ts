@@ -4,7 +4,7 @@ import { createTaskContext, TaskCancelledError } from '@/core/tasks';
 import { afterPaint } from '@/hooks/exchange/afterPaint';
 import type { Scheduler, TaskContext } from '@/types/tasks.types';
 
-const EVENT_LOOP_SCHEDULER: Scheduler = {
+export const EVENT_LOOP_SCHEDULER: Scheduler = {
   now: () => performance.now(),
   yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve)),
 };

@@ -9,6 +9,7 @@ import {
 import { setAutoFreeze } from 'immer';
 
 import type { Preferences } from '@/types/preferences.types';
+import type { Profile } from '@/types/quote.types';
 import type { Services } from '@/types/services.types';
 
 import { editorSlice, type EditorState } from './editor/editorSlice';
@@ -17,12 +18,14 @@ import { persistPreferences } from './persistence/persistPreferences';
 import { persistProjects } from './persistence/persistProjects';
 import { saveChanges } from './persistence/saveChanges';
 import { newsPosted, type SavingState } from './persistence/savingState';
+import { profileSlice } from './profile/profileSlice';
 import { sessionSlice, type SessionState } from './session/sessionSlice';
 
 export interface RootState {
   editor: EditorState;
   library: LibraryState;
   preferences: Preferences;
+  profile: Profile;
   saving: SavingState;
   session: SessionState;
 }
@@ -37,7 +40,7 @@ setAutoFreeze(false);
 /** The store reads and writes nothing until `startPersistence` is called. */
 export function createAppStore(services: Services): AppStore {
   const store: AppStore = configureStore({
-    reducer: combineSlices(editorSlice, librarySlice, sessionSlice, {
+    reducer: combineSlices(editorSlice, librarySlice, profileSlice, sessionSlice, {
       preferences: persistPreferences(services, () =>
         store.dispatch(newsPosted("Couldn't save your settings. They last until Ambit is closed.")),
       ),

@@ -26,6 +26,8 @@ export type Shortcut = 'undo' | 'redo' | 'confirm' | 'delete' | 'cancel';
 export interface Device {
   extra: AppExtra;
   decimalMark: DecimalMark;
+  /** The ISO 4217 code for the device's region. */
+  currency: string;
   /** The system that is usual in the device's region. */
   unitSystem: UnitSystem;
   online: Signal<boolean>;

@@ -1,5 +1,6 @@
 import type { Layer, Project, Sheet } from './drawing.types';
 import type { Point, Position, Surface, Viewport } from './geometry.types';
+import type { Material } from './materials.types';
 import type { SnapSource } from './snap.types';
 import type { PendingSplit } from './split.types';
 import type { Notation } from './units.types';
@@ -15,6 +16,8 @@ export type ToolId =
   | 'ruler'
   | 'typed'
   | 'dimensions'
+  | 'material'
+  | 'omitSides'
   | 'outline';
 
 /** A part of the focused layer. */
@@ -52,6 +55,8 @@ export interface ToolContext extends EditContext {
   notation: Notation;
   snapStepDeg: number;
   snapToShapes: boolean;
+  /** What the material tools assign. */
+  material?: Material | null;
   /** Highest rank first. A point snaps to the first source that has a target. */
   snapSources: readonly SnapSource[];
 }

@@ -2,6 +2,7 @@ import type { Project, Sheet } from './drawing.types';
 import type { FileBytes, FileStore } from './files.types';
 import type { PdfServices } from './pictures.types';
 import type { PixelServices } from './pixels.types';
+import type { Business, Quote } from './quote.types';
 import type { TaskContext } from './tasks.types';
 import type { Notation } from './units.types';
 
@@ -33,6 +34,14 @@ export interface ExportJob
   sheet: Sheet;
   notation: Notation;
   madeAt: Date;
+}
+
+export type QuotedProject = Project & { currency: string; quote: Quote };
+
+export interface QuoteJob extends ExportJob {
+  files: Pick<FileStore, 'read' | 'release'>;
+  project: QuotedProject;
+  business: Business | null;
 }
 
 /** Resolves to one file, or to several if one would be too large for Ambit to import. */

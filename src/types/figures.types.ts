@@ -1,6 +1,6 @@
 import type { Layer, LayerGroup, Sheet } from './drawing.types';
 import type { Position } from './geometry.types';
-import type { Material, MaterialQuantity } from './materials.types';
+import type { Material } from './materials.types';
 
 /** Metres and square metres, or pixels for an image that has no scale. */
 export interface LayerFigures {
@@ -84,6 +84,27 @@ export interface GroupResult {
   net: number;
 }
 
+/** How much of a material a project needs. */
+export interface MaterialQuantity {
+  material: Material;
+  /** The visible layers that have it, on the sheets with a scale. */
+  layers: Layer[];
+  /** The ground or the wall that it covers, in square metres. */
+  area: number;
+  /** Metres. Both are 0 unless the material is measured along a length. */
+  length: number;
+  omittedLength: number;
+  /** Before waste, in the base unit of what it is sold by: m, m², m³, kg or items. */
+  netAmount: number;
+  /** With waste. */
+  amount: number;
+  packs: number | null;
+  /** What the price is multiplied by: `packs`, or else `amount` in the unit that it is sold by. */
+  pricedQuantity: number;
+  /** Rounded to the currency's minor unit. */
+  cost: number | null;
+}
+
 /** Every figure outside `sheets` covers only the sheets that have a scale. */
 export interface ProjectResults {
   sheets: SheetResults[];
@@ -95,6 +116,8 @@ export interface ProjectResults {
   statistics: Statistics;
   groups: GroupResult[];
   materials: MaterialQuantity[];
+  /** Of the materials' costs. */
+  currency: string | undefined;
 }
 
 /** One sheet in a series, such as the photos of a wound. */

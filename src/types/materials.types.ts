@@ -49,37 +49,34 @@ export interface Material {
   price: number | null;
 }
 
-/** How much of a material a project needs, in square and cubic metres. */
-export interface MaterialQuantity {
-  material: Material;
-  /** The counted layers that have this material. */
-  layerCount: number;
-  netArea: number;
-  /** With waste, as are the volume, the packs and the cost. */
-  area: number;
-  volume: number | null;
-  packs: number | null;
-  cost: number | null;
-}
-
-/** The raw text of the material dialog's fields. Numeric fields may be empty. */
+/** The state of the material dialog, with the raw text of its fields. */
 export interface MaterialForm {
   name: string;
-  wastePercent: string;
-  depth: string;
+  kind: MeasureKind;
   unit: QuantityUnit;
+  depth: string;
+  height: string;
+  spacing: string;
+  spacingBasis: 'area' | 'length';
+  rate: string;
+  rateUnit: RateUnit;
+  rateBasis: 'area' | 'wall';
+  coats: string;
+  count: string;
+  wastePercent: string;
   packSize: string;
   price: string;
 }
 
+export type MeasureKind = Measure['kind'] | 'area';
+export type LengthFieldName = 'depth' | 'height' | 'spacing';
+export type NumberFieldName = 'rate' | 'coats' | 'count' | 'wastePercent' | 'packSize' | 'price';
+export type MaterialFieldName = LengthFieldName | NumberFieldName;
+
 export interface ParsedMaterialForm {
-  fields: {
-    name: Reading<string>;
-    wastePercent: Reading<number | null>;
-    depth: Reading<number | null>;
-    packSize: Reading<number | null>;
-    price: Reading<number | null>;
-  };
-  /** Null if any field is invalid. */
+  name: Reading<string>;
+  /** The fields that the form's `kind` uses, in their order on screen. Null stands for empty. */
+  fields: Partial<Record<MaterialFieldName, Reading<number | null>>>;
+  /** Null if any of those is invalid. */
   material: Omit<Material, 'id'> | null;
 }

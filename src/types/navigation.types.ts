@@ -10,6 +10,7 @@ export type Routes = {
   ScaleRegions: undefined;
   Canvas: undefined;
   Results: undefined;
+  Quote: undefined;
   Settings: undefined;
   Help: undefined;
 };

@@ -62,6 +62,13 @@ async function pickNextImage(person: Person) {
   await person.button('Keep scale').waitFor();
 }
 
+async function addSitePhoto(person: Person) {
+  await person.pick('Add site photos', await pngUpload());
+  await person.button('Edit photo 1').waitFor();
+}
+
+const OPEN_QUOTE = ['Try a sample', 'More', 'Export', 'Quote'];
+
 const denyLocation = ({ page }: Person) => page.context().grantPermissions([]);
 
 type Step = string | RegExp | ((person: Person, backend: Backend) => Promise<void>);
@@ -81,6 +88,12 @@ const DIALOGS: Record<string, Step[]> = {
   'Grow or shrink': [drawRoom, 'Shape actions', 'Grow or shrink'],
   Slope: [drawRoom, 'Shape actions', 'Slope or pitch'],
   'Path width': [startTrialWithScale, 'More tools', 'Ruler', drawSecondShape, 'Path width'],
+  Currency: [...OPEN_QUOTE, /^Currency/],
+  'Business details': [...OPEN_QUOTE, 'Business details'],
+  'Client and notes': [...OPEN_QUOTE, 'Client and notes'],
+  'Quote line': [...OPEN_QUOTE, 'Add line'],
+  'Site photo': [...OPEN_QUOTE, addSitePhoto, 'Edit photo 1'],
+  'Saved materials': [saveProject, 'Menu', 'Settings', 'Saved materials'],
   'PDF page': [pickTwoPagePdf],
   Import: ['Start trial', 'Map', 'Import'],
   'Import preview': [previewCorners],

@@ -68,7 +68,7 @@ test.describe('layers of 2 m² and 3 m²', () => {
     await person.choose('L');
     await person.type('Depth', '7,5');
     await person.type('Pack size', '50');
-    await toggleCheckbox(person, 'Layer 2');
+    await toggleCheckbox(person, 'Layer 1');
     await person.press('Save');
     await expect(page.getByTestId('results-material')).toContainText(/150 L.*3 packs/s);
   });

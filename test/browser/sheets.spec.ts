@@ -79,6 +79,7 @@ test('a three-floor house has three subtotals and one order of flooring', async 
   await person.press('Results', 'Add material');
   await person.type('Name', 'Oak');
   await person.type('Pack size', '30');
+  await page.getByRole('checkbox', { name: 'All layers' }).tap();
   await person.press('Save');
   await expect(page.getByTestId('results-sheet')).toHaveText([
     /Ground floor plan.*100 m²/,

@@ -54,6 +54,7 @@ export function baseServices() {
         appId: 'app.ambit.measure',
       },
       decimalMark: '.' as const,
+      currency: 'USD',
       unitSystem: 'metric' as const,
       online: createSignal(true),
       newId: countingIds(),

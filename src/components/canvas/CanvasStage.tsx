@@ -2,6 +2,8 @@ import React from 'react';
 
 import { MapNotices } from '@/components/map/MapNotices';
 import { SheetMap } from '@/components/map/SheetMap';
+import { MaterialActions } from '@/components/materials/Assign/MaterialActions';
+import { MaterialMarks } from '@/components/materials/Assign/MaterialMarks';
 import { DimensionMarks } from '@/components/measurements/DimensionMarks';
 import { DividingLine } from '@/components/outline/DividingLine';
 import { OutlineActions } from '@/components/outline/OutlineActions';
@@ -19,7 +21,7 @@ import { useCanvas } from '@/contexts/CanvasContext';
 import { useEditState } from '@/contexts/EditorContext';
 import { useCanvasPress } from '@/hooks/canvas/useCanvasPress';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { selectTool } from '@/store/editor/editorSelectors';
+import { selectIsAssigningMaterials, selectTool } from '@/store/editor/editorSelectors';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 
 import { PreviewDrawing } from './Drawing/PreviewDrawing';
@@ -41,6 +43,7 @@ const staticDrawing = (
     <SplitMarks />
     <DimensionMarks />
     <OutlineMarks />
+    <MaterialMarks />
   </>
 );
 const previewDrawing = (
@@ -56,6 +59,7 @@ export const CanvasStage: React.FC = () => {
   const { sheet } = useEditState();
   const onMap = sheet.source === 'map';
   const isOutlining = useAppSelector(selectTool) === 'outline' && !onMap;
+  const isAssigningMaterials = useAppSelector(selectIsAssigningMaterials);
   const { magnifier } = useAppSelector(selectPreferences);
   const handlePress = useCanvasPress();
   return (
@@ -75,8 +79,8 @@ export const CanvasStage: React.FC = () => {
         {sheet.source === 'image' && <ContrastControl image={sheet.image} />}
         {onMap && <PositionCapture />}
         {isOutlining && <OutlineActions />}
-        <SelectionActions />
-        {!isOutlining && <ShapeMenu />}
+        {isAssigningMaterials ? <MaterialActions /> : <SelectionActions />}
+        {!isOutlining && !isAssigningMaterials && <ShapeMenu />}
       </Rail>
       <ToolRail />
       <SelectionEditor />

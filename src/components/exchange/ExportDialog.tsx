@@ -15,6 +15,7 @@ import { describeExportScope } from '@/core/exchange/describeExportScope';
 import { EXPORT_FORMATS, type Extension } from '@/core/exchange/exportFormats';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { useExport, type Exporter, type ExportStatus } from '@/hooks/exchange/useExport';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { metrics } from '@/theme';
 import type { FileDestination } from '@/types/files.types';
@@ -22,6 +23,7 @@ import type { FileDestination } from '@/types/files.types';
 const ICONS: Record<Extension, IconName> = {
   pdf: 'picture-as-pdf',
   csv: 'table-chart',
+  quantities: 'shopping-cart',
   png: 'image',
   svg: 'polyline',
   dxf: 'architecture',
@@ -71,14 +73,23 @@ export const ExportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => 
   const { sheet } = useEditState();
   const project = useOpenProject();
   const scopeNotes = useMemo(() => describeExportScope(project, sheet), [project, sheet]);
+  const navigation = useAppNavigation();
   const { pickFolder } = useServices();
   const [destination, setDestination] = useState<FileDestination>('share');
   const [isRealSize, setRealSize] = useState(false);
   const exporter = useExport(destination, { isRealSize });
   const cellStyle = [styles.cell, useIsLandscape() && styles.halfCell];
-  const extensions = (Object.keys(EXPORT_FORMATS) as Extension[]).filter(
-    (extension) => sheet.source === 'map' || !EXPORT_FORMATS[extension].needsMap,
-  );
+  const extensions = (Object.keys(EXPORT_FORMATS) as Extension[]).filter((extension) => {
+    const { needsMap, needsMaterials } = EXPORT_FORMATS[extension];
+    return (
+      (!needsMap || sheet.source === 'map') && (!needsMaterials || project.materials.length > 0)
+    );
+  });
+
+  function handleOpenQuote(): void {
+    onClose();
+    navigation.navigate('Quote');
+  }
 
   return (
     <Dialog title="Export" closeLabel="Done" closesOnScrim onClose={onClose}>
@@ -95,6 +106,14 @@ export const ExportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => 
         />
       )}
       <View style={styles.grid}>
+        <View style={cellStyle}>
+          <MenuRow
+            label="Quote"
+            detail="Prices, for a client"
+            icon="request-quote"
+            onPress={handleOpenQuote}
+          />
+        </View>
         {extensions.map((extension) => (
           <View key={extension} style={cellStyle}>
             <FormatRow extension={extension} exporter={exporter} />

@@ -1,70 +1,103 @@
-import React, { useState } from 'react';
+import React, { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
 import { ToggleRow } from '@/components/shared/ToggleRow';
-import { useOpenProject } from '@/contexts/EditorContext';
+import { isPath } from '@/core/drawing/layerKinds';
+import { joinDetails } from '@/core/materials/describeMaterial';
+import { getGrossLength } from '@/core/materials/measureLength';
+import { formatArea, formatMeasuredLength } from '@/core/units/format';
+import { useResults } from '@/hooks/figures/useResults';
+import { useNotation } from '@/hooks/useNotation';
 import type { Layer } from '@/types/drawing.types';
+import type { LayerResult } from '@/types/figures.types';
 
 const LAYERS_PER_PAGE = 50;
 
 interface LayerPickerProps {
-  /** Returns the name of what `layer` loses if it is selected, such as its other group. */
-  getReplacedName: (layer: Layer) => string | undefined;
+  /** Must keep its identity between renders. */
+  isListed: (layer: Layer) => boolean;
+  /** What is shown under each name. A ruler always shows its length. */
+  figure: 'area' | 'length';
+  /** Returns the text after the figure, such as the layer's other group. It may be empty. */
+  getNote: (row: LayerResult) => string;
+  /** Renders under each selected layer. */
+  renderSelected?: (layer: Layer) => React.ReactNode;
   selectedIds: ReadonlySet<string>;
   onChange: (selectedIds: ReadonlySet<string>) => void;
 }
 
-export const LayerPicker = React.memo<LayerPickerProps>(function LayerPicker({
-  getReplacedName,
+export const LayerPicker: React.FC<LayerPickerProps> = ({
+  isListed,
+  figure,
+  getNote,
+  renderSelected,
   selectedIds,
   onChange,
-}) {
-  const { sheets } = useOpenProject();
+}) => {
+  const { sheets } = useResults();
+  const notation = useNotation();
   const [visibleCount, setVisibleCount] = useState(LAYERS_PER_PAGE);
-  const entries = sheets.flatMap((sheet) =>
-    sheet.layers
-      .filter(({ role, vertices }) => role === 'area' && vertices.length > 0)
-      .map((layer, index) => ({
-        layer,
-        heading: index === 0 && sheets.length > 1 ? sheet.name : null,
-      })),
+  const entries = useMemo(
+    () =>
+      sheets.flatMap(({ sheet, rows, hasScale }) =>
+        rows
+          .filter(({ layer }) => isListed(layer))
+          .map((row, index) => ({
+            row,
+            hasScale,
+            heading: index === 0 && sheets.length > 1 ? sheet.name : null,
+          })),
+      ),
+    [sheets, isListed],
   );
 
-  const handleToggle = (id: string, isChecked: boolean): void =>
-    onChange(
-      new Set(
-        isChecked
-          ? [...selectedIds, id]
-          : [...selectedIds].filter((selectedId) => selectedId !== id),
-      ),
-    );
+  const formatFigure = (row: LayerResult): string =>
+    figure === 'area' && (row.layer.closed || isPath(row.layer))
+      ? formatArea(row.surface, notation.leadingUnit, notation.decimalMark)
+      : formatMeasuredLength(getGrossLength(row), notation);
+
+  function handleToggle(layerId: string): void {
+    const ids = new Set(selectedIds);
+    if (!ids.delete(layerId)) ids.add(layerId);
+    onChange(ids);
+  }
 
   return (
     <View style={styles.list}>
-      <AppText variant="secondary">Layers</AppText>
+      <AppText variant="secondary">
+        {entries.length > 0 ? 'Layers' : 'No layer can be measured this way.'}
+      </AppText>
       {entries.length > 2 && (
         <ToggleRow
           label="All layers"
-          value={entries.every(({ layer }) => selectedIds.has(layer.id))}
+          value={entries.every(({ row }) => selectedIds.has(row.layer.id))}
           onChange={(isChecked) =>
-            onChange(new Set(isChecked ? entries.map(({ layer }) => layer.id) : []))
+            onChange(new Set(isChecked ? entries.map(({ row }) => row.layer.id) : []))
           }
         />
       )}
-      {entries.slice(0, visibleCount).map(({ layer, heading }) => {
-        const replacedName = getReplacedName(layer);
+      {entries.slice(0, visibleCount).map(({ row, hasScale, heading }) => {
+        const { layer } = row;
         const isSelected = selectedIds.has(layer.id);
         return (
           <React.Fragment key={layer.id}>
             {heading !== null && <AppText variant="caption">{heading}</AppText>}
             <ToggleRow
               label={layer.name}
-              detail={replacedName && `${isSelected ? 'In place of' : 'Has'} ${replacedName}`}
+              color={layer.color}
+              detail={joinDetails(
+                hasScale ? formatFigure(row) : 'No scale',
+                !layer.visible && 'Hidden',
+                getNote(row),
+              )}
               value={isSelected}
-              onChange={(isChecked) => handleToggle(layer.id, isChecked)}
+              onChange={() => handleToggle(layer.id)}
             />
+            {isSelected && renderSelected && (
+              <View style={styles.indented}>{renderSelected(layer)}</View>
+            )}
           </React.Fragment>
         );
       })}
@@ -77,8 +110,9 @@ export const LayerPicker = React.memo<LayerPickerProps>(function LayerPicker({
       )}
     </View>
   );
-});
+};
 
 const styles = StyleSheet.create({
   list: { gap: 6 },
+  indented: { paddingLeft: 36, paddingBottom: 6 },
 });

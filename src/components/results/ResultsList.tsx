@@ -1,6 +1,8 @@
 import React, { useMemo, useState } from 'react';
 import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
 
+import { MaterialDialog, type MaterialRequest } from '@/components/materials/MaterialDialog';
+import { MaterialList } from '@/components/materials/MaterialList';
 import { AppText } from '@/components/shared/AppText';
 import { pageStyles } from '@/components/shared/Page';
 import { Tile } from '@/components/shared/Tile';
@@ -9,20 +11,17 @@ import { listResultItems, type ResultItem } from '@/core/results/listResultItems
 import { metrics, palette } from '@/theme';
 import type { LayerGroup } from '@/types/drawing.types';
 import type { ProjectResults } from '@/types/figures.types';
-import type { Material } from '@/types/materials.types';
 
 import { CompareCard } from './Compare/CompareCard';
 import { ComparisonRow } from './Compare/ComparisonRow';
 import { GroupDialog } from './Groups/GroupDialog';
 import { GroupList } from './Groups/GroupList';
 import { LayerRow } from './LayerRow';
-import { MaterialDialog } from './MaterialDialog';
-import { MaterialList } from './MaterialList';
 import { SheetRow } from './SheetRow';
 import { StatisticsRow } from './StatisticsRow';
 import { TotalsCard } from './TotalsCard';
 
-type OpenDialog = { material: Material | null } | { group: LayerGroup | null };
+type OpenDialog = MaterialRequest | { group: LayerGroup | null };
 
 export const ResultsList: React.FC<{ results: ProjectResults }> = ({ results }) => {
   const [dialog, setDialog] = useState<OpenDialog | null>(null);
@@ -61,11 +60,7 @@ export const ResultsList: React.FC<{ results: ProjectResults }> = ({ results }) 
       case 'materials':
         return (
           <View style={styles.section}>
-            <MaterialList
-              quantities={results.materials}
-              onAdd={() => setDialog({ material: null })}
-              onEdit={(material) => setDialog({ material })}
-            />
+            <MaterialList quantities={results.materials} onOpen={setDialog} />
           </View>
         );
       case 'statistics':
@@ -102,9 +97,7 @@ export const ResultsList: React.FC<{ results: ProjectResults }> = ({ results }) 
           </>
         }
       />
-      {dialog && 'material' in dialog && (
-        <MaterialDialog material={dialog.material} onClose={handleClose} />
-      )}
+      {dialog && 'materialId' in dialog && <MaterialDialog {...dialog} onClose={handleClose} />}
       {dialog && 'group' in dialog && <GroupDialog group={dialog.group} onClose={handleClose} />}
     </>
   );

@@ -10,11 +10,13 @@ import { Touchable } from './Touchable';
 interface ToggleRowProps {
   label: string;
   detail?: string;
+  /** Shows a swatch of this colour before the label. */
+  color?: string;
   value: boolean;
   onChange: (value: boolean) => void;
 }
 
-export const ToggleRow: React.FC<ToggleRowProps> = ({ label, detail, value, onChange }) => (
+export const ToggleRow: React.FC<ToggleRowProps> = ({ label, detail, color, value, onChange }) => (
   <Touchable
     role="checkbox"
     aria-checked={value}
@@ -27,6 +29,7 @@ export const ToggleRow: React.FC<ToggleRowProps> = ({ label, detail, value, onCh
       name={value ? 'check-box' : 'check-box-outline-blank'}
       color={value ? palette.action : palette.sky}
     />
+    {color !== undefined && <View style={[styles.swatch, { backgroundColor: color }]} />}
     <View style={styles.words}>
       <AppText>{label}</AppText>
       {detail !== undefined && <AppText variant="secondary">{detail}</AppText>}
@@ -36,5 +39,6 @@ export const ToggleRow: React.FC<ToggleRowProps> = ({ label, detail, value, onCh
 
 const styles = StyleSheet.create({
   row: { minHeight: metrics.target, flexDirection: 'row', alignItems: 'center', gap: metrics.gap },
+  swatch: { width: 14, height: 14, borderRadius: 7, borderWidth: 1.5, borderColor: palette.white },
   words: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { getSurface } from '@/core/surfaces/getSurface';
 import { createViewport } from '@/core/surfaces/viewport';
 import type { AppStore } from '@/store/createAppStore';
 import { editSheet } from '@/store/editor/editProject';
-import { selectEditState, selectTool } from '@/store/editor/editorSelectors';
+import { selectActiveMaterial, selectEditState, selectTool } from '@/store/editor/editorSelectors';
 import { mapViewMoved } from '@/store/editor/editorSlice';
 import type { CanvasController, TouchOptions } from '@/types/canvas.types';
 import type { Device } from '@/types/device.types';
@@ -56,7 +56,16 @@ export function createCanvasController(
       const { snapStepDeg, snapToShapes } = state.preferences;
       const surface = getSurface(editState.sheet);
       const viewport = createViewport(surface, camera, size);
-      const context = { ...toolInputs, surface, viewport, snapStepDeg, snapToShapes, newId };
+      const material = selectActiveMaterial(state);
+      const context = {
+        ...toolInputs,
+        material,
+        surface,
+        viewport,
+        snapStepDeg,
+        snapToShapes,
+        newId,
+      };
       return getActiveTool(selectTool(state), editState).press(start, editState, context);
     }
 

@@ -1,5 +1,6 @@
 export const BACKUP_FORMAT = 'ambit-backup';
 export const INDEX_ENTRY = 'backup.json';
+export const PROFILE_ENTRY = 'profile.json';
 export const PROJECT_ENTRIES = 'projects/';
 export const FILE_ENTRIES = 'files/';
 

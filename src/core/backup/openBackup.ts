@@ -1,11 +1,13 @@
 import { parseChunked } from '@discoveryjs/json-ext';
 import { buf as crc32 } from 'crc-32';
 
+import { checkProfile } from '@/core/profile/profileStorage';
 import { fromRecords } from '@/core/storage/records';
 import { UnreadableError } from '@/core/storage/UnreadableError';
 import { expectKnownVersion, formatVersion } from '@/core/storage/versions';
 import type { Project } from '@/types/drawing.types';
 import type { ByteSource, WriteChunk } from '@/types/files.types';
+import type { Profile } from '@/types/quote.types';
 import type { TaskContext } from '@/types/tasks.types';
 
 import {
@@ -16,6 +18,7 @@ import {
   INDEX_ENTRY,
   MAX_BACKUP_BYTES,
   MAX_JSON_BYTES,
+  PROFILE_ENTRY,
   PROJECT_ENTRIES,
   type BackupIndex,
 } from './backupFormat';
@@ -25,6 +28,8 @@ import { readZipDirectory, readZipEntry } from './readZip';
 export interface BackupReader {
   projectPaths: string[];
   readProject(path: string): Promise<Project>;
+  /** Resolves to null if the backup has none. */
+  readProfile(): Promise<Profile | null>;
   /** `name` is a file name that a project uses. */
   hasFile(name: string): boolean;
   readFile(name: string, writeChunk: WriteChunk): Promise<void>;
@@ -72,7 +77,9 @@ export async function openBackup(zip: ByteSource, task: TaskContext): Promise<Ba
   checksums = index.entries;
   const paths = decodeBackupData(() => Object.keys(index.entries));
   const projectPaths = paths.filter((path) => path.startsWith(PROJECT_ENTRIES));
-  if (projectPaths.length === 0 || !paths.every((path) => entries.has(folder + path))) {
+  const hasProfile = paths.includes(PROFILE_ENTRY);
+  const isEmpty = projectPaths.length === 0 && !hasProfile;
+  if (isEmpty || !paths.every((path) => entries.has(folder + path))) {
     throw new BackupError('damaged');
   }
 
@@ -85,6 +92,11 @@ export async function openBackup(zip: ByteSource, task: TaskContext): Promise<Ba
       } catch (error) {
         throw error instanceof UnreadableError ? new BackupError('damaged', error) : error;
       }
+    },
+    async readProfile() {
+      if (!hasProfile) return null;
+      const profile = await readJson(PROFILE_ENTRY);
+      return decodeBackupData(() => checkProfile(profile));
     },
     hasFile: (name) => FILE_ENTRIES + name in index.entries,
     async readFile(name, writeChunk) {

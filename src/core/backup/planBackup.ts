@@ -2,6 +2,7 @@ import { listFileNames } from '@/core/storage/fileNames';
 import { toRecords, withoutHistory } from '@/core/storage/records';
 import type { Project } from '@/types/drawing.types';
 import type { ByteSource, FileStore } from '@/types/files.types';
+import type { Profile } from '@/types/quote.types';
 import type { ProjectSnapshot } from '@/types/storage.types';
 import type { TaskContext } from '@/types/tasks.types';
 
@@ -17,6 +18,7 @@ export interface Volume {
   /** Projects are loaded again for writing, so that only one is in memory at a time. */
   recordLoaders: (() => Promise<ProjectSnapshot>)[];
   files: Map<string, ByteSource>;
+  profile?: Profile;
   estimatedSize: number;
 }
 
@@ -30,6 +32,14 @@ const estimateJsonSize = ({ sheets }: Project): number =>
   sheets
     .flatMap(({ layers }) => layers)
     .reduce((size, { vertices }) => size + (vertices.length + 1) * RECORD_BYTES, 0);
+
+const createVolume = (): Volume => ({ recordLoaders: [], files: new Map(), estimatedSize: 0 });
+
+/** Puts `profile` into the first of `volumes`, or into one of its own if there are no projects. */
+export const addProfile = (
+  [first = createVolume(), ...others]: Volume[],
+  profile: Profile,
+): Volume[] => [{ ...first, profile }, ...others];
 
 /** Skips an unreadable project and counts it in `unreadCount`, so the others are still exported. */
 export async function planBackup(
@@ -51,7 +61,7 @@ export async function planBackup(
 
     let volume = plan.volumes.at(-1);
     if (!volume || volume.estimatedSize >= VOLUME_BYTES) {
-      volume = { recordLoaders: [], files: new Map(), estimatedSize: 0 };
+      volume = createVolume();
       plan.volumes.push(volume);
     }
     volume.recordLoaders.push(loadRecords);

@@ -13,6 +13,7 @@ import {
   INDEX_ENTRY,
   MAX_BACKUP_BYTES,
   MAX_JSON_BYTES,
+  PROFILE_ENTRY,
   PROJECT_ENTRIES,
   type BackupIndex,
 } from './backupFormat';
@@ -64,6 +65,7 @@ export async function writeVolume(
   for (const [name, source] of volume.files) {
     index.entries[FILE_ENTRIES + name] = await addFile(FILE_ENTRIES + name, source);
   }
+  if (volume.profile) index.entries[PROFILE_ENTRY] = await addJson(PROFILE_ENTRY, volume.profile);
   await addJson(INDEX_ENTRY, index);
   zip.writeDirectory();
 }

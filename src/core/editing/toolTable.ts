@@ -6,6 +6,7 @@ import { dimensionsTool } from './tools/dimensionsTool';
 import { ellipseTool } from './tools/ellipseTool';
 import { freehandTool } from './tools/freehandTool';
 import { lineTool } from './tools/lineTool';
+import { materialTool, omitSidesTool } from './tools/materialTools';
 import { outlineTool } from './tools/outlineTool';
 import { rectangleTool } from './tools/rectangleTool';
 import { rulerTool } from './tools/rulerTool';
@@ -18,8 +19,8 @@ interface ToolRow {
   label: string;
   /** A MaterialIcons name. */
   icon: string;
-  /** On the rail itself, behind "More tools", or there for pictures alone. */
-  group: 'rail' | 'more' | 'picture';
+  /** On the rail itself, behind "More tools", there for pictures alone, or a mode of another tool. */
+  group: 'rail' | 'more' | 'picture' | 'mode';
 }
 
 export const TOOLS = {
@@ -43,6 +44,8 @@ export const TOOLS = {
     icon: 'architecture',
     group: 'more',
   },
+  material: { tool: materialTool, label: 'Materials', icon: 'format-paint', group: 'more' },
+  omitSides: { tool: omitSidesTool, label: 'Leave out sides', icon: 'format-paint', group: 'mode' },
   outline: { tool: outlineTool, label: 'Auto outline', icon: 'auto-fix-high', group: 'picture' },
 } as const satisfies Record<ToolId, ToolRow>;
 

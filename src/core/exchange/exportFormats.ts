@@ -7,20 +7,23 @@ interface ExportFormat {
   label: string;
   detail: string;
   mimeType: string;
+  /** The end of the file's name. By default, a dot and the format's key. */
+  nameEnding?: string;
   needsMap?: boolean;
+  needsMaterials?: boolean;
   /** The other formats export only the active sheet. */
   coversProject?: boolean;
   loadWriter(): Promise<Writer>;
 }
 
-/** By file extension. Each writer and its libraries load when first used. */
+/** Each writer and its libraries load when first used. */
 const FORMATS = {
   pdf: {
     label: 'PDF report',
     detail: 'Drawing and figures',
     mimeType: 'application/pdf',
     coversProject: true,
-    loadWriter: async () => (await import('./writing/writePdf')).writePdf,
+    loadWriter: async () => (await import('./pdfFormats')).writePdf,
   },
   csv: {
     label: 'CSV',
@@ -28,6 +31,15 @@ const FORMATS = {
     mimeType: 'text/csv',
     coversProject: true,
     loadWriter: async () => (await import('./textFormats')).writeCsv,
+  },
+  quantities: {
+    label: 'Quantities CSV',
+    detail: 'Materials and costs',
+    mimeType: 'text/csv',
+    nameEnding: ' quantities.csv',
+    needsMaterials: true,
+    coversProject: true,
+    loadWriter: async () => (await import('./textFormats')).writeQuantitiesCsv,
   },
   png: {
     label: 'PNG',
@@ -72,13 +84,18 @@ export async function createExportFiles(
   extension: Extension,
   job: ExportJob,
 ): Promise<OutgoingFile[]> {
-  const { mimeType, coversProject, loadWriter } = EXPORT_FORMATS[extension];
+  const {
+    mimeType,
+    nameEnding = `.${extension}`,
+    coversProject,
+    loadWriter,
+  } = EXPORT_FORMATS[extension];
   const writeFiles = await loadWriter();
   await job.task.checkpoint();
   const parts = await writeFiles(job);
   const stem = fileStemOf(coversProject ? job.project.name : getSheetTitle(job.project, job.sheet));
   return parts.map((bytes, index) => {
     const suffix = parts.length > 1 ? ` (${index + 1} of ${parts.length})` : '';
-    return { name: `${stem}${suffix}.${extension}`, mimeType, bytes };
+    return { name: `${stem}${suffix}${nameEnding}`, mimeType, bytes };
   });
 }

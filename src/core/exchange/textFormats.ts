@@ -8,4 +8,5 @@ export { isBinaryText, readBoundaries } from './reading/readBoundaries';
 export { writeCsv } from './writing/writeCsv';
 export { writeGeoJson } from './writing/writeGeoJson';
 export { writeKml } from './writing/writeKml';
+export { writeQuantitiesCsv } from './writing/writeQuantitiesCsv';
 export { writeSvg } from './writing/writeSvg';

@@ -1,113 +1,142 @@
-import { number, type Schema } from 'yup';
-
-import { checked } from '@/core/parsing/checked';
 import { parseLength } from '@/core/parsing/parseLength';
 import { parseName } from '@/core/parsing/parseName';
-import { parseNumber } from '@/core/parsing/parseNumber';
-import { metresPer } from '@/core/units/convert';
 import type {
+  LengthFieldName,
   Material,
+  MaterialFieldName,
   MaterialForm,
+  Measure,
   ParsedMaterialForm,
   QuantityUnit,
 } from '@/types/materials.types';
 import type { Reading } from '@/types/typing.types';
-import type { DecimalMark } from '@/types/units.types';
+import type { DecimalMark, Notation } from '@/types/units.types';
 
-import { ALL_FIGURES, QUANTITY_UNITS } from './quantityUnits';
+import { formatTypedLength } from './describeMaterial';
+import { getFieldUnit, isLengthField, listFields } from './formChoices';
+import { getWallHeight } from './materialBasis';
+import { parseNumberField } from './numberFields';
+import { formatFieldValue, QUANTITY_UNITS } from './quantityUnits';
 
-const WASTE_RANGE_MESSAGE = 'Enter a waste from 0 to 100%';
-const wasteSchema = number().required().min(0, WASTE_RANGE_MESSAGE).max(100, WASTE_RANGE_MESSAGE);
-const packSizeSchema = number()
-  .required()
-  .min(1e-6, 'Enter a pack size greater than 0')
-  .max(1e9, 'Enter a pack size of at most 10⁹');
-const priceSchema = number()
-  .required()
-  .min(0, 'A price can’t be negative')
-  .max(1e9, 'Enter a price of at most 10⁹');
+type FieldValues = Partial<Record<MaterialFieldName, number>>;
 
-const PERCENT_SIGN = /^\s*%|%\s*$/;
-const CURRENCY_SIGN = /^\s*[$£¥\u20A0-\u20C0]|[$£¥\u20A0-\u20C0]\s*$/;
-
-function parseOptionalNumber(
-  text: string,
-  schema: Schema<number>,
-  decimalMark: DecimalMark,
+function parseLengthField(
+  name: LengthFieldName,
+  form: MaterialForm,
+  notation: Notation,
 ): Reading<number | null> {
-  if (text.trim() === '') return { ok: true, value: null };
-  const parsed = parseNumber(text, decimalMark);
-  return parsed.ok ? checked(schema, parsed.value) : parsed;
-}
-
-function parseDepth(
-  { depth, unit }: MaterialForm,
-  decimalMark: DecimalMark,
-): Reading<number | null> {
-  const { isVolume, depthUnit } = QUANTITY_UNITS[unit];
-  if (depth.trim() !== '') return parseLength(depth, depthUnit, decimalMark);
-  return isVolume
-    ? { ok: false, reason: `Enter a depth to get ${unit}` }
+  if (form[name].trim() !== '') {
+    return parseLength(form[name], getFieldUnit(name, form, notation), notation.decimalMark);
+  }
+  if (name !== 'depth') return { ok: false, reason: `Enter a ${name}` };
+  return QUANTITY_UNITS[form.unit].dimension === 'volume'
+    ? { ok: false, reason: `Enter a depth to get ${form.unit}` }
     : { ok: true, value: null };
 }
 
-export function parseMaterialForm(
-  form: MaterialForm,
-  decimalMark: DecimalMark,
-): ParsedMaterialForm {
-  const wasteText = form.wastePercent.replace(PERCENT_SIGN, '');
-  const priceText = form.price.replace(CURRENCY_SIGN, '');
-  const fields = {
-    name: parseName(form.name),
-    wastePercent: parseOptionalNumber(wasteText, wasteSchema, decimalMark),
-    depth: parseDepth(form, decimalMark),
-    packSize: parseOptionalNumber(form.packSize, packSizeSchema, decimalMark),
-    price: parseOptionalNumber(priceText, priceSchema, decimalMark),
-  };
-
-  const { name, wastePercent, depth, packSize, price } = fields;
-  if (!name.ok || !wastePercent.ok || !depth.ok || !packSize.ok || !price.ok) {
-    return { fields, material: null };
+function createMeasure(form: MaterialForm, values: FieldValues): Measure | null {
+  const { kind, rateUnit } = form;
+  // A required field is never empty here, so only `coats` and `count` take their defaults.
+  const { height = 0, spacing = 0, rate = 0, coats = 1, count = 1 } = values;
+  switch (kind) {
+    case 'area':
+      return null;
+    case 'length':
+      return { kind };
+    case 'wall':
+      return { kind, height };
+    case 'spacing':
+      return { kind, spacing, basis: form.spacingBasis };
+    case 'rate':
+      return { kind, rate, rateUnit, coats, height: values.height ?? null };
+    case 'count':
+      return { kind, count };
   }
-  return {
-    fields,
-    material: {
-      name: name.value,
-      wastePercent: wastePercent.value ?? 0,
-      depth: depth.value,
-      unit: form.unit,
-      packSize: packSize.value === null ? null : packSize.value * QUANTITY_UNITS[form.unit].size,
-      price: price.value,
-    },
-  };
 }
+
+export function parseMaterialForm(form: MaterialForm, notation: Notation): ParsedMaterialForm {
+  const name = parseName(form.name);
+  const fields: ParsedMaterialForm['fields'] = {};
+  const values: FieldValues = {};
+  for (const fieldName of listFields(form)) {
+    const field = isLengthField(fieldName)
+      ? parseLengthField(fieldName, form, notation)
+      : parseNumberField(fieldName, form[fieldName], notation.decimalMark);
+    fields[fieldName] = field;
+    if (field.ok && field.value !== null) values[fieldName] = field.value;
+  }
+  if (!name.ok || !Object.values(fields).every(({ ok }) => ok)) {
+    return { name, fields, material: null };
+  }
+
+  const measure = createMeasure(form, values);
+  const { wastePercent = 0, depth = null, packSize, price = null } = values;
+  const material = {
+    name: name.value,
+    ...(measure && { measure }),
+    wastePercent,
+    depth,
+    unit: form.unit,
+    packSize: packSize === undefined ? null : packSize * QUANTITY_UNITS[form.unit].size,
+    price,
+  };
+  return { name, fields, material };
+}
+
+/** Parses the length that a layer leaves out, in metres. Empty text and "0" both give 0. */
+export const parseOmittedLength = (text: string, notation: Notation): Reading<number> =>
+  /^[\s0]*$/.test(text)
+    ? { ok: true, value: 0 }
+    : parseLength(text, notation.leadingUnit, notation.decimalMark);
 
 export const createEmptyMaterialForm = (unit: QuantityUnit): MaterialForm => ({
   name: '',
-  wastePercent: '',
+  kind: 'area',
+  unit,
   depth: '',
+  height: '',
+  spacing: '',
+  spacingBasis: 'area',
+  rate: '',
+  rateUnit: 'm²/L',
+  rateBasis: 'area',
+  coats: '',
+  count: '',
+  wastePercent: '',
   packSize: '',
   price: '',
-  unit,
 });
 
 /** The inverse of `parseMaterialForm`. */
-export function formatMaterialForm(material: Material, decimalMark: DecimalMark): MaterialForm {
-  const { name, unit, wastePercent, depth, packSize, price } = material;
-  const formatValue = (value: number): string =>
-    String(Number(value.toPrecision(ALL_FIGURES))).replace('.', decimalMark);
-  // The unit that the depth was entered in is not stored, but it gives the shorter text.
-  function formatDepth(metres: number): string {
-    const inCentimetres = `${formatValue(metres / metresPer('cm'))} cm`;
-    const inInches = `${formatValue(metres / metresPer('in'))} in`;
-    return inCentimetres.length < inInches.length ? inCentimetres : inInches;
-  }
+export function formatMaterialForm(
+  material: Omit<Material, 'id'>,
+  decimalMark: DecimalMark,
+): MaterialForm {
+  const { name, measure, unit, wastePercent, depth, packSize, price } = material;
+  const height = getWallHeight(material);
+  const formatValue = (value: number | null): string =>
+    value === null ? '' : formatFieldValue(value, decimalMark);
+  const formatMetres = (metres: number | null): string =>
+    metres === null ? '' : formatTypedLength(metres, decimalMark);
   return {
+    ...createEmptyMaterialForm(unit),
     name,
-    unit,
-    wastePercent: wastePercent === 0 ? '' : formatValue(wastePercent),
-    depth: depth === null ? '' : formatDepth(depth),
-    packSize: packSize === null ? '' : formatValue(packSize / QUANTITY_UNITS[unit].size),
-    price: price === null ? '' : formatValue(price),
+    kind: measure?.kind ?? 'area',
+    depth: formatMetres(depth),
+    height: formatMetres(height),
+    wastePercent: formatValue(wastePercent || null),
+    packSize: formatValue(packSize && packSize / QUANTITY_UNITS[unit].size),
+    price: formatValue(price),
+    ...(measure?.kind === 'spacing' && {
+      spacing: formatMetres(measure.spacing),
+      spacingBasis: measure.basis,
+    }),
+    ...(measure?.kind === 'rate' && {
+      rate: formatValue(measure.rate),
+      rateUnit: measure.rateUnit,
+      rateBasis: height === null ? 'area' : 'wall',
+      coats: formatValue(measure.coats),
+    }),
+    ...(measure?.kind === 'count' && { count: formatValue(measure.count) }),
   };
 }

@@ -1,9 +1,10 @@
 import type { ImportStep, PictureServices } from '@/types/pictures.types';
+import type { PixelServices } from '@/types/pixels.types';
 import type { BaseServices } from '@/types/services.types';
 
 /** One attempt at an import, from the picker to the stored picture. */
 export interface ImportSession {
-  services: BaseServices & PictureServices;
+  services: BaseServices & PictureServices & Pick<PixelServices, 'paintScene'>;
   signal: AbortSignal;
   show(step: ImportStep): void;
   /** The files stored so far, which go again unless the import succeeds. */

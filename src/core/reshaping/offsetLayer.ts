@@ -77,7 +77,14 @@ export function offsetLayer(
 
   const [inner, outerPolygon] = distance > 0 ? [editState, polygons[0]] : [applyOffset(), original];
   const { id, color } = createLayer(newId(), [layer]);
-  const traits = { ...layer, id, color, name: fitName(layer.name, ' margin'), materialIds: [] };
+  const traits = {
+    ...layer,
+    id,
+    color,
+    name: fitName(layer.name, ' margin'),
+    materialIds: [],
+    omissions: undefined,
+  };
   const margin = replaceOutline(plane, traits, outerPolygon[0], newId);
   const otherIds = new Set(
     sheet.layers.filter((other) => other !== layer).map((other) => other.id),

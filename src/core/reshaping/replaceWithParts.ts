@@ -32,7 +32,9 @@ export const replaceWithParts =
     for (const { ring, suffix } of parts) {
       const { id, color } = partLayers.length === 0 ? whole : createLayer(newId(), partLayers);
       const name = fitName(whole.name, ` part ${suffix}`);
-      partLayers.push(replaceOutline(plane, { ...whole, id, color, name }, ring, newId));
+      // A typed door must come off one part only.
+      const omissions = partLayers.length === 0 ? whole.omissions : undefined;
+      partLayers.push(replaceOutline(plane, { ...whole, id, color, name, omissions }, ring, newId));
     }
 
     function findPartsUnder(layer: Layer): Layer[] {

@@ -119,7 +119,7 @@ export function getLayerSubtitle(
     ];
     return notes.filter(Boolean).join(' · ') || null;
   }
-  if (layer.role === 'ruler') return 'Ruler';
+  if (layer.role === 'ruler') return ['Ruler', ...materials.map(({ name }) => name)].join(' · ');
   if (!layer.closed) return 'Not closed, so not counted';
   if (layer.cutFromId === null) return 'Cut out of every layer';
   return `Cut out of ${layers.find(({ id }) => id === layer.cutFromId)?.name ?? 'no layer'}`;

@@ -1,7 +1,6 @@
-import { quantityOf } from '@/core/materials/quantityOf';
+import { getQuantities } from '@/core/materials/getQuantities';
 import type { LayerGroup, Project } from '@/types/drawing.types';
 import type { GroupResult, LayerResult, ProjectResults, Totals } from '@/types/figures.types';
-import type { Material, MaterialQuantity } from '@/types/materials.types';
 
 import { getSheetResults } from './getSheetResults';
 import { statisticsOf, sumOf } from './statisticsOf';
@@ -34,13 +33,6 @@ function getGroupResults(
   return [...results.values()];
 }
 
-/** Sums the areas of all sheets first, so that packs are rounded up once. */
-function getMaterialQuantity(material: Material, rows: readonly LayerResult[]): MaterialQuantity {
-  const materialRows = rows.filter((row) => row.materials.includes(material));
-  const netArea = sumOf(materialRows, ({ net }) => net);
-  return { ...quantityOf(material, netArea), layerCount: materialRows.length };
-}
-
 /** Returns what the Results screen, the report and the CSV show, except for `ShapeFigures`. */
 export function getProjectResults(project: Project): ProjectResults {
   const sheets = project.sheets.map((sheet) => getSheetResults(sheet, project.materials));
@@ -55,6 +47,7 @@ export function getProjectResults(project: Project): ProjectResults {
     totals: sumTotals(scaledSheets.map(({ totals }) => totals)),
     statistics: statisticsOf(countedRows.map(({ net }) => net)),
     groups: getGroupResults(project.groups, countedRows),
-    materials: project.materials.map((material) => getMaterialQuantity(material, countedRows)),
+    materials: getQuantities(project, scaledSheets),
+    currency: project.currency,
   };
 }

@@ -1,4 +1,4 @@
-import { isPath } from '@/core/drawing/layerKinds';
+import { getLayerMaterials } from '@/core/materials/materialBasis';
 import { isCounted, measureSheetInSteps } from '@/core/measure/measureSheet';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { getLayerScale } from '@/core/surfaces/layerScale';
@@ -20,10 +20,7 @@ function* computeSheetResults(sheet: Sheet, materials: readonly Material[]): Ste
       layer,
       isCounted: isCounted(layer),
       spansScales: getLayerScale(sheet, layer).spansScales,
-      materials:
-        (layer.role === 'area' || isPath(layer)) && layer.materialIds.length > 0
-          ? materials.filter(({ id }) => layer.materialIds.includes(id))
-          : [],
+      materials: getLayerMaterials(layer, materials),
       ...figures,
     });
     yield;

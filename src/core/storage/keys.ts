@@ -3,6 +3,7 @@ import type { ProjectRef } from '@/types/storage.types';
 export const KEY_PREFIX = 'ambit:';
 export const MANIFESTS = `${KEY_PREFIX}project:`;
 export const CHUNKS = `${KEY_PREFIX}chunk:`;
+export const PROFILES = `${KEY_PREFIX}profile:`;
 /** Marks a durable file that may be unreferenced, so garbage collection finds it after a crash. */
 export const GC_CANDIDATE_PREFIX = `${KEY_PREFIX}gc-candidate:`;
 
@@ -23,5 +24,10 @@ export function getManifestOwnerId(key: string): string | null {
   if (key.startsWith(manifestsOf(null))) return null;
   return decodeURIComponent(key.slice(MANIFESTS.length, key.lastIndexOf(':')));
 }
+
+export const getProfilePrefix = (ownerId: string): string => PROFILES + ownerPart(ownerId);
+
+export const getProfileOwnerId = (key: string): string =>
+  decodeURIComponent(key.slice(PROFILES.length, key.lastIndexOf(':')));
 
 export const idOfManifestKey = (key: string): string => key.slice(key.lastIndexOf(':') + 1);

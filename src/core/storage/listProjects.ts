@@ -1,6 +1,13 @@
 import type { KeyValueStore, ProjectSummary, UnreadProject } from '@/types/storage.types';
 
-import { getManifestOwnerId, manifestKey, MANIFESTS, manifestsOf } from './keys';
+import {
+  getManifestOwnerId,
+  getProfileOwnerId,
+  manifestKey,
+  MANIFESTS,
+  manifestsOf,
+  PROFILES,
+} from './keys';
 import { parseManifest } from './manifest';
 import { formatVersion } from './versions';
 
@@ -18,10 +25,12 @@ export async function projectIdsOf(
   return (await storage.keysUnder(prefix)).map((key) => key.slice(prefix.length));
 }
 
-/** Every account that has a project on this device. */
+/** Every account that has a project or a profile on this device. */
 export async function listOwnerIds(storage: KeyValueStore): Promise<string[]> {
   const keys = await storage.keysUnder(MANIFESTS);
-  return [...new Set(keys.flatMap((key) => getManifestOwnerId(key) ?? []))];
+  const projectOwnerIds = keys.flatMap((key) => getManifestOwnerId(key) ?? []);
+  const profileOwnerIds = (await storage.keysUnder(PROFILES)).map(getProfileOwnerId);
+  return [...new Set([...projectOwnerIds, ...profileOwnerIds])];
 }
 
 /** Undefined for a key whose read fails. One bad value fails its whole batch, so that is halved. */

@@ -32,23 +32,31 @@ function describeDelivery({ projectCount, fileCount, delivery }: BackupReport): 
 }
 
 export function describeBackup(report: BackupReport): Outcome {
-  const { projectCount, unreadCount, withoutPictureCount, delivery } = report;
+  const { projectCount, unreadCount, withoutPictureCount, profileStatus, delivery } = report;
   const message = joinSentences(
     projectCount + unreadCount === 0 && 'There are no projects to back up yet.',
     projectCount > 0 && describeDelivery(report),
+    profileStatus === 'included' && 'The backup has your saved materials and business details.',
+    profileStatus === 'unread' && "Your saved materials and business details couldn't be read.",
     unreadCount > 0 && `It leaves out ${formatProjectCount(unreadCount)} that couldn't be read.`,
     withoutPictureCount > 0 &&
       `A picture is missing from ${formatProjectCount(withoutPictureCount)}.`,
   );
-  if (unreadCount + withoutPictureCount > 0) return { message, severity: 'error' };
+  if (unreadCount + withoutPictureCount > 0 || profileStatus === 'unread')
+    return { message, severity: 'error' };
   return { message, severity: delivery === 'saved' ? 'success' : 'warning' };
 }
 
-export function describeRestore({ restoredCount, alreadyHereCount }: RestoreReport): Outcome {
+export function describeRestore({
+  restoredCount,
+  alreadyHereCount,
+  hasProfile,
+}: RestoreReport): Outcome {
   const message = joinSentences(
     restoredCount > 0 && `Restored ${formatProjectCount(restoredCount)}.`,
     alreadyHereCount > 0 &&
       `Skipped ${formatProjectCount(alreadyHereCount)} that you already have.`,
+    hasProfile === true && 'Added any saved materials and business details that you lacked.',
   );
   return { message, severity: 'success' };
 }

@@ -1,3 +1,4 @@
+import countryToCurrency from 'country-to-currency';
 import Constants from 'expo-constants';
 import { getLocales } from 'expo-localization';
 import { v4 as uuid } from 'uuid';
@@ -22,13 +23,20 @@ function newId(): string {
   return uuid({ random: pool.subarray(used - ID_BYTES, used) });
 }
 
+/** `Locale.currencyCode` is always null in a browser, so the region decides on every platform. */
+function getRegionCurrency(): string {
+  const currencies: Partial<Record<string, string>> = countryToCurrency;
+  return currencies[getLocales()[0].regionCode ?? ''] ?? 'USD';
+}
+
 export const commonDevice = (): Pick<
   Device,
-  'extra' | 'decimalMark' | 'unitSystem' | 'newId' | 'now'
+  'extra' | 'decimalMark' | 'currency' | 'unitSystem' | 'newId' | 'now'
 > => ({
   extra: Constants.expoConfig?.extra as AppExtra,
   decimalMark: getLocales()[0].decimalSeparator === ',' ? ',' : '.',
   unitSystem: IMPERIAL_REGIONS.includes(getLocales()[0].regionCode ?? '') ? 'imperial' : 'metric',
+  currency: getRegionCurrency(),
   newId,
   now: () => new Date(),
 });

@@ -4,6 +4,7 @@ import { getSheet } from '@/core/drawing/sheets';
 import type { RootState } from '@/store/createAppStore';
 import type { Project, Sheet } from '@/types/drawing.types';
 import type { Focus, ToolId, EditState } from '@/types/editing.types';
+import type { Material } from '@/types/materials.types';
 
 export const selectOpenProject = (state: RootState): Project | null => state.editor.project;
 
@@ -13,6 +14,16 @@ export const selectActiveSheet = ({ editor }: RootState): Sheet | null =>
 const selectFocus = (state: RootState): Focus => state.editor.focus;
 
 export const selectTool = (state: RootState): ToolId => state.editor.tool;
+
+export const selectIsAssigningMaterials = ({ editor }: RootState): boolean =>
+  editor.tool === 'material' || editor.tool === 'omitSides';
+
+/** Null unless a material tool is in use and has a material. */
+export function selectActiveMaterial(state: RootState): Material | null {
+  if (!selectIsAssigningMaterials(state)) return null;
+  const { project, materialId } = state.editor;
+  return project?.materials.find(({ id }) => id === materialId) ?? null;
+}
 
 export const selectIsTrial = (state: RootState): boolean => state.editor.project?.ownerId === null;
 

@@ -13,6 +13,8 @@ export interface EditorState {
   activeSheetId: string;
   focus: Focus;
   tool: ToolId;
+  /** The material that was last chosen for the material tools. */
+  materialId: string | null;
 }
 
 const initialState: EditorState = {
@@ -21,6 +23,7 @@ const initialState: EditorState = {
   activeSheetId: '',
   focus: focusOn(''),
   tool: 'line',
+  materialId: null,
 };
 
 export const editorSlice = createSlice({
@@ -35,7 +38,7 @@ export const editorSlice = createSlice({
       Object.assign(state, initialState, { project, history, activeSheetId: sheet.id, focus });
     },
     projectClosed: () => initialState,
-    projectEdited(state, { payload }: PayloadAction<Omit<EditorState, 'tool'>>) {
+    projectEdited(state, { payload }: PayloadAction<Omit<EditorState, 'tool' | 'materialId'>>) {
       Object.assign(state, payload);
     },
     /** Changes that are saved but are no undo step. */
@@ -68,6 +71,11 @@ export const editorSlice = createSlice({
     focusMoved(state, { payload }: PayloadAction<Focus>) {
       state.focus = payload;
     },
+    materialChosen(state, { payload }: PayloadAction<string>) {
+      state.materialId = payload;
+      state.tool = 'material';
+      state.focus = focusOn(state.focus.layerId);
+    },
     toolChosen(state, { payload }: PayloadAction<ToolId>) {
       state.tool = payload;
       state.focus = focusOn(state.focus.layerId);
@@ -85,5 +93,6 @@ export const {
   otherScalesIgnored,
   sheetActivated,
   focusMoved,
+  materialChosen,
   toolChosen,
 } = editorSlice.actions;

@@ -1,12 +1,15 @@
-import { planBackup, type ProjectLoader } from '@/core/backup/planBackup';
+import { addProfile, planBackup, type ProjectLoader } from '@/core/backup/planBackup';
 import { writeVolume } from '@/core/backup/writeVolume';
 import { fileStemOf } from '@/core/exchange/wording';
+import { EMPTY_PROFILE, isProfileEmpty } from '@/core/profile/profileEdits';
+import { readProfile } from '@/core/profile/profileStorage';
 import { toRecords, withoutHistory } from '@/core/storage/records';
 import { createSubtask } from '@/core/tasks';
 import type { AppThunk } from '@/store/createAppStore';
 import { selectOpenProject } from '@/store/editor/editorSelectors';
 import { loadSnapshot } from '@/store/persistence/loadSnapshot';
 import type { DeliveryStatus, SendFile } from '@/types/files.types';
+import type { Profile } from '@/types/quote.types';
 import type { ProjectRef, ProjectSummary } from '@/types/storage.types';
 import type { TaskContext } from '@/types/tasks.types';
 
@@ -21,6 +24,8 @@ export interface BackupReport {
   fileCount: number;
   unreadCount: number;
   withoutPictureCount: number;
+  /** Absent if there is no profile to back up. */
+  profileStatus?: 'included' | 'unread';
   delivery: DeliveryStatus;
 }
 
@@ -51,6 +56,15 @@ const resolveScope =
     return { title: 'Ambit', loaders: (await dispatch(allPlacesOf(ownerId))).map(createLoader) };
   };
 
+/** One project may be given to someone else, so only a whole account's backup has the profile. */
+const readScopeProfile =
+  (scope: BackupScope): AppThunk<Promise<Profile>> =>
+  async (_, getState, { storage }) => {
+    if (scope === 'open' || (scope !== 'all' && 'id' in scope)) return EMPTY_PROFILE;
+    const ownerId = scope === 'all' ? selectLibrary(getState()).ownerId : scope.deletedOwnerId;
+    return ownerId === null ? EMPTY_PROFILE : readProfile(storage, ownerId);
+  };
+
 /** YYYY-MM-DD in the device's time zone. */
 const formatLocalDate = (date: Date): string =>
   new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString().slice(0, 10);
@@ -61,7 +75,10 @@ export const exportBackup =
     const { title, loaders } = await dispatch(resolveScope(scope, task));
     const stem = `${fileStemOf(title)} backup ${formatLocalDate(device.now())}`;
     const planningTask = createSubtask(task, 0, PLANNING_FRACTION);
-    const { volumes, ...counts } = await planBackup(loaders, files, planningTask);
+    const { volumes: projectVolumes, ...counts } = await planBackup(loaders, files, planningTask);
+    const profile = await dispatch(readScopeProfile(scope)).catch(() => null);
+    const hasProfile = profile !== null && !isProfileEmpty(profile);
+    const volumes = hasProfile ? addProfile(projectVolumes, profile) : projectVolumes;
     const fileCount = volumes.length;
 
     const writingTask = createSubtask(task, PLANNING_FRACTION, 1);
@@ -74,5 +91,12 @@ export const exportBackup =
         bytes: (writeChunk) => writeVolume(volume, writeChunk, volumeTask),
       });
     }
-    return { ...counts, projectCount: loaders.length - counts.unreadCount, fileCount, delivery };
+    return {
+      ...counts,
+      projectCount: loaders.length - counts.unreadCount,
+      fileCount,
+      ...(hasProfile && { profileStatus: 'included' }),
+      ...(profile === null && { profileStatus: 'unread' }),
+      delivery,
+    };
   };

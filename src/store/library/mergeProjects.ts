@@ -19,10 +19,18 @@ export const mergeProjects =
     if (content.sheets.length > LIMITS.sheets) {
       return { ok: false, reason: `A project holds up to ${LIMITS.sheets} sheets. Merge fewer.` };
     }
+    const [currency, otherCurrency] = new Set(
+      projects.flatMap((project) => project.currency ?? []),
+    );
+    if (otherCurrency) {
+      const reason = `These projects are priced in ${currency} and ${otherCurrency}. Give them one currency first.`;
+      return { ok: false, reason };
+    }
     const now = device.now().toISOString();
     const merged = {
       ...projects[0],
       ...content,
+      ...(currency && { currency }),
       id: device.newId(),
       name,
       createdAt: now,

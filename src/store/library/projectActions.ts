@@ -1,4 +1,5 @@
 import { fitName } from '@/core/parsing/parseName';
+import { removeProfile } from '@/core/profile/profileStorage';
 import { listProjects, projectIdsOf } from '@/core/storage/listProjects';
 import { withoutHistory } from '@/core/storage/records';
 import { summariseProject } from '@/core/storage/summariseProject';
@@ -89,8 +90,10 @@ export const allPlacesOf =
     return [...ids].map((id) => ({ id, ownerId }));
   };
 
-/** For an account that has been deleted. */
+/** For an account that has been deleted. Its saved materials and business details go too. */
 export const deleteProjectsOf =
   (ownerId: string): AppThunk<Promise<void>> =>
-  async (dispatch) =>
-    dispatch(eraseProjects(await dispatch(allPlacesOf(ownerId))));
+  async (dispatch, _, { storage }) => {
+    await dispatch(eraseProjects(await dispatch(allPlacesOf(ownerId))));
+    await storage.runExclusive(() => removeProfile(storage, ownerId));
+  };

@@ -1,5 +1,6 @@
 import { openBackup, type BackupReader } from '@/core/backup/openBackup';
 import { fitName } from '@/core/parsing/parseName';
+import { mergeProfile } from '@/core/profile/profileEdits';
 import { listFileNames, renameFiles } from '@/core/storage/fileNames';
 import { idOfManifestKey, manifestKey, MANIFESTS } from '@/core/storage/keys';
 import { listProjects } from '@/core/storage/listProjects';
@@ -9,6 +10,7 @@ import type { AppThunk } from '@/store/createAppStore';
 import { eraseProjects } from '@/store/persistence/eraseProjects';
 import { loadSnapshot } from '@/store/persistence/loadSnapshot';
 import { selectUnsavedIds } from '@/store/persistence/savingSelectors';
+import { saveProfile } from '@/store/profile/profileActions';
 import type { Project } from '@/types/drawing.types';
 import type { ByteSource } from '@/types/files.types';
 import type { ProjectRef } from '@/types/storage.types';
@@ -19,6 +21,7 @@ import { readLibrary } from './projectActions';
 export interface RestoreReport {
   restoredCount: number;
   alreadyHereCount: number;
+  hasProfile?: true;
 }
 
 const listProjectFiles = (project: Project): string[] => listFileNames(withoutHistory(project));
@@ -73,6 +76,7 @@ export const restoreBackup =
   (file: ByteSource, ownerId: string, task: TaskContext): AppThunk<Promise<RestoreReport>> =>
   async (dispatch, getState, { storage, device }) => {
     const backup = await openBackup(file, task);
+    const profile = await backup.readProfile();
     const summaries = Object.values((await listProjects(storage, ownerId)).summaries);
     const keys = new Set(await storage.keysUnder(MANIFESTS));
     const usedIds = new Set([...keys].map(idOfManifestKey).concat(selectUnsavedIds(getState())));
@@ -107,11 +111,13 @@ export const restoreBackup =
         addedRefs.push({ id: project.id, ownerId });
         await dispatch(addProject(project, backup, storedNames));
       }
+      if (profile) await dispatch(saveProfile(ownerId, mergeProfile(profile)));
     } catch (error) {
       await dispatch(eraseProjects(addedRefs));
       throw error;
     }
     await dispatch(readLibrary());
     const restoredCount = addedRefs.length;
-    return { restoredCount, alreadyHereCount: backup.projectPaths.length - restoredCount };
+    const alreadyHereCount = backup.projectPaths.length - restoredCount;
+    return { restoredCount, alreadyHereCount, ...(profile && { hasProfile: true }) };
   };

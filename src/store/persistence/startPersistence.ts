@@ -2,6 +2,7 @@ import { persistStore, type Persistor } from 'redux-persist';
 
 import type { AppStore } from '@/store/createAppStore';
 import { selectIsTrial } from '@/store/editor/editorSelectors';
+import { watchProfile } from '@/store/profile/profileActions';
 import type { Services } from '@/types/services.types';
 
 import { sweepStorage } from './eraseProjects';
@@ -21,6 +22,7 @@ const rehydrate = (store: AppStore): Promise<Persistor> =>
 async function start(store: AppStore, { files, lifecycle }: Services): Promise<void> {
   const { dispatch, getState } = store;
   watchEditor(store, files);
+  watchProfile(store);
   const [persistor] = await Promise.all([rehydrate(store), dispatch(reopenHeldTrial())]);
   await persistor.flush();
 

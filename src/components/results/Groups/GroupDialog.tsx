@@ -5,11 +5,15 @@ import { MenuRow } from '@/components/shared/MenuRow';
 import { useOpenProject } from '@/contexts/EditorContext';
 import { useServices } from '@/contexts/ServicesContext';
 import { deleteGroup, saveGroup } from '@/core/drawing/groupEdits';
+import { isPath } from '@/core/drawing/layerKinds';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { editProject } from '@/store/editor/editProject';
 import type { Layer, LayerGroup } from '@/types/drawing.types';
+import type { LayerResult } from '@/types/figures.types';
 
 import { LayerPicker } from '../LayerPicker';
+
+const isGroupable = (layer: Layer): boolean => layer.role === 'area' || isPath(layer);
 
 interface GroupDialogProps {
   /** Null creates a new group. */
@@ -28,8 +32,10 @@ export const GroupDialog: React.FC<GroupDialogProps> = ({ group, onClose }) => {
     return new Set(members.map(({ id }) => id));
   });
 
-  const getOtherGroupName = ({ groupId }: Layer): string | undefined =>
-    groups.find(({ id }) => id === groupId && id !== group?.id)?.name;
+  function describeOtherGroup({ layer }: LayerResult): string {
+    const other = groups.find(({ id }) => id === layer.groupId && id !== group?.id);
+    return other ? `${layerIds.has(layer.id) ? 'In place of' : 'Has'} ${other.name}` : '';
+  }
 
   const handleSave = (name: string): void =>
     dispatch(editProject(saveGroup({ id: group?.id ?? newId(), name }, layerIds)));
@@ -49,7 +55,9 @@ export const GroupDialog: React.FC<GroupDialogProps> = ({ group, onClose }) => {
     >
       <LayerPicker
         selectedIds={layerIds}
-        getReplacedName={getOtherGroupName}
+        isListed={isGroupable}
+        figure="area"
+        getNote={describeOtherGroup}
         onChange={setLayerIds}
       />
       {group && <MenuRow label="Ungroup" icon="folder-off" onPress={handleUngroup} />}

@@ -1,9 +1,13 @@
-import { describeMaterial, quantityFigures } from '@/core/materials/describeMaterial';
-import { formatCost } from '@/core/materials/quantityUnits';
+import {
+  describeMaterial,
+  formatLayerNames,
+  formatOrderFigures,
+} from '@/core/materials/describeMaterial';
+import { getTotalCost, isUsed } from '@/core/materials/getQuantities';
+import { formatMoney } from '@/core/materials/money';
 import { compareSheets, formatChange, isTimeSeries } from '@/core/results/compareSheets';
 import { formatSheetSummary, getLayerWarnings } from '@/core/results/formatResults';
 import { getWgs84AreaInSteps, getWgs84TotalInSteps } from '@/core/results/shapeFigures';
-import { sumOf } from '@/core/results/statisticsOf';
 import { formatLayerScale } from '@/core/results/wording';
 import { chainSteps, scaleProgress } from '@/core/steps';
 import type { Figure, LayerResult, ProjectResults, SheetResults } from '@/types/figures.types';
@@ -120,27 +124,19 @@ export function* addGroupTable(
 
 export function* addMaterialTable(
   flow: PageFlow,
-  { materials }: ProjectResults,
-  notation: Notation,
+  { materials, currency }: ProjectResults,
+  { decimalMark }: Notation,
 ): Steps {
-  const { decimalMark } = notation;
-  const used = materials.filter(({ layerCount }) => layerCount > 0);
-  const hasWaste = used.some(({ material }) => material.wastePercent > 0);
-  const areaCaption = hasWaste ? 'Area with waste' : 'Area';
-
-  const rows = used.map((quantity): TableRow => {
-    const { material, layerCount } = quantity;
-    const [area, ...others] = quantityFigures(quantity, notation);
-    return {
-      name: material.name,
-      note: listed(counted(layerCount, 'layer'), describeMaterial(material, decimalMark)),
-      figures: [{ ...area, caption: areaCaption }, ...others],
-    };
-  });
-  if (used.filter(({ cost }) => cost !== null).length > 1) {
-    const total = sumOf(used, ({ cost }) => cost ?? 0);
-    const figures = [{ caption: 'Cost', values: [formatCost(total, decimalMark)] }];
+  const format = { currency, decimalMark };
+  const rows = materials.filter(isUsed).map((quantity): TableRow => ({
+    name: quantity.material.name,
+    note: listed(formatLayerNames(quantity.layers), describeMaterial(quantity.material, format)),
+    figures: formatOrderFigures(quantity, format),
+  }));
+  const totalCost = getTotalCost(materials, currency);
+  if (totalCost !== null && rows.length > 1) {
+    const figures = [{ caption: 'Cost', values: [formatMoney(totalCost, format)] }];
     rows.push({ name: 'Total cost', note: '', figures, bold: true });
   }
-  yield* addTable(flow, 'Materials', [areaCaption, 'Volume', 'Packs', 'Cost'], rows);
+  yield* addTable(flow, 'Materials', ['Quantity', 'Volume', 'Packs', 'Cost'], rows);
 }

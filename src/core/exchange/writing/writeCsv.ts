@@ -1,5 +1,3 @@
-import { unparse } from 'papaparse';
-
 import { metresPerUnit } from '@/core/measure/outline';
 import { getLayerWarnings } from '@/core/results/formatResults';
 import { getSheetResultsInSteps } from '@/core/results/getSheetResults';
@@ -16,6 +14,7 @@ import type { Steps } from '@/types/tasks.types';
 import type { DisplayUnit, Notation } from '@/types/units.types';
 
 import { formatMaterialNames, kindOf, printable } from '../wording';
+import { createCsvWriter, type CsvCell } from './createCsvWriter';
 import { streamText, type WriteText } from './streamText';
 
 interface CsvRow extends LayerResult, ShapeFigures {
@@ -26,15 +25,8 @@ interface CsvRow extends LayerResult, ShapeFigures {
   centroid: Position | null;
 }
 
-type Column = [heading: string, getCell: (row: CsvRow) => string | number | null];
+type Column = [heading: string, getCell: (row: CsvRow) => CsvCell];
 type Unit = { symbol: string; size: number };
-
-/** Without this mark, Excel takes UTF-8 for a local encoding. */
-const BYTE_ORDER_MARK = '\uFEFF';
-/** As many as a spreadsheet keeps. More would only show rounding, as in 2.0000000000000004. */
-const DIGITS = 15;
-/** Matches a cell that a spreadsheet would run. A negative number, such as a longitude, is none. */
-const FORMULA_START = /^(?!-[\d.,]+(e[+-]\d+)?$)[=+\-@\t\r]/;
 
 function* visitSheetRows(sheet: Sheet, project: Project, visit: (row: CsvRow) => void): Steps {
   const measuring = getSheetResultsInSteps(sheet, project.materials);
@@ -133,22 +125,11 @@ function createColumns(project: Project, { metric, imperial, decimalMark }: Nota
 }
 
 function* writeRows({ project, notation }: ExportJob, write: WriteText): Steps {
-  const { decimalMark } = notation;
   const columns = createColumns(project, notation);
-  // Where the decimal mark is a comma, spreadsheets expect semicolons between cells.
-  const options = { delimiter: decimalMark === ',' ? ';' : ',', escapeFormulae: FORMULA_START };
-  const writeCells = (cells: (string | null)[]): void => write(`${unparse([cells], options)}\r\n`);
-  const formatRow = (row: CsvRow): (string | null)[] =>
-    columns.map(([, getCell]) => {
-      const cell = getCell(row);
-      if (typeof cell !== 'number') return cell;
-      return String(Number(cell.toPrecision(DIGITS))).replace('.', decimalMark);
-    });
-
-  write(BYTE_ORDER_MARK);
+  const writeCells = createCsvWriter(write, notation.decimalMark);
   writeCells(columns.map(([heading]) => heading));
   yield* chainSteps(project.sheets, (sheet) =>
-    visitSheetRows(sheet, project, (row) => writeCells(formatRow(row))),
+    visitSheetRows(sheet, project, (row) => writeCells(columns.map(([, getCell]) => getCell(row)))),
   );
 }
 

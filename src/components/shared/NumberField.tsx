@@ -11,17 +11,26 @@ interface NumberFieldProps {
   label: string;
   value: string;
   unit: string;
+  placeholder?: string;
   parsed: Reading<number | null>;
+  /** An empty required field shows its error only once this is true. */
+  isSubmitted?: boolean;
   onChangeText: (text: string) => void;
 }
 
-export const NumberField: React.FC<NumberFieldProps> = ({ unit, parsed, ...rest }) => (
+export const NumberField: React.FC<NumberFieldProps> = ({
+  unit,
+  placeholder = 'Optional',
+  parsed,
+  isSubmitted,
+  ...rest
+}) => (
   <>
     <TextField
       {...rest}
       inputMode="decimal"
-      placeholder="Optional"
-      error={parsed.ok ? null : parsed.reason}
+      placeholder={placeholder}
+      error={!parsed.ok && (isSubmitted || rest.value !== '') ? parsed.reason : null}
       trailing={
         <AppText variant="secondary" style={styles.unit}>
           {unit}
