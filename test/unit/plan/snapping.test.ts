@@ -5,7 +5,9 @@ import { indexLines, indexWallFaces } from '@/core/plan/snapping/indexPlan';
 import { lineTool } from '@/core/scale/marks';
 import { getImageSurface } from '@/core/surfaces/getSurface';
 import { createViewport } from '@/core/surfaces/viewport';
+import { createFrameChannel } from '@/services/bridge/frameChannel';
 import type { Point, Position } from '@/types/geometry.types';
+import type { PackedSegments } from '@/types/plan.types';
 
 import { drawHouse, toPlanPixels, type XY } from '../../support/floorPlans';
 import { createGeometry, createModel } from '../../support/planGeometry';
@@ -67,6 +69,15 @@ test('the end of a line attracts', () => {
 
 test('open floor does not snap', () => {
   expect(snapNear([3.5, 0.6], [0, 0]).snappedTo).toBeUndefined();
+});
+
+test("an index survives the channel to a phone's web view", async () => {
+  const receiver = createFrameChannel(async () => {});
+  const received = new Promise((resolve) => receiver.on(resolve));
+  const sender = createFrameChannel(async (frame) => receiver.receive(JSON.parse(JSON.stringify(frame))));
+  sender.post(indexLines(createGeometry(paths)));
+  const snap = createPointSnap([createPlanSource((await received) as PackedSegments, null)], viewport);
+  expectAt(snap(getFinger([2.2, 1.2], [4, 4])).position, [2.2, 1.2]);
 });
 
 test('both ends of a scale line snap', () => {

@@ -1,7 +1,8 @@
+import { boxAround } from '@/core/geometry/boxes';
 import { midpoint } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 
-import type { Band } from '../walls/axes';
+import { createBoxBand, type Band } from '../walls/axes';
 import type { WallModel } from '../walls/buildWallModel';
 import { isRoomDoor, type Door } from '../walls/findDoors';
 import { findAlongBoundary } from './findSpaces';
@@ -26,7 +27,8 @@ import {
  */
 export type Doubt = 'passage' | 'noEntrance' | 'innerDoor' | 'neck' | 'ragged' | 'island';
 
-const ENTRANCE_DISTANCE = 220;
+/** A duct is often one wall away from a door, so a small space needs its entrance closer. */
+const ENTRANCE = { distance: 220, smallDistance: 70, smallArea: 2.5 * SQUARE_METRE };
 /** Narrower doors belong to cubicles and cupboards, as do the doors within a smaller room. */
 const INNER_DOOR = { minWidth: 700, minClearance: 250, minRoomArea: 12 * SQUARE_METRE };
 const NECK = { maxWidth: 1400, minPartArea: 3.5 * SQUARE_METRE, minPartFraction: 0.08 };
@@ -47,15 +49,20 @@ const isInnerDoor = (door: Door, region: Region): boolean =>
 export function findDoubts(region: Region, dividers: Band[], model: WallModel): Doubt[] {
   const area = getRegionArea(region);
   const minPartArea = Math.max(NECK.minPartArea, NECK.minPartFraction * area);
+  const entranceDistance = area < ENTRANCE.smallArea ? ENTRANCE.smallDistance : ENTRANCE.distance;
+  const innerDoors =
+    area > INNER_DOOR.minRoomArea ? model.doors.filter((door) => isInnerDoor(door, region)) : [];
+  const cubicleDoors = model
+    .searchOpenings(createBoxBand(boxAround(region[0])))
+    .filter(({ kind }) => kind === 'swing');
   const isAtBoundary = (point: Point): boolean =>
-    getBoundaryDistance(region, point) < 2 * ENTRANCE_DISTANCE;
+    getBoundaryDistance(region, point) < 2 * entranceDistance;
   const checks: Record<Doubt, boolean> = {
     passage: dividers.some((band) => 'kind' in band && band.kind === 'passage'),
     noEntrance:
-      findAlongBoundary(region, model.searchOpenings, ENTRANCE_DISTANCE).length === 0 &&
+      findAlongBoundary(region, model.searchOpenings, entranceDistance).length === 0 &&
       !model.doors.some(({ hinge, tips }) => isAtBoundary(hinge) && tips.some(isAtBoundary)),
-    innerDoor:
-      area > INNER_DOOR.minRoomArea && model.doors.some((door) => isInnerDoor(door, region)),
+    innerDoor: innerDoors.length > (cubicleDoors.length > 1 ? cubicleDoors.length : 0),
     neck:
       splitAtNecks(region, NECK.maxWidth).filter((part) => getRegionArea(part) >= minPartArea)
         .length > 1,

@@ -4,9 +4,9 @@ import type { Box, Point } from '@/types/geometry.types';
 
 import { findMaxBy } from '../collections';
 import { expandBox, getBoxCenter } from '../planeMath';
-import { createBoxBand, getBandCorners, type Band, type BandSearch } from '../walls/axes';
+import { combineSearches, createBoxBand, getBandCorners } from '../walls/axes';
 import type { WallModel } from '../walls/buildWallModel';
-import { isCertainOpening } from '../walls/findOpenings';
+import { isCertainOpening } from '../walls/openings';
 import { divideSpace, isRoomLike, type RoomCore } from './divideSpace';
 import { findDoubts, type Doubt } from './findDoubts';
 import {
@@ -94,10 +94,7 @@ export function traceRoom(
 /** For a room that leaks: lets a single line from wall to wall close it, as an unsure outline. */
 export function traceOpenRoom(model: WallModel, seed: Point): TracedRoom | null {
   const bounds = boxInBoth(expandBox(boxAround([seed]), MAX_OPEN_ROOM_RADIUS), model.bounds);
-  const searchPartitions: BandSearch<Band> = (band) => [
-    ...model.searchPartitions(band),
-    ...model.searchSpans(band),
-  ];
+  const searchPartitions = combineSearches(model.searchPartitions, model.searchSpans);
   const room = traceRoom({ ...model, bounds, searchPartitions }, seed, 'betweenRooms');
   return typeof room === 'string' ? null : { ...room, doubts: ['passage'] };
 }

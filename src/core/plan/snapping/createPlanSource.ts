@@ -115,7 +115,8 @@ function snapToLines(search: SegmentSearch, query: PlanQuery): SnapTarget | null
     );
   if (corner) return toCornerTarget(corner);
   const line = [arms[0], lines[0]].find((candidate) => candidate?.distance <= query.edgeRadius);
-  return line ? toEdgeTarget(line, `line:${line.groupId}`) : null;
+  // One id for all of them, or the phone would tick at each line of a hatched floor.
+  return line ? toEdgeTarget(line, 'plan line') : null;
 }
 
 /** Snaps to a PDF page's wall corners, then its wall faces, its other corners and its other lines. */

@@ -12,7 +12,7 @@ const MIN_SEGMENT_LENGTH = 0.5;
 const MAX_BOX_WIDTH = 48;
 const MAX_EXTRA_PIECES = 200_000;
 
-/** Every visible line of the page. A segment's group is the index of the segment that it is cut from. */
+/** Every visible line of the page. They are all in group 0. */
 export function indexLines({ coordinates, penIndices, pens }: PlanGeometry): PackedSegments | null {
   const isInvisible = pens.map(isWhite);
   const values = new Float32Array(SEGMENT_STRIDE * (penIndices.length + MAX_EXTRA_PIECES));
@@ -31,7 +31,7 @@ export function indexLines({ coordinates, penIndices, pens }: PlanGeometry): Pac
       values[length++] = y + (dy * piece) / pieceCount;
       values[length++] = x + (dx * (piece + 1)) / pieceCount;
       values[length++] = y + (dy * (piece + 1)) / pieceCount;
-      values[length++] = index;
+      values[length++] = 0;
     }
   }
   return packSegments(values.subarray(0, length));

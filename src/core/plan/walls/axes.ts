@@ -106,6 +106,11 @@ export const getParallelCoverage = (zone: Band, search: BandSearch<Band>): numbe
 /** Returns the items that intersect `band`. */
 export type BandSearch<Item> = (band: Band) => Item[];
 
+export const combineSearches =
+  (...searches: BandSearch<Band>[]): BandSearch<Band> =>
+  (band) =>
+    searches.flatMap((search) => search(band));
+
 export function indexBands<Item extends Band>(items: readonly Item[]): BandSearch<Item> {
   const search = indexItems(items, getBandBounds);
   // The separating axis test.

@@ -14,10 +14,11 @@ import {
 import { estimateScale } from './estimateScale';
 import { findArcs, type Arc } from './findArcs';
 import { findDoors, removeLeaves, type Door } from './findDoors';
-import { findOpenings, type Opening } from './findOpenings';
+import { findOpenings } from './findOpenings';
 import { findPatterns } from './findPatterns';
 import { isTooDense } from './isTooDense';
 import { mergeLines, type Line } from './mergeLines';
+import type { Opening } from './openings';
 import { selectWalls } from './selectWalls';
 import { crossesWall, isInWalls } from './stripNetworks';
 
@@ -48,6 +49,7 @@ export interface WallModel {
 const COORDINATE_ERROR = 0.1;
 const MIN_TOLERANCE = 4;
 const MIN_SYMBOL_LINE_LENGTH = 100;
+const MIN_VECTOR_DOOR_COUNT = 4;
 
 const scaleArc = (arc: Arc, scale: number): Arc => ({
   ...arc,
@@ -102,11 +104,12 @@ function buildAtScale(
     searchLines,
   });
 
+  const doorCount = openings.filter(({ kind }) => kind === 'door' || kind === 'doorway').length;
   const imageBoxes = geometry.imageBoxes.map((box) => scaleBox(box, scale));
   const overImages = new Set(imageBoxes.flatMap((box) => searchCores(createBoxBand(box))));
   // A shaded view is printed as images, with only its grids, tags and dimensions as paths.
   const isAnnotatedImage =
-    overImages.size > cores.length / 2 && !openings.some(({ kind }) => kind === 'door');
+    overImages.size > cores.length / 2 && doorCount < MIN_VECTOR_DOOR_COUNT;
   const { width, height } = geometry.size;
   return {
     scale,
@@ -115,7 +118,7 @@ function buildAtScale(
     imageBoxes,
     isOverLimit,
     hasWalls: cores.length > 0 && !isAnnotatedImage,
-    doorCount: openings.filter(({ kind }) => kind === 'door' || kind === 'doorway').length,
+    doorCount,
     doors,
     arcs,
     searchLines,

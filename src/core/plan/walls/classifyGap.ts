@@ -44,6 +44,9 @@ const MAX_PASSAGE_WIDTH = 2600;
 const MAX_REVEAL_DEPTH = 300;
 /** A line that passes an opening's end by more than this is a grid or dimension line. */
 const MAX_SILL_OVERHANG = 300;
+/** A leaf's length over the opening's width, which includes the frame. */
+const LEAF_RATIO = { min: 0.78, max: 1.1 };
+const MIN_SWING_COVERAGE = { plain: 0.65, withSidelight: 0.45 };
 const MIN_LEAF_SINE = Math.sin((12 * Math.PI) / 180);
 
 /** The doors whose closed leaves fill most of `gap`. */
@@ -63,7 +66,9 @@ export function findSwings(gap: Gap, { searchDoors }: GapContext): Door[] {
       .map((tip) => ({ door, minX: Math.min(hinge.x, tip.x), maxX: Math.max(hinge.x, tip.x) }));
   });
   const isFilled =
-    getCoveredLength(spans, gap) >= (isBetweenEnds ? 0.45 : 0.65) * getBandLength(gap);
+    getCoveredLength(spans, gap) >=
+    (isBetweenEnds ? MIN_SWING_COVERAGE.withSidelight : MIN_SWING_COVERAGE.plain) *
+      getBandLength(gap);
   return isFilled ? spans.map(({ door }) => door) : [];
 }
 
@@ -78,7 +83,12 @@ function findLeafTips(gap: Gap, { searchLines, searchWalls, searchDoors }: GapCo
       .filter((line) => {
         const ratio = getBandLength(line) / leafWidth;
         const isOpen = Math.abs(cross(line.axis, gap.axis)) >= MIN_LEAF_SINE;
-        return ratio >= 0.78 && ratio <= 1.1 && isOpen && !otherLeaves.includes(line);
+        return (
+          ratio >= LEAF_RATIO.min &&
+          ratio <= LEAF_RATIO.max &&
+          isOpen &&
+          !otherLeaves.includes(line)
+        );
       })
       .map((line) => [line.from, line.to].filter((end) => !isInBand(jamb, end)))
       .filter((tips) => tips.length === 1 && searchWalls(createPointBand(tips[0], 15)).length === 0)
@@ -118,10 +128,10 @@ export function classifyGap(gap: Gap, context: GapContext): OpeningKind | null {
   const width = getBandLength(gap);
   const [near, far] = gap.returnCounts;
   const isPier = getBandLength(gap.source) < getBandThickness(gap.source);
-  if (near === 2 || (isPier && near + far > 0)) return null;
+  if (isPier && near + far > 0) return null;
   const mayBeDoor =
     near === 0 &&
-    width <= MAX_PASSAGE_WIDTH &&
+    width <= (far === 2 ? MAX_DOORWAY_WIDTH : MAX_PASSAGE_WIDTH) &&
     (far === 0 || getBandThickness(gap) <= MAX_PARTITION_THICKNESS);
   const leafTips = mayBeDoor ? findLeafTips(gap, context) : [];
   if (

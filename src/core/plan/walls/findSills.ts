@@ -15,6 +15,7 @@ const SILL_TOLERANCE = 12;
 const MAX_REVEAL_DEPTH = 450;
 const MAX_FRAME_OVERLAP = 100;
 const PROBE_DISTANCE = 350;
+const MIN_WINDOW_LINE_COUNT = 3;
 const MIN_COVERAGE = 0.8;
 
 /**
@@ -31,6 +32,21 @@ export function findSills(
   const { axis } = wall;
   const isCovered = (zone: Band, search: BandSearch<Band>): boolean =>
     getParallelCoverage(zone, search) >= MIN_COVERAGE;
+
+  /** Glazing ends at the reveal, whereas the wall behind a pilaster continues. */
+  function holdsWindow(reveal: Band): boolean {
+    const isWithin = (band: Band): boolean =>
+      band.axis === axis &&
+      band.minX > reveal.minX - MAX_FRAME_OVERLAP &&
+      band.maxX < reveal.maxX + MAX_FRAME_OVERLAP;
+    const lines = searchLines(expandBand(reveal, -MAX_FRAME_OVERLAP, 0)).filter(
+      (line) => !line.pen.isFill && isWithin(line),
+    );
+    return (
+      lines.length >= MIN_WINDOW_LINE_COUNT &&
+      isCovered(reveal, (zone) => searchGlazing(zone).filter(isWithin))
+    );
+  }
 
   return ([1, -1] as const).flatMap((inward) => {
     const face = inward > 0 ? wall.minY : wall.maxY;
@@ -49,22 +65,7 @@ export function findSills(
       const isSill =
         gap &&
         isCovered(expandBand(createBand(gap.minX, gap.maxX, 0), 0, SILL_TOLERANCE), searchLines) &&
-        isCovered(createBand(gap.minX, gap.maxX, MAX_REVEAL_DEPTH), (zone) =>
-          // Glazing ends at the reveal, whereas the wall behind a pilaster continues.
-          searchGlazing(zone).filter(
-            ({ minX, maxX }) =>
-              minX > gap.minX - MAX_FRAME_OVERLAP && maxX < gap.maxX + MAX_FRAME_OVERLAP,
-          ),
-        ) &&
-        searchLines(
-          expandBand(createBand(gap.minX, gap.maxX, MAX_REVEAL_DEPTH), -MAX_FRAME_OVERLAP, 0),
-        ).filter(
-          (line) =>
-            line.axis === axis &&
-            !line.pen.isFill &&
-            line.minX > gap.minX - MAX_FRAME_OVERLAP &&
-            line.maxX < gap.maxX + MAX_FRAME_OVERLAP,
-        ).length >= 3;
+        holdsWindow(createBand(gap.minX, gap.maxX, MAX_REVEAL_DEPTH));
       return isSill ? [createBand(gap.minX, gap.maxX, getBandThickness(wall))] : [];
     });
   });
