@@ -8,7 +8,7 @@ module.exports = {
   // pdf.js and the map are kept once they have been used, so that the first visit stays small.
   // pdf.js's image decoders are kept from the start, because only some PDFs load them.
   globIgnores: [
-    '**/{inPageCaller,structureWorker,maplibre-gl}-*',
+    '**/{inPageCaller,planWorker,structureWorker,maplibre-gl}-*',
     '**/pdfjs-dist/standard_fonts/**',
   ],
   dontCacheBustURLsMatching: /[0-9a-f]{32}/,

@@ -1,4 +1,3 @@
-import { needsPassword } from '@/core/pictures/PictureFault';
 import { getPlanPage } from '@/core/plan/getPlanPage';
 import { getBoxCenter } from '@/core/plan/planeMath';
 import type { OutlineProvider } from '@/types/outliner.types';
@@ -14,9 +13,9 @@ export const createPlanProvider = (services: PlanServices): OutlineProvider => (
     const page = getPlanPage(sheet, query.seed);
     if (!page) return null;
     return services.outlinePlanRoom(page, query, options).catch((error: unknown) => {
-      // The picture of a locked PDF can still be outlined.
-      if (needsPassword(error)) return null;
-      throw error;
+      if (options.signal?.aborted) throw error;
+      // The PDF is locked, or its reader cannot be fetched. Its picture can still be outlined.
+      return null;
     });
   },
   async findRooms(sheet, query, options) {

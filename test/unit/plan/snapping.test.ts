@@ -74,9 +74,14 @@ test('open floor does not snap', () => {
 test("an index survives the channel to a phone's web view", async () => {
   const receiver = createFrameChannel(async () => {});
   const received = new Promise((resolve) => receiver.on(resolve));
-  const sender = createFrameChannel(async (frame) => receiver.receive(JSON.parse(JSON.stringify(frame))));
+  const sender = createFrameChannel(async (frame) =>
+    receiver.receive(JSON.parse(JSON.stringify(frame))),
+  );
   sender.post(indexLines(createGeometry(paths)));
-  const snap = createPointSnap([createPlanSource((await received) as PackedSegments, null)], viewport);
+  const snap = createPointSnap(
+    [createPlanSource((await received) as PackedSegments, null)],
+    viewport,
+  );
   expectAt(snap(getFinger([2.2, 1.2], [4, 4])).position, [2.2, 1.2]);
 });
 

@@ -108,8 +108,7 @@ function buildAtScale(
   const imageBoxes = geometry.imageBoxes.map((box) => scaleBox(box, scale));
   const overImages = new Set(imageBoxes.flatMap((box) => searchCores(createBoxBand(box))));
   // A shaded view is printed as images, with only its grids, tags and dimensions as paths.
-  const isAnnotatedImage =
-    overImages.size > cores.length / 2 && doorCount < MIN_VECTOR_DOOR_COUNT;
+  const isAnnotatedImage = overImages.size > cores.length / 2 && doorCount < MIN_VECTOR_DOOR_COUNT;
   const { width, height } = geometry.size;
   return {
     scale,
