@@ -35,7 +35,7 @@ test('two of three equal parts merge again', async ({ person, page }) => {
   await drawLawn(person);
   await person.press('Shape actions', 'Split');
   await person.type('Area or parts', '3 equal parts');
-  await person.choose('Top');
+  await person.press('From top');
   await person.press('Split');
   await expect(page.getByTestId('layer-area')).toHaveText(/^2 m²/);
 

@@ -43,7 +43,7 @@ beforeEach(async () => {
 
   await layOutStage();
   await dragOnImage([50, 300], [150, 300]);
-  fireEvent.changeText(screen.getByLabelText('Length'), '1');
+  fireEvent.changeText(screen.getByLabelText('Length'), '1 m');
   await pressButton('Done');
 
   await layOutStage();
@@ -55,6 +55,15 @@ afterEach(() => listStoredFiles().forEach((file) => file.delete()));
 
 test('shows the area in metric and imperial units', () => {
   expect(screen.getByTestId('total-area')).toHaveTextContent('2 m² 21.53 ft²');
+});
+
+test('splits the shape along a dragged line', async () => {
+  await pressButton('Shape actions');
+  await pressButton('Split');
+  await dragOnImage([70, 100], [130, 100]);
+  await pressButton('Split');
+
+  expect(screen.getByTestId('layer-area')).toHaveTextContent(/^0.5 m²/);
 });
 
 test('updates the area after a typed segment length', async () => {

@@ -10,7 +10,7 @@ import { findNeighbours, mergeLayers } from '@/core/reshaping/mergeLayers';
 import { startSplit } from '@/core/reshaping/splitLayer';
 import { formatTakenOutOf } from '@/core/results/wording';
 import { getSurface } from '@/core/surfaces/getSurface';
-import { formatLength } from '@/core/units/format';
+import { formatMeasuredLength } from '@/core/units/format';
 import { formatSlope } from '@/core/units/formatSlope';
 import { useCheckedEdit } from '@/hooks/editing/useCheckedEdit';
 import { useAppDispatch } from '@/hooks/useAppStore';
@@ -36,7 +36,7 @@ export const ShapeActionsDialog: React.FC<ShapeActionsDialogProps> = ({
   const dispatch = useAppDispatch();
   const applyCheckedEdit = useCheckedEdit();
   const { sheet } = useEditState();
-  const { leadingUnit, decimalMark } = useNotation();
+  const notation = useNotation();
   const [error, setError] = useState<string | null>(null);
   const isArea = layer.role === 'area';
   const neighbours = useMemo(
@@ -64,7 +64,7 @@ export const ShapeActionsDialog: React.FC<ShapeActionsDialogProps> = ({
       {isPath(layer) && (
         <MenuRow
           label="Path width"
-          detail={formatLength(layer.width, leadingUnit, decimalMark)}
+          detail={formatMeasuredLength(layer.width, notation)}
           icon="add-road"
           onPress={() => onOpen('width')}
         />
@@ -88,7 +88,9 @@ export const ShapeActionsDialog: React.FC<ShapeActionsDialogProps> = ({
       {hasScale && hasArea(layer) && (
         <MenuRow
           label="Slope or pitch"
-          detail={layer.slope ? formatSlope(layer.slope, decimalMark) : 'For a roof or a bank'}
+          detail={
+            layer.slope ? formatSlope(layer.slope, notation.decimalMark) : 'For a roof or a bank'
+          }
           icon="roofing"
           onPress={() => onOpen('slope')}
         />

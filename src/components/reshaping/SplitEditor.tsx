@@ -1,9 +1,10 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { IconButton } from '@/components/shared/IconButton';
 import { LENGTH_INPUT_PROPS, MeaningChoices } from '@/components/shared/LengthField';
 import { TextField } from '@/components/shared/TextField';
-import { TileChoice } from '@/components/shared/TileChoice';
+import { isImperial } from '@/constants/units';
 import { useEditState } from '@/contexts/EditorContext';
 import { focusedLayer } from '@/core/drawing/editState';
 import { measureLayer } from '@/core/measure/measureSheet';
@@ -26,6 +27,8 @@ export const SplitEditor: React.FC<{ split: PendingSplit }> = ({ split }) => {
   const { sheet, focus } = editState;
   const { net } = measureLayer(sheet, focusedLayer(editState));
   const isOnMap = sheet.source === 'map';
+  const sideNames = isOnMap ? COMPASS_NAMES : SIDE_NAMES;
+  const landExample = isImperial(leadingUnit) ? '2 acres' : '0.5 ha';
 
   const parseText = (text: string): Reading<SplitTarget> =>
     parseSplitTarget(text, net, leadingUnit, decimalMark);
@@ -42,21 +45,26 @@ export const SplitEditor: React.FC<{ split: PendingSplit }> = ({ split }) => {
       <TextField
         {...LENGTH_INPUT_PROPS}
         label="Area or parts"
-        placeholder={`${isOnMap ? '0.5 ha' : '25%'} or 3 equal parts`}
+        placeholder={`${isOnMap ? landExample : '25%'} or 3 parts`}
         value={split.text}
         error={refusal?.reason}
         onChangeText={handleChangeText}
       />
       {refusal?.choices && <MeaningChoices choices={refusal.choices} onChoose={handleChangeText} />}
       {split.target && (
-        <TileChoice
-          label="Measured from"
-          options={SIDES}
-          value={focus.anchors.length === 0 ? split.side : null}
-          layout="row"
-          nameOf={(side) => (isOnMap ? COMPASS_NAMES : SIDE_NAMES)[side]}
-          onChange={(side) => dispatch(editSheet(updateSplit({ side })))}
-        />
+        <View style={styles.sides}>
+          {SIDES.map((side) => (
+            <IconButton
+              key={side}
+              label={`From ${sideNames[side].toLowerCase()}`}
+              caption={sideNames[side]}
+              icon={`border-${side}`}
+              active={focus.anchors.length === 0 && split.side === side}
+              onPress={() => dispatch(editSheet(updateSplit({ side })))}
+              style={styles.side}
+            />
+          ))}
+        </View>
       )}
     </View>
   );
@@ -64,4 +72,6 @@ export const SplitEditor: React.FC<{ split: PendingSplit }> = ({ split }) => {
 
 const styles = StyleSheet.create({
   editor: { gap: 6 },
+  sides: { flexDirection: 'row' },
+  side: { flexGrow: 1 },
 });

@@ -5,15 +5,13 @@ import { Dialog } from '@/components/shared/Dialog';
 import { LengthField } from '@/components/shared/LengthField';
 import { MenuRow } from '@/components/shared/MenuRow';
 import { restyleLayer, type LayerTraits } from '@/core/drawing/layerEdits';
+import { MAX_OFFSET_METRES } from '@/core/geometry/localPlane';
 import { metresPer } from '@/core/units/convert';
 import { useLengthEntry } from '@/hooks/editing/useLengthEntry';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
 import { editSheet } from '@/store/editor/editProject';
 import type { Layer } from '@/types/drawing.types';
-
-/** Metres. On a map, a wider path would be distorted in the plane where it is built. */
-const MAX_WIDTH = 100_000;
 
 export const WidthDialog: React.FC<{ layer: Layer; onClose: () => void }> = ({
   layer,
@@ -30,7 +28,7 @@ export const WidthDialog: React.FC<{ layer: Layer; onClose: () => void }> = ({
 
   function handleSave(): void {
     if (!metres.ok) return;
-    if (metres.value > MAX_WIDTH) refuse('A path can be at most 100 km wide');
+    if (metres.value > MAX_OFFSET_METRES) refuse('A path can be at most 100 km wide');
     else saveTraits({ width: metres.value });
   }
 

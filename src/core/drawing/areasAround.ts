@@ -4,6 +4,8 @@ import { getSurface } from '@/core/surfaces/getSurface';
 import type { Layer, Sheet } from '@/types/drawing.types';
 import type { Box } from '@/types/geometry.types';
 
+import { isPath } from './layerKinds';
+
 /** A list longer than this is narrowed to the layers that the cut-out lies on. */
 const EASY_TO_SCAN = 12;
 
@@ -11,7 +13,7 @@ const EASY_TO_SCAN = 12;
 export function areasAround(cutout: Layer, sheet: Sheet): Layer[] {
   const isTied = ({ id }: Layer): boolean => id === cutout.cutFromId;
   const areas = sheet.layers.filter(
-    (layer) => isTied(layer) || (layer.role === 'area' && layer !== cutout),
+    (layer) => isTied(layer) || ((layer.role === 'area' || isPath(layer)) && layer !== cutout),
   );
   if (areas.length <= EASY_TO_SCAN) return areas;
 

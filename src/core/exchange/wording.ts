@@ -1,5 +1,6 @@
 import sanitize from 'sanitize-filename';
 
+import { isPath } from '@/core/drawing/layerKinds';
 import { formatNumber } from '@/core/units/format';
 import type { Layer, Project, Sheet } from '@/types/drawing.types';
 import type { Material } from '@/types/materials.types';
@@ -31,8 +32,10 @@ export const getSheetTitle = (project: Project, sheet: Sheet): string =>
 
 const ROLE_NAMES = { area: 'Area', cutout: 'Cut-out', ruler: 'Ruler' } as const;
 
-export const kindOf = ({ role, closed }: Layer): string =>
-  closed || role === 'ruler' ? ROLE_NAMES[role] : 'Open shape';
+export function kindOf(layer: Layer): string {
+  if (isPath(layer)) return 'Path';
+  return layer.closed || layer.role === 'ruler' ? ROLE_NAMES[layer.role] : 'Open shape';
+}
 
 export const formatMaterialNames = (materials: readonly Material[]): string | null =>
   materials.map(({ name }) => printable(name)).join('; ') || null;

@@ -6,6 +6,8 @@ import { multiply } from './vectors';
 
 /** Radians. The gnomonic projection diverges at a right angle from its centre. */
 const MAX_ARC = 1.5;
+/** On a map, a longer offset would be noticeably distorted in the plane. */
+export const MAX_OFFSET_METRES = 100_000;
 
 /** A plane around some shapes, y down, in which their edges are straight on maps too. */
 export interface LocalPlane {
@@ -29,7 +31,7 @@ const toGnomonic = (chart: Chart): Chart => ({
 });
 
 /**
- * Centres a plane on `positions`, scaled so that they and `marginMetres` span `span` units. Clipper
+ * Centres a plane on `positions`, scaled so that they and `marginMetres` span about `span` units. Clipper
  * rounds offsets to a fixed grid, so `span` sets their relative precision.
  */
 export function createLocalPlane(
@@ -43,7 +45,8 @@ export function createLocalPlane(
   const centred = chartAt(surface, firstChart.put({ x: (minX + maxX) / 2, y: (minY + maxY) / 2 }));
   const chart = surface.kind === 'map' ? toGnomonic(centred) : centred;
   const extent = Math.max(maxX - minX, maxY - minY) + marginMetres / chart.metresPerUnit;
-  const scale = span / (extent || 1);
+  // A round scale puts round coordinates exactly on that grid.
+  const scale = Number((span / (extent || 1)).toPrecision(1));
   return {
     metresPerUnit: chart.metresPerUnit / scale,
     project(position) {

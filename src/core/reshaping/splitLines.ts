@@ -1,5 +1,5 @@
 import { interpolatePoint } from '@/core/geometry/polygons';
-import { add, distanceBetween, dot, multiply } from '@/core/geometry/vectors';
+import { add, distanceBetween, dot, multiply, subtract } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 import type { SplitTarget } from '@/types/split.types';
 
@@ -9,13 +9,11 @@ export type SplitLine = [Point, Point];
 
 /** As a fraction of the whole area. */
 const RELATIVE_TOLERANCE = 1e-11;
+const MIN_CHORD_FRACTION = 1e-9;
 const MAX_ITERATION_COUNT = 60;
 
-/**
- * Extends or trims a line so that it spans every chord of `outline` that it overlaps. Returns null
- * if it overlaps none.
- */
-export function fitLineToOutline(outline: Point[], [start, end]: SplitLine): SplitLine | null {
+/** Returns the chords of `outline` that the line overlaps, each in its full length. */
+export function findChords(outline: Point[], [start, end]: SplitLine): SplitLine[] {
   const dx = end.x - start.x;
   const dy = end.y - start.y;
   const fractions: number[] = [];
@@ -31,17 +29,19 @@ export function fitLineToOutline(outline: Point[], [start, end]: SplitLine): Spl
     fromSide = toSide;
   }
   fractions.sort((a, b) => a - b);
-  // Each chord runs from an even index to the next.
-  const overlapped = fractions.filter((_, index) => {
-    const entryIndex = index - (index % 2);
-    return fractions[entryIndex] < 1 && fractions[entryIndex + 1] > 0;
-  });
-  if (overlapped.length === 0) return null;
-  return [
-    interpolatePoint(start, end, overlapped[0]),
-    interpolatePoint(start, end, overlapped[overlapped.length - 1]),
-  ];
+  const chords: SplitLine[] = [];
+  for (let index = 0; index < fractions.length; index += 2) {
+    const [entry, exit] = [fractions[index], fractions[index + 1]];
+    // A line that only touches a corner has a chord of no length there.
+    if (entry >= 1 || exit <= 0 || exit - entry < MIN_CHORD_FRACTION) continue;
+    chords.push([interpolatePoint(start, end, entry), interpolatePoint(start, end, exit)]);
+  }
+  return chords;
 }
+
+/** Returns the line that spans all of `chords`, or null if there are none. */
+export const joinChords = (chords: readonly SplitLine[]): SplitLine | null =>
+  chords.length > 0 ? [chords[0][0], chords[chords.length - 1][1]] : null;
 
 function getOffsetRange(outline: Point[], normal: Point): [number, number] {
   const offsets = outline.map((point) => dot(point, normal));
@@ -113,10 +113,7 @@ export function solveSplitLines(
     .map((fraction) => {
       const offset = findRoot((x) => measureUpTo(x) / wholeArea - fraction, min, max);
       const middle = multiply(normal, offset);
-      return fitLineToOutline(outline, [
-        add(middle, multiply(halfLine, -1)),
-        add(middle, halfLine),
-      ]);
+      return joinChords(findChords(outline, [subtract(middle, halfLine), add(middle, halfLine)]));
     })
     .filter((line) => line !== null);
 }

@@ -227,6 +227,16 @@ describe('a drawn line', () => {
     ).toBe('1 m² | 8 m²');
   });
 
+  test('that only touches a corner keeps its direction', () => {
+    const { anchors } = touchShape(room, [
+      [
+        [400, 200],
+        [500, 100],
+      ],
+    ]).editState.focus;
+    expect(anchors).toMatchObject(points([400, 200], [500, 100]));
+  });
+
   test('cannot be applied where it misses the shape', () => {
     expect(
       canApplySplit(

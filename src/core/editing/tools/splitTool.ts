@@ -3,7 +3,7 @@ import { getDistanceToSegment } from '@/core/geometry/polygons';
 import { segmentEnds } from '@/core/geometry/sampling';
 import { add, distanceBetween, subtract } from '@/core/geometry/vectors';
 import { canApplySplit, getSplitPlan } from '@/core/reshaping/splitLayer';
-import { fitLineToOutline } from '@/core/reshaping/splitLines';
+import { findChords, joinChords } from '@/core/reshaping/splitLines';
 import { getSplitShape } from '@/core/reshaping/splitShape';
 import { formatPartAreas } from '@/core/reshaping/wording';
 import type { Draft, EditState, Stroke, Tool, ToolContext } from '@/types/editing.types';
@@ -16,6 +16,8 @@ import { following } from '../touch/tracer';
 
 /** In screen points. A shorter line has no reliable direction. */
 const MIN_LINE_LENGTH = 12;
+/** More areas would not fit the readout, and would take over a frame to measure. */
+const MAX_LIVE_PART_COUNT = 4;
 
 function setLine(editState: EditState, anchors: Position[]): EditState {
   return { ...editState, focus: { ...editState.focus, anchors } };
@@ -29,9 +31,12 @@ function createLineDraft(
   end: Position,
 ): Draft {
   const { plane, outline } = getSplitShape(editState.sheet, focusedLayer(editState));
-  const fitted = fitLineToOutline(outline, [plane.project(start), plane.project(end)]);
-  const next = setLine(editState, fitted?.map(plane.unproject) ?? [start, end]);
+  const chords = findChords(outline, [plane.project(start), plane.project(end)]);
+  const next = setLine(editState, joinChords(chords)?.map(plane.unproject) ?? [start, end]);
   if (editState.focus.split?.target) return { editState: next, readout: 'Sets the direction' };
+  if (chords.length >= MAX_LIVE_PART_COUNT) {
+    return { editState: next, readout: `${chords.length + 1} pieces` };
+  }
   const areas = formatPartAreas(next.sheet, getSplitPlan(next).parts, notation);
   return { editState: next, readout: areas.join(' | ') || undefined };
 }

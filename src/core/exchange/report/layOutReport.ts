@@ -52,10 +52,11 @@ function* formatTotalFigures(
   notation: Notation,
 ): Steps<Figure[]> {
   if (!hasScale) return [{ caption: 'Total area', values: [NEEDS_SCALE] }];
-  const { net, gross, covers, perimeter } = totals;
+  const { net, gross, surface, covers, perimeter } = totals;
   const wgs84 = yield* getWgs84TotalInSteps(sheets);
   return [
     formatAreaFigure('Total area', net, notation),
+    surface > net && formatAreaFigure('Surface area', surface, notation),
     wgs84 !== null && formatAreaFigure('WGS84 area', wgs84, notation),
     gross > net && formatAreaFigure('Before cut-outs', gross, notation),
     covers !== null && formatAreaFigure('Covers', covers, notation),

@@ -1,5 +1,6 @@
+import { isSignificantOverlap } from '@/core/measure/findOverlaps';
 import { getLayerWarnings } from '@/core/results/formatResults';
-import { inOneLine } from '@/core/results/wording';
+import { inOneLine, OVERLAP_WARNING } from '@/core/results/wording';
 import { palette } from '@/theme';
 import type { ExportJob } from '@/types/exchange.types';
 import type { SheetResults } from '@/types/figures.types';
@@ -69,7 +70,7 @@ function addTitleBand(
 }
 
 /** Returns each warning once, followed by the layers that it is about. */
-function formatWarnings({ rows }: SheetResults): string[] {
+function formatWarnings({ rows, totals }: SheetResults): string[] {
   const namesByWarning = new Map<string, string[]>();
   for (const row of rows.filter(({ layer }) => layer.visible)) {
     for (const warning of getLayerWarnings(row)) {
@@ -78,11 +79,14 @@ function formatWarnings({ rows }: SheetResults): string[] {
       namesByWarning.set(warning, names);
     }
   }
-  return [...namesByWarning].map(([warning, names]) => {
+  const warnings = [...namesByWarning].map(([warning, names]) => {
     const restCount = names.length - MAX_WARNING_NAME_COUNT;
     const rest = restCount > 0 ? ` and ${restCount} more` : '';
     return `${warning}: ${names.slice(0, MAX_WARNING_NAME_COUNT).join(', ')}${rest}`;
   });
+  return isSignificantOverlap(totals.overlap, totals.net)
+    ? [...warnings, OVERLAP_WARNING]
+    : warnings;
 }
 
 export function* layOutSheetImage(job: ExportJob, input: SheetImageInput): Steps<SheetImage> {

@@ -1,11 +1,13 @@
 import type { Geometry, Position as LngLat } from 'geojson';
 
+import { hasArea } from '@/core/drawing/layerKinds';
 import { sampleLayer } from '@/core/geometry/sampling';
 import { getNetOutlinesInSteps } from '@/core/measure/netOutlines';
 import { getSheetResultsInSteps } from '@/core/results/getSheetResults';
 import { getWgs84AreaInSteps } from '@/core/results/shapeFigures';
 import { chainSteps, mapInSteps, POINTS_PER_STEP, scaleProgress } from '@/core/steps';
 import { getSurface } from '@/core/surfaces/getSurface';
+import { getSlopeDegrees } from '@/core/units/formatSlope';
 import type { Layer, Sheet } from '@/types/drawing.types';
 import type { LayerResult } from '@/types/figures.types';
 import type { LatLng, Position } from '@/types/geometry.types';
@@ -22,6 +24,12 @@ export interface LayerProperties extends Pick<Layer, 'name' | 'role' | 'visible'
   area_m2: number | null;
   wgs84_area_m2: number | null;
   perimeter_m: number | null;
+  /** Only on a path, whose `perimeter_m` is that of its polygon. */
+  length_m?: number;
+  width_m?: number;
+  /** Only on a layer with a slope. */
+  slope_deg?: number;
+  surface_area_m2?: number;
   /** The names that web maps take colours from. */
   stroke: string;
   fill: string;
@@ -36,8 +44,6 @@ export interface LayerFeature {
   /** The seal of this feature alone. */
   checksum: number;
 }
-
-const isArea = ({ closed, role }: Layer): boolean => closed && role === 'area';
 
 const hasCurves = (layer: Layer): boolean => layer.segments.some(({ control }) => control);
 
@@ -58,7 +64,7 @@ function* createGeometry(
   if (netPolygons) return yield* createPolygonGeometry(netPolygons as LatLng[][][]);
   const positions = hasCurves(layer) ? sampleLayer(getSurface(sheet), layer) : layer.vertices;
   const outline = positions as LatLng[];
-  if (isArea(layer)) return yield* createPolygonGeometry([[outline]]);
+  if (hasArea(layer)) return yield* createPolygonGeometry([[outline]]);
   return lineGeometry(layer.closed ? [...outline, outline[0]] : outline);
 }
 
@@ -68,9 +74,13 @@ function* createProperties(sheet: Sheet, layer: Layer, row?: LayerResult): Steps
     role: layer.role,
     visible: layer.visible,
     material: formatMaterialNames(row?.materials ?? []),
-    area_m2: isArea(layer) && row ? row.net : null,
-    wgs84_area_m2: isArea(layer) ? yield* getWgs84AreaInSteps(sheet, layer) : null,
-    perimeter_m: row?.perimeter ?? null,
+    area_m2: hasArea(layer) && row ? row.net : null,
+    wgs84_area_m2: hasArea(layer) ? yield* getWgs84AreaInSteps(sheet, layer) : null,
+    perimeter_m: row?.edgeLength ?? null,
+    ...(row && layer.width && { length_m: row.perimeter, width_m: layer.width }),
+    ...(row &&
+      layer.slope &&
+      hasArea(layer) && { slope_deg: getSlopeDegrees(layer.slope), surface_area_m2: row.surface }),
     stroke: layer.color,
     fill: layer.color,
   };
@@ -92,10 +102,11 @@ export function* createFeatures(
   const orders = new Map(layers.map(({ id }, order) => [id, order]));
 
   function* createFeature(layer: Layer, order: number): Steps<LayerFeature> {
-    const { id, role, closed, visible, color, cutFromId, vertices, segments } = layer;
+    const { id, role, closed, visible, color, cutFromId, width, slope, vertices, segments } = layer;
     const geometry = yield* createGeometry(sheet, layer, netOutlines.get(id));
-    const recipe: LayerFeature['recipe'] = { order, role, closed, visible, color };
+    const recipe: LayerFeature['recipe'] = { order, role, closed, visible, color, width, slope };
     if (cutFromId !== null) recipe.cutFrom = orders.get(cutFromId);
+    recipe.takenOutOf = layer.takenOutOfIds?.flatMap((otherId) => orders.get(otherId) ?? []);
     if (netOutlines.has(id) || !isJustCorners(geometry, layer)) {
       recipe.corners = yield* mapInSteps(vertices, toLngLat, POINTS_PER_STEP);
     }

@@ -8,9 +8,11 @@ import {
   Units,
 } from '@tarikjabiri/dxf';
 
+import { isPath } from '@/core/drawing/layerKinds';
 import { getSheetResultsInSteps } from '@/core/results/getSheetResults';
 import { chainSteps, mapInSteps, POINTS_PER_STEP, scaleProgress } from '@/core/steps';
 import { lengthUnitOf, metresPer } from '@/core/units/convert';
+import type { Layer } from '@/types/drawing.types';
 import type { ExportJob, Writer } from '@/types/exchange.types';
 import type { Point } from '@/types/geometry.types';
 import type { Steps } from '@/types/tasks.types';
@@ -71,14 +73,24 @@ function* createDrawing(plan: Plan, unit: LengthUnit): Steps<DxfWriter> {
   dxf.document.activeVPort.viewHeight = longSide(box) * VIEW_HEIGHT * scale;
   for (const name of Object.values(CAD_LAYERS)) dxf.addLayer(name, FOREGROUND);
 
-  function* addShape({ row, outline, box: shapeBox }: PlanShape, index: number): Steps {
-    const { name, role, closed, color } = row.layer;
+  function* addPolyline(
+    outline: Point[],
+    { role, closed, color }: Pick<Layer, 'role' | 'closed' | 'color'>,
+  ): Steps {
     const toVertex = (point: Point): { point: Point } => ({ point: toCad(point) });
     dxf.addLWPolyline(yield* mapInSteps(outline, toVertex, POINTS_PER_STEP), {
       layerName: CAD_LAYERS[role],
       flags: closed ? LWPolylineFlags.Closed : LWPolylineFlags.None,
       trueColor: String(TrueColor.fromHex(color)),
     });
+  }
+
+  function* addShape({ row, outline, rings, box: shapeBox }: PlanShape, index: number): Steps {
+    const { name, color } = row.layer;
+    yield* addPolyline(outline, row.layer);
+    if (isPath(row.layer)) {
+      for (const ring of rings) yield* addPolyline(ring, { role: 'area', closed: true, color });
+    }
     const diameter = 2 * anchors[index].clearance || longSide(shapeBox) / 2 || Infinity;
     const fittingHeight = (diameter / Math.hypot(roughWidth(name, 1), 1)) * CAPITAL_HEIGHT;
     const height = Math.min(longSide(box) * MAX_TEXT_HEIGHT, fittingHeight) * scale;

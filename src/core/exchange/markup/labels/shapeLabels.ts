@@ -1,5 +1,6 @@
 import { describeLayer } from '@/core/drawing/describeLayer';
 import { printable } from '@/core/exchange/wording';
+import { formatArea } from '@/core/units/format';
 import type { Point } from '@/types/geometry.types';
 import type { Steps } from '@/types/tasks.types';
 import type { Notation } from '@/types/units.types';
@@ -41,7 +42,12 @@ export function formatShapeFigure(
 ): string | null {
   const { layer } = row;
   const isMeasured = plan.metresPerUnit !== null && (layer.closed || layer.role === 'ruler');
-  return isMeasured ? describeLayer(layer, row, notation.leadingUnit, notation.decimalMark) : null;
+  if (!isMeasured) return null;
+  const { leadingUnit, decimalMark } = notation;
+  const figure = describeLayer(layer, row, leadingUnit, decimalMark);
+  return row.surface > row.net
+    ? `${figure}, surface ${formatArea(row.surface, leadingUnit, decimalMark)}`
+    : figure;
 }
 
 /** Wraps `name` at `width`, or at its longest word if that is wider, above `figure`. */
