@@ -54,6 +54,14 @@ const goBackInDialog = ({ page }: Person) =>
 const drawSecondShape = (person: Person) =>
   person.tapPicture(TRIAL_PX, [100, 300], [200, 300], [100, 400], [100, 300]);
 
+async function checkLayer(person: Person) {
+  await drawRoom(person);
+  await person.press('Layer list');
+  await person.page.getByRole('checkbox', { name: 'Layer 1' }).tap();
+}
+
+const typeMaterialName = (person: Person) => person.type('Name', 'Turf');
+
 const startTrialWithScale = (person: Person) => startTrial(person);
 
 async function pickNextImage(person: Person) {
@@ -80,6 +88,9 @@ const DIALOGS: Record<string, Step[]> = {
   More: ['Try a sample', 'More'],
   Export: ['Try a sample', 'More', 'Export'],
   Layer: ['Try a sample', 'Edit Layer 1'],
+  'Layer colour': [checkLayer, 'Colour'],
+  'Layer group': [checkLayer, 'Group', 'Save', 'Group'],
+  'Layer materials': [checkLayer, 'Material', typeMaterialName, 'Save', 'Material'],
   'Project details': ['Try a sample', /project details$/],
   Units: ['Try a sample', /Change units$/],
   'Discard trial': ['Try a sample', waitForCanvas, 'Back'],

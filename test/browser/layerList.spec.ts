@@ -68,6 +68,17 @@ test('checked layers form a group with a subtotal', async ({ person, page }) => 
   await expect(page.getByTestId('layer-section').nth(1)).toContainText('Beds (2)2 m²');
 });
 
+test('a new material goes on the checked layers only', async ({ person, page }) => {
+  await person.press('Layer list');
+  await check(person, 'Layer 1', 'Layer 3');
+  await person.press('Material');
+  await person.type('Name', 'Turf');
+  await person.press('Save');
+  await check(person, 'Layer 2');
+  await person.press('Material');
+  await expect(page.getByRole('dialog')).toContainText('On 2 of 3');
+});
+
 test('an upright tablet shows the list beside the stage', async ({ page }) => {
   await page.setViewportSize({ width: 820, height: 1180 });
   const heading = (await page.getByTestId('layer-section').boundingBox())!;

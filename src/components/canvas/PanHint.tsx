@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
+import { RAIL } from '@/components/stage/Rail';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useAppStore } from '@/hooks/useAppStore';
 import { preferencesChanged, selectPreferences } from '@/store/preferences/preferencesSlice';
@@ -35,7 +36,7 @@ export const PanHint: React.FC = () => {
 
   if (!isShown) return null;
   return (
-    <View style={[styles.container, { top, left, right: left }]}>
+    <View style={[styles.container, { top, left }]}>
       <View style={styles.hint}>
         <Icon name="pinch" color={palette.navy} size={20} />
         <AppText variant="caption" color={palette.navy} style={styles.text}>
@@ -47,7 +48,7 @@ export const PanHint: React.FC = () => {
 };
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', alignItems: 'center', pointerEvents: 'none' },
+  container: { position: 'absolute', right: RAIL.gap, alignItems: 'center', pointerEvents: 'none' },
   hint: {
     maxWidth: '100%',
     flexDirection: 'row',

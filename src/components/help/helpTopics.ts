@@ -10,7 +10,7 @@ export interface HelpTopic {
 export const HELP_TOPICS: HelpTopic[] = [
   {
     title: 'Draw a shape',
-    icon: 'polyline',
+    icon: 'edit',
     steps: [
       'Use two fingers to move and zoom. One finger draws.',
       'Tap each corner, then Close. For a finer aim, slide before you lift.',

@@ -24,7 +24,7 @@ interface ToolRow {
 }
 
 export const TOOLS = {
-  line: { tool: lineTool, label: 'Line', icon: 'polyline', group: 'rail' },
+  line: { tool: lineTool, label: 'Line', icon: 'edit', group: 'rail' },
   constrained: {
     tool: constrainedTool,
     label: 'Constrained line',

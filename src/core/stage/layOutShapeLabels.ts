@@ -18,7 +18,7 @@ const MAX_LABEL_COUNT = 80;
 
 export interface ShapeLabel {
   layerId: string;
-  /** The name, and the figure if that fits too. */
+  /** The name and the figure, or whichever of them fits. */
   lines: string[];
   /** In screen points. */
   box: Box;
@@ -120,7 +120,8 @@ export function layOutShapeLabels(
     const { id, name, closed } = shape.layer;
     // A focused line shows its lengths instead.
     if (!closed && id === focusedLayerId) return [];
-    for (const lines of formatFigure ? [[name, formatFigure(shape.layer)], [name]] : [[name]]) {
+    const figure = formatFigure?.(shape.layer);
+    for (const lines of figure ? [[name, figure], [name], [figure]] : [[name]]) {
       const size = measureLabel(lines, scale);
       const center = closed ? fitInside(shape, size) : fitOnLine(shape, size);
       if (!center) continue;

@@ -24,9 +24,10 @@ export function useLayerScroll<Item extends { id: string }>(
   onSelect: (layerId: string) => void,
   viewPosition: number,
 ): LayerScroll<Item> {
-  const focusedId = focusedLayer(useEditState()).id;
+  const { id: focusedId, name: focusedName } = focusedLayer(useEditState());
   const listRef = useRef<FlatList<Item>>(null);
   const focusedIdAtTouch = useRef<string | null>(null);
+  const previousFocusedId = useRef(focusedId);
 
   const offsets = useMemo(() => {
     const sums = [0];
@@ -40,8 +41,13 @@ export function useLayerScroll<Item extends { id: string }>(
     const index = items.findIndex(({ id }) => id === focusedId);
     if (index >= 0) listRef.current?.scrollToIndex({ index, viewPosition, animated: false });
   }
-  const handleFocusChange = useEffectEvent(scrollToFocusedLayer);
-  useEffect(() => handleFocusChange(), [focusedId]);
+  const handleFocusChange = useEffectEvent(() => {
+    const isRenamed = previousFocusedId.current === focusedId;
+    if (isRenamed) focusedIdAtTouch.current = null;
+    previousFocusedId.current = focusedId;
+    scrollToFocusedLayer();
+  });
+  useEffect(() => handleFocusChange(), [focusedId, focusedName]);
 
   const handleSelect = useCallback(
     (layerId: string) => {

@@ -35,6 +35,11 @@ test('a low shape has only its name', () => {
   ]);
 });
 
+test('a shape whose name is too long has only its area', () => {
+  const layer = layerOf(rectangle(100, 100, 200, 200), { name: 'Bedroom with a window seat' });
+  expect(layOut(layer)[0].lines).toEqual(['12.34 m²']);
+});
+
 test.each([
   ['small', layerOf(rectangle(100, 100, 125, 200))],
   ['thin and slanted', layerOf(points([0, 0], [20, 0], [400, 380], [380, 380]))],

@@ -14,13 +14,13 @@ import type { Box } from '@/types/geometry.types';
 
 const { fontSize, lineHeight } = SHAPE_LABEL;
 
-const Label = React.memo<Box & { name: string; figure?: string }>(function Label({
+const Label = React.memo<Box & { firstLine: string; secondLine?: string }>(function Label({
   minX,
   minY,
   maxX,
   maxY,
-  name,
-  figure,
+  firstLine,
+  secondLine,
 }) {
   const textProps = {
     x: (minX + maxX) / 2,
@@ -40,11 +40,11 @@ const Label = React.memo<Box & { name: string; figure?: string }>(function Label
         fill={palette.paper}
       />
       <Text {...textProps} y={baseline} fontFamily={fonts.medium}>
-        {name}
+        {firstLine}
       </Text>
-      {figure !== undefined && (
+      {secondLine !== undefined && (
         <Text {...textProps} y={baseline + lineHeight} fontFamily={fonts.regular}>
-          {figure}
+          {secondLine}
         </Text>
       )}
     </G>
@@ -70,8 +70,8 @@ const StageLabels: React.FC = () => {
   const draftedLayerId = replaced || focus.split ? focusedLayerId : null;
   return labels
     .filter(({ layerId }) => layerId !== draftedLayerId)
-    .map(({ layerId, lines: [name, figure], box }) => (
-      <Label key={layerId} {...box} name={name} figure={figure} />
+    .map(({ layerId, lines, box }) => (
+      <Label key={layerId} {...box} firstLine={lines[0]} secondLine={lines[1]} />
     ));
 };
 

@@ -12,6 +12,7 @@ import { metrics, palette } from '@/theme';
 import type { Layer } from '@/types/drawing.types';
 
 import { BulkGroupDialog } from './BulkGroupDialog';
+import { BulkMaterialDialog } from './BulkMaterialDialog';
 
 interface BulkActionsProps {
   /** Never empty. */
@@ -22,7 +23,7 @@ interface BulkActionsProps {
 /** Each action is one undo step. */
 export const BulkActions: React.FC<BulkActionsProps> = ({ layers, onClear }) => {
   const store = useAppStore();
-  const [dialog, setDialog] = useState<'color' | 'group' | null>(null);
+  const [dialog, setDialog] = useState<'color' | 'group' | 'material' | null>(null);
   const layerIds = new Set(layers.map(({ id }) => id));
   const subject = layers.length === 1 ? layers[0].name : `${layers.length} layers`;
   const isAnyVisible = layers.some(({ visible }) => visible);
@@ -70,7 +71,12 @@ export const BulkActions: React.FC<BulkActionsProps> = ({ layers, onClear }) => 
         icon="folder-open"
         onPress={() => setDialog('group')}
       />
-
+      <IconButton
+        label="Material"
+        caption="Material"
+        icon="texture"
+        onPress={() => setDialog('material')}
+      />
       <IconButton
         label="Delete selected"
         caption="Delete"
@@ -84,6 +90,13 @@ export const BulkActions: React.FC<BulkActionsProps> = ({ layers, onClear }) => 
       )}
       {dialog === 'group' && (
         <BulkGroupDialog title={`Group of ${subject}`} layerIds={layerIds} onClose={handleClose} />
+      )}
+      {dialog === 'material' && (
+        <BulkMaterialDialog
+          title={`Materials of ${subject}`}
+          layers={layers}
+          onClose={handleClose}
+        />
       )}
     </View>
   );
