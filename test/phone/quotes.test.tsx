@@ -28,7 +28,7 @@ beforeEach(async () => {
   await pressButton('Image');
   await layOutStage();
   await dragOnImage([50, 300], [150, 300]);
-  typeInto('Length', '1');
+  typeInto('Length', '1 m');
   await pressButton('Done');
   await layOutStage();
   await tapOnImage([50, 50], [150, 50], [150, 250], [50, 250]);
