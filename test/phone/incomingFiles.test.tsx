@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
 
@@ -27,7 +27,15 @@ const SENDER_FOLDER =
     : new Directory('content://mail.example/attachments');
 const FIELD = JSON.stringify({
   type: 'Polygon',
-  coordinates: [[[-93, 45], [-92.999, 45], [-92.999, 45.001], [-93, 45.001], [-93, 45]]],
+  coordinates: [
+    [
+      [-93, 45],
+      [-92.999, 45],
+      [-92.999, 45.001],
+      [-93, 45.001],
+      [-93, 45],
+    ],
+  ],
 });
 
 function writeSentFile(name: string, content: string | Uint8Array) {
@@ -44,6 +52,8 @@ function startApp(launchUrl: string | null, user: typeof ANN | null = null) {
   jest.mocked(Linking.addEventListener).mockClear();
   jest.mocked(Linking.getInitialURL).mockResolvedValue(launchUrl);
   launchApp(() => ({
+    // Thumbnails are painted in a web view, which needs Metro's dev server.
+    paintScene: () => new Promise(() => {}),
     incomingFiles: createIncomingFiles(),
     accounts: { restore: async () => user, validate: jest.fn(), watch: () => jest.fn() },
   }));
@@ -61,7 +71,7 @@ async function drawTrial() {
   await pressButton('Image');
   await layOutStage();
   await dragOnImage([50, 300], [150, 300]);
-  await act(async () => screen.getByLabelText('Length').props.onChangeText('1'));
+  fireEvent.changeText(screen.getByLabelText('Length'), '1 m');
   await pressButton('Done');
   await layOutStage();
   await tapOnImage([50, 50], [150, 50], [150, 250], [50, 250]);

@@ -4,6 +4,8 @@ import type { EdgeSizes } from '@/types/measure.types';
 import { EARTH_RADIUS, RADIANS_PER_DEGREE } from './sphere';
 
 const EARTH_AREA = 4 * Math.PI * EARTH_RADIUS ** 2;
+/** Radians. Below this, three terms of a Taylor series are exact in a double, and faster than `Math`. */
+const MAX_SERIES_ANGLE = 2e-3;
 
 /** 1 for north and -1 for south. Triangles to the nearer pole are smaller, and lose fewer digits. */
 export const nearerPole = (ring: readonly LatLng[]): number => (ring[0].lat < 0 ? -1 : 1);
@@ -21,6 +23,7 @@ export function sizeArcs(
   if (first >= end) return;
   const { asin, atan2, sin, sqrt, tan } = Math;
   const half = RADIANS_PER_DEGREE / 2;
+  const maxSeriesSquare = MAX_SERIES_ANGLE ** 2;
   const diameter = 2 * EARTH_RADIUS;
   const pole = nearerPole(ring);
   const areaPerHalfExcess = pole * diameter * EARTH_RADIUS;
@@ -38,16 +41,33 @@ export function sizeArcs(
     let eastward = to.lng - from.lng;
     if (eastward > 180) eastward = to.lng - 180 - (from.lng + 180);
     else if (eastward < -180) eastward = to.lng + 180 - (from.lng - 180);
-    const turn = tan(eastward * half);
+    const east = eastward * half;
+    let square = east * east;
+    const turn =
+      square < maxSeriesSquare ? east + east * square * (1 / 3 + square * (2 / 15)) : tan(east);
     const turnSquared = turn * turn;
 
     const polar = fromPolar * toPolar;
-    shares[edge] =
-      areaPerHalfExcess * atan2(2 * turn * polar, 1 + turnSquared + polar * (1 - turnSquared));
+    const rise = 2 * turn * polar;
+    const run = 1 + turnSquared + polar * (1 - turnSquared);
+    const slope = rise / run;
+    square = slope * slope;
+    const halfExcess =
+      square < maxSeriesSquare && run > 0
+        ? slope - slope * square * (1 / 3 - square / 5)
+        : atan2(rise, run);
+    shares[edge] = areaPerHalfExcess * halfExcess;
 
-    const north = sin((to.lat - from.lat) * half);
+    let north = (to.lat - from.lat) * half;
+    square = north * north;
+    north = square < maxSeriesSquare ? north - north * square * (1 / 6 - square / 120) : sin(north);
     const haversine = north * north + (fromCosine * toCosine * turnSquared) / (1 + turnSquared);
-    lengths[edge] = diameter * asin(haversine < 1 ? sqrt(haversine) : 1);
+    const halfChord = haversine < 1 ? sqrt(haversine) : 1;
+    const halfArc =
+      haversine < maxSeriesSquare
+        ? halfChord + halfChord * haversine * (1 / 6 + haversine * (3 / 40))
+        : asin(halfChord);
+    lengths[edge] = diameter * halfArc;
 
     from = to;
     fromPolar = toPolar;

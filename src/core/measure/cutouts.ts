@@ -8,7 +8,7 @@ import type { NetRegion, Region, Space } from '@/types/measure.types';
 import type { Steps } from '@/types/tasks.types';
 
 import { getOrCompute } from './getOrCompute';
-import { findDirtyBox } from './intersectionCache';
+import { findDirtyBounds } from './intersectionCache';
 import { haveSameItems } from './listChanges';
 import { memoizePair } from './memoizePair';
 import {
@@ -99,14 +99,21 @@ function* intersectCandidates(
 ): Steps<(Region | null)[]> {
   const previousRegion = candidates.length > 0 && previous?.netRegion.region;
   const isSameRegion = previousRegion === region;
-  const dirtyBox = previousRegion && !isSameRegion && findDirtyBox(space, region, previousRegion);
+  const dirtyBounds =
+    previousRegion && !isSameRegion && findDirtyBounds(space, region, previousRegion);
+  function isOutsideEdit(candidate: Region): boolean {
+    if (!dirtyBounds) return false;
+    const bounds = getRegionBounds(space, candidate);
+    return !dirtyBounds.some((dirty) => mayOverlap(dirty, bounds));
+  }
+
   const intersections: (Region | null)[] = [];
   for (let index = 0; index < candidates.length; index++) {
     const candidate = candidates[index];
     if (previous?.candidates[index] === candidate) {
       const known = previous.intersections[index];
       const isUnclipped = known === null || known === candidate;
-      if (isSameRegion || (isUnclipped && dirtyBox && !boxesMeet(dirtyBox, candidate.box))) {
+      if (isSameRegion || (isUnclipped && isOutsideEdit(candidate))) {
         intersections.push(known);
         continue;
       }

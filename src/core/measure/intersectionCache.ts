@@ -1,7 +1,7 @@
 import { boxesMeet } from '@/core/geometry/boxes';
 import { boxInBoth } from '@/core/geometry/boxIndex';
 import type { Box, Position } from '@/types/geometry.types';
-import type { Region, Space } from '@/types/measure.types';
+import type { OrientedBox, Region, Space } from '@/types/measure.types';
 
 import { getOrCompute } from './getOrCompute';
 import { measureRing, unchangedBetween } from './ring';
@@ -30,28 +30,41 @@ export function storeIntersection(region: Region, other: Region, result: Region 
   getOrCompute(intersectionsByRegion, region, () => new WeakMap()).set(other, result);
 }
 
-/** Returns a box outside which the two regions are identical, or null if there is no simple one. */
-export function findDirtyBox(space: Space, region: Region, previous: Region): Box | null {
+/** Returns a loop outside which the two regions are identical, or null if there is no simple one. */
+function findChangedLoop(region: Region, previous: Region): Position[] | null {
   if (region.rings.length > 1 || previous.rings.length > 1) return null;
   const oldPoints = previous.rings[0].points;
   const newPoints = region.rings[0].points;
   const { head, tail } = unchangedBetween(oldPoints, newPoints);
   if (head + tail === 0) return null;
 
-  // The versions differ only inside the loop that follows the old points out and the new ones back.
+  // The loop follows the old points out and the new ones back.
   const sliceChanged = (points: readonly Position[]): Position[] =>
     points.slice(head, points.length - tail);
   const start = newPoints[head === 0 ? newPoints.length - 1 : head - 1];
   const end = newPoints[tail === 0 ? 0 : newPoints.length - tail];
-  const loop = [start, ...sliceChanged(oldPoints), end, ...sliceChanged(newPoints).reverse()];
-  return measureRing(space, loop).box;
+  return [start, ...sliceChanged(oldPoints), end, ...sliceChanged(newPoints).reverse()];
+}
+
+/** Returns bounds outside which the two regions are identical, or null if they are not known. */
+export function findDirtyBounds(
+  space: Space,
+  region: Region,
+  previous: Region,
+): OrientedBox[] | null {
+  const loop = findChangedLoop(region, previous);
+  if (!loop) return null;
+  // One moved vertex sweeps two thin triangles, whose common box can cover the whole region.
+  const parts = loop.length === 4 ? [[loop[0], loop[1], loop[3]], loop.slice(1)] : [loop];
+  return parts.map((points) => space.fitBounds(measureRing(space, points)));
 }
 
 /** Records that an edit turned `previous` into `region`, for `findReusableIntersection`. */
 export function linkPreviousVersion(space: Space, region: Region, previous: Region): void {
   const intersections = intersectionsByRegion.get(previous);
-  const dirtyBox = intersections && findDirtyBox(space, region, previous);
-  if (!dirtyBox) return;
+  const loop = intersections && findChangedLoop(region, previous);
+  if (!loop) return;
+  const dirtyBox = measureRing(space, loop).box;
   previousVersions.set(region, { intersections, box: previous.box, area: previous.area, dirtyBox });
 }
 

@@ -1,6 +1,8 @@
+import { boxesMeet, mergeBoxes } from '@/core/geometry/boxes';
 import { boxArea, boxInBoth } from '@/core/geometry/boxIndex';
 import { mayOverlap } from '@/core/geometry/orientedBox';
 import { buildOrientedBoxTree } from '@/core/geometry/orientedBoxTree';
+import type { Box } from '@/types/geometry.types';
 import type { OrientedBox, Region, Space } from '@/types/measure.types';
 import type { Steps } from '@/types/tasks.types';
 
@@ -154,13 +156,17 @@ function* updateOverlapGraph<Shape>(
   if (isStackChanged && stack.union) removed.add(stack.union);
 
   const isKept = ({ shape }: BoundedShape<Shape>): boolean => !removed.has(shape);
-  const nodes = previous.nodes
-    .filter(({ item }) => isKept(item))
-    .map((node) =>
-      node.neighbours.every(isKept)
-        ? node
-        : { item: node.item, neighbours: node.neighbours.filter(isKept), coveredArea: null },
-    );
+  const nodes: GraphNode<Shape>[] = [];
+  const removedBoxes: Box[] = [];
+  for (const node of previous.nodes) {
+    if (isKept(node.item)) nodes.push(node);
+    else removedBoxes.push(node.item.bounds.box);
+  }
+  const dirtyBox = mergeBoxes(removedBoxes);
+  nodes.forEach(({ item, neighbours }, index) => {
+    if (!boxesMeet(item.bounds.box, dirtyBox) || neighbours.every(isKept)) return;
+    nodes[index] = { item, neighbours: neighbours.filter(isKept), coveredArea: null };
+  });
   const graph = { ...previous, shapes, nodes, stack: isStackChanged ? EMPTY_STACK : stack };
   if (isStackChanged) {
     const keptShapes = stack.shapes.map((shape) => (shape && removed.has(shape) ? null : shape));

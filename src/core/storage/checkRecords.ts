@@ -7,6 +7,7 @@ import type { Omission } from '@/types/materials.types';
 import type { ProjectSnapshot } from '@/types/storage.types';
 import type { Steps } from '@/types/tasks.types';
 
+import { checkImageSheet } from './checkImageSheet';
 import {
   checkField,
   checkItems,
@@ -14,29 +15,24 @@ import {
   checkLargeItems,
   expectField,
 } from './InvalidFieldError';
+import { gridSchema, mapSchema, projectSchema } from './recordSchemas';
 import {
-  gridSchema,
-  imageSchema,
-  mapSchema,
-  projectSchema,
-  scaleSchema,
-  sheetSchema,
-} from './recordSchemas';
+  BOUNDED_NUMBER,
+  expectOneOf,
+  isNullableString,
+  isString,
+  isWithin,
+  MAX_MAGNITUDE,
+} from './valueChecks';
 
 // Layers are checked without yup, which would take seconds over a few hundred thousand vertices.
 
 const ROLES = ['area', 'cutout', 'ruler'];
 const HEX_COLOR = /^#[0-9a-f]{6}$/i;
-/** Far past any picture, and small enough that no area overflows. */
-const MAX_MAGNITUDE = 1e50;
-const BOUNDED_NUMBER = `a number within ±${MAX_MAGNITUDE}`;
+const DATE_PATTERN = /^\d{4}-\d{2}-\d{2}$/;
+const SOURCES = ['image', 'map', 'grid'];
 
 type PositionCheck = (position: Position) => void;
-
-const isString = (value: unknown): boolean => typeof value === 'string';
-const isNullableString = (value: unknown): boolean => value === null || isString(value);
-const isWithin = (value: unknown, limit: number): boolean =>
-  typeof value === 'number' && Math.abs(value) <= limit;
 
 const isOptionalPositive = (value: number | undefined): boolean =>
   value === undefined || (isWithin(value, MAX_MAGNITUDE) && value > 0);
@@ -160,40 +156,18 @@ function checkStep({ id, changes, focusBefore, focusAfter }: UndoStep): void {
   );
 }
 
-function checkScaleRegion({ id, box, scale }: ScaleRegion): void {
-  expectField('id', typeof id === 'string', 'a string');
-  checkField('box', () => {
-    checkPixel({ x: box.minX, y: box.minY });
-    checkPixel({ x: box.maxX, y: box.maxY });
-  });
-  checkField('scale', () => scaleSchema.nonNullable().validateSync(scale));
-}
-
 const validSheets = new WeakSet<Sheet>();
 
 function* checkSheet(sheet: Sheet): Steps {
   if (validSheets.has(sheet)) return;
-  sheetSchema.validateSync(sheet);
+  const { date } = sheet;
+  expectField('id', isString(sheet.id), 'a string');
+  expectField('name', isString(sheet.name), 'a string');
+  expectField('date', date === null || (isString(date) && DATE_PATTERN.test(date)), 'YYYY-MM-DD');
+  expectOneOf('source', sheet.source, SOURCES);
   if (sheet.source === 'map') checkField('map', () => mapSchema.validateSync(sheet.map));
   else if (sheet.source === 'grid') checkField('grid', () => gridSchema.validateSync(sheet.grid));
-  else {
-    checkField('image', () => imageSchema.validateSync(sheet.image));
-    checkField('scale', () => scaleSchema.validateSync(sheet.scale));
-    checkItems('scaleRegions', sheet.scaleRegions, checkScaleRegion);
-    expectField(
-      'scaleRegions',
-      sheet.scale !== null || sheet.scaleRegions.length === 0,
-      'empty without a scale',
-    );
-    expectField(
-      'ignoresOtherScales',
-      typeof (sheet.ignoresOtherScales ?? false) === 'boolean',
-      'a boolean',
-    );
-    for (const key of ['fileName', 'thumbnailUri'] as const) {
-      expectField(key, sheet[key] === null || typeof sheet[key] === 'string', 'a string or null');
-    }
-  }
+  else checkImageSheet(sheet);
   const { layers } = sheet;
   const checkPosition = sheet.source === 'map' ? checkLatLng : checkPixel;
   yield* checkLargeItems('layers', layers, (layer) => checkLayer(layer, checkPosition));

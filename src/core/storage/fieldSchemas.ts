@@ -1,8 +1,8 @@
 import { number, object, string } from 'yup';
 
-const LARGEST = 1e50;
+import { MAX_MAGNITUDE } from './valueChecks';
 
 export const text = string().defined();
-export const amount = number().required().min(-LARGEST).max(LARGEST);
+export const amount = number().required().min(-MAX_MAGNITUDE).max(MAX_MAGNITUDE);
 export const positive = amount.positive();
 export const picture = object({ localUri: text, widthPx: positive, heightPx: positive }).required();

@@ -5,9 +5,6 @@ import { IMPERIAL_UNITS, LENGTH_UNITS, METRIC_UNITS, UNIT_SYSTEMS } from '@/cons
 import { amount, picture, positive, text } from './fieldSchemas';
 import { currencySchema, materialSchema, quoteSchema } from './quoteSchemas';
 
-/** Below this, squared lengths can underflow to 0 and make ratios NaN. */
-const MIN_METERS_PER_PIXEL = 1e-50;
-
 const moment = text.test((value) => !Number.isNaN(Date.parse(value)));
 const point = object({ x: amount, y: amount }).required();
 
@@ -29,56 +26,26 @@ export const projectSchema = object({
   .required()
   .strict();
 
-export const sheetSchema = object({
-  id: text,
-  name: text,
-  date: text.matches(/^\d{4}-\d{2}-\d{2}$/).nullable(),
-  source: text.oneOf(['image', 'map', 'grid']),
-})
-  .required()
-  .strict();
-
-const rectangleEntry = object({
+export const rectangleSchema = object({
   corners: array(point).required().length(4),
   kind: text.oneOf(['A4', 'Letter', 'Bank card', 'Other size']),
   width: text,
   height: text,
   unit: text.oneOf(LENGTH_UNITS),
   isSwapped: boolean().required(),
-});
+}).strict();
 
-export const scaleSchema = object({
-  method: text.oneOf(['line', 'printed', 'pixel', 'straighten']),
-  p1: point,
-  p2: point,
-  knownLength: positive,
-  unit: text.oneOf(LENGTH_UNITS),
-  metersPerPixel: amount.min(MIN_METERS_PER_PIXEL),
-  text: string(),
-  rectangle: rectangleEntry,
-})
-  .defined()
-  .nullable()
-  .strict();
-
-const straightening = object({
+export const straighteningSchema = object({
   original: picture,
-  originalScale: scaleSchema,
   fromOriginal: array(amount).required().length(9),
-});
-
-export const imageSchema = picture
-  .shape({
-    mime: text.oneOf(['png', 'jpeg', 'gif', 'tiff', 'webp', 'heic', 'avif', 'pdf']),
-    pdfPage: positive.integer().nullable(),
-    pdfUri: text.nullable(),
-    pageSize: object({ width: positive, height: positive }).defined().nullable(),
-    reduction: positive,
-    straightening: straightening.defined().nullable(),
-    pixelSize: object({ metres: positive, kind: text.oneOf(['calibration', 'resolution']) }),
-    displayGain: positive.optional(),
-  })
+})
+  .required()
   .strict();
+
+export const pixelSizeSchema = object({
+  metres: positive,
+  kind: text.oneOf(['calibration', 'resolution']),
+}).strict();
 
 export const mapSchema = object({
   centerLat: amount.min(-90).max(90),
