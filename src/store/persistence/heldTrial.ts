@@ -3,6 +3,7 @@ import { projectIdsOf } from '@/core/storage/listProjects';
 import { readProject } from '@/core/storage/readProject';
 import { faultOf } from '@/core/storage/UnreadableError';
 import type { AppThunk } from '@/store/createAppStore';
+import { measureActiveSheet } from '@/store/editor/measureInBackground';
 
 import { eraseProjects } from './eraseProjects';
 import { showStored } from './loadSnapshot';
@@ -41,7 +42,11 @@ export const reopenHeldTrial =
         const isSavedToAccount = (await storage.keysUnder(MANIFESTS)).some(
           (key) => idOfManifestKey(key) === id && key !== manifestKey(trialRef),
         );
-        if (!isSavedToAccount) return dispatch(showStored(await readProject(storage, trialRef)));
+        if (!isSavedToAccount) {
+          const revision = await readProject(storage, trialRef);
+          await dispatch(measureActiveSheet(revision.snapshot));
+          return dispatch(showStored(revision));
+        }
         dispatch(dropTrial(id));
       } catch (error) {
         const isDamaged = faultOf(error) === 'damaged';
