@@ -1,6 +1,6 @@
 import { runSteps } from '@/core/tasks';
 import type { Constraint, LayerSketch } from '@/types/constraints.types';
-import type { Layer, LayerDetection, ScaleRegion, Segment, Sheet } from '@/types/drawing.types';
+import type { Layer, LayerDetection, Segment, Sheet } from '@/types/drawing.types';
 import type { LatLng, Point, Position } from '@/types/geometry.types';
 import type { LayerRef, UndoStep } from '@/types/history.types';
 import type { Omission } from '@/types/materials.types';
