@@ -11,11 +11,15 @@ import { useAppSelector } from './useAppStore';
 /** The open project's units and the device's decimal mark. */
 export function useNotation(): Notation {
   const project = useOpenProject();
-  const scale = findFirstScale([useEditState().sheet]) ?? findFirstScale(project.sheets);
+  const { sheet } = useEditState();
+  const { device } = useServices();
+  // Set Scale's unit starts as metres in every region, and the scale then decides the system.
+  const unitSystem = sheet.source === 'image' ? 'metric' : device.unitSystem;
+  const scale = findFirstScale([sheet]) ?? findFirstScale(project.sheets);
   const { metric, imperial, leadingUnit, feetAndInches, decimalMark } = getNotation(
     { ...project, scale },
     useAppSelector(selectPreferences),
-    useServices().device,
+    { ...device, unitSystem },
   );
   return useMemo(
     () => ({ metric, imperial, leadingUnit, feetAndInches, decimalMark }),

@@ -56,6 +56,7 @@ export function getNotation(
     (choices.scale && getSmallScaleUnit(choices.scale)) ??
     preferences.metricUnit;
   const imperial = choices.imperialUnit ?? preferences.imperialUnit;
-  const leadingUnit = { metric, imperial }[findLeadingSystem(choices, preferences) ?? unitSystem];
+  const leadingSystem = findLeadingSystem(choices, preferences) ?? unitSystem;
+  const leadingUnit = leadingSystem === 'imperial' ? imperial : metric;
   return { metric, imperial, leadingUnit, feetAndInches: preferences.feetAndInches, decimalMark };
 }

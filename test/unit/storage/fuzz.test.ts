@@ -6,7 +6,7 @@ import { getProjectResults } from '@/core/results/getProjectResults';
 import { getShapeFigures } from '@/core/results/shapeFigures';
 import { faultOf } from '@/core/storage/UnreadableError';
 import { formatArea } from '@/core/units/format';
-import { unitsOf } from '@/core/units/projectUnits';
+import { getNotation } from '@/core/units/projectUnits';
 
 import { PROJECT_IDS, saveCompleteLibrary } from '../../support/completeLibrary';
 import { createDisk, leftBehindOn } from '../../support/disk';
@@ -90,7 +90,10 @@ test('a mutated manifest is reported, or listed with a displayable area', async 
     const summaries = Object.values(library.summaries);
     expect(summaries.length + library.unread.length).toBe(PROJECT_IDS.length);
     for (const summary of summaries) {
-      for (const unit of Object.values(unitsOf(summary, preferences))) {
+      const { metric, imperial, leadingUnit } = getNotation(summary, preferences, {
+        unitSystem: 'metric',
+      });
+      for (const unit of [metric, imperial, leadingUnit]) {
         expect(formatArea(summary.totalArea ?? 0, unit, '.')).toMatch(/^-?\d/);
       }
     }
