@@ -23,7 +23,17 @@ const renderScene = (background: string, ...shapes: string[]) =>
 const expectArea = (actual: number, expected: number, tolerance = 0.02) =>
   expect(getRelativeError(actual, expected)).toBeLessThan(tolerance);
 
+/** Three cells that lie side by side, with a faint line and no neck between them. */
+const STACKED_CELLS = [272, 300, 328].map(
+  (x) => `<ellipse cx="${x}" cy="200" rx="17" ry="40" fill="#999" stroke="#808080" stroke-width="2"/>`,
+);
+
 describe('a tap', () => {
+  test('follows the edges of a cell that overlaps its neighbour', async () => {
+    const { area } = createTapper(await renderScene('#111', ...STACKED_CELLS))({ x: 328, y: 200 });
+    expectArea(area, Math.PI * 17.5 * 40.5, 0.08);
+  });
+
   test('outlines a cell that is only 12 levels brighter than its background', async () => {
     const raster = await renderScene('#0a0a0a', drawDisc(300, 200, 25, '#161616'));
     const { area, outline } = createTapper(raster)(CENTRE);

@@ -6,6 +6,7 @@ import type { OutlineResult } from '@/types/outline.types';
 import { findNearestCell, toPoint } from '../raster/grid';
 import type { Level } from '../raster/level';
 import { projectColour, toFieldIndex } from './field';
+import { findRoundObject } from './findRoundObject';
 import { cropWithin, learnObjectModel, type ObjectModel } from './objectModel';
 import type { ObjectOptions } from './options';
 import { segmentObjects, type Blob, type Segmentation } from './segmentObjects';
@@ -25,7 +26,7 @@ const MAX_BORDER_SHARE = { grazing: 0.15, asEdge: 0.7 };
 
 /** The contrast of noise: grey levels, plus shares of the clutter and of the picture's range. */
 const NOISE = { levels: 0.8, clutter: 0.6, range: 0.02 };
-const SURE_SALIENCE = 1.5;
+const SURE_SALIENCE = 1.3;
 
 interface Match {
   model: ObjectModel;
@@ -110,6 +111,13 @@ export function findObject(
   const minSalience = options.contrastFactor ** 0.3;
   const match =
     getSalience(levels, model) >= minSalience && matchObject(levels, seed, model, options);
+  const corners = findRoundObject(levels, seed, model.axis, match ? match.contour : null);
+  const roundModel = corners && learnObjectModel(levels, corners);
+  const minRoundSalience = (match ? 1 : SURE_SALIENCE) * minSalience;
+  if (roundModel && getSalience(levels, roundModel) >= minRoundSalience) {
+    return { ok: true, outline: { corners } };
+  }
+
   if (!match) return { ok: false, failure: 'leak' };
   const borderShare = getBorderShare(match.segmentation.crop.level, match.contour);
   if (borderShare > MAX_BORDER_SHARE[options.isBorderEdge ? 'asEdge' : 'grazing']) {

@@ -1,12 +1,15 @@
+import { getSignedArea } from '@/core/geometry/polygons';
 import type { FoundOutline, OutlineSettings } from '@/types/outline.types';
 
+import { getPerimeter } from '../contour/rings';
 import { getMedianColour } from '../raster/colours';
 import { forEachCell } from '../raster/grid';
 import { getColourAt, type Level } from '../raster/level';
 import { toPicturePoint, toRgb } from './field';
 import { cropWithin, type ObjectModel } from './objectModel';
 import { getObjectOptions } from './options';
-import { segmentObjects, type Blob, type Segmentation } from './segmentObjects';
+import { collectBlobs, segmentObjects, type Blob, type Segmentation } from './segmentObjects';
+import { splitClumps } from './splitClumps';
 import { outlineBlob } from './traceObject';
 
 const WHOLE_PICTURE = { minX: 0, minY: 0, maxX: Infinity, maxY: Infinity };
@@ -14,6 +17,8 @@ const WHOLE_PICTURE = { minX: 0, minY: 0, maxX: Infinity, maxY: Infinity };
 const MAX_CELLS = { largeObjects: 1_500_000, smallObjects: 4_500_000 };
 const MAX_SMALL_RADIUS_PX = 16;
 const MIN_AREA_CELLS = 14;
+/** Only a round example shows that a lobed region is a clump, and not a leaf. */
+const MIN_ROUND_CIRCULARITY = 0.6;
 const COLOUR_SAMPLE_COUNT = 50;
 /** About 30° between two directions in colour space. */
 const MIN_HUE_COSINE = 0.87;
@@ -49,7 +54,12 @@ export function findSimilar(
   const options = getObjectOptions(settings);
   const maxCells = MAX_CELLS[model.radius > MAX_SMALL_RADIUS_PX ? 'largeObjects' : 'smallObjects'];
   const segmentation = segmentObjects(cropWithin(levels, WHOLE_PICTURE, maxCells), model, options);
-  return [...segmentation.blobs.values()]
+  const { crop, heights, labels, blobs } = segmentation;
+  const circularity = (4 * Math.PI * Math.abs(getSignedArea(model.example))) / getPerimeter(model.example) ** 2;
+  if (circularity >= MIN_ROUND_CIRCULARITY) {
+    splitClumps(heights, labels, [...blobs.values()], model.radius / crop.level.scale);
+  }
+  return [...collectBlobs(labels, heights).values()]
     .filter(({ area }) => area >= MIN_AREA_CELLS)
     .filter((blob) => hasSimilarHue(segmentation, blob, model))
     .flatMap((blob) => outlineBlob(segmentation, blob, options) ?? []);

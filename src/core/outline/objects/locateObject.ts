@@ -32,7 +32,7 @@ const MIN_HUE_STEP = 10;
 const MIN_VISIBLE_SHARE = 1 / 2000;
 
 /** Relative to the logarithm of a boundary's contrast. Fitted to nuclei, leaves and wounds. */
-const WEIGHTS = { hue: 1.3, raggedness: 0.4, offCentre: 1.6, invisibility: 1.1, border: 2.9 };
+const WEIGHTS = { hue: 1.3, raggedness: 0.6, offCentre: 1.6, invisibility: 1.1, border: 2.9 };
 
 interface Direction {
   rgb: number[];

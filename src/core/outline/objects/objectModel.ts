@@ -24,7 +24,7 @@ export const REGULARISATION = { default: 0.12, shadowed: 0.02 };
 const SURROUNDINGS = { near: 0.15, far: 1.5 };
 /** The blur in cells for a texture as strong as the contrast, and its limit in radii. */
 const SMOOTHING = { perRoughness: 10, maxRadii: 0.15 };
-const MAX_CROP_CELLS = 10_000;
+const MAX_SAMPLED_CELLS = 10_000;
 const MAX_SAMPLE_COUNT = 400;
 
 /** What an example tells about the objects to find. Lengths are in picture pixels. */
@@ -124,7 +124,7 @@ export function learnObjectModel(
   regularisation: number = REGULARISATION.default,
 ): ObjectModel | null {
   const margin = 4 + (3.5 * Math.abs(getSignedArea(example))) / getPerimeter(example);
-  const crop = cropWithin(levels, expandBox(boxAround(example), margin), MAX_CROP_CELLS);
+  const crop = cropWithin(levels, expandBox(boxAround(example), margin), MAX_SAMPLED_CELLS);
   const mask = rasteriseRing(crop, example);
   const inverse = { ...mask, cells: mask.cells.map((cell) => (cell ? BACKGROUND : FOREGROUND)) };
   const [depths, distances] = [mask, inverse].map((grid) => computeDistanceTransform(grid).cells);

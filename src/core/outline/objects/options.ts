@@ -2,6 +2,8 @@ import type { OutlineQuery, OutlineSettings } from '@/types/outline.types';
 
 import { getSensitivityOffset } from '../sensitivity';
 
+const DEFAULTS = { edgeFraction: 0.5, minSeparation: 0.05, detailWeight: 0.62 };
+
 export interface ObjectOptions extends OutlineSettings {
   /** The fraction of an object's height at which its edge lies. */
   edgeFraction: number;
@@ -22,10 +24,10 @@ export function getObjectOptions(
   const detail = extent === 'piece' ? 1 : offset;
   return {
     ...settings,
-    edgeFraction: 0.5 + 0.2 * offset,
+    edgeFraction: DEFAULTS.edgeFraction + 0.2 * offset,
     contrastFactor: 3 ** -offset,
-    minSeparation: 0.05 - (detail > 0 ? 0.2 : 0.8) * detail,
-    detailWeight: 0.62 + 0.7 * detail,
+    minSeparation: DEFAULTS.minSeparation - (detail > 0 ? 0.2 : 0.8) * detail,
+    detailWeight: DEFAULTS.detailWeight + 0.7 * detail,
     keepsLobes: extent === 'whole',
   };
 }

@@ -20,7 +20,7 @@ const MIN_BACKGROUND_TILE_COUNT = 40;
 const MIN_CONTRAST = { share: 0.24, maxShare: 0.7, deviations: 3.5 };
 const RIDGE_BLUR = { radii: 0.1, minCells: 1.5 };
 /** Hue is blotchier than brightness, so its necks and valleys need to be clearer. */
-const HUE_SEPARATION_MARGIN = 0.4;
+const HUE_SEPARATION_MARGIN = 0.2;
 
 /** One object. Its box is in the cells of the field, inclusive. */
 export interface Blob extends Box {
@@ -41,7 +41,7 @@ export interface Segmentation extends Pick<Foreground, 'getThreshold'> {
   edgeWidth: number;
 }
 
-function collectBlobs(labels: Int32Array, { cells, width, height }: Field): Map<number, Blob> {
+export function collectBlobs(labels: Int32Array, { cells, width, height }: Field): Map<number, Blob> {
   const blobs = new Map<number, Blob>();
   let blob: Blob | undefined;
   for (let y = 0, index = 0; y < height; y++) {
