@@ -10,6 +10,9 @@ import type { Box, Position, Viewport } from '@/types/geometry.types';
 /** Paths are scaled by the camera, so they need more precision than screen coordinates do. */
 const ROUNDING_STEPS_PER_PIXEL = 10_000;
 
+/** In screen points. */
+const MAX_SMALL_OUTLINE_SIZE = 72;
+
 const IMAGE_SURFACE = getImageSurface(null);
 const pathCache = new WeakMap<Layer, string>();
 const boundsCache = new WeakMap<Layer, Box>();
@@ -27,6 +30,13 @@ const getBounds = (layer: Layer): Box =>
 /** Tests the bounding box of an image project's `layer` against the area that `viewport` shows. */
 export const isLayerInViewport = (layer: Layer, viewport: Viewport): boolean =>
   boxesMeet(getBounds(layer), visibleBox(viewport));
+
+/** True for a layer from Auto outline that full-size handles and lines would bury. */
+export function isSmallOutline(layer: Layer, { camera, surface }: Viewport): boolean {
+  if (!layer.detection || !layer.closed || surface.kind !== 'image') return false;
+  const { minX, minY, maxX, maxY } = getBounds(layer);
+  return Math.max(maxX - minX, maxY - minY) * camera.scale <= MAX_SMALL_OUTLINE_SIZE;
+}
 
 export const extendsBeyondViewport = (layer: Layer, viewport: Viewport): boolean =>
   layer.segments.length > 0 && !containsBox(visibleBox(viewport), getBounds(layer));

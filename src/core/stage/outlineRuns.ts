@@ -9,6 +9,7 @@ import type { Layer } from '@/types/drawing.types';
 import type { SegmentRange } from '@/types/editing.types';
 import type { Box, Point, Viewport } from '@/types/geometry.types';
 
+import { isSmallOutline } from './imagePaths';
 import { positionLabel, type LabelSpot } from './segmentLabel';
 
 /** The screen length that one of a vertex's two segments needs for each size of marker. */
@@ -144,10 +145,11 @@ export function getScreenOutline(
     ...getRunsBetween(layer, viewport, wrappedCount, first),
     ...getRunsBetween(layer, viewport, first + count, segmentCount),
   ];
+  const largeMarkers = runs.map((run) => run.largeMarkers).join('');
+  const smallMarkers = runs.map((run) => run.smallMarkers).join('');
   return {
     path: runs.map(({ path }) => path).join(''),
-    largeMarkers: runs.map(({ largeMarkers }) => largeMarkers).join(''),
-    smallMarkers: runs.map(({ smallMarkers }) => smallMarkers).join(''),
+    ...(isSmallOutline(layer, viewport) ? { largeMarkers: '', smallMarkers: largeMarkers } : { largeMarkers, smallMarkers }),
     labelledSegments: runs.flatMap(({ labelledSegments }) => labelledSegments),
   };
 }

@@ -72,6 +72,7 @@ export function formatCandidateCount(review: Review, candidates: EditableOutline
 
 /** Such as "3 holes, 4.2% of the area". Null for a layer without outlined holes. */
 export function formatHoleShare(sheet: Sheet, layer: Layer, mark: DecimalMark): string | null {
+  if (!layer.detection) return null;
   const count = sheet.layers.filter((each) => each.visible && isHoleOf(each, layer.id)).length;
   if (count === 0) return null;
   const { net, gross } = measureLayer(sheet, layer);

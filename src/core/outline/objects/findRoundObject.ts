@@ -27,7 +27,7 @@ const INNER_DEPTH = 0.25;
 
 const MIN_ROUND_SUPPORT = 0.8;
 /** Relative to the thresholded region: the area and edge score of an ellipse that is a part of it. */
-const PART = { maxArea: 0.6, minScore: 0.6, minInnerShare: 0.15 };
+const PART = { maxArea: 0.6, minScore: 0.6, minInnerShare: 0.15, minInnerScore: 0.4 };
 /** The same for an ellipse of which the region is only a detail, such as a nucleolus. */
 const WHOLE = { minArea: 1.6, minScore: 1 };
 
@@ -95,10 +95,16 @@ function supersedesRing(field: Field, ellipse: EdgeEllipse, ring: Point[]): bool
   // A leaflet joins its leaf along less of its edge than a cell joins its neighbours.
   const isInner = (point: Point): boolean =>
     isInRing(ring, point) && getDistanceToRing(ring, point) > INNER_DEPTH * getMinorRadius(ellipse);
+  const span = getStepSpan(getMinorRadius(ellipse));
+  const innerSteps = points.flatMap((point, index) =>
+    isInner(point) ? measureStep(field, point, getNormal(points, index, 1), span) : [],
+  );
   return (
     areaRatio < PART.maxArea &&
     scoreRatio > PART.minScore &&
-    points.filter(isInner).length >= PART.minInnerShare * points.length
+    innerSteps.length >= PART.minInnerShare * points.length &&
+    // No edge crosses the base of a lobe.
+    scoreSteps(Float64Array.from(innerSteps)) > PART.minInnerScore * ellipse.score
   );
 }
 
