@@ -2,11 +2,13 @@ import { getDistanceToRing, getSignedArea, isInRing } from '@/core/geometry/poly
 import { add, distanceBetween, multiply, subtract } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 
-import { findMaxIndex, getCyclic, getNormal, resampleRing } from '../contour/rings';
+import { findMaxIndex, getCircularity, getCyclic, getNormal, resampleRing } from '../contour/rings';
+import { getMedian } from '../quantile';
 import { getWindow } from '../raster/grid';
 import { getLongEdge, type Level } from '../raster/level';
 import { climbEllipse, createEllipse, getMinorRadius, getStepSpan, measureSupport, sampleEllipse, sampleField, scoreSteps, type EdgeEllipse } from './edgeEllipses';
-import { blurField, cropLevel, projectCrop, toPicturePoint, type ColourAxis, type Field } from './field';
+import { blurField, cropLevel, projectCrop, toPicturePoint, type Field } from './field';
+import type { ObjectModel } from './objectModel';
 
 const MAX_LEVEL_EDGE = 1400;
 const EDGE_BLUR = 1;
@@ -22,12 +24,12 @@ const TRACE_OFFSETS = [0, -0.06, 0.06, 0.12, -0.12, 0.18];
 /** In cells. Blur moves the steepest point of a small, curved edge inwards by about this. */
 const CURVATURE_SHIFT = 0.3;
 const CONTOUR_SAMPLE_COUNT = 128;
-/** In minor radii. A point this far inside the region is not on its edge. */
-const INNER_DEPTH = 0.25;
+/** A depth in minor radii, and the least step as shares of the clutter and of the whole edge's. */
+const INNER_EDGE = { pointCount: 5, minDepth: 0.25, clutterShare: 0.6, edgeShare: 0.15 };
 
 const MIN_ROUND_SUPPORT = 0.8;
 /** Relative to the thresholded region: the area and edge score of an ellipse that is a part of it. */
-const PART = { maxArea: 0.6, minScore: 0.6, minInnerShare: 0.15, minInnerScore: 0.4 };
+const PART = { maxArea: 0.6, minScore: 0.6, maxCircularity: 0.93 };
 /** The same for an ellipse of which the region is only a detail, such as a nucleolus. */
 const WHOLE = { minArea: 1.6, minScore: 1 };
 
@@ -84,27 +86,36 @@ function scoreRing(field: Field, ring: Point[]): number {
   return scoreSteps(Float64Array.from(steps));
 }
 
+/** True if an edge runs along the part of `ellipse` that lies deepest in `ring`. A lobe has none. */
+function hasInnerEdge(field: Field, ellipse: EdgeEllipse, ring: Point[], clutter: number): boolean {
+  const points = sampleEllipse(ellipse);
+  const radius = getMinorRadius(ellipse);
+  const steps = points
+    .map((point, index) => ({
+      depth: isInRing(ring, point) ? getDistanceToRing(ring, point) : 0,
+      step: measureStep(field, point, getNormal(points, index, 1), getStepSpan(radius)),
+    }))
+    .filter(({ depth }) => depth > INNER_EDGE.minDepth * radius)
+    .sort((a, b) => b.depth - a.depth)
+    .slice(0, INNER_EDGE.pointCount)
+    .map(({ step }) => step);
+  const minStep = Math.max(INNER_EDGE.clutterShare * clutter, INNER_EDGE.edgeShare * ellipse.score ** 2);
+  return steps.length === INNER_EDGE.pointCount && getMedian(steps) > minStep;
+}
+
 /** True if `ring` is a clump around `ellipse`, or a detail inside it. */
-function supersedesRing(field: Field, ellipse: EdgeEllipse, ring: Point[]): boolean {
+function supersedesRing(field: Field, ellipse: EdgeEllipse, ring: Point[], clutter: number): boolean {
   const points = sampleEllipse(ellipse);
   const areaRatio = getSignedArea(points) / getSignedArea(ring);
   // It is negative if `ring` is dark and `ellipse` bright, or the reverse.
   const scoreRatio = ellipse.score / scoreRing(field, ring);
   if (areaRatio > WHOLE.minArea) return Math.abs(scoreRatio) > WHOLE.minScore;
 
-  // A leaflet joins its leaf along less of its edge than a cell joins its neighbours.
-  const isInner = (point: Point): boolean =>
-    isInRing(ring, point) && getDistanceToRing(ring, point) > INNER_DEPTH * getMinorRadius(ellipse);
-  const span = getStepSpan(getMinorRadius(ellipse));
-  const innerSteps = points.flatMap((point, index) =>
-    isInner(point) ? measureStep(field, point, getNormal(points, index, 1), span) : [],
-  );
   return (
     areaRatio < PART.maxArea &&
     scoreRatio > PART.minScore &&
-    innerSteps.length >= PART.minInnerShare * points.length &&
-    // No edge crosses the base of a lobe.
-    scoreSteps(Float64Array.from(innerSteps)) > PART.minInnerScore * ellipse.score
+    getCircularity(resampleRing(ring, points.length)) < PART.maxCircularity &&
+    hasInnerEdge(field, ellipse, ring, clutter)
   );
 }
 
@@ -112,7 +123,7 @@ function supersedesRing(field: Field, ellipse: EdgeEllipse, ring: Point[]): bool
  * The contour of a round object at `seed`, found by its edges. Null if there is none, or if
  * `region`, the result of thresholding, is the likelier object.
  */
-export function findRoundObject(levels: readonly Level[], seed: Point, axis: ColourAxis, region: Point[] | null): Point[] | null {
+export function findRoundObject(levels: readonly Level[], seed: Point, { axis, clutter }: ObjectModel, region: Point[] | null): Point[] | null {
   const level = levels.find((each) => getLongEdge(each) <= MAX_LEVEL_EDGE) ?? levels[0];
   const crop = cropLevel(level, getWindow(seed, 2 * RADII.max * level.scale));
   const origin = toPicturePoint(crop, { x: 0.5, y: 0.5 });
@@ -124,7 +135,7 @@ export function findRoundObject(levels: readonly Level[], seed: Point, axis: Col
     const isObject =
       measureSupport(field, ellipse) >= MIN_ROUND_SUPPORT &&
       sampleEllipse(ellipse).every((point) => isInField(field, point)) &&
-      (!region || supersedesRing(field, ellipse, region.map(toField)));
+      (!region || supersedesRing(field, ellipse, region.map(toField), clutter));
     if (isObject) return traceEllipse(field, ellipse).map((point) => add(origin, multiply(point, level.scale)));
   }
   return null;

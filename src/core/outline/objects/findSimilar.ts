@@ -1,7 +1,6 @@
-import { getSignedArea } from '@/core/geometry/polygons';
 import type { FoundOutline, OutlineSettings } from '@/types/outline.types';
 
-import { getPerimeter } from '../contour/rings';
+import { getCircularity } from '../contour/rings';
 import { getMedianColour } from '../raster/colours';
 import { forEachCell } from '../raster/grid';
 import { getColourAt, type Level } from '../raster/level';
@@ -55,8 +54,7 @@ export function findSimilar(
   const maxCells = MAX_CELLS[model.radius > MAX_SMALL_RADIUS_PX ? 'largeObjects' : 'smallObjects'];
   const segmentation = segmentObjects(cropWithin(levels, WHOLE_PICTURE, maxCells), model, options);
   const { crop, heights, labels, blobs } = segmentation;
-  const circularity = (4 * Math.PI * Math.abs(getSignedArea(model.example))) / getPerimeter(model.example) ** 2;
-  if (circularity >= MIN_ROUND_CIRCULARITY) {
+  if (getCircularity(model.example) >= MIN_ROUND_CIRCULARITY) {
     splitClumps(heights, labels, [...blobs.values()], model.radius / crop.level.scale);
   }
   return [...collectBlobs(labels, heights).values()]
