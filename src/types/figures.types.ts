@@ -62,7 +62,10 @@ export interface Totals {
 /** Of the counted layers' net areas. */
 export interface Statistics {
   count: number;
+  /** The areas that the other figures describe, ascending: all but those that the border cuts. */
+  sample: number[];
   mean: number | null;
+  median: number | null;
   /** The sample standard deviation, which needs two layers. */
   standardDeviation: number | null;
 }

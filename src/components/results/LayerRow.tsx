@@ -1,6 +1,7 @@
 import React, { useState } from 'react';
 
 import { isPath } from '@/core/drawing/layerKinds';
+import { CUT_BY_BORDER, formatHoleShare } from '@/core/outline/editing/wording';
 import {
   formatLayerResult,
   getLayerSubtitle,
@@ -35,6 +36,8 @@ export const LayerRow = React.memo<{ sheet: Sheet; result: LayerResult }>(functi
     getLayerSubtitle(result, sheet.layers),
     result.surface > result.net &&
       `Surface area ${formatArea(result.surface, notation.leadingUnit, notation.decimalMark)}`,
+    layer.detection?.isCutByBorder && CUT_BY_BORDER,
+    formatHoleShare(sheet, layer, notation.decimalMark),
     formatLayerScale(sheet, layer, notation.decimalMark),
   ];
   return (

@@ -43,7 +43,7 @@ export const formatTotalDetails = (
   ].filter((figure) => figure !== false);
 
 export const formatStatistics = (
-  { count, mean, standardDeviation }: Statistics,
+  { sample: { length: count }, mean, standardDeviation }: Statistics,
   notation: Notation,
 ): Figure[] =>
   [

@@ -3,7 +3,7 @@ import type { LayerGroup, Project } from '@/types/drawing.types';
 import type { GroupResult, LayerResult, ProjectResults, Totals } from '@/types/figures.types';
 
 import { getSheetResults } from './getSheetResults';
-import { statisticsOf, sumOf } from './statisticsOf';
+import { getStatistics, sumOf } from './statisticsOf';
 
 /** Layers overlap only within a sheet, so the covered areas add up like the others. */
 const sumTotals = (subtotals: readonly Totals[]): Totals => ({
@@ -45,7 +45,7 @@ export function getProjectResults(project: Project): ProjectResults {
       .filter(({ hasScale, rows }) => !hasScale && rows.length > 0)
       .map(({ sheet }) => sheet),
     totals: sumTotals(scaledSheets.map(({ totals }) => totals)),
-    statistics: statisticsOf(countedRows.map(({ net }) => net)),
+    statistics: getStatistics(countedRows),
     groups: getGroupResults(project.groups, countedRows),
     materials: getQuantities(project, scaledSheets),
     currency: project.currency,

@@ -8,7 +8,7 @@ import type { LayerResult, SheetResults } from '@/types/figures.types';
 import type { Material } from '@/types/materials.types';
 import type { Steps } from '@/types/tasks.types';
 
-import { statisticsOf, sumOf } from './statisticsOf';
+import { getStatistics, sumOf } from './statisticsOf';
 
 function* computeSheetResults(sheet: Sheet, materials: readonly Material[]): Steps<SheetResults> {
   const { layers: figuresById, total, covers, overlap } = yield* measureSheetInSteps(sheet);
@@ -38,7 +38,7 @@ function* computeSheetResults(sheet: Sheet, materials: readonly Material[]): Ste
       covers,
       overlap,
     },
-    statistics: statisticsOf(countedRows.map(({ net }) => net)),
+    statistics: getStatistics(countedRows),
   };
 }
 

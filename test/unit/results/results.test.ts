@@ -47,7 +47,7 @@ describe('a project with every kind of layer', () => {
   });
 
   test('has the count, mean and sample standard deviation of those net areas', () => {
-    expect(statistics).toEqual({ count: 3, mean: 5, standardDeviation: Math.sqrt(13) });
+    expect(statistics).toMatchObject({ count: 3, mean: 5, standardDeviation: Math.sqrt(13) });
   });
 
   test('says why each other layer is excluded', () => {
@@ -63,12 +63,12 @@ describe('a project with every kind of layer', () => {
 
 test('an empty project has no mean', () => {
   const { statistics } = getSheetResults(createImageSheet());
-  expect(statistics).toEqual({ count: 0, mean: null, standardDeviation: null });
+  expect(statistics).toMatchObject({ count: 0, mean: null, standardDeviation: null });
 });
 
 test('a single layer has no standard deviation', () => {
   const { statistics } = getSheetResults(createImageSheet([layerOf(rectangle(0, 0, 100, 100))]));
-  expect(statistics).toEqual({ count: 1, mean: 1, standardDeviation: null });
+  expect(statistics).toMatchObject({ count: 1, mean: 1, standardDeviation: null });
 });
 
 test('a 200 × 100 px ellipse at 0.25 µm per pixel is shown in µm', () => {

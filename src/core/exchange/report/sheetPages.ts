@@ -21,7 +21,7 @@ type AddTables = (flow: PageFlow) => Steps;
 export function* addSheetFigures(flow: PageFlow, results: SheetResults, notation: Notation): Steps {
   yield* addLayerTable(flow, results, notation);
   if (!results.hasScale) return;
-  const { count, mean, standardDeviation } = results.statistics;
+  const { count, sample, mean, standardDeviation } = results.statistics;
   const { covers } = results.totals;
   flow.top += 2;
   if (mean !== null && standardDeviation !== null) {
@@ -29,7 +29,8 @@ export function* addSheetFigures(flow: PageFlow, results: SheetResults, notation
       formatAreaFigure('mean', mean, notation),
       formatAreaFigure('standard deviation', standardDeviation, notation),
     ];
-    flow.note(`${counted(count, 'area')}: ${spread.map(inOneLine).join('; ')}.`);
+    flow.note(`${counted(sample.length, 'area')}: ${spread.map(inOneLine).join('; ')}.`);
+    if (sample.length < count) flow.note(`This leaves out ${count - sample.length} cut by the border.`);
   }
   if (results.rows.some(({ layer }) => layer.role === 'cutout')) {
     flow.note(

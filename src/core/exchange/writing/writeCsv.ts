@@ -114,6 +114,14 @@ function createColumns(project: Project, { metric, imperial, decimalMark }: Nota
     ...lengths('Greatest width', ({ greatestWidth }) => greatestWidth),
     ['Circularity', ({ circularity }) => circularity],
     ...includeIf(
+      sheets.some(({ layers }) => layers.some(({ role, detection }) => role === 'cutout' && detection)),
+      ['Holes (%)', ({ isCounted, net, gross }) => (isCounted && gross > 0 ? 100 * (1 - net / gross) : null)],
+    ),
+    ...includeIf(
+      sheets.some(({ layers }) => layers.some(({ detection }) => detection?.isCutByBorder)),
+      ['Cut by border', ({ layer }) => (layer.detection?.isCutByBorder ? 'Yes' : 'No')],
+    ),
+    ...includeIf(
       sheets.some((sheet) => sheet.source === 'image' && sheet.scaleRegions.length > 0),
       ['Scale', ({ sheet, layer }) => formatLayerScale(sheet, layer, decimalMark)],
     ),
