@@ -22,7 +22,9 @@ export const AreaHistogram: React.FC<AreaHistogramProps> = ({ areas, median }) =
   const counts = countInBins(areas);
   const maxCount = Math.max(...counts);
   const [min, max] = [areas[0], areas[areas.length - 1]];
-  const [minText, medianText, maxText] = [min, median, max].map((area) => formatArea(area, leadingUnit, decimalMark));
+  const [minText, medianText, maxText] = [min, median, max].map((area) =>
+    formatArea(area, leadingUnit, decimalMark),
+  );
   const isLabelled = (bin: number): boolean =>
     counts.length <= MAX_LABELLED_BAR_COUNT ? counts[bin] > 0 : bin === counts.indexOf(maxCount);
 
@@ -42,7 +44,9 @@ export const AreaHistogram: React.FC<AreaHistogramProps> = ({ areas, median }) =
                 {count}
               </AppText>
             )}
-            <View style={[styles.bar, { height: Math.ceil((MAX_BAR_HEIGHT * count) / maxCount) }]} />
+            <View
+              style={[styles.bar, { height: Math.ceil((MAX_BAR_HEIGHT * count) / maxCount) }]}
+            />
           </View>
         ))}
         <View style={[styles.median, { left: `${(100 * (median - min)) / (max - min)}%` }]} />
@@ -63,10 +67,25 @@ export const AreaHistogram: React.FC<AreaHistogramProps> = ({ areas, median }) =
 
 const styles = StyleSheet.create({
   chart: { gap: 2, paddingVertical: 8 },
-  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2, marginBottom: 6, borderBottomWidth: 1, borderBottomColor: palette.outline },
+  bars: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: 2,
+    marginBottom: 6,
+    borderBottomWidth: 1,
+    borderBottomColor: palette.outline,
+  },
   bin: { flex: 1, minWidth: 0, alignItems: 'center' },
   count: { width: 40, textAlign: 'center' },
   bar: { alignSelf: 'stretch', backgroundColor: palette.selection },
-  median: { position: 'absolute', bottom: -6, width: 12, height: 12, marginLeft: -6, borderRadius: 6, backgroundColor: palette.action },
+  median: {
+    position: 'absolute',
+    bottom: -6,
+    width: 12,
+    height: 12,
+    marginLeft: -6,
+    borderRadius: 6,
+    backgroundColor: palette.action,
+  },
   axis: { flexDirection: 'row', justifyContent: 'space-between', gap: 16 },
 });

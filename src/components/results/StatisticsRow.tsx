@@ -21,7 +21,11 @@ export const StatisticsRow: React.FC<{ results: ProjectResults }> = ({
     <ResultRow
       testID="results-statistics"
       title="Statistics"
-      subtitle={sample.length < count ? `${counted(sample.length, 'area')}, leaving out ${count - sample.length} cut by the border` : `${counted(count, 'area')} in the total`}
+      subtitle={
+        sample.length < count
+          ? `${counted(sample.length, 'area')}, leaving out ${count - sample.length} cut by the border`
+          : `${counted(count, 'area')} in the total`
+      }
       values={[]}
       icon={isExpanded ? 'expand-less' : 'expand-more'}
       isExpanded={isExpanded}

@@ -149,7 +149,9 @@ export function getScreenOutline(
   const smallMarkers = runs.map((run) => run.smallMarkers).join('');
   return {
     path: runs.map(({ path }) => path).join(''),
-    ...(isSmallOutline(layer, viewport) ? { largeMarkers: '', smallMarkers: largeMarkers } : { largeMarkers, smallMarkers }),
+    ...(isSmallOutline(layer, viewport)
+      ? { largeMarkers: '', smallMarkers: largeMarkers }
+      : { largeMarkers, smallMarkers }),
     labelledSegments: runs.flatMap(({ labelledSegments }) => labelledSegments),
   };
 }

@@ -25,7 +25,8 @@ const expectArea = (actual: number, expected: number, tolerance = 0.02) =>
 
 /** Three cells that lie side by side, with a faint line and no neck between them. */
 const STACKED_CELLS = [272, 300, 328].map(
-  (x) => `<ellipse cx="${x}" cy="200" rx="17" ry="40" fill="#999" stroke="#808080" stroke-width="2"/>`,
+  (x) =>
+    `<ellipse cx="${x}" cy="200" rx="17" ry="40" fill="#999" stroke="#808080" stroke-width="2"/>`,
 );
 
 describe('a tap', () => {

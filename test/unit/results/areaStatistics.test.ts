@@ -10,12 +10,16 @@ const DETECTION = { seed: null, sensitivity: 50, printedArea: null, isCutByBorde
 const createSheet = (...rows: [number, object?][]) =>
   createImageSheet(
     rows.map(([area, fields], index) =>
-      layerOf(rectangle(0, 200 * index, 100 * area, 200 * index + 100), { detection: { ...DETECTION, ...fields } }),
+      layerOf(rectangle(0, 200 * index, 100 * area, 200 * index + 100), {
+        detection: { ...DETECTION, ...fields },
+      }),
     ),
   );
 
 test('an object that the border cuts is in the total but not in the statistics', () => {
-  const { totals, statistics } = getSheetResults(createSheet([4], [2], [1, { isCutByBorder: true }]));
+  const { totals, statistics } = getSheetResults(
+    createSheet([4], [2], [1, { isCutByBorder: true }]),
+  );
   expect(totals.net).toBe(7);
   expect(statistics).toMatchObject({ sample: [2, 4], mean: 3 });
 });
@@ -30,10 +34,15 @@ test('a histogram has equal bins, and its last bin holds the maximum', () => {
 
 describe('printed areas', () => {
   const getWarning = (...printedAreas: number[]) =>
-    formatScaleWarning(createSheet(...printedAreas.map((printedArea): [number, object] => [8, { printedArea }])), '.');
+    formatScaleWarning(
+      createSheet(...printedAreas.map((printedArea): [number, object] => [8, { printedArea }])),
+      '.',
+    );
 
   test('warn of a wrong scale if their ratio to the measured ones is steady', () => {
-    expect(getWarning(2, 2, 1.98)).toBe('Rooms measure 4 times their printed areas. Check the scale.');
+    expect(getWarning(2, 2, 1.98)).toBe(
+      'Rooms measure 4 times their printed areas. Check the scale.',
+    );
   });
 
   test('do not warn of one room that disagrees', () => {

@@ -11,13 +11,18 @@ import type { Viewport } from '@/types/geometry.types';
 import { fillOf } from './fillOf';
 import { Hatch } from './Hatch';
 
-const UnfocusedShape = React.memo<{ layer: Layer; hatchId: string; strokeWidth?: number }>(function UnfocusedShape({
-  layer,
-  hatchId,
-  strokeWidth,
-}) {
-  return <Path d={getLayerPathData(layer)} stroke={layer.color} strokeWidth={strokeWidth} {...fillOf(layer, hatchId)} />;
-});
+const UnfocusedShape = React.memo<{ layer: Layer; hatchId: string; strokeWidth?: number }>(
+  function UnfocusedShape({ layer, hatchId, strokeWidth }) {
+    return (
+      <Path
+        d={getLayerPathData(layer)}
+        stroke={layer.color}
+        strokeWidth={strokeWidth}
+        {...fillOf(layer, hatchId)}
+      />
+    );
+  },
+);
 
 interface UnfocusedShapesProps {
   layers: readonly Layer[];
@@ -44,7 +49,12 @@ export const UnfocusedShapes = React.memo<UnfocusedShapesProps>(function Unfocus
     >
       <Hatch id={hatchId} unit={pixelsPerPoint} />
       {renderedLayers.map((layer) => (
-        <UnfocusedShape key={layer.id} layer={layer} hatchId={hatchId} strokeWidth={isSmallOutline(layer, viewport) ? lineWidth / 2 : undefined} />
+        <UnfocusedShape
+          key={layer.id}
+          layer={layer}
+          hatchId={hatchId}
+          strokeWidth={isSmallOutline(layer, viewport) ? lineWidth / 2 : undefined}
+        />
       ))}
     </G>
   );

@@ -30,7 +30,8 @@ export function* addSheetFigures(flow: PageFlow, results: SheetResults, notation
       formatAreaFigure('standard deviation', standardDeviation, notation),
     ];
     flow.note(`${counted(sample.length, 'area')}: ${spread.map(inOneLine).join('; ')}.`);
-    if (sample.length < count) flow.note(`This leaves out ${count - sample.length} cut by the border.`);
+    if (sample.length < count)
+      flow.note(`This leaves out ${count - sample.length} cut by the border.`);
   }
   if (results.rows.some(({ layer }) => layer.role === 'cutout')) {
     flow.note(

@@ -114,8 +114,13 @@ function createColumns(project: Project, { metric, imperial, decimalMark }: Nota
     ...lengths('Greatest width', ({ greatestWidth }) => greatestWidth),
     ['Circularity', ({ circularity }) => circularity],
     ...includeIf(
-      sheets.some(({ layers }) => layers.some(({ role, detection }) => role === 'cutout' && detection)),
-      ['Holes (%)', ({ isCounted, net, gross }) => (isCounted && gross > 0 ? 100 * (1 - net / gross) : null)],
+      sheets.some(({ layers }) =>
+        layers.some(({ role, detection }) => role === 'cutout' && detection),
+      ),
+      [
+        'Holes (%)',
+        ({ isCounted, net, gross }) => (isCounted && gross > 0 ? 100 * (1 - net / gross) : null),
+      ],
     ),
     ...includeIf(
       sheets.some(({ layers }) => layers.some(({ detection }) => detection?.isCutByBorder)),

@@ -6,7 +6,9 @@ import { getQuantile } from '../quantile';
 import type { Field } from './field';
 
 const SAMPLE_COUNT = 32;
-const COSINES = Float64Array.from({ length: SAMPLE_COUNT }, (_, sample) => Math.cos((2 * Math.PI * sample) / SAMPLE_COUNT));
+const COSINES = Float64Array.from({ length: SAMPLE_COUNT }, (_, sample) =>
+  Math.cos((2 * Math.PI * sample) / SAMPLE_COUNT),
+);
 const SINES = COSINES.map((_, sample) => Math.sin((2 * Math.PI * sample) / SAMPLE_COUNT));
 /** Half of the distance over which an edge's step is measured: in radii, within limits in cells. */
 const STEP_SPAN = { radii: 0.12, min: 1, max: 1.4 };
@@ -25,7 +27,8 @@ export interface EdgeEllipse extends Point {
   score: number;
 }
 
-export const getMinorRadius = ({ radiusA, radiusB }: EdgeEllipse): number => Math.min(radiusA, radiusB);
+export const getMinorRadius = ({ radiusA, radiusB }: EdgeEllipse): number =>
+  Math.min(radiusA, radiusB);
 
 export const getStepSpan = (radius: number): number =>
   Math.max(STEP_SPAN.min, Math.min(STEP_SPAN.max, STEP_SPAN.radii * radius));
@@ -70,7 +73,13 @@ export function scoreSteps(steps: Float64Array): number {
 
 const stepBuffer = new Float64Array(SAMPLE_COUNT);
 
-export function createEllipse(field: Field, { x, y }: Point, radiusA: number, radiusB: number, angle: number): EdgeEllipse {
+export function createEllipse(
+  field: Field,
+  { x, y }: Point,
+  radiusA: number,
+  radiusB: number,
+  angle: number,
+): EdgeEllipse {
   const ellipse = { x, y, radiusA, radiusB, angle, score: NaN };
   ellipse.score = scoreSteps(measureSteps(field, ellipse, stepBuffer));
   return ellipse;
@@ -100,7 +109,7 @@ export function climbEllipse(
   }
 
   for (const stride of STRIDES) {
-    for (let hasMoved = true; hasMoved; ) {
+    for (let hasMoved = true; hasMoved;) {
       hasMoved = false;
       for (const parameter of PARAMETERS) {
         const change = stride * (parameter === 'angle' ? 1.5 : getMinorRadius(best));
@@ -124,6 +133,9 @@ export function getRelativeDistance(ellipse: EdgeEllipse, x: number, y: number):
 export function sampleEllipse({ x, y, radiusA, radiusB, angle }: EdgeEllipse): Point[] {
   return Array.from(COSINES, (cosine, sample) => {
     const [u, v] = [radiusA * cosine, radiusB * SINES[sample]];
-    return { x: x + u * Math.cos(angle) - v * Math.sin(angle), y: y + u * Math.sin(angle) + v * Math.cos(angle) };
+    return {
+      x: x + u * Math.cos(angle) - v * Math.sin(angle),
+      y: y + u * Math.sin(angle) + v * Math.cos(angle),
+    };
   });
 }

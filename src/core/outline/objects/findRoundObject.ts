@@ -6,7 +6,17 @@ import { findMaxIndex, getCircularity, getCyclic, getNormal, resampleRing } from
 import { getMedian } from '../quantile';
 import { getWindow } from '../raster/grid';
 import { getLongEdge, type Level } from '../raster/level';
-import { climbEllipse, createEllipse, getMinorRadius, getStepSpan, measureSupport, sampleEllipse, sampleField, scoreSteps, type EdgeEllipse } from './edgeEllipses';
+import {
+  climbEllipse,
+  createEllipse,
+  getMinorRadius,
+  getStepSpan,
+  measureSupport,
+  sampleEllipse,
+  sampleField,
+  scoreSteps,
+  type EdgeEllipse,
+} from './edgeEllipses';
 import { blurField, cropLevel, projectCrop, toPicturePoint, type Field } from './field';
 import type { ObjectModel } from './objectModel';
 
@@ -25,7 +35,7 @@ const TRACE_OFFSETS = [0, -0.06, 0.06, 0.12, -0.12, 0.18];
 const CURVATURE_SHIFT = 0.3;
 const CONTOUR_SAMPLE_COUNT = 128;
 /** A depth in minor radii, and the least step as shares of the clutter and of the whole edge's. */
-const INNER_EDGE = { pointCount: 5, minDepth: 0.25, clutterShare: 0.6, edgeShare: 0.15 };
+const INNER_EDGE = { pointCount: 5, minDepth: 0.25, clutterShare: 0.6, edgeShare: 0.1 };
 
 const MIN_ROUND_SUPPORT = 0.8;
 /** Relative to the thresholded region: the area and edge score of an ellipse that is a part of it. */
@@ -39,7 +49,9 @@ function findBestEllipse(field: Field, centre: Point): EdgeEllipse {
     ellipses.push(createEllipse(field, centre, radius, radius, 0));
     for (const ratio of ASPECT_RATIOS) {
       for (let turn = 0; turn < ANGLE_COUNT; turn++) {
-        ellipses.push(createEllipse(field, centre, ratio * radius, radius, (turn * Math.PI) / ANGLE_COUNT));
+        ellipses.push(
+          createEllipse(field, centre, ratio * radius, radius, (turn * Math.PI) / ANGLE_COUNT),
+        );
       }
     }
   }
@@ -62,9 +74,11 @@ function traceEllipse(field: Field, ellipse: EdgeEllipse): Point[] {
   const radius = getMinorRadius(ellipse);
   const points = sampleEllipse(ellipse);
   const normals = points.map((_, index) => getNormal(points, index, 1));
-  const movePoint = (index: number, offset: number): Point => add(points[index], multiply(normals[index], offset * radius));
+  const movePoint = (index: number, offset: number): Point =>
+    add(points[index], multiply(normals[index], offset * radius));
   const offsets = normals.map((normal, index) => {
-    const getStep = (offset: number): number => measureStep(field, movePoint(index, offset), normal, getStepSpan(radius));
+    const getStep = (offset: number): number =>
+      measureStep(field, movePoint(index, offset), normal, getStepSpan(radius));
     return TRACE_OFFSETS[findMaxIndex(TRACE_OFFSETS, getStep)];
   });
   return offsets.map((offset, index) => {
@@ -99,12 +113,20 @@ function hasInnerEdge(field: Field, ellipse: EdgeEllipse, ring: Point[], clutter
     .sort((a, b) => b.depth - a.depth)
     .slice(0, INNER_EDGE.pointCount)
     .map(({ step }) => step);
-  const minStep = Math.max(INNER_EDGE.clutterShare * clutter, INNER_EDGE.edgeShare * ellipse.score ** 2);
+  const minStep = Math.max(
+    INNER_EDGE.clutterShare * clutter,
+    INNER_EDGE.edgeShare * ellipse.score ** 2,
+  );
   return steps.length === INNER_EDGE.pointCount && getMedian(steps) > minStep;
 }
 
 /** True if `ring` is a clump around `ellipse`, or a detail inside it. */
-function supersedesRing(field: Field, ellipse: EdgeEllipse, ring: Point[], clutter: number): boolean {
+function supersedesRing(
+  field: Field,
+  ellipse: EdgeEllipse,
+  ring: Point[],
+  clutter: number,
+): boolean {
   const points = sampleEllipse(ellipse);
   const areaRatio = getSignedArea(points) / getSignedArea(ring);
   // It is negative if `ring` is dark and `ellipse` bright, or the reverse.
@@ -123,7 +145,12 @@ function supersedesRing(field: Field, ellipse: EdgeEllipse, ring: Point[], clutt
  * The contour of a round object at `seed`, found by its edges. Null if there is none, or if
  * `region`, the result of thresholding, is the likelier object.
  */
-export function findRoundObject(levels: readonly Level[], seed: Point, { axis, clutter }: ObjectModel, region: Point[] | null): Point[] | null {
+export function findRoundObject(
+  levels: readonly Level[],
+  seed: Point,
+  { axis, clutter }: ObjectModel,
+  region: Point[] | null,
+): Point[] | null {
   const level = levels.find((each) => getLongEdge(each) <= MAX_LEVEL_EDGE) ?? levels[0];
   const crop = cropLevel(level, getWindow(seed, 2 * RADII.max * level.scale));
   const origin = toPicturePoint(crop, { x: 0.5, y: 0.5 });
@@ -136,7 +163,8 @@ export function findRoundObject(levels: readonly Level[], seed: Point, { axis, c
       measureSupport(field, ellipse) >= MIN_ROUND_SUPPORT &&
       sampleEllipse(ellipse).every((point) => isInField(field, point)) &&
       (!region || supersedesRing(field, ellipse, region.map(toField), clutter));
-    if (isObject) return traceEllipse(field, ellipse).map((point) => add(origin, multiply(point, level.scale)));
+    if (isObject)
+      return traceEllipse(field, ellipse).map((point) => add(origin, multiply(point, level.scale)));
   }
   return null;
 }

@@ -41,7 +41,10 @@ export interface Segmentation extends Pick<Foreground, 'getThreshold'> {
   edgeWidth: number;
 }
 
-export function collectBlobs(labels: Int32Array, { cells, width, height }: Field): Map<number, Blob> {
+export function collectBlobs(
+  labels: Int32Array,
+  { cells, width, height }: Field,
+): Map<number, Blob> {
   const blobs = new Map<number, Blob>();
   let blob: Blob | undefined;
   for (let y = 0, index = 0; y < height; y++) {

@@ -45,13 +45,13 @@ function fitStraightSides(
 
   const points = resampleRing(contour, Math.min(contour.length, FITTED_POINT_COUNT));
   const blurSigma = (segmentation.edgeWidth * scale) / Math.sqrt(2 * Math.PI);
-  const jitter = JITTER_PEAK_FACTOR * measureJitter({ points, blurSigma }, 0.5);
+  const jitter = JITTER_PEAK_FACTOR * measureJitter({ points, blurSigma }, 0.65);
   const cornerLength = 6 * blurSigma + 4 * scale;
   const corners = fitPolygon(points, {
     tolerance: Math.max(
       TOLERANCE.minCells * scale,
       TOLERANCE.minShare * width,
-      Math.min(jitter, maxTolerance / 2),
+      Math.min(jitter, maxTolerance),
     ),
     maxDefectLength: cornerLength,
     maxDefectArea: cornerLength ** 2,

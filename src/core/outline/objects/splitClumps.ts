@@ -1,5 +1,12 @@
 import { forEachCell } from '../raster/grid';
-import { climbEllipse, createEllipse, getMinorRadius, getRelativeDistance, measureSupport, type EdgeEllipse } from './edgeEllipses';
+import {
+  climbEllipse,
+  createEllipse,
+  getMinorRadius,
+  getRelativeDistance,
+  measureSupport,
+  type EdgeEllipse,
+} from './edgeEllipses';
 import type { Field } from './field';
 import { addCell, createMoments, getEllipticity } from './moments';
 import type { Blob } from './segmentObjects';
@@ -7,7 +14,14 @@ import type { Blob } from './segmentObjects';
 /** A clump is less elliptical than this, and holds from and to so many discs of the example's radius. */
 const CLUMP = { maxEllipticity: 0.96, minDiscs: 1.5, maxDiscs: 100 };
 /** In radii of the example: the spacing of the starting circles, and the limits of a minor radius. */
-const MEMBER = { spacing: 0.8, startRadius: 0.9, minRadius: 0.5, maxRadius: 1.8, maxAspectRatio: 3.5, minSupport: 0.92 };
+const MEMBER = {
+  spacing: 0.8,
+  startRadius: 0.9,
+  minRadius: 0.5,
+  maxRadius: 1.8,
+  maxAspectRatio: 3.5,
+  minSupport: 0.92,
+};
 /** The least distance of a member's centre from another's, relative to that one's radius. */
 const MIN_CENTRE_DISTANCE = 1.5;
 /** The share of a clump that its members must cover. */
@@ -15,11 +29,22 @@ const MIN_COVERAGE = 0.6;
 /** A member takes the clump's cells up to this relative distance from its centre. */
 const MAX_CELL_DISTANCE = 1.25;
 
-function findMembers(heights: Field, labels: Int32Array, blob: Blob, radius: number): EdgeEllipse[] {
-  const isInBlob = (x: number, y: number): boolean => labels[Math.round(y) * heights.width + Math.round(x)] === blob.label;
+function findMembers(
+  heights: Field,
+  labels: Int32Array,
+  blob: Blob,
+  radius: number,
+): EdgeEllipse[] {
+  const isInBlob = (x: number, y: number): boolean =>
+    labels[Math.round(y) * heights.width + Math.round(x)] === blob.label;
   const isAllowed = (ellipse: EdgeEllipse): boolean => {
     const minorRadius = getMinorRadius(ellipse);
-    return minorRadius >= MEMBER.minRadius * radius && minorRadius <= MEMBER.maxRadius * radius && Math.max(ellipse.radiusA, ellipse.radiusB) <= MEMBER.maxAspectRatio * minorRadius && isInBlob(ellipse.x, ellipse.y);
+    return (
+      minorRadius >= MEMBER.minRadius * radius &&
+      minorRadius <= MEMBER.maxRadius * radius &&
+      Math.max(ellipse.radiusA, ellipse.radiusB) <= MEMBER.maxAspectRatio * minorRadius &&
+      isInBlob(ellipse.x, ellipse.y)
+    );
   };
   const spacing = MEMBER.spacing * radius;
   const startRadius = MEMBER.startRadius * radius;
@@ -34,7 +59,8 @@ function findMembers(heights: Field, labels: Int32Array, blob: Blob, radius: num
 
   const members: EdgeEllipse[] = [];
   const overlaps = (a: EdgeEllipse, b: EdgeEllipse): boolean =>
-    Math.min(getRelativeDistance(a, b.x, b.y), getRelativeDistance(b, a.x, a.y)) < MIN_CENTRE_DISTANCE;
+    Math.min(getRelativeDistance(a, b.x, b.y), getRelativeDistance(b, a.x, a.y)) <
+    MIN_CENTRE_DISTANCE;
   for (const candidate of candidates.sort((a, b) => b.score - a.score)) {
     if (members.some((member) => overlaps(member, candidate))) continue;
     if (measureSupport(heights, candidate) >= MEMBER.minSupport) members.push(candidate);
@@ -53,7 +79,12 @@ function isClump(heights: Field, labels: Int32Array, blob: Blob, radius: number)
 }
 
 /** Gives each member the cells of `blob` that are nearest to it and connected to its centre. */
-function assignCells(heights: Field, labels: Int32Array, blob: Blob, members: EdgeEllipse[]): number[][] {
+function assignCells(
+  heights: Field,
+  labels: Int32Array,
+  blob: Blob,
+  members: EdgeEllipse[],
+): number[][] {
   const owners = new Map<number, EdgeEllipse>();
   forEachCell(heights, blob, (index, x, y) => {
     if (labels[index] !== blob.label) return;
@@ -78,7 +109,12 @@ function assignCells(heights: Field, labels: Int32Array, blob: Blob, members: Ed
 }
 
 /** Relabels, in place, each of `blobs` whose edges show it to be several ellipses of about `radius`. */
-export function splitClumps(heights: Field, labels: Int32Array, blobs: Blob[], radius: number): void {
+export function splitClumps(
+  heights: Field,
+  labels: Int32Array,
+  blobs: Blob[],
+  radius: number,
+): void {
   let lastLabel = blobs.reduce((max, { label }) => Math.max(max, label), 0);
   for (const blob of blobs.filter((each) => isClump(heights, labels, each, radius))) {
     const members = findMembers(heights, labels, blob, radius);
