@@ -51,15 +51,15 @@ export const ProjectCard = React.memo<ProjectCardProps>(function ProjectCard({
             <AppText variant="strong" numberOfLines={2}>
               {name}
             </AppText>
+            <AppText variant="secondary" color={palette.white}>
+              {area}
+            </AppText>
             <View style={styles.iconLine}>
               <Icon name={SOURCE_ICONS[source]} size={16} color={palette.sky} />
               <AppText variant="caption" numberOfLines={2} style={styles.iconText}>
                 {sourceName}
               </AppText>
             </View>
-            <AppText variant="secondary" color={palette.white}>
-              {area}
-            </AppText>
             {warnings.map((warning) => (
               <View key={warning} style={styles.iconLine}>
                 <Icon name="warning-amber" size={16} color={palette.action} />
