@@ -68,6 +68,7 @@ export const HELP_TOPICS: HelpTopic[] = [
     icon: 'request-quote',
     steps: [
       'In Results, tap Add material. Give its waste, pack size and price.',
+      'To tap the shapes that take it, choose Materials under Tools. Quote then makes a PDF for your client.',
       'To set a material on many layers, tap List under the drawing and tick them.',
       'Export makes a PDF to send, a spreadsheet or a drawing.',
     ],

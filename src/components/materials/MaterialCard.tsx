@@ -35,6 +35,7 @@ export const MaterialCard: React.FC<MaterialCardProps> = ({
   const notation = useNotation();
   const { material, layers } = quantity;
   const { name } = material;
+  const figures = formatQuantityFigures(quantity, notation, currency);
   return (
     <Card testID="results-material" style={styles.card}>
       <CardHeader
@@ -58,8 +59,8 @@ export const MaterialCard: React.FC<MaterialCardProps> = ({
       ) : (
         <>
           <View style={styles.grid}>
-            {formatQuantityFigures(quantity, notation, currency).map((figure) => (
-              <View key={figure.caption} style={styles.cell}>
+            {figures.map((figure) => (
+              <View key={figure.caption} style={[styles.cell, figures.length === 4 && styles.halfCell]}>
                 <ValueChip {...figure} ground="navy" />
               </View>
             ))}
@@ -85,6 +86,7 @@ const styles = StyleSheet.create({
   card: { gap: 8, paddingVertical: 10 },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   cell: { flexDirection: 'row', flexBasis: 100, flexGrow: 1 },
+  halfCell: { flexBasis: '45%' },
   tile: { flexGrow: 1 },
   layers: { flexDirection: 'row', alignItems: 'center' },
   names: { flex: 1 },

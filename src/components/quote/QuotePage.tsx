@@ -45,7 +45,7 @@ export const QuotePage: React.FC<QuotePageProps> = ({ project, onBack }) => {
       }
     >
       <CostCard
-        caption={project.quote.tax ? `Total with ${project.quote.tax.name}` : 'Total'}
+        caption={project.quote.tax ? 'Total with tax' : 'Total'}
         cost={getQuoteTotals(project, results.materials).total}
         currency={project.currency}
         warnings={[getUnpricedWarning(results.materials), ...getTotalWarnings(results)]}

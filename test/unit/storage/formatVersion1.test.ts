@@ -2,6 +2,7 @@
 import { readFileSync } from 'node:fs';
 
 import { measureSheet } from '@/core/measure/measureSheet';
+import { getProjectResults } from '@/core/results/getProjectResults';
 import { renameFiles } from '@/core/storage/fileNames';
 import { redo, undo } from '@/store/editor/editProject';
 import { renameProject } from '@/store/library/projectActions';
@@ -73,6 +74,12 @@ describe.each([
       metricUnit: 'cm',
       imperialUnit: 'yd',
     });
+  });
+
+  test("keeps a material's quantity and cost", async () => {
+    expect(getProjectResults(await openFixtureProject('plan')).materials).toMatchObject([
+      { amount: expect.closeTo(91 * 1.1 * 0.05, 9), packs: 11, cost: 880 },
+    ]);
   });
 
   test('keeps a PDF page with its original', async () => {

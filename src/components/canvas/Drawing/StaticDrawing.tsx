@@ -7,11 +7,13 @@ import { useEditState } from '@/contexts/EditorContext';
 import { usePointSize } from '@/contexts/MagnificationContext';
 import { dotsPath } from '@/core/drawing/svgPath';
 import { getReplacedEnds } from '@/core/stage/draftScene';
-import { getScreenOutline } from '@/core/stage/outlineRuns';
+import { getScreenOutline, NO_MARKERS } from '@/core/stage/outlineRuns';
 import { getLayerSurface } from '@/core/surfaces/layerScale';
 import { useStaticScene } from '@/hooks/canvas/useStaticScene';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useLingering } from '@/hooks/useLingering';
 import { useSignal } from '@/hooks/useSignal';
+import { selectIsAssigningMaterials } from '@/store/editor/editorSelectors';
 import { palette } from '@/theme';
 
 import { FocusedLayer } from './FocusedLayer';
@@ -23,6 +25,8 @@ const MAP_HANDOVER_MS = 300;
 export const StaticDrawing: React.FC = () => {
   const viewport = useSignal(useCanvas().view.settled);
   const { sheet } = useEditState();
+  // Vertices and lengths would cover the small shapes that are to be tapped.
+  const hidesMarkers = useAppSelector(selectIsAssigningMaterials);
   const { layers, unfocusedLayers, focusedLayerId, replaced, selection, anchors } =
     useStaticScene();
   const isOnMap = viewport.surface.kind === 'map';
@@ -33,6 +37,7 @@ export const StaticDrawing: React.FC = () => {
   const shapeOnPicture = replaced ? 'outlined' : 'filled';
 
   const layer = layers.find(({ id, visible }) => id === focusedLayerId && visible);
+  const outline = layer && getScreenOutline(layer, viewport, replaced);
   const replacedEnds = getReplacedEnds(layer, replaced);
   const singleVertexLayers = unfocusedLayers.filter(
     ({ visible, vertices }) => visible && vertices.length === 1,
@@ -43,11 +48,11 @@ export const StaticDrawing: React.FC = () => {
       {singleVertexLayers.map(({ id, vertices, color }) => (
         <Dots key={id} path={dotsPath(vertices.map(viewport.toScreen))} color={color} />
       ))}
-      {layer && (
+      {layer && outline && (
         <>
           <FocusedLayer
             layer={layer}
-            outline={getScreenOutline(layer, viewport, replaced)}
+            outline={hidesMarkers ? { ...outline, ...NO_MARKERS } : outline}
             viewport={viewport}
             surface={getLayerSurface(sheet, layer)}
             selection={selection}

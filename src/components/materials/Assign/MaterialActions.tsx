@@ -1,25 +1,35 @@
 import React from 'react';
 
 import { RailButton } from '@/components/shared/IconButton';
-import { useEditState } from '@/contexts/EditorContext';
+import { useEditState, useOpenProject } from '@/contexts/EditorContext';
 import { isCounted } from '@/core/measure/measureSheet';
-import { getBasis } from '@/core/materials/materialBasis';
+import { acceptsMaterial, getBasis } from '@/core/materials/materialBasis';
 import { assignMaterial } from '@/core/materials/materialEdits';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { editProject } from '@/store/editor/editProject';
 import { selectActiveMaterial, selectTool } from '@/store/editor/editorSelectors';
 import { toolChosen } from '@/store/editor/editorSlice';
+import type { Layer } from '@/types/drawing.types';
 import type { Material } from '@/types/materials.types';
+
+const hasMaterial = ({ materialIds }: Layer, { id }: Material): boolean => materialIds.includes(id);
 
 const ActiveMaterialActions: React.FC<{ material: Material }> = ({ material }) => {
   const dispatch = useAppDispatch();
   const isOmittingSides = useAppSelector(selectTool) === 'omitSides';
-  const shapes = useEditState().sheet.layers.filter(isCounted);
-  const hasAllShapes = shapes.every(({ materialIds }) => materialIds.includes(material.id));
+  const { materials } = useOpenProject();
+  const { layers } = useEditState().sheet;
+  const shapes = layers.filter(isCounted);
+  const hasAllShapes = shapes.every((layer) => hasMaterial(layer, material));
+  // Underlay is added after carpet, and goes on the same shapes.
+  const previous = materials.slice(0, materials.indexOf(material)).at(-1);
+  const previousLayers = layers.filter(
+    (layer) => previous && layer.visible && hasMaterial(layer, previous) && acceptsMaterial(layer, material),
+  );
 
-  function handleToggleAll(): void {
-    const layerIds = new Set(shapes.map(({ id }) => id));
-    dispatch(editProject(assignMaterial(material, layerIds, !hasAllShapes)));
+  function handleAssign(targets: Layer[], isAssigned: boolean): void {
+    const layerIds = new Set(targets.map(({ id }) => id));
+    dispatch(editProject(assignMaterial(material, layerIds, isAssigned)));
   }
 
   return (
@@ -31,7 +41,16 @@ const ActiveMaterialActions: React.FC<{ material: Material }> = ({ material }) =
           icon="done-all"
           active={hasAllShapes}
           repeatable={false}
-          onPress={handleToggleAll}
+          onPress={() => handleAssign(shapes, !hasAllShapes)}
+        />
+      )}
+      {previous && previousLayers.length > 1 && !layers.some((layer) => hasMaterial(layer, material)) && (
+        <RailButton
+          label={`Same shapes as ${previous.name}`}
+          caption="Same"
+          icon="content-copy"
+          repeatable={false}
+          onPress={() => handleAssign(previousLayers, true)}
         />
       )}
       {getBasis(material) === 'length' && (

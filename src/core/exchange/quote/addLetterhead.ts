@@ -57,7 +57,7 @@ function addBanner(flow: PageFlow, { project }: QuoteJob, total: string): void {
   const { tax } = project.quote;
   const right = { align: 'right', maxWidth: width * 0.7 } as const;
   flow.text('Quote', 0, -20, { size: 26, bold: true, color: palette.white });
-  flow.text(tax ? `Total with ${tax.name}` : 'Total', width, -38, { ...right, color: palette.sky });
+  flow.text(tax ? 'Total with tax' : 'Total', width, -38, { ...right, color: palette.sky });
   flow.text(total, width, -15, { ...right, size: 20, bold: true, color: palette.action });
   flow.top += GAP;
 }
