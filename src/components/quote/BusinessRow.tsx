@@ -10,7 +10,8 @@ import { selectProfile } from '@/store/profile/profileSlice';
 
 import { BusinessDialog } from './BusinessDialog';
 
-export const BusinessRow: React.FC = () => {
+/** With `updatesQuote`, a changed tax also applies to the open project's quote. */
+export const BusinessRow: React.FC<{ updatesQuote?: boolean }> = ({ updatesQuote }) => {
   const dispatch = useAppDispatch();
   const { decimalMark } = useServices().device;
   const { business } = useAppSelector(selectProfile);
@@ -28,7 +29,7 @@ export const BusinessRow: React.FC = () => {
       {isOpen && (
         <BusinessDialog
           business={business}
-          onSave={(edited) => dispatch(saveBusiness(edited))}
+          onSave={(edited) => dispatch(saveBusiness(edited, updatesQuote))}
           onClose={() => setOpen(false)}
         />
       )}

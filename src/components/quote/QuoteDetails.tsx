@@ -20,7 +20,7 @@ export const QuoteDetails: React.FC<{ quote: Quote }> = ({ quote }) => {
   const handleClose = (): void => setDialog(null);
   return (
     <Card style={styles.card}>
-      <BusinessRow />
+      <BusinessRow updatesQuote />
       <MenuRow
         label="Client and notes"
         icon="person"

@@ -38,15 +38,15 @@ export const addSavedMaterial =
     return material.id;
   };
 
-/** A new tax also applies to the open project's quote, and to no other existing one. */
+/** A changed tax reaches no existing quote, except the open project's if `updatesQuote` is true. */
 export const saveBusiness =
-  (business: Business): AppThunk =>
+  (business: Business, updatesQuote = false): AppThunk =>
   (dispatch, getState) => {
     const { editor, profile } = getState();
     const { tax } = business;
     const previousTax = profile.business?.tax;
     const isTaxChanged = tax?.percent !== previousTax?.percent || tax?.name !== previousTax?.name;
-    if (isTaxChanged && editor.project?.quote) dispatch(editQuote((quote) => ({ ...quote, tax })));
+    if (updatesQuote && isTaxChanged && editor.project?.quote) dispatch(editQuote((quote) => ({ ...quote, tax })));
     void dispatch(editProfile((current) => ({ ...current, business })));
   };
 
