@@ -69,6 +69,12 @@ test.describe('axe finds no serious violation on', () => {
     await auditAfterEachPress(person, 'Results', 'Add material');
   });
 
+  test('assigning materials, and the quote', async ({ person }) => {
+    await drawRoom(person);
+    await person.press('More tools');
+    await auditAfterEachPress(person, 'Materials', 'Quote', 'Business details');
+  });
+
   test('Map Search and Import', async ({ person, backend }) => {
     await person.press('Start trial', 'Map');
     await searchFor(person, 'London');

@@ -60,7 +60,10 @@ export const MaterialCard: React.FC<MaterialCardProps> = ({
         <>
           <View style={styles.grid}>
             {figures.map((figure) => (
-              <View key={figure.caption} style={[styles.cell, figures.length === 4 && styles.halfCell]}>
+              <View
+                key={figure.caption}
+                style={[styles.cell, figures.length === 4 && styles.halfCell]}
+              >
                 <ValueChip {...figure} ground="navy" />
               </View>
             ))}

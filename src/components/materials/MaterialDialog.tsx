@@ -43,7 +43,9 @@ export const MaterialDialog: React.FC<MaterialDialogProps> = ({
   return (
     <Dialog
       title={isLayersOnly ? form.name : formTitle}
-      actions={[{ label: 'Save', disabled: layerChoice.omittedLengths === null, onPress: state.handleSave }]}
+      actions={[
+        { label: 'Save', disabled: layerChoice.omittedLengths === null, onPress: state.handleSave },
+      ]}
       onClose={onClose}
     >
       {!isLayersOnly && (

@@ -24,12 +24,16 @@ export const MEASURES: Record<MeasureKind, MeasureDefinition> = {
   area: {
     label: 'Area or volume',
     units: ['m²', 'ha', 'ft²', 'yd²', 'acres', 'm³', 'L', 'ft³', 'yd³'],
-    fields: ['depth'],
+    fields: ['wastePercent', 'depth'],
   },
-  length: { label: 'Length', units: ['m', 'ft', 'yd'], fields: [] },
-  wall: { label: 'Wall', units: ['m²', 'ft²', 'yd²'], fields: ['height'] },
-  spacing: { label: 'Spacing', units: ['each'], fields: ['spacing'] },
-  rate: { label: 'Rate', units: ['L', 'gal', 'kg', 't', 'lb'], fields: ['rate', 'coats'] },
+  length: { label: 'Length', units: ['m', 'ft', 'yd'], fields: ['wastePercent'] },
+  wall: { label: 'Wall', units: ['m²', 'ft²', 'yd²'], fields: ['height', 'wastePercent'] },
+  spacing: { label: 'Spacing', units: ['each'], fields: ['spacing', 'wastePercent'] },
+  rate: {
+    label: 'Rate',
+    units: ['L', 'gal', 'kg', 't', 'lb'],
+    fields: ['rate', 'coats', 'wastePercent'],
+  },
   count: { label: 'Count', units: ['each'], fields: ['count'] },
 };
 
@@ -55,7 +59,7 @@ export const getFieldUnit = (
 /** Returns the fields that `form.kind` needs, in their order on screen. */
 export function listFields({ kind, rateBasis }: MaterialForm): MaterialFieldName[] {
   const wallFields: MaterialFieldName[] = kind === 'rate' && rateBasis === 'wall' ? ['height'] : [];
-  return [...MEASURES[kind].fields, ...wallFields, 'wastePercent', 'packSize', 'price'];
+  return [...wallFields, ...MEASURES[kind].fields, 'packSize', 'price'];
 }
 
 export function getFormBasis({ kind, spacingBasis, rateBasis }: MaterialForm): Basis {

@@ -46,7 +46,8 @@ export const saveBusiness =
     const { tax } = business;
     const previousTax = profile.business?.tax;
     const isTaxChanged = tax?.percent !== previousTax?.percent || tax?.name !== previousTax?.name;
-    if (updatesQuote && isTaxChanged && editor.project?.quote) dispatch(editQuote((quote) => ({ ...quote, tax })));
+    if (updatesQuote && isTaxChanged && editor.project?.quote)
+      dispatch(editQuote((quote) => ({ ...quote, tax })));
     void dispatch(editProfile((current) => ({ ...current, business })));
   };
 

@@ -24,7 +24,8 @@ const ActiveMaterialActions: React.FC<{ material: Material }> = ({ material }) =
   // Underlay is added after carpet, and goes on the same shapes.
   const previous = materials.slice(0, materials.indexOf(material)).at(-1);
   const previousLayers = layers.filter(
-    (layer) => previous && layer.visible && hasMaterial(layer, previous) && acceptsMaterial(layer, material),
+    (layer) =>
+      previous && layer.visible && hasMaterial(layer, previous) && acceptsMaterial(layer, material),
   );
 
   function handleAssign(targets: Layer[], isAssigned: boolean): void {
@@ -44,15 +45,17 @@ const ActiveMaterialActions: React.FC<{ material: Material }> = ({ material }) =
           onPress={() => handleAssign(shapes, !hasAllShapes)}
         />
       )}
-      {previous && previousLayers.length > 1 && !layers.some((layer) => hasMaterial(layer, material)) && (
-        <RailButton
-          label={`Same shapes as ${previous.name}`}
-          caption="Same"
-          icon="content-copy"
-          repeatable={false}
-          onPress={() => handleAssign(previousLayers, true)}
-        />
-      )}
+      {previous &&
+        previousLayers.length > 1 &&
+        !layers.some((layer) => hasMaterial(layer, material)) && (
+          <RailButton
+            label={`Same shapes as ${previous.name}`}
+            caption="Same"
+            icon="content-copy"
+            repeatable={false}
+            onPress={() => handleAssign(previousLayers, true)}
+          />
+        )}
       {getBasis(material) === 'length' && (
         <RailButton
           label="Leave out sides"
