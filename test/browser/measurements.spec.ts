@@ -2,6 +2,8 @@ import { expect, test } from './support/fixtures';
 import type { Person, XY } from './support/Person';
 
 const DEED = 'N 30° E 150.00\nS 60° E 100.00\nS 30° W 150.00\nN 60° W 100.00';
+const PNEZD =
+  '1,5000.00,5000.00,100.12,IP\n2,5000.00,5200.00,101.40,IP\n3,5150.00,5200.00,99.85,IP\n4,5150.00,5000.00,100.55,IP';
 
 async function sketchOnGrid(person: Person, ...corners: XY[]) {
   await person.press('Start trial', 'Measurements');
@@ -80,4 +82,19 @@ test('a pasted deed is drawn on the grid', async ({ person, page }) => {
   await expect(page.getByTestId('survey-row')).toHaveCount(4);
   await person.press('Add to grid');
   await expect(page.getByTestId('layer-area')).toContainText('15,000 ft²');
+});
+
+test('Import opens a site grid on a grid sheet', async ({ person, page }) => {
+  await person.press('Start trial', 'Map', 'Import');
+  await person.pick('Choose file', { name: 'pnezd.csv', mimeType: 'text/csv', buffer: Buffer.from(PNEZD) });
+  await person.press('Add to grid');
+  await expect(page.getByTestId('layer-area')).toContainText('30,000 ft²');
+});
+
+test('Import on a map adds a deed as a second sheet', async ({ person, page }) => {
+  await person.press('Start trial', 'Map', 'Use this view', 'More', 'Import');
+  await person.type('Corners', DEED);
+  await person.press('Preview', 'Add to grid');
+  await expect(page.getByTestId('layer-area')).toContainText('15,000 ft²');
+  await expect(person.button(/^Show sheet /)).toHaveCount(1);
 });

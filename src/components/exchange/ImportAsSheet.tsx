@@ -44,6 +44,7 @@ export const ImportAsSheet: React.FC<ImportAsSheetProps> = ({ file, onOpenSheet,
       file={file}
       notation={notation}
       onImport={handleImport}
+      onOpenSheet={onOpenSheet}
       onClose={onClose}
     />
   );

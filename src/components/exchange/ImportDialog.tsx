@@ -6,6 +6,7 @@ import { useCanvas } from '@/contexts/CanvasContext';
 import { useEditState } from '@/contexts/EditorContext';
 import { CLOSE_SHAPE_FIRST, focusedLayer, isUnfinished } from '@/core/drawing/editState';
 import { addImportedLayers, getImportCamera } from '@/core/exchange/importedLayers';
+import { useAddSheets } from '@/hooks/sheets/useAddSheets';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
 import { editSheet } from '@/store/editor/editProject';
@@ -18,6 +19,7 @@ export const ImportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => 
   const dispatch = useAppDispatch();
   const editState = useEditState();
   const notation = useNotation();
+  const addSheets = useAddSheets();
   const { view } = useCanvas();
 
   const handleImport = (layers: Layer[]): void => {
@@ -35,6 +37,7 @@ export const ImportDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => 
       existing={editState.sheet.layers}
       notation={notation}
       onImport={handleImport}
+      onOpenSheet={(draft) => addSheets([draft])}
       onClose={onClose}
     />
   );

@@ -3,9 +3,11 @@ import React, { useState } from 'react';
 import { ConfirmDialog } from '@/components/modals/ConfirmDialog';
 import { Dialog } from '@/components/shared/Dialog';
 import { Progress } from '@/components/shared/Progress';
+import { ImportedSurveyDialog } from '@/components/survey/ImportedSurveyDialog';
+import { LIMITS } from '@/constants/limits';
 import { applyChoices } from '@/core/exchange/preview/applyChoices';
 import { useBoundaryImport } from '@/hooks/exchange/useBoundaryImport';
-import type { Layer } from '@/types/drawing.types';
+import type { Layer, SheetDraft } from '@/types/drawing.types';
 import type { ByteSource } from '@/types/files.types';
 import type { Notation } from '@/types/units.types';
 
@@ -19,6 +21,8 @@ interface ImportFlowProps {
   file?: ByteSource;
   notation: Notation;
   onImport: (layers: Layer[]) => void;
+  /** Must make `draft` the active sheet. A deed or a site grid gets a grid sheet of its own. */
+  onOpenSheet: (draft: SheetDraft) => void;
   onClose: () => void;
 }
 
@@ -28,6 +32,7 @@ export const ImportFlow: React.FC<ImportFlowProps> = ({
   file,
   notation,
   onImport,
+  onOpenSheet,
   onClose,
 }) => {
   const [text, setText] = useState('');
@@ -52,6 +57,20 @@ export const ImportFlow: React.FC<ImportFlowProps> = ({
         confirmLabel="Discard"
         onConfirm={onClose}
         onClose={() => setConfirmingDiscard(false)}
+      />
+    );
+  }
+
+  const refusal = step.kind === 'choosing' ? step.refusal : undefined;
+  if (refusal?.surveyText && refusal.surveyText.length <= LIMITS.surveyCharacters) {
+    return (
+      <ImportedSurveyDialog
+        referral={{ text: refusal.surveyText, reason: refusal.reason }}
+        onOpenSheet={(draft) => {
+          onClose();
+          onOpenSheet(draft);
+        }}
+        onClose={handleBack}
       />
     );
   }

@@ -1,6 +1,7 @@
 import React from 'react';
 
 import { ChoiceCard } from '@/components/pictures/ChoiceCard';
+import { BLANK_GRID } from '@/core/survey/gridEdits';
 import type { SheetDraft } from '@/types/drawing.types';
 
 interface MeasurementsCardProps {
@@ -14,6 +15,6 @@ export const MeasurementsCard: React.FC<MeasurementsCardProps> = ({ disabled, on
     icon="grid-on"
     detail="Tape lengths or a deed"
     disabled={disabled}
-    onPress={() => onChoose({ source: 'grid', grid: { unit: null } })}
+    onPress={() => onChoose(BLANK_GRID)}
   />
 );

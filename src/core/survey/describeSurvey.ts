@@ -1,19 +1,18 @@
-import { createLayer, shapeThrough } from '@/core/drawing/layers';
-import { createSheet } from '@/core/drawing/sheets';
+import { createSheet, getInitialFocus } from '@/core/drawing/sheets';
 import { writePoint } from '@/core/drawing/svgPath';
 import { getLayerBounds } from '@/core/geometry/layerBounds';
 import { sampleLayer } from '@/core/geometry/sampling';
-import { multiply } from '@/core/geometry/vectors';
 import { measureLayer } from '@/core/measure/measureSheet';
 import { fitCameraToBox } from '@/core/stage/camera';
-import { getSurface, GRID_METRES_PER_UNIT } from '@/core/surfaces/getSurface';
+import { getSurface } from '@/core/surfaces/getSurface';
 import { createViewport } from '@/core/surfaces/viewport';
 import { formatArea, formatLength, formatNumber } from '@/core/units/format';
-import type { Point, Size } from '@/types/geometry.types';
+import type { Size } from '@/types/geometry.types';
 import type { Closure, SurveyOutline } from '@/types/survey.types';
 import type { DecimalMark } from '@/types/units.types';
 
 import { MAX_PLAUSIBLE_ERROR } from './deed/traverse';
+import { addSurveyOutline, BLANK_GRID } from './gridEdits';
 
 const INSETS = { left: 12, right: 12, top: 12, bottom: 12 };
 
@@ -31,25 +30,19 @@ interface OutlineDescription {
 }
 
 export function describeOutline(
-  { corners, controls }: SurveyOutline,
+  outline: SurveyOutline,
   size: Size,
   isMetric: boolean,
   decimalMark: DecimalMark,
 ): OutlineDescription {
   let idCount = 0;
   const newId = (): string => String(idCount++);
-  const toGridUnits = (point: Point): Point => multiply(point, 1 / GRID_METRES_PER_UNIT);
-  const gridControls = controls.map((control) => control && toGridUnits(control));
-  const layer = {
-    ...createLayer(newId(), []),
-    ...shapeThrough(corners.map(toGridUnits), true, newId, gridControls),
-  };
-  const sheet = {
-    ...createSheet({ source: 'grid', grid: { unit: null } }, newId),
-    layers: [layer],
-  };
+  const blankSheet = createSheet(BLANK_GRID, newId);
+  const surface = getSurface(blankSheet);
+  const blankState = { sheet: blankSheet, focus: getInitialFocus(blankSheet) };
+  const { sheet } = addSurveyOutline(outline, isMetric)(blankState, { surface, newId });
+  const [layer] = sheet.layers;
 
-  const surface = getSurface(sheet);
   const camera = fitCameraToBox(surface, getLayerBounds(surface, layer), size, INSETS);
   const points = sampleLayer(surface, layer).map(createViewport(surface, camera, size).toScreen);
   const { gross, crossesItself } = measureLayer(sheet, layer);

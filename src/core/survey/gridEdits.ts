@@ -4,6 +4,7 @@ import { boxAround, mergeBoxes } from '@/core/geometry/boxes';
 import { getLayerBounds } from '@/core/geometry/layerBounds';
 import { add, multiply } from '@/core/geometry/vectors';
 import { GRID_METRES_PER_UNIT } from '@/core/surfaces/getSurface';
+import type { GridSheetSource } from '@/types/drawing.types';
 import type { Edit } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
 import type { SurveyOutline } from '@/types/survey.types';
@@ -11,6 +12,8 @@ import type { LengthUnit } from '@/types/units.types';
 
 /** The gap between an added outline and the other shapes, as a share of the outline's width. */
 const GAP_SHARE = 0.2;
+
+export const BLANK_GRID: GridSheetSource = { source: 'grid', grid: { unit: null } };
 
 export const setGridUnit =
   (unit: LengthUnit): Edit =>

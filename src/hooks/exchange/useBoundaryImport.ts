@@ -27,6 +27,7 @@ export interface ImportRefusal {
   origin: 'text' | 'file';
   reason: string;
   kind: RefusalKind;
+  surveyText?: string;
 }
 
 export type ImportStep =
