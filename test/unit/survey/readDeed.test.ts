@@ -56,6 +56,8 @@ describe('calls that cannot be read', () => {
     'northerly along the creek 150 feet',
     'with the meanders of the creek to a stone',
     'N 30° E to the river',
+    'southwestwardly along Mill Road East a distance of 53 feet',
+    'westwardly 107 feet to the place of beginning. Tract 2:',
     'North 45 Eest 100 feet',
     'N 95° E 100 feet',
     `N 45°67' E 100 feet`,

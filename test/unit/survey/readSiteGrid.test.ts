@@ -6,6 +6,7 @@ const PNEZD =
 test.each([
   PNEZD,
   PNEZD.replaceAll(',', ' '),
+  PNEZD.replace(/^\d/gm, '$&.0'),
   PNEZD.replaceAll(',', ';').replaceAll('.', ','),
   `Job 2291, lot 7\n\n${PNEZD}\n5,5000.00,5000.00,100.12,IP`,
   'Name,Easting (ft),Northing (ft)\nA,0,0\nB,200,0\nC,200,150\nD,0,150',

@@ -40,11 +40,14 @@ const UNIT_MATCHERS = Object.entries(DISTANCE_UNITS).map(([name, { pattern }]) =
 const CARDINAL_AZIMUTHS: Record<string, number> = { n: 0, e: 90, s: 180, w: 270 };
 const CARDINAL = String.raw`(north|south|east|west|[nsew])(?![a-z-])`;
 const FILLER = '(?:(?:and|run|runs|running|go|continue|continuing|proceed|due|true),? )*';
-/** "North" is a bearing at the start of a call, after "due", or next to the distance. */
+/**
+ * "East" is a bearing at the start of a call, after "due", or set off beside the distance. In
+ * "along Kings Road East 50 feet" it is part of a name.
+ */
 const CARDINAL_BEARINGS = [
   `^${FILLER}${CARDINAL}(?! (?:line|side|of|corner|boundary|east|west)\\b)`,
   `\\bdue ${CARDINAL}`,
-  `(?:^| )(north|south|east|west)(?=,? (?:a distance of )?${QUANTITY})`,
+  `(?:^|, )(north|south|east|west)(?=,? (?:a distance of )?${QUANTITY})`,
   `(?<=${UNIT}\\.?,? )${CARDINAL}(?=$|[,.;]| to | along )`,
 ].map((pattern) => new RegExp(pattern));
 const AZIMUTH_BEARINGS = [

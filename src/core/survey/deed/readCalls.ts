@@ -1,7 +1,7 @@
 import { quote } from '@/core/exchange/reading/Refusal';
 import type { DeedCall, SurveyRow, SurveyUnit } from '@/types/survey.types';
 
-import { findBearings, findDistances, maskTerms, QUANTITY } from './findTerms';
+import { findBearings, findDistances, findQuadrantBearings, maskTerms, QUANTITY } from './findTerms';
 import { CENTRAL_ANGLE, readCurve } from './readCurve';
 import { isDistance, readLine, type CallTerms, type CourseReading } from './readLine';
 import { CURVE_WORD, isReferenceBearing, OPENING, type Clause } from './splitCalls';
@@ -17,6 +17,7 @@ const MEASUREMENT = new RegExp(`°|${QUANTITY}|\\b(?:north|south|[ns])\\.? ?\\d`
 /** What is left of a misspelt call inside another one. */
 const BROKEN_BEARING = /°|\b(?:north|south|[ns])\.? ?\d\S{0,12} ?(?:east|west|[ew])\b/;
 const LIST_INTRODUCTION = /\bfollowing\b.{0,40}\b(?:courses?|calls?|bearings)\b|\bas follows\b|:$/;
+const HEADING = /^(?:north|south|east|west)+(?:er|ward)ly\b/;
 const QUOTED_LENGTH = 160;
 
 function createUnusedCall(source: string, status: SurveyRow['status'], remark: string): DeedCall {
@@ -36,8 +37,14 @@ function splitNextCurve(text: string): [own: string, nextCurve: string] {
   const start = [...text.matchAll(NEXT_CURVE)].find(
     ({ index }) => OPENING.test(text) || /\d/.test(text.slice(0, index)),
   )?.index;
-  return start === undefined ? [text, ''] : [text.slice(0, start), text.slice(start)];
+  if (start === undefined) return [text, ''];
+  const rest = text.slice(start);
+  const unrelatedBearing = findQuadrantBearings(rest).find((term) => !isReferenceBearing(term));
+  return unrelatedBearing ? [text, ''] : [text.slice(0, start), rest];
 }
+
+const isListIntroduction = (text: string): boolean =>
+  LIST_INTRODUCTION.test(text) && !MEASUREMENT.test(text) && !text.includes('beginning');
 
 const isCurveCall = (text: string): boolean =>
   CURVE_WORD.test(text.replace(OTHER_CURVE, '').split(LINE_END)[0]);
@@ -85,16 +92,10 @@ export function readCalls(clauses: readonly Clause[], unit: SurveyUnit): DeedCal
     }
     const reading = isCurve ? readCurve(terms, previousAzimuth) : readLine(terms);
     if (!reading.ok) {
-      const isCall =
-        MEASUREMENT.test(source) ||
-        (isCurve && /\d/.test(text)) ||
-        (terms.bearings.length > 0 && /\d/.test(text));
-      if (LIST_INTRODUCTION.test(source) && terms.bearings.length === 0) {
-        return isCall ? createUnusedCall(source, 'unused', 'Introduces the next calls.') : null;
-      }
-      return isCall || isRequired || /^\w*erly\b/.test(source)
-        ? createUnusedCall(source, 'unreadable', reading.reason)
-        : null;
+      if (isListIntroduction(unbracketed)) return null;
+      const hasValues = (isCurve || terms.bearings.length > 0) && /\d/.test(text);
+      const isCall = isRequired || hasValues || MEASUREMENT.test(source) || HEADING.test(text);
+      return isCall ? createUnusedCall(source, 'unreadable', reading.reason) : null;
     }
     if (BROKEN_BEARING.test(terms.masked.replace(new RegExp(CENTRAL_ANGLE, 'g'), ''))) {
       return createUnusedCall(source, 'unreadable', 'It has an angle that is not a full bearing.');
@@ -110,7 +111,7 @@ export function readCalls(clauses: readonly Clause[], unit: SurveyUnit): DeedCal
     // Text between the calls is listed, in case it was meant as one.
     const isBetweenCalls = previousAzimuth !== null && index < clauses.length - 1;
     const isListed =
-      (isBetweenCalls || /\d/.test(clause.source)) && !LIST_INTRODUCTION.test(clause.source);
+      (isBetweenCalls || /\d/.test(clause.source)) && !isListIntroduction(clause.source);
     return isListed ? createUnusedCall(clause.source, 'unused', 'Not a call.') : [];
   });
 }

@@ -101,7 +101,7 @@ function getCentreAzimuth(masked: string, { azimuth, before }: BearingTerm): num
 
 /** Returns the azimuth of a word such as "northeasterly" that starts a call. */
 function findGeneralHeading(masked: string): number | null {
-  const word = /^(?:[a-z]+ )?((?:north|south)?(?:east|west)?)erly\b/.exec(masked);
+  const word = /^(?:[a-z]+ )?((?:north|south)?(?:east|west)?)(?:er|ward)ly\b/.exec(masked);
   return word ? (COMPASS_AZIMUTHS[word[1]] ?? null) : null;
 }
 

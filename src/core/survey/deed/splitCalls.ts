@@ -6,12 +6,12 @@ const THENCE = /\b(?:thence|then|thn?c)\b[,.:]?/;
 const ENUMERATOR =
   /(?:^|(?<=[\n;:,] ?| and ))(?:\(?\d{1,3}\)|\d{1,3}\.(?= [a-z])|(?:line |l|c)\d{1,3}\b[,.:)]?) ?/g;
 export const OPENING = /^\W*(?:.{0,200}[:.] )?(?:begin|commenc)/;
-export const CURVE_WORD = /\b(?:curv(?:e|ing)|arc|radius)\b|\br ?=/;
+export const CURVE_WORD = /\b(?:curv(?:ed?|ing)|arc|radius)\b|\br ?=/;
 
 const CALL_START = [
   String.raw`(?:due )?(?:north|south|east|west|[nsew])\b[ ,.]{0,2}(?:\d|along|a distance)`,
   String.raw`[ns]\d`,
-  String.raw`(?:north|south)?(?:east|west)?erly\b`,
+  String.raw`(?:north|south)?(?:east|west)?(?:er|ward)ly\b`,
   String.raw`(?:along|with|on) (?:a|an|the|said) (?:[a-z-]+ ){0,4}curve`,
   String.raw`curve\b`,
   String.raw`az(?:imuth)?\b`,

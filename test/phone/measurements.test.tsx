@@ -1,0 +1,42 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
+
+import { launchApp, layOutStage, pressButton } from './support/phoneApp';
+
+async function openGrid() {
+  launchApp();
+  await pressButton('Start trial');
+  await pressButton('Measurements');
+  await layOutStage();
+}
+
+async function typeRightTriangle() {
+  await pressButton('Type lengths');
+  for (const [digits, direction] of [['4', 'Right'], ['3', 'Down']]) {
+    fireEvent.changeText(screen.getByLabelText('Length'), digits);
+    await pressButton(direction);
+  }
+}
+
+test('typed sides and Close give an area', async () => {
+  await openGrid();
+  await typeRightTriangle();
+  await pressButton('Close');
+  expect(screen.getByTestId('layer-area')).toHaveTextContent(/64\.58 ft²/);
+});
+
+test('a direction does not dismiss the keyboard', async () => {
+  await openGrid();
+  const dismiss = jest.spyOn(Keyboard, 'dismiss');
+  await typeRightTriangle();
+  expect(dismiss).not.toHaveBeenCalled();
+});
+
+test('a deed is added to the grid', async () => {
+  await openGrid();
+  await pressButton('Deed or site grid');
+  fireEvent.changeText(screen.getByLabelText('Calls or points'), 'N30E 150, S60E 100, S30W 150, N60W 100');
+  await pressButton('Preview');
+  await pressButton('Add to grid');
+  expect(screen.getByTestId('layer-area')).toHaveTextContent(/15,000 ft²/);
+});
