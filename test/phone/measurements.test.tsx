@@ -1,13 +1,15 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
-import { launchApp, layOutStage, pressButton } from './support/phoneApp';
+import { launchApp, pressButton } from './support/phoneApp';
 
 async function openGrid() {
   launchApp();
   await pressButton('Start trial');
   await pressButton('Measurements');
-  await layOutStage();
+  const layout = { x: 0, y: 0, width: 390, height: 500 };
+  fireEvent(await screen.findByTestId('stage'), 'layout', { nativeEvent: { layout } });
+  await screen.findByText('1 square = 1 m');
 }
 
 async function typeRightTriangle() {

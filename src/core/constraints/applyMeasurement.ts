@@ -17,6 +17,8 @@ import { formatDimensionName, formatMeasurement } from './wording';
 
 /** The solver's time grows with the cube of this count. */
 const MAX_MEASUREMENTS = 120;
+/** Finding a slip takes a solver run for each suspect. */
+const MAX_MEASUREMENTS_FOR_SLIP = 40;
 /** A smaller difference is ordinary measuring error: a share of a length, or radians. */
 const MAX_MEASURING_ERROR = 0.003;
 
@@ -70,6 +72,11 @@ function explainConflict(
   if (gap <= MAX_MEASURING_ERROR * (isAngle ? 1 : added.value)) {
     const reason = `That agrees with the others to ${gapText}, so the shape stays as it is.`;
     return { ok: false, reason, isWithinError: true };
+  }
+
+  if (others.length >= MAX_MEASUREMENTS_FOR_SLIP) {
+    const reason = `That disagrees by ${gapText} with the others, which allow ${formatValue(added, nearest)}.`;
+    return { ok: false, reason };
   }
 
   const slip = findSlip(surface, layer, others, added, leadingUnit);

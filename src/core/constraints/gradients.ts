@@ -26,12 +26,5 @@ export function computeGradient(points: readonly Point[], { kind, indices }: Dim
   ];
 }
 
-export function multiplyGradients(a: Gradient, b: Gradient): number {
-  let product = 0;
-  for (const termA of a) {
-    for (const termB of b) {
-      if (termA.index === termB.index) product += dot(termA.derivative, termB.derivative);
-    }
-  }
-  return product;
-}
+export const getSquaredNorm = (gradient: Gradient): number =>
+  gradient.reduce((sum, { derivative }) => sum + dot(derivative, derivative), 0);

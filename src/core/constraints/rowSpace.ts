@@ -1,7 +1,7 @@
 import type { Dimension } from '@/types/constraints.types';
 import type { Point } from '@/types/geometry.types';
 
-import { computeGradient, multiplyGradients, type Gradient } from './gradients';
+import { computeGradient, getSquaredNorm, type Gradient } from './gradients';
 
 /** A smaller independent share of a gradient is rounding error. */
 const MIN_INDEPENDENCE = 1e-9;
@@ -29,7 +29,7 @@ export function createRowSpace(points: Point[], dimensions: Dimension[]): RowSpa
   function getIndependence(dimension: Dimension): number {
     const gradient = computeGradient(points, dimension);
     const spanned = basis.reduce((sum, row) => sum + projectGradient(gradient, row) ** 2, 0);
-    const independence = 1 - spanned / multiplyGradients(gradient, gradient);
+    const independence = 1 - spanned / getSquaredNorm(gradient);
     return independence > MIN_INDEPENDENCE ? independence : 0;
   }
 

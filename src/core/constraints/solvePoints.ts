@@ -1,20 +1,19 @@
-import { CholeskyDecomposition, Matrix } from 'ml-matrix';
-
 import { directionTo } from '@/core/editing/shapes/directions';
 import { add, dot, multiply } from '@/core/geometry/vectors';
 import type { Measurement } from '@/types/constraints.types';
 import type { Point } from '@/types/geometry.types';
 
 import { measureInPlane, wrapAngle } from './dimensions';
-import { computeGradient, multiplyGradients } from './gradients';
+import { computeGradient } from './gradients';
+import { solveNormalEquations } from './solveNormalEquations';
 
 /** Relative for lengths, and in radians for angles. */
 const TOLERANCE = 1e-11;
 /** Redundant measurements agree only to rounding, so the error can stall above `TOLERANCE`. */
 const STALL_TOLERANCE = 5e-7;
 const MAX_ITERATIONS = 30;
-/** Keeps the normal equations solvable when measurements are redundant. */
-const DAMPING = 1e-10;
+/** An iteration that leaves more than this share of the error is not converging. */
+const MAX_ERROR_RATIO = 0.7;
 const INITIAL_STEP = 0.25;
 const MIN_STEP = 1e-5;
 const MAX_STEP_COUNT = 200;
@@ -42,20 +41,9 @@ function getError(points: Point[], targets: Measurement[]): number {
 /** Applies the smallest displacement that satisfies the linearised `targets`. */
 function applyNewtonStep(points: Point[], targets: Measurement[]): Point[] {
   const gradients = targets.map((target) => computeGradient(points, target));
-  const normalMatrix = new Matrix(targets.length, targets.length);
-  gradients.forEach((gradient, row) => {
-    normalMatrix.set(row, row, multiplyGradients(gradient, gradient) * (1 + DAMPING));
-    for (let column = 0; column < row; column++) {
-      const product = multiplyGradients(gradient, gradients[column]);
-      normalMatrix.set(row, column, product).set(column, row, product);
-    }
-  });
-  // An angle with an arm of zero length has no gradient.
-  if (!Number.isFinite(normalMatrix.trace())) return points;
-  const decomposition = new CholeskyDecomposition(normalMatrix);
-  if (!decomposition.isPositiveDefinite()) return points;
-  const residuals = Matrix.columnVector(targets.map((target) => getResidual(points, target)));
-  const multipliers = decomposition.solve(residuals).getColumn(0);
+  const residuals = targets.map((target) => getResidual(points, target));
+  const multipliers = solveNormalEquations(gradients, residuals);
+  if (!multipliers) return points;
 
   const moved = points.slice();
   gradients.forEach((gradient, row) => {
@@ -72,7 +60,7 @@ function findNearbySolution(start: Point[], targets: Measurement[]): Point[] | n
   for (let iteration = 0; iteration < MAX_ITERATIONS && error > TOLERANCE; iteration++) {
     const next = applyNewtonStep(points, targets);
     const nextError = getError(next, targets);
-    if (!(nextError < error)) break;
+    if (!(nextError < error * MAX_ERROR_RATIO)) break;
     [points, error] = [next, nextError];
   }
   const isNearby = targets.every(

@@ -37,6 +37,7 @@ test.each([
   ['N 5° E one hundred fifty and 5/10 (150.5) feet', 'N 5° E, 150.5 feet'],
   ['N 5° E twelve and one-half rods', 'N 5° E, 12.5 rods'],
   [`N 5° E 12'6"`, 'N 5° E, 12 feet 6 inches'],
+  ['N 56° E and passing through a party wall 75 feet', 'N 56° E, 75 feet'],
   ['due east with the fence 40 rods', 'N 90° E, 40 rods'],
   ['200 feet S 10° W to a stake', 'S 10° W, 200 feet'],
   ['parallel with and 30 feet north of the road, N 89° E 210 feet', 'N 89° E, 210 feet'],
@@ -57,7 +58,6 @@ describe('calls that cannot be read', () => {
     'with the meanders of the creek to a stone',
     'N 30° E to the river',
     'southwestwardly along Mill Road East a distance of 53 feet',
-    'westwardly 107 feet to the place of beginning. Tract 2:',
     'North 45 Eest 100 feet',
     'N 95° E 100 feet',
     `N 45°67' E 100 feet`,
@@ -74,6 +74,11 @@ describe('calls that cannot be read', () => {
       outline: null,
       problem: '1 call can’t be read',
     });
+  });
+
+  test('a last call that a heading follows is still reported', () => {
+    const deed = 'thence N 9 E 70 feet; thence S 81 E 100 feet; thence S 9 W 70 feet; thence westwardly 100 feet to the place of beginning. Tract 2:';
+    expect(read(deed).problem).toBe('1 call can’t be read');
   });
 
   test('no corruption of a line makes it disappear', () => {

@@ -22,7 +22,7 @@ const TOTAL_BEFORE = /\b(?:in all|total|overall)\b[a-z, ]{0,30}$/;
 const TOTAL_AFTER = /^,? in all\b(?![a-z, ]{0,30}\d)/;
 /** A distance to a marker on the way, or the size of something beside the line. */
 const INCIDENTAL_BEFORE =
-  /\b(?:pass(?:ing|es)?|crossing)\b[^,;]*$|\bat (?:a distance of )?$|\bwidth of $/;
+  /\b(?:pass(?:ing|es)?|crossing)\b(?! (?:through|thru|along))[^,;]*$|\bat (?:a distance of )?$|\bwidth of $/;
 const INCIDENTAL_AFTER =
   /^\.?[ -](?:wide|in width|right[- ]of[- ]way|r\/w|strip|easement|alley|road|street|distant|(?:north|south)?(?:east|west)?(?:erly)? (?:of|from))\b/;
 const BARE_BEFORE = /(?:@[ ,;:.=-]*|\b(?:distance|dist|length)\.?(?: of)?[ :=]*)$/;
