@@ -5,6 +5,8 @@ const DEED = 'N 30° E 150.00\nS 60° E 100.00\nS 30° W 150.00\nN 60° W 100.00
 const PNEZD =
   '1,5000.00,5000.00,100.12,IP\n2,5000.00,5200.00,101.40,IP\n3,5150.00,5200.00,99.85,IP\n4,5150.00,5000.00,100.55,IP';
 
+test.use({ locale: 'en-AU' });
+
 async function sketchOnGrid(person: Person, ...corners: XY[]) {
   await person.press('Start trial', 'Measurements');
   await person.page.getByText('1 square = 1 m').waitFor();
@@ -86,7 +88,11 @@ test('a pasted deed is drawn on the grid', async ({ person, page }) => {
 
 test('Import opens a site grid on a grid sheet', async ({ person, page }) => {
   await person.press('Start trial', 'Map', 'Import');
-  await person.pick('Choose file', { name: 'pnezd.csv', mimeType: 'text/csv', buffer: Buffer.from(PNEZD) });
+  await person.pick('Choose file', {
+    name: 'pnezd.csv',
+    mimeType: 'text/csv',
+    buffer: Buffer.from(PNEZD),
+  });
   await person.press('Add to grid');
   await expect(page.getByTestId('layer-area')).toContainText('30,000 ft²');
 });
@@ -97,4 +103,11 @@ test('Import on a map adds a deed as a second sheet', async ({ person, page }) =
   await person.press('Preview', 'Add to grid');
   await expect(page.getByTestId('layer-area')).toContainText('15,000 ft²');
   await expect(person.button(/^Show sheet /)).toHaveCount(1);
+});
+
+test('the unit button switches typed lengths to feet', async ({ person, page }) => {
+  await person.press('Start trial', 'Measurements', 'Type lengths', 'Switch to imperial');
+  await person.type('Length', '10');
+  await person.press('Right');
+  await expect(page.getByTestId('perimeter')).toContainText('3.048 m');
 });

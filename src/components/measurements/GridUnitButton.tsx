@@ -3,20 +3,20 @@ import React from 'react';
 import { IconButton } from '@/components/shared/IconButton';
 import { isImperial } from '@/constants/units';
 import { useEditState } from '@/contexts/EditorContext';
-import { setGridUnit } from '@/core/survey/gridEdits';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
-import { editSheet } from '@/store/editor/editProject';
+import { editProject } from '@/store/editor/editProject';
 import { palette } from '@/theme';
 
-/** Switches a grid's lengths between metric and imperial. A picture's follow its scale. */
+/** Switches the project's leading system. Only a grid, which has no scale to follow, shows it. */
 export const GridUnitButton: React.FC<{ onSwitch: () => void }> = ({ onSwitch }) => {
   const dispatch = useAppDispatch();
   const isInImperial = isImperial(useNotation().leadingUnit);
   if (useEditState().sheet.source !== 'grid') return null;
 
   const handlePress = (): void => {
-    dispatch(editSheet(setGridUnit(isInImperial ? 'm' : 'ft')));
+    const leadingSystem = isInImperial ? 'metric' : 'imperial';
+    dispatch(editProject((project) => ({ ...project, leadingSystem })));
     onSwitch();
   };
   return (

@@ -1,9 +1,9 @@
+import { isSameLength } from '@/core/editing/shapes/locks';
 import { segmentEnds } from '@/core/geometry/sampling';
 import type { Constraint, Dimension, Measurement } from '@/types/constraints.types';
 import type { Layer } from '@/types/drawing.types';
 import type { Point, Surface } from '@/types/geometry.types';
 
-import { isSameLength } from '../editing/shapes/locks';
 import {
   createSide,
   createSpan,

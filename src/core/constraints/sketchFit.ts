@@ -1,14 +1,10 @@
 import { directionTo, joinAlong, ORIGIN, splitAlong } from '@/core/editing/shapes/directions';
-import { RADIANS_PER_DEGREE } from '@/core/geometry/sphere';
 import { add, multiply, subtract } from '@/core/geometry/vectors';
 import type { Measurement } from '@/types/constraints.types';
 import type { Layer } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
 
 import { createAngle, measureInPlane } from './dimensions';
-
-/** A corner that was sketched this close to straight may bend either way. */
-const STRAIGHT_TOLERANCE = 3 * RADIANS_PER_DEGREE;
 
 const getMean = (points: Point[]): Point => multiply(points.reduce(add), 1 / points.length);
 
@@ -38,10 +34,16 @@ const getTurns = (layer: Layer, points: Point[]): number[] =>
     return angle ? Math.PI - measureInPlane(points, angle) : 0;
   });
 
-export function hasFlippedCorner(layer: Layer, points: Point[], sketch: Point[]): boolean {
+/** Ignores corners that `sketch` bends by at most `minTurn` radians. */
+export function hasFlippedCorner(
+  layer: Layer,
+  points: Point[],
+  sketch: Point[],
+  minTurn: number,
+): boolean {
   const turns = getTurns(layer, points);
   return getTurns(layer, sketch).some(
-    (turn, index) => Math.abs(turn) > STRAIGHT_TOLERANCE && turn * turns[index] < 0,
+    (turn, index) => Math.abs(turn) > minTurn && turn * turns[index] < 0,
   );
 }
 

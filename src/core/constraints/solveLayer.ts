@@ -1,5 +1,6 @@
 import { leastBy } from '@/core/editing/shapes/lists';
 import { isCollapsed } from '@/core/editing/shapes/vertices';
+import { RADIANS_PER_DEGREE } from '@/core/geometry/sphere';
 import { add, multiply } from '@/core/geometry/vectors';
 import type { Measurement } from '@/types/constraints.types';
 import type { Layer } from '@/types/drawing.types';
@@ -23,6 +24,8 @@ const MAX_PASSES = 12;
 const PERTURBATION = 0.01;
 /** In square radians. It outweighs the deviation of any plausible sketch. */
 const FLIP_PENALTY = 10;
+/** In a partly measured shape, the flip of a straighter corner is not worth moving every vertex. */
+const MIN_SIGNIFICANT_TURN = 3 * RADIANS_PER_DEGREE;
 
 /** Converts `measurements` to the plane, allowing for the curves of `layer` and for the sphere. */
 export function getPlaneTargets(
@@ -100,13 +103,15 @@ export function solveLayer(
     const nearest = solveFromCurrent();
     // Earlier values may have flipped a triangle while the shape was only partly measured.
     const isDetermined = measurements.length >= 2 * current.length - 3;
-    const isFlipped = nearest && hasFlippedCorner(layer, getPlanePoints(surface, nearest), sketch);
+    const minTurn = isDetermined ? 0 : MIN_SIGNIFICANT_TURN;
+    const isFlipped =
+      nearest && hasFlippedCorner(layer, getPlanePoints(surface, nearest), sketch, minTurn);
     if (nearest && !isDetermined && !isFlipped) return nearest;
     return leastBy([nearest, solveFromSketch()], (solved) => {
       const points = getPlanePoints(surface, solved);
       // Rounded, so that `nearest` wins if both are the same shape.
       const deviation = Number(getSketchDeviation(layer, points, sketch).toFixed(4));
-      return deviation + (hasFlippedCorner(layer, points, sketch) ? FLIP_PENALTY : 0);
+      return deviation + (hasFlippedCorner(layer, points, sketch, minTurn) ? FLIP_PENALTY : 0);
     });
   }
 

@@ -16,7 +16,7 @@ const MAX_ITERATIONS = 30;
 const MAX_ERROR_RATIO = 0.7;
 const INITIAL_STEP = 0.25;
 const MIN_STEP = 1e-5;
-const MAX_STEP_COUNT = 200;
+const MAX_STEP_COUNT = 80;
 /** A step that rotates a measured line by over 15° may have jumped to a mirrored solution. */
 const MIN_ROTATION_COSINE = Math.cos(Math.PI / 12);
 

@@ -1,3 +1,3 @@
-// Loaded on first use, with the matrix library.
+// The entry point of the code that loads on first use.
 export { applyMeasurement } from './applyMeasurement';
 export { planMeasurements } from './planMeasurements';

@@ -1,7 +1,7 @@
 import { polygonArea } from 'd3-polygon';
 
 import { RADIANS_PER_DEGREE } from '@/core/geometry/sphere';
-import { formatLength, formatNumber } from '@/core/units/format';
+import { formatMeasuredLength, formatNumber } from '@/core/units/format';
 import type { Dimension, Measurement, MeasurementPlan } from '@/types/constraints.types';
 import type { Layer } from '@/types/drawing.types';
 import type { Surface } from '@/types/geometry.types';
@@ -52,11 +52,11 @@ export function formatMeasurement(
   surface: Surface,
   layer: Layer,
   { kind, value }: Measurement,
-  { leadingUnit, decimalMark }: Notation,
+  notation: Notation,
 ): string {
   return kind === 'angle'
-    ? `${formatNumber(getInteriorDegrees(surface, layer, value), decimalMark)}°`
-    : formatLength(value, leadingUnit, decimalMark);
+    ? `${formatNumber(getInteriorDegrees(surface, layer, value), notation.decimalMark)}°`
+    : formatMeasuredLength(value, notation);
 }
 
 export function formatPlan({ missingCount, suggestions }: MeasurementPlan): string {

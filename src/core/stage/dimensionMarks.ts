@@ -59,7 +59,10 @@ export function getDimensionMark(
   const angle = Math.atan((second.y - first.y) / (second.x - first.x)) / RADIANS_PER_DEGREE || 0;
   const room = distanceBetween(first, second);
   const line = kind === 'side' ? traceSegment(surface, layer, indices[0]).map(toScreen) : points;
-  return { path: buildPath(line), label: { ...midpoint(first, second), angle, room } };
+  // Diagonals cross near their middles, where the layer's name is too.
+  const middle = midpoint(first, second);
+  const position = layer.closed ? midpoint(first, middle) : middle;
+  return { path: buildPath(line), label: { ...position, angle, room } };
 }
 
 /** Returns each vertex's letter, placed outside the shape. */

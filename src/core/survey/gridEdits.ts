@@ -8,20 +8,11 @@ import type { GridSheetSource } from '@/types/drawing.types';
 import type { Edit } from '@/types/editing.types';
 import type { Point } from '@/types/geometry.types';
 import type { SurveyOutline } from '@/types/survey.types';
-import type { LengthUnit } from '@/types/units.types';
 
 /** The gap between an added outline and the other shapes, as a share of the outline's width. */
 const GAP_SHARE = 0.2;
 
 export const BLANK_GRID: GridSheetSource = { source: 'grid', grid: { unit: null } };
-
-export const setGridUnit =
-  (unit: LengthUnit): Edit =>
-  (editState) => {
-    const { sheet } = editState;
-    if (sheet.source !== 'grid') return editState;
-    return { ...editState, sheet: { ...sheet, grid: { ...sheet.grid, unit } } };
-  };
 
 /** Adds `outline` to a grid, to the right of any other shapes. */
 export const addSurveyOutline =
@@ -47,6 +38,7 @@ export const addSurveyOutline =
       context.newId,
       controls.map((control) => control && toPosition(control)),
     );
-    const withShape = withPlacedShape(editState, shape, context.newId);
-    return setGridUnit(isMetric ? 'm' : 'ft')(withShape, context);
+    const grid = { unit: isMetric ? 'm' : 'ft' } as const;
+    const withUnit = { ...editState, sheet: { ...editState.sheet, grid } };
+    return withPlacedShape(withUnit, shape, context.newId);
   };

@@ -70,12 +70,17 @@ function inferLayout(rows: TextRow[], decimalMark: DecimalMark): Layout {
       sample.length,
   );
   const firstValues = sample.map((cells) => readCell(cells[0], decimalMark) ?? NaN);
-  const incrementCount = firstValues.filter((value, index) => value === firstValues[index - 1] + 1).length;
+  const incrementCount = firstValues.filter(
+    (value, index) => value === firstValues[index - 1] + 1,
+  ).length;
   const isCounting = incrementCount * 2 >= sample.length - 1;
   const isWhole = sample.every((cells) => /^\d+$/.test(cells[0]));
-  const precedesCoordinates = numericColumns.length >= 4 || sample.every((cells) => /[.,]/.test(cells[1]));
+  const precedesCoordinates =
+    numericColumns.length >= 4 || sample.every((cells) => /[.,]/.test(cells[1]));
   const hasPointNumbers =
-    numericColumns[0] === 0 && numericColumns.length >= 3 && (isCounting || (isWhole && precedesCoordinates));
+    numericColumns[0] === 0 &&
+    numericColumns.length >= 3 &&
+    (isCounting || (isWhole && precedesCoordinates));
   const columns = numericColumns.slice(hasPointNumbers ? 1 : 0).slice(0, 2);
   return { columns, isNorthingFirst: columns[0] > 0 };
 }

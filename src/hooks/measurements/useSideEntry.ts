@@ -9,7 +9,7 @@ import { canClose, extended } from '@/core/editing/shapes/path';
 import { parseBearing } from '@/core/parsing/parseBearing';
 import { parseLength } from '@/core/parsing/parseLength';
 import { getLayerSurface } from '@/core/surfaces/layerScale';
-import { formatLength } from '@/core/units/format';
+import { formatMeasuredLength } from '@/core/units/format';
 import { useCommitLayer } from '@/hooks/editing/useApplyLayer';
 import { useNotation } from '@/hooks/useNotation';
 
@@ -39,7 +39,7 @@ const EMPTY_FIELD: FieldState = { value: '', error: null };
 
 export function useSideEntry(railWidth: number): SideEntry {
   const { newId } = useServices().device;
-  const { leadingUnit, decimalMark } = useNotation();
+  const notation = useNotation();
   const editState = useEditState();
   const commitLayer = useCommitLayer();
   const frameLayer = useFramedLayer(railWidth);
@@ -52,7 +52,7 @@ export function useSideEntry(railWidth: number): SideEntry {
   const parsedAngle = parseBearing(angle.value);
 
   function handleDirection(azimuth: number): void {
-    const metres = parseLength(length.value, leadingUnit, decimalMark);
+    const metres = parseLength(length.value, notation.leadingUnit, notation.decimalMark);
     if (!metres.ok) return setLength({ ...length, error: metres.reason });
     const context = { surface, newId };
     const started = vertices.length > 0 ? layer : extended(context, layer, ORIGIN);
@@ -78,8 +78,7 @@ export function useSideEntry(railWidth: number): SideEntry {
     lengthField: { ...length, onChangeText: (value) => setLength({ value, error: null }) },
     angleField: { ...angle, onChangeText: (value) => setAngle({ value, error: null }) },
     isQuadrantBearing: parsedAngle.ok && parsedAngle.value.isQuadrantBearing,
-    closingLength:
-      closingMetres === null ? null : formatLength(closingMetres, leadingUnit, decimalMark),
+    closingLength: closingMetres === null ? null : formatMeasuredLength(closingMetres, notation),
     handleDirection,
     handleAngle,
   };

@@ -77,7 +77,8 @@ describe('calls that cannot be read', () => {
   });
 
   test('a last call that a heading follows is still reported', () => {
-    const deed = 'thence N 9 E 70 feet; thence S 81 E 100 feet; thence S 9 W 70 feet; thence westwardly 100 feet to the place of beginning. Tract 2:';
+    const deed =
+      'thence N 9 E 70 feet; thence S 81 E 100 feet; thence S 9 W 70 feet; thence westwardly 100 feet to the place of beginning. Tract 2:';
     expect(read(deed).problem).toBe('1 call can’t be read');
   });
 

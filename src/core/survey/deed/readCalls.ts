@@ -1,7 +1,13 @@
 import { quote } from '@/core/exchange/reading/Refusal';
 import type { DeedCall, SurveyRow, SurveyUnit } from '@/types/survey.types';
 
-import { findBearings, findDistances, findQuadrantBearings, maskTerms, QUANTITY } from './findTerms';
+import {
+  findBearings,
+  findDistances,
+  findQuadrantBearings,
+  maskTerms,
+  QUANTITY,
+} from './findTerms';
 import { CENTRAL_ANGLE, readCurve } from './readCurve';
 import { isDistance, readLine, type CallTerms, type CourseReading } from './readLine';
 import { CURVE_WORD, isReferenceBearing, OPENING, type Clause } from './splitCalls';
