@@ -1,11 +1,11 @@
 import { focusedLayer, focusOn, withLayer, withLayers } from '@/core/drawing/editState';
 import { createLayer } from '@/core/drawing/layers';
+import { MAX_OFFSET_METRES, type LocalPlane } from '@/core/geometry/localPlane';
 import { EXACT_OFFSET_SPAN, offsetPolygons } from '@/core/geometry/polygons';
 import { getNetRegion } from '@/core/measure/measureLayers';
 import { NET_REGION_OPERATIONS } from '@/core/measure/cutouts';
 import { spaceOf } from '@/core/measure/outline';
 import { fitName } from '@/core/parsing/parseName';
-import type { LocalPlane } from '@/core/geometry/localPlane';
 import type { Layer } from '@/types/drawing.types';
 import type { Edit, EditContext, EditState } from '@/types/editing.types';
 import type { Parsed } from '@/types/units.types';
@@ -53,6 +53,9 @@ export function offsetLayer(
   context: EditContext,
   { distance, keepsMargin }: OffsetOptions,
 ): Parsed<EditState> {
+  if (Math.abs(distance) > MAX_OFFSET_METRES) {
+    return { ok: false, reason: 'The distance can be at most 100 km' };
+  }
   const { newId } = context;
   const { sheet } = editState;
   const layer = focusedLayer(editState);

@@ -8,20 +8,20 @@ import type { LayerResult, SheetResults } from '@/types/figures.types';
 import type { Material } from '@/types/materials.types';
 import type { Steps } from '@/types/tasks.types';
 
+import { getLayerFigures } from './getLayerFigures';
 import { getStatistics, sumOf } from './statisticsOf';
 
 function* computeSheetResults(sheet: Sheet, materials: readonly Material[]): Steps<SheetResults> {
-  const { layers: figuresById, total, covers, overlap } = yield* measureSheetInSteps(sheet);
+  const { total, covers, overlap } = yield* measureSheetInSteps(sheet);
   const rows: LayerResult[] = [];
   for (const layer of sheet.layers) {
-    const figures = figuresById.get(layer.id);
-    if (!figures || layer.vertices.length === 0) continue;
+    if (layer.vertices.length === 0) continue;
     rows.push({
       layer,
       isCounted: isCounted(layer),
       spansScales: getLayerScale(sheet, layer).spansScales,
       materials: getLayerMaterials(layer, materials),
-      ...figures,
+      ...getLayerFigures(sheet, layer),
     });
     yield;
   }

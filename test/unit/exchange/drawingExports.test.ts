@@ -194,7 +194,14 @@ describe('the PDF report', () => {
       '1,350.00',
     ];
     expect(await pagesOf(sheet, { project })).toEqual([
-      expect.arrayContaining(['Hall', '14 March 2027', 'Room', 'Cut-out', 'Tiles', ...figures]),
+      expect.arrayContaining([
+        'Hall',
+        '14 March 2027',
+        'Room',
+        'Cut-out · Deducts 8 m² · 86.11 ft²',
+        'Tiles',
+        ...figures,
+      ]),
     ]);
   });
 

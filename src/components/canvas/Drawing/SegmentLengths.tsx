@@ -5,6 +5,7 @@ import { segmentLength } from '@/core/geometry/sampling';
 import type { ScreenOutline } from '@/core/stage/outlineRuns';
 import { spreadOut } from '@/core/stage/segmentLabel';
 import { formatMeasuredLength } from '@/core/units/format';
+import { useAppSelector } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
 import type { Layer } from '@/types/drawing.types';
 import type { Surface } from '@/types/geometry.types';
@@ -18,7 +19,9 @@ interface SegmentLengthsProps {
 
 export const SegmentLengths: React.FC<SegmentLengthsProps> = ({ layer, outline, surface }) => {
   const notation = useNotation();
-  if (!surface.hasScale) return null;
+  // The areas of the parts need the room.
+  const isSplitting = useAppSelector(({ editor }) => editor.focus.split !== undefined);
+  if (!surface.hasScale || isSplitting) return null;
 
   return spreadOut(outline.labelledSegments).map(({ index, ...spot }) => (
     <LengthTag

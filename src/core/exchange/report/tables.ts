@@ -1,3 +1,4 @@
+import { hasArea, isPath } from '@/core/drawing/layerKinds';
 import {
   describeMaterial,
   formatLayerNames,
@@ -8,8 +9,10 @@ import { formatMoney } from '@/core/materials/money';
 import { compareSheets, formatChange, isTimeSeries } from '@/core/results/compareSheets';
 import { formatSheetSummary, getLayerWarnings } from '@/core/results/formatResults';
 import { getWgs84AreaInSteps, getWgs84TotalInSteps } from '@/core/results/shapeFigures';
-import { formatLayerScale } from '@/core/results/wording';
+import { formatLayerScale, formatTakenOutOf, inOneLine } from '@/core/results/wording';
 import { chainSteps, scaleProgress } from '@/core/steps';
+import { formatMeasuredLength } from '@/core/units/format';
+import { formatSlope } from '@/core/units/formatSlope';
 import type { Figure, LayerResult, ProjectResults, SheetResults } from '@/types/figures.types';
 import type { Steps } from '@/types/tasks.types';
 import type { Notation } from '@/types/units.types';
@@ -26,29 +29,39 @@ export function* addLayerTable(flow: PageFlow, results: SheetResults, notation: 
   const { sheet, rows, hasScale, totals, statistics } = results;
   const wgs84Total = yield* getWgs84TotalInSteps([results]);
   const names = new Map(rows.map(({ layer }) => [layer.id, layer.name]));
-  const hasCutouts = rows.some(({ layer }) => layer.role === 'cutout');
+  const hasCutouts = rows.some(({ layer, net, gross }) => layer.role === 'cutout' || net < gross);
   const netCaption = hasCutouts ? 'Net area' : 'Area';
   const lengthCaption = rows.every(({ layer }) => layer.closed)
     ? 'Perimeter'
     : 'Perimeter or length';
 
-  function* formatFigures({ layer, net, gross, perimeter }: LayerResult): Steps<Figure[]> {
-    const isArea = layer.closed && layer.role === 'area';
+  function* formatFigures({ layer, net, gross, edgeLength }: LayerResult): Steps<Figure[]> {
+    const isArea = hasArea(layer);
     const wgs84 = isArea ? yield* getWgs84AreaInSteps(sheet, layer) : null;
     return [
-      layer.closed && hasCutouts && formatAreaFigure('Gross area', gross, notation),
+      (layer.closed || isArea) && hasCutouts && formatAreaFigure('Gross area', gross, notation),
       isArea && formatAreaFigure(netCaption, net, notation),
       isArea && wgs84 !== null && formatAreaFigure('WGS84', wgs84, notation),
-      formatLengthFigure(lengthCaption, perimeter, notation),
+      formatLengthFigure(lengthCaption, edgeLength, notation),
     ].filter((figure) => figure !== false);
   }
 
   function noteOn(row: LayerResult): string {
     const { layer, materials } = row;
     const target = layer.role === 'cutout' && names.get(layer.cutFromId ?? '');
+    const takenOutOf = formatTakenOutOf(layer, sheet.layers);
+    const formatSide = (metres: number): string => formatMeasuredLength(metres, notation);
+    const formatNote = (caption: string, area: number): string | false =>
+      hasScale && inOneLine(formatAreaFigure(caption, area, notation));
     return listed(
       kindOf(layer) !== 'Area' && `${kindOf(layer)}${target ? ` of ${target}` : ''}`,
       !layer.visible && 'Hidden, not counted',
+      hasScale && isPath(layer) && `${formatSide(row.perimeter)} × ${formatSide(layer.width)}`,
+      layer.role === 'cutout' && layer.visible && formatNote('Deducts', row.net),
+      takenOutOf && `Taken out of ${takenOutOf}`,
+      hasArea(layer) &&
+        layer.slope !== undefined &&
+        formatNote(`Surface area (${formatSlope(layer.slope, notation.decimalMark)})`, row.surface),
       ...materials.map(({ name }) => name),
       formatLayerScale(sheet, layer, notation.decimalMark),
       ...getLayerWarnings(row),

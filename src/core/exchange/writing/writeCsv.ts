@@ -1,12 +1,14 @@
+import { isPath } from '@/core/drawing/layerKinds';
 import { metresPerUnit } from '@/core/measure/outline';
 import { getLayerWarnings } from '@/core/results/formatResults';
 import { getSheetResultsInSteps } from '@/core/results/getSheetResults';
 import { getCentroid, getShapeFigures, getWgs84AreaInSteps } from '@/core/results/shapeFigures';
-import { formatLayerScale } from '@/core/results/wording';
+import { formatLayerScale, formatTakenOutOf } from '@/core/results/wording';
 import { chainSteps, scaleProgress } from '@/core/steps';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { areaSymbol, lengthUnitOf, metresPer, squareMetresPer } from '@/core/units/convert';
-import type { Project, Sheet } from '@/types/drawing.types';
+import { getSlopeDegrees } from '@/core/units/formatSlope';
+import type { Layer, Project, Sheet } from '@/types/drawing.types';
 import type { ExportJob, Writer } from '@/types/exchange.types';
 import type { LayerResult, ShapeFigures } from '@/types/figures.types';
 import type { Position } from '@/types/geometry.types';
@@ -80,6 +82,8 @@ function createColumns(project: Project, { metric, imperial, decimalMark }: Nota
     unit ? { symbol: lengthUnitOf(unit), size: metresPer(unit) } : { symbol: 'px', size: 1 },
   );
   const hasMap = sheets.some(({ source }) => source === 'map');
+  const hasLayer = (predicate: (layer: Layer) => unknown): boolean =>
+    sheets.some(({ layers }) => layers.some(predicate));
   const groupNames = new Map<string | null, string>(
     project.groups.map(({ id, name }) => [id, printable(name)]),
   );
@@ -95,12 +99,12 @@ function createColumns(project: Project, { metric, imperial, decimalMark }: Nota
     ['Group', ({ layer }) => groupNames.get(layer.groupId) ?? null],
     ['Material', ({ materials }) => formatMaterialNames(materials)],
     ...areas('Net area', ({ isCounted, net }) => (isCounted ? net : null)),
-    ...areas('Gross area', ({ layer, gross }) => (layer.closed ? gross : null)),
+    ...areas('Gross area', ({ layer, gross }) => (layer.closed || isPath(layer) ? gross : null)),
     ...includeIf(
       hasMap,
       ...areas('WGS84 net area', ({ isCounted, wgs84 }) => (isCounted ? wgs84 : null)),
     ),
-    ...lengths('Perimeter', ({ perimeter }) => perimeter),
+    ...lengths('Perimeter', ({ edgeLength }) => edgeLength),
     ...includeIf(
       sheets.some(({ source }) => source !== 'map'),
       ...lengths('Centroid X', (row) => getCentroidOffset(row, 'x')),
@@ -129,6 +133,32 @@ function createColumns(project: Project, { metric, imperial, decimalMark }: Nota
     ...includeIf(
       sheets.some((sheet) => sheet.source === 'image' && sheet.scaleRegions.length > 0),
       ['Scale', ({ sheet, layer }) => formatLayerScale(sheet, layer, decimalMark)],
+    ),
+    ...includeIf(
+      hasLayer(({ role }) => role === 'cutout'),
+      ...areas('Deducted', ({ layer, net }) =>
+        layer.role === 'cutout' && layer.visible ? net : null,
+      ),
+    ),
+    ...includeIf(
+      hasLayer(({ takenOutOfIds }) => takenOutOfIds?.length),
+      [
+        'Taken out of',
+        ({ sheet, layer }) => printable(formatTakenOutOf(layer, sheet.layers) ?? ''),
+      ],
+    ),
+    ...includeIf(
+      hasLayer(isPath),
+      ...lengths('Path length', ({ layer, perimeter }) => (isPath(layer) ? perimeter : null)),
+      ...lengths('Path width', ({ layer }) => layer.width ?? null),
+    ),
+    ...includeIf(
+      hasLayer(({ slope }) => slope),
+      [
+        'Slope (°)',
+        ({ isCounted, layer }) => (isCounted ? getSlopeDegrees(layer.slope ?? 0) : null),
+      ],
+      ...areas('Surface area', ({ isCounted, surface }) => (isCounted ? surface : null)),
     ),
     [
       'Warning',
