@@ -100,7 +100,9 @@ describe('a trial', () => {
     await pressButtons('Back', 'Discard');
     await waitForText('Start trial');
     // The first Canvas records that it has shown the two-finger hint.
-    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual(['ambit:preferences']));
+    await waitFor(async () =>
+      expect(await AsyncStorage.getAllKeys()).toEqual(['ambit:preferences']),
+    );
     expect(Paths.document.list()).toEqual([]);
     expect(new Directory(Paths.cache, 'scratch').list()).toEqual([]);
   });
