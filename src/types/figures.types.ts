@@ -92,6 +92,8 @@ export interface MaterialQuantity {
   material: Material;
   /** The visible layers that have it, on the sheets with a scale. */
   layers: Layer[];
+  /** Their names, each with its sheet's if the project has several. */
+  layerNames: string[];
   /** The ground or the wall that it covers, in square metres. */
   area: number;
   /** Metres. Both are 0 unless the material is measured along a length. */

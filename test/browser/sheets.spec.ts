@@ -78,6 +78,7 @@ test('a three-floor house has three subtotals and one order of flooring', async 
 
   await person.press('Results', 'Add material');
   await person.type('Name', 'Oak');
+  await person.choose('m²');
   await person.type('Pack size', '30');
   await page.getByRole('checkbox', { name: 'All layers' }).tap();
   await person.press('Save');
@@ -87,7 +88,7 @@ test('a three-floor house has three subtotals and one order of flooring', async 
     /Attic floor plan.*50 m²/,
   ]);
   await expect(page.getByTestId('results-total')).toContainText('220 m²');
-  await expect(page.getByTestId('results-material')).toContainText('8 packs');
+  await expect(page.getByTestId('results-material')).toContainText(/8 packs.*Layer 1 \(Ground floor plan\)/s);
 });
 
 test('ten micrographs take one pixel size and give one CSV', async ({ person, page }) => {

@@ -33,7 +33,7 @@ export const MaterialCard: React.FC<MaterialCardProps> = ({
   onTapShapes,
 }) => {
   const notation = useNotation();
-  const { material, layers } = quantity;
+  const { material, layerNames } = quantity;
   const { name } = material;
   const figures = formatQuantityFigures(quantity, notation, currency);
   return (
@@ -43,7 +43,7 @@ export const MaterialCard: React.FC<MaterialCardProps> = ({
         subtitle={describeMaterial(material, { currency, decimalMark: notation.decimalMark })}
         trailing={<IconButton label={`Edit ${name}`} icon="edit" onPress={onEdit} />}
       />
-      {layers.length === 0 ? (
+      {layerNames.length === 0 ? (
         <>
           <WarningText text="No visible layer has this material." />
           <View style={styles.grid}>
@@ -70,7 +70,7 @@ export const MaterialCard: React.FC<MaterialCardProps> = ({
           </View>
           <View style={styles.layers}>
             <AppText variant="secondary" color={palette.white} style={styles.names}>
-              {formatLayerNames(layers)}
+              {formatLayerNames(layerNames)}
             </AppText>
             <IconButton
               label={`Choose layers for ${name}`}

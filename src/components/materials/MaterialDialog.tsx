@@ -52,7 +52,7 @@ export const MaterialDialog: React.FC<MaterialDialogProps> = ({
         <>
           <AppText variant="secondary" numberOfLines={1}>
             {layerChoice.layers.length > 0
-              ? `For ${formatLayerNames(layerChoice.layers)}`
+              ? `For ${formatLayerNames(layerChoice.layers.map(({ name }) => name))}`
               : 'On no layer yet'}
           </AppText>
           <MaterialFields state={state} />

@@ -1,6 +1,5 @@
 import { metresPer } from '@/core/units/convert';
 import { formatArea, formatLength } from '@/core/units/format';
-import type { Layer } from '@/types/drawing.types';
 import type { Figure, MaterialQuantity } from '@/types/figures.types';
 import type { Material, QuantityUnit } from '@/types/materials.types';
 import type { DecimalMark, DisplayUnit, LengthUnit, Notation } from '@/types/units.types';
@@ -65,9 +64,9 @@ export function describeMaterial(material: MaterialValues, format: MoneyFormat):
 
 const MAX_NAMED_LAYERS = 12;
 
-export function formatLayerNames(layers: readonly Layer[]): string {
-  const names = layers.slice(0, MAX_NAMED_LAYERS).map(({ name }) => name);
-  const otherCount = layers.length - names.length;
+export function formatLayerNames(layerNames: readonly string[]): string {
+  const names = layerNames.slice(0, MAX_NAMED_LAYERS);
+  const otherCount = layerNames.length - names.length;
   return names.join(', ') + (otherCount > 0 ? ` and ${otherCount} more` : '');
 }
 

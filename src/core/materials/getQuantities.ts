@@ -47,13 +47,13 @@ function measureLayer(sheet: Sheet, row: LayerResult, material: Material): Layer
 function getQuantity(
   material: Material,
   sheets: readonly SheetResults[],
-  currency: string | undefined,
+  project: Project,
 ): MaterialQuantity {
   const { wastePercent, unit, packSize, price } = material;
   const parts = sheets.flatMap(({ sheet, rows }) =>
     rows
       .filter(({ layer, materials }) => layer.visible && materials.includes(material))
-      .map((row) => ({ layer: row.layer, ...measureLayer(sheet, row, material) })),
+      .map((row) => ({ sheet, layer: row.layer, ...measureLayer(sheet, row, material) })),
   );
   const netAmount = sumOf(parts, (part) => part.netAmount);
   const amountWithWaste = netAmount * (1 + wastePercent / 100);
@@ -63,6 +63,8 @@ function getQuantity(
   return {
     material,
     layers: parts.map(({ layer }) => layer),
+    layerNames: parts.map(({ sheet, layer }) =>
+ project.sheets.length > 1 ? `${layer.name} (${sheet.name})` : layer.name),
     area: sumOf(parts, ({ area }) => area),
     length: sumOf(parts, ({ length }) => length),
     omittedLength: sumOf(parts, ({ omittedLength }) => omittedLength),
@@ -70,15 +72,15 @@ function getQuantity(
     amount,
     packs,
     pricedQuantity,
-    cost: price === null ? null : roundMoney(price * pricedQuantity, currency),
+    cost: price === null ? null : roundMoney(price * pricedQuantity, project.currency),
   };
 }
 
 /** Every one of `scaledSheets` must have a scale. */
 export const getQuantities = (
-  { materials, currency }: Project,
+  project: Project,
   scaledSheets: readonly SheetResults[],
-): MaterialQuantity[] => materials.map((material) => getQuantity(material, scaledSheets, currency));
+): MaterialQuantity[] => project.materials.map((material) => getQuantity(material, scaledSheets, project));
 
 export const isUsed = ({ layers }: MaterialQuantity): boolean => layers.length > 0;
 

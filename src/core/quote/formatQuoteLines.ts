@@ -40,7 +40,7 @@ function roundPricedQuantity(quantity: MaterialQuantity, currency: string | unde
 }
 
 function formatMaterialLine(quantity: MaterialQuantity, format: MoneyFormat): QuoteLine {
-  const { material, layers, netAmount, packs, cost } = quantity;
+  const { material, layerNames, netAmount, packs, cost } = quantity;
   const { name, unit, wastePercent, price } = material;
   const { decimalMark, currency } = format;
   const measured = formatQuantity(netAmount, unit, decimalMark);
@@ -54,7 +54,7 @@ function formatMaterialLine(quantity: MaterialQuantity, format: MoneyFormat): Qu
   );
   return {
     name,
-    details: [formatLayerNames(layers), method].filter(Boolean),
+    details: [formatLayerNames(layerNames), method].filter(Boolean),
     quantity: packs === null ? looseQuantity : formatPacks(packs, decimalMark),
     price: price === null ? '' : formatPrice(price, format),
     cost: cost === null ? 'Not priced' : formatMoney(cost, format),

@@ -31,12 +31,12 @@ const HEADINGS = [
 type CsvRow = Partial<Record<(typeof HEADINGS)[number], CsvCell>>;
 
 function createMaterialRow(quantity: MaterialQuantity, decimalMark: DecimalMark): CsvRow {
-  const { material, layers, netAmount, amount, packs, cost } = quantity;
+  const { material, layerNames, netAmount, amount, packs, cost } = quantity;
   const { name, wastePercent, unit, packSize, price } = material;
   const { size } = QUANTITY_UNITS[unit];
   return {
     Item: printable(name),
-    Layers: layers.map((layer) => printable(layer.name)).join('; '),
+    Layers: layerNames.map(printable).join('; '),
     Details: describeMeasure(material, decimalMark),
     'Net quantity': netAmount / size,
     'Waste (%)': wastePercent,
