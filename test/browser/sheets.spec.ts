@@ -88,7 +88,9 @@ test('a three-floor house has three subtotals and one order of flooring', async 
     /Attic floor plan.*50 m²/,
   ]);
   await expect(page.getByTestId('results-total')).toContainText('220 m²');
-  await expect(page.getByTestId('results-material')).toContainText(/8 packs.*Layer 1 \(Ground floor plan\)/s);
+  await expect(page.getByTestId('results-material')).toContainText(
+    /8 packs.*Layer 1 \(Ground floor plan\)/s,
+  );
 });
 
 test('ten micrographs take one pixel size and give one CSV', async ({ person, page }) => {

@@ -64,7 +64,8 @@ function getQuantity(
     material,
     layers: parts.map(({ layer }) => layer),
     layerNames: parts.map(({ sheet, layer }) =>
- project.sheets.length > 1 ? `${layer.name} (${sheet.name})` : layer.name),
+      project.sheets.length > 1 ? `${layer.name} (${sheet.name})` : layer.name,
+    ),
     area: sumOf(parts, ({ area }) => area),
     length: sumOf(parts, ({ length }) => length),
     omittedLength: sumOf(parts, ({ omittedLength }) => omittedLength),
@@ -80,7 +81,8 @@ function getQuantity(
 export const getQuantities = (
   project: Project,
   scaledSheets: readonly SheetResults[],
-): MaterialQuantity[] => project.materials.map((material) => getQuantity(material, scaledSheets, project));
+): MaterialQuantity[] =>
+  project.materials.map((material) => getQuantity(material, scaledSheets, project));
 
 export const isUsed = ({ layers }: MaterialQuantity): boolean => layers.length > 0;
 

@@ -143,7 +143,10 @@ export function* addMaterialTable(
   const format = { currency, decimalMark };
   const rows = materials.filter(isUsed).map((quantity): TableRow => ({
     name: quantity.material.name,
-    note: listed(formatLayerNames(quantity.layerNames), describeMaterial(quantity.material, format)),
+    note: listed(
+      formatLayerNames(quantity.layerNames),
+      describeMaterial(quantity.material, format),
+    ),
     figures: formatOrderFigures(quantity, format),
   }));
   const totalCost = getTotalCost(materials, currency);
