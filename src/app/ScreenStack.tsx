@@ -1,3 +1,4 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- getComponent defers a screen's modules past start-up. */
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplash } from 'expo-splash-screen';
@@ -8,18 +9,8 @@ import { useScreenFlow } from '@/hooks/useScreenFlow';
 import { palette } from '@/theme';
 import type { Routes } from '@/types/navigation.types';
 
-import { CanvasScreen } from './CanvasScreen';
-import { HelpScreen } from './HelpScreen';
 import { HomeScreen } from './HomeScreen';
-import { MapSearchScreen } from './MapSearchScreen';
-import { NewProjectScreen } from './NewProjectScreen';
-import { OpenFileScreen } from './OpenFileScreen';
 import { EditorProvider } from './EditorProvider';
-import { QuoteScreen } from './QuoteScreen';
-import { ResultsScreen } from './ResultsScreen';
-import { ScaleRegionsScreen } from './ScaleRegionsScreen';
-import { SetScaleScreen } from './SetScaleScreen';
-import { SettingsScreen } from './SettingsScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
 
@@ -42,20 +33,20 @@ export const ScreenStack: React.FC = () => {
         screenListeners={{ state: recordScreenChange }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="NewProject" component={NewProjectScreen} />
+        <Stack.Screen name="NewProject" getComponent={() => require('./NewProjectScreen').NewProjectScreen} />
         {/* It shows a dialog at once, which iOS cannot present during a transition. */}
-        <Stack.Screen name="OpenFile" component={OpenFileScreen} options={{ animation: 'none' }} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Help" component={HelpScreen} />
+        <Stack.Screen name="OpenFile" getComponent={() => require('./OpenFileScreen').OpenFileScreen} options={{ animation: 'none' }} />
+        <Stack.Screen name="Settings" getComponent={() => require('./SettingsScreen').SettingsScreen} />
+        <Stack.Screen name="Help" getComponent={() => require('./HelpScreen').HelpScreen} />
         {/* From iOS 26 a swipe anywhere goes back, which would take every rightward stroke. */}
         <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
-          <Stack.Screen name="MapSearch" component={MapSearchScreen} />
+          <Stack.Screen name="MapSearch" getComponent={() => require('./MapSearchScreen').MapSearchScreen} />
           <Stack.Group screenLayout={({ children }) => <EditorProvider>{children}</EditorProvider>}>
-            <Stack.Screen name="SetScale" component={SetScaleScreen} />
-            <Stack.Screen name="ScaleRegions" component={ScaleRegionsScreen} />
-            <Stack.Screen name="Canvas" component={CanvasScreen} />
-            <Stack.Screen name="Results" component={ResultsScreen} />
-            <Stack.Screen name="Quote" component={QuoteScreen} />
+            <Stack.Screen name="SetScale" getComponent={() => require('./SetScaleScreen').SetScaleScreen} />
+            <Stack.Screen name="ScaleRegions" getComponent={() => require('./ScaleRegionsScreen').ScaleRegionsScreen} />
+            <Stack.Screen name="Canvas" getComponent={() => require('./CanvasScreen').CanvasScreen} />
+            <Stack.Screen name="Results" getComponent={() => require('./ResultsScreen').ResultsScreen} />
+            <Stack.Screen name="Quote" getComponent={() => require('./QuoteScreen').QuoteScreen} />
           </Stack.Group>
         </Stack.Group>
       </Stack.Navigator>
