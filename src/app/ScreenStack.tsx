@@ -33,19 +33,44 @@ export const ScreenStack: React.FC = () => {
         screenListeners={{ state: recordScreenChange }}
       >
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="NewProject" getComponent={() => require('./NewProjectScreen').NewProjectScreen} />
+        <Stack.Screen
+          name="NewProject"
+          getComponent={() => require('./NewProjectScreen').NewProjectScreen}
+        />
         {/* It shows a dialog at once, which iOS cannot present during a transition. */}
-        <Stack.Screen name="OpenFile" getComponent={() => require('./OpenFileScreen').OpenFileScreen} options={{ animation: 'none' }} />
-        <Stack.Screen name="Settings" getComponent={() => require('./SettingsScreen').SettingsScreen} />
+        <Stack.Screen
+          name="OpenFile"
+          getComponent={() => require('./OpenFileScreen').OpenFileScreen}
+          options={{ animation: 'none' }}
+        />
+        <Stack.Screen
+          name="Settings"
+          getComponent={() => require('./SettingsScreen').SettingsScreen}
+        />
         <Stack.Screen name="Help" getComponent={() => require('./HelpScreen').HelpScreen} />
         {/* From iOS 26 a swipe anywhere goes back, which would take every rightward stroke. */}
         <Stack.Group screenOptions={{ fullScreenGestureEnabled: false }}>
-          <Stack.Screen name="MapSearch" getComponent={() => require('./MapSearchScreen').MapSearchScreen} />
+          <Stack.Screen
+            name="MapSearch"
+            getComponent={() => require('./MapSearchScreen').MapSearchScreen}
+          />
           <Stack.Group screenLayout={({ children }) => <EditorProvider>{children}</EditorProvider>}>
-            <Stack.Screen name="SetScale" getComponent={() => require('./SetScaleScreen').SetScaleScreen} />
-            <Stack.Screen name="ScaleRegions" getComponent={() => require('./ScaleRegionsScreen').ScaleRegionsScreen} />
-            <Stack.Screen name="Canvas" getComponent={() => require('./CanvasScreen').CanvasScreen} />
-            <Stack.Screen name="Results" getComponent={() => require('./ResultsScreen').ResultsScreen} />
+            <Stack.Screen
+              name="SetScale"
+              getComponent={() => require('./SetScaleScreen').SetScaleScreen}
+            />
+            <Stack.Screen
+              name="ScaleRegions"
+              getComponent={() => require('./ScaleRegionsScreen').ScaleRegionsScreen}
+            />
+            <Stack.Screen
+              name="Canvas"
+              getComponent={() => require('./CanvasScreen').CanvasScreen}
+            />
+            <Stack.Screen
+              name="Results"
+              getComponent={() => require('./ResultsScreen').ResultsScreen}
+            />
             <Stack.Screen name="Quote" getComponent={() => require('./QuoteScreen').QuoteScreen} />
           </Stack.Group>
         </Stack.Group>

@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { addImportedLayers, createImportGround } from '@/core/exchange/importedLayers';
+import { getNotation } from '@/core/units/projectUnits';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { editSheet } from '@/store/editor/editProject';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
@@ -25,12 +26,9 @@ interface ImportAsSheetProps {
 export const ImportAsSheet: React.FC<ImportAsSheetProps> = ({ file, onOpenSheet, onClose }) => {
   const dispatch = useAppDispatch();
   const { width, height } = useWindowDimensions();
-  const { decimalMark } = useServices().device;
-  const { metricUnit: metric, imperialUnit: imperial } = useAppSelector(selectPreferences);
-  const notation = useMemo(
-    () => ({ metric, imperial, leadingUnit: metric, decimalMark }),
-    [metric, imperial, decimalMark],
-  );
+  const { device } = useServices();
+  const preferences = useAppSelector(selectPreferences);
+  const notation = useMemo(() => getNotation({}, preferences, device), [preferences, device]);
 
   const handleImport = (layers: Layer[]): void => {
     const stage = { width: Math.min(width, height), height: height * STAGE_SHARE };

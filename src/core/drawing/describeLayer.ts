@@ -1,7 +1,7 @@
-import { formatArea, formatLength } from '@/core/units/format';
+import { formatArea, formatMeasuredLength } from '@/core/units/format';
 import type { Layer } from '@/types/drawing.types';
 import type { LayerFigures } from '@/types/figures.types';
-import type { DecimalMark, DisplayUnit } from '@/types/units.types';
+import type { Notation } from '@/types/units.types';
 
 import { isPath } from './layerKinds';
 
@@ -9,15 +9,15 @@ import { isPath } from './layerKinds';
 export function describeLayer(
   layer: Layer,
   figures: LayerFigures | undefined,
-  unit: DisplayUnit,
-  decimalMark: DecimalMark,
+  notation: Notation,
 ): string {
+  const { leadingUnit, decimalMark } = notation;
   if (layer.vertices.length === 0) return 'Empty';
   if (!layer.closed && layer.role !== 'ruler') return 'Drawing';
   if (!figures) return 'No scale';
   if (layer.role === 'ruler' && !isPath(layer))
-    return formatLength(figures.perimeter, unit, decimalMark);
+    return formatMeasuredLength(figures.perimeter, notation);
   return layer.role === 'cutout'
-    ? `−${formatArea(figures.net, unit, decimalMark)}`
-    : formatArea(figures.net, unit, decimalMark);
+    ? `−${formatArea(figures.net, leadingUnit, decimalMark)}`
+    : formatArea(figures.net, leadingUnit, decimalMark);
 }

@@ -14,7 +14,7 @@ export function useLayerFigureFormat(): (layer: Layer) => string {
   return useCallback(
     (layer) => {
       const figures = getSurface(sheet).hasScale ? getLayerFigures(sheet, layer) : undefined;
-      return describeLayer(layer, figures, notation.leadingUnit, notation.decimalMark);
+      return describeLayer(layer, figures, notation);
     },
     [sheet, notation],
   );

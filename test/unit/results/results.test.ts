@@ -6,7 +6,7 @@ import { getSheetResults } from '@/core/results/getSheetResults';
 import { getShapeFigures, getWgs84Total } from '@/core/results/shapeFigures';
 import { inOneLine } from '@/core/results/wording';
 import { getSurface } from '@/core/surfaces/getSurface';
-import { unitsOf } from '@/core/units/projectUnits';
+import { getNotation } from '@/core/units/projectUnits';
 import type { Layer, Sheet } from '@/types/drawing.types';
 
 import { placeOnMap, realBoundaries, unitShape } from '../../../bench/support/shapes';
@@ -76,9 +76,10 @@ test('a 200 × 100 px ellipse at 0.25 µm per pixel is shown in µm', () => {
   const ellipse = ellipseBetween(surface, points([0, 50], [100, 0], [200, 50], [100, 100]));
   const layer = layerOf([], ellipseShape({ surface, newId: countingIds('v') }, ellipse));
   const sheet = createImageSheet([layer], 0.25e-6);
-  const units = unitsOf(
+  const units = getNotation(
     { ...sheet, scale: { unit: 'µm' } },
     { metricUnit: 'm', imperialUnit: 'in' },
+    { decimalMark: '.', unitSystem: 'metric' },
   );
   const [result] = getSheetResults(sheet).rows;
   expect(

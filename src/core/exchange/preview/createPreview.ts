@@ -91,12 +91,7 @@ export function createPreview(
       // Only the rows on screen are formatted.
       get figure() {
         if (!isIncluded) return 'Left out';
-        const size = describeLayer(
-          layer,
-          figures.layers.get(layer.id),
-          notation.metric,
-          notation.decimalMark,
-        );
+        const size = describeLayer(layer, figures.layers.get(layer.id), notation);
         return layer.visible ? size : `${size}, hidden and not counted`;
       },
     };

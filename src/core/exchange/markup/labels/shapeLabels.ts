@@ -47,7 +47,7 @@ export function formatShapeFigure(
   if (layer.role === 'ruler' && !isPath(layer))
     return formatMeasuredLength(row.perimeter, notation);
   const { leadingUnit, decimalMark } = notation;
-  const figure = describeLayer(layer, row, leadingUnit, decimalMark);
+  const figure = describeLayer(layer, row, notation);
   return row.surface > row.net
     ? `${figure}, surface ${formatArea(row.surface, leadingUnit, decimalMark)}`
     : figure;
