@@ -1,7 +1,6 @@
 import { describeLayer } from '@/core/drawing/describeLayer';
-import { isPath } from '@/core/drawing/layerKinds';
 import { printable } from '@/core/exchange/wording';
-import { formatArea, formatMeasuredLength } from '@/core/units/format';
+import { formatArea } from '@/core/units/format';
 import type { Point } from '@/types/geometry.types';
 import type { Steps } from '@/types/tasks.types';
 import type { Notation } from '@/types/units.types';
@@ -44,8 +43,6 @@ export function formatShapeFigure(
   const { layer } = row;
   const isMeasured = plan.metresPerUnit !== null && (layer.closed || layer.role === 'ruler');
   if (!isMeasured) return null;
-  if (layer.role === 'ruler' && !isPath(layer))
-    return formatMeasuredLength(row.perimeter, notation);
   const { leadingUnit, decimalMark } = notation;
   const figure = describeLayer(layer, row, notation);
   return row.surface > row.net
