@@ -1,8 +1,11 @@
 import { getQuantities } from '@/core/materials/getQuantities';
+import { chainSteps } from '@/core/steps';
+import { runSteps } from '@/core/tasks';
 import type { LayerGroup, Project } from '@/types/drawing.types';
 import type { GroupResult, LayerResult, ProjectResults, Totals } from '@/types/figures.types';
+import type { Steps } from '@/types/tasks.types';
 
-import { getSheetResults } from './getSheetResults';
+import { getSheetResultsInSteps } from './getSheetResults';
 import { getStatistics, sumOf } from './statisticsOf';
 
 /** Layers overlap only within a sheet, so the covered areas add up like the others. */
@@ -34,8 +37,10 @@ function getGroupResults(
 }
 
 /** Returns what the Results screen, the report and the CSV show, except for `ShapeFigures`. */
-export function getProjectResults(project: Project): ProjectResults {
-  const sheets = project.sheets.map((sheet) => getSheetResults(sheet, project.materials));
+export function* getProjectResultsInSteps(project: Project): Steps<ProjectResults> {
+  const sheets = yield* chainSteps(project.sheets, (sheet) =>
+    getSheetResultsInSteps(sheet, project.materials),
+  );
   const scaledSheets = sheets.filter(({ hasScale }) => hasScale);
   const countedRows = scaledSheets.flatMap(({ rows }) => rows.filter((row) => row.isCounted));
   return {
@@ -51,3 +56,6 @@ export function getProjectResults(project: Project): ProjectResults {
     currency: project.currency,
   };
 }
+
+export const getProjectResults = (project: Project): ProjectResults =>
+  runSteps(getProjectResultsInSteps(project));

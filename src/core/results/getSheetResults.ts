@@ -23,7 +23,7 @@ function* computeSheetResults(sheet: Sheet, materials: readonly Material[]): Ste
       materials: getLayerMaterials(layer, materials),
       ...getLayerFigures(sheet, layer),
     });
-    yield;
+    yield rows.length / sheet.layers.length;
   }
   const countedRows = rows.filter((row) => row.isCounted);
   return {

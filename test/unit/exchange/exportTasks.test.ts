@@ -6,11 +6,11 @@ import { createHoleSheet } from '../../support/largeSheets';
 
 const EXTENSIONS = Object.keys(EXPORT_FORMATS) as Extension[];
 
-/** Each reading of its clock takes a millisecond, so the task yields after every 30 steps. */
+/** Each reading of its clock takes 5 ms, so the task reports its progress every 6 steps. */
 function createCountingTask(signal, onProgress) {
   let time = 0;
   return createTaskContext(
-    { now: () => time++, yieldToEventLoop: async () => {} },
+    { now: () => (time += 5), yieldToEventLoop: async () => {} },
     signal,
     onProgress,
   );

@@ -3,11 +3,11 @@ import { formatMoney } from '@/core/materials/money';
 import { formatQuoteLines } from '@/core/quote/formatQuoteLines';
 import { getQuoteTotals } from '@/core/quote/getQuoteTotals';
 import { getQuoteSubject } from '@/core/quote/quoteTitles';
+import { getProjectResultsInSteps } from '@/core/results/getProjectResults';
 import type { QuoteJob } from '@/types/exchange.types';
 import type { Steps } from '@/types/tasks.types';
 
 import { boxAt } from '../markup/frames';
-import { getProjectResultsInSteps } from '../measureInSteps';
 import { getPaperSize, LINE, PageFlow, TEXT_SIZES } from '../report/PageFlow';
 import { addHeading } from './addHeading';
 import { addLetterhead } from './addLetterhead';

@@ -1,4 +1,5 @@
 import { getTotalWarnings } from '@/core/results/formatResults';
+import { getProjectResultsInSteps } from '@/core/results/getProjectResults';
 import { getWgs84TotalInSteps } from '@/core/results/shapeFigures';
 import { NEEDS_SCALE } from '@/core/results/wording';
 import { chainSteps, scaleProgress } from '@/core/steps';
@@ -9,7 +10,6 @@ import type { Steps } from '@/types/tasks.types';
 import type { Notation } from '@/types/units.types';
 
 import { wrapText } from '../markup/marks';
-import { getProjectResultsInSteps } from '../measureInSteps';
 import { counted } from '../wording';
 import { formatAreaFigure, formatLengthFigure } from './figures';
 import { formatSheetDetails } from './formatSheetDetails';

@@ -2,12 +2,12 @@ import { describeMeasure } from '@/core/materials/describeMaterial';
 import { isUsed } from '@/core/materials/getQuantities';
 import { QUANTITY_UNITS } from '@/core/materials/quantityUnits';
 import { getLineCost } from '@/core/quote/getQuoteTotals';
+import { getProjectResultsInSteps } from '@/core/results/getProjectResults';
 import type { ExportJob, Writer } from '@/types/exchange.types';
 import type { MaterialQuantity } from '@/types/figures.types';
 import type { Steps } from '@/types/tasks.types';
 import type { DecimalMark } from '@/types/units.types';
 
-import { getProjectResultsInSteps } from '../measureInSteps';
 import { printable } from '../wording';
 import { createCsvWriter, type CsvCell } from './createCsvWriter';
 import { streamText, type WriteText } from './streamText';
