@@ -4,7 +4,8 @@ import { createTaskContext, TaskCancelledError } from '@/core/tasks';
 import { createExportJob, exportFiles } from '../../support/exports';
 import { createHoleSheet } from '../../support/largeSheets';
 
-const EXTENSIONS = Object.keys(EXPORT_FORMATS) as Extension[];
+// The quantities CSV has a row for each material, so it does not grow with the layers.
+const EXTENSIONS = Object.keys(EXPORT_FORMATS).filter((name) => name !== 'quantities') as Extension[];
 
 /** Each reading of its clock takes 5 ms, so the task reports its progress every 6 steps. */
 function createCountingTask(signal, onProgress) {
