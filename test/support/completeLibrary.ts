@@ -163,7 +163,45 @@ async function saveGrid(app: Launch) {
   await app.close();
 }
 
-export const PROJECT_IDS = ['plan', 'sibling', 'photo', 'field', 'grid'];
+/** 2 m² at the sheet's scale, 1 m² in a scale region, and 10 m² on a second sheet. */
+async function saveHouse(app: Launch) {
+  const detailScale = { ...scaleFromLine('line', points([0, 0], [200, 0]), 1, 'm'), text: '1 m' };
+  const sheet = {
+    ...createImageSheet([
+      layerOf(rectangle(0, 0, 200, 100), { groupId: 'tiled' }),
+      layerOf(rectangle(700, 700, 900, 900)),
+    ]),
+    name: 'Ground floor',
+    date: '2027-01-02',
+    fileName: 'ground.png',
+    thumbnailUri: 'thumbnail.jpeg',
+    ignoresOtherScales: true,
+    scaleRegions: [
+      { id: 'detail', box: { minX: 600, minY: 600, maxX: 1200, maxY: 1200 }, scale: detailScale },
+    ],
+  };
+  const groups = [{ id: 'tiled', name: 'Tiled' }];
+  openNewProject(app, sheet, { id: 'house', name: 'House', groups, leadingSystem: 'imperial' });
+  await writeFile(app, sheet.image.localUri);
+  await writeFile(app, sheet.thumbnailUri);
+
+  // With over 64 vertices, a move is stored as deltas.
+  const baseCorners = Array.from({ length: 101 }, (_, index) => ({ x: index * 10, y: 0 }));
+  const attic = layerOf([...baseCorners, { x: 0, y: 200 }], { groupId: 'tiled' });
+  const movedVertices = attic.vertices.map((vertex) => ({ ...vertex, x: vertex.x + 12.3 }));
+  const atticSheet = { ...createGridSheet(), name: 'Attic' };
+  for (const layer of [attic, { ...attic, vertices: movedVertices }]) {
+    app.dispatch(
+      editProject((project) => ({
+        ...project,
+        sheets: [sheet, { ...atticSheet, layers: [layer] }],
+      })),
+    );
+  }
+  await app.close();
+}
+
+export const PROJECT_IDS = ['plan', 'sibling', 'photo', 'field', 'grid', 'house'];
 
 /** Saves the projects of `PROJECT_IDS`, which together use every field of the data model. */
 export async function saveCompleteLibrary(app: Launch) {
@@ -173,4 +211,5 @@ export async function saveCompleteLibrary(app: Launch) {
   await savePhoto(app);
   await saveField(app);
   await saveGrid(app);
+  await saveHouse(app);
 }

@@ -5,7 +5,9 @@ import { createExportJob, exportFiles } from '../../support/exports';
 import { createHoleSheet } from '../../support/largeSheets';
 
 // The quantities CSV has a row for each material, so it does not grow with the layers.
-const EXTENSIONS = Object.keys(EXPORT_FORMATS).filter((name) => name !== 'quantities') as Extension[];
+const EXTENSIONS = Object.keys(EXPORT_FORMATS).filter(
+  (name) => name !== 'quantities',
+) as Extension[];
 
 /** Each reading of its clock takes 5 ms, so the task reports its progress every 6 steps. */
 function createCountingTask(signal, onProgress) {

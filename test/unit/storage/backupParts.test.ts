@@ -20,7 +20,9 @@ async function exportParts() {
 
 test('a large backup is split into numbered parts', async () => {
   const names = (await exportParts()).map(({ name }) => name);
-  expect(names).toEqual([1, 2, 3, 4, 5].map((part) => `Ambit backup 2027-01-01 part ${part}.zip`));
+  expect(names).toEqual(
+    [1, 2, 3, 4, 5, 6].map((part) => `Ambit backup 2027-01-01 part ${part}.zip`),
+  );
 });
 
 test('a part restores by itself, with the PDF that an earlier part shares', async () => {

@@ -1,6 +1,4 @@
 // Released data must open in every later release. Never regenerate these fixtures: add a migration.
-import { readFileSync } from 'node:fs';
-
 import { measureSheet } from '@/core/measure/measureSheet';
 import { getProjectResults } from '@/core/results/getProjectResults';
 import { renameFiles } from '@/core/storage/fileNames';
@@ -9,22 +7,9 @@ import { renameProject } from '@/store/library/projectActions';
 
 import { createDisk, cutOffAfter, leftBehindOn } from '../../support/disk';
 import { launch } from '../../support/launch';
+import { loadFormatFixture } from './formatFixture';
 
-const FIXTURE_DIRECTORY = 'test/fixtures/format-version-1';
-
-function createFixtureDisk() {
-  const { values, fileNames } = JSON.parse(readFileSync(`${FIXTURE_DIRECTORY}/storage.json`));
-  const files = fileNames.map((name) => [name, new TextEncoder().encode(name)]);
-  return createDisk(new Map(Object.entries(values)), new Map(files));
-}
-
-const launchFromStorage = () => launch(createFixtureDisk());
-
-async function launchFromBackup() {
-  const app = await launch(createDisk());
-  await app.restoreBackup(readFileSync(`${FIXTURE_DIRECTORY}/backup.zip`));
-  return app;
-}
+const { createFixtureDisk, launchFromStorage, launchFromBackup } = loadFormatFixture(1);
 
 describe.each([
   ['storage', launchFromStorage],
