@@ -1,13 +1,8 @@
 import { useEffect, useRef, useState } from 'react';
 
+import { EVENT_LOOP_SCHEDULER, waitForPaint } from '@/controllers/tasks/eventLoop';
 import { createTaskContext, TaskCancelledError } from '@/core/tasks';
-import { afterPaint } from '@/hooks/exchange/afterPaint';
-import type { Scheduler, TaskContext } from '@/types/tasks.types';
-
-export const EVENT_LOOP_SCHEDULER: Scheduler = {
-  now: () => performance.now(),
-  yieldToEventLoop: () => new Promise((resolve) => setTimeout(resolve)),
-};
+import type { TaskContext } from '@/types/tasks.types';
 
 export interface RunningTask {
   /** From 0 to 1. Undefined until the task reports it. */
@@ -38,7 +33,7 @@ export function useTask(): TaskRunner {
     };
     setRunningTask({ onCancel });
     try {
-      await afterPaint();
+      await waitForPaint();
       const task = createTaskContext(EVENT_LOOP_SCHEDULER, controller.signal, reportProgress);
       await task.checkpoint();
       return await work(task);

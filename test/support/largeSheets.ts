@@ -7,7 +7,7 @@ import { createMapSheet, layerOf, rectangle } from './projects';
 export const STRIP_WIDTH = 2.5;
 export const STRIP_LENGTH = 400;
 export const HOLE_SPACING = 10;
-export const HOLE_SIDE = 4;
+const HOLE_SIDE = 4;
 
 /** Converts metres east and north of a point in Germany. */
 export const toLatLng = stereographicChart({ lat: 48, lng: 9 }).fromPlane;

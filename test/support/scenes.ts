@@ -1,6 +1,5 @@
 import sharp from 'sharp';
 
-import type { Point } from '@/types/geometry.types';
 import type { Raster } from '@/types/pixels.types';
 
 export interface Flaws {
@@ -42,22 +41,3 @@ export const encoded = ({ data, width, height }: Raster, format: 'png' | 'jpeg')
   sharp(data, { raw: { width, height, channels: 4 } })
     .toFormat(format, format === 'jpeg' ? { quality: 92 } : {})
     .toBuffer();
-
-export const sceneUpload = async (raster: Raster, format: 'png' | 'jpeg' = 'png') => ({
-  name: `scene.${format}`,
-  mimeType: `image/${format}`,
-  buffer: await encoded(raster, format),
-});
-
-export const polygonOf = (corners: Point[], fill: string) =>
-  `<polygon points="${corners.map(({ x, y }) => `${x},${y}`).join(' ')}" fill="${fill}"/>`;
-
-export const strokeOf = (d: string, width: number, ink = 'black') =>
-  `<path d="${d}" fill="none" stroke="${ink}" stroke-width="${width}"/>`;
-
-/** "HOT" in strokes, so that no font is needed. The O's middle is at 1.25 and 0.5 heights. */
-export const labelAt = (x: number, y: number, height: number) =>
-  `<g transform="translate(${x} ${y}) scale(${height / 20})">${strokeOf(
-    'M0 0v20M12 0v20M0 10h12M25 1a7 9 0 1 0 .01 0M37 1h14M44 1v19',
-    3,
-  )}</g>`;

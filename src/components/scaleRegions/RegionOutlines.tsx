@@ -4,7 +4,7 @@ import { LengthTag } from '@/components/stage/LengthTag';
 import { Line } from '@/components/stage/Line';
 import { useServices } from '@/contexts/ServicesContext';
 import { formatScale } from '@/core/scale/formatScale';
-import { getBoxCorners, getRectanglePath } from '@/core/scale/scaleRegions';
+import { getDiagonalCorners, getRectanglePath } from '@/core/scale/scaleRegions';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectActiveSheet } from '@/store/editor/editorSelectors';
 import { palette } from '@/theme';
@@ -22,7 +22,7 @@ interface RegionOutlinesProps {
 export const RegionOutlines: React.FC<RegionOutlinesProps> = ({ regions, image, viewport }) => {
   const { decimalMark } = useServices().device;
   return regions.map(({ id, box, scale }) => {
-    const [from, to] = getBoxCorners(box).map(viewport.toScreen);
+    const [from, to] = getDiagonalCorners(box).map(viewport.toScreen);
     return (
       <React.Fragment key={id}>
         <Line path={getRectanglePath(from, to)} color={palette.selection} width={2} dashed />

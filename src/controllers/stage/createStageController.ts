@@ -74,7 +74,7 @@ export function createStageController(
     });
   }
 
-  function recordPoint(point: Point): void {
+  function queuePointerPosition(point: Point): void {
     if (!touch) return;
     touch.latestPoint = point;
     touch.pendingPoints.push(point);
@@ -84,7 +84,7 @@ export function createStageController(
   function handleTapTimeout(): void {
     if (!touch?.isTap) return;
     touch.isTap = false;
-    recordPoint(touch.latestPoint);
+    queuePointerPosition(touch.latestPoint);
     requestFrame();
   }
 
@@ -106,7 +106,7 @@ export function createStageController(
   }
 
   function releaseTouch(point: Point): void {
-    recordPoint(point);
+    queuePointerPosition(point);
     const endedTouch = endTouch();
     if (!endedTouch) return;
     const { handler, isTap, pendingPoints } = endedTouch;
@@ -121,7 +121,7 @@ export function createStageController(
       case 'press':
         return startTouch(event.point, event.touchId);
       case 'move':
-        recordPoint(event.point);
+        queuePointerPosition(event.point);
         return requestFrame();
       case 'release':
         return releaseTouch(event.point);

@@ -33,7 +33,7 @@ function convertInteriorAngle(surface: Surface, layer: Layer, radians: number): 
   return isClockwise ? radians : FULL_TURN - radians;
 }
 
-export const getInteriorDegrees = (surface: Surface, layer: Layer, value: number): number =>
+const getInteriorDegrees = (surface: Surface, layer: Layer, value: number): number =>
   convertInteriorAngle(surface, layer, value) / RADIANS_PER_DEGREE;
 
 /** At a corner that points inwards, 90 means the same as 270, so that the corner does not flip. */

@@ -39,3 +39,6 @@ export const expandBox = ({ minX, minY, maxX, maxY }: Box, margin: number): Box 
   maxX: maxX + margin,
   maxY: maxY + margin,
 });
+
+export const getBoxExtent = (box: Box): number =>
+  Math.max(box.maxX - box.minX, box.maxY - box.minY);

@@ -17,6 +17,7 @@ const POLYLINE_MITER_LIMIT = 3;
 /** The offset of a shape that spans this many units is exact to 1 part in 10¹². */
 export const EXACT_OFFSET_SPAN = 1e9;
 
+/** Positive if the interior is on the positive side of each edge, which is `(-dy, dx)`. */
 export function getSignedArea(ring: readonly Point[]): number {
   let sum = 0;
   for (let index = 0, from = ring[ring.length - 1]; index < ring.length; from = ring[index++]) {

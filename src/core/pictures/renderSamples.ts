@@ -34,7 +34,7 @@ function getSortedSamples({ width, height, channelCount, getSample }: SampleGrid
 }
 
 /** The values to show as black and white. A camera fills only part of a 16-bit file's range. */
-export function findDisplayRange(grid: SampleGrid): [low: number, high: number] {
+function findDisplayRange(grid: SampleGrid): [low: number, high: number] {
   const { maxValue } = grid;
   if (maxValue !== null && maxValue <= 255) return [0, maxValue];
   const values = getSortedSamples(grid);

@@ -1,3 +1,4 @@
+import { interpolatePoint, projectOnSegment } from '@/core/geometry/polygons';
 import { cross, subtract } from '@/core/geometry/vectors';
 import type { Box, Point } from '@/types/geometry.types';
 
@@ -6,36 +7,8 @@ export interface Edge {
   to: Point;
 }
 
-export const interpolate = (from: Point, to: Point, t: number): Point => ({
-  x: from.x + t * (to.x - from.x),
-  y: from.y + t * (to.y - from.y),
-});
-
-/** Positive if the interior is on the positive side of each edge, which is `(-dy, dx)`. */
-export function getSignedArea(ring: readonly Point[]): number {
-  let sum = 0;
-  for (let index = 0, from = ring[ring.length - 1]; index < ring.length; from = ring[index++]) {
-    sum += from.x * ring[index].y - from.y * ring[index].x;
-  }
-  return sum / 2;
-}
-
-export function isInsideRing(ring: readonly Point[], { x, y }: Point): boolean {
-  let isInside = false;
-  for (let index = 0, from = ring[ring.length - 1]; index < ring.length; from = ring[index++]) {
-    const to = ring[index];
-    if (from.y > y === to.y > y) continue;
-    if (x < from.x + ((y - from.y) * (to.x - from.x)) / (to.y - from.y)) isInside = !isInside;
-  }
-  return isInside;
-}
-
-export function findNearestOnSegment(from: Point, to: Point, point: Point): Point {
-  const dx = to.x - from.x;
-  const dy = to.y - from.y;
-  const t = ((point.x - from.x) * dx + (point.y - from.y) * dy) / (dx * dx + dy * dy) || 0;
-  return interpolate(from, to, Math.max(0, Math.min(1, t)));
-}
+export const findNearestOnSegment = (from: Point, to: Point, point: Point): Point =>
+  interpolatePoint(from, to, projectOnSegment(from, to, point));
 
 export function findCircumcenter(a: Point, b: Point, c: Point): Point {
   const [bx, by, cx, cy] = [b.x - a.x, b.y - a.y, c.x - a.x, c.y - a.y];
@@ -51,7 +24,7 @@ export function findCircumcenter(a: Point, b: Point, c: Point): Point {
 export function intersectLines(a: Edge, b: Edge): Point {
   const direction = subtract(b.to, b.from);
   const t = cross(subtract(b.from, a.from), direction) / cross(subtract(a.to, a.from), direction);
-  return interpolate(a.from, a.to, t);
+  return interpolatePoint(a.from, a.to, t);
 }
 
 export const getBoxCenter = ({ minX, minY, maxX, maxY }: Box): Point => ({
@@ -72,6 +45,3 @@ export const expandBox = (box: Box, margin: number): Box => ({
   maxX: box.maxX + margin,
   maxY: box.maxY + margin,
 });
-
-export const getBoxExtent = (box: Box): number =>
-  Math.max(box.maxX - box.minX, box.maxY - box.minY);

@@ -19,7 +19,7 @@ export interface RegionEntry extends ScaleEntry {
   corners: Point[];
 }
 
-export const getBoxCorners = ({ minX, minY, maxX, maxY }: Box): Point[] => [
+export const getDiagonalCorners = ({ minX, minY, maxX, maxY }: Box): Point[] => [
   { x: minX, y: minY },
   { x: maxX, y: maxY },
 ];
@@ -50,7 +50,7 @@ export function createRegionEntry(sheet: ImageSheet, region: ScaleRegion | null)
     };
   }
   const { method, p1, p2, text = '', unit } = region.scale;
-  const entry = { regionId: region.id, corners: getBoxCorners(region.box), text, unit };
+  const entry = { regionId: region.id, corners: getDiagonalCorners(region.box), text, unit };
   return method === 'printed'
     ? { ...entry, method, marks: [] }
     : { ...entry, method: 'line', marks: [p1, p2] };

@@ -1,11 +1,10 @@
 import { IMPERIAL_UNITS, LENGTH_UNITS, METRIC_UNITS } from '@/constants/units';
 import type { Manifest, ProjectCover, ProjectSummary } from '@/types/storage.types';
 
+import { isString } from './valueChecks';
 import { formatVersion } from './versions';
 
 // Start-up validates every manifest, so these checks do without yup.
-
-const isString = (value: unknown): boolean => typeof value === 'string';
 
 function isValidSummary(summary: ProjectSummary): boolean {
   const { name, source, updatedAt, metricUnit, imperialUnit, scale, totalArea } = summary;

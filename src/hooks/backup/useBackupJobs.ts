@@ -5,17 +5,16 @@ import { useFileDestination } from '@/hooks/exchange/useFileDestination';
 import { notify } from '@/hooks/notify';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useTask, type RunningTask } from '@/hooks/useTask';
-import { exportBackup, type BackupScope } from '@/store/library/exportBackup';
-import { restoreBackup } from '@/store/library/restoreBackup';
-import type { FileDestination, PickedFile } from '@/types/files.types';
-
 import {
   describeBackup,
   describeBackupError,
   describeRestore,
   describeRestoreError,
   type Outcome,
-} from './backupMessages';
+} from '@/store/library/backupMessages';
+import { exportBackup, type BackupScope } from '@/store/library/exportBackup';
+import { restoreBackup } from '@/store/library/restoreBackup';
+import type { FileDestination, PickedFile } from '@/types/files.types';
 
 /** Mail apps and cloud drives label a zip in any of these ways. */
 const ZIP_TYPES = ['application/zip', 'application/x-zip-compressed', 'application/octet-stream'];

@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 
 import { LIMITS } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
+import { waitForPaint } from '@/controllers/tasks/eventLoop';
 import { createDefaultChoices } from '@/core/exchange/preview/applyChoices';
 import { TOO_LARGE } from '@/core/exchange/reading/Refusal';
 import { createSubtask, TaskCancelledError } from '@/core/tasks';
@@ -16,8 +17,6 @@ import type {
   RefusalKind,
 } from '@/types/import.types';
 import type { TaskContext } from '@/types/tasks.types';
-
-import { afterPaint } from './afterPaint';
 
 const TRY_AGAIN = "It couldn't be read. Try again.";
 /** The share of the progress that parsing takes. The rest is the building of layers. */
@@ -101,7 +100,7 @@ export function useBoundaryImport(
     readFile(file).catch(() => showRefusal('file', TRY_AGAIN)),
   );
   useEffect(() => {
-    if (initialFile) void afterPaint().then(() => readInitialFile(initialFile));
+    if (initialFile) void waitForPaint().then(() => readInitialFile(initialFile));
   }, [initialFile]);
 
   async function pickAndRead(): Promise<void> {

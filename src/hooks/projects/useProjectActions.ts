@@ -1,5 +1,6 @@
 import { useCallback, useRef, useState } from 'react';
 
+import { READ_FAULTS } from '@/core/storage/readFaults';
 import { faultOf } from '@/core/storage/UnreadableError';
 import { notify } from '@/hooks/notify';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -13,8 +14,6 @@ import {
 } from '@/store/library/projectActions';
 import { selectHasFailedSave } from '@/store/persistence/savingSelectors';
 import type { ProjectRef, ProjectSummary } from '@/types/storage.types';
-
-import { READ_FAULTS } from './readFaults';
 
 const SLOW_READ_TIMEOUT_MS = 5000;
 

@@ -1,15 +1,14 @@
 import { useEffect, useMemo, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { EVENT_LOOP_SCHEDULER, waitForPaint } from '@/controllers/tasks/eventLoop';
 import { fileStemOf } from '@/core/exchange/wording';
 import { getQuoteSubject } from '@/core/quote/quoteTitles';
 import { createTaskContext } from '@/core/tasks';
-import { afterPaint } from '@/hooks/exchange/afterPaint';
 import { useFileDestination } from '@/hooks/exchange/useFileDestination';
 import { notify } from '@/hooks/notify';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
-import { EVENT_LOOP_SCHEDULER } from '@/hooks/useTask';
 import { editQuote } from '@/store/profile/pricingActions';
 import { selectProfile } from '@/store/profile/profileSlice';
 import type { QuotedProject } from '@/types/exchange.types';
@@ -44,7 +43,7 @@ export function useQuotePdf(project: QuotedProject): QuotePdf {
     const task = createTaskContext(EVENT_LOOP_SCHEDULER, controller.signal);
 
     async function createPdf(): Promise<Uint8Array> {
-      await afterPaint();
+      await waitForPaint();
       const { writeQuote } = await import('@/core/exchange/pdfFormats');
       const madeAt = services.device.now();
       return writeQuote({ ...services, ...input, sheet: input.project.sheets[0], madeAt, task });

@@ -4,7 +4,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import { setScaleRegions } from '@/core/editing/edits';
 import {
   createRegionEntry,
-  getBoxCorners,
+  getDiagonalCorners,
   parseRegionEntry,
   type RegionEntry,
 } from '@/core/scale/scaleRegions';
@@ -57,7 +57,10 @@ export function useRegionForm(sheet: ImageSheet): RegionForm {
     handleSelect: (region) => handleChange(createRegionEntry(sheet, region)),
     handleStatedScale({ text, viewports }) {
       const usesViewport = entry.corners.length === 0 && viewports.length === 1;
-      handleChange({ text, corners: usesViewport ? getBoxCorners(viewports[0]) : entry.corners });
+      handleChange({
+        text,
+        corners: usesViewport ? getDiagonalCorners(viewports[0]) : entry.corners,
+      });
     },
     handleDone() {
       const region = parseRegionEntry(entry, sheet, decimalMark);

@@ -8,7 +8,7 @@ const READ_BLOCK_BYTES = 4 * 1024 * 1024;
  * Reads up to `limit` bytes of `file` from `start`, in blocks. On Android, `File.bytes` buffers the
  * file twice on the Java heap, which a large file would exhaust.
  */
-export function readFileBytes(file: File, limit = Infinity, start = 0): Uint8Array {
+function readFileBytes(file: File, limit = Infinity, start = 0): Uint8Array {
   const bytes = new Uint8Array(Math.max(0, Math.min(limit, file.size - start)));
   const handle = file.open(FileMode.ReadOnly);
   try {

@@ -23,7 +23,7 @@ Object.assign(Linking, { addEventListener });
 Object.assign(AppState, { addEventListener });
 
 export const emitDeepLink = (url: string) => systemEvents.emit('url', { url });
-export const emitForeground = () => systemEvents.emit('change', 'active');
+const emitForeground = () => systemEvents.emit('change', 'active');
 
 export const keychain = new Map<string, string>();
 

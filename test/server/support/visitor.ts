@@ -31,7 +31,7 @@ export const countOf = (replies: { status: number }[], status: number) =>
   replies.filter((reply) => reply.status === status).length;
 
 /** Someone filling in the forms of a hosted page. */
-export function onPage(url: string, headers = {}) {
+function onPage(url: string, headers = {}) {
   const post = (form) => call(url, { method: 'POST', body: new URLSearchParams(form), headers });
   return {
     post,

@@ -4,7 +4,7 @@ import { crc32 } from 'node:zlib';
 
 import { BackupError } from '@/core/backup/backupFormat';
 import { measureSheet } from '@/core/measure/measureSheet';
-import { describeRestoreError } from '@/hooks/backup/backupMessages';
+import { describeRestoreError } from '@/store/library/backupMessages';
 
 import { createDisk, fillUp } from '../../support/disk';
 import { launch, PICTURE } from '../../support/launch';

@@ -1,4 +1,4 @@
-import { boxAround, expandBox } from '@/core/geometry/boxes';
+import { boxAround, expandBox, getBoxExtent } from '@/core/geometry/boxes';
 import { boxAroundBoth, boxInBoth } from '@/core/geometry/boxIndex';
 import { drawnInterior } from '@/core/geometry/sampling';
 import { add, multiply, subtract } from '@/core/geometry/vectors';
@@ -14,7 +14,7 @@ import type { Box, LatLng, Point, Position, Surface } from '@/types/geometry.typ
 import type { Steps } from '@/types/tasks.types';
 
 import { equalAreaAround } from './equalArea';
-import { boxAt, centreOf, longSide } from './frames';
+import { boxAt, centreOf } from './frames';
 
 type Projection = (position: Position) => Point;
 
@@ -120,13 +120,14 @@ export function* createPlan(
   return {
     sheet,
     shapes,
-    box: longSide(planBox) > 0 ? planBox : expandBox(planBox, 1),
+    box: getBoxExtent(planBox) > 0 ? planBox : expandBox(planBox, 1),
     metresPerUnit: surface.hasScale ? metresPerUnit(surface) : null,
     isTrueScale,
   };
 }
 
-export const getShapesFrame = ({ box }: Plan): Box => expandBox(box, longSide(box) * FRAME_MARGIN);
+export const getShapesFrame = ({ box }: Plan): Box =>
+  expandBox(box, getBoxExtent(box) * FRAME_MARGIN);
 
 /** Returns the box around the shapes and the whole picture, if the sheet has one. */
 export function getFullFrame(plan: Plan): Box {
@@ -139,6 +140,6 @@ export function getFullFrame(plan: Plan): Box {
 export function getCroppedFrame(plan: Plan): Box {
   if (plan.sheet.source !== 'image' || plan.shapes.length === 0) return getFullFrame(plan);
   const frame = getShapesFrame(plan);
-  const extraMargin = Math.max(0, MIN_CROP_PIXELS - longSide(frame)) / 2;
+  const extraMargin = Math.max(0, MIN_CROP_PIXELS - getBoxExtent(frame)) / 2;
   return boxInBoth(getFullFrame(plan), expandBox(frame, extraMargin));
 }

@@ -16,8 +16,6 @@ export const sizeOf = (box: Box): Size => ({
   height: box.maxY - box.minY,
 });
 
-export const longSide = (box: Box): number => Math.max(box.maxX - box.minX, box.maxY - box.minY);
-
 export const centreOf = (box: Box): Point => ({
   x: (box.minX + box.maxX) / 2,
   y: (box.minY + box.maxY) / 2,

@@ -1,4 +1,4 @@
-import { boxAround } from '@/core/geometry/boxes';
+import { boxAround, getBoxExtent } from '@/core/geometry/boxes';
 import { mapInSteps, POINTS_PER_STEP } from '@/core/steps';
 import { palette, shapeStyle } from '@/theme';
 import type { Box, Point } from '@/types/geometry.types';
@@ -6,7 +6,7 @@ import type { Steps } from '@/types/tasks.types';
 
 import { printable } from '../wording';
 import type { PlanShape } from './createPlan';
-import { getBoxCorners, longSide, type PlanView } from './frames';
+import { getBoxCorners, type PlanView } from './frames';
 import { formatPathInSteps, pathThrough, type DrawingMark } from './marks';
 
 /** A shape in the page's points. */
@@ -60,7 +60,7 @@ function createHatchPath({ minX, minY, maxX, maxY }: Box): string {
 export function* createShapeMarks(shape: PageShape, stepsPerPoint?: number): Steps<DrawingMark[]> {
   const { row, outline, rings, box, color } = shape;
   const d = yield* formatPathInSteps([outline], row.layer.closed, stepsPerPoint);
-  const relativeWidth = longSide(box) * RELATIVE_OUTLINE_WIDTH;
+  const relativeWidth = getBoxExtent(box) * RELATIVE_OUTLINE_WIDTH;
   const stroke: DrawingMark = {
     kind: 'path',
     d,
@@ -72,7 +72,7 @@ export function* createShapeMarks(shape: PageShape, stepsPerPoint?: number): Ste
 
   if (row.layer.role === 'cutout') {
     const cutout = { ...stroke, fill: palette.white, fillOpacity: CUTOUT_FILL_OPACITY };
-    if (longSide(box) < HATCH_GAP) return [cutout];
+    if (getBoxExtent(box) < HATCH_GAP) return [cutout];
     const hatchStyle = { stroke: palette.navy, strokeWidth: HATCH_WIDTH };
     return [cutout, { kind: 'path', d: createHatchPath(box), clip: d, ...hatchStyle }];
   }

@@ -1,3 +1,4 @@
+import { getBoxExtent } from '@/core/geometry/boxes';
 import { isSignificantOverlap } from '@/core/measure/findOverlaps';
 import { getLayerWarnings } from '@/core/results/formatResults';
 import { inOneLine, OVERLAP_WARNING } from '@/core/results/wording';
@@ -9,7 +10,7 @@ import type { Steps } from '@/types/tasks.types';
 
 import type { Plan } from '../markup/createPlan';
 import { drawPlan } from '../markup/drawPlan';
-import { boxAt, fitPlanView, longSide, sizeOf, type PlanView } from '../markup/frames';
+import { boxAt, fitPlanView, sizeOf, type PlanView } from '../markup/frames';
 import { wrapText, type DrawingMark } from '../markup/marks';
 import { SCALE_STRIP_HEIGHT } from '../markup/scaleBars';
 import { getSheetTitle } from '../wording';
@@ -92,7 +93,10 @@ function formatWarnings({ rows, totals }: SheetResults): string[] {
 export function* layOutSheetImage(job: ExportJob, input: SheetImageInput): Steps<SheetImage> {
   const { results, plan, frame, stepsPerPoint } = input;
   const { notation } = job;
-  const width = Math.max(MIN_WIDTH, (DRAWING_LONG_SIDE * sizeOf(frame).width) / longSide(frame));
+  const width = Math.max(
+    MIN_WIDTH,
+    (DRAWING_LONG_SIDE * sizeOf(frame).width) / getBoxExtent(frame),
+  );
   const view = fitPlanView(frame, boxAt({ x: 0, y: 0 }, { width, height: DRAWING_LONG_SIDE }));
   const drawing = yield* drawPlan(plan, view, { notation, stepsPerPoint });
   const flow = new PageFlow({ width, height: Infinity }, MARGIN);

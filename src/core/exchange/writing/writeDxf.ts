@@ -9,6 +9,7 @@ import {
 } from '@tarikjabiri/dxf';
 
 import { isPath } from '@/core/drawing/layerKinds';
+import { getBoxExtent } from '@/core/geometry/boxes';
 import { getSheetResultsInSteps } from '@/core/results/getSheetResults';
 import { chainSteps, mapInSteps, POINTS_PER_STEP, scaleProgress } from '@/core/steps';
 import { lengthUnitOf, metresPer } from '@/core/units/convert';
@@ -19,7 +20,7 @@ import type { Steps } from '@/types/tasks.types';
 import type { LengthUnit } from '@/types/units.types';
 
 import { createPlan, type Plan, type PlanShape } from '../markup/createPlan';
-import { centreOf, longSide } from '../markup/frames';
+import { centreOf } from '../markup/frames';
 import { findPlanAnchors } from '../markup/labels/findPlanAnchors';
 import { roughWidth } from '../markup/marks';
 import { printable } from '../wording';
@@ -70,7 +71,7 @@ function* createDrawing(plan: Plan, unit: LengthUnit): Steps<DxfWriter> {
   const dxf = new DxfWriter();
   dxf.setUnits(metresPerUnit === null ? Units.Unitless : DRAWING_UNITS[unit]);
   dxf.document.setViewCenter(toCad(centreOf(box)));
-  dxf.document.activeVPort.viewHeight = longSide(box) * VIEW_HEIGHT * scale;
+  dxf.document.activeVPort.viewHeight = getBoxExtent(box) * VIEW_HEIGHT * scale;
   for (const name of Object.values(CAD_LAYERS)) dxf.addLayer(name, FOREGROUND);
 
   function* addPolyline(
@@ -91,9 +92,9 @@ function* createDrawing(plan: Plan, unit: LengthUnit): Steps<DxfWriter> {
     if (isPath(row.layer)) {
       for (const ring of rings) yield* addPolyline(ring, { role: 'area', closed: true, color });
     }
-    const diameter = 2 * anchors[index].clearance || longSide(shapeBox) / 2 || Infinity;
+    const diameter = 2 * anchors[index].clearance || getBoxExtent(shapeBox) / 2 || Infinity;
     const fittingHeight = (diameter / Math.hypot(roughWidth(name, 1), 1)) * CAPITAL_HEIGHT;
-    const height = Math.min(longSide(box) * MAX_TEXT_HEIGHT, fittingHeight) * scale;
+    const height = Math.min(getBoxExtent(box) * MAX_TEXT_HEIGHT, fittingHeight) * scale;
     const center = toCad(anchors[index]);
     dxf.addText(center, height, literally(printable(name)), {
       layerName: CAD_LAYERS.label,

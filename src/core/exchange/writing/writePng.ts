@@ -1,3 +1,4 @@
+import { getBoxExtent } from '@/core/geometry/boxes';
 import { getSheetResultsInSteps } from '@/core/results/getSheetResults';
 import { scaleProgress } from '@/core/steps';
 import { runStepsInTask } from '@/core/tasks';
@@ -6,7 +7,6 @@ import type { ExportJob, Writer } from '@/types/exchange.types';
 import type { Steps } from '@/types/tasks.types';
 
 import { createPlan, getCroppedFrame, getFullFrame } from '../markup/createPlan';
-import { longSide } from '../markup/frames';
 import { paintOverPicture } from '../markup/paintOverPicture';
 import { layOutSheetImage, type SheetImage } from '../report/layOutSheetImage';
 
@@ -31,9 +31,12 @@ function* layOutPng(job: ExportJob): Steps<SheetImage> {
 
 function getPixelsPerPoint(sheet: Sheet, { view, width, height }: SheetImage): number {
   const drawingSide = isPhoto(sheet)
-    ? Math.min(MAX_PHOTO_SIDE, Math.max(MIN_PHOTO_SIDE, longSide(view.frame)))
+    ? Math.min(MAX_PHOTO_SIDE, Math.max(MIN_PHOTO_SIDE, getBoxExtent(view.frame)))
     : PLAN_SIDE;
-  return Math.min(drawingSide / longSide(view.area), Math.sqrt(MAX_PIXEL_COUNT / (width * height)));
+  return Math.min(
+    drawingSide / getBoxExtent(view.area),
+    Math.sqrt(MAX_PIXEL_COUNT / (width * height)),
+  );
 }
 
 export const writePng: Writer = async (job) => {

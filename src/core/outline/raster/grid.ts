@@ -17,7 +17,7 @@ export const getWindow = ({ x, y }: Point, radius: number): Box => ({
   maxY: y + radius,
 });
 
-export const containsBox = (outer: Box, inner: Box): boolean =>
+export const containsBoxStrictly = (outer: Box, inner: Box): boolean =>
   inner.minX > outer.minX &&
   inner.minY > outer.minY &&
   inner.maxX < outer.maxX &&

@@ -1,5 +1,5 @@
 import type { Pyramid } from '../pyramid';
-import { containsBox } from '../raster/grid';
+import { containsBoxStrictly } from '../raster/grid';
 import type { Level } from '../raster/level';
 import { createMask } from '../raster/mask';
 import type { SegmentationOptions } from '../sensitivity';
@@ -50,13 +50,14 @@ function findThinLoop(outer: Region, unfiltered: SearchContext): Region | null {
   const threshold = Math.max(2 * patch.noiseFloor, THRESHOLD_RANGE.min * unfiltered.edgeContrast);
   const mask = createMask(patch, threshold);
   const interior = findEnclosedComponent(mask, patch.seedIndex, getMaxLabelHeight(level));
-  if (!interior || !containsBox(outer.component, interior)) return null;
+  if (!interior || !containsBoxStrictly(outer.component, interior)) return null;
   const loop = removeLabels(mask, patch.seedIndex, getMaxLabelHeight(level)).find(
-    (component) => containsBox(component, interior) && containsBox(outer.component, component),
+    (component) =>
+      containsBoxStrictly(component, interior) && containsBoxStrictly(outer.component, component),
   );
   if (!loop) return null;
   const region = segmentRegion(patch, threshold, unfiltered.maxGapRatio);
-  return region && containsBox(loop, region.component) ? region : null;
+  return region && containsBoxStrictly(loop, region.component) ? region : null;
 }
 
 /** Lazily yields the enclosed regions around `seed`, the likeliest first. */

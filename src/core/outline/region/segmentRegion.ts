@@ -4,7 +4,7 @@ import type { Box, Point } from '@/types/geometry.types';
 import { removeNotches, removeProtrusions } from '../contour/pruneLoops';
 import { traceContour } from '../contour/traceContour';
 import { computeDistanceTransform } from '../raster/distanceTransform';
-import { containsBox } from '../raster/grid';
+import { containsBoxStrictly } from '../raster/grid';
 import type { Level } from '../raster/level';
 import { createMask, type Component } from '../raster/mask';
 import { classifyBoundary, type Boundary } from './boundary';
@@ -34,7 +34,7 @@ export interface Region extends Boundary {
 const fillsPageFrame = (region: Box, drawings: readonly Box[], level: Level): boolean =>
   region.maxX - region.minX > MIN_PAGE_FRAME * level.width &&
   region.maxY - region.minY > MIN_PAGE_FRAME * level.height &&
-  drawings.some((drawing) => containsBox(region, drawing));
+  drawings.some((drawing) => containsBoxStrictly(region, drawing));
 
 function tracePrunedContour(
   enclosure: Enclosure,

@@ -1,8 +1,7 @@
 import { boxAround, boxesMeet } from '@/core/geometry/boxes';
 import { boxInBoth } from '@/core/geometry/boxIndex';
+import { interpolatePoint, isInRing } from '@/core/geometry/polygons';
 import type { Box, Point } from '@/types/geometry.types';
-
-import { interpolate, isInsideRing } from '../planeMath';
 
 /** The intersection of `box` and every polygon, each under the even-odd rule. */
 export interface ClipRegion {
@@ -46,7 +45,7 @@ function findCrossings(from: Point, to: Point, ring: Point[]): number[] {
     const sideA = dx * (a.y - from.y) - dy * (a.x - from.x);
     const sideB = dx * (b.y - from.y) - dy * (b.x - from.x);
     if (sideA > 0 === sideB > 0) return;
-    const { x, y } = interpolate(a, b, sideA / (sideA - sideB));
+    const { x, y } = interpolatePoint(a, b, sideA / (sideA - sideB));
     crossings.push(((x - from.x) * dx + (y - from.y) * dy) / (dx * dx + dy * dy));
   });
   return crossings;
@@ -70,9 +69,9 @@ export function clipSegment({ box, polygons }: ClipRegion, from: Point, to: Poin
   const crossings = polygons.flat().flatMap((ring) => findCrossings(from, to, ring));
   const cuts = [start, ...crossings.filter((t) => t > start && t < end).sort((a, b) => a - b), end];
   const isVisible = (point: Point): boolean =>
-    polygons.every((rings) => rings.filter((ring) => isInsideRing(ring, point)).length % 2 === 1);
+    polygons.every((rings) => rings.filter((ring) => isInRing(ring, point)).length % 2 === 1);
   return cuts
     .slice(1)
-    .map((cut, index) => [interpolate(from, to, cuts[index]), interpolate(from, to, cut)])
-    .filter(([a, b]) => isVisible(interpolate(a, b, 0.5)));
+    .map((cut, index) => [interpolatePoint(from, to, cuts[index]), interpolatePoint(from, to, cut)])
+    .filter(([a, b]) => isVisible(interpolatePoint(a, b, 0.5)));
 }

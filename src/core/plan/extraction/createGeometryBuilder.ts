@@ -1,8 +1,8 @@
-import { boxAround, boxHolds } from '@/core/geometry/boxes';
+import { boxAround, boxHolds, getBoxExtent } from '@/core/geometry/boxes';
+import { getSignedArea, isInRing } from '@/core/geometry/polygons';
 import type { Box, Point, Size } from '@/types/geometry.types';
 import type { Pen, PlanGeometry } from '@/types/plan.types';
 
-import { getBoxExtent, getSignedArea, isInsideRing } from '../planeMath';
 import { clipSegment, isUnclipped, type ClipRegion } from './clipRegion';
 import { createStrokeReader } from './createStrokeReader';
 import { isDark, isWhite } from './pens';
@@ -32,7 +32,7 @@ function orientRings(rings: Point[][]): Point[][] {
         box.minX < boxes[index].minX &&
         box.minY < boxes[index].minY &&
         ring.every((point) => boxHolds(box, point)) &&
-        ring.slice(0, 3).every((point) => isInsideRing(rings[other], point)),
+        ring.slice(0, 3).every((point) => isInRing(rings[other], point)),
     ).length;
     const closed = [...ring, ring[0]];
     return getSignedArea(ring) > 0 === (depth % 2 === 0) ? closed : closed.reverse();
@@ -99,7 +99,7 @@ export function createGeometryBuilder(size: Size): GeometryBuilder {
     const oriented = orientRings(rings);
     const under = isWhite(pen) && lastDarkFill;
     // Some plans are one dark footprint, with the rooms painted on it in white.
-    if (under && rings.flat().every((point) => isInsideRing(under.ring, point))) {
+    if (under && rings.flat().every((point) => isInRing(under.ring, point))) {
       return addStroke(
         oriented.map((ring) => ring.reverse()),
         under.pen,

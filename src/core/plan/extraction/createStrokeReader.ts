@@ -1,9 +1,9 @@
-import { boxAround } from '@/core/geometry/boxes';
+import { boxAround, getBoxExtent } from '@/core/geometry/boxes';
 import { distanceBetween, midpoint } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 import type { Pen } from '@/types/plan.types';
 
-import { getBoxCenter, getBoxExtent } from '../planeMath';
+import { getBoxCenter } from '../planeMath';
 
 export interface OutlinedStroke {
   points: Point[];

@@ -1,9 +1,9 @@
-import { boxAround, boxHolds } from '@/core/geometry/boxes';
+import { boxAround, boxHolds, getBoxExtent } from '@/core/geometry/boxes';
 import { boxArea, boxInBoth } from '@/core/geometry/boxIndex';
 import type { Box, Point } from '@/types/geometry.types';
 
 import { findMaxBy } from '../collections';
-import { expandBox, getBoxExtent } from '../planeMath';
+import { expandBox } from '../planeMath';
 import {
   createEdgeBand,
   expandBand,
@@ -34,7 +34,7 @@ const WINDOW_RADII = [5000, 11_000, 30_000, Infinity];
 
 const toBarrierRing = (band: Band): Point[] => getBandCorners(expandBand(band, BARRIER_MARGIN));
 
-export const removeIslands = ([outer, ...holes]: Region): Region => [
+const removeIslands = ([outer, ...holes]: Region): Region => [
   outer,
   ...holes.filter((hole) => getBoxExtent(boxAround(hole)) > MAX_ISLAND_EXTENT),
 ];

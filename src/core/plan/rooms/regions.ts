@@ -7,11 +7,12 @@ import {
   type PolyPath64,
 } from 'clipper2-ts';
 
+import { getSignedArea, isInRing } from '@/core/geometry/polygons';
 import { distanceBetween } from '@/core/geometry/vectors';
 import { sumOf } from '@/core/results/statisticsOf';
 import type { Point } from '@/types/geometry.types';
 
-import { findNearestOnSegment, getSignedArea, isInsideRing, type Edge } from '../planeMath';
+import { findNearestOnSegment, type Edge } from '../planeMath';
 
 /** A connected area in whole millimetres: its positive outer ring, and then its negative holes. */
 export type Region = Point[][];
@@ -100,7 +101,7 @@ export const getRegionPerimeter = (region: Region): number =>
   sumOf(region.flatMap(getRingEdges), ({ from, to }) => distanceBetween(from, to));
 
 export const isInsideRegion = ([outer, ...holes]: Region, point: Point): boolean =>
-  isInsideRing(outer, point) && !holes.some((hole) => isInsideRing(hole, point));
+  isInRing(outer, point) && !holes.some((hole) => isInRing(hole, point));
 
 export const getBoundaryDistance = (region: Region, point: Point): number =>
   region

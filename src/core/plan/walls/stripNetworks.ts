@@ -1,7 +1,6 @@
-import { boxAround } from '@/core/geometry/boxes';
+import { boxAround, getBoxExtent } from '@/core/geometry/boxes';
 
 import { findMaxBy, groupBy } from '../collections';
-import { getBoxExtent } from '../planeMath';
 import {
   expandBand,
   getBandCorners,

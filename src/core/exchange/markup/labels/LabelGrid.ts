@@ -1,9 +1,8 @@
-import { boxHolds } from '@/core/geometry/boxes';
+import { boxHolds, getBoxExtent } from '@/core/geometry/boxes';
 import { chainSteps, POINTS_PER_STEP } from '@/core/steps';
 import type { Point } from '@/types/geometry.types';
 import type { Steps } from '@/types/tasks.types';
 
-import { longSide } from '../frames';
 import type { PlanShape } from '../createPlan';
 import { CELL_SIZE, CellGrid } from './CellGrid';
 import type { Label, PlacedText } from './label';
@@ -28,7 +27,7 @@ export class LabelGrid extends CellGrid {
   private readonly reservations = new Int32Array(this.owners.length);
 
   *addShapes(shapes: readonly PlanShape[]): Steps {
-    const filled = shapes.filter(({ box }) => longSide(box) > CELL_SIZE);
+    const filled = shapes.filter(({ box }) => getBoxExtent(box) > CELL_SIZE);
     yield;
     filled.sort((a, b) => b.row.gross - a.row.gross);
     for (const { rings, number } of filled) {

@@ -1,12 +1,13 @@
 import { describeLayer } from '@/core/drawing/describeLayer';
 import { printable } from '@/core/exchange/wording';
+import { getBoxExtent } from '@/core/geometry/boxes';
 import { formatArea } from '@/core/units/format';
 import type { Point } from '@/types/geometry.types';
 import type { Steps } from '@/types/tasks.types';
 import type { Notation } from '@/types/units.types';
 
 import type { Plan, PlanShape } from '../createPlan';
-import { longSide, sizeOf } from '../frames';
+import { sizeOf } from '../frames';
 import { roughWidth, wrapText } from '../marks';
 import type { PageShape } from '../shapeMarks';
 import { findVisibleAnchors } from './anchors';
@@ -138,7 +139,7 @@ export function* createShapeLabeller(
     yield;
     let pending = shapes.filter((shape) => !labels.has(shape));
     if (pending.length > maxCount) {
-      pending = pending.filter(({ box }) => longSide(box) >= MIN_PROMINENT_SIZE);
+      pending = pending.filter(({ box }) => getBoxExtent(box) >= MIN_PROMINENT_SIZE);
     }
     const anchorsByShape = new Map<PageShape, Point[]>();
     for (const shape of pending.length > maxCount ? [] : pending) {

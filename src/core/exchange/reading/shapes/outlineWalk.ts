@@ -4,6 +4,7 @@ import { boxAround } from '@/core/geometry/boxes';
 import { indexBoxes } from '@/core/geometry/boxIndex';
 import { clipPlane } from '@/core/geometry/clipPlane';
 import { findCrossings } from '@/core/geometry/crossings';
+import { getSignedArea } from '@/core/geometry/polygons';
 import { stereographicChart } from '@/core/geometry/stereographic';
 import { cross, distanceBetween } from '@/core/geometry/vectors';
 import type { LatLng, Point } from '@/types/geometry.types';
@@ -30,9 +31,6 @@ function accumulateArea(points: readonly Point[]): number[] {
   let sum = 0;
   return points.map((point, index) => (sum += index > 0 ? cross(points[index - 1], point) / 2 : 0));
 }
-
-const getSignedArea = (ring: readonly Point[]): number =>
-  ring.reduce((sum, point, index) => sum + cross(point, ring[(index + 1) % ring.length]), 0) / 2;
 
 const getTotalArea = (rings: readonly Point[][]): number =>
   rings.reduce((sum, ring) => sum + Math.abs(getSignedArea(ring)), 0);

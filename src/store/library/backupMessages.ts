@@ -1,8 +1,8 @@
 import { BackupError, type BackupErrorKind } from '@/core/backup/backupFormat';
 import { counted } from '@/core/exchange/wording';
 import { classifySaveError, describeSaveFailure } from '@/core/storage/saveFailure';
-import type { BackupReport } from '@/store/library/exportBackup';
-import type { RestoreReport } from '@/store/library/restoreBackup';
+import type { BackupReport } from './exportBackup';
+import type { RestoreReport } from './restoreBackup';
 
 export interface Outcome {
   message: string;
