@@ -1,56 +1,21 @@
-import React, { useState } from 'react';
+import React, { useMemo } from 'react';
 
 import { RailButton } from '@/components/shared/IconButton';
-import { Dots } from '@/components/stage/Dots';
-import { Line } from '@/components/stage/Line';
 import { PictureBackdrop } from '@/components/stage/PictureBackdrop';
 import { Rail } from '@/components/stage/Rail';
 import { Stage } from '@/components/stage/Stage';
 import { StageHint } from '@/components/stage/StageHint';
-import { dotsPath, writePoint } from '@/core/drawing/svgPath';
+import { createMarkPreview } from '@/controllers/stage/createMarkPreview';
 import { grabMark, lineTool } from '@/core/scale/marks';
-import { getRectanglePath, type RegionEntry } from '@/core/scale/scaleRegions';
-import { createSignal } from '@/core/signal';
+import type { RegionEntry } from '@/core/scale/scaleRegions';
 import { wholePicture } from '@/core/stage/createStageView';
 import { sizeOfPicture } from '@/core/stage/sheetView';
 import type { RegionForm } from '@/hooks/scale/useRegionForm';
 import { useSheetView } from '@/hooks/stage/useSheetView';
-import { useSignal } from '@/hooks/useSignal';
-import { palette } from '@/theme';
-import type { Point, Viewport } from '@/types/geometry.types';
-import type { Signal } from '@/types/signal.types';
+import type { Point } from '@/types/geometry.types';
 import type { StageTouch } from '@/types/stage.types';
 
-import { RegionOutlines } from './RegionOutlines';
-
-interface RegionMarksProps {
-  form: RegionForm;
-  draft: Signal<Partial<RegionEntry> | null>;
-  settled: Signal<Viewport>;
-}
-
-const RegionMarks: React.FC<RegionMarksProps> = ({ form, draft, settled }) => {
-  const viewport = useSignal(settled);
-  const entry = { ...form.entry, ...useSignal(draft) };
-  const corners = entry.corners.map(viewport.toScreen);
-  const lineEnds = entry.marks.map(viewport.toScreen);
-  return (
-    <>
-      <RegionOutlines regions={form.otherRegions} image={form.sheet.image} viewport={viewport} />
-      {corners.length === 2 && (
-        <Line path={getRectanglePath(corners[0], corners[1])} color={palette.selection} />
-      )}
-      <Dots path={dotsPath(corners)} color={palette.selection} />
-      {lineEnds.length === 2 && (
-        <Line
-          path={`M${writePoint(lineEnds[0])}L${writePoint(lineEnds[1])}`}
-          color={palette.warning}
-        />
-      )}
-      <Dots path={dotsPath(lineEnds)} color={palette.warning} />
-    </>
-  );
-};
+import { CommittedRegions, DraftRegion } from './RegionMarks';
 
 function getHint({ method, corners, marks }: RegionEntry): string {
   if (corners.length === 0) return 'Drag a box around the part at another scale';
@@ -63,7 +28,7 @@ function getHint({ method, corners, marks }: RegionEntry): string {
 
 export const RegionStage: React.FC<{ form: RegionForm }> = ({ form }) => {
   const view = useSheetView();
-  const [draft] = useState(() => createSignal<Partial<RegionEntry> | null>(null));
+  const { draft, bounds } = useMemo(() => createMarkPreview<RegionEntry>(view, ({ corners, marks }) => [...corners, ...marks]), [view]);
   const { entry, sheet } = form;
 
   const handlePress = (start: Point): StageTouch | null => {
@@ -79,7 +44,7 @@ export const RegionStage: React.FC<{ form: RegionForm }> = ({ form }) => {
     return {
       move(point) {
         const { marks, held } = stroke(point);
-        draft.set({ [field]: marks });
+        draft.set({ ...entry, [field]: marks });
         return viewport.toScreen(held);
       },
       release(point) {
@@ -97,7 +62,8 @@ export const RegionStage: React.FC<{ form: RegionForm }> = ({ form }) => {
     <Stage
       view={view}
       Backdrop={PictureBackdrop}
-      drawing={<RegionMarks form={form} draft={draft} settled={view.settled} />}
+      drawing={<CommittedRegions form={form} draft={draft} settled={view.settled} />}
+      preview={{ drawing: <DraftRegion draft={draft} settled={view.settled} />, bounds }}
       magnifier
       onPress={handlePress}
     >

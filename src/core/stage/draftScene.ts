@@ -9,10 +9,7 @@ import type { Layer } from '@/types/drawing.types';
 import type { Draft, EditState, LayerPatch, SegmentRange, Selection } from '@/types/editing.types';
 import type { Box, Position, Viewport } from '@/types/geometry.types';
 
-/** Screen points around the preview's edges for their length labels, markers and the snap mark. */
-const BOUNDS_PADDING = 32;
-/** The bounds are rounded outwards to this many points, so that they seldom change. */
-const BOUNDS_STEP = 32;
+import { padPreviewBounds } from './padPreviewBounds';
 
 const NO_ANCHORS: Position[] = [];
 
@@ -140,15 +137,5 @@ export function getPreviewBounds(preview: Preview, viewport: Viewport): Box | nu
     boxAround(outlinePath.map(viewport.toScreen)),
     boxAround([...anchors.map(viewport.toScreen), ...(cursor ? [cursor] : [])]),
   ]);
-  const roundDown = (value: number): number =>
-    Math.floor((value - BOUNDS_PADDING) / BOUNDS_STEP) * BOUNDS_STEP;
-  const roundUp = (value: number): number =>
-    Math.ceil((value + BOUNDS_PADDING) / BOUNDS_STEP) * BOUNDS_STEP;
-  const bounds = {
-    minX: Math.max(0, roundDown(content.minX)),
-    minY: Math.max(0, roundDown(content.minY)),
-    maxX: Math.min(Math.ceil(viewport.size.width), roundUp(content.maxX)),
-    maxY: Math.min(Math.ceil(viewport.size.height), roundUp(content.maxY)),
-  };
-  return bounds.minX < bounds.maxX && bounds.minY < bounds.maxY ? bounds : null;
+  return padPreviewBounds(content, viewport.size);
 }

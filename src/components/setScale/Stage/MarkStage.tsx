@@ -5,8 +5,8 @@ import { PictureBackdrop } from '@/components/stage/PictureBackdrop';
 import { Rail } from '@/components/stage/Rail';
 import { Stage } from '@/components/stage/Stage';
 import { StageHint } from '@/components/stage/StageHint';
+import { createMarkPreview } from '@/controllers/stage/createMarkPreview';
 import { cornersTool, lineTool, type MarkDraft, type MarkTool } from '@/core/scale/marks';
-import { createSignal } from '@/core/signal';
 import { createPictureView, wholePicture } from '@/core/stage/createStageView';
 import { sizeOfPicture } from '@/core/stage/sheetView';
 import { usePlanSnapSource } from '@/hooks/canvas/usePlanSnapSource';
@@ -16,7 +16,7 @@ import type { Point } from '@/types/geometry.types';
 import type { ScaleWay } from '@/types/scale.types';
 import type { StageTouch } from '@/types/stage.types';
 
-import { Marks } from './Marks';
+import { CommittedMarks, DraftMarks } from './Marks';
 
 /** The form leaves this stage little height, so its buttons all stand on the left. */
 const INSETS = { left: 58, right: 12, top: 36, bottom: 8 };
@@ -45,11 +45,12 @@ export const MarkStage: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }>
   rectangle,
 }) => {
   const [view] = useState(() => createPictureView(sizeOfPicture(form.image), INSETS));
-  const [draft] = useState(() => createSignal<MarkDraft | null>(null));
+  const [{ draft, bounds }] = useState(() => createMarkPreview<MarkDraft>(view, ({ marks }) => marks));
   const planSource = usePlanSnapSource();
   const hasNothingToCheck = form.way === 'check' && !form.proposal.ok;
   const marking = hasNothingToCheck ? undefined : MARKING[form.way];
   const { marks } = form.entry;
+  const markProps = { draft, settled: view.settled, rectangle };
 
   const handlePress = (start: Point): StageTouch | null => {
     const stroke = marking?.tool(marks, start, view.live.get(), planSource ? [planSource] : []);
@@ -75,7 +76,8 @@ export const MarkStage: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }>
     <Stage
       view={view}
       Backdrop={PictureBackdrop}
-      drawing={<Marks marks={marks} draft={draft} settled={view.settled} rectangle={rectangle} />}
+      drawing={<CommittedMarks {...markProps} marks={marks} />}
+      preview={{ drawing: <DraftMarks {...markProps} />, bounds }}
       magnifier
       onPress={handlePress}
     >

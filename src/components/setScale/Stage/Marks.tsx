@@ -12,16 +12,21 @@ import type { MarkDraft } from '@/core/scale/marks';
 import { positionLabel, type LabelSpot } from '@/core/stage/segmentLabel';
 import { formatLength } from '@/core/units/format';
 import type { KnownRectangle } from '@/hooks/scale/useKnownRectangle';
-import { useSignal } from '@/hooks/useSignal';
+import { useSignal, useSignalPart } from '@/hooks/useSignal';
 import { palette } from '@/theme';
 import type { Point, Viewport } from '@/types/geometry.types';
 import type { Signal } from '@/types/signal.types';
 
 interface MarksProps {
   marks: Point[];
-  draft: Signal<MarkDraft | null>;
+  /** The mark that has snapped, if any. */
+  snapped?: Point;
   settled: Signal<Viewport>;
   rectangle: KnownRectangle;
+}
+
+interface DraftProps extends Pick<MarksProps, 'settled' | 'rectangle'> {
+  draft: Signal<MarkDraft | null>;
 }
 
 /** Labels sit above or left of a line, so of two opposite sides this picks the top or left one. */
@@ -34,14 +39,12 @@ function positionSideLabel(corners: readonly Point[], sideIndex: number): LabelS
 }
 
 /** The scale line, or the marked rectangle with the length that each side is taken to have. */
-export const Marks: React.FC<MarksProps> = ({ marks, draft, settled, rectangle }) => {
+const Marks: React.FC<MarksProps> = ({ marks, snapped, settled, rectangle }) => {
   const { decimalMark } = useServices().device;
   const inLoupe = usePointSize() < 1;
-  const touch = useSignal(draft);
   const { toScreen } = useSignal(settled);
-  const live = touch?.marks ?? marks;
-  const arranged = rectangle.arrange(live);
-  const points = (arranged.ok ? arranged.value : live).map(toScreen);
+  const arranged = rectangle.arrange(marks);
+  const points = (arranged.ok ? arranged.value : marks).map(toScreen);
   if (points.length === 0) return null;
 
   const path = `M${points.map((point) => writePoint(point)).join('L')}${points.length === 4 ? 'Z' : ''}`;
@@ -51,7 +54,7 @@ export const Marks: React.FC<MarksProps> = ({ marks, draft, settled, rectangle }
     <>
       <Line path={path} color={palette.warning} />
       <Dots path={dotsPath(points)} color={palette.warning} />
-      {touch?.snappedTo !== undefined && <SnapMark point={toScreen(touch.held)} />}
+      {snapped && <SnapMark point={toScreen(snapped)} />}
       {sides &&
         [sides.width, sides.height].map((metres, sideIndex) => (
           <LengthTag
@@ -63,4 +66,16 @@ export const Marks: React.FC<MarksProps> = ({ marks, draft, settled, rectangle }
         ))}
     </>
   );
+};
+
+/** Renders `marks` between touches. */
+export const CommittedMarks: React.FC<DraftProps & { marks: Point[] }> = ({ draft, ...rest }) =>
+  !useSignalPart(draft, Boolean) && <Marks {...rest} />;
+
+/** Renders the marks during a touch. */
+export const DraftMarks: React.FC<DraftProps> = ({ draft, ...rest }) => {
+  const current = useSignal(draft);
+  if (!current) return null;
+  const { marks, held, snappedTo } = current;
+  return <Marks {...rest} marks={marks} snapped={snappedTo === undefined ? undefined : held} />;
 };
