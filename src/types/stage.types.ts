@@ -51,6 +51,12 @@ export interface BackdropProps {
   inLoupe: boolean;
 }
 
+export interface UnderlayProps {
+  /** What to draw for: the settled view, or in the loupe an area around the cursor. */
+  viewport: Viewport;
+  inLoupe: boolean;
+}
+
 /** What one pointer does on a stage, in screen points. */
 export interface StageTouch {
   /** A drag pans the view instead, and only a tap reaches `release`. */

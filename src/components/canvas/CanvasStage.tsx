@@ -28,7 +28,7 @@ import { PreviewDrawing } from './Drawing/PreviewDrawing';
 import { ShapeLabels } from './Drawing/ShapeLabels';
 import { StaticDrawing } from './Drawing/StaticDrawing';
 import { PanHint } from './PanHint';
-import { SheetPicture } from './SheetPicture';
+import { SheetPicture, SheetShapes } from './SheetPicture';
 import { SelectionActions } from './SelectionActions/SelectionActions';
 import { SelectionEditor } from './SelectionEditor/SelectionEditor';
 import { ToolHint } from './ToolHint';
@@ -66,6 +66,7 @@ export const CanvasStage: React.FC = () => {
     <Stage
       view={view}
       Backdrop={onMap ? SheetMap : SheetPicture}
+      Underlay={onMap ? undefined : SheetShapes}
       drawing={staticDrawing}
       preview={{ drawing: previewDrawing, bounds: previewBounds }}
       magnifier={magnifier}

@@ -5,7 +5,7 @@ import { fillOf } from '@/components/canvas/Drawing/fillOf';
 import { FocusedShape } from '@/components/canvas/Drawing/FocusedShape';
 import { Hatch } from '@/components/canvas/Drawing/Hatch';
 import { Line } from '@/components/stage/Line';
-import { Overlay } from '@/components/stage/Overlay';
+import { Overlay, OverlayGroup } from '@/components/stage/Overlay';
 import { isDrawn, type ShapesOnMap } from '@/core/basemap/shapeParts';
 import { layerPath, writePoint } from '@/core/drawing/svgPath';
 import { getScreenOutline } from '@/core/stage/outlineRuns';
@@ -38,18 +38,20 @@ export const PlainShapes: React.FC<ShapesOnMap & { view: BackdropProps }> = ({
   const drawn = layers.filter(isDrawn);
   const focused = drawn.find(({ id }) => id === focusedId);
   return (
-    <Overlay viewport={view.settled}>
-      <G testID={view.inLoupe ? undefined : 'plain-shapes'}>
-        <Hatch id={hatchId} unit={1} />
-        {drawn
-          .filter((layer) => layer !== focused)
-          .map((layer) => (
-            <PlainShape key={layer.id} layer={layer} viewport={viewport} hatchId={hatchId} />
-          ))}
-        {focused && !isDrafted && (
-          <FocusedShape layer={focused} outline={getScreenOutline(focused, viewport)} isFilled />
-        )}
-      </G>
-    </Overlay>
+    <OverlayGroup viewport={viewport}>
+      <Overlay viewport={viewport}>
+        <G testID={view.inLoupe ? undefined : 'plain-shapes'}>
+          <Hatch id={hatchId} unit={1} />
+          {drawn
+            .filter((layer) => layer !== focused)
+            .map((layer) => (
+              <PlainShape key={layer.id} layer={layer} viewport={viewport} hatchId={hatchId} />
+            ))}
+          {focused && !isDrafted && (
+            <FocusedShape layer={focused} outline={getScreenOutline(focused, viewport)} isFilled />
+          )}
+        </G>
+      </Overlay>
+    </OverlayGroup>
   );
 };

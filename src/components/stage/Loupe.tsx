@@ -14,9 +14,9 @@ import { useSignal, useSignalPart } from '@/hooks/useSignal';
 import { effects, palette } from '@/theme';
 import type { Point, Viewport } from '@/types/geometry.types';
 import type { Signal } from '@/types/signal.types';
-import type { BackdropProps, StageView } from '@/types/stage.types';
+import type { BackdropProps, StageView, UnderlayProps } from '@/types/stage.types';
 
-import { Overlay } from './Overlay';
+import { Overlay, OverlayGroup } from './Overlay';
 import { placedAt, placedStyles } from './PlacedView';
 
 const RADIUS = LOUPE.side / 2;
@@ -42,15 +42,24 @@ const Magnified: React.FC<MagnifiedProps> = ({ source, target, children }) => (
   </G>
 );
 
-/** For a drawing that seldom changes: it is painted larger than the loupe, and then only moved. */
-const MagnifiedOverlay: React.FC<MagnifiedProps> = ({ source, target, children }) => {
+/** For drawings that seldom change: they are painted larger than the loupe, and then only moved. */
+const MagnifiedOverlays: React.FC<MagnifiedProps & Pick<LoupeProps, 'Underlay'>> = ({
+  source,
+  target,
+  Underlay,
+  children,
+}) => {
   const overscan = useOverscanViewport(target);
+  const viewport = useSignal(overscan);
   return (
-    <Overlay viewport={overscan}>
-      <Magnified source={source} target={overscan}>
-        {children}
-      </Magnified>
-    </Overlay>
+    <OverlayGroup viewport={viewport}>
+      {Underlay && <Underlay viewport={viewport} inLoupe />}
+      <Overlay viewport={viewport}>
+        <Magnified source={source} target={overscan}>
+          {children}
+        </Magnified>
+      </Overlay>
+    </OverlayGroup>
   );
 };
 
@@ -61,8 +70,8 @@ interface LoupeProps {
   /** The point that the loupe shows. Snapping moves it away from `pointer`. */
   cursor: Signal<Point | undefined>;
   Backdrop: React.FC<BackdropProps>;
+  Underlay?: React.FC<UnderlayProps>;
   drawing: React.ReactNode;
-  /** Without it, `drawing` is taken to change on every frame. */
   preview: React.ReactNode;
 }
 
@@ -72,6 +81,7 @@ export const Loupe: React.FC<LoupeProps> = ({
   pointer,
   cursor,
   Backdrop,
+  Underlay,
   drawing,
   preview,
 }) => {
@@ -104,15 +114,13 @@ export const Loupe: React.FC<LoupeProps> = ({
       <PoseContext value={lensPose}>
         <View style={styles.glass}>
           <Backdrop live={lens} settled={view.settled} inLoupe />
-          {preview && (
-            <MagnifiedOverlay source={view.settled} target={lens}>
-              {isShown && drawing}
-            </MagnifiedOverlay>
-          )}
+          <MagnifiedOverlays source={view.settled} target={lens} Underlay={Underlay}>
+            {isShown && drawing}
+          </MagnifiedOverlays>
           <Svg {...LOUPE_SIZE} style={styles.preview}>
             {isShown && (
               <Magnified source={view.settled} target={lens}>
-                {preview ?? drawing}
+                {preview}
               </Magnified>
             )}
             {crosshair}

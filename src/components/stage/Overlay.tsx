@@ -1,11 +1,9 @@
-import React, { useState } from 'react';
+import React, { createContext, useContext, useState } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
 import { getPose, placementBetween } from '@/core/stage/camera';
-import { useSignal } from '@/hooks/useSignal';
 import type { Viewport } from '@/types/geometry.types';
-import type { Signal } from '@/types/signal.types';
 import type { Pose } from '@/types/stage.types';
 
 import { placedAt, placedStyles, PlacedView } from './PlacedView';
@@ -20,12 +18,14 @@ function isFarApart(a: Pose, b: Pose): boolean {
   );
 }
 
+const DatumContext = createContext<Pose | null>(null);
+
 /**
- * A screen-sized drawing that slides with the fingers between its renders. The outer view follows
- * the live camera, and the inner one changes in the same commit as the drawing. Both are measured
- * from a fixed datum, so neither ever has to wait for the other.
+ * Moves its `Overlay`s with the camera between their renders, by one transform. Each overlay's own
+ * transform changes in the same commit as its drawing. Both are measured from a fixed datum, so
+ * neither has to wait for the other.
  */
-export const ViewportOverlay: React.FC<React.PropsWithChildren<{ viewport: Viewport }>> = ({
+export const OverlayGroup: React.FC<React.PropsWithChildren<{ viewport: Viewport }>> = ({
   viewport,
   children,
 }) => {
@@ -34,16 +34,21 @@ export const ViewportOverlay: React.FC<React.PropsWithChildren<{ viewport: Viewp
 
   return (
     <PlacedView layoutPose={datum} style={viewport.size}>
-      <View
-        style={[placedStyles.placed, viewport.size, placedAt(placementBetween(viewport, datum))]}
-      >
-        <Svg {...viewport.size}>{children}</Svg>
-      </View>
+      <DatumContext value={datum}>{children}</DatumContext>
     </PlacedView>
   );
 };
 
-export const Overlay: React.FC<React.PropsWithChildren<{ viewport: Signal<Viewport> }>> = ({
+/** An `Svg` in the screen points of `viewport`. */
+export const Overlay: React.FC<React.PropsWithChildren<{ viewport: Viewport }>> = ({
   viewport,
   children,
-}) => <ViewportOverlay viewport={useSignal(viewport)}>{children}</ViewportOverlay>;
+}) => {
+  const datum = useContext(DatumContext);
+  if (!datum) throw new Error('Overlay requires an OverlayGroup ancestor');
+  return (
+    <View style={[placedStyles.placed, viewport.size, placedAt(placementBetween(viewport, datum))]}>
+      <Svg {...viewport.size}>{children}</Svg>
+    </View>
+  );
+};

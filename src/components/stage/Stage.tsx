@@ -6,19 +6,21 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { PoseContext } from '@/contexts/PoseContext';
 import { useStageGesture } from '@/hooks/stage/useStageGesture';
 import { useWheelZoom } from '@/hooks/stage/useWheelZoom';
-import { useSignalPart } from '@/hooks/useSignal';
+import { useSignal, useSignalPart } from '@/hooks/useSignal';
 import { palette } from '@/theme';
 import type { Box, Size } from '@/types/geometry.types';
 import type { Signal } from '@/types/signal.types';
-import type { BackdropProps, PressHandler, StageView } from '@/types/stage.types';
+import type { BackdropProps, PressHandler, StageView, UnderlayProps } from '@/types/stage.types';
 
 import { BoundedSvg } from './BoundedSvg';
 import { Loupe } from './Loupe';
-import { Overlay } from './Overlay';
+import { Overlay, OverlayGroup } from './Overlay';
 
 interface StageProps {
   view: StageView;
   Backdrop: React.FC<BackdropProps>;
+  /** `Overlay`s between `Backdrop` and `drawing`. */
+  Underlay?: React.FC<UnderlayProps>;
   /** SVG in the screen points of `view.settled`. The loupe shows it too. */
   drawing?: React.ReactNode;
   /** As `drawing`, for what changes on every frame of a touch. It is clipped to `bounds`. */
@@ -30,10 +32,25 @@ interface StageProps {
   children?: React.ReactNode;
 }
 
+const Overlays: React.FC<Pick<StageProps, 'view' | 'Underlay' | 'drawing'>> = ({
+  view,
+  Underlay,
+  drawing,
+}) => {
+  const viewport = useSignal(view.settled);
+  return (
+    <OverlayGroup viewport={viewport}>
+      {Underlay && <Underlay viewport={viewport} inLoupe={false} />}
+      <Overlay viewport={viewport}>{drawing}</Overlay>
+    </OverlayGroup>
+  );
+};
+
 const Scene: React.FC<Omit<StageProps, 'children'> & { testID?: string }> = ({
   testID,
   view,
   Backdrop,
+  Underlay,
   drawing,
   preview,
   magnifier = false,
@@ -46,7 +63,7 @@ const Scene: React.FC<Omit<StageProps, 'children'> & { testID?: string }> = ({
     <PoseContext value={pose}>
       <View style={styles.scene}>
         <Backdrop live={view.live} settled={view.settled} inLoupe={false} />
-        <Overlay viewport={view.settled}>{drawing}</Overlay>
+        <Overlays view={view} Underlay={Underlay} drawing={drawing} />
         {preview && <BoundedSvg bounds={preview.bounds}>{preview.drawing}</BoundedSvg>}
       </View>
       <View ref={wheelRef} testID={testID} style={StyleSheet.absoluteFill}>
@@ -60,6 +77,7 @@ const Scene: React.FC<Omit<StageProps, 'children'> & { testID?: string }> = ({
           pointer={toolPointer}
           cursor={cursor}
           Backdrop={Backdrop}
+          Underlay={Underlay}
           drawing={drawing}
           preview={preview?.drawing}
         />

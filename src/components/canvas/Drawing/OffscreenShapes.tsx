@@ -1,15 +1,13 @@
 import React, { useId, useMemo } from 'react';
 import { ClipPath, Defs, G, Path } from 'react-native-svg';
 
-import { ViewportOverlay } from '@/components/stage/Overlay';
+import { Overlay } from '@/components/stage/Overlay';
 import { MagnificationContext } from '@/contexts/MagnificationContext';
 import { extendsBeyondViewport } from '@/core/stage/imagePaths';
 import { getScreenOutline, NO_MARKERS } from '@/core/stage/outlineRuns';
 import { createViewport } from '@/core/surfaces/viewport';
 import { useStaticScene } from '@/hooks/canvas/useStaticScene';
-import { useSignal } from '@/hooks/useSignal';
 import type { Size, Viewport } from '@/types/geometry.types';
-import type { Signal } from '@/types/signal.types';
 
 import { FocusedShape } from './FocusedShape';
 import { UnfocusedShapes } from './UnfocusedShapes';
@@ -25,9 +23,8 @@ function buildClipPath({ width, height }: Size): string {
 }
 
 /** Renders the shapes around the stage coarsely, because a pan or a pinch renders nothing. */
-export const OffscreenShapes: React.FC<{ settled: Signal<Viewport> }> = ({ settled }) => {
+export const OffscreenShapes: React.FC<{ stage: Viewport }> = ({ stage }) => {
   const clipId = useId();
-  const stage = useSignal(settled);
   const { layers, focusedLayerId } = useStaticScene();
   const viewport = useMemo(() => {
     const { surface, camera, size } = stage;
@@ -42,7 +39,7 @@ export const OffscreenShapes: React.FC<{ settled: Signal<Viewport> }> = ({ settl
   const unfocusedLayers = offscreenLayers.filter((layer) => layer !== focusedLayer);
 
   return (
-    <ViewportOverlay viewport={viewport}>
+    <Overlay viewport={viewport}>
       <Defs>
         <ClipPath id={clipId}>
           <Path d={buildClipPath(viewport.size)} />
@@ -60,6 +57,6 @@ export const OffscreenShapes: React.FC<{ settled: Signal<Viewport> }> = ({ settl
           )}
         </MagnificationContext>
       </G>
-    </ViewportOverlay>
+    </Overlay>
   );
 };

@@ -16,6 +16,10 @@ interface MapOptions extends Omit<SceneViewProps, 'scene' | 'fallback'> {
   onLost: () => void;
 }
 
+/** Removing a source repaints the map once. Emptying it repaints before and after the worker replies. */
+const hasContent = ({ source }: ScenePart): boolean =>
+  source.type === 'raster' || source.data.features.length > 0;
+
 function changeScene(map: Map, before: readonly ScenePart[], after: readonly ScenePart[]): void {
   for (const { id, layers } of before) {
     if (after.some((part) => part.id === id)) continue;
@@ -61,8 +65,9 @@ export function openMap(
   map.on('load', () => {
     map.addImage(HATCH.id, hatch, { pixelRatio: hatch.width / HATCH.points });
     onReady((scene) => {
-      changeScene(map, shown, scene);
-      shown = scene;
+      const parts = scene.filter(hasContent);
+      changeScene(map, shown, parts);
+      shown = parts;
     });
   });
 
