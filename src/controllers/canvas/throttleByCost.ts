@@ -12,6 +12,8 @@ const REST_PER_COST = 3;
 /**
  * Returns a signal that emits values of `source` after passing each to `precompute`: at intervals
  * that grow with its cost, and as soon as `source` is at rest. A null value is emitted immediately.
+ * While `source` keeps changing, a value is emitted one change after it was precomputed, so that no
+ * frame pays for both computing and rendering it.
  */
 export function throttleByCost<Value>(
   source: Signal<Value | null>,
@@ -19,25 +21,37 @@ export function throttleByCost<Value>(
 ): Signal<Value | null> {
   const throttled = createSignal<Value | null>(null);
   let costMs = 0;
-  let nextEmitTime = 0;
+  let nextComputeTime = 0;
+  let precomputed: Value | null = null;
   let restTimer: ReturnType<typeof setTimeout> | undefined;
 
-  function emitValue(value: Value): void {
+  function precomputeValue(value: Value): void {
     const startTime = performance.now();
     precompute(value);
     const endTime = performance.now();
     // A cache hit, as on the first frame of a touch, must not reset the estimate.
     costMs = Math.max(endTime - startTime, costMs / 2);
-    nextEmitTime = endTime + Math.max(MIN_INTERVAL_MS, costMs * INTERVAL_PER_COST);
+    nextComputeTime = endTime + Math.max(MIN_INTERVAL_MS, costMs * INTERVAL_PER_COST);
+    precomputed = value;
+  }
+
+  function emitValue(value: Value | null): void {
+    precomputed = null;
     throttled.set(value);
+  }
+
+  function handleRest(value: Value): void {
+    if (value !== precomputed) precomputeValue(value);
+    emitValue(value);
   }
 
   source.subscribe(() => {
     clearTimeout(restTimer);
     const value = source.get();
-    if (value === null) throttled.set(null);
-    else if (performance.now() >= nextEmitTime) emitValue(value);
-    else restTimer = setTimeout(emitValue, Math.max(MIN_REST_MS, costMs * REST_PER_COST), value);
+    if (value === null) return emitValue(null);
+    if (precomputed !== null) emitValue(precomputed);
+    else if (performance.now() >= nextComputeTime) precomputeValue(value);
+    restTimer = setTimeout(handleRest, Math.max(MIN_REST_MS, costMs * REST_PER_COST), value);
   });
   return throttled;
 }

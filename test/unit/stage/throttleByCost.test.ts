@@ -32,6 +32,26 @@ test('emits less often when the computation is slow', () => {
   expect(emitted).toEqual([1, 51]);
 });
 
+test('does not emit a value in the frame that computes it', () => {
+  const { emitted, runFrames } = createThrottledSignal(1);
+  runFrames(1);
+  expect(emitted).toEqual([]);
+});
+
+test('emits a computed value when no other follows it', () => {
+  const { emitted, runFrames } = createThrottledSignal(1);
+  runFrames(1);
+  jest.advanceTimersByTime(60);
+  expect(emitted).toEqual([1]);
+});
+
+test('does not emit a value from before a null', () => {
+  const { source, emitted } = createThrottledSignal(1);
+  for (const value of [1, null, 2]) source.set(value);
+  jest.advanceTimersByTime(60);
+  expect(emitted).toEqual([2]);
+});
+
 test('emits the latest value once the source is at rest', () => {
   const { emitted, runFrames } = createThrottledSignal(20);
   runFrames(3);
