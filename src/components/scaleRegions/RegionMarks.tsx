@@ -38,7 +38,11 @@ const RegionMarks: React.FC<{ entry: RegionEntry; viewport: Viewport }> = ({ ent
 };
 
 /** Renders the other regions and, between touches, the one that `form` edits. */
-export const CommittedRegions: React.FC<DraftProps & { form: RegionForm }> = ({ form, draft, settled }) => {
+export const CommittedRegions: React.FC<DraftProps & { form: RegionForm }> = ({
+  form,
+  draft,
+  settled,
+}) => {
   const viewport = useSignal(settled);
   const isDragging = useSignalPart(draft, Boolean);
   return (

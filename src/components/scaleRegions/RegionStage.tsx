@@ -28,7 +28,10 @@ function getHint({ method, corners, marks }: RegionEntry): string {
 
 export const RegionStage: React.FC<{ form: RegionForm }> = ({ form }) => {
   const view = useSheetView();
-  const { draft, bounds } = useMemo(() => createMarkPreview<RegionEntry>(view, ({ corners, marks }) => [...corners, ...marks]), [view]);
+  const { draft, bounds } = useMemo(
+    () => createMarkPreview<RegionEntry>(view, ({ corners, marks }) => [...corners, ...marks]),
+    [view],
+  );
   const { entry, sheet } = form;
 
   const handlePress = (start: Point): StageTouch | null => {

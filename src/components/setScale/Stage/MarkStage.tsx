@@ -45,7 +45,9 @@ export const MarkStage: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }>
   rectangle,
 }) => {
   const [view] = useState(() => createPictureView(sizeOfPicture(form.image), INSETS));
-  const [{ draft, bounds }] = useState(() => createMarkPreview<MarkDraft>(view, ({ marks }) => marks));
+  const [{ draft, bounds }] = useState(() =>
+    createMarkPreview<MarkDraft>(view, ({ marks }) => marks),
+  );
   const planSource = usePlanSnapSource();
   const hasNothingToCheck = form.way === 'check' && !form.proposal.ok;
   const marking = hasNothingToCheck ? undefined : MARKING[form.way];

@@ -16,7 +16,7 @@ interface MapOptions extends Omit<SceneViewProps, 'scene' | 'fallback'> {
   onLost: () => void;
 }
 
-/** Removing a source repaints the map once. Emptying it repaints before and after the worker replies. */
+/** An empty source would still send its tiles through the worker, and repaint the map for them. */
 const hasContent = ({ source }: ScenePart): boolean =>
   source.type === 'raster' || source.data.features.length > 0;
 
