@@ -9,7 +9,7 @@ import { createFrameChannel } from '@/services/bridge/frameChannel';
 import type { Point, Position } from '@/types/geometry.types';
 import type { PackedSegments } from '@/types/plan.types';
 
-import { drawHouse, toPlanPixels, type XY } from '../../support/floorPlans';
+import { drawHouse, drawRectangle, toPlanPixels, type XY } from '../../support/floorPlans';
 import { createGeometry, createModel } from '../../support/planGeometry';
 
 const paths = drawHouse('hatched');
@@ -43,6 +43,17 @@ test.each<XY>([
   [-4, -4],
 ])('a touch %d, %d pt from the next corner of a room snaps to it', (x, y) => {
   expectAt(snapNear([5, 4], [x, y], [[5, 0]]).position, [5, 4]);
+});
+
+test('of two corners that are equally near, the one along the wall from the previous point wins', () => {
+  const stub = { rings: [drawRectangle([4, 0, 4.1, 1.2])], color: '#555555' };
+  const wallFaces = indexWallFaces(createModel([...drawHouse('filled'), stub]));
+  const snapFrom = (previous: XY) =>
+    createPointSnap([createPlanSource(null, wallFaces)], viewport)(getFinger([4.05, 1.2], [0, 4]), [
+      toPlanPixels(previous),
+    ]).position;
+  expectAt(snapFrom([4, 0]), [4, 1.2]);
+  expectAt(snapFrom([4.1, 0]), [4.1, 1.2]);
 });
 
 test('the face on the side of the finger wins', () => {

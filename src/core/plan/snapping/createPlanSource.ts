@@ -19,6 +19,8 @@ const JOIN_TOLERANCE = 0.15;
 const MIN_CORNER_ARM = 5;
 /** Inside a wall, the faces of the room that is being traced count as this much nearer. */
 const OWN_ROOM_FACTOR = 0.2;
+/** A corner that one wall face joins to the previous point counts as this much nearer. */
+const ADJACENT_CORNER_FACTOR = 0.06;
 
 const getLength = ({ from, to }: NearbySegment): number => distanceBetween(from, to);
 
@@ -69,20 +71,21 @@ function snapToWalls(search: SegmentSearch, query: PlanQuery): SnapTarget | null
   const faces = isOnFloor ? nearby.filter(({ groupId }) => groupId === roomId) : nearby;
   const getRank = (position: Point, { groupId }: NearbySegment): number =>
     -distanceBetween(point, position) * (groupId === roomId ? OWN_ROOM_FACTOR : 1);
+  const isNeighbour = (position: Point): boolean =>
+    neighbours.some((neighbour) => distanceBetween(neighbour, position) <= JOIN_TOLERANCE);
 
-  const corners = faces
-    .filter((face) => distanceBetween(point, face.to) <= radius)
-    .filter((face) =>
-      neighbours.every((neighbour) => distanceBetween(neighbour, face.to) > JOIN_TOLERANCE),
-    )
-    .filter((face) => {
-      const next = faces.find(({ from }) => from.x === face.to.x && from.y === face.to.y);
-      return (
-        next && (Math.max(getLength(face), getLength(next)) > 4 * radius || findCorner(face, next))
-      );
-    });
-  const corner = findMaxBy(corners, (face) => getRank(face.to, face));
-  if (corner) return toCornerTarget(corner.to);
+  const corners = faces.flatMap((face) => {
+    const distance = distanceBetween(point, face.to);
+    const next = faces.find(({ from }) => from.x === face.to.x && from.y === face.to.y);
+    if (!next || distance > radius || isNeighbour(face.to)) return [];
+    if (Math.max(getLength(face), getLength(next)) <= 4 * radius && !findCorner(face, next))
+      return [];
+    const isAdjacent = isNeighbour(face.from) || isNeighbour(next.to);
+    const rank = isAdjacent ? -distance * ADJACENT_CORNER_FACTOR : getRank(face.to, face);
+    return { position: face.to, rank };
+  });
+  const corner = findMaxBy(corners, ({ rank }) => rank);
+  if (corner) return toCornerTarget(corner.position);
   const face = findMaxBy(
     faces.filter(({ distance }) => distance <= query.edgeRadius),
     (candidate) => getRank(candidate.nearest, candidate),
