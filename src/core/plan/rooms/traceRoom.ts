@@ -4,7 +4,7 @@ import type { Box, Point } from '@/types/geometry.types';
 
 import { findMaxBy } from '../collections';
 import { expandBox, getBoxCenter } from '../planeMath';
-import { combineSearches, createBoxBand, getBandCorners } from '../walls/axes';
+import { combineSearches, createBoxBand, expandBand, getBandCorners, getBandThickness, type Band } from '../walls/axes';
 import type { WallModel } from '../walls/buildWallModel';
 import { isCertainOpening } from '../walls/openings';
 import { divideSpace, isRoomLike, type RoomCore } from './divideSpace';
@@ -14,10 +14,11 @@ import {
   findSpaceAt,
   getWindows,
   MAX_SEED_DISTANCE,
+  MAX_SLOT_WIDTH,
   splitFace,
   touchesBorder,
 } from './findSpaces';
-import { getRegionArea, getRegionDistance, SQUARE_METRE, type Region } from './regions';
+import { getRegionArea, getRegionDistance, isInsideRegion, SQUARE_METRE, type Region } from './regions';
 import { fitToFaces } from './tidyRing';
 
 export interface TracedRoom {
@@ -45,13 +46,29 @@ function findWalledFaces(model: WallModel, window: Box): Region[] {
   return findFaces([getBandCorners(band)], barriers);
 }
 
-function findCores(model: WallModel, space: Region, window: Box, rule: DividerRule): RoomCore[] {
+/** The partitions and uncertain openings around `space`, with the columns that stand between them. */
+function findDividers(model: WallModel, space: Region): Band[] {
   const band = createBoxBand(boxAround(space[0]));
-  const uncertain = model.searchOpenings(band).filter((opening) => !isCertainOpening(opening));
+  const dividers = [
+    ...model.searchPartitions(band),
+    ...model.searchOpenings(band).filter((opening) => !isCertainOpening(opening)),
+  ];
+  const adjoiningWalls = new Set(
+    dividers.flatMap((divider) => model.searchWalls(expandBand(divider, MAX_SLOT_WIDTH))),
+  );
+  const columns = [...adjoiningWalls].filter(
+    (wall) =>
+      getBandThickness(wall) > 0 &&
+      getBandCorners(wall).every((corner) => isInsideRegion(space, corner)),
+  );
+  return [...dividers, ...columns];
+}
+
+function findCores(model: WallModel, space: Region, window: Box, rule: DividerRule): RoomCore[] {
   const isDivided = rule !== 'outside' || touchesBorder(space, window);
   return divideSpace(
     space,
-    isDivided ? [...model.searchPartitions(band), ...uncertain] : [],
+    isDivided ? findDividers(model, space) : [],
     (cell) => rule === 'always' || touchesBorder(cell, window) || isRoomLike(cell, model),
   );
 }

@@ -2,9 +2,11 @@ import { multiply } from '@/core/geometry/vectors';
 import type { Box } from '@/types/geometry.types';
 import type { PlanGeometry, PlanScale } from '@/types/plan.types';
 
+import { mergeCutPens } from '../extraction/pens';
 import { scaleBox } from '../planeMath';
 import { createBoxBand, getBandLength, indexBands, type Band, type BandSearch } from './axes';
 import {
+  findBoxings,
   findFinishes,
   findGlazingFrames,
   findMixedPairs,
@@ -91,6 +93,7 @@ function buildAtScale(
     ...cores,
     ...faces,
     ...findFinishes(lines, searchCores, selection),
+    ...findBoxings(partitions, searchCores, selection),
     ...findGlazingFrames(partitions, indexBands(faces), searchCores),
   ]);
   const spans = findSpans(plainLines, searchCores);
@@ -129,7 +132,8 @@ function buildAtScale(
 }
 
 /** Uses the scale that the page's doors imply instead of `scale`, if more doors then fit its walls. */
-export function buildWallModel(geometry: PlanGeometry, scale: PlanScale): WallModel {
+export function buildWallModel(page: PlanGeometry, scale: PlanScale): WallModel {
+  const geometry = { ...page, pens: mergeCutPens(page.pens) };
   const arcs = findArcs(geometry);
   const model = buildAtScale(geometry, arcs, scale);
   const millimetresPerPixel = estimateScale(geometry, arcs, scale.millimetresPerPixel);

@@ -7,6 +7,7 @@ import {
   createPointBand,
   createPolylineBands,
   expandBand,
+  fromAxisFrame,
   getBandLength,
   getBandThickness,
   getParallelCoverage,
@@ -15,7 +16,7 @@ import {
 } from './axes';
 import type { Arc } from './findArcs';
 import { isDoorSwing } from './findDoors';
-import { findStrips, MIN_WALL_THICKNESS } from './findStrips';
+import { findStrips, MIN_WALL_THICKNESS, type Strip } from './findStrips';
 import type { Line } from './mergeLines';
 import type { WallSelection } from './selectWalls';
 import {
@@ -33,6 +34,7 @@ const MIN_SPAN_LENGTH = 1200;
 const MIN_CUT_WALL_COUNT = 3;
 const MAX_SPAN_GAP = 340;
 const MIN_FACE_FRACTION = 0.6;
+const BOXING = { minThickness: 90, maxLength: 3500, minBacking: 0.8 };
 
 /** The lines that follow a wall closely: the plaster or board on its core. */
 export const findFinishes = (
@@ -49,6 +51,26 @@ export const findFinishes = (
       (isHeavy(line.pen) ||
         getParallelCoverage(expandBand(line, 0, TOUCH_DISTANCE), searchWalls) > 0.5),
   );
+
+/** The double lines that follow a wall from corner to corner: the boxing of a cistern or of pipes. */
+export function findBoxings(
+  partitions: Strip[],
+  searchWalls: BandSearch<Band>,
+  { strips }: WallSelection,
+): Band[] {
+  // In a wall's own pen, any line along the wall pairs with its face.
+  const wallPens = new Set(strips.map(({ pen }) => pen));
+  return partitions.filter(
+    (strip) =>
+      !wallPens.has(strip.pen) &&
+      getBandThickness(strip) >= BOXING.minThickness &&
+      getBandLength(strip) <= BOXING.maxLength &&
+      getParallelCoverage(expandBand(strip, 0, TOUCH_DISTANCE), searchWalls) > BOXING.minBacking &&
+      [strip.minX, strip.maxX]
+        .map((x) => fromAxisFrame(strip.axis, x, (strip.minY + strip.maxY) / 2))
+        .every((end) => searchWalls(createPointBand(end, TOUCH_DISTANCE)).length > 0),
+  );
+}
 
 /** The thin sill lines of a screen whose glass alone has the walls' pen. */
 export const findGlazingFrames = (

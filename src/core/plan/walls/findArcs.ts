@@ -22,9 +22,18 @@ const MAX_CHORD_RATIO = 3.5;
 const MIN_SWEEP = (8 * Math.PI) / 180;
 /** In picture pixels. Smaller arcs are lettering. */
 const MIN_ARC_LENGTH = 4;
-const JOIN_TOLERANCE = 0.02;
+const JOIN_TOLERANCE = 0.028;
+/** In picture pixels. Most CAD programs write each dash of a dashed arc as a path of its own. */
+const MAX_DASH_GAP = 8;
+const MAX_DASH_LENGTH = 20;
+const MIN_DASHED_SWEEP = (60 * Math.PI) / 180;
 /** As a fraction of the radius or the arc length, whichever is smaller. */
 const MAX_RADIAL_ERROR = 0.03;
+
+const getSegmentRange = ({ firstSegment, points }: Arc): [start: number, end: number] => [
+  firstSegment,
+  firstSegment + points.length - 1,
+];
 
 function fitArc(geometry: PlanGeometry, first: number, end: number, length: number): Arc | null {
   const { coordinates } = geometry;
@@ -46,8 +55,8 @@ function fitArc(geometry: PlanGeometry, first: number, end: number, length: numb
   return { pen, center, radius, sweep: length / radius, points, firstSegment: first };
 }
 
-/** Finds circular arcs, in picture pixels, whether the PDF has them as curves or as polylines. */
-export function findArcs(geometry: PlanGeometry): Arc[] {
+/** Fits an arc to each run of segments that turn gently and are at most `maxGap` apart. */
+function findArcRuns(geometry: PlanGeometry, maxGap: number): Arc[] {
   const { coordinates, penIndices } = geometry;
   const arcs: Arc[] = [];
   let [first, runLength, previousDx, previousDy, previousLength] = [0, 0, 0, 0, 0];
@@ -57,23 +66,43 @@ export function findArcs(geometry: PlanGeometry): Arc[] {
     const dx = coordinates[offset + 2] - coordinates[offset];
     const dy = coordinates[offset + 3] - coordinates[offset + 1];
     const length = Math.sqrt(dx * dx + dy * dy);
+    const gapX = coordinates[offset] - coordinates[offset - 2];
+    const gapY = coordinates[offset + 1] - coordinates[offset - 1];
+    const gap = Math.sqrt(gapX * gapX + gapY * gapY);
     const continuesRun =
       penIndices[index] === penIndices[first] &&
-      Math.abs(coordinates[offset] - coordinates[offset - 2]) < JOIN_TOLERANCE &&
-      Math.abs(coordinates[offset + 1] - coordinates[offset - 1]) < JOIN_TOLERANCE &&
+      gap <= maxGap &&
+      (gap <= JOIN_TOLERANCE || gapX * dx + gapY * dy > MIN_TURN_COSINE * gap * length) &&
       dx * previousDx + dy * previousDy > MIN_TURN_COSINE * length * previousLength &&
-      Math.max(length / previousLength, previousLength / length) < MAX_CHORD_RATIO;
+      // A dash ends anywhere along a chord, so only a solid arc has chords of one length.
+      (maxGap > JOIN_TOLERANCE
+        ? Math.max(length, previousLength) <= MAX_DASH_LENGTH
+        : Math.max(length / previousLength, previousLength / length) < MAX_CHORD_RATIO);
     if (!continuesRun) {
       const isLongEnough = index - first >= MIN_ARC_SEGMENTS && runLength >= MIN_ARC_LENGTH;
       const arc = isLongEnough && fitArc(geometry, first, index, runLength);
       if (arc) arcs.push(arc);
       first = index;
-      runLength = 0;
     }
-    runLength += length;
+    runLength = length + (continuesRun ? runLength + gap : 0);
     previousDx = dx;
     previousDy = dy;
     previousLength = length;
   }
   return arcs;
+}
+
+/** Finds circular arcs, in picture pixels, whether the PDF has them as curves, polylines or dashes. */
+export function findArcs(geometry: PlanGeometry): Arc[] {
+  const solidArcs = findArcRuns(geometry, JOIN_TOLERANCE);
+  const solidSweeps = new Float32Array(geometry.penIndices.length);
+  for (const arc of solidArcs) solidSweeps.fill(arc.sweep, ...getSegmentRange(arc));
+  // One dash may be a short arc itself, but two solid arcs in a row are not a dashed one.
+  const dashedArcs = findArcRuns(geometry, MAX_DASH_GAP).filter(
+    (arc) =>
+      arc.sweep >= MIN_DASHED_SWEEP &&
+      solidSweeps.subarray(...getSegmentRange(arc)).every((sweep) => sweep < arc.sweep / 3),
+  );
+  for (const arc of dashedArcs) solidSweeps.fill(0, ...getSegmentRange(arc));
+  return [...solidArcs.filter((arc) => solidSweeps[arc.firstSegment] > 0), ...dashedArcs];
 }

@@ -18,7 +18,7 @@ import { findSills } from './findSills';
 import { MAX_FURNITURE_LENGTH } from './keepWallContours';
 import { toOpening, type Opening, type OpeningContext } from './openings';
 
-const MAX_PIER_THICKNESS = 420;
+const MAX_PIER_THICKNESS = 620;
 const MIN_WALL_LENGTH = 700;
 const MAX_PANE_OFFSET = 150;
 

@@ -2,7 +2,7 @@ import { sumOf } from '@/core/results/statisticsOf';
 import type { Pen } from '@/types/plan.types';
 
 import { findMaxBy, groupBy } from '../collections';
-import { isTint } from '../extraction/pens';
+import { isDark, isTint } from '../extraction/pens';
 import {
   createPointBand,
   expandBand,
@@ -53,11 +53,26 @@ const HEAVY_PEN_RATIO = 1.9;
 const HAIRLINE_WIDTH = 0.12;
 const MIN_CAD_LAYER_COUNT = 4;
 const MIN_STROKE_WALL_WIDTH = 40;
+const MIN_FURNITURE_FRACTION = 0.8;
+const MIN_LETTERING_FRACTION = 0.75;
 
 /** Drafting convention gives what the plan cuts through a fill or the heaviest line. */
 const getPenRank = (pen: Pen): number => (pen.isFill ? Number.MAX_VALUE : pen.width);
 
-function isWallPen({ pen, purity, length, doors }: PenSurvey, heavier: PenSurvey[]): boolean {
+/** A pale fill whose strips are as deep as counters and wardrobes, and which fills wider shapes too. */
+function isFurnitureFill({ pen, purity, networked }: PenSurvey): boolean {
+  const deep = networked.filter((strip) => getBandThickness(strip) > MAX_PARTITION_THICKNESS);
+  return (
+    pen.isFill &&
+    !isDark(pen) &&
+    purity < MIN_WALL_PURITY &&
+    sumOf(deep, getBandLength) > MIN_FURNITURE_FRACTION * sumOf(networked, getBandLength)
+  );
+}
+
+function isWallPen(candidate: PenSurvey, heavier: PenSurvey[]): boolean {
+  if (isFurnitureFill(candidate)) return false;
+  const { pen, purity, length, doors } = candidate;
   // A floor's fill is narrow only here and there, between pieces of furniture.
   if (pen.isFill && pen.opacity === 1)
     return length > 0 && (purity >= MIN_FILL_PURITY || doors.length > 0 || !isTint(pen));
@@ -122,6 +137,11 @@ function createContext(
   };
 }
 
+/** At a small scale, the strokes of a plotter font are as wide as a partition. */
+const isLettering = (lines: Line[]): boolean =>
+  lines.filter((line) => getBandLength(line) < MIN_SAMPLE_LENGTH).length >
+  MIN_LETTERING_FRACTION * lines.length;
+
 /** The lines of the wide pens, if they outweigh the walls that are drawn with two faces. */
 function findStrokeWalls(lines: Line[], accepted: PenSurvey[], scale: number): Band[] {
   const wallPens = new Set(accepted.map(({ pen }) => pen));
@@ -130,12 +150,14 @@ function findStrokeWalls(lines: Line[], accepted: PenSurvey[], scale: number): B
   );
   const minLength = Math.max(MIN_PLAN_WALL_LENGTH, 2 * sumOf(accepted, ({ length }) => length));
   const penGroups = [...groupBy(wide, ({ pen }) => pen.width)].sort(([a], [b]) => b - a);
+  const wallGroups = penGroups.filter(([, group]) => !isLettering(group));
   // A border has four lines.
-  const widest = penGroups.find(
+  const widest = wallGroups.find(
     ([, group]) => group.length > 4 && sumOf(group, getSampleWeight) >= minLength,
   );
   if (!widest || accepted.some(({ doors }) => doors.length >= MIN_DOOR_COUNT)) return [];
-  return wide
+  return wallGroups
+    .flatMap(([, group]) => group)
     .filter(({ pen }) => pen.width >= Math.min(widest[0] / 2, MIN_STUD_THICKNESS / scale))
     .map((line) => expandBand(line, 0, (line.pen.width * scale) / 2));
 }
