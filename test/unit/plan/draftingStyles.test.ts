@@ -1,7 +1,15 @@
 import { mergeCutPens } from '@/core/plan/extraction/pens';
 import { findArcs } from '@/core/plan/walls/findArcs';
 
-import { drawArc, drawHouse, drawLine, drawRectangle, ROOMS, SHEET, THIN } from '../../support/floorPlans';
+import {
+  drawArc,
+  drawHouse,
+  drawLine,
+  drawRectangle,
+  ROOMS,
+  SHEET,
+  THIN,
+} from '../../support/floorPlans';
 import { createGeometry, createModel, getOutlineArea, outlineAt } from '../../support/planGeometry';
 
 test('a swing that is written dash by dash is one arc', () => {

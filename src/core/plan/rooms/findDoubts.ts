@@ -2,9 +2,16 @@ import { boxAround } from '@/core/geometry/boxes';
 import { midpoint } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 
-import { createBoxBand, type Band } from '../walls/axes';
+import {
+  createBoxBand,
+  getBandLength,
+  getCoveredLength,
+  projectBand,
+  type Band,
+} from '../walls/axes';
 import type { WallModel } from '../walls/buildWallModel';
 import { isRoomDoor, type Door } from '../walls/findDoors';
+import { hasCutOut, hasInnerWall } from './checkWalls';
 import { findAlongBoundary } from './findSpaces';
 import {
   fillSlots,
@@ -21,11 +28,14 @@ import {
  * - `passage`: it is closed across a gap that has no door.
  * - `noEntrance`: no door or window is on its boundary.
  * - `innerDoor`: a door stands within it, so a wall was missed.
+ * - `innerWall`: a wall runs through it, so a door was missed.
+ * - `cutOut`: it runs around something that may be a fitting.
  * - `neck`: it is two room-sized parts with a narrow link.
  * - `ragged`: it has slots, as where it runs around furniture.
  * - `island`: it surrounds something large.
  */
-export type Doubt = 'passage' | 'noEntrance' | 'innerDoor' | 'neck' | 'ragged' | 'island';
+export type Doubt =
+  'passage' | 'noEntrance' | 'innerDoor' | 'innerWall' | 'cutOut' | 'neck' | 'ragged' | 'island';
 
 /** A duct is often one wall away from a door, so a small space needs its entrance closer. */
 const ENTRANCE = { distance: 220, smallDistance: 70, smallArea: 2.5 * SQUARE_METRE };
@@ -33,6 +43,17 @@ const ENTRANCE = { distance: 220, smallDistance: 70, smallArea: 2.5 * SQUARE_MET
 const INNER_DOOR = { minWidth: 700, minClearance: 250, minRoomArea: 12 * SQUARE_METRE };
 const NECK = { maxWidth: 1400, minPartArea: 3.5 * SQUARE_METRE, minPartFraction: 0.08 };
 const SLOTS = { maxWidth: 700, maxAreaFraction: 0.06 };
+const MIN_BARE_PASSAGE_WIDTH = 550;
+
+/** False where a door or a glazed screen fills the gap. */
+function isBarePassage(band: Band, model: WallModel): boolean {
+  if (!('kind' in band) || band.kind !== 'passage') return false;
+  const fillings = [
+    ...model.searchOpenings(band).filter(({ kind }) => kind !== 'passage' && kind !== 'archway'),
+    ...model.searchPartitions(band),
+  ].map((filling) => projectBand(band.axis, filling));
+  return getBandLength(band) - getCoveredLength(fillings, band) >= MIN_BARE_PASSAGE_WIDTH;
+}
 
 const isInnerDoor = (door: Door, region: Region): boolean =>
   isRoomDoor(door) &&
@@ -58,11 +79,13 @@ export function findDoubts(region: Region, dividers: Band[], model: WallModel): 
   const isAtBoundary = (point: Point): boolean =>
     getBoundaryDistance(region, point) < 2 * entranceDistance;
   const checks: Record<Doubt, boolean> = {
-    passage: dividers.some((band) => 'kind' in band && band.kind === 'passage'),
+    passage: dividers.some((band) => isBarePassage(band, model)),
     noEntrance:
       findAlongBoundary(region, model.searchOpenings, entranceDistance).length === 0 &&
       !model.doors.some(({ hinge, tips }) => isAtBoundary(hinge) && tips.some(isAtBoundary)),
     innerDoor: innerDoors.length > (cubicleDoors.length > 1 ? cubicleDoors.length : 0),
+    innerWall: hasInnerWall(region, model),
+    cutOut: hasCutOut(region, dividers, model),
     neck:
       splitAtNecks(region, NECK.maxWidth).filter((part) => getRegionArea(part) >= minPartArea)
         .length > 1,

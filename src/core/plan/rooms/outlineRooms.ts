@@ -12,7 +12,14 @@ import type { TextLine } from '@/types/pictures.types';
 
 import { scaleBox } from '../planeMath';
 import type { WallModel } from '../walls/buildWallModel';
-import { readRoomLabel } from './readRoomLabel';
+import {
+  hasMatchingNeighbour,
+  isPlainRoom,
+  isRoomUnsure,
+  labelRoom,
+  matchesPrintedArea,
+  type LabelledRoom,
+} from './judgeRoom';
 import { getRegionArea, SQUARE_METRE } from './regions';
 import { fitCurves } from './ringArcs';
 import { tracePiece } from './tracePiece';
@@ -26,39 +33,36 @@ import {
 
 /** From this sensitivity, any solid line bounds the outline. */
 const PIECE_SENSITIVITY = 90;
-const MAX_PRINTED_AREA_ERROR = 0.09;
 const MIN_UNDIVIDED_FRACTION = 0.97;
-const MAX_PLAIN_CORNERS = 6;
+const MIN_UNDIVIDED_AREA = 2 * SQUARE_METRE;
 /** In m². A smaller space with no door and no name is a duct or the inside of a wall. */
 const MIN_UNMARKED_ROOM_AREA = 4;
 
 const getDividerRule = (sensitivity: number): DividerRule =>
   sensitivity < 25 ? 'outside' : sensitivity > 70 ? 'always' : 'betweenRooms';
 
+const isRoomSized = ({ region }: TracedRoom): boolean =>
+  getRegionArea(region) >= MIN_UNMARKED_ROOM_AREA * SQUARE_METRE;
+
+/** No other line divides `room`, so it is what a tap at `seed` meant even without a door. */
+function isUndivided(room: TracedRoom, model: WallModel, seed: Point): boolean {
+  const piece = tracePiece(model, seed);
+  const minArea = Math.max(MIN_UNDIVIDED_AREA, MIN_UNDIVIDED_FRACTION * getRegionArea(room.region));
+  return piece !== null && getRegionArea(piece) >= minArea;
+}
+
 function toOutline(
-  { region, doubts, isWalled }: TracedRoom,
+  room: LabelledRoom,
   model: WallModel,
-  lines: readonly TextLine[],
+  isScaleConfirmed: () => boolean,
 ): FoundOutline {
+  const { region, name, printedArea } = room;
   const toPixels = (point: Point): Point => multiply(point, 1 / model.scale);
   const [outer, ...holes] = region.map(fitCurves).map(({ corners, controls }): OutlineRing => ({
     corners: corners.map(toPixels),
     controls: controls.map((control) => control && toPixels(control)),
   }));
-  const { name, printedArea, areaTagCount, hasOtherNumber } = readRoomLabel(
-    region.map((ring) => ring.map(toPixels)),
-    lines,
-  );
-  // Where a plain, walled room disagrees with its tag, the scale is the likelier fault.
-  const isPlain = isWalled && outer.corners.length <= MAX_PLAIN_CORNERS;
-  const disagrees =
-    printedArea !== undefined &&
-    !model.isScaleEstimated &&
-    Math.abs(getRegionArea(region) / SQUARE_METRE / printedArea - 1) > MAX_PRINTED_AREA_ERROR;
-  const isUnsure =
-    doubts.some((doubt) => doubt !== 'noEntrance' || name === undefined) ||
-    (hasOtherNumber && printedArea === undefined) ||
-    (disagrees && (!isPlain || areaTagCount > 1));
+  const isUnsure = isRoomUnsure(room, model, isScaleConfirmed);
   return { ...outer, holes, name, printedArea, isUnsure };
 }
 
@@ -76,7 +80,9 @@ export function outlineRoom(
   if (!isSure && model.imageBoxes.some((box) => boxHolds(box, seed))) return null;
   const succeed = (traced: TracedRoom): OutlineResult => ({
     ok: true,
-    outline: toOutline(traced, model, lines),
+    outline: toOutline(labelRoom(traced, model, lines), model, () =>
+      hasMatchingNeighbour(traced, model, lines),
+    ),
   });
 
   const isPieceQuery = query.extent === 'piece' || query.sensitivity >= PIECE_SENSITIVITY;
@@ -90,15 +96,9 @@ export function outlineRoom(
   }
   if (!room.doubts.includes('noEntrance')) return succeed(room);
 
-  // Without a door, only a space that no other line divides is certain to be what was meant.
-  const piece = tracePiece(model, seed);
-  if (
-    piece &&
-    getRegionArea(piece) >= MIN_UNDIVIDED_FRACTION * getRegionArea(room.region) &&
-    getRegionArea(piece) >= 2 * SQUARE_METRE
-  ) {
+  const isUnmarkedRoom = model.doorCount > 0 && isPlainRoom(room) && isRoomSized(room);
+  if (isUnmarkedRoom || isUndivided(room, model, seed))
     return succeed({ ...room, doubts: room.doubts.filter((doubt) => doubt !== 'noEntrance') });
-  }
   return model.doorCount > 0 ? succeed(room) : null;
 }
 
@@ -108,18 +108,14 @@ export function outlineAllRooms(
   lines: readonly TextLine[],
   query: RoomsQuery,
 ): FoundOutline[] {
-  return traceAllRooms(model, scaleBox(query.box, model.scale), getDividerRule(query.sensitivity))
-    .map((room) => ({
-      room,
-      outline: toOutline(room, model, lines),
-      box: boxAround(room.region[0]),
-    }))
+  const view = scaleBox(query.box, model.scale);
+  const rooms = traceAllRooms(model, view, getDividerRule(query.sensitivity))
+    .map((room) => labelRoom(room, model, lines))
     .filter(
-      ({ room, outline }) =>
-        !room.doubts.includes('noEntrance') ||
-        outline.name !== undefined ||
-        getRegionArea(room.region) >= MIN_UNMARKED_ROOM_AREA * SQUARE_METRE,
-    )
+      (room) => !room.doubts.includes('noEntrance') || room.name !== undefined || isRoomSized(room),
+    );
+  return rooms
+    .map((room) => ({ room, box: boxAround(room.region[0]) }))
     .sort((a, b) => a.box.minY - b.box.minY || a.box.minX - b.box.minX)
-    .map(({ outline }) => outline);
+    .map(({ room }) => toOutline(room, model, () => rooms.some(matchesPrintedArea)));
 }

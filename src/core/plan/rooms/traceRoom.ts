@@ -4,7 +4,14 @@ import type { Box, Point } from '@/types/geometry.types';
 
 import { findMaxBy } from '../collections';
 import { expandBox, getBoxCenter } from '../planeMath';
-import { combineSearches, createBoxBand, expandBand, getBandCorners, getBandThickness, type Band } from '../walls/axes';
+import {
+  combineSearches,
+  createBoxBand,
+  expandBand,
+  getBandCorners,
+  getBandThickness,
+  type Band,
+} from '../walls/axes';
 import type { WallModel } from '../walls/buildWallModel';
 import { isCertainOpening } from '../walls/openings';
 import { divideSpace, isRoomLike, type RoomCore } from './divideSpace';
@@ -18,7 +25,13 @@ import {
   splitFace,
   touchesBorder,
 } from './findSpaces';
-import { getRegionArea, getRegionDistance, isInsideRegion, SQUARE_METRE, type Region } from './regions';
+import {
+  getRegionArea,
+  getRegionDistance,
+  isInsideRegion,
+  SQUARE_METRE,
+  type Region,
+} from './regions';
 import { fitToFaces } from './tidyRing';
 
 export interface TracedRoom {
