@@ -39,14 +39,14 @@ export interface Findings {
 }
 
 /** `siteGrid` and `bearings` are valid measurements that have no position on the globe. */
-export type RefusalKind = 'invalid' | 'siteGrid' | 'bearings';
+export type ImportErrorKind = 'invalid' | 'siteGrid' | 'bearings';
 
 export type ImportResult =
   | { ok: true; value: Findings }
   | {
       ok: false;
       reason: string;
-      kind: RefusalKind;
+      kind: ImportErrorKind;
       /** The decoded text, if `kind` is `siteGrid` or `bearings`. */
       surveyText?: string;
     };

@@ -61,11 +61,11 @@ export const ImportFlow: React.FC<ImportFlowProps> = ({
     );
   }
 
-  const refusal = step.kind === 'choosing' ? step.refusal : undefined;
-  if (refusal?.surveyText && refusal.surveyText.length <= LIMITS.surveyCharacters) {
+  const failure = step.kind === 'choosing' ? step.failure : undefined;
+  if (failure?.surveyText && failure.surveyText.length <= LIMITS.surveyCharacters) {
     return (
       <ImportedSurveyDialog
-        referral={{ text: refusal.surveyText, reason: refusal.reason }}
+        referral={{ text: failure.surveyText, reason: failure.reason }}
         onOpenSheet={(draft) => {
           onClose();
           onOpenSheet(draft);

@@ -5,20 +5,20 @@ import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
 import { Notice } from '@/components/shared/Notice';
 import { TextField } from '@/components/shared/TextField';
-import type { ImportRefusal } from '@/hooks/exchange/useBoundaryImport';
+import type { ImportFailure } from '@/hooks/exchange/useBoundaryImport';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { metrics } from '@/theme';
 
 interface ImportSourcesProps {
   text: string;
-  refusal?: ImportRefusal;
+  failure?: ImportFailure;
   onChangeText: (text: string) => void;
   onPickFile: () => void;
 }
 
 export const ImportSources: React.FC<ImportSourcesProps> = ({
   text,
-  refusal,
+  failure,
   onChangeText,
   onPickFile,
 }) => {
@@ -37,14 +37,14 @@ export const ImportSources: React.FC<ImportSourcesProps> = ({
           style={isLandscape && styles.column}
         />
       </View>
-      {refusal?.origin === 'file' && (
-        <Notice title="This file can't be used" detail={refusal.reason} />
+      {failure?.origin === 'file' && (
+        <Notice title="This file can't be used" detail={failure.reason} />
       )}
       <TextField
         label="Corners"
         note="Or paste or type them, one to a line, latitude first: 51.5, -0.12"
         value={text}
-        error={refusal?.origin === 'text' ? refusal.reason : null}
+        error={failure?.origin === 'text' ? failure.reason : null}
         multiline
         autoCapitalize="none"
         keyboardType="numbers-and-punctuation"

@@ -1,4 +1,4 @@
-import { quote } from '@/core/exchange/reading/Refusal';
+import { quote } from '@/core/exchange/reading/ImportError';
 import { DELIMITERS, splitRows, type TextRow } from '@/core/exchange/reading/tables/textRows';
 import { counted } from '@/core/exchange/wording';
 import { multiply, subtract } from '@/core/geometry/vectors';

@@ -4,7 +4,7 @@ import { LIMITS } from '@/constants/limits';
 import { useServices } from '@/contexts/ServicesContext';
 import { waitForPaint } from '@/controllers/tasks/eventLoop';
 import { createDefaultChoices } from '@/core/exchange/preview/applyChoices';
-import { TOO_LARGE } from '@/core/exchange/reading/Refusal';
+import { TOO_LARGE } from '@/core/exchange/reading/ImportError';
 import { createSubtask, TaskCancelledError } from '@/core/tasks';
 import { useTask } from '@/hooks/useTask';
 import type { Layer } from '@/types/drawing.types';
@@ -14,7 +14,7 @@ import type {
   ImportChoices,
   PreparedImport,
   Question,
-  RefusalKind,
+  ImportErrorKind,
 } from '@/types/import.types';
 import type { TaskContext } from '@/types/tasks.types';
 
@@ -22,15 +22,15 @@ const TRY_AGAIN = "It couldn't be read. Try again.";
 /** The share of the progress that parsing takes. The rest is the building of layers. */
 const READING_SHARE = 0.7;
 
-export interface ImportRefusal {
+export interface ImportFailure {
   origin: 'text' | 'file';
   reason: string;
-  kind: RefusalKind;
+  kind: ImportErrorKind;
   surveyText?: string;
 }
 
 export type ImportStep =
-  | { kind: 'choosing'; refusal?: ImportRefusal }
+  | { kind: 'choosing'; failure?: ImportFailure }
   | { kind: 'reading'; fraction?: number }
   | { kind: 'asking'; question: Question; onAnswer: (index: number) => void }
   | { kind: 'found'; prepared: PreparedImport; choices: ImportChoices };
@@ -53,11 +53,11 @@ export function useBoundaryImport(
   const { runningTask, runTask } = useTask();
   const [step, setStep] = useState<ImportStep>({ kind: initialFile ? 'reading' : 'choosing' });
 
-  const showRefusal = (
-    origin: ImportRefusal['origin'],
+  const showFailure = (
+    origin: ImportFailure['origin'],
     reason: string,
-    kind: RefusalKind = 'invalid',
-  ): void => setStep({ kind: 'choosing', refusal: { origin, reason, kind } });
+    kind: ImportErrorKind = 'invalid',
+  ): void => setStep({ kind: 'choosing', failure: { origin, reason, kind } });
 
   const createAsk =
     ({ signal }: TaskContext): Ask =>
@@ -73,7 +73,7 @@ export function useBoundaryImport(
       });
 
   async function readSource(
-    origin: ImportRefusal['origin'],
+    origin: ImportFailure['origin'],
     loadSource: () => Promise<string | Uint8Array>,
   ): Promise<void> {
     setStep({ kind: 'reading' });
@@ -81,7 +81,7 @@ export function useBoundaryImport(
       const { readBoundaries, prepareImport } = await import('@/core/exchange/textFormats');
       const context = { ...createSubtask(task, 0, READING_SHARE), ask: createAsk(task) };
       const result = await readBoundaries(await loadSource(), context);
-      if (!result.ok) return { kind: 'choosing', refusal: { ...result, origin } };
+      if (!result.ok) return { kind: 'choosing', failure: { ...result, origin } };
       const building = createSubtask(task, READING_SHARE, 1);
       const prepared = await prepareImport(result.value, existing, device.newId, building);
       return task.signal.aborted
@@ -92,12 +92,12 @@ export function useBoundaryImport(
   }
 
   async function readFile(file: ByteSource): Promise<void> {
-    if (file.size > LIMITS.fileBytes) showRefusal('file', `${TOO_LARGE}.`);
+    if (file.size > LIMITS.fileBytes) showFailure('file', `${TOO_LARGE}.`);
     else await readSource('file', () => file.read());
   }
 
   const readInitialFile = useEffectEvent((file: ByteSource) =>
-    readFile(file).catch(() => showRefusal('file', TRY_AGAIN)),
+    readFile(file).catch(() => showFailure('file', TRY_AGAIN)),
   );
   useEffect(() => {
     if (initialFile) void waitForPaint().then(() => readInitialFile(initialFile));
@@ -112,8 +112,8 @@ export function useBoundaryImport(
   return {
     step: step.kind === 'reading' ? { ...step, fraction: runningTask?.fraction } : step,
     handleReadText: (text) =>
-      readSource('text', async () => text).catch(() => showRefusal('text', TRY_AGAIN)),
-    handlePickFile: () => pickAndRead().catch(() => showRefusal('file', TRY_AGAIN)),
+      readSource('text', async () => text).catch(() => showFailure('text', TRY_AGAIN)),
+    handlePickFile: () => pickAndRead().catch(() => showFailure('file', TRY_AGAIN)),
     handleChoose: (choices) =>
       setStep((current) => (current.kind === 'found' ? { ...current, choices } : current)),
     handleBack() {

@@ -9,7 +9,7 @@ import { selectStorageNews } from '@/store/persistence/savingSelectors';
 import { newsPosted } from '@/store/persistence/savingState';
 import { startPersistence } from '@/store/persistence/startPersistence';
 
-const PATIENCE_MS = 3000;
+const START_TIMEOUT_MS = 3000;
 
 interface StorageStart {
   phase: 'reading' | 'slow' | 'ready';
@@ -29,7 +29,7 @@ export function useStorageStart(): StorageStart {
     const patience = setTimeout(() => {
       setPhase('slow');
       hideSplash();
-    }, PATIENCE_MS);
+    }, START_TIMEOUT_MS);
     void startPersistence(store, services).then(() => {
       clearTimeout(patience);
       setPhase('ready');

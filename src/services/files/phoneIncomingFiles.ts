@@ -28,25 +28,25 @@ export function createIncomingFiles(): IncomingFiles {
   let subscriber: ((incoming: IncomingFile) => void) | null = null;
   let receivedCount = 0;
 
-  function deliver(incoming: IncomingFile): void {
+  function deliverFile(incoming: IncomingFile): void {
     if (subscriber) subscriber(incoming);
     else queue.push(incoming);
   }
 
   addEventListener('url', ({ url }) => {
-    if (FILE_URL_PATTERN.test(url)) deliver({ url, mayBeRedelivered: false });
+    if (FILE_URL_PATTERN.test(url)) deliverFile({ url, mayBeRedelivered: false });
   });
   void getInitialURL().then(async (url) => {
     if (!url || !FILE_URL_PATTERN.test(url)) return;
     const mayBeRedelivered =
       Platform.OS === 'android' && (await recordLaunchUrl(url).catch(() => true));
-    deliver({ url, mayBeRedelivered });
+    deliverFile({ url, mayBeRedelivered });
   });
 
   return {
     subscribe(listener) {
       subscriber = listener;
-      queue.splice(0).forEach(deliver);
+      queue.splice(0).forEach(deliverFile);
       return () => {
         if (subscriber === listener) subscriber = null;
       };

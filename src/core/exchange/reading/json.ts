@@ -1,4 +1,4 @@
-import { quote, Refusal } from './Refusal';
+import { quote, ImportError } from './ImportError';
 
 const MAX_DEPTH = 100;
 const MAX_QUOTED_VALUES = 20;
@@ -23,10 +23,11 @@ export function quoteJson(value: unknown): string {
 
 export function requireArray(value: unknown): unknown[] {
   if (Array.isArray(value)) return value;
-  if (value === undefined) throw new Refusal('One of its shapes has no coordinates.');
-  throw new Refusal(`It has ${quoteJson(value)} where a list belongs.`);
+  if (value === undefined) throw new ImportError('One of its shapes has no coordinates.');
+  throw new ImportError(`It has ${quoteJson(value)} where a list belongs.`);
 }
 
 export function assertJsonDepth(depth: number): void {
-  if (depth > MAX_DEPTH) throw new Refusal(`Its shapes are nested more than ${MAX_DEPTH} deep.`);
+  if (depth > MAX_DEPTH)
+    throw new ImportError(`Its shapes are nested more than ${MAX_DEPTH} deep.`);
 }

@@ -6,7 +6,7 @@ import { readArchive } from './formats/readArchive';
 import { isShapefile, readShapefile } from './formats/readShapefile';
 import { decodeText, readTextFeatures } from './formats/readText';
 import { isZip } from './formats/unpackZip';
-import { limitVertices, Refusal } from './Refusal';
+import { limitVertices, ImportError } from './ImportError';
 import { MIN_CORNER_COUNT } from './shapes/corners';
 import { chooseNameColumn, getShapeName } from './shapes/names';
 import { readFeatures } from './shapes/readFeatures';
@@ -20,18 +20,18 @@ export const isBinaryText = (text: string): boolean =>
   BINARY_PREFIX.test(text.slice(0, PREFIX_LENGTH));
 
 async function readText(text: string, isTyped: boolean, context: ReadContext): Promise<Findings> {
-  if (!/\S/.test(text)) throw new Refusal('It is empty.');
+  if (!/\S/.test(text)) throw new ImportError('It is empty.');
   await context.checkpoint();
   const features = await readTextFeatures(text, context);
   if (features) return readFeatures(features, context);
   if (isBinaryText(text)) {
-    throw new Refusal('It is not GeoJSON, KML, KMZ, GPX, CSV, WKT or a zipped shapefile.');
+    throw new ImportError('It is not GeoJSON, KML, KMZ, GPX, CSV, WKT or a zipped shapefile.');
   }
   try {
     return await readCornerList(text, isTyped, context);
   } catch (error) {
-    const isSurvey = error instanceof Refusal && error.kind !== 'invalid';
-    throw isSurvey ? new Refusal(error.message, error.kind, text) : error;
+    const isSurvey = error instanceof ImportError && error.kind !== 'invalid';
+    throw isSurvey ? new ImportError(error.message, error.kind, text) : error;
   }
 }
 
@@ -67,7 +67,7 @@ function removeUnusableShapes(findings: Findings): Findings {
   }
   if (shapes.some(({ corners }) => corners.length > 0)) return { ...findings, shapes, skipped };
   const last = skipped.at(-1);
-  throw new Refusal(`It holds nothing to measure${last ? `, only ${last}` : ''}.`);
+  throw new ImportError(`It holds nothing to measure${last ? `, only ${last}` : ''}.`);
 }
 
 /**
@@ -87,7 +87,7 @@ export async function readBoundaries(
     }
     return { ok: true, value: { ...findings, nameColumn } };
   } catch (error) {
-    if (error instanceof Refusal) {
+    if (error instanceof ImportError) {
       return { ok: false, reason: error.message, kind: error.kind, surveyText: error.surveyText };
     }
     throw error;

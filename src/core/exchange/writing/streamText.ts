@@ -14,18 +14,18 @@ export const streamText =
     const encoder = new TextEncoder();
     let texts: string[] = [];
     let length = 0;
-    function flush(): void {
+    function flushBuffer(): void {
       writeChunk(encoder.encode(texts.join('')));
       texts = [];
       length = 0;
     }
     const write: WriteText = (text) => {
-      if (length >= CHUNK_LENGTH) flush();
+      if (length >= CHUNK_LENGTH) flushBuffer();
       texts.push(text);
       length += text.length;
     };
     await runStepsInTask(createSteps(write), task);
-    flush();
+    flushBuffer();
   };
 
 /** Writes a list of any length in batches, with `separator` between them. */

@@ -93,7 +93,7 @@ export function measureSupport(field: Field, ellipse: EdgeEllipse): number {
 }
 
 /** Coordinate ascent from `initial` to the best ellipse nearby that `isAllowed`. */
-export function climbEllipse(
+export function refineEllipse(
   field: Field,
   initial: EdgeEllipse,
   isAllowed: (ellipse: EdgeEllipse) => boolean,

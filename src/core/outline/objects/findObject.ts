@@ -49,7 +49,7 @@ function findBlob(segmentation: Segmentation, seed: Point, model: ObjectModel): 
   return cell ? blobs.get(labels[cell.y * heights.width + cell.x]) : undefined;
 }
 
-const leavesCrop = ({ crop }: Segmentation, blob: Blob): boolean =>
+const exceedsCrop = ({ crop }: Segmentation, blob: Blob): boolean =>
   (blob.minX === 1 && crop.x > 0) ||
   (blob.minY === 1 && crop.y > 0) ||
   (blob.maxX === crop.width && crop.x + crop.width < crop.level.width) ||
@@ -73,7 +73,7 @@ function matchObject(
     const blob = findBlob(segmentation, seed, model);
     if (!blob) break;
     const contour = traceEdge(segmentation, blob.firstIndex);
-    if (leavesCrop(segmentation, blob)) {
+    if (exceedsCrop(segmentation, blob)) {
       growth = (Math.max(blob.maxX - blob.minX, blob.maxY - blob.minY) * crop.level.scale) / 2;
     } else {
       const ratio = getSignedArea(contour) / getSignedArea(model.example);

@@ -7,7 +7,7 @@ import { getMedian } from '../quantile';
 import { getWindow } from '../raster/grid';
 import { getLongEdge, type Level } from '../raster/level';
 import {
-  climbEllipse,
+  refineEllipse,
   createEllipse,
   getMinorRadius,
   getStepSpan,
@@ -61,7 +61,7 @@ function findBestEllipse(field: Field, centre: Point): EdgeEllipse {
   return ellipses
     .sort((a, b) => b.score - a.score)
     .slice(0, CLIMB_COUNT)
-    .map((ellipse) => climbEllipse(field, ellipse, isAllowed))
+    .map((ellipse) => refineEllipse(field, ellipse, isAllowed))
     .reduce((a, b) => (b.score > a.score ? b : a));
 }
 

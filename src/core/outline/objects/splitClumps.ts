@@ -1,6 +1,6 @@
 import { forEachCell } from '../raster/grid';
 import {
-  climbEllipse,
+  refineEllipse,
   createEllipse,
   getMinorRadius,
   getRelativeDistance,
@@ -53,16 +53,16 @@ function findMembers(
     for (let x = blob.minX + spacing; x < blob.maxX; x += spacing) {
       if (!isInBlob(x, y)) continue;
       const circle = createEllipse(heights, { x, y }, startRadius, startRadius, candidates.length);
-      candidates.push(climbEllipse(heights, circle, isAllowed));
+      candidates.push(refineEllipse(heights, circle, isAllowed));
     }
   }
 
   const members: EdgeEllipse[] = [];
-  const overlaps = (a: EdgeEllipse, b: EdgeEllipse): boolean =>
+  const areOverlapping = (a: EdgeEllipse, b: EdgeEllipse): boolean =>
     Math.min(getRelativeDistance(a, b.x, b.y), getRelativeDistance(b, a.x, a.y)) <
     MIN_CENTRE_DISTANCE;
   for (const candidate of candidates.sort((a, b) => b.score - a.score)) {
-    if (members.some((member) => overlaps(member, candidate))) continue;
+    if (members.some((member) => areOverlapping(member, candidate))) continue;
     if (measureSupport(heights, candidate) >= MEMBER.minSupport) members.push(candidate);
   }
   return members;

@@ -64,15 +64,17 @@ function offsetRing(ring: Point[], distance: number): Point[] {
   });
   return ring.flatMap((corner, index) => {
     const [before, after] = [normals[(index || ring.length) - 1], normals[index]];
-    const shift = (x: number, y: number): Point => ({
+    const offsetCorner = (x: number, y: number): Point => ({
       x: corner.x + distance * x,
       y: corner.y + distance * y,
     });
     const cosine = before.x * after.x + before.y * after.y;
     const edgesOverlap = (before.x * after.y - before.y * after.x) * distance < 0;
-    if (edgesOverlap) return [shift(before.x, before.y), corner, shift(after.x, after.y)];
-    if (cosine < MIN_MITRE_COSINE) return [shift(before.x, before.y), shift(after.x, after.y)];
-    return [shift((before.x + after.x) / (1 + cosine), (before.y + after.y) / (1 + cosine))];
+    if (edgesOverlap)
+      return [offsetCorner(before.x, before.y), corner, offsetCorner(after.x, after.y)];
+    if (cosine < MIN_MITRE_COSINE)
+      return [offsetCorner(before.x, before.y), offsetCorner(after.x, after.y)];
+    return [offsetCorner((before.x + after.x) / (1 + cosine), (before.y + after.y) / (1 + cosine))];
   });
 }
 

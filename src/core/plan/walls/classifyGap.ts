@@ -99,10 +99,12 @@ function findLeafTips(gap: Gap, { searchLines, searchWalls, searchDoors }: GapCo
 /** A leaf that is drawn with a thickness, or with a straight line for its swing. */
 function isDoorSymbol(gap: Gap, tip: Point, { searchLines }: GapContext): boolean {
   const [tipZone, gapZone] = [createPointBand(tip, 70), expandBand(gap, FRAME_WIDTH, 60)];
-  const joins = (from: Point, to: Point): boolean =>
+  const isJoiningLine = (from: Point, to: Point): boolean =>
     isInBand(tipZone, from) && isInBand(gapZone, to);
   return (
-    searchLines(tipZone).filter(({ from, to }) => joins(from, to) || joins(to, from)).length >= 2
+    searchLines(tipZone).filter(
+      ({ from, to }) => isJoiningLine(from, to) || isJoiningLine(to, from),
+    ).length >= 2
   );
 }
 

@@ -1,4 +1,4 @@
-import { quote } from '@/core/exchange/reading/Refusal';
+import { quote } from '@/core/exchange/reading/ImportError';
 import type { DeedCall, SurveyRow, SurveyUnit } from '@/types/survey.types';
 
 import {

@@ -7,12 +7,12 @@ import { openMap, type ShowScene } from './openMap';
 
 const RETRY_MS = 3000;
 /** A map that opens sooner than this spares the work of drawing every shape twice. */
-const PATIENCE_MS = 500;
+const FALLBACK_DELAY_MS = 500;
 
 const Belated: React.FC<React.PropsWithChildren> = ({ children }) => {
   const [isDue, setDue] = useState(false);
   useEffect(() => {
-    const timer = setTimeout(() => setDue(true), PATIENCE_MS);
+    const timer = setTimeout(() => setDue(true), FALLBACK_DELAY_MS);
     return () => clearTimeout(timer);
   }, []);
   return isDue && children;

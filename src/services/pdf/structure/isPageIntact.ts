@@ -38,7 +38,10 @@ const toList = (object: PDFObject | undefined): (PDFObject | undefined)[] =>
 const getFilters = ({ dict }: PDFRawStream): string => toList(getEntry(dict, 'Filter')).join();
 
 /** Rejects if the data is invalid or its checksum differs. pdf.js reports neither. */
-async function inflate(bytes: Uint8Array, onChunk?: (chunk: Uint8Array) => void): Promise<void> {
+async function inflateStream(
+  bytes: Uint8Array,
+  onChunk?: (chunk: Uint8Array) => void,
+): Promise<void> {
   const input = new Blob([bytes as BlobPart]).stream();
   const reader = input.pipeThrough(new DecompressionStream('deflate')).getReader();
   for (let read = await reader.read(); !read.done; read = await reader.read())
@@ -67,7 +70,7 @@ function requireStream(object: PDFObject | undefined): PDFRawStream {
 
 async function checkStream(stream: PDFRawStream): Promise<void> {
   const isDeflated = getFilters(stream).startsWith('/FlateDecode') && stream.contents.length > 0;
-  if (isDeflated) await decodeUnpadded(stream.contents, inflate);
+  if (isDeflated) await decodeUnpadded(stream.contents, inflateStream);
   else if (DENSE_FILTERS.includes(getFilters(stream)) && hasZeroBlock(stream.contents)) {
     throw new Error('An image block is zeroed');
   }
@@ -85,7 +88,7 @@ async function readContent(stream: PDFRawStream): Promise<string> {
   }
   return decodeUnpadded(stream.contents, async (bytes) => {
     let content = '';
-    await inflate(bytes, (chunk) => (content += decoder.decode(chunk)));
+    await inflateStream(bytes, (chunk) => (content += decoder.decode(chunk)));
     return content;
   });
 }

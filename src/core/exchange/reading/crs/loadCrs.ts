@@ -1,7 +1,7 @@
 import type { Crs } from '@/types/import.types';
 
 import { printable } from '../../wording';
-import { quote, Refusal } from '../Refusal';
+import { quote, ImportError } from '../ImportError';
 import { findEpsgCode } from './crsNames';
 import { addDatumShift, loadEpsgDefinition, WGS84_EQUIVALENT_CODES } from './definitions';
 
@@ -20,8 +20,8 @@ interface ProjectionDetails {
   datum_params?: unknown;
 }
 
-const createUnknownCrsRefusal = (name: string): Refusal =>
-  new Refusal(
+const createUnknownCrsError = (name: string): ImportError =>
+  new ImportError(
     `It is in ${quote(name)}, a coordinate system that Ambit doesn't know. Save it in WGS 84 (EPSG:4326).`,
   );
 
@@ -32,17 +32,17 @@ export async function loadCrs(name: string, definition: string): Promise<Crs> {
   try {
     projection = new proj4.Proj(definition);
   } catch {
-    throw createUnknownCrsRefusal(name);
+    throw createUnknownCrsError(name);
   }
   const { a, projName, datum_params: shift } = projection as ProjectionDetails;
   if ((!shift && a !== WGS84_SEMI_MAJOR_AXIS) || projName === 'geocent') {
-    throw createUnknownCrsRefusal(name);
+    throw createUnknownCrsError(name);
   }
 
   const converter = proj4(projection, new proj4.Proj('WGS84'));
   // proj4 ignores the direction of the axes, which point west and south in South Africa.
   const sign = SOUTH_ORIENTED.test(definition) ? -1 : 1;
-  function convert(x: number, y: number): number[] {
+  function convertPosition(x: number, y: number): number[] {
     try {
       return converter.forward([sign * x, sign * y]);
     } catch {
@@ -54,9 +54,9 @@ export async function loadCrs(name: string, definition: string): Promise<Crs> {
     name,
     isProjected: projName !== 'longlat',
     toLatLng(x, y) {
-      const [lng, lat] = convert(x, y);
+      const [lng, lat] = convertPosition(x, y);
       if (Math.abs(lat) <= 90 && Math.abs(lng) <= 180) return { lat, lng };
-      throw new Refusal(`${quote(`${x}, ${y}`)} isn't a position in ${quote(name)}.`);
+      throw new ImportError(`${quote(`${x}, ${y}`)} isn't a position in ${quote(name)}.`);
     },
   };
 }
@@ -65,7 +65,7 @@ export async function loadCrs(name: string, definition: string): Promise<Crs> {
 export async function loadEpsgCrs(code: number): Promise<Crs | null> {
   if (WGS84_EQUIVALENT_CODES.has(code)) return null;
   const definition = await loadEpsgDefinition(code);
-  if (!definition) throw createUnknownCrsRefusal(`EPSG:${code}`);
+  if (!definition) throw createUnknownCrsError(`EPSG:${code}`);
   return loadCrs(`EPSG:${code}`, definition);
 }
 
@@ -84,5 +84,5 @@ export async function loadStatedCrs(statement: string): Promise<Crs | null> {
   const code = findEpsgCode(text);
   if (code !== null) return loadEpsgCrs(code);
   if (WGS84_NAME.test(text)) return null;
-  throw createUnknownCrsRefusal(printable(text));
+  throw createUnknownCrsError(printable(text));
 }

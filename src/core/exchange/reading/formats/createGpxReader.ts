@@ -3,7 +3,7 @@ import type { Position as LngLat } from 'geojson';
 import { readAngle } from '@/core/parsing/readAngles';
 import type { SourceFeature, XmlReader } from '@/types/import.types';
 
-import { limitListed, Refusal } from '../Refusal';
+import { limitListed, ImportError } from '../ImportError';
 import { createAttributeGetter } from './scanXml';
 
 const FEATURE_ELEMENTS = ['trk', 'rte', 'wpt'];
@@ -22,7 +22,7 @@ export function createGpxReader(getLine: () => number): XmlReader {
     const lng = readAngle(getLon(attributeText));
     const lat = readAngle(getLat(attributeText));
     if (lng && lat) return [lng.degrees, lat.degrees];
-    throw new Refusal(`The point on line ${getLine()} has no valid ${lat ? 'lon' : 'lat'}.`);
+    throw new ImportError(`The point on line ${getLine()} has no valid ${lat ? 'lon' : 'lat'}.`);
   }
 
   const beginFeature = (geometry: unknown): void =>

@@ -4,7 +4,7 @@ import { LIMITS } from '@/constants/limits';
 import type { Attributes, SourceFeature, XmlReader } from '@/types/import.types';
 
 import { RECIPE_PROPERTY } from '../../recipe';
-import { limitListed, limitSeparators, quote, Refusal } from '../Refusal';
+import { limitListed, limitSeparators, quote, ImportError } from '../ImportError';
 import { createAttributeGetter } from './scanXml';
 
 /** What a document lists. Only a placemark can hold a boundary. */
@@ -45,7 +45,7 @@ export function createKmlReader(getLine: () => number): XmlReader {
     const lng = Number(values[0] || NaN);
     const lat = Number(values[1] || NaN);
     if (!values[3] && Number.isFinite(lng + lat)) return [lng, lat];
-    throw new Refusal(
+    throw new ImportError(
       `${quote(tuple)}, in the list that ends on line ${getLine()}, isn't a coordinate.`,
     );
   }

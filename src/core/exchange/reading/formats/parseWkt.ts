@@ -1,6 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 
-import { limitSeparators, quote, Refusal } from '../Refusal';
+import { limitSeparators, quote, ImportError } from '../ImportError';
 
 const SIMPLE_GEOMETRY = /\b([A-Z]{5,20})(?: ?(?:ZM|Z|M))? ?(\((?:[-+\d.,() ]|E(?=[-+\d]))*\))/g;
 const SUPPORTED_TYPE = /^(MULTI)?(POINT|LINESTRING|POLYGON)/;
@@ -8,12 +8,12 @@ const COLLECTION_SYNTAX = /GEOMETRYCOLLECTION|[A-Z]{5,20} EMPTY|[ZM(), ]/g;
 const CURVED_TYPE = /CURVE|CIRCULAR|SURFACE/;
 const POSITION = /[^(), ][^(),]*/g;
 
-function parseCoordinateList(list: string, createRefusal: () => Refusal): unknown {
+function parseCoordinateList(list: string, createError: () => ImportError): unknown {
   const json = list
     .replace(POSITION, (position) => {
       const values = position.trim().split(' ').map(Number);
       if (values.length < 2 || values.length > 4 || !values.every(Number.isFinite)) {
-        throw new Refusal(`${quote(position)} isn't a WKT coordinate.`);
+        throw new ImportError(`${quote(position)} isn't a WKT coordinate.`);
       }
       return `[${values[0]},${values[1]}]`;
     })
@@ -22,7 +22,7 @@ function parseCoordinateList(list: string, createRefusal: () => Refusal): unknow
   try {
     return JSON.parse(json);
   } catch {
-    throw createRefusal();
+    throw createError();
   }
 }
 
@@ -32,31 +32,31 @@ function parseCoordinateList(list: string, createRefusal: () => Refusal): unknow
  */
 export function parseWkt(wkt: string): unknown {
   limitSeparators(wkt, ',', 2 * LIMITS.importedVertices);
-  const createRefusal = (): Refusal => new Refusal(`${quote(wkt)} isn't valid WKT.`);
+  const createError = (): ImportError => new ImportError(`${quote(wkt)} isn't valid WKT.`);
   const text = wkt.toUpperCase().replace(/\s+/g, ' ');
   if (CURVED_TYPE.test(text)) {
-    throw new Refusal(`${quote(wkt)} is a curved WKT type. Save the shapes as polygons.`);
+    throw new ImportError(`${quote(wkt)} is a curved WKT type. Save the shapes as polygons.`);
   }
 
   const geometries: unknown[] = [];
   const rest = text.replace(SIMPLE_GEOMETRY, (_, keyword: string, list: string) => {
     const type = SUPPORTED_TYPE.exec(keyword)?.[0];
-    if (!type) throw createRefusal();
+    if (!type) throw createError();
     // The last member of a collection is followed by the collection's own parenthesis.
     const end = findClosingParenthesis(list, 0);
-    if (end < 0) throw createRefusal();
+    if (end < 0) throw createError();
     const members = list.slice(0, end + 1);
     const isPoints = type.endsWith('POINT');
     geometries.push({
       type: isPoints ? 'MultiPoint' : type,
       coordinates: parseCoordinateList(
         isPoints ? `(${members.replace(/[()]/g, '')})` : members,
-        createRefusal,
+        createError,
       ),
     });
     return list.slice(end + 1);
   });
-  if (rest.replace(COLLECTION_SYNTAX, '') !== '') throw createRefusal();
+  if (rest.replace(COLLECTION_SYNTAX, '') !== '') throw createError();
   return { type: 'GeometryCollection', geometries };
 }
 

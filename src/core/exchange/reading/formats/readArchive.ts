@@ -1,6 +1,6 @@
 import type { ReadContext, SourceFeature } from '@/types/import.types';
 
-import { Refusal } from '../Refusal';
+import { ImportError } from '../ImportError';
 import { decodeText, readTextFeatures } from './readText';
 import { readShapefile } from './readShapefile';
 import { unpackZip } from './unpackZip';
@@ -50,7 +50,7 @@ export async function readArchive(
 
   const tables = [...files].filter(([path]) => TABLE_FILE.test(path));
   if (tables.length === 1) return decodeText(tables[0][1]);
-  throw new Refusal(
+  throw new ImportError(
     'It holds no KML, GeoJSON, GPX or shapefile. Save a spreadsheet as one CSV file.',
   );
 }

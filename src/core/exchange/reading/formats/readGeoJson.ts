@@ -2,8 +2,8 @@ import type { Crs, SourceFeature } from '@/types/import.types';
 
 import { printable } from '../../wording';
 import { loadStatedCrs } from '../crs/loadCrs';
+import { limitListed, limitSeparators, ImportError } from '../ImportError';
 import { asRecord, assertJsonDepth, getTypeName, requireArray } from '../json';
-import { limitListed, limitSeparators, Refusal } from '../Refusal';
 
 /** More arrays, or objects, than a 50 MB export of sampled curves holds. */
 const MAX_CONTAINER_COUNT = 2_000_000;
@@ -41,7 +41,7 @@ export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);
   } catch (error) {
-    throw new Refusal(`It isn't valid JSON: ${printable((error as Error).message)}`);
+    throw new ImportError(`It isn't valid JSON: ${printable((error as Error).message)}`);
   }
 }
 

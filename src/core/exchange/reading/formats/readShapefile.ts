@@ -5,7 +5,7 @@ import parseDbf from 'parsedbf';
 import type { Attributes, ReadContext, SourceFeature } from '@/types/import.types';
 
 import { loadStatedCrs } from '../crs/loadCrs';
-import { limitListed, Refusal } from '../Refusal';
+import { limitListed, ImportError } from '../ImportError';
 
 // Offsets are from the ESRI Shapefile Technical Description. The .shp records are read here
 // because the npm readers, shpjs and shapefile, import modules that only Node or a browser resolves.
@@ -33,7 +33,7 @@ export const isShapefile = (bytes: Uint8Array): boolean =>
   bytes.length >= HEADER_BYTES && createView(bytes).getUint32(0) === FILE_CODE;
 
 function assertIntact(condition: boolean): void {
-  if (!condition) throw new Refusal('Its shapefile is damaged or cut short.');
+  if (!condition) throw new ImportError('Its shapefile is damaged or cut short.');
 }
 
 function readCount(record: DataView, offset: number): number {
@@ -64,7 +64,8 @@ function readParts(record: DataView): LngLat[][] {
 /** A polygon record lists outer rings and holes alike. `nestRings` tells them apart later. */
 function readGeometry(record: DataView): unknown {
   const type = readCount(record, 0);
-  if (type === MULTIPATCH_TYPE) throw new Refusal('Its shapefile holds 3D surfaces, not outlines.');
+  if (type === MULTIPATCH_TYPE)
+    throw new ImportError('Its shapefile holds 3D surfaces, not outlines.');
   switch (type % 10) {
     case SHAPE_TYPES.point:
       return { type: 'MultiPoint', coordinates: readPoints(record, 4, 1) };

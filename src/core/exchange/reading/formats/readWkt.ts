@@ -2,7 +2,7 @@ import type { Crs, ReadContext, SourceFeature } from '@/types/import.types';
 
 import { findEpsgCode } from '../crs/crsNames';
 import { loadEpsgCrs } from '../crs/loadCrs';
-import { limitListed, quote, Refusal } from '../Refusal';
+import { limitListed, quote, ImportError } from '../ImportError';
 import { OPENING_LENGTH, splitRows, visitRows, type TextRow } from '../tables/textRows';
 import { findClosingParenthesis, parseWkt } from './parseWkt';
 import { parseJson } from './readGeoJson';
@@ -44,7 +44,7 @@ async function extractWkt(text: string, { checkpoint }: ReadContext) {
   let offset = 0;
   for (let match = start.exec(text); match; match = start.exec(text)) {
     const end = findClosingParenthesis(text, start.lastIndex) + 1;
-    if (end === 0) throw new Refusal(`${quote(text.slice(match.index))} is cut short.`);
+    if (end === 0) throw new ImportError(`${quote(text.slice(match.index))} is cut short.`);
     const wkt = text.slice(match.index + match[0].indexOf(';') + 1, end);
     limitListed(extracted.push({ geometry: parseWkt(wkt), srid: Number(match[1]) || null }));
     pieces.push(text.slice(offset, match.index));

@@ -1,6 +1,6 @@
 import type { ReadContext, SourceFeature, XmlReader } from '@/types/import.types';
 
-import { quote, Refusal } from '../Refusal';
+import { quote, ImportError } from '../ImportError';
 import { createGpxReader } from './createGpxReader';
 import { createKmlReader } from './createKmlReader';
 import { scanXml } from './scanXml';
@@ -10,7 +10,7 @@ const KML_ROOTS = ['kml', 'Document', 'Folder', 'Placemark'];
 function createReader(rootName: string, getLine: () => number): XmlReader {
   if (rootName === 'gpx') return createGpxReader(getLine);
   if (KML_ROOTS.includes(rootName)) return createKmlReader(getLine);
-  throw new Refusal(`It is ${quote(rootName)} XML, which is neither KML nor GPX.`);
+  throw new ImportError(`It is ${quote(rootName)} XML, which is neither KML nor GPX.`);
 }
 
 /** Reads KML or GPX as it streams by. The whole tree of a long track would not fit on a phone. */

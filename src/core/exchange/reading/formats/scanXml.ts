@@ -1,6 +1,6 @@
 import type { ReadContext, XmlReader } from '@/types/import.types';
 
-import { Refusal } from '../Refusal';
+import { ImportError } from '../ImportError';
 
 const MAX_DEPTH = 100;
 const CHARACTERS_PER_BATCH = 100_000;
@@ -55,12 +55,12 @@ export async function scanXml(
   let text = '';
 
   const getLine = (): number => xml.slice(0, offset).split('\n').length;
-  const createDamageRefusal = (): Refusal =>
-    new Refusal(`Its XML is damaged or cut short, at line ${getLine()}.`);
+  const createDamageError = (): ImportError =>
+    new ImportError(`Its XML is damaged or cut short, at line ${getLine()}.`);
 
   function findRequired(marker: string): number {
     const index = xml.indexOf(marker, offset);
-    if (index < 0) throw createDamageRefusal();
+    if (index < 0) throw createDamageError();
     return index;
   }
 
@@ -69,7 +69,7 @@ export async function scanXml(
     const written = xml.slice(offset + 2, end);
     const name = path.pop();
     const isMatch = name === written || name === written.slice(written.indexOf(':') + 1).trim();
-    if (!isMatch || name === undefined) throw createDamageRefusal();
+    if (!isMatch || name === undefined) throw createDamageError();
     reader?.close(name, text, path);
     text = '';
     offset = end + 1;
@@ -78,7 +78,7 @@ export async function scanXml(
   function readStartTag(): void {
     START_TAG.lastIndex = offset;
     const match = START_TAG.exec(xml);
-    if (!match) throw createDamageRefusal();
+    if (!match) throw createDamageError();
     const name = match[1];
     const attributeText = match[2] ?? '';
     reader ??= createReader(name, getLine);
@@ -87,7 +87,7 @@ export async function scanXml(
     offset += match[0].length;
     if (attributeText.endsWith('/')) return reader.close(name, '', path);
     if (path.push(name) > MAX_DEPTH) {
-      throw new Refusal(`Its XML is nested more than ${MAX_DEPTH} deep.`);
+      throw new ImportError(`Its XML is nested more than ${MAX_DEPTH} deep.`);
     }
     if (FREE_TEXT_ELEMENTS.has(name)) {
       offset = findRequired(`</${match[0].slice(1, -1 - attributeText.length)}>`);
@@ -118,6 +118,6 @@ export async function scanXml(
       await checkpoint(offset / xml.length);
     }
   }
-  if (!reader || path.length > 0) throw createDamageRefusal();
+  if (!reader || path.length > 0) throw createDamageError();
   return reader;
 }

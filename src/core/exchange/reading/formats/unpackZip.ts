@@ -3,7 +3,7 @@ import { Unzip, UnzipInflate } from 'fflate';
 import { LIMITS } from '@/constants/limits';
 import type { ReadContext } from '@/types/import.types';
 
-import { Refusal, TOO_LARGE } from '../Refusal';
+import { ImportError, TOO_LARGE } from '../ImportError';
 
 /** Deflate packs at most 1032 to 1, so one slice cannot unpack to far beyond the limit. */
 const SLICE_BYTES = 16 * 1024;
@@ -13,7 +13,7 @@ const DAMAGED = 'The archive is damaged, cut short or locked with a password.';
 export const isZip = (bytes: Uint8Array): boolean =>
   bytes[0] === 0x50 && bytes[1] === 0x4b && bytes[2] < 0x09;
 
-function concatenate(chunks: readonly Uint8Array[]): Uint8Array {
+function concatenateChunks(chunks: readonly Uint8Array[]): Uint8Array {
   const bytes = new Uint8Array(chunks.reduce((sum, { length }) => sum + length, 0));
   let offset = 0;
   for (const chunk of chunks) {
@@ -42,7 +42,7 @@ export async function unpackZip(
       chunks.push(chunk);
       if (!isFinal) return;
       openEntryCount--;
-      files.set(entry.name, concatenate(chunks.splice(0)));
+      files.set(entry.name, concatenateChunks(chunks.splice(0)));
     };
     entry.start();
   });
@@ -52,11 +52,11 @@ export async function unpackZip(
     try {
       archive.push(bytes.subarray(start, start + SLICE_BYTES), start + SLICE_BYTES >= bytes.length);
     } catch {
-      throw new Refusal(DAMAGED);
+      throw new ImportError(DAMAGED);
     }
-    if (byteCount > LIMITS.fileBytes) throw new Refusal(`${TOO_LARGE} when unpacked.`);
+    if (byteCount > LIMITS.fileBytes) throw new ImportError(`${TOO_LARGE} when unpacked.`);
     await checkpoint();
   }
-  if (openEntryCount > 0) throw new Refusal(DAMAGED);
+  if (openEntryCount > 0) throw new ImportError(DAMAGED);
   return files;
 }

@@ -1,7 +1,7 @@
 import type { LatLng } from '@/types/geometry.types';
 
+import { quote, ImportError } from '../ImportError';
 import { asRecord, assertJsonDepth, getTypeName, quoteJson, requireArray } from '../json';
-import { quote, Refusal } from '../Refusal';
 
 const GEOMETRY_TYPE = /^(multi)?(polygon|linestring|point)$/;
 
@@ -25,9 +25,10 @@ export function collectParts(root: unknown, readCorners: (positions: unknown) =>
       for (const member of requireArray(geometries)) addGeometry(member, depth + 1);
       return;
     }
-    if (type === undefined) throw new Refusal('It is JSON, but not GeoJSON. Save it as GeoJSON.');
+    if (type === undefined)
+      throw new ImportError('It is JSON, but not GeoJSON. Save it as GeoJSON.');
     if (!GEOMETRY_TYPE.test(typeName)) {
-      throw new Refusal(
+      throw new ImportError(
         `${typeof type === 'string' ? quote(type) : quoteJson(type)} is no GeoJSON type.`,
       );
     }

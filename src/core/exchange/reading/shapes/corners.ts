@@ -4,8 +4,8 @@ import { readAngle } from '@/core/parsing/readAngles';
 import type { LatLng } from '@/types/geometry.types';
 import type { Crs, FoundShape } from '@/types/import.types';
 
+import { quote, ImportError } from '../ImportError';
 import { quoteJson, requireArray } from '../json';
-import { quote, Refusal } from '../Refusal';
 
 export const MIN_CORNER_COUNT = 3;
 
@@ -52,7 +52,7 @@ export function createPolygonShapes(
 function readNumber(value: unknown, position: unknown): number {
   const number = typeof value === 'string' ? readAngle(value)?.degrees : value;
   if (typeof number === 'number') return number;
-  throw new Refusal(`${quoteJson(position)} isn't a longitude and a latitude.`);
+  throw new ImportError(`${quoteJson(position)} isn't a longitude and a latitude.`);
 }
 
 /** Web maps and Pacific data let longitudes run on past 180°. */
@@ -68,7 +68,7 @@ function readDegrees(position: unknown): LatLng {
     Math.abs(lng) <= MAX_LAT && Math.abs(lat) <= MAX_LNG
       ? 'This format puts the longitude first.'
       : "The file doesn't name its projected system. Zip a shapefile with its .prj, or save the file in WGS 84.";
-  throw new Refusal(`${quote(`${lng}, ${lat}`)} is off the globe. ${cause}`);
+  throw new ImportError(`${quote(`${lng}, ${lat}`)} is off the globe. ${cause}`);
 }
 
 /** Validates a list of GeoJSON positions, and converts it from `crs`. */
@@ -82,7 +82,7 @@ export function readPositions(positions: unknown, crs?: Crs | null): LatLng[] {
     points.length > 0 &&
     points.every(({ x, y }) => Math.abs(x) <= MAX_LNG && Math.abs(y) <= MAX_LAT);
   if (crs.isProjected && looksLikeDegrees) {
-    throw new Refusal(
+    throw new ImportError(
       `It names ${quote(crs.name)}, a projected system, but its coordinates look like degrees.`,
     );
   }

@@ -2,8 +2,8 @@ import type { LatLng } from '@/types/geometry.types';
 import type { Ask, Findings, FoundShape, ReadContext, SourceFeature } from '@/types/import.types';
 
 import { counted } from '../../wording';
+import { limitVertices } from '../ImportError';
 import { requireArray } from '../json';
-import { limitVertices } from '../Refusal';
 import { collectParts } from './collectParts';
 import {
   createPolygonShapes,

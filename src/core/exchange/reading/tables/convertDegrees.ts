@@ -5,8 +5,8 @@ import { writeCompassPlace } from '@/core/parsing/writePlace';
 import type { LatLng } from '@/types/geometry.types';
 import type { Ask, Question, ReadContext } from '@/types/import.types';
 
-import { quote, Refusal } from '../Refusal';
-import { createSiteGridRefusal } from './convertGrid';
+import { quote, ImportError } from '../ImportError';
+import { createSiteGridError } from './convertGrid';
 import type { CornerList, CornerRow } from './cornerList';
 
 const ORDER_LABELS = { lat: 'Latitude first', lng: 'Longitude first' } as const;
@@ -52,7 +52,7 @@ async function resolveAxisOrder(list: CornerList, isTyped: boolean, ask: Ask): P
     return { label: ORDER_LABELS[order], detail, answer: order };
   });
   const mayBeGrid = hasImplausibleSteps(unlabelled);
-  if (options.length === 0 && mayBeGrid) throw createSiteGridRefusal();
+  if (options.length === 0 && mayBeGrid) throw createSiteGridError();
   if (options.length === 0) return orders[0];
 
   // The field for typed corners says that the latitude comes first.
@@ -66,7 +66,7 @@ async function resolveAxisOrder(list: CornerList, isTyped: boolean, ask: Ask): P
     ],
   };
   const order = await ask(question);
-  if (!order) throw createSiteGridRefusal();
+  if (!order) throw createSiteGridError();
   return order;
 }
 
@@ -81,7 +81,7 @@ export async function convertDegrees(
     const position = placeOf(pair, order);
     if (isOnGlobe(position)) return position;
     const written = quote(pair.map(({ degrees }) => degrees).join(', '));
-    throw new Refusal(
+    throw new ImportError(
       `Line ${line}, ${written}, is off the globe. A corner has one latitude, up to 90°, and one longitude, up to 180°.`,
     );
   });

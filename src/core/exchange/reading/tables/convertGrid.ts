@@ -6,7 +6,7 @@ import type { Ask, Crs, ReadContext } from '@/types/import.types';
 import { findEpsgCode, findUtmZone } from '../crs/crsNames';
 import { createUtmDefinition } from '../crs/definitions';
 import { loadCrs, loadEpsgCrs } from '../crs/loadCrs';
-import { Refusal } from '../Refusal';
+import { ImportError } from '../ImportError';
 import type { CornerList, Pair, TagColumn } from './cornerList';
 
 const CODE_HEADING = /epsg|srid|crs/i;
@@ -17,13 +17,13 @@ const BAND_S = { min: 3_540_000, max: 4_440_000 };
 const MIN_UTM_EASTING = 100_000;
 const MAX_UTM_EASTING = 1_000_000;
 
-export const createSiteGridRefusal = (): Refusal =>
-  new Refusal(
+export const createSiteGridError = (): ImportError =>
+  new ImportError(
     'These are metres or feet on a site grid or a projected system, not degrees. To put them on the map, name the system in a first line, such as “UTM zone 15N” or “EPSG:27700”.',
     'siteGrid',
   );
 
-const namesCrs = (text: string): boolean =>
+const containsCrsName = (text: string): boolean =>
   findEpsgCode(text) !== null || findUtmZone(text) !== null;
 
 /** The system of each run of rows, from a column that names one, or else from the text above. */
@@ -36,7 +36,7 @@ function findStatements(list: CornerList, preamble: string): Pick<TagColumn, 'st
       (heading === '' || ZONE_HEADING.test(heading)) &&
       (ZONE_WITH_BAND.test(values[0]) || (heading !== '' && /utm/i.test(preamble)));
     const prefixes = [isZone ? 'UTM ' : '', CODE_HEADING.test(heading) ? 'EPSG:' : ''];
-    const prefix = prefixes.find((each) => namesCrs(each + values[0]));
+    const prefix = prefixes.find((each) => containsCrsName(each + values[0]));
     if (prefix !== undefined) return { starts, values: values.map((value) => prefix + value) };
   }
   return { starts: [0], values: [preamble] };
@@ -52,7 +52,7 @@ async function loadGrid(
   const crs = code === null ? null : await loadEpsgCrs(code);
   if (crs?.isProjected) return crs;
   const utm = findUtmZone(statement);
-  if (!utm) throw createSiteGridRefusal();
+  if (!utm) throw createSiteGridError();
 
   const northing = Math.max(pair[0].degrees, pair[1].degrees);
   const isOutsideBandS = northing < BAND_S.min || northing > BAND_S.max;
@@ -80,7 +80,7 @@ function describeStart(crs: Crs, pair: Pair, order: Axis): string | null {
   try {
     return `Starts at ${writeCompassPlace(convertPair(crs, pair, order))}`;
   } catch (error) {
-    if (error instanceof Refusal) return null;
+    if (error instanceof ImportError) return null;
     throw error;
   }
 }

@@ -1,6 +1,6 @@
 import type { Angle, Axis } from '@/core/parsing/readAngles';
 
-import { limitListed, quote, Refusal } from '../Refusal';
+import { limitListed, quote, ImportError } from '../ImportError';
 
 /** As written, from left to right. The values may turn out to be metres or feet. */
 export type Pair = [Angle, Angle];
@@ -76,18 +76,22 @@ export function addCorner(list: CornerList, row: CornerRow, cells: readonly stri
 
 export function limitNotes(noteCount: number, cornerCount: number): void {
   if (noteCount <= MAX_EXCESS_NOTES + 3 * cornerCount) return;
-  throw new Refusal(cornerCount > 0 ? 'It is mostly text. Keep only the corners.' : NO_COORDINATES);
+  throw new ImportError(
+    cornerCount > 0 ? 'It is mostly text. Keep only the corners.' : NO_COORDINATES,
+  );
 }
 
 export function addNote(list: CornerList, line: number, text: string): void {
   limitNotes(list.notes.push({ line, text }), list.rows.length);
 }
 
-export const createLineRefusal = (line: number, text: string): Refusal =>
-  new Refusal(`Line ${line}, ${quote(text)}, isn't a latitude and a longitude.`);
+export const createLineError = (line: number, text: string): ImportError =>
+  new ImportError(`Line ${line}, ${quote(text)}, isn't a latitude and a longitude.`);
 
-export const createMissingCornerRefusal = (line: number, text: string): Refusal =>
-  new Refusal(`Line ${line}, ${quote(text)}, has no coordinates. Add them, or delete the line.`);
+export const createMissingCornerError = (line: number, text: string): ImportError =>
+  new ImportError(
+    `Line ${line}, ${quote(text)}, has no coordinates. Add them, or delete the line.`,
+  );
 
 /** Equal for labels of one series, such as "P3" and "P12", or "B" and "C". */
 export const getLabelPattern = (label: string): string =>

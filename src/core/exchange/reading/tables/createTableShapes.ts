@@ -8,7 +8,7 @@ import { flattenRing, nestRings } from '../shapes/nesting';
 import { outlineWalk } from '../shapes/outlineWalk';
 import type { CornerList, TagColumn } from './cornerList';
 import { OWNER_HEADING, type Grouping } from './groupCorners';
-import { expandRuns, splitAtClosures, splitAtRows, tidyName } from './partitions';
+import { expandRuns, splitAtClosures, splitAtRows, normaliseName } from './partitions';
 
 const RING_HEADING =
   /^(vertex[ _])?(part|ring|hole|part[ _]ring)([ _-]?(id|no\.?|number|index))?$/i;
@@ -19,7 +19,7 @@ const MIN_LOGGED_CORNERS = 30;
 const COPY_TOLERANCE = 1e-6;
 
 const getHeading = ({ heading, cellIndex }: TagColumn): string =>
-  tidyName(heading) || `Column ${cellIndex + 1}`;
+  normaliseName(heading) || `Column ${cellIndex + 1}`;
 
 /** The values at each shape's first row, and the heading of those that name the shapes. */
 function readAttributes({ rows, tagColumns }: CornerList, { partition, nameColumn }: Grouping) {

@@ -1,7 +1,7 @@
 import { readAnglePair, type Angle } from '@/core/parsing/readAngles';
 import type { Ask } from '@/types/import.types';
 
-import { quote } from '../Refusal';
+import { quote } from '../ImportError';
 import { MAX_SEARCHED_COLUMNS, type CoordinateFormat } from './cornerList';
 import { createAngleReader } from './createAngleReader';
 import type { TableLayout } from './readTable';

@@ -3,7 +3,7 @@ import type { LatLng } from '@/types/geometry.types';
 import type { ReadContext } from '@/types/import.types';
 
 import { counted } from '../../wording';
-import { quote, Refusal } from '../Refusal';
+import { quote, ImportError } from '../ImportError';
 import { MIN_CORNER_COUNT } from '../shapes/corners';
 import type { CornerList, TagColumn } from './cornerList';
 import {
@@ -11,7 +11,7 @@ import {
   splitAtClosures,
   splitAtRows,
   splitByValue,
-  tidyName,
+  normaliseName,
   type Partition,
 } from './partitions';
 
@@ -46,17 +46,17 @@ interface Split {
 }
 
 const listNames = (values: readonly string[]): string =>
-  [...new Set(values.slice(0, 100).map(tidyName))]
+  [...new Set(values.slice(0, 100).map(normaliseName))]
     .filter(Boolean)
     .slice(0, SHOWN_NAME_COUNT)
     .map(quote)
     .join(', ');
 
 const findColumns = ({ tagColumns }: CornerList, pattern: RegExp): TagColumn[] =>
-  tagColumns.filter(({ heading }) => pattern.test(tidyName(heading)));
+  tagColumns.filter(({ heading }) => pattern.test(normaliseName(heading)));
 
 /** So many different values label single corners, not shapes. */
-function labelsCorners({ values }: TagColumn, rowCount: number): boolean {
+function isCornerLabelColumn({ values }: TagColumn, rowCount: number): boolean {
   const names = values.map((value) => value.replace(/\s+/g, ' ').toLowerCase());
   return new Set(names).size > rowCount / 2;
 }
@@ -66,7 +66,7 @@ function groupByHeadings(list: CornerList, indices: number[]): Grouping {
   const { rows } = list;
   const grouping: Grouping = { partition: [indices] };
   function applyColumn(column: TagColumn): boolean {
-    if (labelsCorners(column, rows.length)) return false;
+    if (isCornerLabelColumn(column, rows.length)) return false;
     const partition = splitByValue(grouping.partition, column, rows.length);
     if (!partition.every(hasEnoughCorners)) return false;
     grouping.partition = partition;
@@ -141,7 +141,7 @@ async function confirmRowsAreCorners(list: CornerList, { ask }: ReadContext): Pr
       { label: 'Join the points', detail: 'In the order that they are listed', answer: true },
     ],
   });
-  if (!areCorners) throw new Refusal('It has one point for each place. Export their outlines.');
+  if (!areCorners) throw new ImportError('It has one point for each place. Export their outlines.');
 }
 
 /** Divides the rows at `indices` into shapes, and asks where two readings give different areas. */
@@ -169,7 +169,7 @@ export async function groupCorners(
   }
   for (const column of [...findColumns(list, SHAPE_HEADING), ...findColumns(list, NAME_HEADING)]) {
     if (base.nameColumn && base.partition.length > 1) break;
-    if (labelsCorners(column, rowCount)) continue;
+    if (isCornerLabelColumn(column, rowCount)) continue;
     // Some of the names belong to single points, such as a gate.
     const partition = splitByValue(base.partition, column, rowCount);
     if (partition.length > base.partition.length && partition.some(hasEnoughCorners)) {

@@ -10,7 +10,7 @@ export type Partition = number[][];
 export const hasEnoughCorners = (group: readonly number[]): boolean =>
   group.length >= MIN_CORNER_COUNT;
 
-export const tidyName = (value: string): string => printable(value).replace(/\s+/g, ' ');
+export const normaliseName = (value: string): string => printable(value).replace(/\s+/g, ' ');
 
 const compareFirstRows = (a: number[], b: number[]): number => a[0] - b[0];
 
@@ -25,7 +25,7 @@ export function expandRuns(starts: readonly number[], rowCount: number): Int32Ar
 export function splitByValue(partition: Partition, column: TagColumn, rowCount: number): Partition {
   const runs = expandRuns(column.starts, rowCount);
   const keys = new Map(
-    [...new Set(column.values)].map((value) => [value, tidyName(value).toLowerCase()]),
+    [...new Set(column.values)].map((value) => [value, normaliseName(value).toLowerCase()]),
   );
   return partition
     .flatMap((group) => {

@@ -4,7 +4,7 @@ import type { LatLng } from '@/types/geometry.types';
 import type { Ask, Findings, ReadContext } from '@/types/import.types';
 
 import { counted } from '../../wording';
-import { quote, Refusal } from '../Refusal';
+import { quote, ImportError } from '../ImportError';
 import { MIN_CORNER_COUNT } from '../shapes/corners';
 import { convertDegrees, isGrid } from './convertDegrees';
 import { convertGrid } from './convertGrid';
@@ -42,19 +42,19 @@ const startsWithRowNumbers = ({ rows }: CornerList): boolean =>
 async function readRows(text: string, context: ReadContext): Promise<CornerList> {
   const opening = getOpening(text);
   if (HEX_WKB_POLYGON.test(opening))
-    throw new Refusal('Its shapes are WKB. Save them as WKT or GeoJSON.');
+    throw new ImportError('Its shapes are WKB. Save them as WKT or GeoJSON.');
   const headerLayout = await findHeaderLayout(opening, context.ask);
   if (headerLayout) return readTable(text, headerLayout, context);
   if (isTraverse(opening)) {
-    throw new Refusal(
+    throw new ImportError(
       'These are bearings and distances, not coordinates, so they have no place on the map.',
       'bearings',
     );
   }
   const list = await readLines(text, context);
-  if (!(list instanceof Refusal)) {
+  if (!(list instanceof ImportError)) {
     if (startsWithRowNumbers(list))
-      throw new Refusal('Each line has its number and only one coordinate.');
+      throw new ImportError('Each line has its number and only one coordinate.');
     return list;
   }
   const plainLayout = await findPlainLayout(opening, context.ask);
@@ -113,7 +113,7 @@ export async function readCornerList(
 ): Promise<Findings> {
   const text = source.replace(/^"?sep=."?(?=\n)/i, '');
   const list = await readRows(text, context);
-  if (list.rows.length === 0) throw new Refusal(NO_COORDINATES);
+  if (list.rows.length === 0) throw new ImportError(NO_COORDINATES);
 
   const preamble = getOpening(text)
     .split('\n', list.rows[0].line - 1)

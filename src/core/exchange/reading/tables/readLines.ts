@@ -1,12 +1,12 @@
 import { readAnglePair } from '@/core/parsing/readAngles';
 import type { TaskContext } from '@/types/tasks.types';
 
-import { limitListed, Refusal } from '../Refusal';
+import { limitListed, ImportError } from '../ImportError';
 import {
   addCorner,
   addNote,
-  createLineRefusal,
-  createMissingCornerRefusal,
+  createLineError,
+  createMissingCornerError,
   createTagColumn,
   getLabelPattern,
   limitNotes,
@@ -76,8 +76,8 @@ function parseLine(line: number, text: string): ParsedLine {
   return { ...parsed, pairs: whole ? [whole] : splitCorners(text) };
 }
 
-/** Returns, rather than throws, the refusal of a line that may yet be a row of a table. */
-async function parseLines(text: string, task: TaskContext): Promise<ParsedLine[] | Refusal> {
+/** Returns, rather than throws, the error of a line that may yet be a row of a table. */
+async function parseLines(text: string, task: TaskContext): Promise<ParsedLine[] | ImportError> {
   const lines: ParsedLine[] = [];
   let cornerCount = 0;
   let noteCount = 0;
@@ -90,7 +90,7 @@ async function parseLines(text: string, task: TaskContext): Promise<ParsedLine[]
 
     const parsed = parseLine(line, trimmed);
     if (parsed.pairs.length > 0) limitListed((cornerCount += parsed.pairs.length));
-    else if (isMeantAsCorner(trimmed)) return createLineRefusal(line, trimmed);
+    else if (isMeantAsCorner(trimmed)) return createLineError(line, trimmed);
     else limitNotes(++noteCount, cornerCount);
     lines.push(parsed);
     if (task.shouldYield()) await task.checkpoint(start / text.length);
@@ -122,9 +122,12 @@ function createTitleTest(lines: readonly ParsedLine[]): (line: ParsedLine) => bo
 }
 
 /** Corners as people type them. What a line means is decided once all the lines are parsed. */
-export async function readLines(text: string, task: TaskContext): Promise<CornerList | Refusal> {
+export async function readLines(
+  text: string,
+  task: TaskContext,
+): Promise<CornerList | ImportError> {
   const lines = await parseLines(text, task);
-  if (lines instanceof Refusal) return lines;
+  if (lines instanceof ImportError) return lines;
   const list: CornerList = {
     hasHeader: false,
     rows: [],
@@ -152,7 +155,7 @@ export async function readLines(text: string, task: TaskContext): Promise<Corner
   for (const parsed of lines) {
     const { line, text: words, label, pairs, hemispherePair } = parsed;
     if (!cornerLines.has(parsed)) {
-      if (!labels.has('') && isBareLabel(words)) throw createMissingCornerRefusal(line, words);
+      if (!labels.has('') && isBareLabel(words)) throw createMissingCornerError(line, words);
       title = words.replace(/[:,;\s]{1,99}$/, '');
       addNote(list, line, title);
     } else if (labels.size > 1 && isSummaryRow(label, pairs[0], list.rows)) {

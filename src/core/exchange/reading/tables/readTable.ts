@@ -1,11 +1,11 @@
 import type { TaskContext } from '@/types/tasks.types';
 
-import { Refusal } from '../Refusal';
+import { ImportError } from '../ImportError';
 import {
   addCorner,
   addNote,
-  createLineRefusal,
-  createMissingCornerRefusal,
+  createLineError,
+  createMissingCornerError,
   createTagColumn,
   getLabelPattern,
   MAX_SEARCHED_COLUMNS,
@@ -108,12 +108,12 @@ export async function readTable(
           hasCornerLabels(row.cells, nextCells, layout) ||
           interruptsCorners(row, nextCells)),
     );
-    if (missing) throw createMissingCornerRefusal(missing.line, missing.cells.join(delimiter));
+    if (missing) throw createMissingCornerError(missing.line, missing.cells.join(delimiter));
   }
 
   function readCornerRow({ line, cells }: TextRow, pair: Pair): void {
     if (cells.length > headings.length && cells.slice(headings.length).some(Boolean)) {
-      throw new Refusal(
+      throw new ImportError(
         `Line ${line} has more columns than the header. Put quotes around values that hold “${delimiter}”.`,
       );
     }
@@ -142,8 +142,8 @@ export async function readTable(
       : isMeantAsCorner(row.cells.join('\t'));
     // Below the first corner, "n/a" in both columns is no row of units.
     const hasPlaceholders = list.rows.length > 0 && values[0] !== '' && values[0] === values[1];
-    if (hasFigures) throw createLineRefusal(row.line, written);
-    if (hasPlaceholders && gapBefore === 0) throw createMissingCornerRefusal(row.line, written);
+    if (hasFigures) throw createLineError(row.line, written);
+    if (hasPlaceholders && gapBefore === 0) throw createMissingCornerError(row.line, written);
     wordRows.push(row);
     allWordRows.push(row);
     addNote(list, row.line, formatRow(row));
@@ -168,6 +168,6 @@ export async function readTable(
   await visitRows(text, delimiter, readRow, task);
   assertNoMissingCorner([]);
   const endRow = findNamedEndRow(list, allWordRows);
-  if (endRow) throw createMissingCornerRefusal(endRow.line, endRow.cells.join(delimiter));
+  if (endRow) throw createMissingCornerError(endRow.line, endRow.cells.join(delimiter));
   return list;
 }

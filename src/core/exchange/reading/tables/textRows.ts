@@ -3,7 +3,7 @@ import { parse } from 'papaparse';
 import type { TaskContext } from '@/types/tasks.types';
 
 import { counted } from '../../wording';
-import { Refusal } from '../Refusal';
+import { ImportError } from '../ImportError';
 
 export const DELIMITERS = ['\t', ';', '|', ',', ' '];
 /** The format, the header and the first corner are looked for in this much of a text. */
@@ -32,9 +32,9 @@ interface ParsedRow {
 
 export function assertLineWithinLimits(line: number, length: number): void {
   if (line > MAX_LINE_COUNT)
-    throw new Refusal(`It has more than ${counted(MAX_LINE_COUNT, 'line')}.`);
+    throw new ImportError(`It has more than ${counted(MAX_LINE_COUNT, 'line')}.`);
   if (length > MAX_LINE_LENGTH) {
-    throw new Refusal(`It has a line of more than ${counted(MAX_LINE_LENGTH, 'character')}.`);
+    throw new ImportError(`It has a line of more than ${counted(MAX_LINE_LENGTH, 'character')}.`);
   }
 }
 
@@ -82,7 +82,8 @@ export async function visitRows(
   task: TaskContext,
 ): Promise<void> {
   const countRow = createRowCounter((row, { hasUnclosedQuote }) => {
-    if (hasUnclosedQuote) throw new Refusal(`Line ${row.line} opens a quote that is not closed.`);
+    if (hasUnclosedQuote)
+      throw new ImportError(`Line ${row.line} opens a quote that is not closed.`);
     onRow(row);
   });
   let offset = 0;

@@ -1,12 +1,12 @@
 import { LIMITS } from '@/constants/limits';
 import { formatNumber } from '@/core/units/format';
-import type { RefusalKind } from '@/types/import.types';
+import type { ImportErrorKind } from '@/types/import.types';
 
 /** Ends an import. Its message names the cause and is fit to show. */
-export class Refusal extends Error {
+export class ImportError extends Error {
   constructor(
     message: string,
-    readonly kind: RefusalKind = 'invalid',
+    readonly kind: ImportErrorKind = 'invalid',
     readonly surveyText?: string,
   ) {
     super(message);
@@ -18,7 +18,7 @@ export const TOO_LARGE = `It is larger than ${LIMITS.fileBytes / 2 ** 20} MB`;
 const TOO_MANY_VERTICES = `It has more than ${formatNumber(LIMITS.importedVertices, '.')} vertices. Simplify it or split it up.`;
 
 export function limitVertices(count: number): void {
-  if (count > LIMITS.importedVertices) throw new Refusal(TOO_MANY_VERTICES);
+  if (count > LIMITS.importedVertices) throw new ImportError(TOO_MANY_VERTICES);
 }
 
 /** Room for headings, and for each shape's repeated first corner. */
@@ -29,7 +29,8 @@ export const limitListed = (count: number): void => limitVertices(count / ENTRIE
 
 /** Checks unparsed `text`, and stops scanning after `maxCount` matches of `separator`. */
 export function limitSeparators(text: string, separator: string | RegExp, maxCount: number): void {
-  if (text.split(separator, maxCount + 1).length > maxCount) throw new Refusal(TOO_MANY_VERTICES);
+  if (text.split(separator, maxCount + 1).length > maxCount)
+    throw new ImportError(TOO_MANY_VERTICES);
 }
 
 const QUOTED_LENGTH = 40;
