@@ -1,10 +1,9 @@
 import React from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
-import { AppText } from '@/components/shared/AppText';
-import { Icon, type IconName } from '@/components/shared/Icon';
-import { Touchable, type TouchableProps } from '@/components/shared/Touchable';
-import { effects, metrics, palette } from '@/theme';
+import type { IconName } from '@/components/shared/Icon';
+import { RailButton } from '@/components/shared/IconButton';
+import type { TouchableProps } from '@/components/shared/Touchable';
 
 interface OutlineButtonProps extends TouchableProps {
   icon: IconName;
@@ -15,37 +14,9 @@ interface OutlineButtonProps extends TouchableProps {
   isOn?: boolean;
 }
 
-export const OutlineButton: React.FC<OutlineButtonProps> = ({
-  icon,
-  caption,
-  isMain,
-  isOn,
-  style,
-  ...rest
-}) => (
-  <Touchable
-    {...rest}
-    aria-pressed={isOn}
-    accessibilityState={{ selected: isOn }}
-    style={[styles.button, isMain && styles.main, isOn && styles.on, style]}
-  >
-    <Icon name={icon} color={palette.deepNavy} size={20} />
-    <AppText variant="caption" color={palette.deepNavy} maxFontSizeMultiplier={1.1}>
-      {caption ?? rest.label}
-    </AppText>
-  </Touchable>
+/** A captioned rail button that fills the width that `style` gives it. */
+export const OutlineButton: React.FC<OutlineButtonProps> = ({ isMain, isOn, style, ...rest }) => (
+  <View style={style}>
+    <RailButton caption={rest.label} repeatable={false} main={isMain} active={isOn} {...rest} />
+  </View>
 );
-
-const styles = StyleSheet.create({
-  button: {
-    minWidth: 52,
-    minHeight: metrics.target,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: metrics.radius,
-    backgroundColor: palette.white,
-    ...effects.floating,
-  },
-  main: { backgroundColor: palette.action },
-  on: { backgroundColor: palette.selection },
-});

@@ -1,7 +1,10 @@
-import React from 'react';
+import React, { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
+import { Icon } from '@/components/shared/Icon';
+import { Touchable } from '@/components/shared/Touchable';
+import { useCanvas } from '@/contexts/CanvasContext';
 import { useOpenProject } from '@/contexts/EditorContext';
 import { listCandidates, SIZE_FACTORS } from '@/core/outline/editing/review';
 import { formatCandidateCount } from '@/core/outline/editing/wording';
@@ -9,12 +12,16 @@ import { formatNumber } from '@/core/units/format';
 import { useOutliner } from '@/hooks/outline/useOutliner';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useNotation } from '@/hooks/useNotation';
-import { palette } from '@/theme';
+import { useSignalPart } from '@/hooks/useSignal';
+import { metrics, palette } from '@/theme';
 import type { Review } from '@/types/outliner.types';
 
 import { OutlineButton } from './OutlineButton';
 import { OutlineCard } from './OutlineCard';
 import { StepSlider, type SliderScale } from './StepSlider';
+
+/** On a shorter stage the sliders would cover the outlines, so they start hidden. */
+const MIN_EXPANDED_STAGE_HEIGHT = 440;
 
 const SIZE_SCALE: SliderScale = {
   label: 'Size',
@@ -36,19 +43,31 @@ export const ReviewCard: React.FC<React.PropsWithChildren<{ review: Review }>> =
   const candidates = sheets.flatMap((sheet) => listCandidates(review, sheet));
   const count = formatCandidateCount(review, candidates);
   const isSimilar = review.search.kind === 'similar';
+  const hasRoom = useSignalPart(
+    useCanvas().view.settled,
+    ({ size }) => size.height >= MIN_EXPANDED_STAGE_HEIGHT,
+  );
+  const [isExpanded = hasRoom, setExpanded] = useState<boolean>();
   useAnnouncement(count);
   return (
     <OutlineCard>
-      <AppText
-        testID="review-count"
-        role="status"
-        variant="secondary"
-        color={palette.action}
-        style={styles.count}
+      <Touchable
+        label={`Size and sensitivity, ${count}`}
+        aria-expanded={isExpanded}
+        onPress={() => setExpanded(!isExpanded)}
+        style={styles.header}
       >
-        {count}
-      </AppText>
-      {isSimilar && (
+        <AppText
+          testID="review-count"
+          variant="caption"
+          color={palette.action}
+          style={styles.count}
+        >
+          {count}
+        </AppText>
+        <Icon name={isExpanded ? 'expand-more' : 'expand-less'} color={palette.sky} />
+      </Touchable>
+      {isExpanded && isSimilar && (
         <StepSlider
           scale={SIZE_SCALE}
           caption={`Size within ${formatNumber(review.sizeFactor, decimalMark)}×`}
@@ -56,7 +75,7 @@ export const ReviewCard: React.FC<React.PropsWithChildren<{ review: Review }>> =
           onChange={(index) => outliner.setSizeFactor(SIZE_FACTORS[index])}
         />
       )}
-      {children}
+      {isExpanded && children}
       <View style={styles.buttons}>
         <OutlineButton
           icon="close"
@@ -87,7 +106,13 @@ export const ReviewCard: React.FC<React.PropsWithChildren<{ review: Review }>> =
 };
 
 const styles = StyleSheet.create({
-  count: { paddingHorizontal: 4, paddingTop: 4, textAlign: 'center' },
+  header: {
+    minHeight: metrics.target,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 10,
+  },
+  count: { flex: 1 },
   buttons: { flexDirection: 'row', gap: 4, padding: 4, paddingTop: 0 },
   button: { flexGrow: 1 },
 });

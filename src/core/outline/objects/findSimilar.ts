@@ -1,6 +1,8 @@
 import type { FoundOutline, OutlineSettings } from '@/types/outline.types';
 
 import { getCircularity } from '../contour/rings';
+import { stopAtOutlines } from '../editing/corrections';
+import { getOutlineBox } from '../editing/outlinePolygons';
 import { getMedianColour } from '../raster/colours';
 import { forEachCell } from '../raster/grid';
 import { getColourAt, type Level } from '../raster/level';
@@ -44,6 +46,17 @@ function hasSimilarHue(
   return Math.abs(product) >= MIN_HUE_COSINE * Math.hypot(...own) * Math.hypot(...expected);
 }
 
+/** Touching objects are simplified separately, so they overlap slightly. `outlines` run downwards. */
+function removeOverlaps(outlines: FoundOutline[]): FoundOutline[] {
+  let above: FoundOutline[] = [];
+  return outlines.flatMap((outline) => {
+    above = above.filter((other) => getOutlineBox(other).maxY >= getOutlineBox(outline).minY);
+    const clipped = stopAtOutlines(outline, above);
+    if (clipped) above.push(clipped);
+    return clipped ?? [];
+  });
+}
+
 /** Outlines every object of the picture that stands out as `model` does, from top to bottom. */
 export function findSimilar(
   levels: readonly Level[],
@@ -57,8 +70,9 @@ export function findSimilar(
   if (getCircularity(model.example) >= MIN_ROUND_CIRCULARITY) {
     splitClumps(heights, labels, [...blobs.values()], model.radius / crop.level.scale);
   }
-  return [...collectBlobs(labels, heights).values()]
+  const outlines = [...collectBlobs(labels, heights).values()]
     .filter(({ area }) => area >= MIN_AREA_CELLS)
     .filter((blob) => hasSimilarHue(segmentation, blob, model))
     .flatMap((blob) => outlineBlob(segmentation, blob, options) ?? []);
+  return removeOverlaps(outlines);
 }

@@ -1,12 +1,14 @@
 import simplify from 'simplify-js';
 
 import { findCrossings } from '@/core/geometry/crossings';
-import { getSignedArea } from '@/core/geometry/polygons';
+import { getDistanceToRing, getSignedArea } from '@/core/geometry/polygons';
+import { cross, distanceBetween, midpoint, subtract } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 
 import { JITTER_PEAK_FACTOR, measureJitter } from '../contour/fitOptions';
 import { fitPolygon } from '../contour/fitPolygon';
-import { getNormal, getPerimeter, resampleRing } from '../contour/rings';
+import { getCyclic, getNormal, getPerimeter, resampleRing } from '../contour/rings';
+import { getMedian } from '../quantile';
 import type { Level } from '../raster/level';
 import type { Segmentation } from './segmentObjects';
 
@@ -14,6 +16,7 @@ import type { Segmentation } from './segmentObjects';
 const TOLERANCE = { minCells: 0.3, minShare: 0.005, maxShare: 0.04 };
 /** A polygonal shape has at least this area in cells, and at most this many corners. */
 const POLYGONAL = { minArea: 1200, maxCornerCount: 8 };
+const MAX_RESIDUAL = { jitterShare: 0.095, cells: 0.03, bulgeCells: 0.1 };
 const FITTED_POINT_COUNT = 300;
 /** Each attempt halves the tolerance. */
 const ATTEMPT_COUNT = 5;
@@ -30,6 +33,18 @@ function matchArea(ring: Point[], area: number, { width, height, scale }: Level)
       y: Math.max(0, Math.min(height * scale, y + offset * normals[index].y)),
     }));
   return offsetRing((area - getSignedArea(ring)) / getPerimeter(ring));
+}
+
+/** The median distance by which `points` lie outside the middle thirds of the sides of `corners`. */
+function measureBulge(corners: Point[], points: Point[]): number {
+  const offsets = corners.flatMap((from, index) => {
+    const to = getCyclic(corners, index + 1);
+    const length = distanceBetween(from, to);
+    return points
+      .filter((point) => distanceBetween(point, midpoint(from, to)) < length / 6)
+      .map((point) => cross(subtract(point, from), subtract(to, from)) / length);
+  });
+  return getMedian(offsets);
 }
 
 /** The corners of a shape with a few straight sides, which blur has rounded. Null for any other. */
@@ -56,7 +71,13 @@ function fitStraightSides(
     maxDefectLength: cornerLength,
     maxDefectArea: cornerLength ** 2,
   });
-  return corners.length <= POLYGONAL.maxCornerCount ? corners : null;
+  if (corners.length > POLYGONAL.maxCornerCount) return null;
+  // A curve strays from its chords by more than its own noise, and a straight side does not.
+  const residual = getMedian(points.map((point) => getDistanceToRing(corners, point)));
+  const isStraight =
+    residual <= MAX_RESIDUAL.jitterShare * jitter + MAX_RESIDUAL.cells * scale &&
+    measureBulge(corners, points) <= MAX_RESIDUAL.bulgeCells * scale;
+  return isStraight ? corners : null;
 }
 
 /** Reduces a clockwise `contour` to a simple polygon with few vertices and the same area. */
