@@ -46,7 +46,7 @@ export const MaterialDialog: React.FC<MaterialDialogProps> = ({
       actions={[
         { label: 'Save', disabled: layerChoice.omittedLengths === null, onPress: state.handleSave },
       ]}
-      onClose={onClose}
+      confirmsDiscard onClose={onClose}
     >
       {!isLayersOnly && (
         <>

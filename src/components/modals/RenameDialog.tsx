@@ -43,7 +43,7 @@ export const RenameDialog: React.FC<RenameDialogProps> = ({
     <Dialog
       title={title}
       actions={[{ label: 'Save', disabled: !parsed.ok, onPress: handleSave }]}
-      onClose={onClose}
+      confirmsDiscard onClose={onClose}
     >
       <TextField
         label="Name"

@@ -1,13 +1,15 @@
-import React from 'react';
+import React, { useCallback, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { FieldEditContext } from '@/contexts/FieldEditContext';
 import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
 import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { useIsLandscape } from '@/hooks/useIsLandscape';
 import { metrics, palette } from '@/theme';
 
 import { ActionButton, type ActionButtonProps } from './ActionButton';
+import { AlertText } from './AlertText';
 import { AppText } from './AppText';
 import { FormScrollView } from './FormScrollView';
 import { KeyboardInsetView } from './KeyboardInsetView';
@@ -29,6 +31,8 @@ interface DialogProps extends React.PropsWithChildren {
   closesOnScrim?: boolean;
   /** For content with a virtualised list: the dialog takes the full height and does not scroll. */
   hasOwnList?: boolean;
+  /** For forms: once a field is edited, the system's Back asks before it calls `onClose`. */
+  confirmsDiscard?: boolean;
   onClose: () => void;
 }
 
@@ -39,6 +43,7 @@ export const Dialog: React.FC<DialogProps> = ({
   closeLabel = 'Cancel',
   closesOnScrim = false,
   hasOwnList = false,
+  confirmsDiscard = false,
   onClose,
   children,
 }) => {
@@ -47,17 +52,33 @@ export const Dialog: React.FC<DialogProps> = ({
   // Above a landscape keyboard there is no room for both a field and a fixed row of buttons.
   const hasScrollingButtons = useIsKeyboardUp() && isLandscape;
   const handleSheetLayout = useDialogShield(FOOTER_HEIGHT);
+  const [formStatus, setFormStatus] = useState<'clean' | 'dirty' | 'confirming'>('clean');
+  const markDirty = useCallback(() => setFormStatus('dirty'), []);
 
   const handleRequestClose = (): void => {
     recordInput();
-    onClose();
+    if (!confirmsDiscard || formStatus === 'clean') onClose();
+    else setFormStatus(formStatus === 'dirty' ? 'confirming' : 'dirty');
   };
+
+  // The question replaces only the buttons, so the fields stay mounted and keep their state.
+  const buttons: ActionButtonProps[] =
+    formStatus === 'confirming'
+      ? [
+          { label: 'Keep editing', look: 'outlined', onPress: markDirty },
+          { label: 'Discard', look: 'danger', onPress: onClose },
+        ]
+      : [{ label: closeLabel, look: 'outlined', onPress: onClose }, ...actions];
 
   const buttonRow = (
     <View style={[styles.actions, !hasScrollingButtons && styles.footer]}>
-      <ActionButton label={closeLabel} look="outlined" onPress={onClose} style={styles.action} />
-      {actions.map((action) => (
-        <ActionButton key={action.label} {...action} style={styles.action} />
+      {formStatus === 'confirming' && (
+        <View style={styles.question}>
+          <AlertText variant="strong" color={palette.action} message="Discard what you typed?" />
+        </View>
+      )}
+      {buttons.map((button) => (
+        <ActionButton key={button.label} {...button} style={styles.action} />
       ))}
     </View>
   );
@@ -67,7 +88,7 @@ export const Dialog: React.FC<DialogProps> = ({
       <AppText variant="heading" role="heading">
         {title}
       </AppText>
-      {children}
+      <FieldEditContext value={markDirty}>{children}</FieldEditContext>
     </>
   );
 
@@ -81,7 +102,7 @@ export const Dialog: React.FC<DialogProps> = ({
       onRequestClose={handleRequestClose}
     >
       <MaxFontScaleContext value={MAX_FONT_SCALE.scrolling}>
-        <KeyboardInsetView style={styles.scrim} onAccessibilityEscape={onClose}>
+        <KeyboardInsetView style={styles.scrim} onAccessibilityEscape={handleRequestClose}>
           {closesOnScrim && <Scrim onPress={onClose} />}
           <View
             onLayout={handleSheetLayout}
@@ -135,5 +156,6 @@ const styles = StyleSheet.create({
     paddingBottom: SHEET_PADDING,
   },
   footer: { paddingHorizontal: SHEET_PADDING, paddingTop: metrics.gap },
+  question: { width: '100%' },
   action: { width: 'auto', minWidth: 110, flexGrow: 1 },
 });

@@ -1,6 +1,7 @@
 import React, { useContext, useEffect, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { FieldEditContext } from '@/contexts/FieldEditContext';
 import { MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
 import { ScrollToFieldContext } from '@/contexts/ScrollToFieldContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -32,6 +33,7 @@ export const TextField: React.FC<TextFieldProps> = ({
   const [isFocused, setFocused] = useState(false);
   const fieldRef = useRef<View>(null);
   const scrollToField = useContext(ScrollToFieldContext);
+  const reportEdit = useContext(FieldEditContext);
   const maxFontScale = useContext(MaxFontScaleContext);
   const { keyboardType, keypadSwitch } = useKeypad(rest);
   useAnnouncement(error);
@@ -75,6 +77,7 @@ export const TextField: React.FC<TextFieldProps> = ({
           }}
           onChangeText={(text) => {
             clearShield();
+            reportEdit?.();
             rest.onChangeText?.(text);
           }}
           onSubmitEditing={(event) => {
