@@ -46,6 +46,14 @@ test.describe('a 4 × 3 m room in a trial', () => {
     await expect(person.button('Edit Skirting')).toContainText('10 m');
   });
 
+  test('warns on its quote of a material that is on no layer', async ({ person, page }) => {
+    await addMaterial(person, { Name: 'Carpet', Price: '25' });
+    await person.press('Tap shapes for Carpet');
+    await person.tapPicture(TRIAL_PX, [290, 200]);
+    await person.press('Quote');
+    await expect(page.getByText('On no visible layer, so not in the quote: Carpet')).toBeVisible();
+  });
+
   test('is quoted with a business, labour, a photo and a preview', async ({ person, page }) => {
     await addMaterial(person, { Name: 'Carpet', Price: '25' });
     await person.press('Quote', /^Currency/);

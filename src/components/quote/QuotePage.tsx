@@ -8,7 +8,7 @@ import { Notice } from '@/components/shared/Notice';
 import { Page } from '@/components/shared/Page';
 import { Progress } from '@/components/shared/Progress';
 import { useServices } from '@/contexts/ServicesContext';
-import { getUnpricedWarning } from '@/core/materials/describeMaterial';
+import { getUnpricedWarning, getUnusedWarning } from '@/core/materials/describeMaterial';
 import { getQuoteTotals } from '@/core/quote/getQuoteTotals';
 import { getTotalWarnings } from '@/core/results/formatResults';
 import { getProjectResults } from '@/core/results/getProjectResults';
@@ -48,7 +48,11 @@ export const QuotePage: React.FC<QuotePageProps> = ({ project, onBack }) => {
         caption={project.quote.tax ? 'Total with tax' : 'Total'}
         cost={getQuoteTotals(project, results.materials).total}
         currency={project.currency}
-        warnings={[getUnpricedWarning(results.materials), ...getTotalWarnings(results)]}
+        warnings={[
+          getUnpricedWarning(results.materials),
+          getUnusedWarning(results.materials),
+          ...getTotalWarnings(results),
+        ]}
         testID="quote-total"
       />
       <QuoteDetails quote={project.quote} />

@@ -132,6 +132,15 @@ export const formatQuantityFigures = (
 ];
 
 /** Returns null if every used material of `quantities` has a price. */
+export function getUnusedWarning(quantities: readonly MaterialQuantity[]): string | null {
+  const names = quantities
+    .filter(({ layers }) => layers.length === 0)
+    .map(({ material }) => material.name);
+  return names.length === 0
+    ? null
+    : `On no visible layer, so not in the quote: ${names.join(', ')}`;
+}
+
 export function getUnpricedWarning(quantities: readonly MaterialQuantity[]): string | null {
   const names = quantities
     .filter(({ layers, cost }) => layers.length > 0 && cost === null)

@@ -25,6 +25,10 @@ export interface QuoteLine {
 
 const DECIMAL_COUNTS = [2, 3, 4, 5, 6];
 
+/** Rounds `value` for the quantity column: to two decimals, or below 1 to three significant figures. */
+const roundColumnQuantity = (value: number): number =>
+  Number(value < 1 ? value.toPrecision(3) : value.toFixed(2));
+
 /** Rounds the quantity to the fewest decimals at which quantity × price still gives the cost. */
 function roundPricedQuantity(quantity: MaterialQuantity, currency: string | undefined): number {
   const { material, pricedQuantity, cost } = quantity;
@@ -45,12 +49,15 @@ function formatMaterialLine(quantity: MaterialQuantity, format: MoneyFormat): Qu
   const { decimalMark, currency } = format;
   const measured = formatQuantity(netAmount, unit, decimalMark);
   const waste = wastePercent > 0 ? ` + ${formatExact(wastePercent, decimalMark)}% waste` : '';
-  const number = formatExact(roundPricedQuantity(quantity, currency), decimalMark);
+  const columnQuantity = roundColumnQuantity(quantity.pricedQuantity);
+  const hasRoundingDifference = price !== null && roundMoney(columnQuantity * price, currency) !== cost;
+  const number = formatExact(columnQuantity, decimalMark);
   const looseQuantity = unit === 'each' ? number : `${number} ${unit}`;
   const method = joinDetails(
     describeMeasure(material, decimalMark),
     (waste !== '' || packs !== null) && measured + waste,
     describePacks(material, decimalMark),
+    hasRoundingDifference && `priced on ${formatExact(roundPricedQuantity(quantity, currency), decimalMark)} ${unit}`,
   );
   return {
     name,

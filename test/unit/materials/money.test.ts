@@ -45,6 +45,17 @@ test('costs of 3,684.75, 353.15 and 353.15 total 4,391.05', () => {
   expect(getTotalCost(materials, 'USD')).toBe(4391.05);
 });
 
+test.each([
+  [43.6135, 45, '43.61 m²', '$1,962.61', ['priced on 43.6135 m²']],
+  [43.6135, 1, '43.61 m²', '$43.61', []],
+  [0.004321, 1000, '0.00432 m²', '$4.32', []],
+])('%d m² at %d is quoted as %s for %s', (area, price, quantity, cost, notes) => {
+  const { materials } = getProjectResults(createPricedProject(area, [price]));
+  expect(formatQuoteLines(materials, [], FORMAT)).toMatchObject([
+    { quantity, cost, details: [...materials[0].layerNames, ...notes] },
+  ]);
+});
+
 describe('on any quote', () => {
   const anyCents = (min) => fc.integer({ min, max: 99_999 }).map((cents) => cents / 100);
   const anyLine = fc.record({
@@ -88,8 +99,9 @@ describe('on any quote', () => {
 
   test('each printed quantity times its price rounds to its printed amount', () => {
     checkQuotes((lines) => {
-      for (const { quantity, price, cost } of lines) {
-        const exactCents = parseFloat(quantity.replaceAll(',', '')) * parseCents(price);
+      for (const { quantity, details, price, cost } of lines) {
+        const pricedQuantity = /priced on (.+)/.exec(details.at(-1))?.[1] ?? quantity;
+        const exactCents = parseFloat(pricedQuantity.replaceAll(',', '')) * parseCents(price);
         expect(Math.abs(exactCents - parseCents(cost))).toBeLessThanOrEqual(0.5001);
       }
     });
