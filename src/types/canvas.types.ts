@@ -52,6 +52,8 @@ export interface CanvasController {
   startTouch(start: Point, options: TouchOptions): StageTouch | null;
   /** Brings the picture and every visible shape into view. */
   fitToScreen(): void;
+  /** Fits again if the view's next change is a resize, as when a panel under the stage closes. */
+  fitAfterResize(): void;
   /** Moves the camera to the focused layer if that is off screen or too small to see. */
   revealFocusedLayer(): void;
   /** Stores the camera in a map sheet, which then reopens at that view. */

@@ -5,6 +5,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { RAIL } from '@/components/stage/Rail';
 import { useCanvas } from '@/contexts/CanvasContext';
+import { useIsStageShorterThan } from '@/hooks/canvas/useIsStageShorterThan';
 import { useAppStore } from '@/hooks/useAppStore';
 import { preferencesChanged, selectPreferences } from '@/store/preferences/preferencesSlice';
 import { effects, metrics, palette } from '@/theme';
@@ -12,21 +13,24 @@ import { effects, metrics, palette } from '@/theme';
 import { useRoomBetweenRails } from './SelectionEditor/useRoomBetweenRails';
 
 const VISIBILITY_MS = 12_000;
+/** On a shorter stage the hint would cover the drawing, so it is deferred. */
+const MIN_STAGE_HEIGHT = 300;
 
 /** Shown on the first Canvas after installation, until a pan, a pinch or the timeout. */
 export const PanHint: React.FC = () => {
   const { dispatch, getState } = useAppStore();
   const { view } = useCanvas();
   const { top, left } = useRoomBetweenRails().insets;
-  const [isShown, setShown] = useState(() => !selectPreferences(getState()).hasSeenPanHint);
+  const [isPending, setPending] = useState(() => !selectPreferences(getState()).hasSeenPanHint);
+  const isShown = !useIsStageShorterThan(MIN_STAGE_HEIGHT) && isPending;
 
   useEffect(() => {
     if (!isShown) return;
     dispatch(preferencesChanged({ hasSeenPanHint: true }));
-    const timer = setTimeout(() => setShown(false), VISIBILITY_MS);
+    const timer = setTimeout(() => setPending(false), VISIBILITY_MS);
     const unsubscribe = view.settled.subscribe(() => {
       const isMovedByGesture = view.settled.get() !== view.requested.get();
-      if (isMovedByGesture) setShown(false);
+      if (isMovedByGesture) setPending(false);
     });
     return () => {
       clearTimeout(timer);

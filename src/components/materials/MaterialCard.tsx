@@ -69,7 +69,12 @@ export const MaterialCard: React.FC<MaterialCardProps> = ({
             ))}
           </View>
           <View style={styles.layers}>
-            <AppText variant="secondary" color={palette.white} style={styles.names}>
+            <AppText
+              variant="secondary"
+              color={palette.white}
+              numberOfLines={3}
+              style={styles.names}
+            >
               {formatLayerNames(layerNames)}
             </AppText>
             <IconButton

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
 import type { ToastAction } from '@/hooks/notify';
+import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
 import { effects, metrics, palette } from '@/theme';
 
 import { AppText } from './AppText';
@@ -35,10 +36,18 @@ const CONFIG: ToastConfig = { info: renderToast, error: renderToast };
 /** Where `notify` shows its messages: at the bottom, clear of the stage and every way back. */
 export const Toasts: React.FC = () => {
   const { bottom } = useSafeAreaInsets();
-  return <Toast config={CONFIG} type="info" position="bottom" bottomOffset={bottom + 8} />;
+  return (
+    <View style={styles.clip}>
+      <MaxFontScaleContext value={MAX_FONT_SCALE.fixed}>
+        <Toast config={CONFIG} type="info" position="bottom" bottomOffset={bottom + 8} />
+      </MaxFontScaleContext>
+    </View>
+  );
 };
 
 const styles = StyleSheet.create({
+  // A hidden toast lies below the window. Unclipped, it lets a browser scroll the whole app up.
+  clip: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none' },
   toast: {
     width: '94%',
     maxWidth: metrics.formWidth,

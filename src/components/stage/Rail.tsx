@@ -11,10 +11,12 @@ export const RAIL_ROW_GAP = 4;
 interface RailProps extends React.PropsWithChildren {
   /** Tools run down or across from the top left. Actions stack up from the bottom right. */
   side: 'left' | 'right' | 'top';
+  /** Keeps the left rail above a map's credits. */
+  isOverMap?: boolean;
 }
 
-export const Rail: React.FC<RailProps> = ({ side, children }) => (
-  <View style={[styles.rail, styles[side]]}>{children}</View>
+export const Rail: React.FC<RailProps> = ({ side, isOverMap, children }) => (
+  <View style={[styles.rail, styles[side], isOverMap && styles.overMap]}>{children}</View>
 );
 
 const styles = StyleSheet.create({
@@ -32,6 +34,7 @@ const styles = StyleSheet.create({
     alignContent: 'flex-start',
     alignItems: 'flex-start',
   },
+  overMap: { bottom: RAIL.bottom },
   top: { top: RAIL.gap, flexDirection: 'row', alignItems: 'flex-start', gap: RAIL_ROW_GAP },
   right: {
     flexDirection: 'column-reverse',

@@ -3,6 +3,7 @@ import { Image, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import mark from '@/assets/brand/mark.png';
 import { AppText } from '@/components/shared/AppText';
+import { MAX_FONT_SCALE } from '@/contexts/MaxFontScaleContext';
 import { metrics, palette } from '@/theme';
 
 export const Purpose: React.FC = () => {
@@ -11,7 +12,12 @@ export const Purpose: React.FC = () => {
     <View style={styles.purpose}>
       {/* The file has the wide margin that an Android icon needs. */}
       <Image source={mark} style={{ width: side, height: side, marginVertical: -side / 6 }} />
-      <AppText variant="title" role="heading" style={styles.name}>
+      <AppText
+        variant="title"
+        role="heading"
+        maxFontSizeMultiplier={MAX_FONT_SCALE.fixed}
+        style={styles.name}
+      >
         Ambit
       </AppText>
       <AppText variant="heading" style={styles.centred}>

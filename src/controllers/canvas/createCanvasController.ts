@@ -102,14 +102,23 @@ export function createCanvasController(
     };
   }
 
+  function fitToScreen(): void {
+    const editState = getEditState();
+    const camera = editState && fitCameraToSheet(editState.sheet, view.live.get().size);
+    if (camera) view.jumpTo(camera);
+  }
+
   return {
     ...signals,
     view,
     startTouch,
-    fitToScreen() {
-      const editState = getEditState();
-      const camera = editState && fitCameraToSheet(editState.sheet, view.live.get().size);
-      if (camera) view.jumpTo(camera);
+    fitToScreen,
+    fitAfterResize() {
+      const { height } = view.settled.get().size;
+      const unsubscribe = view.settled.subscribe(() => {
+        unsubscribe();
+        if (view.settled.get().size.height !== height) fitToScreen();
+      });
     },
     revealFocusedLayer() {
       const editState = getEditState();

@@ -1,4 +1,5 @@
 import React, { useState } from 'react';
+import { View } from 'react-native';
 
 import { ExportDialog } from '@/components/exchange/ExportDialog';
 import { ImportDialog } from '@/components/exchange/ImportDialog';
@@ -41,37 +42,43 @@ export const MoreMenu: React.FC = () => {
       />
       {opened === 'menu' && (
         <Dialog title={project.name} closeLabel="Done" closesOnScrim onClose={handleClose}>
-          {sheet.source === 'image' && (
-            <MenuRow label="Set Scale" icon="straighten" onPress={() => handleVisit('SetScale')} />
-          )}
-          {sheet.source === 'map' && (
-            <>
-              <MenuRow label="Search map" icon="search" onPress={() => setOpened('search')} />
-              <MenuRow label="Import" icon="file-open" onPress={() => setOpened('import')} />
-            </>
-          )}
-          {sheet.source === 'image' && sheet.scale && (
-            <MenuRow
-              label="Scale regions"
-              icon="crop-free"
-              onPress={() => handleVisit('ScaleRegions')}
-            />
-          )}
-          {sheet.source === 'image' && sheet.image.mime !== 'pdf' && (
-            <MenuRow label="Photo date" icon="event" onPress={() => setOpened('sheet')} />
-          )}
-          {sheet.source === 'grid' && (
-            <MenuRow
-              label="Deed or site grid"
-              icon="description"
-              onPress={() => setOpened('survey')}
-            />
-          )}
-          <NextSheetRows onOpen={setOpened} onClose={handleClose} />
-          <MenuRow label="Export" icon="ios-share" onPress={() => setOpened('export')} />
-          <MenuRow label="Settings" icon="settings" onPress={() => handleVisit('Settings')} />
-          <MenuRow label="Help" icon="help-outline" onPress={() => handleVisit('Help')} />
-          <SnappingToggle />
+          <View>
+            {sheet.source === 'image' && (
+              <MenuRow
+                label="Set Scale"
+                icon="straighten"
+                onPress={() => handleVisit('SetScale')}
+              />
+            )}
+            {sheet.source === 'map' && (
+              <>
+                <MenuRow label="Search map" icon="search" onPress={() => setOpened('search')} />
+                <MenuRow label="Import" icon="file-open" onPress={() => setOpened('import')} />
+              </>
+            )}
+            {sheet.source === 'image' && sheet.scale && (
+              <MenuRow
+                label="Scale regions"
+                icon="crop-free"
+                onPress={() => handleVisit('ScaleRegions')}
+              />
+            )}
+            {sheet.source === 'image' && sheet.image.mime !== 'pdf' && (
+              <MenuRow label="Photo date" icon="event" onPress={() => setOpened('sheet')} />
+            )}
+            {sheet.source === 'grid' && (
+              <MenuRow
+                label="Deed or site grid"
+                icon="description"
+                onPress={() => setOpened('survey')}
+              />
+            )}
+            <NextSheetRows onOpen={setOpened} onClose={handleClose} />
+            <MenuRow label="Export" icon="ios-share" onPress={() => setOpened('export')} />
+            <MenuRow label="Settings" icon="settings" onPress={() => handleVisit('Settings')} />
+            <MenuRow label="Help" icon="help-outline" onPress={() => handleVisit('Help')} />
+            <SnappingToggle />
+          </View>
         </Dialog>
       )}
       {opened === 'addSheet' && <AddSheetDialog onClose={handleClose} />}

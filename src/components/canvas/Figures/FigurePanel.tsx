@@ -9,6 +9,7 @@ import { formatPanelFigures } from '@/core/results/formatPanel';
 import { NEEDS_SCALE } from '@/core/results/wording';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useFontScale } from '@/hooks/useFontScale';
 import { useNotation } from '@/hooks/useNotation';
 import { palette } from '@/theme';
 
@@ -22,18 +23,21 @@ export const FigurePanel: React.FC = () => {
   const editState = useEditState();
   const notation = useNotation();
   const navigation = useAppNavigation();
+  // With large text, an offer beside the chips would break their numbers across lines.
+  const hasLargeText = useFontScale() > 1;
 
   return (
     <DragHeightLock>
       <View style={styles.panel}>
         <LiveNotes />
+        {hasLargeText && <LandUnitsOffer isFullWidth />}
         {getSurface(editState.sheet).hasScale ? (
           <View style={styles.row}>
             <UnitsButton figures={formatPanelFigures(editState, notation)} style={styles.chips}>
               <LiveChips />
               {editState.sheet.source === 'map' && <AccuracyChip />}
             </UnitsButton>
-            <LandUnitsOffer />
+            {!hasLargeText && <LandUnitsOffer />}
           </View>
         ) : (
           <ActionButton

@@ -12,6 +12,8 @@ const PITCH = metrics.target + RAIL.gap;
 const TOOL_PITCH = metrics.target + TOOL_GAP;
 const MIN_EDITOR_SIZE = { width: 200, height: 80 } as const;
 
+const selectIsMap = (state: RootState): boolean => selectActiveSheet(state)?.source === 'map';
+
 /** Includes "More tools". */
 const selectToolButtonCount = (state: RootState): number =>
   1 +
@@ -35,14 +37,17 @@ interface Room {
    * it. They are hidden only where neither fits, as under a keyboard.
    */
   railLayout: 'columns' | 'rows' | 'hidden';
+  isOverMap: boolean;
 }
 
 export function useRoomBetweenRails(): Room {
   const { width, height } = useSignalPart(useCanvas().view.settled, ({ size }) => size);
   const toolCount = useAppSelector(selectToolButtonCount);
   const actionCount = useAppSelector(selectActionCountBesideEditor);
+  const isOverMap = useAppSelector(selectIsMap);
   const { top, bottom, gap } = RAIL;
-  const left = getRailWidth(toolCount, (height - top - gap + TOOL_GAP) / TOOL_PITCH);
+  const toolRailHeight = height - top - (isOverMap ? bottom : gap);
+  const left = getRailWidth(toolCount, (toolRailHeight + TOOL_GAP) / TOOL_PITCH);
   const right = getRailWidth(actionCount, (height - top - bottom + gap) / PITCH);
   const fitsEditor = (insets: Room['insets']): boolean =>
     width - insets.left - insets.right >= MIN_EDITOR_SIZE.width &&
@@ -50,10 +55,10 @@ export function useRoomBetweenRails(): Room {
 
   const betweenColumns = { top, bottom, left, right };
   if (actionCount === 0 || fitsEditor(betweenColumns)) {
-    return { insets: betweenColumns, railLayout: 'columns' };
+    return { insets: betweenColumns, railLayout: 'columns', isOverMap };
   }
   const betweenRows = { top: gap + PITCH, bottom: bottom + PITCH, left: gap, right: gap };
   return fitsEditor(betweenRows)
-    ? { insets: betweenRows, railLayout: 'rows' }
-    : { insets: { top: gap, bottom: gap, left: gap, right: gap }, railLayout: 'hidden' };
+    ? { insets: betweenRows, railLayout: 'rows', isOverMap }
+    : { insets: { top: gap, bottom: gap, left: gap, right: gap }, railLayout: 'hidden', isOverMap };
 }

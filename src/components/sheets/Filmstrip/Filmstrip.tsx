@@ -1,5 +1,5 @@
 import React, { useCallback, useEffect, useRef, useState } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { IconButton } from '@/components/shared/IconButton';
 import { useEditState, useOpenProject } from '@/contexts/EditorContext';
@@ -15,11 +15,12 @@ const SheetCards: React.FC<{ onEdit: (dialog: 'edit') => void }> = ({ onEdit }) 
   const dispatch = useAppDispatch();
   const { sheets } = useOpenProject();
   const activeIndex = sheets.indexOf(useEditState().sheet);
+  const windowWidth = useWindowDimensions().width;
   const list = useRef<FlatList<Sheet>>(null);
 
   const scrollToActiveCard = (): void =>
     list.current?.scrollToIndex({ index: activeIndex, viewPosition: 0.5, animated: false });
-  useEffect(scrollToActiveCard, [activeIndex]);
+  useEffect(scrollToActiveCard, [activeIndex, windowWidth]);
 
   const handlePress = useCallback(
     (sheet: Sheet, isActive: boolean) =>
