@@ -22,9 +22,14 @@ import { selectIsAssigningMaterials } from '@/store/editor/editorSelectors';
 
 export const CanvasScreen: React.FC = () => {
   const [isSearchFocused, setSearchFocused] = useState(false);
-  const isSearching = useIsKeyboardUp() && isSearchFocused;
+  const [isListExpanded, setListExpanded] = useState(false);
+  const isKeyboardUp = useIsKeyboardUp();
+  const isSearching = isKeyboardUp && isSearchFocused;
   const hasSidePanel = useHasSidePanel();
   const isAssigningMaterials = useAppSelector(selectIsAssigningMaterials);
+  const isTypingOnStage = isKeyboardUp && !isSearchFocused;
+  const isListUnderStage =
+    isListExpanded && !hasSidePanel && !isAssigningMaterials && !isTypingOnStage;
   useCoverThumbnail();
 
   return (
@@ -41,7 +46,7 @@ export const CanvasScreen: React.FC = () => {
         }
         stage={
           <>
-            <CanvasStage />
+            <CanvasStage isListExpanded={isListUnderStage} />
             <MeasurementPanel />
           </>
         }
@@ -53,7 +58,11 @@ export const CanvasScreen: React.FC = () => {
               <MaterialPanel />
             ) : (
               <>
-                <LayerStrip onSearchFocusChange={setSearchFocused} />
+                <LayerStrip
+                  isExpanded={isListExpanded}
+                  onExpandedChange={setListExpanded}
+                  onSearchFocusChange={setSearchFocused}
+                />
                 {!isSearching && <FigurePanel />}
               </>
             )}

@@ -3,6 +3,14 @@ import { drawRoom } from './support/saved';
 
 test.use({ viewport: { width: 320, height: 568 } });
 
+test('the expanded layer list hides the rails until it collapses', async ({ person }) => {
+  await drawRoom(person);
+  await person.press('Layer list');
+  await expect(person.button('More tools')).toBeHidden();
+  await person.press('Layer list');
+  await expect(person.button('More tools')).toBeVisible();
+});
+
 test('a deed is fitted to the stage that the closed panel leaves', async ({ person, page }) => {
   await person.press('Start trial', 'Measurements', 'Deed or site grid');
   await person.type('Calls or points', 'N 30° E 150\nS 60° E 100\nS 30° W 150\nN 60° W 100');

@@ -2,26 +2,18 @@ import React from 'react';
 
 import { MapNotices } from '@/components/map/MapNotices';
 import { SheetMap } from '@/components/map/SheetMap';
-import { MaterialActions } from '@/components/materials/Assign/MaterialActions';
 import { MaterialMarks } from '@/components/materials/Assign/MaterialMarks';
 import { DimensionMarks } from '@/components/measurements/DimensionMarks';
 import { DividingLine } from '@/components/outline/DividingLine';
-import { OutlineActions } from '@/components/outline/OutlineActions';
 import { OutlineMarks } from '@/components/outline/OutlineMarks';
-import { OutlinePanel } from '@/components/outline/OutlinePanel';
-import { ContrastControl } from '@/components/pictures/ContrastControl';
-import { PositionCapture } from '@/components/position/PositionCapture';
 import { OverlapMarks } from '@/components/reshaping/OverlapMarks';
 import { PathFills } from '@/components/reshaping/PathFills';
-import { ShapeMenu } from '@/components/reshaping/ShapeMenu';
 import { SplitMarks, SplitPreview } from '@/components/reshaping/SplitMarks';
-import { Rail } from '@/components/stage/Rail';
 import { Stage } from '@/components/stage/Stage';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useEditState } from '@/contexts/EditorContext';
 import { useCanvasPress } from '@/hooks/canvas/useCanvasPress';
 import { useAppSelector } from '@/hooks/useAppStore';
-import { selectIsAssigningMaterials, selectTool } from '@/store/editor/editorSelectors';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 
 import { PreviewDrawing } from './Drawing/PreviewDrawing';
@@ -29,10 +21,7 @@ import { ShapeLabels } from './Drawing/ShapeLabels';
 import { StaticDrawing } from './Drawing/StaticDrawing';
 import { PanHint } from './PanHint';
 import { SheetPicture, SheetShapes } from './SheetPicture';
-import { SelectionActions } from './SelectionActions/SelectionActions';
-import { SelectionEditor } from './SelectionEditor/SelectionEditor';
-import { ToolHint } from './ToolHint';
-import { ToolRail } from './ToolRail/ToolRail';
+import { StageControls } from './StageControls';
 
 const staticDrawing = (
   <>
@@ -54,12 +43,10 @@ const previewDrawing = (
   </>
 );
 
-export const CanvasStage: React.FC = () => {
+export const CanvasStage: React.FC<{ isListExpanded: boolean }> = ({ isListExpanded }) => {
   const { view, previewBounds } = useCanvas();
   const { sheet } = useEditState();
   const onMap = sheet.source === 'map';
-  const isOutlining = useAppSelector(selectTool) === 'outline' && !onMap;
-  const isAssigningMaterials = useAppSelector(selectIsAssigningMaterials);
   const { magnifier } = useAppSelector(selectPreferences);
   const handlePress = useCanvasPress();
   return (
@@ -72,19 +59,9 @@ export const CanvasStage: React.FC = () => {
       magnifier={magnifier}
       onPress={handlePress}
     >
-      <ToolHint />
       <PanHint />
       {onMap && <MapNotices view={view} />}
-      {isOutlining && <OutlinePanel />}
-      <Rail side="right">
-        {sheet.source === 'image' && <ContrastControl image={sheet.image} />}
-        {onMap && <PositionCapture />}
-        {isOutlining && <OutlineActions />}
-        {isAssigningMaterials ? <MaterialActions /> : <SelectionActions />}
-        {!isOutlining && !isAssigningMaterials && <ShapeMenu />}
-      </Rail>
-      <ToolRail />
-      <SelectionEditor />
+      <StageControls isListExpanded={isListExpanded} />
     </Stage>
   );
 };

@@ -46,7 +46,8 @@ export const MaterialDialog: React.FC<MaterialDialogProps> = ({
       actions={[
         { label: 'Save', disabled: layerChoice.omittedLengths === null, onPress: state.handleSave },
       ]}
-      confirmsDiscard onClose={onClose}
+      confirmsDiscard
+      onClose={onClose}
     >
       {!isLayersOnly && (
         <>

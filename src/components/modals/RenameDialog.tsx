@@ -43,7 +43,8 @@ export const RenameDialog: React.FC<RenameDialogProps> = ({
     <Dialog
       title={title}
       actions={[{ label: 'Save', disabled: !parsed.ok, onPress: handleSave }]}
-      confirmsDiscard onClose={onClose}
+      confirmsDiscard
+      onClose={onClose}
     >
       <TextField
         label="Name"

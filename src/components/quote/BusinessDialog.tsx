@@ -50,7 +50,8 @@ export const BusinessDialog: React.FC<BusinessDialogProps> = ({ business, onSave
     <Dialog
       title="Business details"
       actions={[{ label: 'Save', disabled: !taxPercent.ok || step !== null, onPress: handleSave }]}
-      confirmsDiscard onClose={onClose}
+      confirmsDiscard
+      onClose={onClose}
     >
       <TextField
         label="Business name"

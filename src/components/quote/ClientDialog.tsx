@@ -43,7 +43,8 @@ export const ClientDialog: React.FC<{ quote: Quote; onClose: () => void }> = ({
     <Dialog
       title="Client and notes"
       actions={[{ label: 'Save', disabled: !taxPercent.ok, onPress: handleSave }]}
-      confirmsDiscard onClose={onClose}
+      confirmsDiscard
+      onClose={onClose}
     >
       <MultilineField
         label="Client"

@@ -63,7 +63,8 @@ export const ExtraLineDialog: React.FC<ExtraLineDialogProps> = ({ line, onClose 
     <Dialog
       title={line ? 'Edit line' : 'New line'}
       actions={[{ label: 'Save', onPress: handleSave }]}
-      confirmsDiscard onClose={onClose}
+      confirmsDiscard
+      onClose={onClose}
     >
       <TextField
         label="Description"

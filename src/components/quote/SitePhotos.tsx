@@ -42,7 +42,12 @@ const PhotoDialog: React.FC<{ photo: SitePhoto; onClose: () => void }> = ({ phot
   }
 
   return (
-    <Dialog title="Site photo" actions={[{ label: 'Save', onPress: handleSave }]} confirmsDiscard onClose={onClose}>
+    <Dialog
+      title="Site photo"
+      actions={[{ label: 'Save', onPress: handleSave }]}
+      confirmsDiscard
+      onClose={onClose}
+    >
       <PhotoImage photo={photo} resizeMode="contain" style={styles.large} />
       <TextField
         label="Caption"

@@ -22,7 +22,12 @@ export const SheetDialog: React.FC<{ onClose: () => void }> = ({ onClose }) => {
   } = useSheetForm(onClose);
   const { index } = fields;
   return (
-    <Dialog title="Sheet" actions={[{ label: 'Save', onPress: handleSave }]} confirmsDiscard onClose={onClose}>
+    <Dialog
+      title="Sheet"
+      actions={[{ label: 'Save', onPress: handleSave }]}
+      confirmsDiscard
+      onClose={onClose}
+    >
       <TextField
         label="Name"
         value={fields.name}

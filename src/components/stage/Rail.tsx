@@ -12,11 +12,11 @@ interface RailProps extends React.PropsWithChildren {
   /** Tools run down or across from the top left. Actions stack up from the bottom right. */
   side: 'left' | 'right' | 'top';
   /** Keeps the left rail above a map's credits. */
-  isOverMap?: boolean;
+  clearsCredits?: boolean;
 }
 
-export const Rail: React.FC<RailProps> = ({ side, isOverMap, children }) => (
-  <View style={[styles.rail, styles[side], isOverMap && styles.overMap]}>{children}</View>
+export const Rail: React.FC<RailProps> = ({ side, clearsCredits, children }) => (
+  <View style={[styles.rail, styles[side], clearsCredits && styles.aboveCredits]}>{children}</View>
 );
 
 const styles = StyleSheet.create({
@@ -34,7 +34,7 @@ const styles = StyleSheet.create({
     alignContent: 'flex-start',
     alignItems: 'flex-start',
   },
-  overMap: { bottom: RAIL.bottom },
+  aboveCredits: { bottom: RAIL.bottom },
   top: { top: RAIL.gap, flexDirection: 'row', alignItems: 'flex-start', gap: RAIL_ROW_GAP },
   right: {
     flexDirection: 'column-reverse',

@@ -50,14 +50,16 @@ function formatMaterialLine(quantity: MaterialQuantity, format: MoneyFormat): Qu
   const measured = formatQuantity(netAmount, unit, decimalMark);
   const waste = wastePercent > 0 ? ` + ${formatExact(wastePercent, decimalMark)}% waste` : '';
   const columnQuantity = roundColumnQuantity(quantity.pricedQuantity);
-  const hasRoundingDifference = price !== null && roundMoney(columnQuantity * price, currency) !== cost;
+  const hasRoundingDifference =
+    price !== null && roundMoney(columnQuantity * price, currency) !== cost;
   const number = formatExact(columnQuantity, decimalMark);
   const looseQuantity = unit === 'each' ? number : `${number} ${unit}`;
   const method = joinDetails(
     describeMeasure(material, decimalMark),
     (waste !== '' || packs !== null) && measured + waste,
     describePacks(material, decimalMark),
-    hasRoundingDifference && `priced on ${formatExact(roundPricedQuantity(quantity, currency), decimalMark)} ${unit}`,
+    hasRoundingDifference &&
+      `priced on ${formatExact(roundPricedQuantity(quantity, currency), decimalMark)} ${unit}`,
   );
   return {
     name,

@@ -17,17 +17,22 @@ import { LayerDialog } from './LayerDialog';
 const LIST_HEIGHT_RATIO = 0.42;
 
 interface LayerStripProps {
+  isExpanded: boolean;
+  onExpandedChange: (isExpanded: boolean) => void;
   onSearchFocusChange: (isFocused: boolean) => void;
 }
 
 /** One row of layers that pulls up into a list. Beside the stage it is always the list. */
-export const LayerStrip = React.memo<LayerStripProps>(function LayerStrip({ onSearchFocusChange }) {
+export const LayerStrip = React.memo<LayerStripProps>(function LayerStrip({
+  isExpanded,
+  onExpandedChange,
+  onSearchFocusChange,
+}) {
   const actions = useLayerActions();
   const hasSidePanel = useHasSidePanel();
   const { width, height } = useWindowDimensions();
-  const [isExpanded, setExpanded] = useState(false);
   const [isEditing, setEditing] = useState(false);
-  const swipeHandlers = useVerticalSwipe(setExpanded);
+  const swipeHandlers = useVerticalSwipe(onExpandedChange);
   const handleEdit = useCallback(() => setEditing(true), []);
 
   const expandButton = !hasSidePanel && (
@@ -38,7 +43,7 @@ export const LayerStrip = React.memo<LayerStripProps>(function LayerStrip({ onSe
       color={palette.navy}
       repeatable={false}
       aria-expanded={isExpanded}
-      onPress={() => setExpanded(!isExpanded)}
+      onPress={() => onExpandedChange(!isExpanded)}
     />
   );
   const layerButtons = <LayerButtons actions={actions} />;

@@ -11,6 +11,8 @@ import { metrics } from '@/theme';
 const PITCH = metrics.target + RAIL.gap;
 const TOOL_PITCH = metrics.target + TOOL_GAP;
 const MIN_EDITOR_SIZE = { width: 200, height: 80 } as const;
+/** Two rows of tools above a map's credits. A single row would reach the right rail. */
+const MIN_HEIGHT_FOR_CREDITS = RAIL.top + 2 * TOOL_PITCH + RAIL.bottom;
 
 const selectIsMap = (state: RootState): boolean => selectActiveSheet(state)?.source === 'map';
 
@@ -37,16 +39,16 @@ interface Room {
    * it. They are hidden only where neither fits, as under a keyboard.
    */
   railLayout: 'columns' | 'rows' | 'hidden';
-  isOverMap: boolean;
+  clearsCredits: boolean;
 }
 
 export function useRoomBetweenRails(): Room {
   const { width, height } = useSignalPart(useCanvas().view.settled, ({ size }) => size);
   const toolCount = useAppSelector(selectToolButtonCount);
   const actionCount = useAppSelector(selectActionCountBesideEditor);
-  const isOverMap = useAppSelector(selectIsMap);
+  const clearsCredits = useAppSelector(selectIsMap) && height >= MIN_HEIGHT_FOR_CREDITS;
   const { top, bottom, gap } = RAIL;
-  const toolRailHeight = height - top - (isOverMap ? bottom : gap);
+  const toolRailHeight = height - top - (clearsCredits ? bottom : gap);
   const left = getRailWidth(toolCount, (toolRailHeight + TOOL_GAP) / TOOL_PITCH);
   const right = getRailWidth(actionCount, (height - top - bottom + gap) / PITCH);
   const fitsEditor = (insets: Room['insets']): boolean =>
@@ -55,10 +57,14 @@ export function useRoomBetweenRails(): Room {
 
   const betweenColumns = { top, bottom, left, right };
   if (actionCount === 0 || fitsEditor(betweenColumns)) {
-    return { insets: betweenColumns, railLayout: 'columns', isOverMap };
+    return { insets: betweenColumns, railLayout: 'columns', clearsCredits };
   }
   const betweenRows = { top: gap + PITCH, bottom: bottom + PITCH, left: gap, right: gap };
   return fitsEditor(betweenRows)
-    ? { insets: betweenRows, railLayout: 'rows', isOverMap }
-    : { insets: { top: gap, bottom: gap, left: gap, right: gap }, railLayout: 'hidden', isOverMap };
+    ? { insets: betweenRows, railLayout: 'rows', clearsCredits }
+    : {
+        insets: { top: gap, bottom: gap, left: gap, right: gap },
+        railLayout: 'hidden',
+        clearsCredits,
+      };
 }

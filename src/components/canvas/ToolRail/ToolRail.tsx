@@ -21,7 +21,7 @@ const CAPTIONS: Partial<Record<ToolId, string>> = {
 export const ToolRail = React.memo(function ToolRail() {
   const { tool, railTools, moreTools, isFlyoutOpen, handleChoose, handleToggleFlyout } =
     useToolChoice();
-  const { railLayout, isOverMap } = useRoomBetweenRails();
+  const { railLayout, clearsCredits } = useRoomBetweenRails();
   if (railLayout === 'hidden') return null;
   const shownTools = railLayout === 'rows' ? toolsIn('rail') : railTools;
   const isOnRail = shownTools.includes(tool);
@@ -35,7 +35,7 @@ export const ToolRail = React.memo(function ToolRail() {
           onClose={handleToggleFlyout}
         />
       )}
-      <Rail side={railLayout === 'rows' ? 'top' : 'left'} isOverMap={isOverMap}>
+      <Rail side={railLayout === 'rows' ? 'top' : 'left'} clearsCredits={clearsCredits}>
         {shownTools.map((id) =>
           // While the list shows a tool, the rail does not, so that its name is unique.
           isFlyoutOpen && moreTools.includes(id) ? (
