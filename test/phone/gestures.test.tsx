@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
@@ -11,7 +11,6 @@ import { selectActiveSheet } from '@/store/editor/editorSelectors';
 import { sheetActivated } from '@/store/editor/editorSlice';
 
 import {
-  dragOnImage,
   emitTouchEvent,
   IMAGE_ORIGIN,
   launchApp,
@@ -19,6 +18,7 @@ import {
   mockPickedPhoto,
   pressButton,
   recordCommit,
+  startTrialWithScale,
   tapOnImage,
   TOUCH_EVENT_TYPE,
 } from './support/phoneApp';
@@ -63,12 +63,7 @@ beforeEach(async () => {
   jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   launchApp();
   mockPickedPhoto();
-  await pressButton('Start trial');
-  await pressButton('Image');
-  await layOutStage();
-  await dragOnImage([50, 300], [150, 300]);
-  fireEvent.changeText(screen.getByLabelText('Length'), '1');
-  await pressButton('Done');
+  await startTrialWithScale();
   await layOutStage();
   await tapOnImage([50, 50], [150, 50], [150, 250], [50, 250]);
   await pressButton('Close');

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Linking, Platform } from 'react-native';
 
@@ -8,13 +8,13 @@ import { createIncomingFiles } from '@/services/files/phoneIncomingFiles';
 import { createBackupBytes } from '../support/createBackup';
 import { createImageSheet, createTestProject } from '../support/projects';
 import {
-  dragOnImage,
   findButton,
   JPEG_HEADER,
   launchApp,
   layOutStage,
   mockPickedPhoto,
   pressButton,
+  startTrialWithScale,
   tapOnImage,
 } from './support/phoneApp';
 import { ANN, findTotalArea, waitForText } from './support/storageApp';
@@ -67,12 +67,7 @@ function sendToRunningApp(url: string) {
 
 async function drawTrial() {
   startApp(null);
-  await pressButton('Start trial');
-  await pressButton('Image');
-  await layOutStage();
-  await dragOnImage([50, 300], [150, 300]);
-  fireEvent.changeText(screen.getByLabelText('Length'), '1 m');
-  await pressButton('Done');
+  await startTrialWithScale();
   await layOutStage();
   await tapOnImage([50, 50], [150, 50], [150, 250], [50, 250]);
   await pressButton('Close');

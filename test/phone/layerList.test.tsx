@@ -2,11 +2,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 
 import {
-  dragOnImage,
   launchApp,
   layOutStage,
   mockPickedPhoto,
   pressButton,
+  startTrialWithScale,
   tapOnImage,
 } from './support/phoneApp';
 
@@ -17,12 +17,7 @@ const emitKeyboardEvent = (name) =>
 beforeEach(async () => {
   launchApp();
   mockPickedPhoto();
-  await pressButton('Start trial');
-  await pressButton('Image');
-  await layOutStage();
-  await dragOnImage([50, 300], [150, 300]);
-  fireEvent.changeText(screen.getByLabelText('Length'), '1 m');
-  await pressButton('Done');
+  await startTrialWithScale();
   await layOutStage();
   await tapOnImage([50, 50], [250, 50], [250, 150], [50, 150]);
   await pressButton('Close');

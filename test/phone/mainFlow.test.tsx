@@ -10,6 +10,7 @@ import {
   layOutStage,
   mockPickedPhoto,
   pressButton,
+  startTrialWithScale,
   tapOnImage,
 } from './support/phoneApp';
 
@@ -38,14 +39,7 @@ const listStoredFiles = () => [
 beforeEach(async () => {
   launchApp();
   mockPickedPhoto();
-  await pressButton('Start trial');
-  await pressButton('Image');
-
-  await layOutStage();
-  await dragOnImage([50, 300], [150, 300]);
-  fireEvent.changeText(screen.getByLabelText('Length'), '1 m');
-  await pressButton('Done');
-
+  await startTrialWithScale();
   await layOutStage();
   await tapOnImage([50, 50], [150, 50], [150, 250], [50, 250]);
   await pressButton('Close');

@@ -10,6 +10,7 @@ import {
   layOutStage,
   mockPickedPhoto,
   pressButton,
+  startTrialWithScale,
   tapOnImage,
 } from './support/phoneApp';
 
@@ -27,12 +28,7 @@ describe('on a photo with 100 px = 1 m and a rectangle of 2 m²', () => {
   beforeEach(async () => {
     launchApp();
     mockPickedPhoto();
-    await pressButton('Start trial');
-    await pressButton('Image');
-    await layOutStage();
-    await dragOnImage([50, 300], [150, 300]);
-    fireEvent.changeText(screen.getByLabelText('Length'), '1');
-    await pressButton('Done');
+    await startTrialWithScale();
     await drawRectangle();
   });
 

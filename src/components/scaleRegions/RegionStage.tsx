@@ -9,7 +9,7 @@ import { createMarkPreview } from '@/controllers/stage/createMarkPreview';
 import { grabMark, lineTool } from '@/core/scale/marks';
 import type { RegionEntry } from '@/core/scale/scaleRegions';
 import { wholePicture } from '@/core/stage/createStageView';
-import { sizeOfPicture } from '@/core/stage/sheetView';
+import { getPictureSize } from '@/core/stage/sheetView';
 import type { RegionForm } from '@/hooks/scale/useRegionForm';
 import { useSheetView } from '@/hooks/stage/useSheetView';
 import type { Point } from '@/types/geometry.types';
@@ -59,7 +59,7 @@ export const RegionStage: React.FC<{ form: RegionForm }> = ({ form }) => {
   };
 
   const handleFit = (): void =>
-    view.jumpTo(wholePicture(sizeOfPicture(sheet.image), view.live.get().size));
+    view.jumpTo(wholePicture(getPictureSize(sheet.image), view.live.get().size));
 
   return (
     <Stage

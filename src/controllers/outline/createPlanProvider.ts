@@ -1,5 +1,5 @@
+import { getBoxCenter } from '@/core/geometry/boxes';
 import { getPlanPage } from '@/core/plan/getPlanPage';
-import { getBoxCenter } from '@/core/plan/planeMath';
 import type { OutlineProvider } from '@/types/outliner.types';
 import type { PlanServices } from '@/types/plan.types';
 

@@ -1,3 +1,4 @@
+import { isDrawn } from '@/core/drawing/layers';
 import type { ScenePart } from '@/types/basemap.types';
 import type { Layer } from '@/types/drawing.types';
 import type { Surface } from '@/types/geometry.types';
@@ -8,8 +9,6 @@ import { createVertexLayers, outlineLayers } from './shapeLayers';
 
 /** A change resends one batch, and each batch costs a little on every frame. */
 const VERTICES_PER_BATCH = 20_000;
-
-export const isDrawn = (layer: Layer): boolean => layer.visible && layer.segments.length > 0;
 
 function inBatches(layers: readonly Layer[]): Layer[][] {
   const batches: Layer[][] = [];

@@ -56,3 +56,5 @@ export const vertexAt = (position: Position, id: string): Vertex =>
   'lat' in position
     ? { id, lat: position.lat, lng: position.lng }
     : { id, x: position.x, y: position.y };
+
+export const isDrawn = (layer: Layer): boolean => layer.visible && layer.segments.length > 0;

@@ -37,5 +37,3 @@ export const boxInBoth = (a: Box, b: Box): Box => ({
   maxX: Math.min(a.maxX, b.maxX),
   maxY: Math.min(a.maxY, b.maxY),
 });
-
-export const boxArea = ({ minX, minY, maxX, maxY }: Box): number => (maxX - minX) * (maxY - minY);

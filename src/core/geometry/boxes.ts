@@ -42,3 +42,11 @@ export const expandBox = ({ minX, minY, maxX, maxY }: Box, margin: number): Box 
 
 export const getBoxExtent = (box: Box): number =>
   Math.max(box.maxX - box.minX, box.maxY - box.minY);
+
+export const getBoxCenter = ({ minX, minY, maxX, maxY }: Box): Point => ({
+  x: (minX + maxX) / 2,
+  y: (minY + maxY) / 2,
+});
+
+export const getBoxArea = ({ minX, minY, maxX, maxY }: Box): number =>
+  (maxX - minX) * (maxY - minY);

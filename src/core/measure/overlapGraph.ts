@@ -1,5 +1,5 @@
-import { boxesMeet, mergeBoxes } from '@/core/geometry/boxes';
-import { boxArea, boxInBoth } from '@/core/geometry/boxIndex';
+import { boxesMeet, getBoxArea, mergeBoxes } from '@/core/geometry/boxes';
+import { boxInBoth } from '@/core/geometry/boxIndex';
 import { mayOverlap } from '@/core/geometry/orientedBox';
 import { buildOrientedBoxTree } from '@/core/geometry/orientedBoxTree';
 import type { Box } from '@/types/geometry.types';
@@ -75,8 +75,8 @@ function exceedsDepth<Shape>({ item, neighbours }: GraphNode<Shape>, maxDepth: n
   if (neighbours.length <= maxDepth) return false;
   const { box } = item.bounds;
   let coveredArea = 0;
-  for (const { bounds } of neighbours) coveredArea += boxArea(boxInBoth(box, bounds.box));
-  return coveredArea > maxDepth * boxArea(box);
+  for (const { bounds } of neighbours) coveredArea += getBoxArea(boxInBoth(box, bounds.box));
+  return coveredArea > maxDepth * getBoxArea(box);
 }
 
 /** Replaces the nodes that it changes, because earlier graphs share them. */

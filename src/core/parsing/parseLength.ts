@@ -7,6 +7,7 @@ import type { Reading } from '@/types/typing.types';
 import type { DecimalMark, DisplayUnit, LengthUnit } from '@/types/units.types';
 
 import { checked } from './checked';
+import { createParseFailure } from './createParseFailure';
 import { LONGEST_ENTRY, NUMERAL, readNumeral, tidyTyping, type Numeral } from './numeral';
 import { unitNamed } from './unitNames';
 
@@ -33,8 +34,6 @@ const amountSchema = number()
   .moreThan(0, NOT_POSITIVE)
   .max(LIMITS.typedLength, 'A length can be at most 10⁹');
 
-const refused = (reason: string): Reading<never> => ({ ok: false, reason });
-
 /** Drops the rounding error of a conversion, so that 5 µm is exactly 0.000005 m. */
 const rounded = (value: number): number => Number(value.toPrecision(15));
 
@@ -53,7 +52,7 @@ function readTerms(entry: string, chosen: LengthUnit, decimalMark: DecimalMark):
   const terms: Term[] = [];
   for (let rest = entry; rest !== '';) {
     const found = NUMERAL.exec(rest)?.[0];
-    if (!found) return refused(`“${rest}” isn’t a number`);
+    if (!found) return createParseFailure(`“${rest}” isn’t a number`);
     const head = entry.slice(0, -rest.length);
     const tail = rest.slice(found.length);
     const numeral = readNumeral(found, decimalMark, (meant) => head + meant + tail);
@@ -61,13 +60,13 @@ function readTerms(entry: string, chosen: LengthUnit, decimalMark: DecimalMark):
 
     const [taken = '', name] = AFTER_NUMERAL.exec(tail) ?? [];
     const named = name ? unitNamed(name) : undefined;
-    if (name && !named) return refused(`“${name}” isn’t a unit of length`);
+    if (name && !named) return createParseFailure(`“${name}” isn’t a unit of length`);
     rest = tail.slice(taken.length);
-    if (!named && rest !== '') return refused(`“${rest}” can’t follow ${found}`);
+    if (!named && rest !== '') return createParseFailure(`“${rest}” can’t follow ${found}`);
 
     const before = terms.at(-1);
     const unit = before ? laterUnit(named, numeral.value.value, before.unit) : (named ?? chosen);
-    if (!unit) return refused(`“${found}${tail}” can’t follow ${head.trim()}`);
+    if (!unit) return createParseFailure(`“${found}${tail}” can’t follow ${head.trim()}`);
     terms.push({ ...numeral.value, unit });
   }
   return { ok: true, value: terms };
@@ -79,10 +78,10 @@ export function readLength(
   unit: DisplayUnit,
   decimalMark: DecimalMark,
 ): Reading<TypedLength> {
-  if (text.length > LONGEST_ENTRY) return refused('That is too much text for a length');
+  if (text.length > LONGEST_ENTRY) return createParseFailure('That is too much text for a length');
   const entry = tidyTyping(text).replace(/^\+ ?/, '');
-  if (entry === '') return refused('Enter a length');
-  if (entry.startsWith('-')) return refused(NOT_POSITIVE);
+  if (entry === '') return createParseFailure('Enter a length');
+  if (entry.startsWith('-')) return createParseFailure(NOT_POSITIVE);
 
   const read = readTerms(entry, lengthUnitOf(unit), decimalMark);
   if (!read.ok) return read;

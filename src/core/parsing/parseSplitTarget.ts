@@ -4,6 +4,7 @@ import type { SplitTarget } from '@/types/split.types';
 import type { Reading } from '@/types/typing.types';
 import type { DecimalMark, DisplayUnit } from '@/types/units.types';
 
+import { createParseFailure } from './createParseFailure';
 import { LONGEST_ENTRY, NUMERAL, readNumeral, tidyTyping } from './numeral';
 import { unitNamed } from './unitNames';
 
@@ -18,8 +19,6 @@ const COUNT_WORDS = new Map([
   ['thirds', 3],
   ['quarters', 4],
 ]);
-
-const refuse = (reason: string): Reading<never> => ({ ok: false, reason });
 
 const isPartCount = (count: number): boolean =>
   Number.isInteger(count) && count >= 2 && count <= MAX_PART_COUNT;
@@ -42,13 +41,13 @@ export function parseSplitTarget(
   defaultUnit: DisplayUnit,
   decimalMark: DecimalMark,
 ): Reading<SplitTarget> {
-  if (text.length > LONGEST_ENTRY) return refuse(INVALID_TARGET);
+  if (text.length > LONGEST_ENTRY) return createParseFailure(INVALID_TARGET);
   const entry = tidyTyping(text).replace(/^in(to)? /, '');
   const namedCount = COUNT_WORDS.get(entry);
   if (namedCount) return { ok: true, value: { kind: 'count', count: namedCount } };
 
   const numeral = NUMERAL.exec(entry)?.[0];
-  if (!numeral) return refuse(INVALID_TARGET);
+  if (!numeral) return createParseFailure(INVALID_TARGET);
   const amount = readNumeral(numeral, decimalMark, (meant) => entry.replace(numeral, meant));
   if (!amount.ok) return amount;
   const { value } = amount.value;
@@ -57,14 +56,14 @@ export function parseSplitTarget(
   if (COUNT_UNIT.test(suffix)) {
     return isPartCount(value)
       ? { ok: true, value: { kind: 'count', count: value } }
-      : refuse(`Split into 2 to ${MAX_PART_COUNT} parts`);
+      : createParseFailure(`Split into 2 to ${MAX_PART_COUNT} parts`);
   }
   const isPart = (fraction: number): boolean => Math.min(fraction, 1 - fraction) >= MIN_FRACTION;
   if (suffix === '%' || (suffix === '' && numeral.includes('/'))) {
     const fraction = suffix === '%' ? value / 100 : value;
     return isPart(fraction)
       ? { ok: true, value: { kind: 'fraction', fraction } }
-      : refuse('A part must be between 0 and 100%');
+      : createParseFailure('A part must be between 0 and 100%');
   }
   if (suffix === '' && isPartCount(value)) {
     const labels = [`${value} parts`, `${value} ${areaSymbol(defaultUnit)}`];
@@ -73,9 +72,11 @@ export function parseSplitTarget(
   }
 
   const unit = suffix === '' ? defaultUnit : findAreaUnit(suffix);
-  if (!unit) return refuse(`“${suffix}” isn’t a unit of area`);
+  if (!unit) return createParseFailure(`“${suffix}” isn’t a unit of area`);
   const area = value * squareMetresPer(unit);
   return isPart(area / wholeArea)
     ? { ok: true, value: { kind: 'area', area } }
-    : refuse(`A part must be between 0 and ${formatArea(wholeArea, unit, decimalMark)}`);
+    : createParseFailure(
+        `A part must be between 0 and ${formatArea(wholeArea, unit, decimalMark)}`,
+      );
 }

@@ -1,5 +1,4 @@
-import { boxHolds } from '@/core/geometry/boxes';
-import { boxArea } from '@/core/geometry/boxIndex';
+import { boxHolds, getBoxArea } from '@/core/geometry/boxes';
 import type { Sheet } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
 import type { PlanPage } from '@/types/plan.types';
@@ -16,7 +15,7 @@ export function getPlanPage(sheet: Sheet, point?: Point): PlanPage | null {
   if (pdfUri === null || pdfPage === null || pageSize === null || straightening) return null;
   const region = findMaxBy(
     sheet.scaleRegions.filter(({ box }) => point && boxHolds(box, point)),
-    ({ box }) => -boxArea(box),
+    ({ box }) => -getBoxArea(box),
   );
   const { scale } = region ?? sheet;
   const metresPerPixel = scale?.metersPerPixel ?? (DEFAULT_SCALE_RATIO * pageSize.width) / widthPx;

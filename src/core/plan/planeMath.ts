@@ -27,21 +27,9 @@ export function intersectLines(a: Edge, b: Edge): Point {
   return interpolatePoint(a.from, a.to, t);
 }
 
-export const getBoxCenter = ({ minX, minY, maxX, maxY }: Box): Point => ({
-  x: (minX + maxX) / 2,
-  y: (minY + maxY) / 2,
-});
-
 export const scaleBox = (box: Box, factor: number): Box => ({
   minX: box.minX * factor,
   minY: box.minY * factor,
   maxX: box.maxX * factor,
   maxY: box.maxY * factor,
-});
-
-export const expandBox = (box: Box, margin: number): Box => ({
-  minX: box.minX - margin,
-  minY: box.minY - margin,
-  maxX: box.maxX + margin,
-  maxY: box.maxY + margin,
 });

@@ -1,4 +1,5 @@
-import { boxArea, indexBoxes } from '@/core/geometry/boxIndex';
+import { getBoxArea } from '@/core/geometry/boxes';
+import { indexBoxes } from '@/core/geometry/boxIndex';
 import { tidyTyping } from '@/core/parsing/numeral';
 import type { Box, Size } from '@/types/geometry.types';
 import type { TextLine } from '@/types/pictures.types';
@@ -155,7 +156,7 @@ function mergeEqualRatios(statements: RankedScale[]): RankedScale[] {
 }
 
 const sumViewportAreas = ({ viewports }: FoundScale): number =>
-  viewports.reduce((sum, box) => sum + boxArea(box), 0);
+  viewports.reduce((sum, box) => sum + getBoxArea(box), 0);
 
 /** The scales that a page states in its text and in `/VP`, ranked by their context. */
 export function findPrintedScales({ lines, viewports, pageSize }: PageContent): PageScales {

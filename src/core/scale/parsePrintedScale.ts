@@ -1,3 +1,4 @@
+import { createParseFailure } from '@/core/parsing/createParseFailure';
 import { tidyTyping } from '@/core/parsing/numeral';
 import { readLength } from '@/core/parsing/parseLength';
 import { parseNumber } from '@/core/parsing/parseNumber';
@@ -19,20 +20,19 @@ const GROUP_MARK = /(?<=[1-9]\d{0,2}|[.,]\d{3})[.,](?=\d{3}(?!\d))/g;
 /** Feet are written in English, where a comma groups thousands. */
 const FEET_GROUP_MARK = /,(?=\d{3} ?(?:'|f))/;
 
-const refused = (reason: string): Parsed<never> => ({ ok: false, reason });
-
 export const isPlausibleRatio = (ratio: number): boolean =>
   ratio <= MAX_RATIO && ratio >= 1 / MAX_RATIO;
 
 /** 1/4" = 1'-0", 1 cm = 5 m, or with the real length first, 10' = 1". */
 function readEquation(sides: string[], decimalMark: DecimalMark): Parsed<PrintedScale> {
-  if (sides.length !== 2) return refused(HOW_TO_TYPE);
-  if (!sides.every((side) => /["'a-zµ]/.test(side))) return refused('Give both sides a unit');
+  if (sides.length !== 2) return createParseFailure(HOW_TO_TYPE);
+  if (!sides.every((side) => /["'a-zµ]/.test(side)))
+    return createParseFailure('Give both sides a unit');
   const [left, right] = sides.map((side) =>
     readLength(side.replace(FEET_GROUP_MARK, ''), 'm', decimalMark),
   );
-  if (!left.ok) return refused(left.reason);
-  if (!right.ok) return refused(right.reason);
+  if (!left.ok) return createParseFailure(left.reason);
+  if (!right.ok) return createParseFailure(right.reason);
   const isReversed =
     !PAPER_UNITS.includes(left.value.unit) && PAPER_UNITS.includes(right.value.unit);
   const [paper, real] = isReversed ? [right.value, left.value] : [left.value, right.value];
@@ -41,12 +41,13 @@ function readEquation(sides: string[], decimalMark: DecimalMark): Parsed<Printed
 
 /** 1:50, 1/50, 1 to 50, 2:1 or just 50. */
 function readRatio(sides: string[], decimalMark: DecimalMark): Parsed<PrintedScale> {
-  if (sides.length > 2) return refused(HOW_TO_TYPE);
+  if (sides.length > 2) return createParseFailure(HOW_TO_TYPE);
   const [real, paper = { ok: true, value: 1 }] = sides
     .map((side) => parseNumber(side, decimalMark))
     .reverse();
-  if (!real.ok || !paper.ok) return refused(HOW_TO_TYPE);
-  if (real.value <= 0 || paper.value <= 0) return refused('Both numbers must be greater than 0');
+  if (!real.ok || !paper.ok) return createParseFailure(HOW_TO_TYPE);
+  if (real.value <= 0 || paper.value <= 0)
+    return createParseFailure('Both numbers must be greater than 0');
   return { ok: true, value: { ratio: real.value / paper.value, unit: null } };
 }
 
@@ -58,7 +59,8 @@ export function parsePrintedScale(
 ): Parsed<PrintedScale> {
   const [statement, paperName] = tidyTyping(text).split(PAPER_SUFFIX);
   const paper = paperName ? getPaperByName(paperName) : undefined;
-  if (paperName && !paper) return refused(`“${paperName}” isn’t a paper size that Ambit knows`);
+  if (paperName && !paper)
+    return createParseFailure(`“${paperName}” isn’t a paper size that Ambit knows`);
   const entry = statement
     // Drops a leading "Scale:" or "M".
     .replace(/^[a-zß-ÿ]+\.?[ :=]*/, '')
@@ -68,6 +70,6 @@ export function parsePrintedScale(
     : readRatio(entry.replace(GROUP_MARK, '').split(/[:∶/]| to /), decimalMark);
   if (!read.ok) return read;
   const ratio = read.value.ratio * (paper && pageSize ? getPaperFactor(paper, pageSize) : 1);
-  if (!isPlausibleRatio(ratio)) return refused('A scale can be at most 1:10⁹');
+  if (!isPlausibleRatio(ratio)) return createParseFailure('A scale can be at most 1:10⁹');
   return { ok: true, value: { ...read.value, ratio } };
 }

@@ -122,9 +122,9 @@ const hasSameItems = (a: readonly Layer[], b: readonly Layer[]): boolean =>
 export function reuseStaticScene(previous: StaticScene, next: StaticScene): StaticScene {
   if (previous.focusedLayerId !== next.focusedLayerId) return next;
   if (!hasSameItems(previous.layers, next.layers)) return next;
-  const serialise = ({ replaced, selection, anchors }: StaticScene): string =>
+  const serialiseScene = ({ replaced, selection, anchors }: StaticScene): string =>
     JSON.stringify([replaced, selection, anchors]);
-  if (serialise(previous) === serialise(next)) return previous;
+  if (serialiseScene(previous) === serialiseScene(next)) return previous;
   return { ...next, layers: previous.layers, unfocusedLayers: previous.unfocusedLayers };
 }
 

@@ -1,5 +1,5 @@
 import { isUnfinished } from '@/core/drawing/editState';
-import { boxesMeet, containsBox } from '@/core/geometry/boxes';
+import { boxesMeet, containsBox, getBoxArea } from '@/core/geometry/boxes';
 import { getCoarseOutline, type CoarseOutline } from '@/core/geometry/coarseOutline';
 import { toScreenBox, visibleBox } from '@/core/surfaces/viewport';
 import type { Layer } from '@/types/drawing.types';
@@ -34,8 +34,6 @@ interface LabelOptions {
 interface Shape extends CoarseOutline {
   layer: Layer;
 }
-
-const getBoxArea = ({ minX, minY, maxX, maxY }: Box): number => (maxX - minX) * (maxY - minY);
 
 const createBox = ({ x, y }: Point, { width, height }: Size): Box => ({
   minX: x - width / 2,

@@ -17,7 +17,7 @@ const LABEL_MARGIN = 26;
 /** Leaves room for labels and the right rail, as a grid has no picture margin. */
 const GRID_FILL_RATIO = 0.8;
 
-export const sizeOfPicture = ({ widthPx, heightPx }: StoredPicture): Size => ({
+export const getPictureSize = ({ widthPx, heightPx }: StoredPicture): Size => ({
   width: widthPx,
   height: heightPx,
 });
@@ -47,7 +47,7 @@ function fitLayers(surface: Surface, layers: Layer[], otherBoxes: Box[], size: S
 const getVisibleLayers = ({ layers }: Sheet): Layer[] => layers.filter(({ visible }) => visible);
 
 function fitImageSheet(sheet: ImageSheet, size: Size): Camera {
-  const pictureBox = getPictureBox(sizeOfPicture(sheet.image));
+  const pictureBox = getPictureBox(getPictureSize(sheet.image));
   return fitLayers(getImageSurface(null), getVisibleLayers(sheet), [pictureBox], size);
 }
 
@@ -63,7 +63,7 @@ export function getSheetLimits(sheet: Sheet): CameraLimits {
   if (sheet.source === 'map') return MAP_LIMITS;
   if (sheet.source === 'grid') return GRID_LIMITS;
   const layerBoxes = sheet.layers.map((layer) => getLayerBounds(getImageSurface(null), layer));
-  return getImageLimits(mergeBoxes([getPictureBox(sizeOfPicture(sheet.image)), ...layerBoxes]));
+  return getImageLimits(mergeBoxes([getPictureBox(getPictureSize(sheet.image)), ...layerBoxes]));
 }
 
 const fitPlanarSheet = (sheet: Sheet, size: Size): Camera =>

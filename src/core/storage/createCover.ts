@@ -1,10 +1,11 @@
 import simplify from 'simplify-js';
 
+import { isDrawn } from '@/core/drawing/layers';
 import { writePoint } from '@/core/drawing/svgPath';
 import { mergeBoxes } from '@/core/geometry/boxes';
 import { getCoarseOutline } from '@/core/geometry/coarseOutline';
 import { getSurface } from '@/core/surfaces/getSurface';
-import type { Layer, Project, Sheet } from '@/types/drawing.types';
+import type { Project, Sheet } from '@/types/drawing.types';
 import type { Box, Point } from '@/types/geometry.types';
 import type { ProjectCover } from '@/types/storage.types';
 
@@ -14,8 +15,6 @@ const SHAPES_MARGIN = 10;
 const MAX_LAYER_COUNT = 50;
 /** In characters. Start-up reads every project's cover. */
 const MAX_PATH_LENGTH = 1000;
-
-const isDrawn = ({ visible, segments }: Layer): boolean => visible && segments.length > 0;
 
 /** Returns the first sheet that has a shape, or else the first sheet. */
 export const getCoverSheet = ({ sheets }: Project): Sheet =>

@@ -8,21 +8,21 @@ const REFERENCE_STEP_DEG = 90;
 
 export const GRID_METRES_PER_UNIT = 0.01;
 
-const made = new Map<string, Surface>();
+const surfacesByKey = new Map<string, Surface>();
 
-function once(key: string, create: () => Surface): Surface {
-  const surface = made.get(key) ?? create();
-  made.set(key, surface);
+function getCachedSurface(key: string, create: () => Surface): Surface {
+  const surface = surfacesByKey.get(key) ?? create();
+  surfacesByKey.set(key, surface);
   return surface;
 }
 
 export function mapSurfaceAround(lng: number): Surface {
   const reference = Math.round(lng / REFERENCE_STEP_DEG) * REFERENCE_STEP_DEG;
-  return once(`map ${reference}`, () => createMapSurface(reference));
+  return getCachedSurface(`map ${reference}`, () => createMapSurface(reference));
 }
 
 export const getImageSurface = (metersPerPixel: number | null): Surface =>
-  once(`image ${metersPerPixel}`, () => createImageSurface(metersPerPixel));
+  getCachedSurface(`image ${metersPerPixel}`, () => createImageSurface(metersPerPixel));
 
 /**
  * Returns the surface at the sheet's own scale. Measure a layer with `getLayerSurface` instead.

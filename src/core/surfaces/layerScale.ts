@@ -1,7 +1,6 @@
 import { polygonContains } from 'd3-polygon';
 
-import { boxAround, boxesMeet, boxHolds, containsBox } from '@/core/geometry/boxes';
-import { boxArea } from '@/core/geometry/boxIndex';
+import { boxAround, boxesMeet, boxHolds, containsBox, getBoxArea } from '@/core/geometry/boxes';
 import { sampleLayer } from '@/core/geometry/sampling';
 import { add, distanceBetween, multiply, subtract } from '@/core/geometry/vectors';
 import type { Layer, ScaleRegion, Sheet } from '@/types/drawing.types';
@@ -61,7 +60,7 @@ function findReachedRegions(layer: Layer, regions: readonly ScaleRegion[]): Reac
   // Where regions overlap, the smaller one applies.
   const nearby = regions
     .filter(({ box }) => boxesMeet(box, bounds))
-    .sort((a, b) => boxArea(a.box) - boxArea(b.box));
+    .sort((a, b) => getBoxArea(a.box) - getBoxArea(b.box));
   if (nearby.length === 0) return [null];
   if (containsBox(nearby[0].box, bounds)) return [nearby[0]];
 

@@ -1,3 +1,4 @@
+import { fetchBytes } from '@/services/files/fetchBytes';
 import type { Caller } from '@/types/bridge.types';
 import type { FileStore } from '@/types/files.types';
 
@@ -5,11 +6,8 @@ import type { PdfWorkers } from './openDocument';
 import { withPdfData } from './pdfData';
 import { pdfJobs, type PdfJobs } from './pdfJobs';
 
-const download = async (uri: string): Promise<Uint8Array> =>
-  new Uint8Array(await (await fetch(uri)).arrayBuffer());
-
 export const createFileReader = (files: FileStore): FileStore['read'] =>
-  withPdfData(files.read, download);
+  withPdfData(files.read, fetchBytes);
 
 export function createInPageCaller(
   files: FileStore,

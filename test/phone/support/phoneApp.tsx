@@ -109,3 +109,13 @@ export async function dragOnImage(from, to) {
 export async function tapOnImage(...points) {
   for (const point of points) await dragOnImage(point, point);
 }
+
+/** Goes from Welcome to the Canvas of a trial on the picked photo, with 100 px = 1 m. */
+export async function startTrialWithScale() {
+  await pressButton('Start trial');
+  await pressButton('Image');
+  await layOutStage();
+  await dragOnImage([50, 300], [150, 300]);
+  fireEvent.changeText(screen.getByLabelText('Length'), '1 m');
+  await pressButton('Done');
+}

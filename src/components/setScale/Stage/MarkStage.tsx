@@ -8,7 +8,7 @@ import { StageHint } from '@/components/stage/StageHint';
 import { createMarkPreview } from '@/controllers/stage/createMarkPreview';
 import { cornersTool, lineTool, type MarkDraft, type MarkTool } from '@/core/scale/marks';
 import { createPictureView, wholePicture } from '@/core/stage/createStageView';
-import { sizeOfPicture } from '@/core/stage/sheetView';
+import { getPictureSize } from '@/core/stage/sheetView';
 import { usePlanSnapSource } from '@/hooks/canvas/usePlanSnapSource';
 import type { KnownRectangle } from '@/hooks/scale/useKnownRectangle';
 import type { ScaleForm } from '@/hooks/scale/useScaleForm';
@@ -44,7 +44,7 @@ export const MarkStage: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }>
   form,
   rectangle,
 }) => {
-  const [view] = useState(() => createPictureView(sizeOfPicture(form.image), INSETS));
+  const [view] = useState(() => createPictureView(getPictureSize(form.image), INSETS));
   const [{ draft, bounds }] = useState(() =>
     createMarkPreview<MarkDraft>(view, ({ marks }) => marks),
   );
@@ -72,7 +72,7 @@ export const MarkStage: React.FC<{ form: ScaleForm; rectangle: KnownRectangle }>
   };
 
   const handleFit = (): void =>
-    view.jumpTo(wholePicture(sizeOfPicture(form.image), view.live.get().size, INSETS));
+    view.jumpTo(wholePicture(getPictureSize(form.image), view.live.get().size, INSETS));
 
   return (
     <Stage

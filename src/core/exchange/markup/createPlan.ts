@@ -1,10 +1,10 @@
-import { boxAround, expandBox, getBoxExtent } from '@/core/geometry/boxes';
+import { boxAround, expandBox, getBoxCenter, getBoxExtent } from '@/core/geometry/boxes';
 import { boxAroundBoth, boxInBoth } from '@/core/geometry/boxIndex';
 import { drawnInterior } from '@/core/geometry/sampling';
 import { add, multiply, subtract } from '@/core/geometry/vectors';
 import { getNetOutlinesInSteps } from '@/core/measure/netOutlines';
 import { metresPerUnit } from '@/core/measure/outline';
-import { sizeOfPicture } from '@/core/stage/sheetView';
+import { getPictureSize } from '@/core/stage/sheetView';
 import { chainSteps, mapInSteps, POINTS_PER_STEP, scaleProgress } from '@/core/steps';
 import { getSurface, mapSurfaceAround } from '@/core/surfaces/getSurface';
 import { getLayerScale } from '@/core/surfaces/layerScale';
@@ -14,7 +14,7 @@ import type { Box, LatLng, Point, Position, Surface } from '@/types/geometry.typ
 import type { Steps } from '@/types/tasks.types';
 
 import { equalAreaAround } from './equalArea';
-import { boxAt, centreOf } from './frames';
+import { boxAt } from './frames';
 
 type Projection = (position: Position) => Point;
 
@@ -60,14 +60,14 @@ function* createSheetProjection(sheet: Sheet): Steps<Projection> {
       yield;
     }
   }
-  return equalAreaAround(fromPlane(centreOf(box)) as LatLng) as Projection;
+  return equalAreaAround(fromPlane(getBoxCenter(box)) as LatLng) as Projection;
 }
 
 /** Resizes a layer in a scale region about the region's centre, so that it has the sheet's scale. */
 function applySheetScale(project: Projection, sheet: Sheet, layer: Layer): Projection {
   const { scaleRegion } = getLayerScale(sheet, layer);
   if (!scaleRegion || sheet.source !== 'image' || !sheet.scale) return project;
-  const centre = centreOf(scaleRegion.box);
+  const centre = getBoxCenter(scaleRegion.box);
   const factor = scaleRegion.scale.metersPerPixel / sheet.scale.metersPerPixel;
   return (position) => add(centre, multiply(subtract(project(position), centre), factor));
 }
@@ -132,7 +132,7 @@ export const getShapesFrame = ({ box }: Plan): Box =>
 /** Returns the box around the shapes and the whole picture, if the sheet has one. */
 export function getFullFrame(plan: Plan): Box {
   if (plan.sheet.source !== 'image') return getShapesFrame(plan);
-  const picture = boxAt({ x: 0, y: 0 }, sizeOfPicture(plan.sheet.image));
+  const picture = boxAt({ x: 0, y: 0 }, getPictureSize(plan.sheet.image));
   return plan.shapes.length === 0 ? picture : boxAroundBoth(picture, plan.box);
 }
 

@@ -16,11 +16,6 @@ export const sizeOf = (box: Box): Size => ({
   height: box.maxY - box.minY,
 });
 
-export const centreOf = (box: Box): Point => ({
-  x: (box.minX + box.maxX) / 2,
-  y: (box.minY + box.maxY) / 2,
-});
-
 export const boxAt = ({ x, y }: Point, { width, height }: Size): Box => ({
   minX: x,
   minY: y,

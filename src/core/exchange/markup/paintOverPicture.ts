@@ -1,5 +1,5 @@
 import { boxInBoth } from '@/core/geometry/boxIndex';
-import { sizeOfPicture } from '@/core/stage/sheetView';
+import { getPictureSize } from '@/core/stage/sheetView';
 import type { Sheet } from '@/types/drawing.types';
 import type { ExportJob } from '@/types/exchange.types';
 import type { Box } from '@/types/geometry.types';
@@ -14,7 +14,7 @@ interface PicturePart {
   box: Box;
 }
 
-const getPictureBox = (image: ImageSource): Box => boxAt({ x: 0, y: 0 }, sizeOfPicture(image));
+const getPictureBox = (image: ImageSource): Box => boxAt({ x: 0, y: 0 }, getPictureSize(image));
 
 /** Renders `frame` from the original PDF. Resolves to null if the stored raster must do. */
 async function renderPdfCrop(

@@ -1,5 +1,5 @@
 import { isImperial } from '@/constants/units';
-import { boxAround, boxesMeet } from '@/core/geometry/boxes';
+import { boxAround, boxesMeet, getBoxCenter } from '@/core/geometry/boxes';
 import { boxInBoth } from '@/core/geometry/boxIndex';
 import { formatScale } from '@/core/scale/formatScale';
 import { metresPer } from '@/core/units/convert';
@@ -10,7 +10,7 @@ import type { Mark, TextMark } from '@/types/pixels.types';
 import type { Notation } from '@/types/units.types';
 
 import type { Plan } from './createPlan';
-import { boxAt, centreOf, getBoxCorners, sizeOf, type PlanView } from './frames';
+import { boxAt, getBoxCorners, sizeOf, type PlanView } from './frames';
 import { createTextBlock, placeTextBlock } from './labels/label';
 import type { LabelGrid } from './labels/LabelGrid';
 import { createTextMarks } from './labels/labelMarks';
@@ -46,7 +46,7 @@ export function createScaleRegionMarks(
     const text = formatScale(scale, sheet.image, notation.decimalMark);
     const block = createTextBlock([text], CAPTION_SIZE);
     const corner = { x: visibleBox.minX + CAPTION_INSET, y: visibleBox.minY + CAPTION_INSET };
-    const caption = placeTextBlock(block, centreOf(boxAt(corner, block)));
+    const caption = placeTextBlock(block, getBoxCenter(boxAt(corner, block)));
     grid.reserveLabel(caption);
     return [
       {

@@ -9,7 +9,7 @@ import {
 } from '@tarikjabiri/dxf';
 
 import { isPath } from '@/core/drawing/layerKinds';
-import { getBoxExtent } from '@/core/geometry/boxes';
+import { getBoxCenter, getBoxExtent } from '@/core/geometry/boxes';
 import { getSheetResultsInSteps } from '@/core/results/getSheetResults';
 import { chainSteps, mapInSteps, POINTS_PER_STEP, scaleProgress } from '@/core/steps';
 import { lengthUnitOf, metresPer } from '@/core/units/convert';
@@ -20,7 +20,6 @@ import type { Steps } from '@/types/tasks.types';
 import type { LengthUnit } from '@/types/units.types';
 
 import { createPlan, type Plan, type PlanShape } from '../markup/createPlan';
-import { centreOf } from '../markup/frames';
 import { findPlanAnchors } from '../markup/labels/findPlanAnchors';
 import { roughWidth } from '../markup/marks';
 import { printable } from '../wording';
@@ -70,7 +69,7 @@ function* createDrawing(plan: Plan, unit: LengthUnit): Steps<DxfWriter> {
 
   const dxf = new DxfWriter();
   dxf.setUnits(metresPerUnit === null ? Units.Unitless : DRAWING_UNITS[unit]);
-  dxf.document.setViewCenter(toCad(centreOf(box)));
+  dxf.document.setViewCenter(toCad(getBoxCenter(box)));
   dxf.document.activeVPort.viewHeight = getBoxExtent(box) * VIEW_HEIGHT * scale;
   for (const name of Object.values(CAD_LAYERS)) dxf.addLayer(name, FOREGROUND);
 

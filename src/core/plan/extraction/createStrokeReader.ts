@@ -1,9 +1,7 @@
-import { boxAround, getBoxExtent } from '@/core/geometry/boxes';
+import { boxAround, getBoxCenter, getBoxExtent } from '@/core/geometry/boxes';
 import { distanceBetween, midpoint } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 import type { Pen } from '@/types/plan.types';
-
-import { getBoxCenter } from '../planeMath';
 
 export interface OutlinedStroke {
   points: Point[];

@@ -1,5 +1,6 @@
 // Two checks of an outline against other readings of its walls: one with more, and one with fewer.
 import { boxAround } from '@/core/geometry/boxes';
+import { isInPolygon } from '@/core/geometry/polygons';
 import { sumOf } from '@/core/results/statisticsOf';
 
 import {
@@ -17,14 +18,7 @@ import type { WallModel } from '../walls/buildWallModel';
 import { MIN_WALL_THICKNESS } from '../walls/findStrips';
 import { isSlender, MAX_PARTITION_THICKNESS } from '../walls/stripNetworks';
 import { findFaces, MAX_SLOT_WIDTH, MIN_CLEAR_WIDTH } from './findSpaces';
-import {
-  getRegionArea,
-  getRingEdges,
-  intersectRings,
-  isInsideRegion,
-  splitAtNecks,
-  type Region,
-} from './regions';
+import { getRegionArea, getRingEdges, intersectRings, splitAtNecks, type Region } from './regions';
 
 /** Shorter ones are stub walls and cubicles, or the backs of sofas where they touch no wall. */
 const MIN_INNER_LENGTH = { wall: 1500, detachedPartition: 1900 };
@@ -34,7 +28,7 @@ const MAX_CUT_OUT_FRACTION = 0.1;
 
 const hasFloorOnBothSides = ({ axis, minX, minY, maxX, maxY }: Band, region: Region): boolean =>
   FLOOR_PROBE_DISTANCES.flatMap((distance) => [minY - distance, maxY + distance]).every((offset) =>
-    isInsideRegion(region, fromAxisFrame(axis, (minX + maxX) / 2, offset)),
+    isInPolygon(region, fromAxisFrame(axis, (minX + maxX) / 2, offset)),
   );
 
 /** True if a wall, or a double line as thick as one, runs through `region`. */

@@ -1,7 +1,6 @@
-import { boxAround, boxesMeet } from '@/core/geometry/boxes';
+import { boxAround, boxesMeet, expandBox } from '@/core/geometry/boxes';
 
 import { findMaxBy } from '../collections';
-import { expandBox } from '../planeMath';
 import {
   createBoxBand,
   getBandCorners,

@@ -1,4 +1,5 @@
 import { boxAround } from '@/core/geometry/boxes';
+import { isInPolygon } from '@/core/geometry/polygons';
 import { midpoint } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 
@@ -17,7 +18,6 @@ import {
   fillSlots,
   getBoundaryDistance,
   getRegionArea,
-  isInsideRegion,
   splitAtNecks,
   SQUARE_METRE,
   type Region,
@@ -62,8 +62,7 @@ const isInnerDoor = (door: Door, region: Region): boolean =>
     .map((tip) => midpoint(door.hinge, tip))
     .every(
       (point) =>
-        isInsideRegion(region, point) &&
-        getBoundaryDistance(region, point) > INNER_DOOR.minClearance,
+        isInPolygon(region, point) && getBoundaryDistance(region, point) > INNER_DOOR.minClearance,
     );
 
 /** `dividers` are the partitions and uncertain openings on the boundary of `region`. */

@@ -1,9 +1,8 @@
-import { boxAround, boxHolds, getBoxExtent } from '@/core/geometry/boxes';
-import { boxArea, boxInBoth } from '@/core/geometry/boxIndex';
+import { boxAround, boxHolds, expandBox, getBoxArea, getBoxExtent } from '@/core/geometry/boxes';
+import { boxInBoth } from '@/core/geometry/boxIndex';
 import type { Box, Point } from '@/types/geometry.types';
 
 import { findMaxBy } from '../collections';
-import { expandBox } from '../planeMath';
 import {
   createEdgeBand,
   expandBand,
@@ -73,7 +72,7 @@ export function findSpaceAt(faces: Region[], seed: Point): Region | null {
 /** Ever larger parts of `bounds` around `seed`. Most rooms are within the first. */
 export const getWindows = (seed: Point, bounds: Box): Box[] =>
   WINDOW_RADII.map((radius) => boxInBoth(expandBox(boxAround([seed]), radius), bounds)).filter(
-    (window, index, windows) => index === 0 || boxArea(window) > boxArea(windows[index - 1]),
+    (window, index, windows) => index === 0 || getBoxArea(window) > getBoxArea(windows[index - 1]),
   );
 
 export function touchesBorder([outer]: Region, window: Box): boolean {

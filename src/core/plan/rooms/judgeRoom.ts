@@ -1,8 +1,7 @@
-import { boxAround } from '@/core/geometry/boxes';
+import { boxAround, expandBox, getBoxCenter } from '@/core/geometry/boxes';
 import { multiply } from '@/core/geometry/vectors';
 import type { TextLine } from '@/types/pictures.types';
 
-import { expandBox, getBoxCenter } from '../planeMath';
 import type { WallModel } from '../walls/buildWallModel';
 import { parsePrintedArea, readRoomLabel, type RoomLabel } from './readRoomLabel';
 import { getRegionArea, getRegionDistance, SQUARE_METRE } from './regions';

@@ -78,7 +78,7 @@ export function outlineRoom(
   const room = traceRoom(model, seed, getDividerRule(query.sensitivity));
   const isSure = typeof room !== 'string' && room.doubts.length === 0;
   if (!isSure && model.imageBoxes.some((box) => boxHolds(box, seed))) return null;
-  const succeed = (traced: TracedRoom): OutlineResult => ({
+  const createSuccess = (traced: TracedRoom): OutlineResult => ({
     ok: true,
     outline: toOutline(labelRoom(traced, model, lines), model, () =>
       hasMatchingNeighbour(traced, model, lines),
@@ -89,17 +89,20 @@ export function outlineRoom(
   if (isPieceQuery || typeof room === 'string') {
     if (typeof room === 'string' && model.doorCount === 0) return null;
     const openRoom = room === 'leak' && !isPieceQuery ? traceOpenRoom(model, seed) : null;
-    if (openRoom) return succeed(openRoom);
+    if (openRoom) return createSuccess(openRoom);
     const region = tracePiece(model, seed);
     if (!region) return { ok: false, failure: room === 'leak' ? 'leak' : 'tiny' };
-    return succeed({ region, doubts: isPieceQuery ? [] : ['noEntrance'], isWalled: false });
+    return createSuccess({ region, doubts: isPieceQuery ? [] : ['noEntrance'], isWalled: false });
   }
-  if (!room.doubts.includes('noEntrance')) return succeed(room);
+  if (!room.doubts.includes('noEntrance')) return createSuccess(room);
 
   const isUnmarkedRoom = model.doorCount > 0 && isPlainRoom(room) && isRoomSized(room);
   if (isUnmarkedRoom || isUndivided(room, model, seed))
-    return succeed({ ...room, doubts: room.doubts.filter((doubt) => doubt !== 'noEntrance') });
-  return model.doorCount > 0 ? succeed(room) : null;
+    return createSuccess({
+      ...room,
+      doubts: room.doubts.filter((doubt) => doubt !== 'noEntrance'),
+    });
+  return model.doorCount > 0 ? createSuccess(room) : null;
 }
 
 /** The rooms whose centre is in `query.box`, from the top of the page down. */

@@ -1,4 +1,5 @@
-import { boxAround, boxHolds } from '@/core/geometry/boxes';
+import { boxAround, boxHolds, getBoxCenter } from '@/core/geometry/boxes';
+import { isInPolygon } from '@/core/geometry/polygons';
 import { readNumeral } from '@/core/parsing/numeral';
 import { fitName } from '@/core/parsing/parseName';
 import { squareMetresPer } from '@/core/units/convert';
@@ -6,8 +7,7 @@ import type { Box } from '@/types/geometry.types';
 import type { TextLine } from '@/types/pictures.types';
 
 import { findMaxBy } from '../collections';
-import { getBoxCenter } from '../planeMath';
-import { getBoundaryDistance, isInsideRegion, type Region } from './regions';
+import { getBoundaryDistance, type Region } from './regions';
 
 export interface RoomLabel {
   name?: string;
@@ -134,7 +134,7 @@ export function readRoomLabel(region: Region, lines: readonly TextLine[]): RoomL
   const bounds = boxAround(region[0]);
   const inside = lines.filter(({ box }) => {
     const center = getBoxCenter(box);
-    return boxHolds(bounds, center) && isInsideRegion(region, center);
+    return boxHolds(bounds, center) && isInPolygon(region, center);
   });
   const sideways = groupIntoTags(inside.filter(isSideways).map(transposeLine));
   const tags = [

@@ -7,12 +7,12 @@ import {
   type PolyPath64,
 } from 'clipper2-ts';
 
-import { getSignedArea, isInRing } from '@/core/geometry/polygons';
+import { getDistanceToRing, getSignedArea, isInPolygon } from '@/core/geometry/polygons';
 import { distanceBetween } from '@/core/geometry/vectors';
 import { sumOf } from '@/core/results/statisticsOf';
 import type { Point } from '@/types/geometry.types';
 
-import { findNearestOnSegment, type Edge } from '../planeMath';
+import type { Edge } from '../planeMath';
 
 /** A connected area in whole millimetres: its positive outer ring, and then its negative holes. */
 export type Region = Point[][];
@@ -102,17 +102,8 @@ export const getRegionArea = (region: Region): number => sumOf(region, getSigned
 export const getRegionPerimeter = (region: Region): number =>
   sumOf(region.flatMap(getRingEdges), ({ from, to }) => distanceBetween(from, to));
 
-export const isInsideRegion = ([outer, ...holes]: Region, point: Point): boolean =>
-  isInRing(outer, point) && !holes.some((hole) => isInRing(hole, point));
-
 export const getBoundaryDistance = (region: Region, point: Point): number =>
-  region
-    .flatMap(getRingEdges)
-    .reduce(
-      (least, { from, to }) =>
-        Math.min(least, distanceBetween(point, findNearestOnSegment(from, to, point))),
-      Infinity,
-    );
+  region.reduce((min, ring) => Math.min(min, getDistanceToRing(ring, point)), Infinity);
 
 export const getRegionDistance = (region: Region, point: Point): number =>
-  isInsideRegion(region, point) ? 0 : getBoundaryDistance(region, point);
+  isInPolygon(region, point) ? 0 : getBoundaryDistance(region, point);

@@ -1,9 +1,9 @@
-import { boxAround, boxHolds } from '@/core/geometry/boxes';
-import { boxArea, boxInBoth } from '@/core/geometry/boxIndex';
+import { boxAround, boxHolds, expandBox, getBoxArea, getBoxCenter } from '@/core/geometry/boxes';
+import { boxInBoth } from '@/core/geometry/boxIndex';
+import { isInPolygon } from '@/core/geometry/polygons';
 import type { Box, Point } from '@/types/geometry.types';
 
 import { findMaxBy } from '../collections';
-import { expandBox, getBoxCenter } from '../planeMath';
 import {
   combineSearches,
   createBoxBand,
@@ -25,13 +25,7 @@ import {
   splitFace,
   touchesBorder,
 } from './findSpaces';
-import {
-  getRegionArea,
-  getRegionDistance,
-  isInsideRegion,
-  SQUARE_METRE,
-  type Region,
-} from './regions';
+import { getRegionArea, getRegionDistance, SQUARE_METRE, type Region } from './regions';
 import { fitToFaces } from './tidyRing';
 
 export interface TracedRoom {
@@ -72,7 +66,7 @@ function findDividers(model: WallModel, space: Region): Band[] {
   const columns = [...adjoiningWalls].filter(
     (wall) =>
       getBandThickness(wall) > 0 &&
-      getBandCorners(wall).every((corner) => isInsideRegion(space, corner)),
+      getBandCorners(wall).every((corner) => isInPolygon(space, corner)),
   );
   return [...dividers, ...columns];
 }
@@ -88,7 +82,8 @@ function findCores(model: WallModel, space: Region, window: Box, rule: DividerRu
 
 /** A sheet's border can be a double line, which makes a room of the paper around the plan. */
 const isAroundPlan = (region: Region, model: WallModel): boolean =>
-  region.length > 1 && boxArea(boxAround(region[0])) > MIN_SHEET_FRAME_AREA * boxArea(model.bounds);
+  region.length > 1 &&
+  getBoxArea(boxAround(region[0])) > MIN_SHEET_FRAME_AREA * getBoxArea(model.bounds);
 
 /** Returns null if the room is not enclosed within `window`. */
 function finishRoom(model: WallModel, core: RoomCore, window: Box): TracedRoom | null {

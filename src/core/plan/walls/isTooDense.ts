@@ -1,7 +1,6 @@
-import { boxesMeet } from '@/core/geometry/boxes';
+import { boxesMeet, expandBox } from '@/core/geometry/boxes';
 import { sumOf } from '@/core/results/statisticsOf';
 
-import { expandBox } from '../planeMath';
 import { getBandBounds, getBandLength, type Band } from './axes';
 import { MAX_WALL_THICKNESS } from './findStrips';
 

@@ -1,0 +1,3 @@
+import type { Parsed } from '@/types/units.types';
+
+export const createParseFailure = (reason: string): Parsed<never> => ({ ok: false, reason });
