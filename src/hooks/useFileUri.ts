@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { notify } from '@/controllers/toasts/notify';
 
-import { notify } from './notify';
 
 /** The URI to show a stored picture by, or null until it is found. */
 export function useFileUri(name: string): string | null {

@@ -4,11 +4,11 @@ import { useState } from 'react';
 import planPicture from '@/assets/sample-plan.png';
 import { SAMPLE_PLAN } from '@/constants/samplePlan';
 import { useServices } from '@/contexts/ServicesContext';
+import { notify } from '@/controllers/toasts/notify';
 import { scaleFromLine } from '@/core/scale/scaleFromLine';
 import { toolChosen } from '@/store/editor/editorSlice';
 import type { SheetDraft } from '@/types/drawing.types';
 
-import { notify } from './notify';
 import { useAppDispatch } from './useAppStore';
 import { useBeginProject } from './useBeginProject';
 

@@ -8,7 +8,7 @@ import { MenuRow } from '@/components/shared/MenuRow';
 import { Notice } from '@/components/shared/Notice';
 import { TextField } from '@/components/shared/TextField';
 import { StageLayout } from '@/components/stage/StageLayout';
-import { notify } from '@/hooks/notify';
+import { notify } from '@/controllers/toasts/notify';
 
 jest.mock('@expo/vector-icons/MaterialIcons', () => 'MaterialIcons');
 

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import { ActionButton } from '@/components/shared/ActionButton';
 import { AlertText } from '@/components/shared/AlertText';
-import { SLOW_SIGN_IN } from '@/hooks/account/reportSignInFailure';
+import { SLOW_SIGN_IN } from '@/controllers/toasts/reportSignInFailure';
 import { useSignIn } from '@/hooks/account/useSignIn';
 import { palette } from '@/theme';
 

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 
-import type { ToastAction } from '@/hooks/notify';
 import { MAX_FONT_SCALE, MaxFontScaleContext } from '@/contexts/MaxFontScaleContext';
+import type { ToastAction } from '@/controllers/toasts/notify';
 import { effects, metrics, palette } from '@/theme';
 
 import { AppText } from './AppText';

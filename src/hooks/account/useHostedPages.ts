@@ -1,5 +1,5 @@
 import { useServices } from '@/contexts/ServicesContext';
-import { notify } from '@/hooks/notify';
+import { notify } from '@/controllers/toasts/notify';
 import type { HostedPage } from '@/types/account.types';
 
 export function useHostedPages(): { handleOpen(page: HostedPage): Promise<void> } {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import { notify } from '@/hooks/notify';
+import { notify } from '@/controllers/toasts/notify';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { findOwnersByRelation } from '@/store/library/orphanedProjects';
 import { deleteProjectsOf } from '@/store/library/projectActions';

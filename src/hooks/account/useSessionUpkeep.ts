@@ -2,12 +2,12 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { reportSignInFailure } from '@/controllers/toasts/reportSignInFailure';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useSignal } from '@/hooks/useSignal';
 import { selectUser, sessionLapsed } from '@/store/session/sessionSlice';
 import { switchUser } from '@/store/session/switchUser';
 
-import { reportSignInFailure } from './reportSignInFailure';
 
 /** Restores the stored session, then keeps the store in step with what becomes of it. */
 export function useSessionUpkeep(): { isRestored: boolean } {

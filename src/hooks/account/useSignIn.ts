@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { reportSignInFailure } from '@/controllers/toasts/reportSignInFailure';
 import { failureKindOf } from '@/core/account/BackendFailure';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { holdTrial, releaseTrial } from '@/store/persistence/heldTrial';
 import { switchUser } from '@/store/session/switchUser';
 
-import { reportSignInFailure } from './reportSignInFailure';
 
 interface SignIn {
   isSigningIn: boolean;

@@ -1,5 +1,5 @@
 import { useServices } from '@/contexts/ServicesContext';
-import { notify } from '@/hooks/notify';
+import { notify } from '@/controllers/toasts/notify';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { deleteProjectsOf } from '@/store/library/projectActions';
 import { lapseNoticeChanged, selectLapse } from '@/store/session/sessionSlice';

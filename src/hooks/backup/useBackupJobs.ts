@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { notify } from '@/controllers/toasts/notify';
 import { useFileDestination } from '@/hooks/exchange/useFileDestination';
-import { notify } from '@/hooks/notify';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { useTask, type RunningTask } from '@/hooks/useTask';
 import {

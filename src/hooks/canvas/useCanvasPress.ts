@@ -1,13 +1,13 @@
 import { Keyboard } from 'react-native';
 
 import { useCanvas } from '@/contexts/CanvasContext';
+import { notifyRejectedEdit } from '@/controllers/toasts/notifyRejectedEdit';
 import { useAutoOutline } from '@/hooks/outline/useAutoOutline';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
 import type { Draft } from '@/types/editing.types';
 import type { PressHandler } from '@/types/stage.types';
 
-import { notifyRefusal } from './notifyRefusal';
 import { useSnapSources } from './useSnapSources';
 
 /** Starts each touch on the canvas controller, with the options that come from React. */
@@ -19,7 +19,7 @@ export function useCanvasPress(): PressHandler {
   const handleOutlineTouch = useAutoOutline();
 
   function handleCommit({ refusal, outlinePath }: Draft): void {
-    if (refusal) notifyRefusal(store, refusal);
+    if (refusal) notifyRejectedEdit(store, refusal);
     if (outlinePath) handleOutlineTouch(outlinePath);
   }
 

@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 
 import { useCanvas } from '@/contexts/CanvasContext';
+import { notifyDeletion } from '@/controllers/toasts/notifyDeletion';
+import { notifyRejectedEdit } from '@/controllers/toasts/notifyRejectedEdit';
 import {
   addLayer,
   allowsNextLayer,
@@ -11,13 +13,11 @@ import {
   type LayerTraits,
 } from '@/core/drawing/layerEdits';
 import { CLOSE_SHAPE_FIRST, focusedLayer } from '@/core/drawing/editState';
-import { notifyDeletion } from '@/hooks/notifyDeletion';
 import { useAppStore } from '@/hooks/useAppStore';
 import { editSheet } from '@/store/editor/editProject';
 import { selectTool, selectEditState } from '@/store/editor/editorSelectors';
 import { toolChosen } from '@/store/editor/editorSlice';
 
-import { notifyRefusal } from './notifyRefusal';
 
 export interface LayerActions {
   handleAdd: () => void;
@@ -39,7 +39,7 @@ export function useLayerActions(): LayerActions {
         const layer = focusedLayer(editState);
         if (!allowsNextLayer(layer)) {
           const isEmpty = layer.vertices.length === 0;
-          return notifyRefusal(
+          return notifyRejectedEdit(
             store,
             isEmpty ? `Draw a shape on ${layer.name} first` : CLOSE_SHAPE_FIRST,
           );

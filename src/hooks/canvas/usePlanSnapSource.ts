@@ -2,9 +2,9 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useEditState } from '@/contexts/EditorContext';
 import { useServices } from '@/contexts/ServicesContext';
+import { notify } from '@/controllers/toasts/notify';
 import { getPlanPage } from '@/core/plan/getPlanPage';
 import { createPlanSource } from '@/core/plan/snapping/createPlanSource';
-import { notify } from '@/hooks/notify';
 import { useAppSelector } from '@/hooks/useAppStore';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 import type { PackedSegments } from '@/types/plan.types';

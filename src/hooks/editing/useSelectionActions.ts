@@ -1,9 +1,9 @@
 import { useEditState } from '@/contexts/EditorContext';
+import { notifyDeletion } from '@/controllers/toasts/notifyDeletion';
 import { focusedLayer } from '@/core/drawing/editState';
 import { actionsFor, deleteSelected, letGo, type OfferedAction } from '@/core/editing/actions';
 import { closeLayer } from '@/core/editing/edits';
 import { applySplit } from '@/core/reshaping/splitLayer';
-import { notifyDeletion } from '@/hooks/notifyDeletion';
 import { useAppStore } from '@/hooks/useAppStore';
 import { editSheet, redo, undo } from '@/store/editor/editProject';
 

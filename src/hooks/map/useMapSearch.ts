@@ -1,9 +1,9 @@
 import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 
+import { notify } from '@/controllers/toasts/notify';
 import { cameraOver, createSearchView, groundSeenBy } from '@/core/basemap/searchView';
 import { MAP_LIMITS } from '@/core/stage/camera';
-import { notify } from '@/hooks/notify';
 import { usePictureImport, type PictureImport } from '@/hooks/pictures/usePictureImport';
 import { useBeginOrExtendProject } from '@/hooks/sheets/useAddSheets';
 import type { FoundPlace } from '@/types/basemap.types';

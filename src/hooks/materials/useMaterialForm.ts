@@ -3,6 +3,7 @@ import type { TextInput } from 'react-native';
 
 import { isImperial } from '@/constants/units';
 import { useServices } from '@/contexts/ServicesContext';
+import { notifyDeletion } from '@/controllers/toasts/notifyDeletion';
 import { getFormBasis } from '@/core/materials/formChoices';
 import { deleteMaterial, saveMaterial } from '@/core/materials/materialEdits';
 import {
@@ -11,7 +12,6 @@ import {
   parseMaterialForm,
 } from '@/core/materials/materialForm';
 import { rememberMaterial } from '@/core/profile/profileEdits';
-import { notifyDeletion } from '@/hooks/notifyDeletion';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
 import { editProject } from '@/store/editor/editProject';

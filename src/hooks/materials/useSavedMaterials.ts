@@ -1,6 +1,6 @@
 import { useOpenProject } from '@/contexts/EditorContext';
+import { notify } from '@/controllers/toasts/notify';
 import { excludeByName } from '@/core/profile/profileEdits';
-import { notify } from '@/hooks/notify';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { addSavedMaterial } from '@/store/profile/pricingActions';
 import { selectProfile } from '@/store/profile/profileSlice';

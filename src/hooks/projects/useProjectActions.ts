@@ -1,8 +1,8 @@
 import { useCallback, useRef, useState } from 'react';
 
+import { notify } from '@/controllers/toasts/notify';
 import { READ_FAULTS } from '@/core/storage/readFaults';
 import { faultOf } from '@/core/storage/UnreadableError';
-import { notify } from '@/hooks/notify';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
 import { mergeProjects } from '@/store/library/mergeProjects';

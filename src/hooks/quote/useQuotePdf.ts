@@ -2,11 +2,11 @@ import { useEffect, useMemo, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
 import { EVENT_LOOP_SCHEDULER, waitForPaint } from '@/controllers/tasks/eventLoop';
+import { notify } from '@/controllers/toasts/notify';
 import { fileStemOf } from '@/core/exchange/wording';
 import { getQuoteSubject } from '@/core/quote/quoteTitles';
 import { createTaskContext } from '@/core/tasks';
 import { useFileDestination } from '@/hooks/exchange/useFileDestination';
-import { notify } from '@/hooks/notify';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
 import { editQuote } from '@/store/profile/pricingActions';

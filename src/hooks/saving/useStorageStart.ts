@@ -2,7 +2,7 @@ import { hide as hideSplash } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { notify } from '@/hooks/notify';
+import { notify } from '@/controllers/toasts/notify';
 import { useAppSelector, useAppStore } from '@/hooks/useAppStore';
 import { PREFERENCES_KEY, readPreferences } from '@/store/persistence/persistPreferences';
 import { selectStorageNews } from '@/store/persistence/savingSelectors';

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useServices } from '@/contexts/ServicesContext';
+import { notifyDeletion } from '@/controllers/toasts/notifyDeletion';
 import { setScaleRegions } from '@/core/editing/edits';
 import {
   createRegionEntry,
@@ -8,7 +9,6 @@ import {
   parseRegionEntry,
   type RegionEntry,
 } from '@/core/scale/scaleRegions';
-import { notifyDeletion } from '@/hooks/notifyDeletion';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppStore } from '@/hooks/useAppStore';
 import { editSheet } from '@/store/editor/editProject';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import { useOpenProject } from '@/contexts/EditorContext';
+import { notify } from '@/controllers/toasts/notify';
 import { counted } from '@/core/exchange/wording';
 import { findScalePeers } from '@/core/sheets/shareScale';
-import { notify } from '@/hooks/notify';
 import { usePrintedScales } from '@/hooks/scale/usePrintedScales';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { shareScale } from '@/store/editor/sheetActions';

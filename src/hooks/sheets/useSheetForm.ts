@@ -1,10 +1,10 @@
 import { useState } from 'react';
 
 import { useEditState, useOpenProject } from '@/contexts/EditorContext';
+import { notifyDeletion } from '@/controllers/toasts/notifyDeletion';
 import { parseName } from '@/core/parsing/parseName';
 import { formatSheetDate, parseSheetDate } from '@/core/sheets/sheetDate';
 import { updateSheet } from '@/core/sheets/sheetEdits';
-import { notifyDeletion } from '@/hooks/notifyDeletion';
 import { useAppStore } from '@/hooks/useAppStore';
 import { editProject } from '@/store/editor/editProject';
 import { deleteSheet } from '@/store/editor/sheetActions';

@@ -1,5 +1,5 @@
+import { notify } from './notify';
 import { failureKindOf } from '@/core/account/BackendFailure';
-import { notify } from '@/hooks/notify';
 import type { FailureKind } from '@/types/account.types';
 
 export const SLOW_SIGN_IN = 'Sign-in is taking too long. Check your connection and retry.';

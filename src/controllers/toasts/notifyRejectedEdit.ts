@@ -1,8 +1,8 @@
-import { hideToastOnNextEdit, notify } from '@/hooks/notify';
+import { hideToastOnNextEdit, notify } from './notify';
 import type { AppStore } from '@/store/createAppStore';
 
 /** Shows why an edit was refused. The toast covers the figures, so the next edit hides it. */
-export function notifyRefusal(store: AppStore, message: string): void {
+export function notifyRejectedEdit(store: AppStore, message: string): void {
   notify(message, 'error');
   hideToastOnNextEdit(store);
 }

@@ -1,7 +1,7 @@
+import { hideToastOnNextEdit, notify } from './notify';
 import type { AppStore } from '@/store/createAppStore';
 import { undo } from '@/store/editor/editProject';
 
-import { hideToastOnNextEdit, notify } from './notify';
 
 /** Call it right after the edit that deleted `name`. The toast's Undo reverts that edit. */
 export function notifyDeletion(store: AppStore, name: string): void {
