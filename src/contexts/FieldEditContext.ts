@@ -1,4 +1,4 @@
 import { createContext } from 'react';
 
-/** A `TextField` calls this on every edit, so that its dialog knows of unsaved text. */
+/** A `TextField` calls this on every edit, so that its dialog can detect unsaved text. */
 export const FieldEditContext = createContext<(() => void) | null>(null);

@@ -3,7 +3,6 @@ import { useEffect, useState } from 'react';
 import { useServices } from '@/contexts/ServicesContext';
 import { notify } from '@/controllers/toasts/notify';
 
-
 /** The URI to show a stored picture by, or null until it is found. */
 export function useFileUri(name: string): string | null {
   const { files } = useServices();

@@ -57,7 +57,7 @@ export interface Question<Answer = unknown> {
   options: { label: string; detail?: string; answer: Answer }[];
 }
 
-/** Puts a question to the user, where a reader would otherwise have to guess. */
+/** Asks the user to resolve input that is ambiguous to a reader. */
 export type Ask = <Answer>(question: Question<Answer>) => Promise<Answer>;
 
 export interface ReadContext extends TaskContext {

@@ -23,7 +23,7 @@ export interface TapOutliner {
   /** Applies the settings to the last tap if it made no layer, or else to the selected outline. */
   redraw(signal: AbortSignal): Promise<void>;
   answerQuestion(isConfirmed: boolean): void;
-  /** Forgets the last tap, with its notice or its question. */
+  /** Clears the last tap, with its notice or its question. */
   reset(): void;
 }
 

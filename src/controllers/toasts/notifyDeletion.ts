@@ -2,7 +2,6 @@ import { hideToastOnNextEdit, notify } from './notify';
 import type { AppStore } from '@/store/createAppStore';
 import { undo } from '@/store/editor/editProject';
 
-
 /** Call it right after the edit that deleted `name`. The toast's Undo reverts that edit. */
 export function notifyDeletion(store: AppStore, name: string): void {
   function handleUndo(): void {

@@ -5,7 +5,7 @@ import { parseCoordinates } from './parseCoordinates';
 export type MapLink =
   | { kind: 'position'; position: LatLng }
   | { kind: 'address'; address: string }
-  /** A short link, for one. Only its host knows the position. */
+  /** For example a short link, which only its host can resolve. */
   | { kind: 'opaque' };
 
 const MAX_TEXT_LENGTH = 8000;

@@ -8,7 +8,6 @@ import { useSignal } from '@/hooks/useSignal';
 import { selectUser, sessionLapsed } from '@/store/session/sessionSlice';
 import { switchUser } from '@/store/session/switchUser';
 
-
 /** Restores the stored session, then keeps the store in step with what becomes of it. */
 export function useSessionUpkeep(): { isRestored: boolean } {
   const { accounts, device } = useServices();

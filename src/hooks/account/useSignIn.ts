@@ -7,7 +7,6 @@ import { useAppDispatch } from '@/hooks/useAppStore';
 import { holdTrial, releaseTrial } from '@/store/persistence/heldTrial';
 import { switchUser } from '@/store/session/switchUser';
 
-
 interface SignIn {
   isSigningIn: boolean;
   /** Call it straight from a tap. It reports its own failures, and resolves to whether it worked. */

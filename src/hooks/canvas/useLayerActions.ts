@@ -18,7 +18,6 @@ import { editSheet } from '@/store/editor/editProject';
 import { selectTool, selectEditState } from '@/store/editor/editorSelectors';
 import { toolChosen } from '@/store/editor/editorSlice';
 
-
 export interface LayerActions {
   handleAdd: () => void;
   handleSelect: (id: string) => void;

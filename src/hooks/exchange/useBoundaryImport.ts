@@ -104,7 +104,7 @@ export function useBoundaryImport(
   }, [initialFile]);
 
   async function pickAndRead(): Promise<void> {
-    // Phones know no type for GPX or GeoJSON, and would grey such files out.
+    // Phones have no MIME type for GPX or GeoJSON, and would grey such files out.
     const file = await pickDocument(['*/*']);
     if (file) await readFile(file).finally(file.discard);
   }

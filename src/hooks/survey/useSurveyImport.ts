@@ -48,7 +48,7 @@ export function useSurveyImport(initialText: string): SurveyImport {
   }
 
   async function pickFile(): Promise<void> {
-    // Phones know no type for PNEZD files, and would grey them out.
+    // Phones have no MIME type for PNEZD files, and would grey them out.
     const file = await pickDocument(['*/*']);
     if (!file) return;
     try {

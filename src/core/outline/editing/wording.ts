@@ -90,7 +90,7 @@ function formatPrintedArea(sheet: Sheet, layer: Layer, notation: Notation): stri
   return hasScale ? `Printed ${printed} · measured ${measured}` : `Printed ${printed}`;
 }
 
-/** What Auto outline knows about the selected layer, one line each. */
+/** The selected layer's detection details, one line each. */
 export function formatOutlineNotes(editState: EditState, notation: Notation): string[] {
   const layer = focusedLayer(editState);
   return [

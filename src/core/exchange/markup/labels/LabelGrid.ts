@@ -20,7 +20,7 @@ const TEXT = 3;
 
 type OwnerFilter = (owner: number) => boolean;
 
-/** Records which shape a reader sees in each cell of a drawing, and which cells labels occupy. */
+/** Records which shape is visible in each cell of a drawing, and which cells labels occupy. */
 export class LabelGrid extends CellGrid {
   /** The number of the smallest shape whose net area covers the whole cell. */
   readonly owners = new Int32Array(this.columnCount * this.rowCount);
