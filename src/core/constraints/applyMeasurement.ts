@@ -21,6 +21,8 @@ const MAX_MEASUREMENTS = 120;
 const MAX_MEASUREMENTS_FOR_SLIP = 40;
 /** A smaller difference is ordinary measuring error: a share of a length, or radians. */
 const MAX_MEASURING_ERROR = 0.003;
+/** No typing error elsewhere explains a length above this multiple of the drawn one. */
+const MAX_SLIP_FACTOR = 20;
 
 export interface Correction {
   label: string;
@@ -79,9 +81,11 @@ function explainConflict(
     return { ok: false, reason };
   }
 
-  const slip = findSlip(surface, layer, others, added, leadingUnit);
+  const isOutlier =
+    !isAngle && added.value > MAX_SLIP_FACTOR * measureDimension(surface, layer, added);
+  const slip = isOutlier ? null : findSlip(surface, layer, others, added, leadingUnit);
   const opening = `The measurements disagree by ${gapText}. The likely slip is`;
-  if (slip.measurement === added) {
+  if (!slip || slip.measurement === added) {
     return {
       ok: false,
       reason: `${opening} this one: the others allow ${formatValue(added, nearest)}.`,

@@ -13,6 +13,7 @@ import {
   measureInPlane,
   wrapAngle,
 } from './dimensions';
+import { hasOverlongLength } from './hasOverlongLength';
 import { copySketch, getSketchPoints, setMeasurements } from './measurements';
 import { moveVertices } from './moveVertices';
 import { alignPoints, getSketchDeviation, hasFlippedCorner, scaleSketch } from './sketchFit';
@@ -85,6 +86,7 @@ export function solveLayer(
   measurements: Measurement[],
   followsSketch: boolean,
 ): Layer | null {
+  if (hasOverlongLength(layer, measurements)) return null;
   const current = getPlanePoints(surface, layer);
   const sketch = getSketchPoints(surface, layer);
   const solveFromCurrent = (): Layer | null =>
