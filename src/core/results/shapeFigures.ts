@@ -1,10 +1,10 @@
 import { polygonCentroid } from 'd3-polygon';
 
-import { getOrCompute } from '@/core/measure/getOrCompute';
 import { getNetRegion } from '@/core/measure/measureLayers';
 import { measureLayer } from '@/core/measure/measureSheet';
 import { metresPerUnit, outlineOf, spaceOf } from '@/core/measure/outline';
 import { getLayerOutline } from '@/core/measure/pathOutline';
+import { mapInSteps, POINTS_PER_STEP } from '@/core/steps';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { getLayerSurface } from '@/core/surfaces/layerScale';
 import { runSteps } from '@/core/tasks';
@@ -14,7 +14,7 @@ import type { Position } from '@/types/geometry.types';
 import type { Ring } from '@/types/measure.types';
 import type { Steps } from '@/types/tasks.types';
 
-import { greatestWidth } from './greatestWidth';
+import { measureGreatestWidth } from './greatestWidth';
 import { measureWgs84NetArea } from './wgs84Area';
 
 const widths = new WeakMap<Ring, number>();
@@ -39,9 +39,6 @@ export function* getWgs84AreaInSteps(sheet: Sheet, layer: Layer): Steps<number |
   return area;
 }
 
-export const getWgs84Area = (sheet: Sheet, layer: Layer): number | null =>
-  runSteps(getWgs84AreaInSteps(sheet, layer));
-
 /** Returns the total with the maps measured on WGS84, or null if none of `sheets` is a map. */
 export function* getWgs84TotalInSteps(sheets: readonly SheetResults[]): Steps<number | null> {
   if (!includesMap(sheets)) return null;
@@ -61,25 +58,33 @@ export const includesMap = (sheets: readonly SheetResults[]): boolean =>
 export const getWgs84Total = (sheets: readonly SheetResults[]): number | null =>
   runSteps(getWgs84TotalInSteps(sheets));
 
-export function getShapeFigures(sheet: Sheet, layer: Layer): ShapeFigures {
+export function* getShapeFiguresInSteps(sheet: Sheet, layer: Layer): Steps<ShapeFigures> {
   const ring = getClosedRing(sheet, layer);
   if (!ring) return { circularity: null, greatestWidth: null, wgs84: null };
   const { gross, perimeter } = measureLayer(sheet, layer);
   const surface = getLayerSurface(sheet, layer);
-  const width = getOrCompute(widths, ring, () => greatestWidth(spaceOf(surface), ring));
+  const width = widths.get(ring) ?? (yield* measureGreatestWidth(spaceOf(surface), ring));
+  widths.set(ring, width);
   return {
     circularity: (4 * Math.PI * gross) / perimeter ** 2,
     greatestWidth: width * metresPerUnit(surface),
-    wgs84: getWgs84Area(sheet, layer),
+    wgs84: yield* getWgs84AreaInSteps(sheet, layer),
   };
 }
 
+export const getShapeFigures = (sheet: Sheet, layer: Layer): ShapeFigures =>
+  runSteps(getShapeFiguresInSteps(sheet, layer));
+
 /** Returns the centroid of the gross area, or null if the outline is open or crosses itself. */
-export function getCentroid(sheet: Sheet, layer: Layer): Position | null {
+export function* getCentroidInSteps(sheet: Sheet, layer: Layer): Steps<Position | null> {
   const ring = getClosedRing(sheet, layer);
   if (!ring || measureLayer(sheet, layer).crossesItself) return null;
   const space = spaceOf(getSurface(sheet));
   const chart = space.chartAround(space.discAround(ring.box, ring.points[0]).center);
-  const [x, y] = polygonCentroid(ring.points.map(chart.toPlane).map((point) => [point.x, point.y]));
+  function projectPosition(position: Position): [number, number] {
+    const point = chart.toPlane(position);
+    return [point.x, point.y];
+  }
+  const [x, y] = polygonCentroid(yield* mapInSteps(ring.points, projectPosition, POINTS_PER_STEP));
   return Number.isFinite(x + y) ? chart.fromPlane({ x, y }) : null;
 }

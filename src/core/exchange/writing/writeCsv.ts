@@ -2,7 +2,7 @@ import { isPath } from '@/core/drawing/layerKinds';
 import { metresPerUnit } from '@/core/measure/outline';
 import { getLayerWarnings } from '@/core/results/formatResults';
 import { getSheetResultsInSteps } from '@/core/results/getSheetResults';
-import { getCentroid, getShapeFigures, getWgs84AreaInSteps } from '@/core/results/shapeFigures';
+import { getCentroidInSteps, getShapeFiguresInSteps } from '@/core/results/shapeFigures';
 import { formatLayerScale, formatTakenOutOf } from '@/core/results/wording';
 import { chainSteps, scaleProgress } from '@/core/steps';
 import { getSurface } from '@/core/surfaces/getSurface';
@@ -34,10 +34,8 @@ function* visitSheetRows(sheet: Sheet, project: Project, visit: (row: CsvRow) =>
   const measuring = getSheetResultsInSteps(sheet, project.materials);
   const { rows, hasScale } = yield* scaleProgress(0, 0.1, measuring);
   function* visitRow(row: LayerResult, index: number): Steps {
-    // This fills the cache that `getShapeFigures` reads.
-    yield* getWgs84AreaInSteps(sheet, row.layer);
-    const figures = getShapeFigures(sheet, row.layer);
-    const centroid = getCentroid(sheet, row.layer);
+    const figures = yield* getShapeFiguresInSteps(sheet, row.layer);
+    const centroid = yield* getCentroidInSteps(sheet, row.layer);
     visit({ ...row, ...figures, sheet, hasScale, number: index + 1, centroid });
   }
   yield* scaleProgress(0.1, 1, chainSteps(rows, visitRow));
