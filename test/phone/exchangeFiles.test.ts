@@ -47,3 +47,10 @@ test.each([
     });
   },
 );
+
+test.each([
+  ['Shift_JIS', [0x92, 0xeb]],
+  ['GBK', [0xcd, 0xa5]],
+])("decodes a shapefile's names in %s, as a browser does", (encoding, bytes) => {
+  expect(new TextDecoder(encoding).decode(Uint8Array.from(bytes))).toBe('庭');
+});

@@ -1,4 +1,4 @@
-import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
+import { TextDecoder } from '@exodus/bytes/encoding.js';
 import { File } from 'expo-file-system';
 
 import type { ExchangeServices } from '@/types/exchange.types';
