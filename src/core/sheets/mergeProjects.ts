@@ -1,9 +1,11 @@
+import { QUOTE_LIMITS } from '@/core/quote/quoteEdits';
 import type { Layer, LayerGroup, Project, Sheet } from '@/types/drawing.types';
 import type { Material } from '@/types/materials.types';
+import type { Quote } from '@/types/quote.types';
 
 import { reserveSheetName } from './sheetEdits';
 
-type MergedContent = Pick<Project, 'sheets' | 'groups' | 'materials'>;
+type MergedContent = Pick<Project, 'sheets' | 'groups' | 'materials' | 'quote'>;
 
 /** Maps the ids of one project to those of the merged project. */
 type IdMap = ReadonlyMap<string | null, string>;
@@ -49,6 +51,21 @@ function copyLayers(
   }));
 }
 
+/** Returns the first quote, with the extra lines and the photos of all. */
+function mergeQuotes(quotes: readonly Quote[], newId: () => string): Quote {
+  // A duplicated project shares the files of its original.
+  const photos = new Map(
+    quotes.flatMap((quote) => quote.photos.map((photo) => [photo.localUri, photo] as const)),
+  );
+  return {
+    ...quotes[0],
+    extraLines: quotes.flatMap(({ extraLines }) =>
+      extraLines.map((line) => ({ ...line, id: newId() })),
+    ),
+    photos: [...photos.values()].slice(0, QUOTE_LIMITS.photos),
+  };
+}
+
 /** The user never sees the name of an only sheet, and knows it by its project's name. */
 const getMergedSheetName = (project: Project, sheet: Sheet): string =>
   project.sheets.length === 1 && project.name !== 'Untitled' ? project.name : sheet.name;
@@ -74,5 +91,11 @@ export function mergeProjectContent(
       layers: copyLayers(sheet.layers, groupIds, materialIds, newId),
     }));
   });
-  return { sheets, groups: [...groups.values()], materials: [...materials.values()] };
+  const quotes = projects.flatMap(({ quote }) => quote ?? []);
+  return {
+    sheets,
+    groups: [...groups.values()],
+    materials: [...materials.values()],
+    ...(quotes.length > 0 && { quote: mergeQuotes(quotes, newId) }),
+  };
 }
