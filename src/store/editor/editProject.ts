@@ -32,11 +32,24 @@ interface ProjectEditOptions extends EditOptions {
   activeSheetId?: string;
 }
 
+/** Thumbnails are stored outside the history, so any step that swaps the picture must drop its own. */
+function clearStaleThumbnail(
+  previous: Project | null,
+  { project, activeSheetId }: EditResult,
+): Project {
+  const sheet = getSheet(project, activeSheetId);
+  const before = previous?.sheets.find(({ id }) => id === sheet.id);
+  if (sheet.source !== 'image' || before?.source !== 'image') return project;
+  const isStale = sheet.thumbnailUri !== null && sheet.image.localUri !== before.image.localUri;
+  return isStale ? replaceSheet(project, { ...sheet, thumbnailUri: null }) : project;
+}
+
 const commitResult =
   (result: EditResult, history: UndoStack): AppThunk =>
-  (dispatch, _, { device }) => {
+  (dispatch, getState, { device }) => {
+    const project = clearStaleThumbnail(getState().editor.project, result);
     const updatedAt = device.now().toISOString();
-    dispatch(projectEdited({ ...result, project: { ...result.project, updatedAt }, history }));
+    dispatch(projectEdited({ ...result, project: { ...project, updatedAt }, history }));
   };
 
 /** Commits `result` as one undo step, unless it only moves the focus. */
