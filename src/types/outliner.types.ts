@@ -34,6 +34,10 @@ export interface OutlineProvider {
 /** An outline under review, or the shape of a layer. Corrections treat both alike. */
 export interface EditableOutline extends FoundOutline {
   layerId?: string;
+  /** The layer that this outline was divided from. */
+  originId?: string;
+  /** The layer that was joined to this outline. */
+  absorbedId?: string;
   seed?: Point;
 }
 

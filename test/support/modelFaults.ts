@@ -1,6 +1,6 @@
 import { focusedLayer } from '@/core/drawing/editState';
 import { segmentEnds, segmentLength } from '@/core/geometry/sampling';
-import { getSurface } from '@/core/surfaces/getSurface';
+import { getLayerSurface } from '@/core/surfaces/layerScale';
 import type { Sheet } from '@/types/drawing.types';
 import type { Focus } from '@/types/editing.types';
 import type { Position } from '@/types/geometry.types';
@@ -12,11 +12,10 @@ export function findModelFaults(sheet: Sheet, focus?: Focus, materials: Material
   const checkInvariant = (holds: boolean, invariant: string) => {
     if (!holds) faults.push(invariant);
   };
-  const surface = getSurface(sheet);
   const isPositionInRange = (position: Position) =>
     'lat' in position
       ? sheet.source === 'map' && Math.abs(position.lat) <= 90 && Math.abs(position.lng) <= 180
-      : sheet.source === 'image' && Number.isFinite(position.x + position.y);
+      : sheet.source !== 'map' && Number.isFinite(position.x + position.y);
 
   const ids = sheet.layers.flatMap((layer) => [layer, ...layer.vertices].map(({ id }) => id));
   const materialIds = materials.map(({ id }) => id);
@@ -25,6 +24,7 @@ export function findModelFaults(sheet: Sheet, focus?: Focus, materials: Material
 
   for (const layer of sheet.layers) {
     const { name, vertices, segments, closed, role, cutFromId } = layer;
+    const surface = getLayerSurface(sheet, layer);
     const sideCount = closed ? vertices.length : Math.max(0, vertices.length - 1);
     checkInvariant(segments.length === sideCount, `${name}: one segment per side`);
     checkInvariant(!closed || (sideCount >= 3 && role !== 'ruler'), `${name}: may be closed`);
@@ -33,6 +33,22 @@ export function findModelFaults(sheet: Sheet, focus?: Focus, materials: Material
       layer.materialIds.every((id) => materialIds.includes(id)),
       `${name}: materialIds exist`,
     );
+    for (const id of layer.takenOutOfIds ?? []) {
+      const target = sheet.layers.find((other) => other.id === id);
+      checkInvariant(target !== undefined, `${name}: takenOutOfIds exist`);
+      checkInvariant(!target?.takenOutOfIds?.includes(layer.id), `${name}: deduction is one-way`);
+    }
+    checkInvariant(
+      (layer.omissions ?? []).every(({ materialId }) => layer.materialIds.includes(materialId)),
+      `${name}: omissions belong to its materials`,
+    );
+    const isForeignId = (id: string) =>
+      ids.includes(id) && !vertices.some((vertex) => vertex.id === id);
+    const referencedIds = [
+      ...(layer.constraints ?? []).flatMap(({ vertexIds }) => vertexIds),
+      ...(layer.omissions ?? []).flatMap(({ sides }) => sides.flatMap(Object.values)),
+    ];
+    checkInvariant(!referencedIds.some(isForeignId), `${name}: names no other layer's vertex`);
     checkInvariant(vertices.every(isPositionInRange), `${name}: vertices are valid positions`);
 
     segments.slice(0, sideCount).forEach(({ fromId, toId, kind, control, lockedLength }, index) => {

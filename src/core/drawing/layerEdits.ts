@@ -2,7 +2,8 @@ import { fitName } from '@/core/parsing/parseName';
 import type { Layer } from '@/types/drawing.types';
 import type { Edit } from '@/types/editing.types';
 
-import { createLayer, vertexAt } from './layers';
+import { copyLayer } from './copyLayer';
+import { createLayer } from './layers';
 import { focusEmptyLayer, focusOn, withAddedLayer, withLayer, withLayers } from './editState';
 
 export type LayerTraits = Pick<
@@ -72,15 +73,9 @@ export const deleteLayer = (id: string): Edit => deleteLayers(new Set([id]));
 /** The copy lies exactly on the original, selected and ready to be moved. */
 export const duplicateLayer = (id: string): Edit =>
   editOfLayer(id, (original) => (editState, { newId }) => {
-    const vertices = original.vertices.map((vertex) => vertexAt(vertex, newId()));
-    const segments = original.segments.map((segment, index) => ({
-      ...segment,
-      fromId: vertices[index].id,
-      toId: vertices[(index + 1) % vertices.length].id,
-    }));
-    const { id: copyId, color } = createLayer(newId(), editState.sheet.layers);
+    const { color } = createLayer(original.id, editState.sheet.layers);
     const name = fitName(original.name, ' copy');
-    const copy = { ...original, id: copyId, name, color, visible: true, vertices, segments };
+    const copy = { ...copyLayer(original, newId), name, color, visible: true };
     const next = withAddedLayer(editState, copy);
     return { ...next, focus: { ...next.focus, selection: { kind: 'shape' } } };
   });

@@ -12,10 +12,12 @@ import type { FoundShape } from '@/types/import.types';
 
 const STEMS = { area: 'Layer', cutout: 'Cut-out', ruler: 'Ruler' } as const;
 
-/** Without the empty ones, unless a cut-out is tied to them. */
+/** Without the empty ones, unless another layer is deducted from them. */
 export function layersInUse(layers: readonly Layer[]): Layer[] {
-  const cutFrom = new Set(layers.map(({ cutFromId }) => cutFromId));
-  return layers.filter(({ id, vertices }) => vertices.length > 0 || cutFrom.has(id));
+  const targetIds = new Set(
+    layers.flatMap(({ cutFromId, takenOutOfIds = [] }) => [cutFromId, ...takenOutOfIds]),
+  );
+  return layers.filter(({ id, vertices }) => vertices.length > 0 || targetIds.has(id));
 }
 
 /** Layers for the shapes, with names and colours that follow on from `existing`. */

@@ -16,6 +16,18 @@ export function setOmission(layer: Layer, omission: Omission): Layer {
   return omissions.length > 0 ? { ...fields, omissions } : fields;
 }
 
+/** Sets the typed length of each of the layer's materials to its sum over `sources`. */
+export const sumOmittedLengths = (layer: Layer, sources: readonly Layer[]): Layer =>
+  layer.materialIds.reduce((current, materialId) => {
+    const length = sources.reduce((sum, source) => sum + getOmission(source, materialId).length, 0);
+    return setOmission(current, { ...getOmission(current, materialId), length });
+  }, layer);
+
+export const removeMaterials = ({ omissions, ...fields }: Layer): Layer => ({
+  ...fields,
+  materialIds: [],
+});
+
 /** Returns the indexes of the omitted segments. A side counts again once a vertex of it is deleted. */
 export function getOmittedSegments(layer: Layer, materialId: string): Set<number> {
   const { sides } = getOmission(layer, materialId);

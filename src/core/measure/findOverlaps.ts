@@ -42,7 +42,12 @@ const listCountedShapes = (measurement: SheetMeasurement): CountedShape[] =>
       .sort((a, b) => b.netRegion.region.area - a.netRegion.region.area),
   );
 
+const isTakenOutOf = (shape: CountedShape, target: CountedShape): boolean =>
+  shape.layer.takenOutOfIds?.includes(target.layer.id) ?? false;
+
 function intersectShapes(space: Space, smaller: CountedShape, larger: CountedShape): Overlap[] {
+  // Rounding can leave such a pair a sliver, whose remedy would remove their overlap from both.
+  if (isTakenOutOf(smaller, larger) || isTakenOutOf(larger, smaller)) return [];
   const region =
     smaller.unit === larger.unit &&
     boxesMeet(smaller.netRegion.region.box, larger.netRegion.region.box) &&

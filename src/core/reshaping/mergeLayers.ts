@@ -9,6 +9,7 @@ import {
   offsetPolygons,
   type Polygon,
 } from '@/core/geometry/polygons';
+import { sumOmittedLengths } from '@/core/materials/omissions';
 import { joinPolygons, subtractPolygons } from '@/core/outline/editing/combinePolygons';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { getLayerSurface } from '@/core/surfaces/layerScale';
@@ -103,7 +104,9 @@ export function mergeLayers(
   const takenOutOfIds = [
     ...new Set([kept, absorbed].flatMap((layer) => layer.takenOutOfIds ?? [])),
   ].filter((id) => !isMerged(id) && !takenOutIds.includes(id));
-  const merged = replaceOutline(plane, { ...kept, takenOutOfIds }, union[0], newId);
+  const sources = [kept, absorbed];
+  const traits = { ...sumOmittedLengths(kept, sources), takenOutOfIds };
+  const merged = replaceOutline(plane, traits, union[0], newId, { sources });
 
   const layers = sheet.layers.flatMap((layer) => {
     if (layer.id === kept.id) return [merged, ...createHoleLayers(plane, merged, union, newId)];

@@ -2,6 +2,7 @@ import { focusedLayer, focusOn, withLayer, withLayers } from '@/core/drawing/edi
 import { createLayer } from '@/core/drawing/layers';
 import { MAX_OFFSET_METRES, type LocalPlane } from '@/core/geometry/localPlane';
 import { EXACT_OFFSET_SPAN, offsetPolygons } from '@/core/geometry/polygons';
+import { removeMaterials } from '@/core/materials/omissions';
 import { getNetRegion } from '@/core/measure/measureLayers';
 import { NET_REGION_OPERATIONS } from '@/core/measure/cutouts';
 import { spaceOf } from '@/core/measure/outline';
@@ -34,7 +35,7 @@ const inheritDeductions =
       if (!region || !marginRegion) return layer;
       if (!NET_REGION_OPERATIONS.intersect(spaceOf(surface), region, marginRegion)) return layer;
       if (!isOwnCutout) return takeOutOf(layer, margin);
-      const copy = { ...layer, id: newId(), cutFromId: margin.id };
+      const copy = { ...removeMaterials(layer), id: newId(), cutFromId: margin.id };
       return [layer, replaceOutline(plane, copy, projectLayer(plane, layer)[0], newId)];
     });
     return withLayers(editState, layers);
@@ -68,11 +69,15 @@ export function offsetLayer(
   }
 
   function applyOffset(): EditState {
+    const maxShift = Math.abs(distance) / plane.metresPerUnit;
     if (polygons.length > 1) {
       const parts = polygons.map(([ring], index) => ({ ring, suffix: String(index + 1) }));
-      return replaceWithParts(layer, plane, parts)(editState, context);
+      return replaceWithParts(layer, plane, parts, maxShift)(editState, context);
     }
-    const resized = withLayer(editState, replaceOutline(plane, layer, polygons[0][0], newId));
+    const resized = withLayer(
+      editState,
+      replaceOutline(plane, layer, polygons[0][0], newId, { maxShift }),
+    );
     const holes = createHoleLayers(plane, layer, polygons[0], newId);
     return { ...addLayers(resized, holes), focus: focusOn(layer.id) };
   }
@@ -80,14 +85,7 @@ export function offsetLayer(
 
   const [inner, outerPolygon] = distance > 0 ? [editState, polygons[0]] : [applyOffset(), original];
   const { id, color } = createLayer(newId(), [layer]);
-  const traits = {
-    ...layer,
-    id,
-    color,
-    name: fitName(layer.name, ' margin'),
-    materialIds: [],
-    omissions: undefined,
-  };
+  const traits = { ...removeMaterials(layer), id, color, name: fitName(layer.name, ' margin') };
   const margin = replaceOutline(plane, traits, outerPolygon[0], newId);
   const otherIds = new Set(
     sheet.layers.filter((other) => other !== layer).map((other) => other.id),

@@ -1,6 +1,7 @@
 import { createLayer, shapeThrough } from '@/core/drawing/layers';
 import { createLocalPlane, type LocalPlane } from '@/core/geometry/localPlane';
 import type { Polygon } from '@/core/geometry/polygons';
+import { carryOmittedSides, type CarryOptions } from '@/core/materials/carryOmittedSides';
 import { outlineOf } from '@/core/measure/outline';
 import { toOutline, toPolygon } from '@/core/outline/editing/outlinePolygons';
 import { fitName } from '@/core/parsing/parseName';
@@ -29,17 +30,23 @@ export const projectLayer = (plane: LocalPlane, { vertices, segments }: Layer): 
     controls: segments.map(({ control }) => (control ? plane.project(control) : null)),
   });
 
-/** Gives `layer` the outline `ring`, and drops what described its old one. Uncut curves remain. */
+/**
+ * Gives `layer` the outline `ring`, and drops what described its old one. Uncut curves and omitted
+ * sides remain.
+ */
 export function replaceOutline(
   plane: LocalPlane,
   layer: Layer,
   ring: Point[],
   newId: () => string,
+  carryOptions: Partial<Pick<CarryOptions, 'sources' | 'maxShift'>> = {},
 ): Layer {
   const { detection, constraints, sketch, ...traits } = layer;
   const { corners, controls = [] } = toOutline([ring]);
   const positions = controls.map((control) => (control ? plane.unproject(control) : undefined));
-  return { ...traits, ...shapeThrough(corners.map(plane.unproject), true, newId, positions) };
+  const shape = shapeThrough(corners.map(plane.unproject), true, newId, positions);
+  const options = { plane, sources: [layer], maxShift: 0, newId, ...carryOptions };
+  return carryOmittedSides({ ...traits, ...shape }, options);
 }
 
 /** Returns a cut-out of `owner` for each hole of `polygon`. */

@@ -4,6 +4,7 @@ import { focusOn, withLayers } from '@/core/drawing/editState';
 import { createLayer } from '@/core/drawing/layers';
 import type { LocalPlane } from '@/core/geometry/localPlane';
 import { clipPolygons } from '@/core/geometry/polygons';
+import { removeMaterials, sumOmittedLengths } from '@/core/materials/omissions';
 import { spaceOf } from '@/core/measure/outline';
 import { getLayerOutline } from '@/core/measure/pathOutline';
 import { intersectRegions } from '@/core/measure/regions';
@@ -23,9 +24,10 @@ export interface LayerPart {
 /**
  * Replaces `whole` with a layer for each of `parts`, of which the first keeps its id. Its own
  * cut-outs are divided among them, and layers that were taken out of it come out of each they touch.
+ * `maxShift` is how far the parts' sides lie from those of `whole`, in plane units.
  */
 export const replaceWithParts =
-  (whole: Layer, plane: LocalPlane, parts: readonly LayerPart[]): Edit =>
+  (whole: Layer, plane: LocalPlane, parts: readonly LayerPart[], maxShift = 0): Edit =>
   (editState, { surface, newId }) => {
     const { sheet } = editState;
     const partLayers: Layer[] = [];
@@ -33,8 +35,10 @@ export const replaceWithParts =
       const { id, color } = partLayers.length === 0 ? whole : createLayer(newId(), partLayers);
       const name = fitName(whole.name, ` part ${suffix}`);
       // A typed door must come off one part only.
-      const omissions = partLayers.length === 0 ? whole.omissions : undefined;
-      partLayers.push(replaceOutline(plane, { ...whole, id, color, name, omissions }, ring, newId));
+      const part = sumOmittedLengths(whole, partLayers.length === 0 ? [whole] : []);
+      partLayers.push(
+        replaceOutline(plane, { ...part, id, color, name }, ring, newId, { maxShift }),
+      );
     }
 
     function findPartsUnder(layer: Layer): Layer[] {
@@ -49,11 +53,15 @@ export const replaceWithParts =
       const owners = findPartsUnder(cutout);
       if (owners.length < 2) return [{ ...cutout, cutFromId: owners.at(0)?.id ?? whole.id }];
       const polygon = projectLayer(plane, cutout);
-      return owners.flatMap((owner) =>
-        clipPolygons(ClipType.Intersection, [polygon], [projectLayer(plane, owner)]).map(([ring]) =>
-          replaceOutline(plane, { ...cutout, id: newId(), cutFromId: owner.id }, ring, newId),
-        ),
-      );
+      return owners.flatMap(({ id: cutFromId }, index) => {
+        // Its pieces would have a longer edge, so one with materials stays whole on the first part.
+        if (index === 0 && cutout.materialIds.length > 0) return { ...cutout, cutFromId };
+        const piece = { ...removeMaterials(cutout), cutFromId };
+        const ownerPolygon = projectLayer(plane, owners[index]);
+        return clipPolygons(ClipType.Intersection, [polygon], [ownerPolygon]).map(([ring]) =>
+          replaceOutline(plane, { ...piece, id: newId() }, ring, newId),
+        );
+      });
     }
 
     const layers = sheet.layers.flatMap((layer) => {

@@ -11,17 +11,31 @@ import type { Edit, EditState } from '@/types/editing.types';
 /** One tap resolves this many pairs, which bounds its time. The warning stays while any remain. */
 const MAX_RESOLVED_COUNT = 500;
 
+type TargetIds = Map<string, string[] | undefined>;
+
+/** True if the layer `fromId` is taken out of `toId`, directly or through other layers. */
+function hasDeductionPath(targetIds: TargetIds, fromId: string, toId: string): boolean {
+  const reachedIds = new Set([fromId]);
+  reachedIds.forEach((id) => targetIds.get(id)?.forEach((targetId) => reachedIds.add(targetId)));
+  return reachedIds.has(toId);
+}
+
 function takeOut(editState: EditState, overlaps: readonly Overlap[]): EditState {
-  const targetIds = new Map<string, string[]>();
+  const { layers } = editState.sheet;
+  const targetIds: TargetIds = new Map(layers.map((layer) => [layer.id, layer.takenOutOfIds]));
   for (const { smaller, larger } of overlaps) {
-    const ids = targetIds.get(smaller.id) ?? smaller.takenOutOfIds ?? [];
-    if (!ids.includes(larger.id)) targetIds.set(smaller.id, [...ids, larger.id]);
+    // In a cycle of deductions, no layer would count the ground that all of them share.
+    const closesCycle = hasDeductionPath(targetIds, larger.id, smaller.id);
+    const [source, target] = closesCycle ? [larger, smaller] : [smaller, larger];
+    const ids = targetIds.get(source.id) ?? [];
+    if (!ids.includes(target.id)) targetIds.set(source.id, [...ids, target.id]);
   }
   return withLayers(
     editState,
-    editState.sheet.layers.map((layer) =>
-      targetIds.has(layer.id) ? { ...layer, takenOutOfIds: targetIds.get(layer.id) } : layer,
-    ),
+    layers.map((layer) => {
+      const takenOutOfIds = targetIds.get(layer.id);
+      return takenOutOfIds === layer.takenOutOfIds ? layer : { ...layer, takenOutOfIds };
+    }),
   );
 }
 

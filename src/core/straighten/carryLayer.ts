@@ -1,7 +1,7 @@
 import { joinVertices, vertexAt } from '@/core/drawing/layers';
 import { segmentEnds } from '@/core/geometry/sampling';
 import { distanceBetween, midpoint } from '@/core/geometry/vectors';
-import type { Layer, Segment, Vertex } from '@/types/drawing.types';
+import type { Layer, LayerDetection, Segment, Vertex } from '@/types/drawing.types';
 import type { Homography, Point } from '@/types/geometry.types';
 
 import { mapPoint, weightAt } from './homography';
@@ -40,6 +40,12 @@ function carryCurve(curve: Curve, mapping: Homography, halvings = 0): Curve[] {
   ];
 }
 
+function carryDetection(detection: LayerDetection, mapping: Homography): LayerDetection {
+  const { seed } = detection;
+  const isMappable = seed !== null && weightAt(mapping, seed) > 0;
+  return { ...detection, seed: isMappable ? mapPoint(mapping, seed) : null };
+}
+
 /** The layer on what it traced, after the picture has gone through `mapping`. */
 export function carryLayer(layer: Layer, mapping: Homography, newId: () => string): Layer {
   if (layer.vertices.length === 0) return layer;
@@ -57,5 +63,10 @@ export function carryLayer(layer: Layer, mapping: Homography, newId: () => strin
       segments.push(joinVertices(start, end, pieces[at]?.[1]));
     });
   });
-  return { ...layer, vertices: [...vertices, ...moved.slice(layer.segments.length)], segments };
+  return {
+    ...layer,
+    ...(layer.detection && { detection: carryDetection(layer.detection, mapping) }),
+    vertices: [...vertices, ...moved.slice(layer.segments.length)],
+    segments,
+  };
 }

@@ -26,10 +26,11 @@ const MIN_REMAINING_SHARE = 0.1;
 function replaceOutline(
   outlines: EditableOutline[],
   target: EditableOutline,
-  [first, ...others]: FoundOutline[],
+  [first, ...others]: EditableOutline[],
 ): EditableOutline[] {
   const corrected: EditableOutline = { ...target, ...first, seed: undefined, isUnsure: false };
-  const added = others.map((part) => ({ ...part, isCutByBorder: target.isCutByBorder }));
+  const { layerId: originId, isCutByBorder } = target;
+  const added = others.map((part) => ({ ...part, originId, isCutByBorder }));
   return outlines.flatMap((outline) => (outline === target ? [corrected, ...added] : outline));
 }
 
@@ -90,7 +91,8 @@ export const addPiece =
     const joined = target && joinPolygons(toPolygon(target.outline), toPolygon(piece), target.gap);
     if (!joined) return outlines;
     const isCutByBorder = target.outline.isCutByBorder || piece.isCutByBorder;
-    return replaceOutline(others, target.outline, [{ ...toOutline(joined), isCutByBorder }]);
+    const union = { ...toOutline(joined), absorbedId: piece.layerId, isCutByBorder };
+    return replaceOutline(others, target.outline, [union]);
   };
 
 export const removePiece =

@@ -1,7 +1,9 @@
 // Converts between a sheet's layers and the outlines that corrections work on.
+import { copyLayer } from '@/core/drawing/copyLayer';
 import { focusOn } from '@/core/drawing/editState';
 import { createLayer, shapeThrough, type Shape } from '@/core/drawing/layers';
 import { isInRing } from '@/core/geometry/polygons';
+import { removeMaterials } from '@/core/materials/omissions';
 import { getOrCompute } from '@/core/measure/getOrCompute';
 import { fitName } from '@/core/parsing/parseName';
 import type { Layer, LayerRole, Sheet } from '@/types/drawing.types';
@@ -10,6 +12,7 @@ import type { Point } from '@/types/geometry.types';
 import type { OutlineRing } from '@/types/outline.types';
 import type { Correction, EditableOutline } from '@/types/outliner.types';
 
+import { inheritFields, retargetDeductions } from './inheritance';
 import { findOutlineAt, toPolygon } from './outlinePolygons';
 
 const outlineCache = new WeakMap<Layer, EditableOutline>();
@@ -57,7 +60,8 @@ export function writeOutlines(
   sensitivity: number,
   newId: () => string,
 ): { layers: Layer[]; layerIds: string[] } {
-  const layers = new Map(existing.map((layer) => [layer.id, layer]));
+  const originals = new Map(existing.map((layer) => [layer.id, layer]));
+  const layers = new Map(originals);
   const emptyLayers = existing.filter(({ role, vertices }) => role === 'area' && !vertices.length);
   const lastByStem = new Map<string, Layer>();
 
@@ -71,13 +75,14 @@ export function writeOutlines(
   const layerIds = outlines.map((outline) => {
     const { layerId = '', seed = null, printedArea = null, isCutByBorder = false } = outline;
     const base = layers.get(layerId) ?? emptyLayers.shift() ?? createNextLayer('Layer');
-    layers.set(base.id, {
+    const layer = {
       ...base,
       ...toShape(outline, newId),
       name: outline.name && base.id !== layerId ? fitName(outline.name) : base.name,
       visible: true,
       detection: { seed, sensitivity, printedArea, isCutByBorder },
-    });
+    };
+    layers.set(base.id, inheritFields(layer, outline, originals, newId));
     for (const hole of outline.holes ?? []) {
       const cutout = createNextLayer('Hole');
       layers.set(cutout.id, {
@@ -116,7 +121,7 @@ export const correctLayers =
     const { layers: written, layerIds } = writeOutlines(sheet.layers, changed, sensitivity, newId);
     const isDropped = (id: string): boolean => replacedIds.includes(id) && !layerIds.includes(id);
 
-    const layers = written.flatMap((layer): Layer | [] => {
+    const layers = retargetDeductions(written, changed, layerIds, isDropped).flatMap((layer) => {
       const { id, role, cutFromId, vertices } = layer;
       if (isDropped(id)) return [];
       if (role !== 'cutout' || !cutFromId || !replacedIds.includes(cutFromId)) return layer;
@@ -124,7 +129,10 @@ export const correctLayers =
         vertices.some((vertex) => isInRing(toPolygon(changed[index])[0], vertex as Point)),
       );
       if (ownerIds.length === 0) return isDropped(cutFromId) ? [] : layer;
-      return { ...layer, cutFromId: ownerIds.length === 1 ? ownerIds[0] : null };
+      return ownerIds.map((ownerId, index) => ({
+        ...(index === 0 ? layer : copyLayer(removeMaterials(layer), newId)),
+        cutFromId: ownerId,
+      }));
     });
     if (layers.length === 0) layers.push(createLayer(newId(), []));
     const focusedId = layerIds.at(0) ?? focus.layerId;

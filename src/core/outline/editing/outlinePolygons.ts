@@ -1,10 +1,14 @@
 import { writePoint } from '@/core/drawing/svgPath';
 import { CURVE_PIECES, pointOnCurve } from '@/core/geometry/bezier';
-import { boxAround, boxHolds } from '@/core/geometry/boxes';
+import { boxAround, boxHolds, getBoxExtent } from '@/core/geometry/boxes';
 import { createPolygon, getPolygonArea, isInPolygon, type Polygon } from '@/core/geometry/polygons';
+import { distanceBetween } from '@/core/geometry/vectors';
 import { getOrCompute } from '@/core/measure/getOrCompute';
 import type { Box, Point } from '@/types/geometry.types';
 import type { FoundOutline, OutlineRing } from '@/types/outline.types';
+
+/** A side below this share of its ring's extent is a rounding error. */
+const MIN_SIDE_SHARE = 1e-9;
 
 const polygonCache = new WeakMap<FoundOutline, Polygon>();
 const pathCache = new WeakMap<FoundOutline, string>();
@@ -27,6 +31,15 @@ function flattenRing({ corners, controls }: OutlineRing): Point[] {
     for (const sample of samples) curvesBySample.set(sample, curve);
     return [from, ...samples];
   });
+}
+
+/** A cut through a vertex can repeat it. */
+function removeRepeatedPoints(ring: Point[]): Point[] {
+  const minSide = getBoxExtent(boxAround(ring)) * MIN_SIDE_SHARE;
+  const distinct = ring.filter(
+    (point, index) => distanceBetween(point, ring[(index + 1) % ring.length]) > minSide,
+  );
+  return distinct.length >= 3 ? distinct : ring;
 }
 
 /** Replaces the samples of each curve that clipping left whole with that curve. */
@@ -54,8 +67,8 @@ export const toPolygon = (outline: FoundOutline): Polygon =>
 
 export const toOutline = ([outer, ...holes]: Polygon): FoundOutline => ({
   controls: undefined,
-  ...restoreCurves(outer),
-  holes: holes.map(restoreCurves),
+  ...restoreCurves(removeRepeatedPoints(outer)),
+  holes: holes.map(removeRepeatedPoints).map(restoreCurves),
 });
 
 export const getOutlineBox = (outline: FoundOutline): Box =>
