@@ -5,14 +5,14 @@ import { ImportButton } from '@/components/exchange/ImportButton';
 import { ImportSteps } from '@/components/pictures/ImportSteps';
 import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
-import { mapViewOf } from '@/core/stage/sheetView';
+import { getMapView } from '@/core/stage/sheetView';
 import type { MapSearch } from '@/hooks/map/useMapSearch';
 import { useSignal } from '@/hooks/useSignal';
 import { metrics } from '@/theme';
 import type { StageView } from '@/types/stage.types';
 
 const Centre: React.FC<{ view: StageView }> = ({ view }) => {
-  const { centerLat, centerLng } = mapViewOf(useSignal(view.settled).camera);
+  const { centerLat, centerLng } = getMapView(useSignal(view.settled).camera);
   return (
     <AppText testID="map-centre" variant="secondary" style={styles.centre}>
       Centre: {centerLat.toFixed(5)}, {centerLng.toFixed(5)}

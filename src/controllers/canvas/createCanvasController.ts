@@ -2,7 +2,7 @@ import { focusedLayer } from '@/core/drawing/editState';
 import { getActiveTool } from '@/core/editing/toolTable';
 import { isDoubleTap, type TimedTouch } from '@/core/editing/touch/doubleTap';
 import { getCameraRevealingLayer } from '@/core/stage/revealLayer';
-import { fitCameraToSheet, mapViewOf } from '@/core/stage/sheetView';
+import { fitCameraToSheet, getMapView } from '@/core/stage/sheetView';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { createViewport } from '@/core/surfaces/viewport';
 import type { AppStore } from '@/store/createAppStore';
@@ -127,7 +127,7 @@ export function createCanvasController(
     },
     saveMapView() {
       const { surface, camera } = view.settled.get();
-      if (surface.kind === 'map') store.dispatch(mapViewMoved(mapViewOf(camera)));
+      if (surface.kind === 'map') store.dispatch(mapViewMoved(getMapView(camera)));
     },
   };
 }

@@ -1,4 +1,4 @@
-import { mapViewOf } from '@/core/stage/sheetView';
+import { getMapView } from '@/core/stage/sheetView';
 import { toMercator, WORLD_SIZE } from '@/core/surfaces/mercator';
 import type { Bounds, MapArea } from '@/types/basemap.types';
 import type { LatLng, Point, Viewport } from '@/types/geometry.types';
@@ -36,6 +36,6 @@ export function tileAtCenter({ center, level }: MapArea): Point {
 
 /** A viewport's camera in MapLibre's terms. */
 export function poseOf({ camera }: Viewport): { center: [number, number]; zoom: number } {
-  const { centerLat, centerLng, zoom } = mapViewOf(camera);
+  const { centerLat, centerLng, zoom } = getMapView(camera);
   return { center: [centerLng, centerLat], zoom };
 }

@@ -1,6 +1,6 @@
 import { haversine } from '@/core/geometry/sphere';
 import { createMapView } from '@/core/stage/createStageView';
-import { mapViewOf } from '@/core/stage/sheetView';
+import { getMapView } from '@/core/stage/sheetView';
 import type { FoundPlace } from '@/types/basemap.types';
 import type { MapSheetSource } from '@/types/drawing.types';
 import type { Camera, LatLng } from '@/types/geometry.types';
@@ -33,5 +33,5 @@ export function createSearchView(): StageView {
 export function groundSeenBy(camera: Camera, place: FoundPlace | null): MapSheetSource {
   const isNear = place !== null && haversine(place, camera.center as LatLng) <= SAME_PLACE_METRES;
   const { query, formattedAddress } = isNear ? place : { query: '', formattedAddress: null };
-  return { source: 'map', map: { ...mapViewOf(camera), query, formattedAddress } };
+  return { source: 'map', map: { ...getMapView(camera), query, formattedAddress } };
 }

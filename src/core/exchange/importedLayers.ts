@@ -1,9 +1,9 @@
 import { createLayer, shapeThrough } from '@/core/drawing/layers';
 import { focusOn, withLayers } from '@/core/drawing/editState';
 import { fitName } from '@/core/parsing/parseName';
-import { cameraAroundLayers, mapViewOf } from '@/core/stage/sheetView';
+import { fitCameraToLayers, getMapView } from '@/core/stage/sheetView';
 import { getCameraRevealingLayer } from '@/core/stage/revealLayer';
-import { mapSurfaceAround } from '@/core/surfaces/getSurface';
+import { getMapSurface } from '@/core/surfaces/getSurface';
 import { createViewport } from '@/core/surfaces/viewport';
 import type { Layer, MapSheetSource } from '@/types/drawing.types';
 import type { Edit } from '@/types/editing.types';
@@ -70,9 +70,9 @@ export const addImportedLayers =
 
 /** Frames all of `layers`, or only the focused one if it would then be too small to see. */
 export function getImportCamera(layers: readonly Layer[], stage: Size): Camera | null {
-  const camera = cameraAroundLayers(layers, stage);
+  const camera = fitCameraToLayers(layers, stage);
   if (!camera) return null;
-  const viewport = createViewport(mapSurfaceAround((camera.center as LatLng).lng), camera, stage);
+  const viewport = createViewport(getMapSurface((camera.center as LatLng).lng), camera, stage);
   return getCameraRevealingLayer(getLayerToFocus(layers), viewport) ?? camera;
 }
 
@@ -80,6 +80,6 @@ const WHOLE_WORLD = { center: { lat: 0, lng: 0 }, scale: 2 };
 
 /** A map that shows the layers on a stage of this size. */
 export function createImportGround(layers: readonly Layer[], stage: Size): MapSheetSource {
-  const view = mapViewOf(getImportCamera(layers, stage) ?? WHOLE_WORLD);
+  const view = getMapView(getImportCamera(layers, stage) ?? WHOLE_WORLD);
   return { source: 'map', map: { ...view, query: '', formattedAddress: null } };
 }

@@ -66,8 +66,8 @@ export function mergeLayers(
   const { sheet } = editState;
   const kept = focusedLayer(editState);
   const plane = createLayerPlane(sheet, kept, MERGE_SPAN);
-  const project = (layer: Layer): Polygon => projectLayer(plane, layer);
-  const union = joinPolygons(project(kept), project(absorbed), 0);
+  const toPolygon = (layer: Layer): Polygon => projectLayer(plane, layer);
+  const union = joinPolygons(toPolygon(kept), toPolygon(absorbed), 0);
   if (!union) return { ok: false, reason: `${absorbed.name} shares no side with this shape` };
 
   const isMerged = (id: string | null): boolean => id === kept.id || id === absorbed.id;
@@ -76,17 +76,17 @@ export function mergeLayers(
   const getNetPolygons = (layer: Layer): Polygon[] =>
     clipPolygons(
       ClipType.Difference,
-      [project(layer)],
+      [toPolygon(layer)],
       sheet.layers
         .filter((other) => other.cutFromId === layer.id && isOwnCutout(other))
-        .map(project),
+        .map(toPolygon),
     );
   const [keptGround, absorbedGround] = [kept, absorbed].map(getNetPolygons);
 
   // Where one layer covers a hole of the other, the merged layer has no hole.
   const trimmedCutouts = new Map<Layer, Polygon[]>();
   for (const cutout of sheet.layers.filter(isOwnCutout)) {
-    const polygon = project(cutout);
+    const polygon = toPolygon(cutout);
     const ground = cutout.cutFromId === kept.id ? absorbedGround : keptGround;
     const covered = clipPolygons(ClipType.Intersection, [polygon], ground);
     if (covered.some((part) => getPolygonArea(part) > getPolygonArea(polygon) / MERGE_SPAN)) {

@@ -1,5 +1,5 @@
 import { createSignal } from '@/core/signal';
-import { getImageSurface, mapSurfaceAround } from '@/core/surfaces/getSurface';
+import { getImageSurface, getMapSurface } from '@/core/surfaces/getSurface';
 import { WORLD_SIZE } from '@/core/surfaces/mercator';
 import { createViewport } from '@/core/surfaces/viewport';
 import type { Camera, Size, Viewport } from '@/types/geometry.types';
@@ -26,7 +26,7 @@ export function createStageView(
 
   function createClampedViewport(camera: Camera, size: Size): Viewport {
     const { center } = camera;
-    const surface = 'lng' in center ? mapSurfaceAround(center.lng) : PICTURE_PLANE;
+    const surface = 'lng' in center ? getMapSurface(center.lng) : PICTURE_PLANE;
     return createViewport(surface, clampCamera(surface, camera, size, limits.get()), size);
   }
 

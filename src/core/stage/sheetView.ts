@@ -1,6 +1,6 @@
 import { mergeBoxes } from '@/core/geometry/boxes';
 import { getLayerBounds } from '@/core/geometry/layerBounds';
-import { getImageSurface, mapSurfaceAround } from '@/core/surfaces/getSurface';
+import { getImageSurface, getMapSurface } from '@/core/surfaces/getSurface';
 import type { ImageSheet, Layer, MapSource, Sheet } from '@/types/drawing.types';
 import type { Box, Camera, LatLng, Size, Surface } from '@/types/geometry.types';
 import type { StoredPicture } from '@/types/pictures.types';
@@ -27,7 +27,7 @@ const getMapCamera = ({ centerLat, centerLng, zoom }: MapSource): Camera => ({
   scale: 2 ** zoom,
 });
 
-export function mapViewOf({
+export function getMapView({
   center,
   scale,
 }: Camera): Pick<MapSource, 'centerLat' | 'centerLng' | 'zoom'> {
@@ -75,10 +75,10 @@ export const createSheetView = (sheet: Sheet): StageView =>
     : createStageView(getSheetLimits(sheet), (size) => fitPlanarSheet(sheet, size));
 
 /** The camera that shows these map layers, or null if they hold no vertex. */
-export function cameraAroundLayers(layers: readonly Layer[], size: Size): Camera | null {
+export function fitCameraToLayers(layers: readonly Layer[], size: Size): Camera | null {
   const drawn = layers.filter(({ vertices }) => vertices.length > 0);
   if (drawn.length === 0) return null;
-  const surface = mapSurfaceAround((drawn[0].vertices[0] as LatLng).lng);
+  const surface = getMapSurface((drawn[0].vertices[0] as LatLng).lng);
   const { center, scale } = fitLayers(surface, drawn, [], size);
   return { center, scale: Math.min(scale, CLOSEST_FIT) };
 }
@@ -86,5 +86,5 @@ export function cameraAroundLayers(layers: readonly Layer[], size: Size): Camera
 /** Returns the camera that shows `sheet`'s picture and visible layers, or null for an empty map. */
 export const fitCameraToSheet = (sheet: Sheet, size: Size): Camera | null =>
   sheet.source === 'map'
-    ? cameraAroundLayers(getVisibleLayers(sheet), size)
+    ? fitCameraToLayers(getVisibleLayers(sheet), size)
     : fitPlanarSheet(sheet, size);

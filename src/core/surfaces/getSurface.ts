@@ -16,7 +16,7 @@ function getCachedSurface(key: string, create: () => Surface): Surface {
   return surface;
 }
 
-export function mapSurfaceAround(lng: number): Surface {
+export function getMapSurface(lng: number): Surface {
   const reference = Math.round(lng / REFERENCE_STEP_DEG) * REFERENCE_STEP_DEG;
   return getCachedSurface(`map ${reference}`, () => createMapSurface(reference));
 }
@@ -29,7 +29,7 @@ export const getImageSurface = (metersPerPixel: number | null): Surface =>
  * Equal sources give the same object, so a surface can key a cache.
  */
 export function getSurface(sheet: SheetSource): Surface {
-  if (sheet.source === 'map') return mapSurfaceAround(sheet.map.centerLng);
+  if (sheet.source === 'map') return getMapSurface(sheet.map.centerLng);
   if (sheet.source === 'grid') return getImageSurface(GRID_METRES_PER_UNIT);
   return getImageSurface(sheet.scale?.metersPerPixel ?? null);
 }

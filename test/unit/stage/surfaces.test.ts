@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { Geodesic } from 'geographiclib-geodesic';
 
 import { traceSegment } from '@/core/geometry/sampling';
-import { mapSurfaceAround } from '@/core/surfaces/getSurface';
+import { getMapSurface } from '@/core/surfaces/getSurface';
 import { createViewport } from '@/core/surfaces/viewport';
 import type { LatLng } from '@/types/geometry.types';
 
@@ -20,7 +20,7 @@ test('a typed length lands where GeographicLib puts it, from 10 cm to 3,000 km',
         const { lat2, lon2 } = sphere.Direct(lat, lng, azimuth, distance);
         return { lat: lat2!, lng: lon2! };
       };
-      const surface = mapSurfaceAround(lng);
+      const surface = getMapSurface(lng);
       const reached = surface.advance({ lat, lng }, along(length / 3), length);
       expect(surface.distance(reached, along(length))).toBeLessThan(1e-6);
     }),
@@ -30,7 +30,7 @@ test('a typed length lands where GeographicLib puts it, from 10 cm to 3,000 km',
 
 test('places on both sides of the 180th meridian are neighbours on screen', () => {
   const camera = { center: { lat: -16.8, lng: 180 }, scale: 2 ** 16 };
-  const viewport = createViewport(mapSurfaceAround(180), camera, { width: 400, height: 400 });
+  const viewport = createViewport(getMapSurface(180), camera, { width: 400, height: 400 });
   const [west, east] = places([-16.8, 179.999], [-16.8, -179.999]).map(viewport.toScreen);
   expect(east.x - west.x).toBeCloseTo((0.002 / 360) * 512 * 2 ** 16, 5);
   expect((viewport.toWorld(east) as LatLng).lng).toBeCloseTo(-179.999, 9);
@@ -38,7 +38,7 @@ test('places on both sides of the 180th meridian are neighbours on screen', () =
 
 test('a long edge is drawn along its great circle', () => {
   const edge = layerOf(places([41, -109], [41, -102]), { closed: false });
-  const drawn = traceSegment(mapSurfaceAround(-105), edge, 0) as LatLng[];
+  const drawn = traceSegment(getMapSurface(-105), edge, 0) as LatLng[];
   const line = sphere.InverseLine(41, -109, 41, -102);
   expect(Math.max(...drawn.map(({ lat }) => lat))).toBeCloseTo(
     line.Position(line.s13 / 2).lat2!,

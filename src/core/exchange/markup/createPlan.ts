@@ -6,7 +6,7 @@ import { getNetOutlinesInSteps } from '@/core/measure/netOutlines';
 import { metresPerUnit } from '@/core/measure/outline';
 import { getPictureSize } from '@/core/stage/sheetView';
 import { chainSteps, mapInSteps, POINTS_PER_STEP, scaleProgress } from '@/core/steps';
-import { getSurface, mapSurfaceAround } from '@/core/surfaces/getSurface';
+import { getSurface, getMapSurface } from '@/core/surfaces/getSurface';
 import { getLayerScale } from '@/core/surfaces/layerScale';
 import type { Layer, Sheet } from '@/types/drawing.types';
 import type { LayerResult, SheetResults } from '@/types/figures.types';
@@ -51,7 +51,7 @@ const MIN_CROP_PIXELS = 320;
 function* createSheetProjection(sheet: Sheet): Steps<Projection> {
   const layers = sheet.layers.filter(({ visible, vertices }) => visible && vertices.length > 0);
   if (sheet.source !== 'map' || layers.length === 0) return getSurface(sheet).toPlane;
-  const { toPlane, fromPlane } = mapSurfaceAround((layers[0].vertices[0] as LatLng).lng);
+  const { toPlane, fromPlane } = getMapSurface((layers[0].vertices[0] as LatLng).lng);
   let box = boxAround([]);
   for (const { vertices } of layers) {
     for (let start = 0; start < vertices.length; start += POINTS_PER_STEP) {

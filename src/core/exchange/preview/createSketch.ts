@@ -3,7 +3,7 @@ import { boxAround } from '@/core/geometry/boxes';
 import { sampleLayer } from '@/core/geometry/sampling';
 import { longitudeNear } from '@/core/geometry/sphere';
 import { add, distanceBetween, multiply, subtract } from '@/core/geometry/vectors';
-import { mapSurfaceAround } from '@/core/surfaces/getSurface';
+import { getMapSurface } from '@/core/surfaces/getSurface';
 import { toMercator } from '@/core/surfaces/mercator';
 import type { Layer } from '@/types/drawing.types';
 import type { LatLng, Point, Size } from '@/types/geometry.types';
@@ -52,7 +52,7 @@ export function createSketch(layers: readonly Layer[], { width, height }: Size):
   const trueOutlines = drawn.map((layer) => {
     const hasCurves = layer.segments.some(({ control }) => control);
     const corners = (
-      hasCurves ? sampleLayer(mapSurfaceAround(referenceLng), layer) : layer.vertices
+      hasCurves ? sampleLayer(getMapSurface(referenceLng), layer) : layer.vertices
     ) as LatLng[];
     const length = Math.min(corners.length, pointBudget);
     return Array.from({ length }, (_, index) => {
