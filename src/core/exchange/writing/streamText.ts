@@ -14,18 +14,18 @@ export const streamText =
     const encoder = new TextEncoder();
     let texts: string[] = [];
     let length = 0;
-    function flushBuffer(): void {
+    function writePendingText(): void {
       writeChunk(encoder.encode(texts.join('')));
       texts = [];
       length = 0;
     }
     const write: WriteText = (text) => {
-      if (length >= CHUNK_LENGTH) flushBuffer();
+      if (length >= CHUNK_LENGTH) writePendingText();
       texts.push(text);
       length += text.length;
     };
     await runStepsInTask(createSteps(write), task);
-    flushBuffer();
+    writePendingText();
   };
 
 /** Writes a list of any length in batches, with `separator` between them. */
