@@ -1,7 +1,20 @@
-import { drawHouse, drawRectangle, ROOMS, THIN } from '../../support/floorPlans';
+import { multiply } from '@/core/geometry/vectors';
+import { createEdgeBand, createPointBand, indexBands, projectBand } from '@/core/plan/walls/axes';
+
+import {
+  drawHouse,
+  drawRectangle,
+  ROOMS,
+  SHEET,
+  THIN,
+  toPlanPixels,
+  type XY,
+} from '../../support/floorPlans';
 import { createModel, createTag, outlineAt } from '../../support/planGeometry';
 
 const WALL_COLOR = '#555555';
+
+const toModel = (point: XY) => multiply(toPlanPixels(point), 1000 * SHEET.metresPerPixel);
 
 test('a double line that runs from a wall far into a room makes it unsure', () => {
   const partition = { rings: [drawRectangle([3.6, 0, 3.7, 2.2])], width: THIN };
@@ -25,6 +38,14 @@ test.each([
   const outline = outlineAt(model, ROOMS.BATH.tap);
   expect(outline.corners).toHaveLength(6);
   expect(outline.isUnsure).toBe(isUnsure);
+});
+
+test('a strip that may be boxing makes a small room unsure', () => {
+  const strip = createEdgeBand({ from: toModel([8.48, 4.1]), to: toModel([8.48, 6.1]) }, 240);
+  const house = createModel(drawHouse('filled'));
+  const [{ axis }] = house.searchWalls(createPointBand(toModel([8.75, 5]), 0));
+  const searchPartitions = indexBands([{ ...projectBand(axis, strip), axis }]);
+  expect(outlineAt({ ...house, searchPartitions }, ROOMS.BATH.tap).isUnsure).toBe(true);
 });
 
 test('a room that conflicts with its tag is unsure once another room confirms the scale', () => {

@@ -19,6 +19,11 @@ test('a swing that is written dash by dash is one arc', () => {
   expect(arcs[0].radius * SHEET.metresPerPixel).toBeCloseTo(0.8, 2);
 });
 
+test('a small chamfered corner is not an arc', () => {
+  const rings = [drawArc([0, 0], 0.15, 0, 135, 3)];
+  expect(findArcs(createGeometry([{ rings, width: THIN }]))).toEqual([]);
+});
+
 test.each(['#f5f5f5', '#dddddd'])('furniture that is shaded %s is not a wall', (color) => {
   const wardrobe = drawRectangle([5.1, 0, 5.7, 2.8]);
   const beds = [drawRectangle([6.6, 0.8, 8.6, 2.4]), drawRectangle([0, 0.5, 2, 2.1])];

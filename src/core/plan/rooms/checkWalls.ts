@@ -1,5 +1,5 @@
-// Two checks of an outline against other readings of its walls: one with more, and one with fewer.
-import { boxAround } from '@/core/geometry/boxes';
+// Checks an outline against other readings of the plan, with more walls and with fewer.
+import { boxAround, getBoxCenter } from '@/core/geometry/boxes';
 import { isInPolygon } from '@/core/geometry/polygons';
 import { sumOf } from '@/core/results/statisticsOf';
 
@@ -15,6 +15,7 @@ import {
   type Band,
 } from '../walls/axes';
 import type { WallModel } from '../walls/buildWallModel';
+import { isBoxingShaped } from '../walls/completeWalls';
 import { MIN_WALL_THICKNESS } from '../walls/findStrips';
 import { isSlender, MAX_PARTITION_THICKNESS } from '../walls/stripNetworks';
 import { findFaces, MAX_SLOT_WIDTH, MIN_CLEAR_WIDTH } from './findSpaces';
@@ -25,6 +26,7 @@ const MIN_INNER_LENGTH = { wall: 1500, detachedPartition: 1900 };
 /** How far from each face of an inner wall the room's floor is looked for. */
 const FLOOR_PROBE_DISTANCES = [150, 500];
 const MAX_CUT_OUT_FRACTION = 0.1;
+const MAX_BOXING_FRACTION = 0.08;
 
 const hasFloorOnBothSides = ({ axis, minX, minY, maxX, maxY }: Band, region: Region): boolean =>
   FLOOR_PROBE_DISTANCES.flatMap((distance) => [minY - distance, maxY + distance]).every((offset) =>
@@ -43,6 +45,19 @@ export function hasInnerWall(region: Region, model: WallModel): boolean {
       (getBandLength(band) >= MIN_INNER_LENGTH.detachedPartition ||
         model.searchWalls(expandBand(band, MAX_SLOT_WIDTH, 0)).length > 0),
   );
+}
+
+/** True if `region` is much smaller without a strip that may be boxing. */
+export function hasBoxing(region: Region, model: WallModel): boolean {
+  const minArea = MAX_BOXING_FRACTION * getRegionArea(region);
+  return model.searchPartitions(createBoxBand(boxAround(region[0]))).some((band) => {
+    const { x, y } = getBoxCenter(band);
+    return (
+      getBandLength(band) * getBandThickness(band) > minArea &&
+      isInPolygon(region, fromAxisFrame(band.axis, x, y)) &&
+      isBoxingShaped(band, model.searchWalls)
+    );
+  });
 }
 
 /** Neither a single line nor a block, either of which may be a fitting. */

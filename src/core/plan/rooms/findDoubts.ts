@@ -12,7 +12,7 @@ import {
 } from '../walls/axes';
 import type { WallModel } from '../walls/buildWallModel';
 import { isRoomDoor, type Door } from '../walls/findDoors';
-import { hasCutOut, hasInnerWall } from './checkWalls';
+import { hasBoxing, hasCutOut, hasInnerWall } from './checkWalls';
 import { findAlongBoundary } from './findSpaces';
 import {
   fillSlots,
@@ -30,12 +30,21 @@ import {
  * - `innerDoor`: a door stands within it, so a wall was missed.
  * - `innerWall`: a wall runs through it, so a door was missed.
  * - `cutOut`: it runs around something that may be a fitting.
+ * - `boxing`: it includes something that may be a wall.
  * - `neck`: it is two room-sized parts with a narrow link.
  * - `ragged`: it has slots, as where it runs around furniture.
  * - `island`: it surrounds something large.
  */
 export type Doubt =
-  'passage' | 'noEntrance' | 'innerDoor' | 'innerWall' | 'cutOut' | 'neck' | 'ragged' | 'island';
+  | 'passage'
+  | 'noEntrance'
+  | 'innerDoor'
+  | 'innerWall'
+  | 'cutOut'
+  | 'boxing'
+  | 'neck'
+  | 'ragged'
+  | 'island';
 
 /** A duct is often one wall away from a door, so a small space needs its entrance closer. */
 const ENTRANCE = { distance: 220, smallDistance: 70, smallArea: 2.5 * SQUARE_METRE };
@@ -85,6 +94,7 @@ export function findDoubts(region: Region, dividers: Band[], model: WallModel): 
     innerDoor: innerDoors.length > (cubicleDoors.length > 1 ? cubicleDoors.length : 0),
     innerWall: hasInnerWall(region, model),
     cutOut: hasCutOut(region, dividers, model),
+    boxing: hasBoxing(region, model),
     neck:
       splitAtNecks(region, NECK.maxWidth).filter((part) => getRegionArea(part) >= minPartArea)
         .length > 1,

@@ -34,7 +34,13 @@ const MIN_SPAN_LENGTH = 1200;
 const MIN_CUT_WALL_COUNT = 3;
 const MAX_SPAN_GAP = 340;
 const MIN_FACE_FRACTION = 0.6;
-const BOXING = { minThickness: 90, maxLength: 3500, minBacking: 0.8 };
+const BOXING = {
+  minThickness: 90,
+  maxThickness: 280,
+  maxLength: 3500,
+  minBacking: 0.8,
+  maxOverlap: 0.5,
+};
 
 /** The lines that follow a wall closely: the plaster or board on its core. */
 export const findFinishes = (
@@ -52,7 +58,17 @@ export const findFinishes = (
         getParallelCoverage(expandBand(line, 0, TOUCH_DISTANCE), searchWalls) > 0.5),
   );
 
-/** The double lines that follow a wall from corner to corner: the boxing of a cistern or of pipes. */
+/** True if `band` follows a wall from corner to corner, as the boxing of a cistern or of pipes does. */
+export const isBoxingShaped = (band: Band, searchWalls: BandSearch<Band>): boolean =>
+  getBandThickness(band) >= BOXING.minThickness &&
+  getBandThickness(band) <= BOXING.maxThickness &&
+  getBandLength(band) <= BOXING.maxLength &&
+  getParallelCoverage(expandBand(band, 0, TOUCH_DISTANCE), searchWalls) > BOXING.minBacking &&
+  getParallelCoverage(expandBand(band, 0, -TOUCH_DISTANCE), searchWalls) < BOXING.maxOverlap &&
+  [band.minX, band.maxX]
+    .map((x) => fromAxisFrame(band.axis, x, (band.minY + band.maxY) / 2))
+    .every((end) => searchWalls(createPointBand(end, TOUCH_DISTANCE)).length > 0);
+
 export function findBoxings(
   partitions: Strip[],
   searchWalls: BandSearch<Band>,
@@ -61,14 +77,7 @@ export function findBoxings(
   // In a wall's own pen, any line along the wall pairs with its face.
   const wallPens = new Set(strips.map(({ pen }) => pen));
   return partitions.filter(
-    (strip) =>
-      !wallPens.has(strip.pen) &&
-      getBandThickness(strip) >= BOXING.minThickness &&
-      getBandLength(strip) <= BOXING.maxLength &&
-      getParallelCoverage(expandBand(strip, 0, TOUCH_DISTANCE), searchWalls) > BOXING.minBacking &&
-      [strip.minX, strip.maxX]
-        .map((x) => fromAxisFrame(strip.axis, x, (strip.minY + strip.maxY) / 2))
-        .every((end) => searchWalls(createPointBand(end, TOUCH_DISTANCE)).length > 0),
+    (strip) => !wallPens.has(strip.pen) && isBoxingShaped(strip, searchWalls),
   );
 }
 

@@ -15,17 +15,36 @@ export interface Arc {
   firstSegment: number;
 }
 
-const MIN_ARC_SEGMENTS = 3;
-const MIN_TURN_COSINE = Math.cos((32 * Math.PI) / 180);
+/** What consecutive segments must satisfy to be one arc. Lengths are picture pixels. */
+interface RunLimits {
+  maxGap: number;
+  minGapCount: number;
+  minTurnCosine: number;
+  maxChordLength: number;
+  maxChordRatio: number;
+}
+
+const JOIN_TOLERANCE = 0.028;
 /** A tangent line is much longer than the chords of the arc that it joins. */
-const MAX_CHORD_RATIO = 3.5;
+const SOLID_RUN: RunLimits = {
+  maxGap: JOIN_TOLERANCE,
+  minGapCount: 0,
+  minTurnCosine: Math.cos((32 * Math.PI) / 180),
+  maxChordLength: Infinity,
+  maxChordRatio: 3.5,
+};
+/** A dash ends anywhere along a chord, and rounding turns its shortest pieces by 45° or more. */
+const DASHED_RUN: RunLimits = {
+  maxGap: 8,
+  minGapCount: 3,
+  minTurnCosine: Math.cos((72 * Math.PI) / 180),
+  maxChordLength: 20,
+  maxChordRatio: Infinity,
+};
+const MIN_ARC_SEGMENTS = 3;
 const MIN_SWEEP = (8 * Math.PI) / 180;
 /** In picture pixels. Smaller arcs are lettering. */
 const MIN_ARC_LENGTH = 4;
-const JOIN_TOLERANCE = 0.028;
-/** In picture pixels. Most CAD programs write each dash of a dashed arc as a path of its own. */
-const MAX_DASH_GAP = 8;
-const MAX_DASH_LENGTH = 20;
 const MIN_DASHED_SWEEP = (60 * Math.PI) / 180;
 /** As a fraction of the radius or the arc length, whichever is smaller. */
 const MAX_RADIAL_ERROR = 0.03;
@@ -55,11 +74,12 @@ function fitArc(geometry: PlanGeometry, first: number, end: number, length: numb
   return { pen, center, radius, sweep: length / radius, points, firstSegment: first };
 }
 
-/** Fits an arc to each run of segments that turn gently and are at most `maxGap` apart. */
-function findArcRuns(geometry: PlanGeometry, maxGap: number): Arc[] {
+/** Fits an arc to each run of segments that satisfies `limits`. */
+function findArcRuns(geometry: PlanGeometry, limits: RunLimits): Arc[] {
   const { coordinates, penIndices } = geometry;
   const arcs: Arc[] = [];
-  let [first, runLength, previousDx, previousDy, previousLength] = [0, 0, 0, 0, 0];
+  let [first, runLength, gapCount] = [0, 0, 0];
+  let [previousDx, previousDy, previousLength] = [0, 0, 0];
   // The last iteration reads past the end, where no comparison holds, and so ends the last run.
   for (let index = 0; index <= penIndices.length; index++) {
     const offset = 4 * index;
@@ -71,20 +91,23 @@ function findArcRuns(geometry: PlanGeometry, maxGap: number): Arc[] {
     const gap = Math.sqrt(gapX * gapX + gapY * gapY);
     const continuesRun =
       penIndices[index] === penIndices[first] &&
-      gap <= maxGap &&
-      (gap <= JOIN_TOLERANCE || gapX * dx + gapY * dy > MIN_TURN_COSINE * gap * length) &&
-      dx * previousDx + dy * previousDy > MIN_TURN_COSINE * length * previousLength &&
-      // A dash ends anywhere along a chord, so only a solid arc has chords of one length.
-      (maxGap > JOIN_TOLERANCE
-        ? Math.max(length, previousLength) <= MAX_DASH_LENGTH
-        : Math.max(length / previousLength, previousLength / length) < MAX_CHORD_RATIO);
-    if (!continuesRun) {
+      gap <= limits.maxGap &&
+      (gap <= JOIN_TOLERANCE || gapX * dx + gapY * dy > limits.minTurnCosine * gap * length) &&
+      dx * previousDx + dy * previousDy > limits.minTurnCosine * length * previousLength &&
+      Math.max(length, previousLength) <= limits.maxChordLength &&
+      Math.max(length / previousLength, previousLength / length) < limits.maxChordRatio;
+    if (continuesRun) {
+      runLength += gap + length;
+      if (gap > JOIN_TOLERANCE) gapCount++;
+    } else {
       const isLongEnough = index - first >= MIN_ARC_SEGMENTS && runLength >= MIN_ARC_LENGTH;
-      const arc = isLongEnough && fitArc(geometry, first, index, runLength);
+      const arc =
+        isLongEnough && gapCount >= limits.minGapCount && fitArc(geometry, first, index, runLength);
       if (arc) arcs.push(arc);
       first = index;
+      runLength = length;
+      gapCount = 0;
     }
-    runLength = length + (continuesRun ? runLength + gap : 0);
     previousDx = dx;
     previousDy = dy;
     previousLength = length;
@@ -94,11 +117,11 @@ function findArcRuns(geometry: PlanGeometry, maxGap: number): Arc[] {
 
 /** Finds circular arcs, in picture pixels, whether the PDF has them as curves, polylines or dashes. */
 export function findArcs(geometry: PlanGeometry): Arc[] {
-  const solidArcs = findArcRuns(geometry, JOIN_TOLERANCE);
+  const solidArcs = findArcRuns(geometry, SOLID_RUN);
   const solidSweeps = new Float32Array(geometry.penIndices.length);
   for (const arc of solidArcs) solidSweeps.fill(arc.sweep, ...getSegmentRange(arc));
   // One dash may be a short arc itself, but two solid arcs in a row are not a dashed one.
-  const dashedArcs = findArcRuns(geometry, MAX_DASH_GAP).filter(
+  const dashedArcs = findArcRuns(geometry, DASHED_RUN).filter(
     (arc) =>
       arc.sweep >= MIN_DASHED_SWEEP &&
       solidSweeps.subarray(...getSegmentRange(arc)).every((sweep) => sweep < arc.sweep / 3),
