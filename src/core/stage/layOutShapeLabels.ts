@@ -7,12 +7,15 @@ import type { Box, Point, Size, Viewport } from '@/types/geometry.types';
 
 import { estimateTextWidth } from './estimateTextWidth';
 import { findLabelCenter, type LabelAlignment } from './findLabelCenter';
+import { getScreenOutline } from './outlineRuns';
+import { spreadOut } from './segmentLabel';
 
 // Sizes are in screen points.
 export const SHAPE_LABEL = { fontSize: 12, lineHeight: 14, padding: 2 } as const;
 const MIN_SHAPE_WIDTH = 32;
 /** The focused layer's length tags reach this far above and to the left of its sides. */
 const LENGTH_TAG_DEPTH = 27;
+const TYPICAL_TAG_SIZE: Size = { width: 48, height: 18 };
 /** Only this many of the largest shapes in view are tried. */
 const MAX_LABEL_COUNT = 80;
 
@@ -73,6 +76,21 @@ function getLineMiddle(points: readonly Point[]): Point {
   return { x: (from.x + to.x) / 2, y: (from.y + to.y) / 2 };
 }
 
+/** Returns the bounding boxes of `layer`'s rotated length tags, in plane coordinates. */
+function getTagBoxes(layer: Layer, viewport: Viewport): Box[] {
+  const { origin } = viewport;
+  const { scale } = viewport.camera;
+  const { width, height } = TYPICAL_TAG_SIZE;
+  return spreadOut(getScreenOutline(layer, viewport).labelledSegments).map(({ x, y, angle }) => {
+    const cos = Math.abs(Math.cos((angle * Math.PI) / 180));
+    const sin = Math.abs(Math.sin((angle * Math.PI) / 180));
+    return createBox(
+      { x: origin.x + x / scale, y: origin.y + y / scale },
+      { width: (width * cos + height * sin) / scale, height: (width * sin + height * cos) / scale },
+    );
+  });
+}
+
 /** Labels each shape in view that has room. No label covers another, or a shape inside its own. */
 export function layOutShapeLabels(
   layers: readonly Layer[],
@@ -104,6 +122,8 @@ export function layOutShapeLabels(
       maxY: Math.min(box.maxY - inset, view.maxY),
     };
     const obstacles = labelBoxes.filter((other) => boxesMeet(box, other));
+    // The inset clears the tags of horizontal and vertical sides only.
+    if (inset > 0) obstacles.push(...getTagBoxes(layer, viewport));
     for (const other of shapes) {
       if (other.layer === layer) break;
       if (!other.layer.closed || !boxesMeet(box, other.box) || !containsBox(box, other.box))

@@ -29,6 +29,13 @@ test("on a picture, a label leaves the room's centre free for its printed name",
   expect(box.maxY).toBeLessThan(135);
 });
 
+test("the focused shape's label clears the length tag of a slanted side", () => {
+  const diamond = layerOf(points([200, 220], [280, 300], [200, 380], [120, 300]));
+  const options = { focusedLayerId: diamond.id, formatFigure: () => '12.34 m²' };
+  const [{ box }] = layOutShapeLabels([diamond], viewport, options);
+  expect(boxesMeet(box, { minX: 205, minY: 305, maxX: 251, maxY: 351 })).toBe(false);
+});
+
 test('a low shape has only its name', () => {
   expect(layOut(layerOf(rectangle(100, 100, 300, 122), { name: 'Hall' }))[0].lines).toEqual([
     'Hall',

@@ -77,8 +77,8 @@ export const MoreMenu: React.FC = () => {
             <MenuRow label="Export" icon="ios-share" onPress={() => setOpened('export')} />
             <MenuRow label="Settings" icon="settings" onPress={() => handleVisit('Settings')} />
             <MenuRow label="Help" icon="help-outline" onPress={() => handleVisit('Help')} />
-            <SnappingToggle />
           </View>
+          <SnappingToggle />
         </Dialog>
       )}
       {opened === 'addSheet' && <AddSheetDialog onClose={handleClose} />}
