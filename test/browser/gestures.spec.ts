@@ -76,7 +76,7 @@ test('Undo after straightening shows the original photo', async ({ person, page 
   await person.choose('Straighten photo');
   await person.tapPicture(TRIAL_PX, [140, 120], [360, 120], [400, 330], [100, 330]);
   await person.press('Done');
-  await expect(page.getByTestId('total-area')).toHaveText(/^0\.0\d+ m²/);
+  await expect(page.getByTestId('total-area')).toHaveText(/^\d\d,\d{3} mm²/);
 
   await person.press('Undo');
   await expect(page.getByTestId('total-area')).toHaveText(/^2 m²/);

@@ -91,7 +91,7 @@ test('"Restore original photo" brings back the earlier scale and shapes', async 
   await person.choose('Straighten photo');
   await person.tapPicture(500, [140, 120], [360, 120], [400, 330], [100, 330]);
   await person.press('Done');
-  await expect(page.getByTestId('total-area')).toHaveText(/^0\.0\d+ m²/);
+  await expect(page.getByTestId('total-area')).toHaveText(/^\d\d,\d{3} mm²/);
 
   await person.press('More', 'Set Scale', 'Restore original photo');
   await expect(page.getByTestId('total-area')).toHaveText('2 m² 21.53 ft²');
