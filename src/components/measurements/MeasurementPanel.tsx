@@ -1,7 +1,8 @@
-import React from 'react';
+import React, { useLayoutEffect, useRef } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ScaleOffer } from '@/components/canvas/SelectionEditor/ScaleOffer';
+import { useCanvas } from '@/contexts/CanvasContext';
 import { useEditState } from '@/contexts/EditorContext';
 import { MAX_PLANNED_VERTICES } from '@/core/constraints/dimensions';
 import { focusedLayer } from '@/core/drawing/editState';
@@ -42,9 +43,24 @@ function renderContent(tool: ToolId, editState: EditState): React.ReactNode {
   );
 }
 
+/** Fits a typed shape to the taller stage that remains when closing it removes `SideEntry`. */
+function useFitAfterTyping(tool: ToolId, editState: EditState): void {
+  const { fitAfterResize } = useCanvas();
+  const isTypingOnGrid = tool === 'typed' && editState.sheet.source === 'grid';
+  const hasSideEntry = isTypingOnGrid && canTypeSide(editState);
+  const hadSideEntry = useRef(hasSideEntry);
+  useLayoutEffect(() => {
+    if (isTypingOnGrid && hadSideEntry.current && !hasSideEntry) fitAfterResize();
+    hadSideEntry.current = hasSideEntry;
+  }, [isTypingOnGrid, hasSideEntry, fitAfterResize]);
+}
+
 /** The form under the stage for typed sides, diagonals and angles. It stays above a keyboard. */
 export const MeasurementPanel: React.FC = () => {
-  const content = renderContent(useAppSelector(selectTool), useEditState());
+  const tool = useAppSelector(selectTool);
+  const editState = useEditState();
+  useFitAfterTyping(tool, editState);
+  const content = renderContent(tool, editState);
   return (
     content && (
       <ScrollView
