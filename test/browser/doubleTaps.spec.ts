@@ -14,12 +14,15 @@ async function saveProject(person: Person, backend: Backend) {
   await person.press('Back');
 }
 
-async function openProjectMenu(person: Person, backend: Backend) {
-  await saveProject(person, backend);
-  await person
+const openFirstProjectMenu = (person: Person) =>
+  person
     .button(/^More for /)
     .first()
     .tap();
+
+async function openProjectMenu(person: Person, backend: Backend) {
+  await saveProject(person, backend);
+  await openFirstProjectMenu(person);
 }
 
 async function previewCorners(person: Person) {
@@ -117,11 +120,13 @@ const DIALOGS: Record<string, Step[]> = {
   'Add sheet': ['Try a sample', 'More', 'Add sheet'],
   Group: [drawRoom, drawSecondShape, 'Results', 'Group layers'],
   'Keep scale': [startTrialWithScale, 'More', pickNextImage],
+  Sheet: [startTrialWithScale, 'More', pickNextImage, 'Keep scale', /^Edit sheet /],
   Location: [denyLocation, 'Start trial', 'Map', 'My location'],
   'Account menu': [saveProject, 'Menu'],
   'Delete account': [saveProject, 'Menu', 'Settings', 'Delete account'],
   'Project menu': [openProjectMenu],
   'Rename project': [openProjectMenu, 'Rename'],
+  'Merge projects': [openProjectMenu, 'Duplicate', openFirstProjectMenu, 'Merge'],
   'Delete project': [openProjectMenu, 'Delete'],
 };
 

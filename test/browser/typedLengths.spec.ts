@@ -90,10 +90,10 @@ test('a map takes typed lengths too, and has no Auto outline', async ({ person, 
   await person.press('Rectangle');
   await person.slide([[120, 200]], [[260, 300]]);
   await person.press('Type sides');
-  await person.type('Height', '20');
+  await person.type('Height', '20 m');
   await person.press('Apply', 'Select/Move');
   await person.tapScreen([190, 200]);
-  await person.type('Length', '30');
+  await person.type('Length', '30 m');
   await person.press('Apply');
   await expect(page.getByTestId('layer-area')).toHaveText(/^600 m²/);
 });
