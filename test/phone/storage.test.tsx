@@ -95,14 +95,11 @@ describe('a trial', () => {
     expect(await waitForText('Discard this drawing?')).toHaveLength(1);
   });
 
-  test('leaves no file and only the preferences key once it is discarded', async () => {
+  test('leaves no key and no file once it is discarded', async () => {
     await renderAppWithProject(null);
     await pressButtons('Back', 'Discard');
     await waitForText('Start trial');
-    // The first Canvas records that it has shown the two-finger hint.
-    await waitFor(async () =>
-      expect(await AsyncStorage.getAllKeys()).toEqual(['ambit:preferences']),
-    );
+    expect(await AsyncStorage.getAllKeys()).toEqual([]);
     expect(Paths.document.list()).toEqual([]);
     expect(new Directory(Paths.cache, 'scratch').list()).toEqual([]);
   });
