@@ -1,7 +1,7 @@
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { createOfflineFault, damagedFile } from '@/core/pictures/PictureFault';
-import { scaledSize } from '@/core/pictures/workingSize';
+import { JPEG_QUALITY, scaledSize } from '@/core/pictures/workingSize';
 import { findPrintedScales } from '@/core/scale/findPrintedScales';
 import type { Size } from '@/types/geometry.types';
 import type { PageCrop } from '@/types/pictures.types';
@@ -21,6 +21,15 @@ import type { ViewportMeasure } from './structure/readMeasures';
 
 const METRES_PER_POINT = 0.0254 / 72;
 const BLANK_SAMPLE = { width: 256, height: 256 };
+const MIN_SCAN_PIXELS = 2_000_000;
+const SCAN_ASPECT_TOLERANCE = 0.05;
+
+interface DrawnPage extends Size {
+  bytes: Uint8Array;
+  format: 'jpeg' | 'png';
+  pageSize: Size;
+  isImageMissing: boolean;
+}
 
 const countPages = async (access: PdfAccess, job: PdfJob): Promise<number> =>
   (await (await openDocument(access, job)).document).numPages;
@@ -39,10 +48,18 @@ function isBlank(canvas: HTMLCanvasElement): boolean {
   return context.getImageData(0, 0, width, height).data.every((value) => value === 255);
 }
 
+const getElongation = ({ width, height }: Size): number => Math.max(width / height, height / width);
+
+/** True for a large `image` that has the proportions of `page`, in either orientation. */
+const isScanOfPage = (image: Size | null, page: Size): boolean =>
+  image !== null &&
+  image.width * image.height >= MIN_SCAN_PIXELS &&
+  Math.abs(getElongation(image) / getElongation(page) - 1) < SCAN_ASPECT_TOLERANCE;
+
 async function drawPage(
   { crop: { zoom, box } = { zoom: 1 }, ...access }: PageAccess & { crop?: PageCrop },
   job: PdfJob,
-): Promise<Size & { bytes: Uint8Array; pageSize: Size; isImageMissing: boolean }> {
+): Promise<DrawnPage> {
   const opened = await openDocument(access, job);
   const page = await openPage(access, job);
   job.signal.throwIfAborted();
@@ -66,11 +83,16 @@ async function drawPage(
     const isImageMissing = [...page.objs].some(([, data]) => data === null);
     if (isImageMissing && !box && isBlank(canvas)) throw damagedFile();
 
-    const png = await new Promise<Blob | null>((resolve) => canvas.toBlob(resolve));
-    if (!png) throw new Error('The page could not be saved as a picture');
+    // A scan's noise makes a PNG large, and slow to encode and decode.
+    const format = [...page.objs].some(([, data]) => isScanOfPage(data, raster)) ? 'jpeg' : 'png';
+    const blob = await new Promise<Blob | null>((resolve) =>
+      canvas.toBlob(resolve, `image/${format}`, JPEG_QUALITY),
+    );
+    if (!blob) throw new Error('The page could not be saved as a picture');
     return {
       ...size,
-      bytes: new Uint8Array(await png.arrayBuffer()),
+      bytes: new Uint8Array(await blob.arrayBuffer()),
+      format,
       pageSize: getPageSize(page),
       isImageMissing,
     };

@@ -42,7 +42,7 @@ export function createPdfServices(
         crop ? true : callStructure('checkPage', access, { signal }).catch(() => true),
       ]);
       return {
-        ...(await storePicture(base, 'png', drawn)),
+        ...(await storePicture(base, drawn.format, drawn)),
         pageSize: drawn.pageSize,
         isIncomplete: drawn.isImageMissing || !isIntact,
       };
