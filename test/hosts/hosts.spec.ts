@@ -4,6 +4,8 @@ import { join } from 'node:path';
 import sharp from 'sharp';
 
 import { addViewport, drawFaxImage, drawing, pdfUpload } from '../browser/support/pictures';
+import { drawHouse, ROOMS, SHEET, toPlanPixels } from '../support/floorPlans';
+import { drawPlanPaths, drawPlanTag } from '../support/planPdf';
 import { openHost } from './openHost';
 
 const FIRST_PAGE = { uri: 'file', page: 1 };
@@ -38,6 +40,31 @@ test.describe('without the built-ins that are newer than iOS 16.4', () => {
     expect(await getMeanLevel(bytes, [240, 250, 400, 70])).toBeLessThan(220);
     expect(await getMeanLevel(bytes, [50, 1300, 700, 700])).toBe(0);
     expect(await getMeanLevel(bytes, [0, 500, 2000, 500])).toBe(255);
+  });
+
+  test('the PDF host draws a full-page scan as a JPEG', async ({ page }) => {
+    const create = { width: 1500, height: 1500, channels: 3, background: 'grey' } as const;
+    const scan = new Uint8Array(await sharp({ create }).jpeg().toBuffer());
+    const draw = async (pdfPage) =>
+      pdfPage.drawImage(await pdfPage.doc.embedJpg(scan), pdfPage.getSize());
+    const call = await openPdfHost(page, (await pdfUpload([{ size: [256, 256], draw }])).buffer);
+    const { bytes } = await call('drawPage', FIRST_PAGE);
+    expect((await sharp(bytes).metadata()).format).toBe('jpeg');
+  });
+
+  test('the PDF host outlines and names a room', async ({ page }) => {
+    function draw(pdfPage) {
+      drawPlanPaths(pdfPage, drawHouse('double line'));
+      drawPlanTag(pdfPage, ROOMS.BATH.tap, 'BATH');
+    }
+    const { buffer } = await pdfUpload([{ size: [SHEET.widthPt, SHEET.heightPt], draw }]);
+    const call = await openPdfHost(page, buffer);
+    const result = await call('outlinePlanRoom', {
+      ...FIRST_PAGE,
+      scale: { millimetresPerPixel: SHEET.metresPerPixel * 1000, isAssumed: false },
+      query: { seed: toPlanPixels(ROOMS.BATH.tap), sensitivity: 50, extent: 'whole' },
+    });
+    expect(result).toMatchObject({ ok: true, outline: { name: 'BATH', corners: { length: 4 } } });
   });
 
   test('the PDF host reads printed and measured scales', async ({ page }) => {
