@@ -14,26 +14,41 @@ const DEPTH = { ratio: 0.6, quantile: 0.88, minCells: 10 };
 const MIN_SHARE = { hits: 0.7, lines: 0.5, beyond: 0.3 };
 
 /** The contrast with the seed's colour at each cell along a ray, up to the picture's border. */
-function castRay({ colours, width, height, scale }: Level, seed: Seed, angle: number): number[] {
-  const [dx, dy] = [Math.cos(angle), Math.sin(angle)];
-  const contrasts: number[] = [];
+function castRay({ colours, width, height, scale }: Level, seed: Seed, angle: number): Uint8Array {
+  const dx = Math.cos(angle);
+  const dy = Math.sin(angle);
+  const contrasts = new Uint8Array(width + height);
+  let count = 0;
   for (let x = seed.x / scale, y = seed.y / scale; x >= 0 && y >= 0 && x < width && y < height;) {
-    contrasts.push(getContrast(colours[(y | 0) * width + (x | 0)], seed.colour));
+    contrasts[count++] = getContrast(colours[(y | 0) * width + (x | 0)], seed.colour);
     x += dx;
     y += dy;
   }
-  return contrasts;
+  return contrasts.subarray(0, count);
 }
 
-function mostRaysCrossLines(rays: number[][]): boolean {
-  const inkContrast = getMedian(
-    rays.map((ray) => ray.reduce((max, cell) => Math.max(max, cell), 0)),
-  );
+// The rays of a large photo have some 60,000 cells, so these loops take no callback.
+function getMaxContrast(ray: Uint8Array): number {
+  let max = 0;
+  for (let index = 0; index < ray.length; index++) if (ray[index] > max) max = ray[index];
+  return max;
+}
+
+function findIndexAbove(ray: Uint8Array, threshold: number): number {
+  for (let index = 0; index < ray.length; index++) if (ray[index] > threshold) return index;
+  return -1;
+}
+
+function countCellsUpTo(ray: Uint8Array, maxContrast: number): number {
+  let count = 0;
+  for (let index = 0; index < ray.length; index++) if (ray[index] <= maxContrast) count++;
+  return count;
+}
+
+function mostRaysCrossLines(rays: Uint8Array[]): boolean {
+  const inkContrast = getMedian(rays.map(getMaxContrast));
   const hits = rays
-    .map((ray) => ({
-      ray,
-      distance: ray.findIndex((contrast) => contrast > CONTRAST_RATIO.ink * inkContrast),
-    }))
+    .map((ray) => ({ ray, distance: findIndexAbove(ray, CONTRAST_RATIO.ink * inkContrast) }))
     .filter(({ distance }) => distance >= 0);
   if (inkContrast < MIN_INK_CONTRAST || hits.length < MIN_SHARE.hits * rays.length) return false;
 
@@ -45,13 +60,13 @@ function mostRaysCrossLines(rays: number[][]): boolean {
         DEPTH.quantile,
       ),
   );
+  const maxClearContrast = Math.ceil(CONTRAST_RATIO.beyond * inkContrast) - 1;
   const crossings = hits.filter(({ ray, distance }) => {
-    const before = ray.slice(0, distance + 1);
-    const beyond = ray.slice(distance, distance + depth);
-    const clearCells = beyond.filter((contrast) => contrast < CONTRAST_RATIO.beyond * inkContrast);
+    const before = ray.subarray(0, distance + 1);
+    const beyond = ray.subarray(distance, distance + depth);
     return (
-      getMedian(before) <= CONTRAST_RATIO.surface * inkContrast &&
-      clearCells.length > MIN_SHARE.beyond * beyond.length
+      countCellsUpTo(before, CONTRAST_RATIO.surface * inkContrast) >= before.length / 2 &&
+      countCellsUpTo(beyond, maxClearContrast) > MIN_SHARE.beyond * beyond.length
     );
   });
   return crossings.length > MIN_SHARE.lines * hits.length;
@@ -66,6 +81,6 @@ export function isAmongLines(level: Level, seed: Seed): boolean {
     castRay(level, seed, (2 * Math.PI * (index + 0.5)) / RAY_COUNT),
   );
   // The letters of a label around the seed would stop every ray.
-  const pastLabel = rays.map((ray) => ray.slice(getMaxLabelHeight(level) / 2));
+  const pastLabel = rays.map((ray) => ray.subarray(getMaxLabelHeight(level) / 2));
   return mostRaysCrossLines(rays) || mostRaysCrossLines(pastLabel);
 }
