@@ -42,7 +42,7 @@ test('typed corners begin a map project, as one undo step', async ({ person, pag
   await person.type('Corners', FIELD.join('\n'));
   await person.press('Preview', 'Add to map');
   await expect(page.getByTestId('total-area')).toContainText('8,743 m²');
-  await expect(page.getByText('111.2 m').first()).toBeInViewport();
+  await expect(page.getByText('364.8 ft').first()).toBeInViewport();
   await person.press('Undo');
   await expect(page.getByTestId('total-area')).not.toContainText('8,743');
   await expect(person.button('Undo')).toBeDisabled();
@@ -68,12 +68,16 @@ test('Cancel asks before it discards typed corners', async ({ person, page }) =>
   await expect(page.getByRole('dialog')).toBeHidden();
 });
 
-test('a table from Windows is questioned, previewed and shown', async ({ person, page }) => {
+test('eastings and northings without a system are not put on the map', async ({ person, page }) => {
   await startMapTrial(person, '51.5, -0.12');
   await person.press('More', 'Import');
   await person.pick('Choose file', upload('grid.csv', Buffer.from('Easting,Northing\n5300,1800')));
-  await expect(page.getByRole('dialog')).toContainText(/can't be used.*projected/);
+  await expect(page.getByRole('dialog')).toContainText(/projected system, not degrees/);
+});
 
+test('a table from Windows is questioned, previewed and shown', async ({ person, page }) => {
+  await startMapTrial(person, '51.5, -0.12');
+  await person.press('More', 'Import');
   const rows = ['45;9', '45;9,001', '45,001;9,001', '45,001;9'].map((at) => `Zoë\x92s plot;${at}`);
   const table = Buffer.from(['Name;X;Y', ...rows, 'Checked;;'].join('\r\n'), 'latin1');
   await person.pick('Choose file', upload('PLOT.CSV', table));
@@ -83,7 +87,7 @@ test('a table from Windows is questioned, previewed and shown', async ({ person,
   await person.press('Add to map');
   await expect(person.button('Edit Zoë’s plot')).toBeVisible();
   await expect(page.getByTestId('total-area')).toContainText('8,743 m²');
-  await expect(page.getByText('111.2 m').first()).toBeInViewport();
+  await expect(page.getByText('364.8 ft').first()).toBeInViewport();
 });
 
 test('a map exports every format, and its KML imports again', async ({ person, page }) => {
