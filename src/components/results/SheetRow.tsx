@@ -17,7 +17,7 @@ export const SheetRow: React.FC<{ results: SheetResults }> = ({ results }) => {
       testID="results-sheet"
       title={sheet.name}
       subtitle={formatSheetSummary(results)}
-      values={hasScale ? getLeadingValues(areaFigure('Area', totals.net, notation), notation) : []}
+      values={hasScale ? getLeadingValues(areaFigure('Area', totals.net, notation)) : []}
       icon="chevron-right"
       onPress={() => showSheet(sheet)}
     />

@@ -18,7 +18,7 @@ export const TotalsCard: React.FC<{ results: ProjectResults }> = ({ results }) =
   const wgs84 = useWgs84Total(results.sheets);
   const { totals } = results;
   const total = areaFigure('Area', totals.net, notation);
-  const [leadingValue, otherValue] = getLeadingValues(total, notation);
+  const [leadingValue, otherValue] = getLeadingValues(total);
   const details = formatTotalDetails(totals, wgs84, notation);
   const notes = [
     totals.covers !== null && '“Covers” counts each piece of ground once.',
@@ -31,7 +31,7 @@ export const TotalsCard: React.FC<{ results: ProjectResults }> = ({ results }) =
         <Headline value={leadingValue} detail={otherValue} />
         {details.map((figure) => (
           <AppText key={figure.caption} variant="secondary">
-            {inOneLine({ ...figure, values: getLeadingValues(figure, notation) })}
+            {inOneLine({ ...figure, values: getLeadingValues(figure) })}
           </AppText>
         ))}
       </UnitsButton>

@@ -40,8 +40,8 @@ export const lengthFigure = (caption: string, metres: number, notation: Notation
   createFigure(caption, notation, (unit) => formatMeasuredLength(metres, notation, unit));
 
 /** Returns the two values of `figure` with that of the leading unit first. */
-export const getLeadingValues = ({ values }: Figure, { leadingUnit }: Notation): string[] =>
-  isImperial(leadingUnit) ? [...values].reverse() : values;
+export const getLeadingValues = ({ values, isImperialLeading }: Figure): string[] =>
+  isImperialLeading ? [...values].reverse() : values;
 
 /** Such as "Covers 2 m² · 21.53 ft²". */
 export const inOneLine = ({ caption, values }: Figure): string =>

@@ -51,7 +51,7 @@ export function useProjectFacts(project: ProjectSummary): ProjectFacts {
   const lastOpened = preferences.lastProjectId === id ? 'Last opened' : null;
   // No-break spaces keep a number in scientific notation on one line of a narrow card.
   const formatTotal = (squareMetres: number): string =>
-    getLeadingValues(areaFigure('Total', squareMetres, notation), notation)
+    getLeadingValues(areaFigure('Total', squareMetres, notation))
       .map((value) => value.replace(' × ', '\u00A0×\u00A0'))
       .join(' · ');
   return {

@@ -22,7 +22,7 @@ export const ComparisonRow: React.FC<{ comparison: SheetComparison }> = ({ compa
       testID="results-comparison"
       title={sheet.name}
       subtitle={notes.filter(Boolean).join(' · ')}
-      values={getLeadingValues(areaFigure('Area', area, notation), notation)}
+      values={getLeadingValues(areaFigure('Area', area, notation))}
       icon="chevron-right"
       onPress={() => showSheet(sheet)}
     />

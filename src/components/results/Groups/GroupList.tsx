@@ -25,7 +25,7 @@ export const GroupList: React.FC<GroupListProps> = ({ groups, onEdit }) => {
           testID="results-group"
           title={group.name}
           subtitle={`Group of ${counted(layerCount, 'area')}`}
-          values={getLeadingValues(areaFigure('Area', net, notation), notation)}
+          values={getLeadingValues(areaFigure('Area', net, notation))}
           icon="edit"
           onPress={() => onEdit(group)}
         />

@@ -6,7 +6,7 @@ const withLeadingUnitFirst =
   (format: typeof areaFigure) =>
   (caption: string, value: number, notation: Notation): Figure => ({
     caption,
-    values: getLeadingValues(format(caption, value, notation), notation),
+    values: getLeadingValues(format(caption, value, notation)),
   });
 
 export const formatAreaFigure = withLeadingUnitFirst(areaFigure);
