@@ -15,8 +15,8 @@ const IMAGE_NAME = /\.(png|jpe?g|gif|pdf)$/i;
 const OTHER_NAME = /\.(tiff?|webp|hei[cf]|avif)$/i;
 const PDF_SIGNATURE = '%PDF-';
 const JPEG_SIGNATURE = '\xFF\xD8';
-const TIFF_SIGNATURES = ['II*\0', 'MM\0*'];
-const BIG_TIFF_SIGNATURES = ['II+\0', 'MM\0+'];
+/** TIFF and BigTIFF, each in both byte orders. */
+const TIFF_SIGNATURES = ['II*\0', 'MM\0*', 'II+\0', 'MM\0+'];
 
 const unusable = (cause: string): PictureFault => new PictureFault('unusable', cause);
 
@@ -37,7 +37,7 @@ function refuseUnknownType(name: string, origin: PictureOrigin): PictureFault {
 export async function isPictureFile(file: PickedFile): Promise<boolean> {
   const start = await file.read(HEADER_BYTES);
   const opening = String.fromCharCode(...start.subarray(0, PDF_SIGNATURE_REACH));
-  const signatures = [...TIFF_SIGNATURES, ...BIG_TIFF_SIGNATURES, JPEG_SIGNATURE];
+  const signatures = [...TIFF_SIGNATURES, JPEG_SIGNATURE];
   return (
     [IMAGE_NAME, OTHER_NAME].some((pattern) => pattern.test(file.name)) ||
     signatures.some((signature) => opening.startsWith(signature)) ||
@@ -56,9 +56,6 @@ export async function identifyFile(
   }
   const start = await file.read(HEADER_BYTES);
   const opening = String.fromCharCode(...start.subarray(0, PDF_SIGNATURE_REACH));
-  if (BIG_TIFF_SIGNATURES.includes(opening.slice(0, 4))) {
-    throw unusable('It is a BigTIFF. Save it as an ordinary TIFF.');
-  }
   if (TIFF_SIGNATURES.includes(opening.slice(0, 4))) {
     checkOtherType('tiff', origin);
     return { mime: 'tiff' };

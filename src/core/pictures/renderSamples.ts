@@ -10,6 +10,8 @@ export interface SampleGrid extends Size {
   getSample(x: number, y: number, channel: number): number;
   /** From 0 to 1. */
   getAlpha?(x: number, y: number): number;
+  /** The samples are already multiplied by alpha. */
+  isPremultiplied?: boolean;
 }
 
 const MAX_RANGE_PIXELS = 1e6;
@@ -49,7 +51,7 @@ function findDisplayRange(grid: SampleGrid): [low: number, high: number] {
 
 /** Converts `grid` to RGBA on white. Each pixel of `size` is the mean of those that it covers. */
 export function renderSamples(grid: SampleGrid, size: Size): Uint8ClampedArray<ArrayBuffer> {
-  const { width, height, channelCount, isInverted, getSample, getAlpha } = grid;
+  const { width, height, channelCount, isInverted, isPremultiplied, getSample, getAlpha } = grid;
   const [low, high] = findDisplayRange(grid);
   const gain = 255 / (high - low);
   const columns = Uint32Array.from({ length: width }, (_, x) => ((x + 0.5) * size.width) / width);
@@ -72,8 +74,9 @@ export function renderSamples(grid: SampleGrid, size: Size): Uint8ClampedArray<A
   for (let y = 0; y < height; y++) {
     for (let x = 0; x < width; x++) {
       const alpha = getAlpha ? getAlpha(x, y) : 1;
+      const pixelGain = isPremultiplied ? gain / alpha : gain;
       for (let channel = 0; channel < channelCount; channel++) {
-        const level = Math.min(255, Math.max(0, (getSample(x, y, channel) - low) * gain || 0));
+        const level = Math.min(255, Math.max(0, (getSample(x, y, channel) - low) * pixelGain || 0));
         sums[channelCount * columns[x] + channel] +=
           255 - alpha * (isInverted ? level : 255 - level);
       }
