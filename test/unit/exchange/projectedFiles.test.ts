@@ -26,6 +26,9 @@ const REFERENCE_POINTS = [
   [26715, 500016.3, 5293854.6, 47.8, -93],
   [2048, 0, 3497499.11, -31.6, 19],
   [4277, -3.4986383, 55.3999962, 55.4, -3.5],
+  [3371, 500203.74, 5793804.88, 52.295, 177],
+  [5513, 1144001.64, 544005.26, 49.395, 17.325],
+  [31251, 26674.95, 227959.91, 47.19, 10.685],
 ];
 /** Metres. PROJ shifts some of these datums by a grid, and Ambit by seven parameters. */
 const MAX_OFFSET = 3;
@@ -50,6 +53,48 @@ test.each(REFERENCE_POINTS)('EPSG:%i agrees with PROJ', async (code, x, y, lat, 
   const text = writeGeoJson(`urn:ogc:def:crs:EPSG::${code}`, box(x, y, x + 1, y + 1));
   expect(await measureOffset(text, lat, lng)).toBeLessThan(MAX_OFFSET);
 });
+
+test("Indian 1975 is shifted by EPSG:1304, not by PROJ's default", async () => {
+  const text = writeGeoJson('EPSG:24047', box(660_000, 1_520_000, 660_001, 1_520_001));
+  expect(await measureOffset(text, 13.7476144, 100.4767733)).toBeLessThan(MAX_OFFSET);
+});
+
+/** The projection, its parameters, the datum, then a reference point as above. */
+test.each([
+  [
+    'Mercator',
+    { Central_Meridian: 100, Standard_Parallel_1: -41 },
+    'D_WGS_1984',
+    [6100221.6, -3935671.97, -42.5, 172.505],
+  ],
+  [
+    'Stereographic_North_Pole',
+    { Central_Meridian: 0, Standard_Parallel_1: 71 },
+    'D_WGS_1984',
+    [0, -1638783.24, 75, 0],
+  ],
+  [
+    'Transverse_Mercator',
+    { False_Easting: 500000, Central_Meridian: 105, Scale_Factor: 0.9996 },
+    'D_Vietnam_2000',
+    [507298.63, 1754114.02, 15.865, 105.07],
+  ],
+])(
+  'an Esri .prj file in %s with %j on %s agrees with PROJ',
+  async (projection, parameters, datum, [x, y, lat, lng]) => {
+    const nodes = Object.entries(parameters).map(
+      ([name, value]) => `PARAMETER["${name}",${value}]`,
+    );
+    const archive = zipSync({
+      ...writeShapefile([{ rings: [box(x, y, x + 1, y + 1)], name: 'Top' }]),
+      'fields.prj': Buffer.from(
+        `PROJCS["Grid",GEOGCS["GCS",DATUM["${datum}",SPHEROID["WGS_1984",6378137.0,298.257223563]],` +
+          `PRIMEM["Greenwich",0.0],UNIT["Degree",0.0174532925199433]],PROJECTION["${projection}"],${nodes},UNIT["Meter",1.0]]`,
+      ),
+    });
+    expect(await measureOffset(archive, lat, lng)).toBeLessThan(MAX_OFFSET);
+  },
+);
 
 test.each(['EPSG:99999', 'Mine grid 4'])(
   'the unknown system %s is refused by name',
