@@ -1,10 +1,10 @@
 import fc from 'fast-check';
 
+import { duplicateLayer } from '@/core/drawing/duplicateLayer';
 import {
   addLayer,
   allowsNextLayer,
   deleteLayer,
-  duplicateLayer,
   restyleLayer,
   turnToLayer,
 } from '@/core/drawing/layerEdits';

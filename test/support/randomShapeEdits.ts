@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { applyMeasurement } from '@/core/constraints/applyMeasurement';
 import { focusedLayer, focusOn, withLayer, withPlacedShape } from '@/core/drawing/editState';
-import { duplicateLayer } from '@/core/drawing/layerEdits';
+import { duplicateLayer } from '@/core/drawing/duplicateLayer';
 import { shapeThrough } from '@/core/drawing/layers';
 import { setScaleRegions } from '@/core/editing/edits';
 import { boxAround } from '@/core/geometry/boxes';

@@ -1,10 +1,8 @@
-import { fitName } from '@/core/parsing/parseName';
 import type { Layer } from '@/types/drawing.types';
 import type { Edit } from '@/types/editing.types';
 
-import { copyLayer } from './copyLayer';
 import { createLayer } from './layers';
-import { focusEmptyLayer, focusOn, withAddedLayer, withLayer, withLayers } from './editState';
+import { focusEmptyLayer, focusOn, withLayer, withLayers } from './editState';
 
 export type LayerTraits = Pick<
   Layer,
@@ -69,13 +67,3 @@ export const deleteLayers =
   };
 
 export const deleteLayer = (id: string): Edit => deleteLayers(new Set([id]));
-
-/** The copy lies exactly on the original, selected and ready to be moved. */
-export const duplicateLayer = (id: string): Edit =>
-  editOfLayer(id, (original) => (editState, { newId }) => {
-    const { color } = createLayer(original.id, editState.sheet.layers);
-    const name = fitName(original.name, ' copy');
-    const copy = { ...copyLayer(original, newId), name, color, visible: true };
-    const next = withAddedLayer(editState, copy);
-    return { ...next, focus: { ...next.focus, selection: { kind: 'shape' } } };
-  });

@@ -3,11 +3,11 @@ import { useMemo } from 'react';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { notifyDeletion } from '@/controllers/toasts/notifyDeletion';
 import { notifyRejectedEdit } from '@/controllers/toasts/notifyRejectedEdit';
+import { duplicateLayer } from '@/core/drawing/duplicateLayer';
 import {
   addLayer,
   allowsNextLayer,
   deleteLayer,
-  duplicateLayer,
   restyleLayer,
   turnToLayer,
   type LayerTraits,

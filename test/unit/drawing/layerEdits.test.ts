@@ -1,8 +1,8 @@
+import { duplicateLayer } from '@/core/drawing/duplicateLayer';
 import {
   addLayer,
   allowsNextLayer,
   deleteLayer,
-  duplicateLayer,
   restyleLayer,
   turnToLayer,
 } from '@/core/drawing/layerEdits';

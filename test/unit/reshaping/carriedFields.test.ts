@@ -1,5 +1,5 @@
 import { getConstraints } from '@/core/constraints/measurements';
-import { duplicateLayer } from '@/core/drawing/layerEdits';
+import { duplicateLayer } from '@/core/drawing/duplicateLayer';
 import { toggleBend } from '@/core/editing/edits';
 import { segmentLength } from '@/core/geometry/sampling';
 import { measureLength } from '@/core/materials/measureLength';

@@ -1,7 +1,8 @@
-import { focusedLayer } from '@/core/drawing/editState';
+import { focusedLayer, withLayers } from '@/core/drawing/editState';
 import { simplifyForScreen, sliceLayer } from '@/core/drawing/excerpts';
 import { segmentEnds, segmentMiddle } from '@/core/geometry/sampling';
 import { add, distanceBetween } from '@/core/geometry/vectors';
+import { sumOf } from '@/core/results/statisticsOf';
 import { getLayerSurface } from '@/core/surfaces/layerScale';
 import type { Vertex } from '@/types/drawing.types';
 import type { Draft, ToolContext, EditState } from '@/types/editing.types';
@@ -98,6 +99,7 @@ export function dragHandle(editState: EditState, context: ToolContext, index: nu
   };
 }
 
+/** Moves the focused layer with the cut-outs that are tied to it, so its net area stays the same. */
 export function dragShape(editState: EditState, context: ToolContext, start: Point): Drag {
   const { viewport } = context;
   const { selection } = editState.focus;
@@ -107,6 +109,14 @@ export function dragShape(editState: EditState, context: ToolContext, start: Poi
   const replaced = { first: 0, count: segments.length };
   const isSimplified = vertices.length > MAX_PREVIEWED_VERTICES;
   const excerpt = isSimplified ? simplifyForScreen(layer, viewport) : layer;
+  const { layers } = editState.sheet;
+  const holes = layers.filter(({ cutFromId }) => cutFromId === layer.id);
+  const movingLayers = [layer, ...holes];
+  const previewsHoles =
+    holes.length > 0 &&
+    sumOf(movingLayers, (each) => each.vertices.length) <= MAX_PREVIEWED_VERTICES;
+  const otherLayers = layers.filter(({ cutFromId }) => cutFromId !== layer.id);
+  const snapState = holes.length > 0 ? withLayers(editState, otherLayers) : editState;
 
   const nearest =
     leastBy(vertices, (vertex) => distanceBetween(viewport.toScreen(vertex), start)) ?? vertices[0];
@@ -114,11 +124,18 @@ export function dragShape(editState: EditState, context: ToolContext, start: Poi
   const corners = grips.map((grip) => ({
     grip,
     moveExcerpt: pickUp(surface, excerpt, grip),
-    snap: createSnap(editState, context),
+    snap: createSnap(snapState, context),
   }));
 
-  const applyMove = (grip: Vertex, position: Position): EditState =>
-    workingOn(editState, pickUp(surface, layer, grip)(position) ?? layer, selection);
+  function applyMove(grip: Vertex, position: Position): EditState {
+    const movedLayers = new Map(
+      movingLayers.map((each) => [each, pickUp(surface, each, grip)(position) ?? each]),
+    );
+    const movedLayer = movedLayers.get(layer) ?? layer;
+    if (movedLayer === layer) return workingOn(editState, layer, selection);
+    const nextLayers = layers.map((each) => movedLayers.get(each) ?? each);
+    return workingOn(withLayers(editState, nextLayers), movedLayer, selection);
+  }
   let lastValidDraft: Draft = { editState };
 
   return (shift) => {
@@ -133,13 +150,12 @@ export function dragShape(editState: EditState, context: ToolContext, start: Poi
     const { grip, position, moveExcerpt, snappedTo } =
       leastBy(onVertices.length > 0 ? onVertices : snapped, ({ gap }) => gap) ?? candidates[0];
     const movedExcerpt = moveExcerpt(position);
-    if (movedExcerpt) {
-      lastValidDraft = createLazyDraft(() => applyMove(grip, position), {
-        patch: { replaced, excerpt: movedExcerpt, selection, isSimplified },
-        snappedTo,
-        snapPoint: viewport.toScreen(position),
-      });
-    }
+    if (!movedExcerpt) return lastValidDraft;
+    const snapFields = { snappedTo, snapPoint: viewport.toScreen(position) };
+    const patch = { replaced, excerpt: movedExcerpt, selection, isSimplified };
+    lastValidDraft = previewsHoles
+      ? { editState: applyMove(grip, position), ...snapFields }
+      : createLazyDraft(() => applyMove(grip, position), { patch, ...snapFields });
     return lastValidDraft;
   };
 }
