@@ -20,7 +20,9 @@ test('a folder is unticked and an obstacle cut out before they are added', async
     <Folder><name>Sections</name>${strip}</Folder></kml>`;
   await person.press('Start trial', 'Map', 'Import');
   await person.pick('Choose file', createUpload('field.kml', kml));
-  await expect(page.getByRole('dialog')).toContainText(/United States.*Overlap 5,158 m²/);
+  await expect(page.getByRole('dialog')).toContainText(
+    /United States.*Overlap 55,520 ft² · 5,158 m²/,
+  );
   expect((await new AxeBuilder({ page }).include('[role=dialog]').analyze()).violations).toEqual(
     [],
   );

@@ -165,7 +165,7 @@ test('the lawn job: five cut-outs leave 5,800 ft², or 14 packs', async ({ perso
   await person.press('Select Layer 1');
   await expect(page.getByTestId('total-area')).toHaveText('538.8 m² 5,800 ft²');
   await expect(page.getByTestId('layer-area')).toHaveText('538.8 m² 5,800 ft²');
-  await expect(page.getByText('Gross 929 m² · 10,000 ft²')).toBeVisible();
+  await expect(page.getByText('Gross 10,000 ft² · 929 m²')).toBeVisible();
 
   await person.press('Results', 'Add material');
   await person.type('Name', 'Turf');

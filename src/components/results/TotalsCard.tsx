@@ -31,7 +31,7 @@ export const TotalsCard: React.FC<{ results: ProjectResults }> = ({ results }) =
         <Headline value={leadingValue} detail={otherValue} />
         {details.map((figure) => (
           <AppText key={figure.caption} variant="secondary">
-            {inOneLine({ ...figure, values: getLeadingValues(figure) })}
+            {inOneLine(figure)}
           </AppText>
         ))}
       </UnitsButton>

@@ -43,9 +43,9 @@ export const lengthFigure = (caption: string, metres: number, notation: Notation
 export const getLeadingValues = ({ values, isImperialLeading }: Figure): string[] =>
   isImperialLeading ? [...values].reverse() : values;
 
-/** Such as "Covers 2 m² · 21.53 ft²". */
-export const inOneLine = ({ caption, values }: Figure): string =>
-  `${caption} ${values.join(' · ')}`;
+/** Such as "Covers 2 m² · 21.53 ft²", with the leading unit first. */
+export const inOneLine = (figure: Figure): string =>
+  `${figure.caption} ${getLeadingValues(figure).join(' · ')}`;
 
 export function formatLayerArea(
   { role }: Layer,

@@ -29,6 +29,14 @@ test('the figures are the net area, the total and the perimeter, in both systems
   ]);
 });
 
+test('a note gives feet first when feet lead', () => {
+  const notation = { ...NOTATION, leadingUnit: 'ft' } as const;
+  expect(formatPanelNotes(focusFirstLayer([room, cutout]), notation)).toEqual([
+    'Gross 64.58 ft² · 6 m²',
+    'Deducted 10.76 ft² · 1 m²',
+  ]);
+});
+
 test.each([
   ['a plain layer', [room], []],
   [
