@@ -1,5 +1,7 @@
 import { expect, returnToApp, test } from './support/backend';
-import { drawRoom, expectSaved, projectCards, storedKeys } from './support/saved';
+import { pngUpload } from './support/pictures';
+import { drawRoom, expectSaved, storedKeys } from './support/saved';
+import { openPicture, setScale } from './support/trial';
 
 const DELETED = 'Your account was deleted';
 
@@ -62,17 +64,27 @@ test("another person is not offered a deleted account's projects", async ({
   await expect(page.getByText(/account was deleted|deleted account/)).toHaveCount(0);
 });
 
-test('projects without an owner record are claimed by name', async ({ person, page, backend }) => {
-  await expect(projectCards(person)).toHaveCount(1);
+test('unnamed projects without an owner record are claimed by their picture alone', async ({
+  person,
+  page,
+  backend,
+}) => {
+  const createPlan = (x: number) => pngUpload(400, 400, `<circle cx="${x}" cy="150" r="80"/>`);
+  await openPicture(person, await createPlan(150));
+  await setScale(person, 400, [0, 300], [400, 300], '4 m');
+  await expectSaved(page);
+  await person.press('Back');
   await trySignOutAfterDeletion(person, backend);
   await person.press('Sign out anyway');
   await page.evaluate(() => localStorage.clear());
   await backend.signIn(person);
   await person.press('Menu', 'Settings');
-  await person.type('Project name', 'Lawn');
+
+  await person.type('Name, total or address', 'Untitled');
   await person.press('Find my projects');
   await expect(page.getByText('No match')).toBeVisible();
-  await person.type('Project name', 'untitled');
-  await person.press('Find my projects');
+  await person.pick('Choose a file', await createPlan(250));
+  await expect(page.getByText('No project was measured on that picture.')).toBeVisible();
+  await person.pick('Choose a file', await createPlan(150));
   await expect(person.button('Remove projects')).toBeVisible();
 });
