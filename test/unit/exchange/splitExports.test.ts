@@ -48,3 +48,32 @@ describe.each([
     expect(total / measureSheet(sheet).total).toBeCloseTo(1, 10);
   });
 });
+
+describe.each(['kml', 'geojson'] as const)(
+  'a %s export of a field with very many holes',
+  (extension) => {
+    // As many holes for each byte of the limit as the 66,665 triangles that 200,000 vertices allow.
+    const HOLE_COUNT = 176;
+    const field = createMapLayer(createCircle(0, 0, 4000, 4));
+    const holes = Array.from({ length: HOLE_COUNT }, (_, index) =>
+      createMapLayer(createCircle(index * 15, 0, 5, 3), {
+        name: `Hole ${index}`.padEnd(60, 'x'),
+        role: 'cutout',
+        cutFromId: field.id,
+      }),
+    );
+    const sheet = createMapSheet([field, ...holes]);
+
+    test('is within the size limit', async () => {
+      const [{ bytes }] = await exportFiles(extension, sheet);
+      expect(bytes.length / HOLE_COUNT).toBeLessThan((50 * 2 ** 20) / 66_665);
+    });
+
+    test('imports with the same layers and total', async () => {
+      const [{ bytes }] = await exportFiles(extension, sheet);
+      const result = await imported(bytes);
+      expect(result.names).toEqual(sheet.layers.map(({ name }) => name));
+      expect(measureSheet(result.sheet).total / measureSheet(sheet).total).toBeCloseTo(1, 10);
+    });
+  },
+);

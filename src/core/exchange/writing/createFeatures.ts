@@ -120,3 +120,12 @@ export function* createFeatures(
 
   return yield* scaleProgress(0.3, 1, chainSteps(layers, createFeature));
 }
+
+/** Reduces a tied cut-out to its name and recipe. Other tools see it as a hole in its layer. */
+export const compactCutout = ({ layer, properties, recipe }: LayerFeature): LayerFeature => ({
+  layer,
+  geometry: null,
+  properties: { ...properties, perimeter_m: null },
+  recipe: { ...recipe, corners: layer.vertices.map(toLngLat) },
+  checksum: sealOf([{ geometry: null }]),
+});

@@ -1,13 +1,13 @@
 import { LIMITS } from '@/constants/limits';
 import { sumOf } from '@/core/results/statisticsOf';
-import { chainSteps, scaleProgress } from '@/core/steps';
+import { chainSteps, mapInSteps, scaleProgress } from '@/core/steps';
 import { createSubtask, runStepsInTask } from '@/core/tasks';
 import type { ExportJob } from '@/types/exchange.types';
 import type { FileBytes } from '@/types/files.types';
 import type { Steps } from '@/types/tasks.types';
 
 import { printable } from '../wording';
-import { createFeatures, type LayerFeature } from './createFeatures';
+import { compactCutout, createFeatures, type LayerFeature } from './createFeatures';
 import { streamText, type WriteText } from './streamText';
 
 export interface FeatureFormat {
@@ -26,6 +26,7 @@ interface Usage {
 const MAX_SEAL = 2 ** 32 - 1;
 /** For a file's header and footer. */
 const RESERVED_BYTE_COUNT = 256 * 1024;
+const MAX_FEATURE_BYTES = LIMITS.fileBytes - RESERVED_BYTE_COUNT;
 /** UTF-8 has at most three bytes for each UTF-16 code unit. */
 const MAX_EXTRA_BYTES_PER_LETTER = 2;
 const PREPARATION_SHARE = 0.75;
@@ -46,8 +47,10 @@ function* measureByteCount(format: FeatureFormat, feature: LayerFeature): Steps<
 /** A cut-out must be in the same file as the layer that it is tied to. */
 const getGroupId = ({ layer }: LayerFeature): string => layer.cutFromId ?? layer.id;
 
-/** Divides `features` among files that are each within the limits of Ambit's own import. */
-function* splitFeatures(format: FeatureFormat, features: LayerFeature[]): Steps<LayerFeature[][]> {
+function* measureGroups(
+  format: FeatureFormat,
+  features: LayerFeature[],
+): Steps<Map<string, Usage>> {
   const groups = new Map<string, Usage>();
   yield* chainSteps(features, function* addToGroup(feature) {
     const group = groups.get(getGroupId(feature)) ?? { byteCount: 0, vertexCount: 0 };
@@ -55,13 +58,19 @@ function* splitFeatures(format: FeatureFormat, features: LayerFeature[]): Steps<
     group.vertexCount += feature.layer.vertices.length;
     groups.set(getGroupId(feature), group);
   });
+  return groups;
+}
 
+function* packGroups(
+  groups: Map<string, Usage>,
+  features: LayerFeature[],
+): Steps<LayerFeature[][]> {
   const parts: LayerFeature[][] = [[]];
   const partsByGroupId = new Map<string, LayerFeature[]>();
   let used: Usage = { byteCount: 0, vertexCount: 0 };
   for (const [groupId, { byteCount, vertexCount }] of groups) {
     const fits =
-      used.byteCount + byteCount <= LIMITS.fileBytes - RESERVED_BYTE_COUNT &&
+      used.byteCount + byteCount <= MAX_FEATURE_BYTES &&
       used.vertexCount + vertexCount <= LIMITS.importedVertices;
     if (!fits && used.vertexCount > 0) {
       parts.push([]);
@@ -74,6 +83,20 @@ function* splitFeatures(format: FeatureFormat, features: LayerFeature[]): Steps<
   }
   for (const feature of features) partsByGroupId.get(getGroupId(feature))?.push(feature);
   return parts;
+}
+
+/** Divides `features` among files that are each within the limits of Ambit's own import. */
+function* splitFeatures(format: FeatureFormat, features: LayerFeature[]): Steps<LayerFeature[][]> {
+  const groups = yield* scaleProgress(0, 0.5, measureGroups(format, features));
+  const isOversized = (groupId: string | null): boolean =>
+    (groups.get(groupId ?? '')?.byteCount ?? 0) > MAX_FEATURE_BYTES;
+  if (![...groups.keys()].some(isOversized)) return yield* packGroups(groups, features);
+
+  const compacted = yield* mapInSteps(features, (feature) =>
+    isOversized(feature.layer.cutFromId) ? compactCutout(feature) : feature,
+  );
+  const compactedGroups = yield* scaleProgress(0.5, 1, measureGroups(format, compacted));
+  return yield* packGroups(compactedGroups, compacted);
 }
 
 function* writeDocument(
