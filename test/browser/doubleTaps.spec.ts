@@ -1,15 +1,20 @@
-import { expect, test, type Backend } from './support/backend';
+import { create12BitPage, createTiff } from '../support/createTiff';
+import { expect, returnToApp, test, type Backend } from './support/backend';
 import { doubleTap, getCentre, installClock, withPausedClock } from './support/doubleTap';
 import type { Person } from './support/Person';
-import { pdfUpload, pngUpload } from './support/pictures';
-import { drawRoom, projectCards } from './support/saved';
+import { pdfUpload, pngUpload, upload } from './support/pictures';
+import { drawRoom, expectSaved, fillDisk, projectCards } from './support/saved';
 import { startTrial, TRIAL_PX } from './support/trial';
 
 const CORNERS = '45, -93\n45, -92.999\n45.001, -92.999\n45.001, -93';
 
-async function saveProject(person: Person, backend: Backend) {
+async function signInOnce(person: Person, backend: Backend) {
   await person.button(/^(Sign in|New project)$/).waitFor();
   if (await person.button('Sign in').isVisible()) await backend.signIn(person);
+}
+
+async function saveProject(person: Person, backend: Backend) {
+  await signInOnce(person, backend);
   await startTrial(person);
   await person.press('Back');
 }
@@ -78,6 +83,48 @@ async function addSitePhoto(person: Person) {
   await person.button('Edit photo 1').waitFor();
 }
 
+async function failToSave(person: Person) {
+  await expectSaved(person.page);
+  await fillDisk(person.page);
+  await person.tapPicture(TRIAL_PX, [100, 100]);
+  await person.button('Not saved – retry').waitFor();
+}
+
+async function corruptSettings(person: Person) {
+  await person.button('Start trial').waitFor({ state: 'attached' });
+  await person.page.evaluate(async () => {
+    const request = indexedDB.open('ambit');
+    await new Promise((resolve) => (request.onsuccess = resolve));
+    const transaction = request.result.transaction('values', 'readwrite');
+    transaction.objectStore('values').put('{', 'ambit:preferences');
+    await new Promise((resolve) => (transaction.oncomplete = resolve));
+  });
+  await person.page.reload();
+}
+
+async function pickDamagedFile(person: Person) {
+  const damagedFile = upload('damaged.png', 'image/png', Buffer.from('damaged'));
+  await person.pick('Image', [await pngUpload(), damagedFile]);
+  await person.button('Use the others').waitFor();
+}
+
+async function pickTwoPageTiff(person: Person) {
+  const tiff = createTiff([create12BitPage(10), create12BitPage(50)]);
+  await person.pick('Other file', upload('stack.tif', 'image/tiff', tiff));
+  await person.button('Use page').waitFor();
+}
+
+/** The worker never gets the picture, so the import stays in progress. */
+async function stallImport(person: Person) {
+  await person.page.evaluate(() => void (Worker.prototype.postMessage = () => {}));
+  await person.pick('Image', await pngUpload());
+}
+
+async function deleteAccountElsewhere(person: Person, backend: Backend) {
+  await backend.deleteAccounts();
+  await returnToApp(person.page);
+}
+
 const OPEN_QUOTE = ['Try a sample', 'More', 'Export', 'Quote'];
 
 const denyLocation = ({ page }: Person) => page.context().grantPermissions([]);
@@ -128,6 +175,12 @@ const DIALOGS: Record<string, Step[]> = {
   'Rename project': [openProjectMenu, 'Rename'],
   'Merge projects': [openProjectMenu, 'Duplicate', openFirstProjectMenu, 'Merge'],
   'Delete project': [openProjectMenu, 'Delete'],
+  'Not saved': [signInOnce, startTrialWithScale, failToSave, 'Back'],
+  'Unreadable settings': [corruptSettings],
+  'Skipped files': ['Start trial', pickDamagedFile],
+  'TIFF page': ['Start trial', pickTwoPageTiff],
+  'Opening file': ['Start trial', stallImport],
+  'Remove projects': [signInOnce, deleteAccountElsewhere, 'Remove projects'],
 };
 
 test.beforeEach(async ({ person: { page } }) => {

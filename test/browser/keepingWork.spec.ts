@@ -1,7 +1,7 @@
 import { expect, returnToApp, test } from './support/backend';
 import { Person } from './support/Person';
 import { shownPicture } from './support/pictures';
-import { drawRoom, expectSaved, projectCards, storedKeys } from './support/saved';
+import { drawRoom, expectSaved, fillDisk, projectCards, storedKeys } from './support/saved';
 import { TRIAL_PX } from './support/trial';
 
 const BANNER = 'Trial – sign in to save';
@@ -107,13 +107,7 @@ test.describe('a saved project', () => {
   });
 
   test('says so when the disk is full, and is saved by a retry', async ({ person, page }) => {
-    const makeRoom = await page.evaluateHandle(() => {
-      const { put } = IDBObjectStore.prototype;
-      IDBObjectStore.prototype.put = () => {
-        throw new DOMException('Full', 'QuotaExceededError');
-      };
-      return () => void (IDBObjectStore.prototype.put = put);
-    });
+    const makeRoom = await fillDisk(page);
     await drawPorch(person);
     await person.press('Not saved – retry', 'Back', 'Leave anyway');
     await expect(projectCards(person)).toHaveText([/3 m².*Not saved/]);

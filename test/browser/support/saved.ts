@@ -32,3 +32,13 @@ export const storedKeys = (page: Page) =>
     }
     return keys.filter((key) => key !== 'ambit:preferences');
   });
+
+/** Makes every write to IndexedDB fail. The returned handle is a function that undoes this. */
+export const fillDisk = (page: Page) =>
+  page.evaluateHandle(() => {
+    const { put } = IDBObjectStore.prototype;
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('Full', 'QuotaExceededError');
+    };
+    return () => void (IDBObjectStore.prototype.put = put);
+  });
