@@ -11,6 +11,22 @@ const labelRows = (label, corners) => writeRows(corners, () => `${label},`);
 const createFile = (...lines) => Buffer.from(lines.flat().join('\n'));
 const expectFields = (area, count) => expect(area / FIELD_AREA).toBeCloseTo(count, 4);
 
+test.each(['en-US', 'de-DE', 'fr-FR'])(
+  'a grid with the thousands marks of %s is read',
+  async (locale) => {
+    const formatCell = (value) => `"${value.toLocaleString(locale, { minimumFractionDigits: 2 })}"`;
+    const rows = [
+      [0, 0],
+      [100, 0],
+      [100, 100],
+      [0, 100],
+    ].map(([east, north]) => [500_000 + east, 4_983_000 + north]);
+    const createTable = (lines) => createFile('EPSG:32615', 'Easting,Northing', lines);
+    const grouped = await imported(createTable(rows.map((row) => row.map(formatCell).join())));
+    expect(grouped.corners).toEqual((await imported(createTable(rows.map(String)))).corners);
+  },
+);
+
 describe('labels and titles', () => {
   test.each(['BCDE', 'NESW', 'STUV'])('the letters %s label corners', async (letters) => {
     expectFields(
@@ -91,6 +107,45 @@ describe('separate shapes', () => {
       writeRows(LONG),
     );
     expect(await imported(file)).toMatchObject({ names: ['Field 1', '18 Acre'], skipped: [] });
+  });
+
+  test.each([
+    [['Top Field', 'Survey report'], ['Long Field'], ['Top Field', 'Long Field']],
+    [['Field survey', 'Home'], ['Long Field'], ['Home', 'Long Field']],
+    [['Home', '# Source: rover'], ['Marsh'], ['Home', 'Marsh']],
+    [
+      ['Home', 'Boundary points'],
+      ['Marsh', 'Boundary points'],
+      ['Home', 'Marsh'],
+    ],
+    [
+      ['Home', 'Crop: wheat'],
+      ['Marsh', 'Crop: oats'],
+      ['Home', 'Marsh'],
+    ],
+  ])('blocks under %j and %j are named %j', async (firstTitles, secondTitles, names) => {
+    const file = createFile(
+      firstTitles,
+      'Lat,Lon',
+      writeRows(TOP),
+      '',
+      secondTitles,
+      'Lat,Lon',
+      writeRows(LONG),
+    );
+    expect((await imported(file)).names).toEqual(names);
+  });
+
+  test('a typed block is named by its title, not by the date under it', async () => {
+    const lines = ['Home', 'Surveyed in May', ...writeRows(TOP), '', 'Marsh', ...writeRows(LONG)];
+    expect((await imported(lines.join('\n'), '2 shapes')).names).toEqual(['Home', 'Marsh']);
+  });
+
+  test('no other column is read in place of an empty longitude column', async () => {
+    const file = createFile('Height,Lat,Lon', '12.5,45.001,', '12.6,45.002,', '12.4,45.003,');
+    expect((await reading(file)).result).toMatchObject({
+      reason: expect.stringMatching(/^Line 2/),
+    });
   });
 
   const numberRows = (stem, corners) => writeRows(corners, (number) => `${stem}${number},`);

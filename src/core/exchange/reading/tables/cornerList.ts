@@ -10,7 +10,9 @@ export interface CornerRow {
   pair: Pair;
   /** The number of empty lines, titles, totals and repeated headers since the previous corner. */
   gapBefore: number;
-  /** A line of words in that gap, which may name the shape that starts here. */
+  /** The lines of words in that gap. */
+  titleCandidates?: string[];
+  /** The one of them that may name the shape that starts here. Set by `chooseTitles`. */
   title?: string;
 }
 

@@ -1,4 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@/core/geometry/sphere';
+import { parseNumber } from '@/core/parsing/parseNumber';
 import { readAngle, type Angle } from '@/core/parsing/readAngles';
 
 /** NaN if the minutes or the seconds of `packed` reach 60. */
@@ -33,12 +34,24 @@ const NEGATIVE_DIRECTION = /\b(W|S|west|south|ouest|sud|oeste|sur|süd)\b/i;
 const POSITIVE_DIRECTION = /\b(E|N|east|north)\b|neg|minus|[(=] ?[-−]|\bD\W+M\W+S\b/i;
 const POSITIVE_SIGN = /pos|\+/i;
 
+/** Such as "500,000.25", "4.983.000" or "500 000,25". A lone "500,000" is a decimal. */
+const GROUPED_NUMBER = /^-?\d{1,3}([,.\s'’])\d{3}(?:\1\d{3})*(?:[.,]\d+)?$/;
+
+/** Reads an angle, or a grid coordinate, which a spreadsheet may write with thousands marks. */
+export function readCoordinateCell(cell: string): Angle | null {
+  const angle = readAngle(cell);
+  const groupMark = angle ? undefined : GROUPED_NUMBER.exec(cell)?.[1];
+  if (!groupMark) return angle;
+  const number = parseNumber(cell, groupMark === '.' ? ',' : '.');
+  return number.ok ? { degrees: number.value, axis: null } : null;
+}
+
 /** Reads the cells of a column in the notation and the hemisphere that its heading states. */
 export function createAngleReader(heading: string): (cell: string) => Angle | null {
   const words = heading.replaceAll('_', ' ').replace(/([a-z])([A-Z])/g, '$1 $2');
   const toDegrees = NOTATIONS.find(([pattern]) => pattern.test(words))?.[1];
   const isNegative = NEGATIVE_DIRECTION.test(words) && !POSITIVE_DIRECTION.test(words);
-  if (!toDegrees && !isNegative) return readAngle;
+  if (!toDegrees && !isNegative) return readCoordinateCell;
   // Under "West", a minus sign repeats the heading. Under "West positive", it means east.
   const isSignReversed = POSITIVE_SIGN.test(words);
 

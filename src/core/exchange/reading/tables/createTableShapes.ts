@@ -29,8 +29,7 @@ function readAttributes({ rows, tagColumns }: CornerList, { partition, nameColum
     const runs = expandRuns(column.starts, rows.length);
     const heading = getHeading(column);
     partition.forEach(
-      ([first], index) =>
-        (records[index][heading] = column.values[runs[first]].replace(/\s+/g, ' ')),
+      ([first], index) => (records[index][heading] = normaliseName(column.values[runs[first]])),
     );
   }
   // A single title is as likely to be a date or the surveyor's name.

@@ -1,4 +1,4 @@
-import { readAnglePair, type Angle } from '@/core/parsing/readAngles';
+import { readAngle, readAnglePair, type Angle } from '@/core/parsing/readAngles';
 import type { Ask } from '@/types/import.types';
 
 import { quote } from '../ImportError';
@@ -160,12 +160,21 @@ function listLayoutsWithUnits(header: TableLayout | undefined, row: TextRow): Ta
   return listLayouts({ ...row, cells }, header.delimiter);
 }
 
+/** True if `cells` has all the columns of `layout`, but only one of its two angles. */
+const hasOneAngle = ({ unit, headings, columns }: TableLayout, cells: string[]): boolean =>
+  unit === 'degrees' &&
+  cells.length === headings.length &&
+  columns.some((column) => cells[column] === '') &&
+  columns.some((column) => readAngle(cells[column]));
+
 /** From the last header above the first corner, so that a title which names the axes does no harm. */
 function findLayouts(opening: string, delimiter: string): TableLayout[] {
   let layouts: TableLayout[] = [];
+  let incompleteLayout: TableLayout | undefined;
   for (const row of splitRows(opening, delimiter)) {
     const fitting = layouts.filter(({ readPair }) => readPair(row.cells));
     if (fitting.length > 0) return fitting;
+    incompleteLayout ??= layouts.find((layout) => hasOneAngle(layout, row.cells));
     const isCorner =
       row.cells.filter((cell) => /^[-+]?\d/.test(cell)).length * 3 > row.cells.length;
     if (isCorner) continue;
@@ -173,7 +182,8 @@ function findLayouts(opening: string, delimiter: string): TableLayout[] {
     const found = own.length > 0 ? own : listLayoutsWithUnits(layouts[0], row);
     if (found.length > 0) layouts = found;
   }
-  return [];
+  // `readTable` then names the row. Without the header, another column would pass as an angle.
+  return incompleteLayout ? [incompleteLayout] : [];
 }
 
 /** Null if no header in `opening` names the columns of coordinates. */

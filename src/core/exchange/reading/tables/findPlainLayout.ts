@@ -1,8 +1,8 @@
-import { readAngle } from '@/core/parsing/readAngles';
 import type { Ask } from '@/types/import.types';
 
 import { MIN_CORNER_COUNT } from '../shapes/corners';
 import { MAX_SEARCHED_COLUMNS } from './cornerList';
+import { readCoordinateCell } from './createAngleReader';
 import { isMeantAsCorner } from './readLines';
 import type { TableLayout } from './readTable';
 import { DELIMITERS, splitRows } from './textRows';
@@ -24,15 +24,15 @@ function createLayout(delimiter: string, start: number, columnCount: number): Ta
     unit: null,
     readPair(cells) {
       if (cells.length !== columnCount) return null;
-      const first = readAngle(cells[start]);
-      const second = readAngle(cells[start + 1]);
+      const first = readCoordinateCell(cells[start]);
+      const second = readCoordinateCell(cells[start + 1]);
       return first && second && [first, second];
     },
   };
 }
 
 function classifyColumn(cells: readonly string[]): 'degrees' | 'grid' | null {
-  const sizes = cells.map((cell) => Math.abs(readAngle(cell)?.degrees ?? NaN));
+  const sizes = cells.map((cell) => Math.abs(readCoordinateCell(cell)?.degrees ?? NaN));
   if (sizes.some(Number.isNaN)) return null;
   const isWhole = cells.every((cell) => /^-?\d+$/.test(cell));
   if (isWhole) return sizes.every((size) => size >= MIN_WHOLE_COORDINATE) ? 'grid' : null;

@@ -6,6 +6,7 @@ import type { Ask, Findings, ReadContext } from '@/types/import.types';
 import { counted } from '../../wording';
 import { quote, ImportError } from '../ImportError';
 import { MIN_CORNER_COUNT } from '../shapes/corners';
+import { chooseTitles } from './chooseTitles';
 import { convertDegrees, isGrid } from './convertDegrees';
 import { convertGrid } from './convertGrid';
 import { NO_COORDINATES, type CornerList } from './cornerList';
@@ -114,6 +115,7 @@ export async function readCornerList(
   const text = source.replace(/^"?sep=."?(?=\n)/i, '');
   const list = await readRows(text, context);
   if (list.rows.length === 0) throw new ImportError(NO_COORDINATES);
+  chooseTitles(list.rows);
 
   const preamble = getOpening(text)
     .split('\n', list.rows[0].line - 1)

@@ -151,12 +151,13 @@ export async function readLines(
     labelPatterns.has(getLabelPattern(words.replace(/(:|\s[^\w\s]|\sn\/a).*/i, '')));
 
   let previousLine = 0;
-  let title: string | undefined;
+  let titleCandidates: string[] | undefined;
   for (const parsed of lines) {
     const { line, text: words, label, pairs, hemispherePair } = parsed;
     if (!cornerLines.has(parsed)) {
       if (!labels.has('') && isBareLabel(words)) throw createMissingCornerError(line, words);
-      title = words.replace(/[:,;\s]{1,99}$/, '');
+      const title = words.replace(/[:,;\s]{1,99}$/, '');
+      (titleCandidates ??= []).push(title);
       addNote(list, line, title);
     } else if (labels.size > 1 && isSummaryRow(label, pairs[0], list.rows)) {
       addNote(list, line, words);
@@ -164,9 +165,9 @@ export async function readLines(
       const isHemisphere = hasHemispheres && hemispherePair;
       for (const pair of isHemisphere ? [hemispherePair] : pairs) {
         const gapBefore = Math.max(0, line - previousLine - 1);
-        addCorner(list, { line, pair, gapBefore, title }, [isHemisphere ? '' : label]);
+        addCorner(list, { line, pair, gapBefore, titleCandidates }, [isHemisphere ? '' : label]);
         previousLine = line;
-        title = undefined;
+        titleCandidates = undefined;
       }
     }
     if (task.shouldYield()) await task.checkpoint();

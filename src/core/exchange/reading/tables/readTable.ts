@@ -55,7 +55,7 @@ function findNamedEndRow(
     labels?.values.length === rows.length &&
     labels.values.every((value) => /^\D{2,}$/.test(value));
   if (!hasNames) return undefined;
-  const hasLaterTitle = rows.slice(1).some(({ title }) => title !== undefined);
+  const hasLaterTitle = rows.slice(1).some(({ titleCandidates }) => titleCandidates?.length);
   const endLines = [hasLaterTitle ? 0 : rows[0].line - 1, rows[rows.length - 1].line + 1];
   return wordRows.find(
     ({ line, cells }) =>
@@ -95,7 +95,7 @@ export async function readTable(
   /** A row between two corners, in a list that has no titles, is a corner if it fills their columns. */
   const interruptsCorners = ({ cells }: TextRow, nextCells: string[]): boolean =>
     gapBefore === wordRows.length &&
-    list.rows[0]?.title === undefined &&
+    !list.rows[0]?.titleCandidates?.length &&
     !COMMENT.test(cells[0]) &&
     cells.some((cell, column) => cell && !columns.includes(column)) &&
     cells.every((cell, column) => !cell || (previousCells[column] && nextCells[column]));
@@ -117,14 +117,15 @@ export async function readTable(
         `Line ${line} has more columns than the header. Put quotes around values that hold “${delimiter}”.`,
       );
     }
-    let title: string | undefined;
+    let titleCandidates: string[] | undefined;
     if (wordRows.length > 0) {
       assertNoMissingCorner(cells);
-      const titleRow = wordRows.filter((row) => row.cells.filter(Boolean).length === 1).at(-1);
-      title = titleRow && formatRow(titleRow);
+      titleCandidates = wordRows
+        .filter((row) => row.cells.filter(Boolean).length === 1)
+        .map(formatRow);
       wordRows = [];
     }
-    addCorner(list, { line, pair, gapBefore, title }, cells);
+    addCorner(list, { line, pair, gapBefore, titleCandidates }, cells);
     previousCells = cells;
     gapBefore = 0;
   }
