@@ -20,6 +20,12 @@ import { useHasSidePanel } from '@/hooks/useHasSidePanel';
 import { useIsKeyboardUp } from '@/hooks/useIsKeyboardUp';
 import { selectIsAssigningMaterials } from '@/store/editor/editorSelectors';
 
+/** Holds the hooks that run on every edit, so that the screen's layout does not render with them. */
+const CanvasProvider: React.FC<React.PropsWithChildren> = ({ children }) => {
+  useCoverThumbnail();
+  return <CanvasContext value={useCanvasController()}>{children}</CanvasContext>;
+};
+
 export const CanvasScreen: React.FC = () => {
   const [isSearchFocused, setSearchFocused] = useState(false);
   const [isListExpanded, setListExpanded] = useState(false);
@@ -30,10 +36,9 @@ export const CanvasScreen: React.FC = () => {
   const isTypingOnStage = isKeyboardUp && !isSearchFocused;
   const isListUnderStage =
     isListExpanded && !hasSidePanel && !isAssigningMaterials && !isTypingOnStage;
-  useCoverThumbnail();
 
   return (
-    <CanvasContext value={useCanvasController()}>
+    <CanvasProvider>
       <StageLayout
         typesOnStage={!isSearching}
         hasSidePanel={hasSidePanel}
@@ -70,6 +75,6 @@ export const CanvasScreen: React.FC = () => {
         }
       />
       <LeaveGuard />
-    </CanvasContext>
+    </CanvasProvider>
   );
 };

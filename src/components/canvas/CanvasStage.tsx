@@ -1,4 +1,4 @@
-import React from 'react';
+import React, { useMemo } from 'react';
 
 import { MapNotices } from '@/components/map/MapNotices';
 import { SheetMap } from '@/components/map/SheetMap';
@@ -14,6 +14,7 @@ import { useCanvas } from '@/contexts/CanvasContext';
 import { useEditState } from '@/contexts/EditorContext';
 import { useCanvasPress } from '@/hooks/canvas/useCanvasPress';
 import { useAppSelector } from '@/hooks/useAppStore';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 
 import { PreviewDrawing } from './Drawing/PreviewDrawing';
@@ -48,14 +49,18 @@ export const CanvasStage: React.FC<{ isListExpanded: boolean }> = ({ isListExpan
   const { sheet } = useEditState();
   const onMap = sheet.source === 'map';
   const { magnifier } = useAppSelector(selectPreferences);
-  const handlePress = useCanvasPress();
+  const handlePress = useStableCallback(useCanvasPress());
+  const preview = useMemo(
+    () => ({ drawing: previewDrawing, bounds: previewBounds }),
+    [previewBounds],
+  );
   return (
     <Stage
       view={view}
       Backdrop={onMap ? SheetMap : SheetPicture}
       Underlay={onMap ? undefined : SheetShapes}
       drawing={staticDrawing}
-      preview={{ drawing: previewDrawing, bounds: previewBounds }}
+      preview={preview}
       magnifier={magnifier}
       onPress={handlePress}
     >

@@ -10,23 +10,27 @@ import type { BackdropProps, UnderlayProps } from '@/types/stage.types';
 import { OffscreenShapes } from './Drawing/OffscreenShapes';
 import { UnfocusedShapes } from './Drawing/UnfocusedShapes';
 
-export const SheetPicture: React.FC<BackdropProps> = (props) => (
-  <>
-    <PictureBackdrop {...props} />
-    <GridBackdrop {...props} />
-  </>
-);
+export const SheetPicture = React.memo<BackdropProps>(function SheetPicture(props) {
+  return (
+    <>
+      <PictureBackdrop {...props} />
+      <GridBackdrop {...props} />
+    </>
+  );
+});
 
 /**
  * Every layer of an image or grid except the focused one. These layers have their own `Svg`, because
  * react-native-svg rasterises a whole `Svg` again when one of its paths changes.
  */
-export const SheetShapes: React.FC<UnderlayProps> = ({ viewport, inLoupe }) => (
-  <>
-    {!inLoupe && <OffscreenShapes stage={viewport} />}
-    <Overlay viewport={viewport}>
-      <SheetRegionOutlines viewport={viewport} />
-      <UnfocusedShapes layers={useStaticScene().unfocusedLayers} viewport={viewport} />
-    </Overlay>
-  </>
-);
+export const SheetShapes = React.memo<UnderlayProps>(function SheetShapes({ viewport, inLoupe }) {
+  return (
+    <>
+      {!inLoupe && <OffscreenShapes stage={viewport} />}
+      <Overlay viewport={viewport}>
+        <SheetRegionOutlines viewport={viewport} />
+        <UnfocusedShapes layers={useStaticScene().unfocusedLayers} viewport={viewport} />
+      </Overlay>
+    </>
+  );
+});

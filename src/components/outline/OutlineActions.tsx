@@ -5,7 +5,7 @@ import { useEditState } from '@/contexts/EditorContext';
 import { focusedLayer } from '@/core/drawing/editState';
 import { visibleBox } from '@/core/surfaces/viewport';
 import { useOutliner } from '@/hooks/outline/useOutliner';
-import { useSignal } from '@/hooks/useSignal';
+import { useSignalPart } from '@/hooks/useSignal';
 
 import { OutlineButton } from './OutlineButton';
 
@@ -13,7 +13,9 @@ import { OutlineButton } from './OutlineButton';
 export const OutlineActions: React.FC = () => {
   const { view } = useCanvas();
   const outliner = useOutliner();
-  const { searchKind, review, isAdjusting } = useSignal(outliner.state);
+  const searchKind = useSignalPart(outliner.state, (state) => state.searchKind);
+  const review = useSignalPart(outliner.state, (state) => state.review);
+  const isAdjusting = useSignalPart(outliner.state, (state) => state.isAdjusting);
   const hasExample = focusedLayer(useEditState()).closed;
   const canFindAll =
     !review && (searchKind === 'rooms' || (searchKind === 'similar' && hasExample));

@@ -1,12 +1,9 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { IconButton } from '@/components/shared/IconButton';
-import { Progress } from '@/components/shared/Progress';
 import { formatNotice } from '@/core/outline/editing/wording';
 import { SENSITIVITY } from '@/core/outline/sensitivity';
 import { useOutlineControls } from '@/hooks/outline/useOutlineControls';
-import { metrics } from '@/theme';
 
 import { AdjustCard } from './AdjustCard';
 import { NoticeCard } from './NoticeCard';
@@ -15,6 +12,7 @@ import { OutlineCard } from './OutlineCard';
 import { OutlineNotes } from './OutlineNotes';
 import { QuestionCard } from './QuestionCard';
 import { ReviewCard } from './ReviewCard';
+import { SlowProgress } from './SlowProgress';
 import { StepSlider, type SliderScale } from './StepSlider';
 
 const SENSITIVITY_SCALE: SliderScale = {
@@ -27,8 +25,7 @@ const SENSITIVITY_SCALE: SliderScale = {
 };
 
 export const OutlinePanel: React.FC = () => {
-  const { outliner, settings, notice, question, review, progress, isSlow, isAdjusting } =
-    useOutlineControls();
+  const { outliner, settings, notice, question, review, isAdjusting } = useOutlineControls();
   const { sensitivity } = settings;
   const slider = (
     <StepSlider
@@ -61,14 +58,7 @@ export const OutlinePanel: React.FC = () => {
         )}
         {question && <QuestionCard onAnswer={outliner.answerQuestion} />}
         {!notice && !question && !review && <OutlineNotes />}
-        {isSlow && (
-          <OutlineCard style={styles.progress}>
-            <View style={styles.passThrough}>
-              <Progress label={review ? 'Finding' : 'Outlining'} fraction={progress} />
-            </View>
-            <IconButton icon="close" label="Cancel" onPress={outliner.cancel} />
-          </OutlineCard>
-        )}
+        <SlowProgress />
         {renderControls()}
       </View>
     </View>
@@ -85,11 +75,4 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   column: { width: '100%', maxWidth: 300, gap: 6, alignItems: 'center', pointerEvents: 'box-none' },
-  progress: {
-    width: 'auto',
-    flexDirection: 'row',
-    paddingLeft: metrics.gap,
-    pointerEvents: 'box-none',
-  },
-  passThrough: { flexShrink: 1, pointerEvents: 'none' },
 });

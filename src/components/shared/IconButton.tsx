@@ -1,6 +1,7 @@
 import React from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { effects, metrics, palette } from '@/theme';
 
 import { AppText } from './AppText';
@@ -16,14 +17,14 @@ interface IconButtonProps extends TouchableProps {
   active?: boolean;
 }
 
-export const IconButton: React.FC<IconButtonProps> = ({
+const MemoisedButton = React.memo<IconButtonProps>(function MemoisedButton({
   icon,
   caption,
   color = palette.white,
   active,
   style,
   ...rest
-}) => {
+}) {
   const contentColor = active ? palette.deepNavy : color;
   return (
     <Touchable
@@ -42,12 +43,19 @@ export const IconButton: React.FC<IconButtonProps> = ({
       )}
     </Touchable>
   );
-};
+});
+
+/** A new `onPress` alone renders nothing, because every edit gives one to some twenty buttons. */
+export const IconButton: React.FC<IconButtonProps> = ({ onPress, ...rest }) => (
+  <MemoisedButton {...rest} onPress={useStableCallback(onPress)} />
+);
 
 /** A white button that floats over the stage. `main` makes it the amber one. */
 export const RailButton: React.FC<IconButtonProps & { main?: boolean }> = ({ main, ...rest }) => (
-  <IconButton color={palette.navy} {...rest} style={[styles.floating, main && styles.main]} />
+  <IconButton color={palette.navy} {...rest} style={main ? styles.main : styles.floating} />
 );
+
+const floating = { paddingHorizontal: 2, ...effects.floating };
 
 const styles = StyleSheet.create({
   button: {
@@ -58,6 +66,6 @@ const styles = StyleSheet.create({
     borderRadius: metrics.radius,
   },
   active: { backgroundColor: palette.selection },
-  floating: { paddingHorizontal: 2, backgroundColor: palette.white, ...effects.floating },
-  main: { backgroundColor: palette.action },
+  floating: { ...floating, backgroundColor: palette.white },
+  main: { ...floating, backgroundColor: palette.action },
 });

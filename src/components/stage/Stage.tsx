@@ -46,7 +46,7 @@ const Overlays: React.FC<Pick<StageProps, 'view' | 'Underlay' | 'drawing'>> = ({
   );
 };
 
-const Scene: React.FC<Omit<StageProps, 'children'> & { testID?: string }> = ({
+const Scene = React.memo<Omit<StageProps, 'children'> & { testID?: string }>(function Scene({
   testID,
   view,
   Backdrop,
@@ -55,7 +55,7 @@ const Scene: React.FC<Omit<StageProps, 'children'> & { testID?: string }> = ({
   preview,
   magnifier = false,
   onPress,
-}) => {
+}) {
   const { gesture, pose, toolPointer, cursor } = useStageGesture(view, onPress);
   const wheelRef = useWheelZoom(view);
 
@@ -84,7 +84,7 @@ const Scene: React.FC<Omit<StageProps, 'children'> & { testID?: string }> = ({
       )}
     </PoseContext>
   );
-};
+});
 
 export const Stage: React.FC<StageProps> = ({ children, ...sceneProps }) => {
   const { view } = sceneProps;

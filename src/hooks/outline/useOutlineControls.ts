@@ -1,33 +1,26 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 
-import { useSignal } from '@/hooks/useSignal';
+import { useSignalPart } from '@/hooks/useSignal';
 import type { Outliner } from '@/controllers/outline/createOutliner';
 import type { OutlinerState } from '@/types/outliner.types';
 
 import { useOutliner } from './useOutliner';
 
-const SLOW_AFTER_MS = 400;
+type ControlState = Pick<
+  OutlinerState,
+  'settings' | 'notice' | 'question' | 'review' | 'isAdjusting'
+>;
 
-interface OutlineControlState extends OutlinerState {
-  outliner: Outliner;
-  isSlow: boolean;
-}
-
-export function useOutlineControls(): OutlineControlState {
+/** Activates the outliner. It omits `isBusy`, which changes twice on every tap. */
+export function useOutlineControls(): ControlState & { outliner: Outliner } {
   const outliner = useOutliner();
-  const state = useSignal(outliner.state);
-  const [isSlow, setSlow] = useState(false);
-
   useEffect(() => outliner.activate(), [outliner]);
-
-  useEffect(() => {
-    if (!state.isBusy) return;
-    const timer = setTimeout(() => setSlow(true), SLOW_AFTER_MS);
-    return () => {
-      clearTimeout(timer);
-      setSlow(false);
-    };
-  }, [state.isBusy]);
-
-  return { ...state, outliner, isSlow };
+  return {
+    outliner,
+    settings: useSignalPart(outliner.state, ({ settings }) => settings),
+    notice: useSignalPart(outliner.state, ({ notice }) => notice),
+    question: useSignalPart(outliner.state, ({ question }) => question),
+    review: useSignalPart(outliner.state, ({ review }) => review),
+    isAdjusting: useSignalPart(outliner.state, ({ isAdjusting }) => isAdjusting),
+  };
 }
