@@ -53,6 +53,14 @@ export interface ProjectCover {
 
 export type ProjectWarning = 'crossing' | 'overlap';
 
+/** One sheet's part of a `ProjectSummary`. */
+export interface SheetSummary {
+  /** Square metres, or null without a scale. */
+  area: number | null;
+  hasCountedLayers: boolean;
+  warnings: ProjectWarning[];
+}
+
 /** What the list shows of a project without reading it. */
 export interface ProjectSummary extends Pick<
   Project,
@@ -69,6 +77,11 @@ export interface ProjectSummary extends Pick<
   cover?: ProjectCover;
   /** Reasons to doubt `totalArea`. Absent if there are none. */
   warnings?: ProjectWarning[];
+}
+
+export interface ReadOptions {
+  /** Parses and validates each sheet's layers at their first use, which throws if they are damaged. */
+  defersLists: boolean;
 }
 
 export type ReadFault = 'failed' | 'damaged' | 'newer';
@@ -88,11 +101,14 @@ export interface Manifest {
   /** Every file that the project or its undo stack references. */
   fileNames: string[];
   summary: ProjectSummary;
+  /** In the sheets' order, so that a save need not parse the deferred ones. Absent for one sheet. */
+  sheetSummaries?: SheetSummary[];
 }
 
 /** A stored run of a list's items. It never changes once it has an id. */
 export interface Chunk {
   id: string;
+  /** Empty until the chunk is parsed. */
   items: unknown[];
   /** The chunks that hold these items' own long lists. */
   nested: Chunk[];

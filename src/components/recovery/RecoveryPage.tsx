@@ -9,6 +9,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Card } from '@/components/shared/Card';
 import { MenuRow } from '@/components/shared/MenuRow';
 import { Page } from '@/components/shared/Page';
+import { READ_FAULTS } from '@/core/storage/readFaults';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { undo } from '@/store/editor/editProject';
 import { selectCanUndo, selectOpenProject } from '@/store/editor/editorSelectors';
@@ -25,10 +26,11 @@ const ASSURANCES: Record<SaveStatus, string> = {
 
 interface RecoveryPageProps {
   fault: string;
+  isDataDamaged: boolean;
   onResume: () => void;
 }
 
-export const RecoveryPage: React.FC<RecoveryPageProps> = ({ fault, onResume }) => {
+export const RecoveryPage: React.FC<RecoveryPageProps> = ({ fault, isDataDamaged, onResume }) => {
   const dispatch = useAppDispatch();
   const hasProject = useAppSelector(selectOpenProject) !== null;
   const canUndo = useAppSelector(selectCanUndo);
@@ -52,7 +54,13 @@ export const RecoveryPage: React.FC<RecoveryPageProps> = ({ fault, onResume }) =
 
   return (
     <Page title="Something went wrong">
-      <AlertText message={`Ambit ran into an unexpected error. ${ASSURANCES[status]}`} />
+      <AlertText
+        message={
+          isDataDamaged
+            ? `Couldn't read a sheet. ${READ_FAULTS.damaged}`
+            : `Ambit ran into an unexpected error. ${ASSURANCES[status]}`
+        }
+      />
       <ActionButton label="Carry on" onPress={onResume} />
       {hasProject && (
         <Card title="If it happens again">

@@ -1,5 +1,6 @@
 import type { Layer, Project, Sheet, SheetDraft } from '@/types/drawing.types';
 import type { Focus } from '@/types/editing.types';
+import type { ProjectSnapshot } from '@/types/storage.types';
 
 import { focusOn, isUnfinished } from './editState';
 import { createLayer } from './layers';
@@ -20,6 +21,10 @@ export function createSheet(draft: SheetDraft, newId: () => string): Sheet {
 /** Returns the first sheet if none has `sheetId`. */
 export const getSheet = ({ sheets }: Project, sheetId: string | undefined): Sheet =>
   sheets.find(({ id }) => id === sheetId) ?? sheets[0];
+
+/** A project opens on the sheet of its last edit. */
+export const getInitialSheet = ({ project, history }: ProjectSnapshot): Sheet =>
+  getSheet(project, history.past.at(-1)?.focusAfter.sheetId);
 
 /** Replaces the sheet that has the same id. */
 export const replaceSheet = (project: Project, sheet: Sheet): Project => ({

@@ -1,5 +1,6 @@
 import { LIMITS } from '@/constants/limits';
 import { getOrCompute } from '@/core/measure/getOrCompute';
+import { getDeferredList } from '@/core/storage/deferredLists';
 import type { UndoStep } from '@/types/history.types';
 
 /** In characters of JSON. The largest import takes about 44 million. */
@@ -16,19 +17,20 @@ function estimateJsonSize(value: unknown, key: unknown): number {
     return value.length * JSON.stringify(value[0] ?? null).length;
   }
   let size = 0;
-  for (const [name, field] of Object.entries(value)) {
-    size += name.length + estimateJsonSize(field, name);
-  }
+  for (const name of Object.keys(value)) size += name.length + estimateFieldSize(value, name);
   return size;
 }
+
+const estimateFieldSize = (parent: object, name: string, key: unknown = name): number =>
+  getDeferredList(parent, name)?.size ?? estimateJsonSize(Reflect.get(parent, name), key);
 
 function estimateStepSize({ changes }: UndoStep): number {
   let size = 0;
   for (const change of changes) {
     size +=
       'removed' in change
-        ? estimateJsonSize(change.removed, change.path.at(-1)) +
-          estimateJsonSize(change.inserted, change.path.at(-1))
+        ? estimateFieldSize(change, 'removed', change.path.at(-1)) +
+          estimateFieldSize(change, 'inserted', change.path.at(-1))
         : estimateJsonSize(change, null);
   }
   return size;

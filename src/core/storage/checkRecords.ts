@@ -8,6 +8,7 @@ import type { ProjectSnapshot } from '@/types/storage.types';
 import type { Steps } from '@/types/tasks.types';
 
 import { checkImageSheet } from './checkImageSheet';
+import { getDeferredList } from './deferredLists';
 import {
   checkField,
   checkItems,
@@ -16,6 +17,7 @@ import {
   expectField,
 } from './InvalidFieldError';
 import { gridSchema, mapSchema, projectSchema } from './recordSchemas';
+import { decoded } from './UnreadableError';
 import {
   BOUNDED_NUMBER,
   expectOneOf,
@@ -156,6 +158,12 @@ function checkStep({ id, changes, focusBefore, focusAfter }: UndoStep): void {
   );
 }
 
+function* checkLayers(layers: Layer[], source: Sheet['source']): Steps {
+  const checkPosition = source === 'map' ? checkLatLng : checkPixel;
+  yield* checkLargeItems('layers', layers, (layer) => checkLayer(layer, checkPosition));
+  expectField('layers', layers.length > 0 && hasUniqueIds(layers), 'one or more, with unique ids');
+}
+
 const validSheets = new WeakSet<Sheet>();
 
 function* checkSheet(sheet: Sheet): Steps {
@@ -168,10 +176,13 @@ function* checkSheet(sheet: Sheet): Steps {
   if (sheet.source === 'map') checkField('map', () => mapSchema.validateSync(sheet.map));
   else if (sheet.source === 'grid') checkField('grid', () => gridSchema.validateSync(sheet.grid));
   else checkImageSheet(sheet);
-  const { layers } = sheet;
-  const checkPosition = sheet.source === 'map' ? checkLatLng : checkPixel;
-  yield* checkLargeItems('layers', layers, (layer) => checkLayer(layer, checkPosition));
-  expectField('layers', layers.length > 0 && hasUniqueIds(layers), 'one or more, with unique ids');
+  const deferredLayers = getDeferredList(sheet, 'layers');
+  if (deferredLayers) {
+    deferredLayers.validate = (layers) =>
+      decoded(() => runSteps(checkLayers(layers as Layer[], sheet.source)));
+  } else {
+    yield* checkLayers(sheet.layers, sheet.source);
+  }
   validSheets.add(sheet);
 }
 

@@ -8,9 +8,11 @@ type Rename = (name: string) => string;
 /** Layers name no file, and can hold too many vertices to traverse. */
 const LAYERS_KEY = 'layers';
 
-/** Copies a project, or a part of one. Each field whose name ends in "Uri" names a file. */
+const isFileKey = (key: string): boolean => key.endsWith('Uri');
+
+/** Copies a project, or a part of one. */
 export function renameFiles<Value>(value: Value, rename: Rename, key = ''): Value {
-  if (typeof value === 'string') return key.endsWith('Uri') ? (rename(value) as Value) : value;
+  if (typeof value === 'string') return isFileKey(key) ? (rename(value) as Value) : value;
   if (typeof value !== 'object' || value === null || key === LAYERS_KEY) return value;
   if (Array.isArray(value)) return value.map((item) => renameFiles(item, rename)) as Value;
   return Object.fromEntries(
@@ -18,13 +20,12 @@ export function renameFiles<Value>(value: Value, rename: Rename, key = ''): Valu
   ) as Value;
 }
 
-function findFileNames(value: unknown, key = ''): string[] {
-  const names: string[] = [];
-  const collectName: Rename = (name) => {
-    names.push(name);
-    return name;
-  };
-  renameFiles(value, collectName, key);
+function findFileNames(value: unknown, key = '', names: string[] = []): string[] {
+  if (typeof value === 'string' && isFileKey(key)) names.push(value);
+  if (typeof value !== 'object' || value === null) return names;
+  for (const name in value) {
+    if (name !== LAYERS_KEY) findFileNames(Reflect.get(value, name), name, names);
+  }
   return names;
 }
 

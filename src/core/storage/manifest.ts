@@ -1,5 +1,11 @@
 import { IMPERIAL_UNITS, LENGTH_UNITS, METRIC_UNITS } from '@/constants/units';
-import type { Manifest, ProjectCover, ProjectSummary } from '@/types/storage.types';
+import type {
+  Manifest,
+  ProjectCover,
+  ProjectSummary,
+  ProjectWarning,
+  SheetSummary,
+} from '@/types/storage.types';
 
 import { isString } from './valueChecks';
 import { formatVersion } from './versions';
@@ -36,15 +42,21 @@ const isValidCover = (cover: ProjectCover | undefined): boolean =>
   cover.paths.every((path) => isString(path?.color) && /^M[-\d MZ]+$/.test(path.data)) &&
   [cover.caption, cover.thumbnailUri].every((value) => value === null || isString(value));
 
+const areValidWarnings = (warnings: ProjectWarning[] | undefined): boolean =>
+  Array.isArray(warnings) && warnings.every((kind) => ['crossing', 'overlap'].includes(kind));
+
+const isValidSheetSummary = (sheet: SheetSummary | null): boolean =>
+  typeof sheet?.hasCountedLayers === 'boolean' &&
+  (sheet.area === null || Number.isFinite(sheet.area)) &&
+  areValidWarnings(sheet.warnings);
+
 /** The next save rebuilds these fields, so a fault in them must not make a project unreadable. */
-function removeInvalidCardFields(summary: ProjectSummary): void {
-  const { cover, warnings } = summary;
-  if (!isValidCover(cover)) delete summary.cover;
-  if (
-    !Array.isArray(warnings) ||
-    !warnings.every((kind) => ['crossing', 'overlap'].includes(kind))
-  ) {
-    delete summary.warnings;
+function removeInvalidOptionalFields(manifest: Manifest): void {
+  const { summary, sheetSummaries } = manifest;
+  if (!isValidCover(summary.cover)) delete summary.cover;
+  if (!areValidWarnings(summary.warnings)) delete summary.warnings;
+  if (!Array.isArray(sheetSummaries) || !sheetSummaries.every(isValidSheetSummary)) {
+    delete manifest.sheetSummaries;
   }
 }
 
@@ -53,7 +65,7 @@ export function parseManifest(text: string | null): Manifest | null {
   try {
     const manifest: Manifest = JSON.parse(text ?? '');
     if (!isValidManifest(manifest)) return null;
-    if (manifest.version <= formatVersion()) removeInvalidCardFields(manifest.summary);
+    if (manifest.version <= formatVersion()) removeInvalidOptionalFields(manifest);
     return manifest;
   } catch {
     return null;

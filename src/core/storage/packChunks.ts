@@ -2,11 +2,14 @@ import type { Chunk } from '@/types/storage.types';
 import type { Steps } from '@/types/tasks.types';
 
 import { allChunks, CHUNK_LIST, CHUNK_SIZE } from './chunks';
+import { getDeferredList, isDeferrableList } from './deferredLists';
 
 const NUMBER_SIZE = 20;
 const PUNCTUATION_SIZE = 3;
 /** A smaller chunk is written again with its neighbours, or edits would fragment a list. */
 const MIN_REUSED_SIZE = CHUNK_SIZE / 4;
+/** Only a list that has chunks of its own can be deferred. */
+const MAX_INLINE_DEFERRABLE_SIZE = CHUNK_SIZE / 8;
 const ITEMS_PER_STEP = 128;
 
 type Fields = Record<string, unknown>;
@@ -37,6 +40,7 @@ function getListFreeSize(value: unknown): number | null {
   if (Array.isArray(value)) return null;
   let size = 0;
   for (const key in value) {
+    if (isDeferrableList(value, key)) return null;
     const fieldSize = getListFreeSize((value as Fields)[key]);
     if (fieldSize === null) return null;
     size += getKeySize(key) + fieldSize;
@@ -51,6 +55,12 @@ function tallyIfListFree(value: unknown, tally: Tally): boolean {
   return size !== null;
 }
 
+function createReference(chunks: Chunk[], tally: Tally): Fields {
+  tally.nested.push(...chunks);
+  chunks.forEach(({ id }) => tallyIfListFree(id, tally));
+  return { [CHUNK_LIST]: chunks.map(({ id }) => id) };
+}
+
 /**
  * Cuts the long lists of a JSON value, at any depth, into chunks. It goes by identity: a run of
  * items that `stored` already holds keeps its chunk, so an edit writes only what it touched.
@@ -61,10 +71,12 @@ export function* packChunks(
   newId: () => string,
 ): Steps<Packing> {
   const fresh: Packing['fresh'] = [];
+  const storedChunks = stored ? allChunks(stored) : new Set<Chunk>();
   const chunksByFirstItem = new Map<unknown, Chunk[]>();
 
   function addReusableChunk(chunk: Chunk): void {
-    if (chunk.size < MIN_REUSED_SIZE) return;
+    const isParsed = chunk.items.length > 0;
+    if (!isParsed) return;
     const [firstItem] = chunk.items;
     chunksByFirstItem.set(firstItem, [...(chunksByFirstItem.get(firstItem) ?? []), chunk]);
   }
@@ -72,7 +84,11 @@ export function* packChunks(
   const findReusableChunk = (list: unknown[], start: number): Chunk | undefined =>
     chunksByFirstItem
       .get(list[start])
-      ?.find(({ items }) => items.every((item, offset) => item === list[start + offset]));
+      ?.find(
+        ({ items, size }) =>
+          (size >= MIN_REUSED_SIZE || items.length === list.length) &&
+          items.every((item, offset) => item === list[start + offset]),
+      );
 
   function createChunk(run: PackedItem[]): Chunk {
     const chunk = {
@@ -102,7 +118,7 @@ export function* packChunks(
     }
   }
 
-  function* packList(list: unknown[], tally: Tally): Steps<unknown> {
+  function* packList(list: unknown[], tally: Tally, maxInlineSize: number): Steps<unknown> {
     const chunks: Chunk[] = [];
     let run: PackedItem[] = [];
     for (let index = 0; index < list.length;) {
@@ -122,22 +138,29 @@ export function* packChunks(
     }
 
     const runSize = sumSizes(run);
-    if (chunks.length === 0 && runSize <= CHUNK_SIZE) {
+    if (chunks.length === 0 && runSize <= maxInlineSize) {
       tally.size += runSize;
       run.forEach(({ nested }) => tally.nested.push(...nested));
       return run.map(({ json }) => json);
     }
     yield* splitRun(run, chunks);
-    tally.nested.push(...chunks);
-    chunks.forEach(({ id }) => tallyIfListFree(id, tally));
-    return { [CHUNK_LIST]: chunks.map(({ id }) => id) };
+    return createReference(chunks, tally);
+  }
+
+  /** A list that is still deferred is not parsed, unless its chunks must be written again. */
+  function* packDeferrableList(fields: Fields, key: string, tally: Tally): Steps<unknown> {
+    const chunks = getDeferredList(fields, key)?.chunks;
+    if (chunks?.every((chunk) => storedChunks.has(chunk))) return createReference(chunks, tally);
+    return yield* packList(fields[key] as unknown[], tally, MAX_INLINE_DEFERRABLE_SIZE);
   }
 
   function* packFields(fields: Fields, tally: Tally): Steps<Fields> {
-    const json = { ...fields };
+    const json: Fields = {};
     for (const key of Object.keys(fields)) {
       tally.size += getKeySize(key);
-      if (!tallyIfListFree(fields[key], tally)) json[key] = yield* packLists(fields[key], tally);
+      if (isDeferrableList(fields, key)) json[key] = yield* packDeferrableList(fields, key, tally);
+      else if (tallyIfListFree(fields[key], tally)) json[key] = fields[key];
+      else json[key] = yield* packLists(fields[key], tally);
     }
     yield;
     return json;
@@ -145,10 +168,12 @@ export function* packChunks(
 
   /** `part` is a list, or an object that contains one. */
   function packLists(part: unknown, tally: Tally): Steps<unknown> {
-    return Array.isArray(part) ? packList(part, tally) : packFields(part as Fields, tally);
+    return Array.isArray(part)
+      ? packList(part, tally, CHUNK_SIZE)
+      : packFields(part as Fields, tally);
   }
 
-  if (stored) allChunks(stored).forEach(addReusableChunk);
+  storedChunks.forEach(addReusableChunk);
   const packedRoot: PackedItem = { item: value, json: null, size: 1, nested: [] };
   packedRoot.json = yield* packLists(value, packedRoot);
   return { root: createChunk([packedRoot]), fresh };

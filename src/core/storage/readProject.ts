@@ -1,9 +1,20 @@
-import type { KeyValueStore, Manifest, ProjectRef, StoredRevision } from '@/types/storage.types';
+import { getInitialSheet } from '@/core/drawing/sheets';
+import { runStepsInTask } from '@/core/tasks';
+import type {
+  KeyValueStore,
+  Manifest,
+  ProjectRef,
+  ReadOptions,
+  StoredRevision,
+} from '@/types/storage.types';
 
+import { getCoverSheet } from './createCover';
 import { createStorageTask } from './createStorageTask';
 import { chunksOf, manifestKey } from './keys';
 import { parseManifest } from './manifest';
+import { readChunks } from './readChunks';
 import { fromRecords } from './records';
+import { setStoredSummaries } from './summariseSheets';
 import { unpackChunks } from './unpackChunks';
 import { expectIntact } from './UnreadableError';
 import { expectKnownVersion } from './versions';
@@ -22,22 +33,30 @@ export async function readManifest(
 export async function readProject(
   storage: KeyValueStore,
   projectRef: ProjectRef,
+  options: ReadOptions = { defersLists: false },
 ): Promise<StoredRevision> {
-  const manifest = await readManifest(storage, projectRef);
+  const { version, rootChunkId, sheetSummaries = [] } = await readManifest(storage, projectRef);
   try {
     const task = createStorageTask(storage);
-    const root = await unpackChunks(manifest.rootChunkId, async (ids) => {
+    const chunks = await readChunks(rootChunkId, async (ids) => {
       await task.checkpoint();
       return storage.read(ids.map((id) => chunksOf(projectRef) + id));
     });
-    const snapshot = await fromRecords(root.items[0], manifest.version, task);
+    // Without the summaries, the next save would parse every list anyway.
+    const defersLists = options.defersLists && sheetSummaries.length > 0;
+    const records = await runStepsInTask(unpackChunks(chunks, { defersLists }), task);
+    const snapshot = await fromRecords(records, version, task);
     expectIntact(manifestKey(snapshot.project) === manifestKey(projectRef));
-    return { snapshot, root };
+    // The Canvas needs these two at once, so damage in them must be found here.
+    const requiredSheets = [getInitialSheet(snapshot), getCoverSheet(snapshot.project)];
+    expectIntact(requiredSheets.every(({ layers }) => layers.length > 0));
+    setStoredSummaries(snapshot.project.sheets, sheetSummaries);
+    return { snapshot, root: chunks.root };
   } catch (error) {
     // A concurrent save deletes the chunks of the manifest that was read above.
     const currentManifest = await readManifest(storage, projectRef);
-    if (currentManifest.rootChunkId !== manifest.rootChunkId)
-      return readProject(storage, projectRef);
+    if (currentManifest.rootChunkId !== rootChunkId)
+      return readProject(storage, projectRef, options);
     throw error;
   }
 }

@@ -1,68 +1,32 @@
-import { isCounted, measureLayersInSteps } from '@/core/measure/measureLayers';
-import { measureSheetInSteps } from '@/core/measure/measureSheet';
-import { getSurface } from '@/core/surfaces/getSurface';
 import { runSteps } from '@/core/tasks';
 import { findFirstScale } from '@/core/units/projectUnits';
 import type { Project } from '@/types/drawing.types';
-import type { ProjectSummary, ProjectWarning } from '@/types/storage.types';
-import type { Steps } from '@/types/tasks.types';
+import type { ProjectSummary, SheetSummary } from '@/types/storage.types';
 
 import { createCover } from './createCover';
+import { summariseSheetsInSteps } from './summariseSheets';
 
-/** A larger sheet's overlap is reported only if it is cached, so that no save waits for it. */
-const MAX_LAYERS_TO_INTERSECT = 200;
-
-/** A drawing that cannot be measured must still be saved. */
-function* measureProject({
-  sheets,
-}: Project): Steps<Pick<ProjectSummary, 'totalArea' | 'warnings'>> {
-  const scaledSheets = sheets.filter((sheet) => getSurface(sheet).hasScale);
-  if (scaledSheets.length === 0) return { totalArea: null };
-  try {
-    let totalArea = 0;
-    const warnings = new Set<ProjectWarning>();
-    for (const sheet of scaledSheets) {
-      if (sheet.layers.length <= MAX_LAYERS_TO_INTERSECT) yield* measureSheetInSteps(sheet);
-      const { total, measurements, figures } = yield* measureLayersInSteps(sheet);
-      totalArea += total;
-      if (measurements.some((each) => each.layer.visible && each.figures.crossesItself))
-        warnings.add('crossing');
-      if (figures && figures.overlap > 0) warnings.add('overlap');
-    }
-    return warnings.size > 0 ? { totalArea, warnings: [...warnings] } : { totalArea };
-  } catch {
-    return { totalArea: null };
-  }
-}
-
-function countSheets({ sheets }: Project): Pick<ProjectSummary, 'sheetCounts'> {
-  if (sheets.length === 1) return {};
-  const unscaledSheets = sheets.filter(
-    (sheet) => !getSurface(sheet).hasScale && sheet.layers.some(isCounted),
-  );
-  return { sheetCounts: { total: sheets.length, unscaled: unscaledSheets.length } };
-}
-
-export function* summariseProjectInSteps(project: Project): Steps<ProjectSummary> {
-  const { id, ownerId, name, updatedAt, metricUnit, imperialUnit } = project;
-  const [sheet] = project.sheets;
-  const { source } = sheet;
-  const scale = findFirstScale(project.sheets);
+export function summariseProject(
+  project: Project,
+  sheetSummaries: SheetSummary[] = runSteps(summariseSheetsInSteps(project.sheets)),
+): ProjectSummary {
+  const { id, ownerId, name, sheets, updatedAt, metricUnit, imperialUnit, leadingSystem } = project;
+  const areas = sheetSummaries.flatMap(({ area }) => area ?? []);
+  const warnings = [...new Set(sheetSummaries.flatMap((sheet) => sheet.warnings))];
+  const unscaled = sheetSummaries.filter((sheet) => sheet.area === null && sheet.hasCountedLayers);
   return {
     id,
     ownerId,
     name,
-    source,
+    source: sheets[0].source,
     updatedAt,
     metricUnit,
     imperialUnit,
-    leadingSystem: project.leadingSystem,
-    scale,
-    ...(yield* measureProject(project)),
+    leadingSystem,
+    scale: findFirstScale(sheets),
+    totalArea: areas.length > 0 ? areas.reduce((sum, area) => sum + area) : null,
+    ...(warnings.length > 0 && { warnings }),
     cover: createCover(project),
-    ...countSheets(project),
+    ...(sheets.length > 1 && { sheetCounts: { total: sheets.length, unscaled: unscaled.length } }),
   };
 }
-
-export const summariseProject = (project: Project): ProjectSummary =>
-  runSteps(summariseProjectInSteps(project));

@@ -1,7 +1,14 @@
-import type { Chunk } from '@/types/storage.types';
+import { runSteps } from '@/core/tasks';
+import type { Chunk, ReadOptions } from '@/types/storage.types';
+import type { Steps } from '@/types/tasks.types';
 
-import { CHUNK_LIST, inBatches } from './chunks';
+import { allChunks, CHUNK_LIST } from './chunks';
+import { deferList, isDeferrableKey } from './deferredLists';
+import type { UnparsedChunks } from './readChunks';
 import { decoded, expectIntact } from './UnreadableError';
+
+/** In characters. A deferred list is parsed without yielding, in about 70 ms at this size. */
+const MAX_DEFERRED_SIZE = 2_000_000;
 
 type Fields = Record<string, unknown>;
 
@@ -13,10 +20,13 @@ interface ChunkReference {
 }
 
 function findChunkReferences(parent: object, references: ChunkReference[] = []): ChunkReference[] {
-  for (const [key, field] of Object.entries(parent)) {
+  for (const key in parent) {
+    const field = (parent as Fields)[key];
     if (typeof field !== 'object' || field === null) continue;
     if (CHUNK_LIST in field) {
-      references.push({ parent: parent as Fields, key, ids: field[CHUNK_LIST] });
+      const ids = field[CHUNK_LIST];
+      expectIntact(Array.isArray(ids));
+      references.push({ parent: parent as Fields, key, ids });
     } else {
       findChunkReferences(field, references);
     }
@@ -24,42 +34,45 @@ function findChunkReferences(parent: object, references: ChunkReference[] = []):
   return references;
 }
 
-/** The inverse of `packChunks`: the packed value is the single item of the returned chunk. */
-export async function unpackChunks(
-  rootId: string,
-  readChunks: (ids: string[]) => Promise<(string | null)[]>,
-): Promise<Chunk> {
-  const chunksById = new Map<string, Chunk>();
-  const getLoadedChunk = (id: string): Chunk => chunksById.get(id) as Chunk;
+function getNestedChunk({ nested }: Chunk, id: string): Chunk {
+  const chunk = nested.find((candidate) => candidate.id === id);
+  expectIntact(chunk !== undefined);
+  return chunk;
+}
 
-  async function parseChunk(id: string, text: string, ancestorIds: string[]): Promise<Chunk> {
-    const items: unknown = decoded(() => JSON.parse(text));
-    expectIntact(Array.isArray(items) && !ancestorIds.includes(id));
-    const chunk: Chunk = { id, items, nested: [], size: text.length };
-    const references = text.includes(CHUNK_LIST) ? findChunkReferences(items) : [];
-    expectIntact(references.every(({ ids }) => Array.isArray(ids)));
-    await loadChunks(
-      references.flatMap(({ ids }) => ids),
-      [...ancestorIds, id],
-    );
+const getTotalSize = (chunks: Chunk[]): number =>
+  chunks.flatMap((chunk) => [...allChunks(chunk)]).reduce((sum, { size }) => sum + size, 0);
+
+/** The inverse of `packChunks`. Parsing a chunk sets its `items` and releases its text. */
+export function* unpackChunks(
+  { root, textsById }: UnparsedChunks,
+  { defersLists }: ReadOptions,
+): Steps<unknown> {
+  function* parseChunk(chunk: Chunk, text: string): Steps {
+    const items = decoded((): unknown[] => JSON.parse(text));
+    const references = chunk.nested.length > 0 ? findChunkReferences(items) : [];
     for (const { parent, key, ids } of references) {
-      const parts = ids.map(getLoadedChunk);
-      chunk.nested.push(...parts);
-      parent[key] = ([] as unknown[]).concat(...parts.map((part) => part.items));
-    }
-    return chunk;
-  }
-
-  async function loadChunks(ids: string[], ancestorIds: string[]): Promise<void> {
-    for (const batch of inBatches([...new Set(ids)].filter((id) => !chunksById.has(id)))) {
-      const texts = await readChunks(batch);
-      for (const [index, id] of batch.entries()) {
-        if (chunksById.has(id)) continue;
-        chunksById.set(id, await parseChunk(id, texts[index] ?? '', ancestorIds));
+      const chunks = ids.map((id) => getNestedChunk(chunk, id));
+      const size = getTotalSize(chunks);
+      if (defersLists && isDeferrableKey(key) && size <= MAX_DEFERRED_SIZE) {
+        deferList(parent, key, { chunks, size, parse: () => runSteps(parseList(chunks)) });
+      } else {
+        parent[key] = yield* parseList(chunks);
       }
     }
+    chunk.items = items;
+    textsById.delete(chunk.id);
   }
 
-  await loadChunks([rootId], []);
-  return getLoadedChunk(rootId);
+  function* parseList(chunks: Chunk[]): Steps<unknown[]> {
+    for (const chunk of chunks) {
+      const text = textsById.get(chunk.id);
+      if (text !== undefined) yield* parseChunk(chunk, text);
+      yield;
+    }
+    return ([] as unknown[]).concat(...chunks.map(({ items }) => items));
+  }
+
+  const [value] = yield* parseList([root]);
+  return value;
 }

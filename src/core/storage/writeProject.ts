@@ -12,7 +12,8 @@ import { chunksOf, manifestKey } from './keys';
 import { parseManifest } from './manifest';
 import { packChunks } from './packChunks';
 import { toRecords } from './records';
-import { summariseProjectInSteps } from './summariseProject';
+import { summariseProject } from './summariseProject';
+import { summariseSheetsInSteps } from './summariseSheets';
 import { formatVersion } from './versions';
 
 /** In characters. Android writes a value of over 2 MB, but cannot read it back. */
@@ -82,12 +83,15 @@ export async function writeProject(
 
   const task = createStorageTask(storage);
   const root = await writeChunks(services, snapshot, storedRoot, task);
+  const { sheets } = snapshot.project;
+  const sheetSummaries = await runStepsInTask(summariseSheetsInSteps(sheets), task);
   const manifest: Manifest = {
     version: formatVersion(),
     rootChunkId: root.id,
     launchId,
     fileNames,
-    summary: await runStepsInTask(summariseProjectInSteps(snapshot.project), task),
+    summary: summariseProject(snapshot.project, sheetSummaries),
+    ...(sheetSummaries.length > 1 && { sheetSummaries }),
   };
   await storage.write([[key, toValue(manifest)]]);
 
@@ -95,7 +99,7 @@ export async function writeProject(
     const prefix = chunksOf(snapshot.project);
     const listChunkKeys = (chunk: Chunk): string[] =>
       [...allChunks(chunk)].map(({ id }) => prefix + id);
-    // An earlier launch may have been killed during a save, leaving chunks that no receipt lists.
+    // An earlier launch may have been killed during a save, leaving chunks that nothing references.
     const storedKeys =
       storedRoot && isFromThisLaunch ? listChunkKeys(storedRoot) : await storage.keysUnder(prefix);
     const referencedKeys = new Set(listChunkKeys(root));

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
 import { focusOn } from '@/core/drawing/editState';
-import { getInitialFocus, getSheet } from '@/core/drawing/sheets';
+import { getInitialFocus, getInitialSheet, getSheet } from '@/core/drawing/sheets';
 import type { MapSource, Project, Sheet } from '@/types/drawing.types';
 import type { Focus, ToolId } from '@/types/editing.types';
 import type { UndoStack } from '@/types/history.types';
@@ -32,7 +32,7 @@ export const editorSlice = createSlice({
   reducers: {
     projectOpened(state, { payload }: PayloadAction<{ project: Project; history?: UndoStack }>) {
       const { project, history = initialState.history } = payload;
-      const sheet = getSheet(project, history.past.at(-1)?.focusAfter.sheetId);
+      const sheet = getInitialSheet({ project, history });
       const focus = getInitialFocus(sheet);
       // Immer would search every vertex of a returned state for drafts.
       Object.assign(state, initialState, { project, history, activeSheetId: sheet.id, focus });

@@ -1,4 +1,4 @@
-import { getSheet } from '@/core/drawing/sheets';
+import { getInitialSheet } from '@/core/drawing/sheets';
 import { isSlowToMeasure } from '@/core/measure/isSlowToMeasure';
 import { measureSheetInSteps } from '@/core/measure/measureSheet';
 import { createStorageTask } from '@/core/storage/createStorageTask';
@@ -14,11 +14,8 @@ const cacheFigures =
     runStepsInTask(measureSheetInSteps(sheet), createStorageTask(storage)).catch(() => null);
 
 /** Measures the sheet that the Canvas will open on, which would otherwise block its first render. */
-export const measureActiveSheet = ({
-  project,
-  history,
-}: ProjectSnapshot): AppThunk<Promise<unknown>> =>
-  cacheFigures(getSheet(project, history.past.at(-1)?.focusAfter.sheetId));
+export const measureActiveSheet = (snapshot: ProjectSnapshot): AppThunk<Promise<unknown>> =>
+  cacheFigures(getInitialSheet(snapshot));
 
 /** Measures each sheet that would block a switch to it, for as long as `project` stays open. */
 export const measureLargeSheets =

@@ -40,11 +40,12 @@ export const readLibrary =
 
 /** Resolves to false, having opened nothing, if the user moved on during a slow read. */
 export const openProject =
-  (place: ProjectRef, isStillWanted: () => boolean): AppThunk<Promise<boolean>> =>
+  (projectRef: ProjectRef, isStillRequested: () => boolean): AppThunk<Promise<boolean>> =>
   async (dispatch, getState) => {
-    const { snapshot, revision } = await dispatch(loadSnapshot(place));
+    const { snapshot, revision } = await dispatch(loadSnapshot(projectRef, { defersLists: true }));
     await dispatch(measureActiveSheet(snapshot));
-    if (selectLibrary(getState()).ownerId !== place.ownerId || !isStillWanted()) return false;
+    if (selectLibrary(getState()).ownerId !== projectRef.ownerId || !isStillRequested())
+      return false;
     if (revision) dispatch(showStored(revision));
     else dispatch(projectOpened(snapshot));
     void dispatch(measureLargeSheets(snapshot.project));

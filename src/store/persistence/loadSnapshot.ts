@@ -2,7 +2,12 @@ import { readManifest, readProject } from '@/core/storage/readProject';
 import type { AppThunk } from '@/store/createAppStore';
 import { selectOpenProject } from '@/store/editor/editorSelectors';
 import { projectOpened } from '@/store/editor/editorSlice';
-import type { ProjectRef, ProjectSnapshot, StoredRevision } from '@/types/storage.types';
+import type {
+  ProjectRef,
+  ProjectSnapshot,
+  ReadOptions,
+  StoredRevision,
+} from '@/types/storage.types';
 
 import { revisionRead } from './savingState';
 
@@ -14,11 +19,12 @@ interface Loaded {
 
 /** A project as the user last saw it: with its unsaved changes, if it has any. */
 export const loadSnapshot =
-  (place: ProjectRef): AppThunk<Promise<Loaded>> =>
+  (projectRef: ProjectRef, options?: ReadOptions): AppThunk<Promise<Loaded>> =>
   async (_, getState, { storage }) => {
-    const unsaved = getState().saving.unsaved[place.id];
-    if (unsaved?.project.ownerId === place.ownerId) return { snapshot: unsaved, revision: null };
-    const revision = await readProject(storage, place);
+    const unsaved = getState().saving.unsaved[projectRef.id];
+    if (unsaved?.project.ownerId === projectRef.ownerId)
+      return { snapshot: unsaved, revision: null };
+    const revision = await readProject(storage, projectRef, options);
     return { snapshot: revision.snapshot, revision };
   };
 

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { allChunks, CHUNK_SIZE } from '@/core/storage/chunks';
 import { packChunks } from '@/core/storage/packChunks';
+import { readChunks } from '@/core/storage/readChunks';
 import { unpackChunks } from '@/core/storage/unpackChunks';
 import { runSteps } from '@/core/tasks';
 
@@ -22,8 +23,9 @@ function shelf() {
       return packing.fresh.length;
     },
     async get() {
-      root = await unpackChunks(root.id, async (ids) => ids.map((id) => texts.get(id) ?? null));
-      return root.items[0];
+      const chunks = await readChunks(root.id, async (ids) => ids.map((id) => texts.get(id)));
+      root = chunks.root;
+      return runSteps(unpackChunks(chunks, { defersLists: false }));
     },
   };
 }
@@ -71,6 +73,6 @@ test('a list that grows an item at a time neither crumbles nor is written whole'
 });
 
 test('a chunk that references itself is reported as damaged', async () => {
-  const readChunks = async () => ['[{"items":{"$chunks":["root"]}}]'];
-  await expect(unpackChunks('root', readChunks)).rejects.toMatchObject({ kind: 'damaged' });
+  const readTexts = async () => ['[{"items":{"$chunks":["root"]}}]'];
+  await expect(readChunks('root', readTexts)).rejects.toMatchObject({ kind: 'damaged' });
 });

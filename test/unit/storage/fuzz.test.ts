@@ -105,10 +105,11 @@ test('a mutated chunk is reported as damaged, or opens with finite results', asy
   const property = fc.asyncProperty(anyMutation, async (mutation) => {
     const { disk, projectId } = createMutatedDisk('ambit:chunk:', mutation);
     const app = await launch(disk);
-    await app.open(projectId).then(
-      ({ project }) => expectFiniteResults(project),
-      (error) => expect(faultOf(error)).toBe('damaged'),
-    );
+    // An inactive sheet's layers are validated at their first use, in `expectFiniteResults`.
+    await app
+      .open(projectId)
+      .then(({ project }) => expectFiniteResults(project))
+      .catch((error) => expect(faultOf(error)).toBe('damaged'));
   });
   await fc.assert(property, FUZZ_OPTIONS);
 });
