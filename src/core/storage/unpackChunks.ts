@@ -4,7 +4,7 @@ import type { Steps } from '@/types/tasks.types';
 
 import { allChunks, CHUNK_LIST } from './chunks';
 import { deferList, isDeferrableKey } from './deferredLists';
-import type { UnparsedChunks } from './readChunks';
+import { linkChunks } from './linkChunks';
 import { decoded, expectIntact } from './UnreadableError';
 
 /** In characters. A deferred list is parsed without yielding, in about 70 ms at this size. */
@@ -43,11 +43,15 @@ function getNestedChunk({ nested }: Chunk, id: string): Chunk {
 const getTotalSize = (chunks: Chunk[]): number =>
   chunks.flatMap((chunk) => [...allChunks(chunk)]).reduce((sum, { size }) => sum + size, 0);
 
-/** The inverse of `packChunks`. Parsing a chunk sets its `items` and releases its text. */
+/**
+ * The inverse of `packChunks`: the packed value is the single item of the returned chunk. Parsing a
+ * chunk sets its `items`, and deletes its entry in `textsById`.
+ */
 export function* unpackChunks(
-  { root, textsById }: UnparsedChunks,
+  rootId: string,
+  textsById: Map<string, string>,
   { defersLists }: ReadOptions,
-): Steps<unknown> {
+): Steps<Chunk> {
   function* parseChunk(chunk: Chunk, text: string): Steps {
     const items = decoded((): unknown[] => JSON.parse(text));
     const references = chunk.nested.length > 0 ? findChunkReferences(items) : [];
@@ -73,6 +77,7 @@ export function* unpackChunks(
     return ([] as unknown[]).concat(...chunks.map(({ items }) => items));
   }
 
-  const [value] = yield* parseList([root]);
-  return value;
+  const root = yield* linkChunks(rootId, textsById);
+  yield* parseList([root]);
+  return root;
 }

@@ -4,7 +4,7 @@ import type { Services } from '@/types/services.types';
 import type { Chunk, Manifest, ProjectSnapshot, StoredRevision } from '@/types/storage.types';
 import type { TaskContext } from '@/types/tasks.types';
 
-import { allChunks, inBatches } from './chunks';
+import { allChunks, createBatches } from './chunks';
 import { createStorageTask } from './createStorageTask';
 import { markGcCandidates, unmarkGcCandidates } from './fileGarbage';
 import { listFileNames } from './fileNames';
@@ -18,6 +18,7 @@ import { formatVersion } from './versions';
 
 /** In characters. Android writes a value of over 2 MB, but cannot read it back. */
 const LONGEST_VALUE = 500_000;
+const CHUNKS_PER_WRITE = 8;
 
 type WriteServices = Pick<Services, 'storage' | 'files' | 'device' | 'launchId'>;
 
@@ -46,7 +47,7 @@ async function writeChunks(
   const packing = packChunks(await toRecords(snapshot, task), stored, services.device.newId);
   const { root, fresh } = await runStepsInTask(packing, task);
   try {
-    for (const batch of inBatches(fresh)) {
+    for (const batch of createBatches(fresh, CHUNKS_PER_WRITE)) {
       await task.checkpoint();
       await services.storage.write(batch.map(({ id, json }) => [prefix + id, toValue(json)]));
     }

@@ -14,7 +14,7 @@ import type { KeyValueStore, StorageServices } from '@/types/storage.types';
 import { onForegroundChange } from './appForeground';
 import { createStorageScheduler } from './createStorageScheduler';
 
-/** Only a listing reads this many keys at once, and its keys are adjacent. */
+/** Only the results of `keysUnder` are read in batches this large, so their keys are adjacent. */
 const RANGE_READ_MIN_KEYS = 32;
 
 /** Reads from the lowest to the highest of `keys` in two requests, instead of one per key. */
