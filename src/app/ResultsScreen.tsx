@@ -2,13 +2,11 @@ import React from 'react';
 
 import { ExportButton } from '@/components/results/ExportButton';
 import { NoResults } from '@/components/results/NoResults';
+import { ResultsGate } from '@/components/results/ResultsGate';
 import { ResultsList } from '@/components/results/ResultsList';
-import { Page } from '@/components/shared/Page';
 import { ScreenFrame } from '@/components/shared/ScreenFrame';
-import { TaskProgress } from '@/components/shared/TaskProgress';
 import { TitleBar } from '@/components/shared/TitleBar';
 import { useResults } from '@/hooks/figures/useResults';
-import { useResultsTask } from '@/hooks/figures/useResultsTask';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
 const MeasuredResults: React.FC = () => {
@@ -27,13 +25,8 @@ const MeasuredResults: React.FC = () => {
   );
 };
 
-export const ResultsScreen: React.FC = () => {
-  const { goBack } = useAppNavigation();
-  const { isReady, fraction } = useResultsTask();
-  if (isReady) return <MeasuredResults />;
-  return (
-    <Page title="Results" onBack={goBack}>
-      <TaskProgress label="Measuring…" fraction={fraction} onCancel={goBack} />
-    </Page>
-  );
-};
+export const ResultsScreen: React.FC = () => (
+  <ResultsGate title="Results">
+    <MeasuredResults />
+  </ResultsGate>
+);

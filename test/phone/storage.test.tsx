@@ -3,6 +3,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
 import { BackHandler } from 'react-native';
 
+import { UnreadableError } from '@/core/storage/UnreadableError';
 import { editSheet } from '@/store/editor/editProject';
 
 import {
@@ -119,6 +120,13 @@ describe('the recovery screen', () => {
     await waitForText('Saved');
     expect(await findTotalArea()).toHaveTextContent(/2 m²/);
     consoleError.mockRestore();
+  });
+
+  test('names damaged data as the cause', async () => {
+    ErrorUtils.setGlobalHandler(jest.fn());
+    await renderAppWithProject(ANN);
+    act(() => ErrorUtils.getGlobalHandler()(new UnreadableError('damaged'), true));
+    expect(screen.getByText(/Couldn't read a sheet/)).toBeOnTheScreen();
   });
 
   test('keeps a trial through a fatal uncaught error', async () => {

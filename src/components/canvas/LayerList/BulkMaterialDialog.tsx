@@ -3,10 +3,12 @@ import React, { useState } from 'react';
 import { MaterialDialog } from '@/components/materials/MaterialDialog';
 import { Dialog } from '@/components/shared/Dialog';
 import { MenuRow } from '@/components/shared/MenuRow';
+import { Progress } from '@/components/shared/Progress';
 import { ToggleRow } from '@/components/shared/ToggleRow';
 import { useOpenProject } from '@/contexts/EditorContext';
 import { acceptsMaterial } from '@/core/materials/materialBasis';
 import { assignMaterial } from '@/core/materials/materialEdits';
+import { useResultsTask } from '@/hooks/figures/useResultsTask';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { editProject } from '@/store/editor/editProject';
 import type { Layer } from '@/types/drawing.types';
@@ -26,6 +28,14 @@ export const BulkMaterialDialog: React.FC<BulkMaterialDialogProps> = ({
   const { materials } = useOpenProject();
   const [isCreating, setCreating] = useState(materials.length === 0);
   const layerIds = new Set(layers.map(({ id }) => id));
+  const { isReady, fraction } = useResultsTask();
+  if (!isReady) {
+    return (
+      <Dialog title={title} onClose={onClose}>
+        <Progress label="Measuring…" fraction={fraction} />
+      </Dialog>
+    );
+  }
   if (isCreating)
     return <MaterialDialog materialId={null} initialLayerIds={layerIds} onClose={onClose} />;
 

@@ -3,12 +3,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ActionButton } from '@/components/shared/ActionButton';
 import { AppText } from '@/components/shared/AppText';
+import { Progress } from '@/components/shared/Progress';
 import { useEditState } from '@/contexts/EditorContext';
 import { getTotalCost } from '@/core/materials/getQuantities';
 import { formatMoney } from '@/core/materials/money';
 import { formatQuantity } from '@/core/materials/quantityUnits';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { useResults } from '@/hooks/figures/useResults';
+import { useResultsTask } from '@/hooks/figures/useResultsTask';
 import { useMoneyFormat } from '@/hooks/materials/useMoneyFormat';
 import { useSavedMaterials } from '@/hooks/materials/useSavedMaterials';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
@@ -23,8 +25,7 @@ import { MaterialChip } from './MaterialChip';
 /** Shows two rows of chips and the top of a third. A constant height keeps the stage still. */
 const CHIP_AREA_HEIGHT = 112;
 
-/** Takes the place of the layer strip and the figures while materials are being assigned. */
-export const MaterialPanel: React.FC = () => {
+const MeasuredMaterialPanel: React.FC = () => {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { hasScale } = getSurface(useEditState().sheet);
@@ -93,8 +94,25 @@ export const MaterialPanel: React.FC = () => {
   );
 };
 
+/** Replaces the layer strip and the figures while materials are being assigned. */
+export const MaterialPanel: React.FC = () => {
+  const { isReady, fraction } = useResultsTask();
+  if (isReady) return <MeasuredMaterialPanel />;
+  return (
+    <View style={styles.progress}>
+      <Progress label="Measuring…" fraction={fraction} />
+    </View>
+  );
+};
+
 const styles = StyleSheet.create({
   panel: { flexGrow: 1, flexShrink: 1, backgroundColor: palette.paper },
+  progress: {
+    flexGrow: 1,
+    height: CHIP_AREA_HEIGHT,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   chipArea: { height: CHIP_AREA_HEIGHT },
   chips: {
     flexDirection: 'row',

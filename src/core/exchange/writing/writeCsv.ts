@@ -64,10 +64,21 @@ const getCentroidDegrees = ({ centroid }: CsvRow, axis: 'lat' | 'lng'): number |
 const includeIf = (condition: boolean, ...columns: Column[]): Column[] =>
   condition ? columns : [];
 
-function createColumns(project: Project, { metric, imperial, decimalMark }: Notation): Column[] {
-  const drawnSheets = project.sheets.filter(({ layers }) =>
-    layers.some(({ vertices }) => vertices.length > 0),
-  );
+/** Yields after each sheet, because reading its layers may parse them. */
+function* listDrawnSheets({ sheets }: Project): Steps<Sheet[]> {
+  const drawnSheets: Sheet[] = [];
+  for (const sheet of sheets) {
+    if (sheet.layers.some(({ vertices }) => vertices.length > 0)) drawnSheets.push(sheet);
+    yield;
+  }
+  return drawnSheets;
+}
+
+function createColumns(
+  project: Project,
+  drawnSheets: Sheet[],
+  { metric, imperial, decimalMark }: Notation,
+): Column[] {
   const sheets = drawnSheets.length > 0 ? drawnSheets : project.sheets;
   const units = [
     ...(sheets.some((sheet) => getSurface(sheet).hasScale) ? [metric, imperial] : []),
@@ -166,7 +177,7 @@ function createColumns(project: Project, { metric, imperial, decimalMark }: Nota
 }
 
 function* writeRows({ project, notation }: ExportJob, write: WriteText): Steps {
-  const columns = createColumns(project, notation);
+  const columns = createColumns(project, yield* listDrawnSheets(project), notation);
   const writeCells = createCsvWriter(write, notation.decimalMark);
   writeCells(columns.map(([heading]) => heading));
   yield* chainSteps(project.sheets, (sheet) =>
