@@ -56,6 +56,8 @@ export interface AppSide {
   report(id: number, fraction: number): void;
   /** Null if there is no such file. */
   readSlice(id: number, name: string, offset: number): Promise<FileSlice | null>;
+  /** Runs one of the jobs that the app offers to this host. */
+  runAppJob(name: string, input: unknown): Promise<unknown> | undefined;
 }
 
 /** What crosses to or from a web view: each slice of a message's bytes, and then the message. */

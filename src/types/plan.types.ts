@@ -16,13 +16,19 @@ export interface Pen {
   layerId: string;
 }
 
-/** The visible paths of a PDF page as line segments, in drawing order and in picture pixels. */
-export interface PlanGeometry {
-  size: Size;
+/** Line segments in drawing order and in picture pixels. */
+export interface PlanSegments {
   /** `x1, y1, x2, y2` of each segment. */
   coordinates: Float32Array;
-  /** Each segment's index in `pens`. */
+  /** Each segment's index in the page's `pens`. */
   penIndices: Uint32Array;
+}
+
+/** The paths of a PDF page. Its own segments continue under small masks, such as a tag's. */
+export interface PlanGeometry extends PlanSegments {
+  size: Size;
+  /** The segments without any part that a later fill hides. */
+  visible: PlanSegments;
   pens: Pen[];
   /** The bounds of the page's large raster images. */
   imageBoxes: Box[];

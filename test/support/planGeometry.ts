@@ -28,7 +28,7 @@ export function createGeometry(paths: PlanPath[], degrees = 0) {
       layerId: '',
     };
     const addPath = isFill ? builder.addFill : builder.addStroke;
-    addPath(toPixels(rings), pen, clip ? intersectClip(page, toPixels(clip)) : page);
+    addPath(toPixels(rings), pen, clip ? intersectClip(page, toPixels(clip)) : page, true);
   }
   return builder.build();
 }

@@ -26,6 +26,7 @@ interface Host {
 export function createCaller<Jobs extends JobTable>(
   files: Pick<FileStore, 'read'>,
   start: (onLost: () => void) => HostChannel,
+  runAppJob: AppSide['runAppJob'] = () => undefined,
 ): Caller<Jobs> {
   const runningCalls = new Map<number, CallOptions>();
   const outgoingFiles = new Map<string, Uint8Array>();
@@ -33,6 +34,7 @@ export function createCaller<Jobs extends JobTable>(
   let lastId = 0;
 
   const createAppSide = (sliceBytes: number): AppSide => ({
+    runAppJob,
     report: (id, fraction) => runningCalls.get(id)?.onProgress?.(fraction),
     async readSlice(id, name, offset) {
       const bytes = outgoingFiles.get(name) ?? (await files.read(name).catch(() => null));

@@ -1,12 +1,15 @@
 import { createBirpc } from 'birpc';
 
-import type { AppSide, Channel, HostSide, Job, JobTable } from '@/types/bridge.types';
+import type { AppSide, Caller, Channel, HostSide, Job, JobTable } from '@/types/bridge.types';
 
 import { createFileReceiver } from './fileReceiver';
 import { nextTask } from './nextTask';
 
-/** Answers the app's calls, inside a worker or a web view. */
-export function serveJobs(jobs: JobTable, channel: Channel): void {
+/** Answers the app's calls, inside a worker or a web view. Returns a caller of the app's jobs. */
+export function serveJobs<AppJobs extends JobTable>(
+  jobs: JobTable,
+  channel: Channel,
+): Caller<AppJobs> {
   const running = new Map<number, AbortController>();
 
   const jobFor = (id: number, signal: AbortSignal): Job => ({
@@ -38,4 +41,5 @@ export function serveJobs(jobs: JobTable, channel: Channel): void {
 
   const app = createBirpc<AppSide, HostSide>(host, { ...channel, timeout: -1 });
   const receiveFile = createFileReceiver(app.readSlice);
+  return (name, input) => app.runAppJob(name, input) as never;
 }

@@ -1,4 +1,4 @@
-import type { Caller, JobTable } from '@/types/bridge.types';
+import type { AppSide, Caller, JobTable } from '@/types/bridge.types';
 import type { FileStore } from '@/types/files.types';
 
 import { createCaller } from './createCaller';
@@ -8,13 +8,18 @@ import { workerChannel } from './workerChannel';
 export const createWorkerCaller = <Jobs extends JobTable>(
   files: FileStore,
   startWorker: () => Worker,
+  runAppJob?: AppSide['runAppJob'],
 ): Caller<Jobs> =>
-  createCaller(files, (onLost) => {
-    const worker = startWorker();
-    function terminate(): void {
-      worker.terminate();
-      onLost();
-    }
-    worker.addEventListener('error', terminate);
-    return { ...workerChannel(worker), sliceBytes: Infinity, terminate };
-  });
+  createCaller(
+    files,
+    (onLost) => {
+      const worker = startWorker();
+      function terminate(): void {
+        worker.terminate();
+        onLost();
+      }
+      worker.addEventListener('error', terminate);
+      return { ...workerChannel(worker), sliceBytes: Infinity, terminate };
+    },
+    runAppJob,
+  );

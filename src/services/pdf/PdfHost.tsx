@@ -9,12 +9,12 @@ import { decodeJobs } from '@/services/pictures/decodeJobs';
 
 import { openDocument } from './openDocument';
 import { pdfJobs } from './pdfJobs';
-import { planJobs } from './planJobs';
+import { createPlanJobs } from './planJobs';
 import { createStructureJobs } from './structure/structureJobs';
 
 const jobs = {
   ...pdfJobs,
-  ...planJobs,
+  ...createPlanJobs(pdfJobs),
   // TIFFs are decoded here too, because each further web view costs memory.
   ...decodeJobs,
   // pdf.js already holds the file, so the app does not send it twice.

@@ -3,15 +3,9 @@ import { createWorkerCaller } from '@/services/bridge/workerCaller';
 import type { Caller } from '@/types/bridge.types';
 import type { FileStore } from '@/types/files.types';
 
-import type { PdfWorkers } from './openDocument';
 import type { PdfJobs } from './pdfJobs';
 import type { PlanJobs } from './planJobs';
-import { startParser, startRenderer } from './startWorkers';
-
-async function startWorkers(): Promise<PdfWorkers> {
-  const [parser, renderer] = await Promise.all([startParser(), startRenderer()]);
-  return { parser, renderer };
-}
+import { startWorkers } from './startWorkers';
 
 /** pdf.js is loaded by the first call, so that the app starts without it. */
 export function createBrowserPdfCaller(files: FileStore): Caller<PdfJobs> {
@@ -35,11 +29,12 @@ export function createBrowserPdfCaller(files: FileStore): Caller<PdfJobs> {
     (loading ??= loadCaller()).then((call) => call(name, input, options));
 }
 
-export const createBrowserPlanCaller = (files: FileStore): Caller<PlanJobs> =>
+export const createBrowserPlanCaller = (
+  files: FileStore,
+  callPdf: Caller<PdfJobs>,
+): Caller<PlanJobs> =>
   createWorkerCaller(
-    {
-      ...files,
-      read: async (name) => (await import('./inPageCaller')).createFileReader(files)(name),
-    },
+    files,
     () => new Worker(new URL('./planWorker', window.location.href)),
+    callPdf,
   );

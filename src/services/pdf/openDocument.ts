@@ -13,8 +13,7 @@ import type { Job } from '@/types/bridge.types';
 
 export interface PdfWorkers {
   parser: Worker;
-  /** Undefined where no page is drawn. */
-  renderer?: Worker;
+  renderer: Worker;
 }
 
 export interface PdfJob extends Pick<Job, 'signal' | 'readFile'> {
@@ -48,7 +47,7 @@ const DATA_FOLDERS = { cMapUrl: 'cmaps', standardFontDataUrl: 'standard_fonts', 
 
 function terminateWorkers(workers?: PdfWorkers): void {
   workers?.parser.terminate();
-  workers?.renderer?.terminate();
+  workers?.renderer.terminate();
 }
 
 function loadDocument(
@@ -74,7 +73,7 @@ function loadDocument(
   const starting = Promise.resolve(startWorkers?.());
   const loading = starting.then((workers) => {
     const worker = PDFWorker.create({ port: workers?.parser, verbosity });
-    if (workers?.renderer) GlobalWorkerOptions.rendererPorts = [workers.renderer];
+    if (workers) GlobalWorkerOptions.rendererPorts = [workers.renderer];
     return getDocument({
       data,
       password,

@@ -16,6 +16,7 @@ import {
   type PdfAccess,
   type PdfJob,
 } from './openDocument';
+import { readOperators } from './readOperators';
 import { getRasterBox, readTextLines } from './readTextLines';
 import type { ViewportMeasure } from './structure/readMeasures';
 
@@ -120,6 +121,13 @@ async function readScales(
 const preloadReader = async (): Promise<null> => null;
 
 /** All that needs pdf.js. It runs in the browser's page, or in a phone's hidden web view. */
-export const pdfJobs = { preloadReader, countPages, drawPage, readTextLines, readScales };
+export const pdfJobs = {
+  preloadReader,
+  countPages,
+  drawPage,
+  readOperators,
+  readTextLines,
+  readScales,
+};
 
 export type PdfJobs = typeof pdfJobs;

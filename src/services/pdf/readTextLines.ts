@@ -17,6 +17,7 @@ import {
   type PageAccess,
   type PdfJob,
 } from './openDocument';
+import { readOperatorList } from './readOperators';
 
 type LayerConfig = Awaited<ReturnType<PDFDocumentProxy['getOptionalContentConfig']>>;
 type Glyph = { unicode: string } | number;
@@ -38,7 +39,7 @@ async function readCharacters(
   page: PDFPageProxy,
   layers: LayerConfig,
 ): Promise<{ characters: string; visibility: boolean[] }> {
-  const { fnArray, argsArray } = await page.getOperatorList();
+  const { fnArray, argsArray } = await readOperatorList(page);
   const nesting: boolean[] = [];
   const visibility: boolean[] = [];
   let characters = '';

@@ -1,5 +1,7 @@
 import { createOfflineFault } from '@/core/pictures/PictureFault';
 
+import type { PdfWorkers } from './openDocument';
+
 /** Resolves at the worker's first message, which pdf.js sends once it is ready. */
 const startWorker = (url: string): Promise<Worker> =>
   new Promise<Worker>((resolve, reject) => {
@@ -8,6 +10,10 @@ const startWorker = (url: string): Promise<Worker> =>
     worker.addEventListener('error', () => reject(createOfflineFault()), { once: true });
   });
 
-// `metro.config.js` copies both scripts to `public/vendor/`.
-export const startParser = (): Promise<Worker> => startWorker('/vendor/pdf.worker.mjs');
-export const startRenderer = (): Promise<Worker> => startWorker('/vendor/pdf.renderer.mjs');
+export async function startWorkers(): Promise<PdfWorkers> {
+  // `metro.config.js` copies both scripts to `public/vendor/`.
+  const [parser, renderer] = await Promise.all(
+    ['/vendor/pdf.worker.mjs', '/vendor/pdf.renderer.mjs'].map(startWorker),
+  );
+  return { parser, renderer };
+}

@@ -22,7 +22,8 @@ export function createBrowserPictureServices(base: BaseServices): PictureService
   // Fetched now, so that a picture still imports after the connection drops.
   call('wake', undefined).catch(() => null);
 
-  const callPlan = createBrowserPlanCaller(base.files);
+  const callPdf = createBrowserPdfCaller(base.files);
+  const callPlan = createBrowserPlanCaller(base.files, callPdf);
   const callStructure = createWorkerCaller<StructureJobs>(
     base.files,
     () => new Worker(new URL('../pdf/structure/structureWorker', window.location.href)),
@@ -33,7 +34,7 @@ export function createBrowserPictureServices(base: BaseServices): PictureService
   );
 
   return {
-    ...createPdfServices(base, createBrowserPdfCaller(base.files), callStructure, callPlan),
+    ...createPdfServices(base, callPdf, callStructure, callPlan),
     ...createDecodeServices(base, callDecoder),
     async pickPhotos(origin) {
       const launch = origin === 'camera' ? launchCameraAsync : launchImageLibraryAsync;

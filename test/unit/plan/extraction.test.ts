@@ -1,5 +1,7 @@
 import { MAX_PLAN_SEGMENTS } from '@/core/plan/extraction/createGeometryBuilder';
 import { extractGeometry } from '@/core/plan/extraction/extractGeometry';
+import { packOperatorsInSteps } from '@/core/plan/extraction/packOperators';
+import { runSteps } from '@/core/tasks';
 
 type Operator = [name: string, ...args: unknown[]];
 
@@ -9,8 +11,8 @@ const codes = new Proxy({} as Record<string, number>, {
   get: (_, name: string) => (names.includes(name) ? names.indexOf(name) : names.push(name) - 1),
 });
 
-const extract = (...operators: Operator[]) =>
-  extractGeometry({
+function extract(...operators: Operator[]) {
+  const steps = packOperatorsInSteps({
     fnArray: operators.map(([name]) => codes[name]),
     argsArray: operators.map(([, ...args]) => args),
     codes,
@@ -18,6 +20,8 @@ const extract = (...operators: Operator[]) =>
     size: { width: 1000, height: 1000 },
     isVisible: ({ id }) => id !== 'hidden',
   });
+  return extractGeometry(runSteps(steps));
+}
 
 const getCoordinates = (...operators: Operator[]) => [...extract(...operators)!.coordinates];
 
@@ -85,6 +89,109 @@ test('a curve is flattened to points on it', () => {
 test('the bounds of a large image are kept', () => {
   const geometry = extract(['transform', 400, 0, 0, 300, 10, 20], ['paintImageXObject', 'image']);
   expect(geometry?.imageBoxes).toEqual([{ minX: 10, minY: 20, maxX: 410, maxY: 320 }]);
+});
+
+test('each strip of a scan that pdf.js has grouped is an image', () => {
+  const strips = [0, 50].map((y) => ({ transform: [400, 0, 0, 50, 0, y] }));
+  expect(extract(['paintImageMaskXObjectGroup', strips])?.imageBoxes).toEqual([
+    { minX: 0, minY: 0, maxX: 400, maxY: 50 },
+    { minX: 0, minY: 50, maxX: 400, maxY: 100 },
+  ]);
+});
+
+test("a hairline in its fill's colour is not a line of the drawing", () => {
+  const geometry = extract(['setLineWidth', 0], createPath('fillStroke', 0, 0, 50, 0, 50, 10));
+  expect(geometry?.pens).toMatchObject([{ isFill: true }]);
+});
+
+test('a path that is too small to see is reduced to its chord', () => {
+  const dot = createPath('stroke', 5, 5, 5.125, 5.25, 5.25, 5.125, 5.25, 5);
+  expect(getCoordinates(dot)).toEqual([5, 5, 5.25, 5]);
+});
+
+test('an annotation is left out', () => {
+  expect(getCoordinates(['beginAnnotation'], line, ['endAnnotation'])).toEqual([]);
+});
+
+test('a transparency group clips its paths to its bounds', () => {
+  const group: Operator = ['beginGroup', { matrix: [2, 0, 0, 2, 0, 0], bbox: [0, 0, 25, 25] }];
+  expect(getCoordinates(group, line, ['endGroup'])).toEqual([0, 10, 50, 10]);
+});
+
+test('the paths of a soft mask are left out', () => {
+  expect(getCoordinates(['beginGroup', { smask: {} }], line, ['endGroup'])).toEqual([]);
+});
+
+describe('paint order', () => {
+  const WHOLE_LINE = [0, 10, 100, 10];
+  const INTERRUPTED_LINE = [0, 10, 40, 10, 60, 10, 100, 10];
+  const white: Operator = ['setFillRGBColor', '#ffffff'];
+  const tag = createPath('fill', 40, 0, 60, 0, 60, 20, 40, 20);
+
+  function getVisibleStrokes(...operators: Operator[]) {
+    const { visible, pens } = extract(white, ...operators)!;
+    return [...visible.coordinates].filter(
+      (_, index) => !pens[visible.penIndices[index >> 2]].isFill,
+    );
+  }
+
+  test('a later fill hides the part of a line under it', () => {
+    expect(getVisibleStrokes(line, tag)).toEqual(INTERRUPTED_LINE);
+  });
+
+  test('an earlier fill hides nothing', () => {
+    expect(getVisibleStrokes(tag, line)).toEqual(WHOLE_LINE);
+  });
+
+  test('a line continues under a tag, for finding walls', () => {
+    expect(getCoordinates(line, white, tag).slice(0, 4)).toEqual(WHOLE_LINE);
+  });
+
+  test('a wipeout cuts a line for finding walls too', () => {
+    const wipeout = createPath('fill', 40, 0, 400, 0, 400, 300, 40, 300);
+    expect(getCoordinates(line, white, wipeout).slice(0, 4)).toEqual([0, 10, 40, 10]);
+  });
+
+  test('a triangle hides only what is within it', () => {
+    const triangle = createPath('fill', 40, 0, 60, 0, 60, 20, 40, 0, 40, 0);
+    expect(getVisibleStrokes(line, triangle)).toEqual([0, 10, 50, 10, 60, 10, 100, 10]);
+  });
+
+  test('a line along the edge of a fill stays visible', () => {
+    expect(getVisibleStrokes(line, createPath('fill', 40, 10, 60, 10, 60, 20, 40, 20))).toEqual(
+      WHOLE_LINE,
+    );
+  });
+
+  test('a line shows through a hole in a fill', () => {
+    const outer = [0, 0, 0, 1, 100, 0, 1, 100, 20, 1, 0, 20];
+    const hole = [0, 40, 5, 1, 60, 5, 1, 60, 15, 1, 40, 15];
+    const frame: Operator = ['constructPath', codes.eoFill, [[...outer, ...hole]]];
+    expect(getVisibleStrokes(line, frame)).toEqual([40, 10, 60, 10]);
+  });
+
+  test('a fill hides nothing outside its clip', () => {
+    const clip = createPath('endPath', 40, 0, 60, 0, 60, 20, 40, 20);
+    const page = createPath('fill', 0, 0, 1000, 0, 1000, 1000, 0, 1000);
+    expect(getVisibleStrokes(line, ['clip'], clip, page)).toEqual(INTERRUPTED_LINE);
+  });
+
+  test.each<[string, Operator[]]>([
+    ['translucent', [['setGState', [['ca', 0.5]]]]],
+    ['multiplied', [['setGState', [['BM', 'multiply']]]]],
+    ['soft-masked', [['setGState', [['SMask', true]]]]],
+    ['a pattern', [['setFillColorN']]],
+    [
+      'in a translucent group',
+      [
+        ['setGState', [['ca', 0.5]]],
+        ['beginGroup', {}],
+        ['setGState', [['ca', 1]]],
+      ],
+    ],
+  ])('a fill that is %s hides nothing', (_, state) => {
+    expect(getVisibleStrokes(line, ...state, tag)).toEqual(WHOLE_LINE);
+  });
 });
 
 test('a page past the segment limit gives no geometry', () => {

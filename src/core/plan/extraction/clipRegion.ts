@@ -1,12 +1,14 @@
-import { boxAround, boxesMeet } from '@/core/geometry/boxes';
+import { boxAround, boxHolds, getBoxArea } from '@/core/geometry/boxes';
 import { boxInBoth } from '@/core/geometry/boxIndex';
-import { interpolatePoint, isInRing } from '@/core/geometry/polygons';
+import { getSignedArea, interpolatePoint, isInRing } from '@/core/geometry/polygons';
 import type { Box, Point } from '@/types/geometry.types';
 
 /** The intersection of `box` and every polygon, each under the even-odd rule. */
 export interface ClipRegion {
   box: Box;
   polygons: Point[][][];
+  /** A clipping path was simplified or dropped, so the true region is smaller. */
+  isApproximate?: boolean;
 }
 
 /** A more detailed clipping path is replaced by its bounding box, which bounds the cost per segment. */
@@ -14,19 +16,20 @@ const MAX_CLIP_VERTICES = 400;
 const MAX_CLIP_POLYGONS = 4;
 /** In picture pixels. Keeps a line that lies on the edge of a rectangular clip. */
 const BOX_MARGIN = 0.01;
-
-const isCornerOf = (box: Box, { x, y }: Point): boolean =>
-  Math.min(x - box.minX, box.maxX - x) < BOX_MARGIN &&
-  Math.min(y - box.minY, box.maxY - y) < BOX_MARGIN;
+const MIN_RECTANGLE_COVERAGE = 1 - 1e-6;
 
 export function intersectClip(clip: ClipRegion, rings: Point[][]): ClipRegion {
-  const points = rings.flat();
+  const points = rings.length === 1 ? rings[0] : rings.flat();
   const box = boxAround(points);
-  const isRectangle = points.length === 5 && points.every((point) => isCornerOf(box, point));
-  const isBoxEnough = isRectangle || points.length > MAX_CLIP_VERTICES;
+  const isRectangle =
+    rings.length === 1 &&
+    Math.abs(getSignedArea(points)) >= MIN_RECTANGLE_COVERAGE * getBoxArea(box);
+  const isTooDetailed = points.length > MAX_CLIP_VERTICES;
+  const polygons = isRectangle || isTooDetailed ? clip.polygons : [...clip.polygons, rings];
   return {
     box: boxInBoth(clip.box, box),
-    polygons: isBoxEnough ? clip.polygons : [...clip.polygons, rings].slice(-MAX_CLIP_POLYGONS),
+    polygons: polygons.slice(-MAX_CLIP_POLYGONS),
+    isApproximate: clip.isApproximate || isTooDetailed || polygons.length > MAX_CLIP_POLYGONS,
   };
 }
 
@@ -58,20 +61,39 @@ export const isUnclipped = ({ box, polygons }: ClipRegion, bounds: Box): boolean
   bounds.minY >= box.minY &&
   bounds.maxY <= box.maxY;
 
-/** The parts of the segment that `clip` leaves visible. */
-export function clipSegment({ box, polygons }: ClipRegion, from: Point, to: Point): Point[][] {
-  if (!boxesMeet(box, boxAround([from, to]))) return [];
+const isInPolygons = (polygons: Point[][][], point: Point): boolean =>
+  polygons.every((rings) =>
+    rings.reduce((isInside, ring) => isInside !== isInRing(ring, point), false),
+  );
+
+export const isInRegion = ({ box, polygons }: ClipRegion, point: Point): boolean =>
+  boxHolds(box, point) && isInPolygons(polygons, point);
+
+/** The parameters in `[0, 1]` between which the segment is within `box`. */
+function clipToBox(box: Box, from: Point, to: Point): [number, number] {
   const [startX, endX] = clipAxis(from.x, to.x - from.x, box.minX, box.maxX);
   const [startY, endY] = clipAxis(from.y, to.y - from.y, box.minY, box.maxY);
-  const [start, end] = [Math.max(startX, startY), Math.min(endX, endY)];
-  if (start >= end) return [];
+  return [Math.max(startX, startY), Math.min(endX, endY)];
+}
 
-  const crossings = polygons.flat().flatMap((ring) => findCrossings(from, to, ring));
-  const cuts = [start, ...crossings.filter((t) => t > start && t < end).sort((a, b) => a - b), end];
-  const isVisible = (point: Point): boolean =>
-    polygons.every((rings) => rings.filter((ring) => isInRing(ring, point)).length % 2 === 1);
+/** The parameters, ascending, at which the segment may enter or leave `region`. */
+export function findRegionCrossings(region: ClipRegion, from: Point, to: Point): number[] {
+  const [start, end] = clipToBox(region.box, from, to);
+  if (start >= end) return [];
+  const crossings = [start, end];
+  for (const rings of region.polygons) {
+    for (const ring of rings) {
+      for (const t of findCrossings(from, to, ring)) if (t > start && t < end) crossings.push(t);
+    }
+  }
+  return crossings.length > 2 ? crossings.sort((a, b) => a - b) : crossings;
+}
+
+/** The parts of the segment that `clip` leaves visible. */
+export function clipSegment(clip: ClipRegion, from: Point, to: Point): Point[][] {
+  const cuts = findRegionCrossings(clip, from, to);
   return cuts
     .slice(1)
     .map((cut, index) => [interpolatePoint(from, to, cuts[index]), interpolatePoint(from, to, cut)])
-    .filter(([a, b]) => isVisible(interpolatePoint(a, b, 0.5)));
+    .filter(([a, b]) => isInPolygons(clip.polygons, interpolatePoint(a, b, 0.5)));
 }

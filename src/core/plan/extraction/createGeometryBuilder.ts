@@ -3,9 +3,13 @@ import { getSignedArea, isInRing } from '@/core/geometry/polygons';
 import type { Box, Point, Size } from '@/types/geometry.types';
 import type { Pen, PlanGeometry } from '@/types/plan.types';
 
-import { clipSegment, isUnclipped, type ClipRegion } from './clipRegion';
+import { clipSegment, intersectClip, isUnclipped, type ClipRegion } from './clipRegion';
+import { createSegmentList } from './createSegmentList';
 import { createStrokeReader } from './createStrokeReader';
-import { isDark, isWhite } from './pens';
+import { joinTinySegments } from './flattenPath';
+import { indexMasks, type Mask } from './indexMasks';
+import { isDark, isSamePen, isWhite } from './pens';
+import { removeHiddenParts } from './removeHiddenParts';
 
 export const MAX_PLAN_SEGMENTS = 1_000_000;
 
@@ -13,11 +17,13 @@ export const MAX_PLAN_SEGMENTS = 1_000_000;
 const MAX_NESTED_RINGS = 300;
 /** In picture pixels. Smaller images are logos and pattern tiles. */
 const MIN_IMAGE_EXTENT = 150;
-const INITIAL_CAPACITY = 4096;
+/** In picture pixels. Smaller fills are lettering and stipple, and hide too little to matter. */
+const MIN_MASK_EXTENT = 4;
 
 export interface GeometryBuilder {
   addStroke(polylines: Point[][], pen: Pen, clip: ClipRegion): void;
-  addFill(rings: Point[][], pen: Pen, clip: ClipRegion): void;
+  /** A fill that `isOpaque` hides what was painted under it, unless it is a pattern. */
+  addFill(rings: Point[][], pen: Pen, clip: ClipRegion, isOpaque: boolean): void;
   addImage(box: Box): void;
   isOverLimit(): boolean;
   build(): PlanGeometry;
@@ -40,62 +46,50 @@ function orientRings(rings: Point[][]): Point[][] {
 }
 
 export function createGeometryBuilder(size: Size): GeometryBuilder {
-  let coordinates = new Float32Array(4 * INITIAL_CAPACITY);
-  let penIndices = new Uint32Array(INITIAL_CAPACITY);
-  let count = 0;
+  const segments = createSegmentList();
   const pens: Pen[] = [];
   const imageBoxes: Box[] = [];
+  const masks: Mask[] = [];
   const readStrokes = createStrokeReader();
   let lastDarkFill: { ring: Point[]; pen: Pen } | null = null;
-  const indexByKey = new Map<string, number>();
-  const indexByPen = new WeakMap<Pen, number>();
+  const penIndicesByColor = new Map<string, number[]>();
+
+  const isOverLimit = (): boolean => segments.getCount() > MAX_PLAN_SEGMENTS;
 
   function getPenIndex(pen: Pen): number {
-    let index = indexByPen.get(pen);
-    if (index === undefined) {
-      const key = Object.values(pen).join();
-      index = indexByKey.get(key) ?? pens.push(pen) - 1;
-      indexByKey.set(key, index);
-      indexByPen.set(pen, index);
-    }
-    return index;
+    const indices = penIndicesByColor.get(pen.color) ?? [];
+    const knownIndex = indices.find((index) => isSamePen(pen, pens[index]));
+    if (knownIndex !== undefined) return knownIndex;
+    penIndicesByColor.set(pen.color, [pens.length, ...indices]);
+    return pens.push(pen) - 1;
   }
 
-  function doubleCapacity(): void {
-    const previous = { coordinates, penIndices };
-    coordinates = new Float32Array(8 * count);
-    coordinates.set(previous.coordinates);
-    penIndices = new Uint32Array(2 * count);
-    penIndices.set(previous.penIndices);
-  }
-
-  function addSegment(from: Point, to: Point, penIndex: number): void {
-    if ((from.x === to.x && from.y === to.y) || count > MAX_PLAN_SEGMENTS) return;
-    if (count === penIndices.length) doubleCapacity();
-    coordinates[4 * count] = from.x;
-    coordinates[4 * count + 1] = from.y;
-    coordinates[4 * count + 2] = to.x;
-    coordinates[4 * count + 3] = to.y;
-    penIndices[count++] = penIndex;
+  function addMask(region: ClipRegion): void {
+    const segmentCount = segments.getCount();
+    if (segmentCount > 0 && !region.isApproximate && getBoxExtent(region.box) >= MIN_MASK_EXTENT)
+      masks.push({ region, segmentCount });
   }
 
   function addStroke(polylines: Point[][], pen: Pen, clip: ClipRegion): void {
     const penIndex = getPenIndex(pen);
-    for (const points of polylines) {
+    for (const polyline of polylines) {
+      if (isOverLimit()) return;
+      const points = joinTinySegments(polyline);
       const needsClipping = !isUnclipped(clip, boxAround(points));
       for (let index = 1; index < points.length; index++) {
-        if (!needsClipping) addSegment(points[index - 1], points[index], penIndex);
+        if (!needsClipping) segments.add(points[index - 1], points[index], penIndex);
         else {
           const parts = clipSegment(clip, points[index - 1], points[index]);
-          for (const [from, to] of parts) addSegment(from, to, penIndex);
+          for (const [from, to] of parts) segments.add(from, to, penIndex);
         }
       }
     }
   }
 
-  function addFill(rings: Point[][], pen: Pen, clip: ClipRegion): void {
+  function addFill(rings: Point[][], pen: Pen, clip: ClipRegion, isOpaque: boolean): void {
     const strokes = readStrokes(rings, pen);
     if (strokes) return strokes.forEach((stroke) => addStroke([stroke.points], stroke.pen, clip));
+    if (isOpaque && pen.color !== 'pattern') addMask(intersectClip(clip, rings));
     const oriented = orientRings(rings);
     const under = isWhite(pen) && lastDarkFill;
     // Some plans are one dark footprint, with the rooms painted on it in white.
@@ -118,11 +112,10 @@ export function createGeometryBuilder(size: Size): GeometryBuilder {
     addStroke,
     addFill,
     addImage: (box) => void (getBoxExtent(box) >= MIN_IMAGE_EXTENT && imageBoxes.push(box)),
-    isOverLimit: () => count > MAX_PLAN_SEGMENTS,
+    isOverLimit,
     build: () => ({
+      ...removeHiddenParts(segments.build(), pens, indexMasks(masks, size)),
       size,
-      coordinates: coordinates.slice(0, 4 * count),
-      penIndices: penIndices.slice(0, count),
       pens,
       imageBoxes,
     }),

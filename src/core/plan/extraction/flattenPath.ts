@@ -1,3 +1,4 @@
+import { distanceBetween } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 
 /** A PDF transformation matrix, `[a, b, c, d, e, f]`. */
@@ -9,6 +10,8 @@ const PATH_COMMANDS = { move: 0, line: 1, cubic: 2, quadratic: 3, close: 4 } as 
 /** The greatest distance from a curve to its chords, in picture pixels. */
 const FLATNESS = 0.02;
 const MAX_CURVE_STEPS = 24;
+/** In picture pixels. */
+const MAX_TINY_LENGTH = 0.5;
 
 export const multiplyMatrices = (outer: Matrix, inner: Matrix): Matrix => [
   outer[0] * inner[0] + outer[2] * inner[1],
@@ -42,10 +45,15 @@ function appendCubic(points: Point[], b: Point, c: Point, d: Point): void {
 }
 
 /** Converts pdf.js path `data` to one polyline per subpath. A closed one repeats its first point. */
-export function flattenPath(data: ArrayLike<number>, matrix: Matrix): Point[][] {
+export function flattenPath(
+  data: ArrayLike<number>,
+  matrix: Matrix,
+  start = 0,
+  end = data.length,
+): Point[][] {
   const polylines: Point[][] = [];
   let points: Point[] = [];
-  let index = 0;
+  let index = start;
   const readPoint = (): Point => {
     const x = data[index++];
     const y = data[index++];
@@ -56,7 +64,7 @@ export function flattenPath(data: ArrayLike<number>, matrix: Matrix): Point[][] 
   };
 
   // Only glyph outlines have quadratic commands, and they are not in an operator list.
-  while (index < data.length) {
+  while (index < end) {
     const command = data[index++];
     if (command === PATH_COMMANDS.move) polylines.push((points = [readPoint()]));
     else if (points.length === 0) break;
@@ -65,6 +73,21 @@ export function flattenPath(data: ArrayLike<number>, matrix: Matrix): Point[][] 
     else appendCubic(points, readPoint(), readPoint(), readPoint());
   }
   return polylines.filter((polyline) => polyline.length > 1);
+}
+
+/** Drops each point between two tiny segments. Detailed furniture can hold a million of them. */
+export function joinTinySegments(points: Point[]): Point[] {
+  if (points.length <= 2) return points;
+  let previous = points[0];
+  return points.filter((point, index) => {
+    const isDropped =
+      index > 0 &&
+      index < points.length - 1 &&
+      distanceBetween(previous, point) < MAX_TINY_LENGTH &&
+      distanceBetween(point, points[index + 1]) < MAX_TINY_LENGTH;
+    if (!isDropped) previous = point;
+    return !isDropped;
+  });
 }
 
 export function flattenRectangle([x1, y1, x2, y2]: number[], matrix: Matrix): Point[][] {

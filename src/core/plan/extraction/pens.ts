@@ -8,6 +8,14 @@ export const isDark = (pen: Pen): boolean => /^#(?:[0-9a].){3}$/.test(pen.color)
 /** Neither dark nor grey. */
 export const isTint = (pen: Pen): boolean => !isDark(pen) && !/^#(.).\1.\1.$/.test(pen.color);
 
+export const isSamePen = (a: Pen, b: Pen): boolean =>
+  a.isFill === b.isFill &&
+  a.width === b.width &&
+  a.color === b.color &&
+  a.opacity === b.opacity &&
+  a.isDashed === b.isDashed &&
+  a.layerId === b.layerId;
+
 /** A cut line is this many times as wide as the median pen. */
 const CUT_PEN_RATIO = 2.5;
 

@@ -13,7 +13,8 @@ const MAX_BOX_WIDTH = 48;
 const MAX_EXTRA_PIECES = 200_000;
 
 /** Every visible line of the page. They are all in group 0. */
-export function indexLines({ coordinates, penIndices, pens }: PlanGeometry): PackedSegments | null {
+export function indexLines({ visible, pens }: PlanGeometry): PackedSegments | null {
+  const { coordinates, penIndices } = visible;
   const isInvisible = pens.map(isWhite);
   const values = new Float32Array(SEGMENT_STRIDE * (penIndices.length + MAX_EXTRA_PIECES));
   let [length, extraPieces] = [0, 0];

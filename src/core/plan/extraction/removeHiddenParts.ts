@@ -1,0 +1,116 @@
+import { interpolatePoint } from '@/core/geometry/polygons';
+import { add, distanceBetween, subtract } from '@/core/geometry/vectors';
+import type { Pen, PlanGeometry, PlanSegments } from '@/types/plan.types';
+
+import type { Edge } from '../planeMath';
+import { findRegionCrossings, isInRegion, type ClipRegion } from './clipRegion';
+import { createSegmentList } from './createSegmentList';
+import type { MaskSearch } from './indexMasks';
+import { isWhite } from './pens';
+
+/** A part of a segment, as parameters in `[0, 1]`. */
+type Interval = [start: number, end: number];
+
+/** All in picture pixels. */
+const EDGE_TOLERANCE = 0.15;
+/** A shorter segment is kept or removed whole. */
+const MIN_SPLIT_LENGTH = 2;
+/** The background of a tag or of a dimension's text is narrower than this. */
+const MIN_WIPEOUT_SIZE = 100;
+
+const getSegment = ({ coordinates }: PlanSegments, index: number): Edge => ({
+  from: { x: coordinates[4 * index], y: coordinates[4 * index + 1] },
+  to: { x: coordinates[4 * index + 2], y: coordinates[4 * index + 3] },
+});
+
+const isWipeout = ({ box }: ClipRegion): boolean =>
+  Math.min(box.maxX - box.minX, box.maxY - box.minY) >= MIN_WIPEOUT_SIZE;
+
+/** A part is hidden if `regions` cover both of its sides, so a line along a mask's edge is visible. */
+function findVisibleIntervals(regions: ClipRegion[], { from, to }: Edge, pen: Pen): Interval[] {
+  const length = distanceBetween(from, to);
+  const factor = (pen.width / 2 + EDGE_TOLERANCE) / length;
+  const normal = { x: (from.y - to.y) * factor, y: (to.x - from.x) * factor };
+  const cuts = [1];
+  if (length >= MIN_SPLIT_LENGTH) {
+    for (const region of regions) cuts.push(...findRegionCrossings(region, from, to));
+    cuts.sort((a, b) => a - b);
+  }
+
+  const visible: Interval[] = [];
+  let start = 0;
+  for (const end of cuts) {
+    if (end === start) continue;
+    const middle = interpolatePoint(from, to, (start + end) / 2);
+    const sides = [add(middle, normal), subtract(middle, normal)];
+    if (!sides.every((side) => regions.some((region) => isInRegion(region, side)))) {
+      const last = visible.at(-1);
+      if (last?.[1] === start) last[1] = end;
+      else visible.push([start, end]);
+    }
+    start = end;
+  }
+  return visible;
+}
+
+/** Replaces each segment that has an entry in `intervalsByIndex` by those parts of it. */
+function cutSegments(
+  segments: PlanSegments,
+  intervalsByIndex: Map<number, Interval[]>,
+): PlanSegments {
+  if (intervalsByIndex.size === 0) return segments;
+  const list = createSegmentList();
+  let nextIndex = 0;
+  for (const [index, intervals] of intervalsByIndex) {
+    list.addRange(segments, nextIndex, index);
+    nextIndex = index + 1;
+    const { from, to } = getSegment(segments, index);
+    const penIndex = segments.penIndices[index];
+    for (const [start, end] of intervals) {
+      list.add(interpolatePoint(from, to, start), interpolatePoint(from, to, end), penIndex);
+    }
+  }
+  list.addRange(segments, nextIndex, segments.penIndices.length);
+  return list.build();
+}
+
+/**
+ * `visible` loses every hidden part. The result's own segments lose only what a wipeout hides, and
+ * long lines of which nothing shows, because a wall continues under a tag.
+ */
+export function removeHiddenParts(
+  segments: PlanSegments,
+  pens: Pen[],
+  searchMasks: MaskSearch,
+): PlanSegments & Pick<PlanGeometry, 'visible'> {
+  const isInvisible = pens.map(isWhite);
+  const visibleIntervals = new Map<number, Interval[]>();
+  const keptIntervals = new Map<number, Interval[]>();
+  segments.penIndices.forEach((penIndex, index) => {
+    if (isInvisible[penIndex]) return;
+    const segment = getSegment(segments, index);
+    const { from, to } = segment;
+    const box = {
+      minX: Math.min(from.x, to.x),
+      minY: Math.min(from.y, to.y),
+      maxX: Math.max(from.x, to.x),
+      maxY: Math.max(from.y, to.y),
+    };
+    const regions = searchMasks(box, index);
+    if (regions.length === 0) return;
+    const intervals = findVisibleIntervals(regions, segment, pens[penIndex]);
+    if (intervals[0]?.[0] === 0 && intervals[0][1] === 1) return;
+
+    visibleIntervals.set(index, intervals);
+    const wipeouts = regions.filter(isWipeout);
+    if (intervals.length === 0 && distanceBetween(from, to) >= MIN_WIPEOUT_SIZE) {
+      keptIntervals.set(index, []);
+    } else if (wipeouts.length > 0) {
+      keptIntervals.set(index, findVisibleIntervals(wipeouts, segment, pens[penIndex]));
+    }
+  });
+  return {
+    ...cutSegments(segments, keptIntervals),
+    visible: cutSegments(segments, visibleIntervals),
+  };
+}
