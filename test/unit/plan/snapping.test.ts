@@ -1,7 +1,11 @@
 import { createPointSnap } from '@/core/editing/touch/snap';
+import { getSignedArea } from '@/core/geometry/polygons';
 import { add, distanceBetween } from '@/core/geometry/vectors';
+import { getRingEdges } from '@/core/plan/rooms/regions';
+import { alignFaces } from '@/core/plan/snapping/alignFaces';
 import { createPlanSource } from '@/core/plan/snapping/createPlanSource';
 import { indexLines, indexWallFaces } from '@/core/plan/snapping/indexPlan';
+import { createEdgeBand, indexBands } from '@/core/plan/walls/axes';
 import { lineTool } from '@/core/scale/marks';
 import { getImageSurface } from '@/core/surfaces/getSurface';
 import { createViewport } from '@/core/surfaces/viewport';
@@ -9,7 +13,7 @@ import { createFrameChannel } from '@/services/bridge/frameChannel';
 import type { Point, Position } from '@/types/geometry.types';
 import type { PackedSegments } from '@/types/plan.types';
 
-import { drawHouse, drawRectangle, toPlanPixels, type XY } from '../../support/floorPlans';
+import { drawHouse, drawRectangle, THIN, toPlanPixels, type XY } from '../../support/floorPlans';
 import { createGeometry, createModel } from '../../support/planGeometry';
 
 const paths = drawHouse('hatched');
@@ -56,6 +60,40 @@ test('of two corners that are equally near, the one along the wall from the prev
   expectAt(snapFrom([4.1, 0]), [4.1, 1.2]);
 });
 
+test('a touch just across a partition snaps to the corner of the room being traced', () => {
+  expectAt(snapNear([5, 0], [8, 4], [[0, 0]]).position, [5, 0]);
+});
+
+test("an exact touch reaches the next room's corner", () => {
+  expectAt(snapNear([5.1, 0], [0.5, 0.5]).position, [5.1, 0]);
+});
+
+test('a wall face attracts after a short step too', () => {
+  expectAt(snapNear([5, 3.1], [-4, 0], [[5, 3]]).position, [5, 3.1]);
+});
+
+test("the corner where a counter meets a wall outranks the wall's face", () => {
+  const kitchen = [
+    ...drawHouse('filled'),
+    { rings: [drawRectangle([4.4, 2.2, 5, 3])], width: THIN },
+  ];
+  const kitchenSource = createPlanSource(
+    indexLines(createGeometry(kitchen)),
+    indexWallFaces(createModel(kitchen)),
+  );
+  expectAt(createPointSnap([kitchenSource], viewport)(getFinger([5, 3], [-4, 4])).position, [5, 3]);
+});
+
+test('a side of a room that is off every line moves to the nearest one', () => {
+  const toRing = (width: number) =>
+    drawRectangle([0, 0, width, 2000])
+      .slice(1)
+      .map(([x, y]) => ({ x, y }));
+  const lines = [3000, 3060].flatMap((width) => getRingEdges(toRing(width)));
+  const aligned = alignFaces(toRing(2980), indexBands(lines.map((line) => createEdgeBand(line))));
+  expect(Math.abs(getSignedArea(aligned))).toBeCloseTo(3000 * 2000);
+});
+
 test('the face on the side of the finger wins', () => {
   expectAt(snapNear([5.05, 3], [-5, 0]).position, [5, 3]);
   expectAt(snapNear([5.05, 3], [5, 0]).position, [5.1, 3]);
@@ -76,6 +114,13 @@ test('two lines that cross give a corner', () => {
 
 test('the end of a line attracts', () => {
   expectAt(snapNear([9.6, 1.2], [4, 4]).position, [9.6, 1.2]);
+});
+
+test('a line that a later fill hides does not attract', () => {
+  const mask = { rings: [drawRectangle([9.2, 0.9, 9.9, 1.5])], color: '#ffffff' };
+  const maskedSource = createPlanSource(indexLines(createGeometry([...paths, mask])), null);
+  const snap = createPointSnap([maskedSource], viewport);
+  expect(snap(getFinger([9.6, 1.2], [4, 4])).snappedTo).toBeUndefined();
 });
 
 test('open floor does not snap', () => {

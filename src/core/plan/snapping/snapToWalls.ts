@@ -1,0 +1,105 @@
+import { distanceBetween } from '@/core/geometry/vectors';
+import type { Point } from '@/types/geometry.types';
+
+import { findMaxBy } from '../collections';
+import {
+  findCrossings,
+  findRoomCorners,
+  getLength,
+  getOffset,
+  isOnEdge,
+  JOIN_TOLERANCE,
+  type Corner,
+} from './findCorners';
+import { toCornerTarget, toEdgeTarget, type PlanQuery, type PlanTarget } from './planQuery';
+import type { NearbySegment } from './segmentIndex';
+
+/** All in screen points. Unlike other targets, walls attract from as far after a short step. */
+const CORNER_RADIUS = 10;
+const FACE_RADIUS = 6;
+const MAX_CHORD_LENGTH = 40;
+const MIN_DRAWN_ARM = 12;
+
+const MAX_FACE_COUNT = 16;
+const RIGHT_ANGLE_SINE = 0.98;
+
+/** The lowest cost wins. It is a target's distance in screen points plus its kind's penalty… */
+const PENALTIES = { roomCorner: 1, drawnCorner: 12, face: 16 };
+/** …times the factor of each sign that the user means it. */
+const FACTORS = {
+  tracedRoom: 0.4,
+  touchedRoom: 0.5,
+  /** It is on no room's face, so it may be on a wall that was not recognised. */
+  unknownRoom: 0.7,
+  collinearWithNeighbour: 0.5,
+  joinedToNeighbour: 0.25,
+};
+
+/** Undefined inside a wall. At a corner two faces are equally near, and `point` must be clear of both. */
+function findTouchedRoom(faces: NearbySegment[], point: Point): number | undefined {
+  const isOnFloor = faces
+    .filter(({ distance }) => distance <= faces[0].distance + Number.EPSILON)
+    .every((face) => getOffset(face, point) >= 0);
+  return isOnFloor ? faces[0].groupId : undefined;
+}
+
+function getNeighbourFactor({ arms }: Corner, neighbours: Point[]): number {
+  if (neighbours.some((point) => arms.some((arm) => isOnEdge(arm, point))))
+    return FACTORS.joinedToNeighbour;
+  const isCollinear = neighbours.some((point) =>
+    arms.some((arm) => Math.abs(getOffset(arm, point)) <= JOIN_TOLERANCE),
+  );
+  return isCollinear ? FACTORS.collinearWithNeighbour : 1;
+}
+
+/** Ranks the rooms' corners, the right angles that are drawn beside their walls, and the wall faces. */
+export function snapToWalls(query: PlanQuery): PlanTarget | null {
+  const { point, pixelsPerPoint, neighbours, searchWalls } = query;
+  const radius = CORNER_RADIUS * pixelsPerPoint;
+  const faces = searchWalls(point, radius, MAX_FACE_COUNT);
+  if (faces.length === 0) return null;
+
+  const touchedRoom = findTouchedRoom(faces, point);
+  const tracedRoom = searchWalls(query.reference, Infinity, 1)[0].groupId;
+  const getRoomFactor = ({ groupId }: NearbySegment): number =>
+    (groupId === tracedRoom ? FACTORS.tracedRoom : 1) *
+    (groupId === touchedRoom ? FACTORS.touchedRoom : 1);
+
+  const roomCorners = findRoomCorners(faces, MAX_CHORD_LENGTH * pixelsPerPoint).map((corner) => ({
+    target: toCornerTarget(corner.position),
+    penalty: PENALTIES.roomCorner,
+    factor: getRoomFactor(corner.arms[0]) * getNeighbourFactor(corner, neighbours),
+  }));
+  const arms = query
+    .findLines(radius)
+    .filter((line) => getLength(line) >= MIN_DRAWN_ARM * pixelsPerPoint);
+  const drawnCorners = findCrossings(arms, RIGHT_ANGLE_SINE).map((corner) => {
+    const face = faces.find((candidate) => isOnEdge(candidate, corner.position));
+    const roomFactor = face ? getRoomFactor(face) : FACTORS.unknownRoom;
+    return {
+      target: toCornerTarget(corner.position),
+      penalty: PENALTIES.drawnCorner,
+      factor: roomFactor * getNeighbourFactor(corner, neighbours),
+    };
+  });
+  const facePoints = faces
+    .filter(({ distance }) => distance <= FACE_RADIUS * pixelsPerPoint)
+    .filter(({ groupId }) => touchedRoom === undefined || groupId === touchedRoom)
+    .map((face) => ({
+      target: toEdgeTarget(face, `wall:${face.index}`),
+      penalty: PENALTIES.face,
+      factor: getRoomFactor(face),
+    }));
+
+  const getDistance = ({ position }: PlanTarget): number =>
+    distanceBetween(point, position) / pixelsPerPoint;
+  const isNeighbour = ({ position }: PlanTarget): boolean =>
+    neighbours.some((neighbour) => distanceBetween(neighbour, position) <= JOIN_TOLERANCE);
+  const best = findMaxBy(
+    [...roomCorners, ...drawnCorners, ...facePoints].filter(
+      ({ target }) => getDistance(target) <= CORNER_RADIUS && !isNeighbour(target),
+    ),
+    ({ target, penalty, factor }) => -(getDistance(target) + penalty) * factor,
+  );
+  return best?.target ?? null;
+}
