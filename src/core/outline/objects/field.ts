@@ -57,7 +57,7 @@ export function projectCrop(crop: Crop, [r, g, b]: ColourAxis): Field {
   return fillFrame({ cells, width, height: crop.height + 2 });
 }
 
-function fillFrame(field: Field): Field {
+export function fillFrame(field: Field): Field {
   const { cells, width } = field;
   for (let index = width; index < cells.length; index += width) {
     cells[index] = cells[index + 1];
@@ -80,6 +80,13 @@ export const toPicturePoint = (crop: Crop, { x, y }: Point): Point => ({
   x: (crop.x + x - 1) * crop.level.scale,
   y: (crop.y + y - 1) * crop.level.scale,
 });
+
+/** The gradient's magnitude at a cell that is not on the frame. */
+export function getSlope({ cells, width }: Field, index: number): number {
+  const dx = cells[index + 1] - cells[index - 1];
+  const dy = cells[index + width] - cells[index - width];
+  return Math.sqrt(dx * dx + dy * dy) / 2;
+}
 
 /** A three-tap filter along both axes, with its outer taps `spacing` cells from the centre. */
 function filterField({ cells, width, height }: Field, spacing: number, weight: number): Field {

@@ -40,7 +40,8 @@ export function findObject(
   const minSalience = options.contrastFactor ** 0.3;
   const match =
     getSalience(levels, model) >= minSalience && matchObject(levels, seed, model, options);
-  const corners = findRoundObject(levels, seed, model, match ? match.contour : null);
+  const corners =
+    !(match && match.isLobed) && findRoundObject(levels, seed, model, match ? match.contour : null);
   const roundModel = corners && learnObjectModel(levels, corners);
   const minRoundSalience = (match ? 1 : SURE_SALIENCE) * minSalience;
   if (roundModel && getSalience(levels, roundModel) >= minRoundSalience) {

@@ -8,13 +8,30 @@ import { toFieldIndex } from './field';
 import { cropWithin, learnObjectModel, type ObjectModel } from './objectModel';
 import type { ObjectOptions } from './options';
 import { segmentObjects, type Blob, type Segmentation } from './segmentObjects';
-import { traceEdge } from './traceObject';
+import { segmentSilhouette } from './segmentSilhouette';
+import { hasNeck, hasThinParts } from './silhouetteShape';
+import { getBorderShare, traceEdge } from './traceObject';
 
+interface Segmenter {
+  segment: typeof segmentObjects;
+  /** Around the example, in its radii. */
+  margin: number;
+  maxCells: number;
+}
+
+const SILHOUETTE: Segmenter = { segment: segmentSilhouette, margin: 0.7, maxCells: 130_000 };
+const SEPARATING: Segmenter = { segment: segmentObjects, margin: 1.5, maxCells: 160_000 };
 /** Small holes need a finer level than the outline does. */
-const MAX_CROP_CELLS = { outline: 160_000, holes: 1_000_000 };
+const MAX_CELLS_FOR_HOLES = 1_000_000;
 const MAX_PASS_COUNT = 8;
-/** In radii of the object. */
-const CROP_MARGIN = 1.5;
+/** In pixels: the least radius at which stalks show, and at which the shape alone reveals a clump. */
+const MIN_RADIUS = { lobed: 8, large: 30 };
+/** In radii. On a small object, only a sharper edge shows a tip or a stalk for what it is. */
+const MAX_LOBED_EDGE_WIDTH = 0.33;
+/** A silhouette with more of its contour on the picture's border has leaked. */
+const MAX_SILHOUETTE_BORDER_SHARE = 0.15;
+/** A separated part with this share of the silhouette's area is the same object. */
+const MIN_WHOLE_SHARE = 0.85;
 /** A blob below this share of the expected area is a speck beside the object. */
 const MIN_AREA_SHARE = 0.05;
 /** The model is learnt again from a blob whose area differs from the expected by this factor. */
@@ -25,6 +42,8 @@ export interface Match {
   segmentation: Segmentation;
   blob: Blob;
   contour: Point[];
+  /** True if it has tips or stalks, and so is neither a round object nor a clump of them. */
+  isLobed?: boolean;
 }
 
 /** The blob at `seed`, or the nearest one if the tap fell in a hole. */
@@ -48,20 +67,20 @@ const exceedsCrop = ({ crop }: Segmentation, blob: Blob): boolean =>
   (blob.maxY === crop.height && crop.y + crop.height < crop.level.height);
 
 /** Segments a crop around the model's example, and widens it until it holds the whole object. */
-export function matchObject(
+function matchBlob(
+  { segment, margin, maxCells }: Segmenter,
   levels: readonly Level[],
   seed: Point,
   initialModel: ObjectModel,
   options: ObjectOptions,
 ): Match | null {
-  const maxCells = MAX_CROP_CELLS[options.findsHoles ? 'holes' : 'outline'];
   let model: ObjectModel | null = initialModel;
   let match: Match | null = null;
   let growth = 0;
   for (let pass = 0; model && pass < MAX_PASS_COUNT; pass++) {
-    const box = expandBox(boxAround(model.example), growth + CROP_MARGIN * model.radius + 6);
-    const crop = cropWithin(levels, box, maxCells);
-    const segmentation = segmentObjects(crop, model, options, model.surroundings);
+    const box = expandBox(boxAround(model.example), growth + margin * model.radius + 6);
+    const crop = cropWithin(levels, box, options.findsHoles ? MAX_CELLS_FOR_HOLES : maxCells);
+    const segmentation = segment(crop, model, options, model.surroundings);
     const blob = findBlob(segmentation, seed, model);
     if (!blob) break;
     const contour = traceEdge(segmentation, blob.firstIndex);
@@ -77,4 +96,36 @@ export function matchObject(
     model = learnObjectModel(levels, contour, model.regularisation);
   }
   return match;
+}
+
+/** The silhouette at `seed` if that is one object, or else the part of it that was tapped. */
+export function matchObject(
+  levels: readonly Level[],
+  seed: Point,
+  model: ObjectModel,
+  options: ObjectOptions,
+): Match | null {
+  const whole =
+    options.keepsLobes &&
+    model.radius >= MIN_RADIUS.lobed &&
+    matchBlob(SILHOUETTE, levels, seed, model, options);
+  if (
+    !whole ||
+    getBorderShare(whole.segmentation.crop.level, whole.contour) > MAX_SILHOUETTE_BORDER_SHARE
+  ) {
+    return matchBlob(SEPARATING, levels, seed, model, options);
+  }
+
+  const { segmentation, blob, contour } = whole;
+  const { radius } = whole.model;
+  const isLarge = radius >= MIN_RADIUS.large;
+  if (isLarge && !hasNeck(contour, radius)) return whole;
+  const isSharp =
+    segmentation.edgeWidth * segmentation.crop.level.scale <= MAX_LOBED_EDGE_WIDTH * radius;
+  if ((isLarge || isSharp) && hasThinParts(segmentation, blob, contour))
+    return { ...whole, isLobed: true };
+
+  const part = matchBlob(SEPARATING, levels, seed, isLarge ? whole.model : model, options);
+  const isWhole = !part || getSignedArea(part.contour) > MIN_WHOLE_SHARE * getSignedArea(contour);
+  return isLarge && isWhole ? whole : part;
 }

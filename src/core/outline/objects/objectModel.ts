@@ -44,7 +44,8 @@ export interface ObjectModel {
   radius: number;
   /** The blur that evens out the example's texture. */
   smoothing: number;
-  /** Points just outside the example. */
+  /** Points well inside the example, and just outside it. */
+  interior: Point[];
   surroundings: Point[];
 }
 
@@ -175,6 +176,7 @@ export function learnObjectModel(
     clutter: middle - low,
     radius,
     smoothing,
+    interior,
     surroundings,
   };
 }

@@ -3,7 +3,7 @@ import type { Box, Point } from '@/types/geometry.types';
 import { getQuantile } from '../quantile';
 import type { Grid } from '../raster/grid';
 import { subtractBackground } from './background';
-import { blurField, projectCrop, toFieldIndex, type Crop, type Field } from './field';
+import { blurField, getSlope, projectCrop, toFieldIndex, type Crop, type Field } from './field';
 import { fillShallowHoles, findForeground, type Foreground } from './foreground';
 import type { ObjectModel } from './objectModel';
 import type { ObjectOptions } from './options';
@@ -76,14 +76,13 @@ export function collectBlobs(
 }
 
 /** The distance, in cells, over which the foreground's edges rise at their mean slope. */
-function measureEdgeWidth({ mask, getThreshold }: Foreground, { cells, width }: Field): number {
+export function measureEdgeWidth({ mask, getThreshold }: Foreground, heights: Field): number {
+  const { cells, width } = heights;
   let [heightSum, slopeSum] = [0, 0];
   for (let index = width; index < cells.length - width; index++) {
     if (!mask.cells[index] || (mask.cells[index - 1] && mask.cells[index - width])) continue;
     heightSum += 2 * getThreshold(index);
-    slopeSum +=
-      Math.hypot(cells[index + 1] - cells[index - 1], cells[index + width] - cells[index - width]) /
-      2;
+    slopeSum += getSlope(heights, index);
   }
   return heightSum / slopeSum;
 }
@@ -94,16 +93,12 @@ const sampleEvenly = ({ cells }: Grid<Float32Array>): number[] =>
     (_, sample) => cells[Math.floor((sample * cells.length) / NOISE_SAMPLE_COUNT)],
   );
 
-/**
- * Labels the objects in `crop` that resemble `model`. The background's level is measured at
- * `surroundings`, or over the whole crop without them.
- */
-export function segmentObjects(
+/** Each cell's height above the background, and the background's standard deviation. */
+export function measureHeights(
   crop: Crop,
   model: ObjectModel,
-  options: ObjectOptions,
   surroundings?: Point[],
-): Segmentation {
+): { heights: Field; deviation: number } {
   const { scale } = crop.level;
   const radius = model.radius / scale;
   const field = blurField(
@@ -123,11 +118,25 @@ export function segmentObjects(
   // These quantiles are one standard deviation apart, and below those that objects raise.
   const [low = 0, baseline = 0] = [0.1, 0.4].map((fraction) => getQuantile(samples, fraction));
   for (let index = 0; index < heights.cells.length; index++) heights.cells[index] -= baseline;
+  return { heights, deviation: baseline - low };
+}
 
+/**
+ * Labels the objects in `crop` that resemble `model`. The background's level is measured at
+ * `surroundings`, or over the whole crop without them.
+ */
+export function segmentObjects(
+  crop: Crop,
+  model: ObjectModel,
+  options: ObjectOptions,
+  surroundings?: Point[],
+): Segmentation {
+  const radius = model.radius / crop.level.scale;
+  const { heights, deviation } = measureHeights(crop, model, surroundings);
   const minContrast = Math.min(
     MIN_CONTRAST.maxShare * model.contrast,
     options.contrastFactor *
-      Math.max(MIN_CONTRAST.share * model.contrast, MIN_CONTRAST.deviations * (baseline - low)),
+      Math.max(MIN_CONTRAST.share * model.contrast, MIN_CONTRAST.deviations * deviation),
   );
   const foreground = findForeground(
     heights,

@@ -1,6 +1,6 @@
 import { getMedian, getQuantile } from '../quantile';
-import { getContrast } from '../raster/colours';
-import type { Level } from '../raster/level';
+import { getContrast, getGreen } from '../raster/colours';
+import { getColourAt, type Level } from '../raster/level';
 import { getMaxLabelHeight } from './labels';
 import type { Seed } from './patch';
 
@@ -12,6 +12,10 @@ const CONTRAST_RATIO = { ink: 0.4, beyond: 0.25, surface: 0.12 };
 const DEPTH = { ratio: 0.6, quantile: 0.88, minCells: 10 };
 /** The share of rays that meet ink, of those that cross a line, and of a ray's cells beyond one. */
 const MIN_SHARE = { hits: 0.7, lines: 0.5, beyond: 0.3 };
+
+const GROUND_SAMPLE_COUNT = 251;
+
+const getRayAngle = (index: number): number => (2 * Math.PI * (index + 0.5)) / RAY_COUNT;
 
 /** The contrast with the seed's colour at each cell along a ray, up to the picture's border. */
 function castRay({ colours, width, height, scale }: Level, seed: Seed, angle: number): Uint8Array {
@@ -72,15 +76,37 @@ function mostRaysCrossLines(rays: Uint8Array[]): boolean {
   return crossings.length > MIN_SHARE.lines * hits.length;
 }
 
+/** True if the rays first meet the picture's brighter ground, as in the gaps of a compound leaf. */
+function mostRaysMeetGround(level: Level, seed: Seed, rays: Uint8Array[]): boolean {
+  const { colours, scale } = level;
+  const getRise = (colour: number): number => getGreen(colour) - getGreen(seed.colour);
+  const groundRise = getMedian(
+    Array.from({ length: GROUND_SAMPLE_COUNT }, (_, sample) =>
+      getRise(colours[Math.floor((sample * colours.length) / GROUND_SAMPLE_COUNT)]),
+    ),
+  );
+  if (groundRise < MIN_INK_CONTRAST) return false;
+  const rises = rays.map((ray, index) => {
+    const distance = scale * findIndexAbove(ray, CONTRAST_RATIO.ink * groundRise);
+    const x = seed.x + distance * Math.cos(getRayAngle(index));
+    const y = seed.y + distance * Math.sin(getRayAngle(index));
+    return getRise(getColourAt(level, { x, y }));
+  });
+  return getMedian(rises) > 0;
+}
+
 /**
  * True if most rays from `seed` first meet a line, with the seed's own colour beyond it, as in a
  * plan. Around a solid object they meet a step to another colour instead.
  */
 export function isAmongLines(level: Level, seed: Seed): boolean {
   const rays = Array.from({ length: RAY_COUNT }, (_, index) =>
-    castRay(level, seed, (2 * Math.PI * (index + 0.5)) / RAY_COUNT),
+    castRay(level, seed, getRayAngle(index)),
   );
   // The letters of a label around the seed would stop every ray.
   const pastLabel = rays.map((ray) => ray.subarray(getMaxLabelHeight(level) / 2));
-  return mostRaysCrossLines(rays) || mostRaysCrossLines(pastLabel);
+  return (
+    (mostRaysCrossLines(rays) || mostRaysCrossLines(pastLabel)) &&
+    !mostRaysMeetGround(level, seed, rays)
+  );
 }

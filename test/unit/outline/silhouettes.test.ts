@@ -1,0 +1,51 @@
+import { createTapper, getRelativeError } from '../../support/outlines';
+import { renderRaster } from '../../support/rasters';
+
+const GREEN = '#204010';
+const PHOTO = { blurSigma: 0.8, noiseSigma: 2, falloff: 0.2 };
+
+async function measureTap(svg: string, x: number, y: number): Promise<number> {
+  const paper = '<rect width="800" height="600" fill="#ccc"/>';
+  return createTapper(await renderRaster(800, 600, paper + svg, PHOTO))({ x, y }).area;
+}
+
+/** A pointed leaflet from (x, y). Its area is ⅔ of `length` × `width`. */
+const drawLeaflet = (x: number, y: number, angle: number, length: number, width: number) =>
+  `<path d="M0 0Q${length / 2} ${width} ${length} 0Q${length / 2} ${-width} 0 0" fill="${GREEN}"
+    transform="translate(${x} ${y}) rotate(${angle})"/>`;
+
+test('a tap on one of three leaflets outlines them all, with their stalk', async () => {
+  const leaflets = [95, 180, 265].map((angle) => drawLeaflet(400, 300, angle, 240, 110));
+  const stalk = `<path d="M390 300H700M400 290V310" stroke="${GREEN}" stroke-width="6"/>`;
+  const area = await measureTap(stalk + leaflets.join(''), 280, 300);
+  expect(getRelativeError(area, 2 * 240 * 110 + 300 * 6)).toBeLessThan(0.02);
+});
+
+test('the narrow gaps of a pinnate leaf are not taken for the walls of a room', async () => {
+  const leaflets = [200, 280, 360, 440, 520, 600].flatMap((x) =>
+    [90, 270].map((angle) => drawLeaflet(x, 300, angle, 170, 74)),
+  );
+  const stalk = `<path d="M120 300H640" stroke="${GREEN}" stroke-width="8"/>`;
+  const area = await measureTap(stalk + leaflets.join(''), 360, 255);
+  expect(getRelativeError(area, 8 * 170 * 74 + 520 * 8)).toBeLessThan(0.02);
+});
+
+test('a soft shadow that is darker than half of the leaf is left out', async () => {
+  const svg = `<filter id="soft" x="-1" y="-1" width="3" height="3"><feGaussianBlur stdDeviation="14"/></filter>
+    <ellipse cx="440" cy="340" rx="180" ry="110" fill="#484848" filter="url(#soft)"/>
+    <ellipse cx="400" cy="300" rx="180" ry="110" fill="#182410"/>`;
+  expect(getRelativeError(await measureTap(svg, 400, 300), Math.PI * 180 * 110)).toBeLessThan(0.02);
+});
+
+test('a margin that fades to a pale colour is part of the leaf', async () => {
+  const svg = `<linearGradient id="pale"><stop offset="0.6" stop-color="${GREEN}"/><stop offset="1" stop-color="#687060"/></linearGradient>
+    <ellipse cx="400" cy="300" rx="180" ry="110" fill="url(#pale)"/>`;
+  expect(getRelativeError(await measureTap(svg, 400, 300), Math.PI * 180 * 110)).toBeLessThan(0.01);
+});
+
+test('two large discs that touch are separate objects', async () => {
+  const discs = [280, 518].map((x) => `<circle cx="${x}" cy="300" r="120" fill="${GREEN}"/>`);
+  expect(
+    getRelativeError(await measureTap(discs.join(''), 280, 300), Math.PI * 120 ** 2),
+  ).toBeLessThan(0.01);
+});
