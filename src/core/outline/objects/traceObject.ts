@@ -1,6 +1,8 @@
+import { distanceBetween } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 import type { FoundOutline } from '@/types/outline.types';
 
+import { getCyclic, getPerimeter } from '../contour/rings';
 import { forEachCell } from '../raster/grid';
 import type { Level } from '../raster/level';
 import { toPicturePoint } from './field';
@@ -41,13 +43,15 @@ export function traceEdge(
   return points;
 }
 
-/** The share of `contour` that lies on the picture's border. */
+/** The share of the length of `contour` that lies on the picture's border. */
 export function getBorderShare(level: Level, contour: Point[]): number {
   const [right, bottom] = [level.width * level.scale, level.height * level.scale];
-  const onBorder = contour.filter(
-    ({ x, y }) => Math.min(x, y, right - x, bottom - y) < level.scale / 2,
-  );
-  return onBorder.length / contour.length;
+  const length = contour.reduce((sum, point, index) => {
+    const isOnBorder =
+      Math.min(point.x, point.y, right - point.x, bottom - point.y) < level.scale / 2;
+    return isOnBorder ? sum + distanceBetween(point, getCyclic(contour, index + 1)) : sum;
+  }, 0);
+  return length / getPerimeter(contour);
 }
 
 /** The clockwise contours of the holes in `blob`. */
