@@ -56,6 +56,7 @@ export function findOutline(pyramid: Pyramid, query: OutlineQuery): OutlineResul
 
   const seed = findSeed(pyramid.filtered[0], query.seed);
   const sensitivity = query.extent === 'piece' ? PIECE_SENSITIVITY : query.sensitivity;
-  const corners = isAmongLines(pyramid.original[0], seed) && findRoom(pyramid, seed, sensitivity);
+  const [rayLevel] = pyramid.original.filter(({ scale }) => scale === pyramid.filtered[0].scale);
+  const corners = isAmongLines(rayLevel, seed) && findRoom(pyramid, seed, sensitivity);
   return corners ? { ok: true, outline: { corners } } : outlineObject(pyramid, query);
 }

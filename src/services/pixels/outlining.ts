@@ -17,7 +17,7 @@ const DECODING_SHARE = 0.3;
 let cache: { localUri: string; pyramid: Promise<Pyramid> } | null = null;
 let modelCache: { key: string; model: ObjectModel | null } | null = null;
 let cacheTimer: ReturnType<typeof setTimeout> | undefined;
-let remainingWarmUps = 4;
+const warmUp = warmUpOutline();
 
 async function loadPyramid(localUri: string, job: Job): Promise<Pyramid> {
   clearTimeout(cacheTimer);
@@ -36,16 +36,13 @@ async function loadPyramid(localUri: string, job: Job): Promise<Pyramid> {
 /** Caches the pyramid, then warms up the JIT until a tap arrives. */
 export async function prepareOutlines(localUri: string, job: Job): Promise<void> {
   await loadPyramid(localUri, job);
-  await job.checkpoint();
-  for (; remainingWarmUps > 0; remainingWarmUps--) {
-    warmUpOutline();
-    await job.checkpoint();
-  }
+  do await job.checkpoint();
+  while (!warmUp.next().done);
 }
 
 export async function outlinePicture(request: OutlineRequest, job: Job): Promise<OutlineResult> {
   const { localUri, isTemporary } = request;
-  remainingWarmUps = 0;
+  warmUp.return();
   const pyramid = isTemporary
     ? createPyramid(await readRaster(localUri, job))
     : await loadPyramid(localUri, job);

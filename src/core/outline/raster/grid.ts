@@ -45,12 +45,19 @@ export function findNearestCell(
 ): Point | null {
   let nearest: Point | null = null;
   let minSquaredDistance = Infinity;
-  forEachCell(size, getWindow(centre, Math.ceil(radius)), (index, x, y) => {
+  function visitCell(index: number, x: number, y: number): void {
     const squaredDistance = (x - centre.x) ** 2 + (y - centre.y) ** 2;
     if (squaredDistance >= minSquaredDistance || !isMatch(index, x, y)) return;
     minSquaredDistance = squaredDistance;
     nearest = { x, y };
-  });
+  }
+
+  // The window doubles until it holds the circle through the nearest match.
+  for (let divisor = 8; divisor >= 1; divisor /= 2) {
+    const windowRadius = Math.ceil(radius / divisor);
+    forEachCell(size, getWindow(centre, windowRadius), visitCell);
+    if (minSquaredDistance <= windowRadius ** 2) break;
+  }
   return nearest;
 }
 
