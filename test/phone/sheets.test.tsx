@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
+import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
 
-import { readPhotoDate } from '@/core/pictures/readPhotoDate';
+import { readPhotoDate, toLocalDate } from '@/core/pictures/readPhotoDate';
 
 import {
   dragOnImage,
@@ -12,9 +13,11 @@ import {
   pressButton,
   startTrialWithScale,
   tapOnImage,
+  writeCachedJpeg,
 } from './support/phoneApp';
 
 jest.mock('expo-document-picker');
+jest.mock('expo-image-picker');
 // The mocked web view never loads, so a thumbnail's timeout would delay Jest's exit.
 jest.mock('@/store/editor/createThumbnail', () => ({ createThumbnail: () => async () => {} }));
 
@@ -43,6 +46,15 @@ describe('on a photo with 100 px = 1 m and a rectangle of 2 m²', () => {
     await drawRectangle();
     await pressButton('Results');
     expect(screen.getByTestId('results-total')).toHaveTextContent(/^Total4 m²/);
+  });
+
+  test("the camera adds a sheet with today's date", async () => {
+    const assets = [{ uri: writeCachedJpeg('ImagePicker') }];
+    jest.mocked(requestCameraPermissionsAsync).mockResolvedValue({ granted: true } as never);
+    jest.mocked(launchCameraAsync).mockResolvedValue({ canceled: false, assets } as never);
+    for (const name of ['More', 'Add sheet', 'Camera', 'Keep scale']) await pressButton(name);
+    await pressButton('Edit sheet Sheet 2');
+    expect(screen.getByLabelText('Date')).toHaveDisplayValue(toLocalDate(new Date()));
   });
 
   test('a scale region with 100 px = 2 m makes it 8 m²', async () => {

@@ -2,7 +2,7 @@ import React, { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 import { useServices } from '@/contexts/ServicesContext';
-import { addImportedLayers, createImportGround } from '@/core/exchange/importedLayers';
+import { addImportedLayers, createImportMap } from '@/core/exchange/importedLayers';
 import { getNotation } from '@/core/units/projectUnits';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
 import { editSheet } from '@/store/editor/editProject';
@@ -17,8 +17,8 @@ const STAGE_SHARE = 0.5;
 
 interface ImportAsSheetProps {
   file?: ByteSource;
-  /** Must make `draft` the active sheet, which then gets the imported layers. */
-  onOpenSheet: (draft: SheetDraft) => void;
+  /** Makes `draft` the active sheet, which then gets the imported layers, or returns false. */
+  onOpenSheet: (draft: SheetDraft) => boolean;
   onClose: () => void;
 }
 
@@ -32,8 +32,7 @@ export const ImportAsSheet: React.FC<ImportAsSheetProps> = ({ file, onOpenSheet,
 
   const handleImport = (layers: Layer[]): void => {
     const stage = { width: Math.min(width, height), height: height * STAGE_SHARE };
-    onOpenSheet(createImportGround(layers, stage));
-    dispatch(editSheet(addImportedLayers(layers)));
+    if (onOpenSheet(createImportMap(layers, stage))) dispatch(editSheet(addImportedLayers(layers)));
   };
 
   return (

@@ -21,8 +21,8 @@ interface ImportFlowProps {
   file?: ByteSource;
   notation: Notation;
   onImport: (layers: Layer[]) => void;
-  /** Must make `draft` the active sheet. A deed or a site grid gets a grid sheet of its own. */
-  onOpenSheet: (draft: SheetDraft) => void;
+  /** Makes `draft` the active sheet, or returns false. A deed or a site grid gets its own sheet. */
+  onOpenSheet: (draft: SheetDraft) => boolean;
   onClose: () => void;
 }
 
@@ -68,7 +68,7 @@ export const ImportFlow: React.FC<ImportFlowProps> = ({
         referral={{ text: failure.surveyText, reason: failure.reason }}
         onOpenSheet={(draft) => {
           onClose();
-          onOpenSheet(draft);
+          return onOpenSheet(draft);
         }}
         onClose={handleBack}
       />

@@ -11,7 +11,7 @@ import { SurveyDialog } from './SurveyDialog';
 
 interface ImportedSurveyDialogProps {
   referral: { text: string; reason: string };
-  onOpenSheet: (draft: SheetDraft) => void;
+  onOpenSheet: (draft: SheetDraft) => boolean;
   onClose: () => void;
 }
 
@@ -23,7 +23,7 @@ export const ImportedSurveyDialog: React.FC<ImportedSurveyDialogProps> = ({
   const dispatch = useAppDispatch();
 
   const handleAdd = (edit: Edit): void => {
-    onOpenSheet(BLANK_GRID);
+    if (!onOpenSheet(BLANK_GRID)) return;
     dispatch(editSheet(edit));
     dispatch(toolChosen('select'));
   };

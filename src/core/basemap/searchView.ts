@@ -30,7 +30,7 @@ export function createSearchView(): StageView {
   };
 }
 
-export function groundSeenBy(camera: Camera, place: FoundPlace | null): MapSheetSource {
+export function createMapSource(camera: Camera, place: FoundPlace | null): MapSheetSource {
   const isNear = place !== null && haversine(place, camera.center as LatLng) <= SAME_PLACE_METRES;
   const { query, formattedAddress } = isNear ? place : { query: '', formattedAddress: null };
   return { source: 'map', map: { ...getMapView(camera), query, formattedAddress } };

@@ -79,7 +79,7 @@ export function getImportCamera(layers: readonly Layer[], stage: Size): Camera |
 const WHOLE_WORLD = { center: { lat: 0, lng: 0 }, scale: 2 };
 
 /** A map that shows the layers on a stage of this size. */
-export function createImportGround(layers: readonly Layer[], stage: Size): MapSheetSource {
+export function createImportMap(layers: readonly Layer[], stage: Size): MapSheetSource {
   const view = getMapView(getImportCamera(layers, stage) ?? WHOLE_WORLD);
   return { source: 'map', map: { ...view, query: '', formattedAddress: null } };
 }

@@ -23,7 +23,7 @@ export function excludeByName(
 }
 
 /** Replaces the saved material of the same name. Past the limit, the oldest one is dropped. */
-export const rememberMaterial =
+export const upsertSavedMaterial =
   (saved: SavedMaterial): ProfileEdit =>
   (profile) => {
     const others = excludeByName(profile.savedMaterials, [saved.material]);
@@ -38,7 +38,7 @@ export const forgetMaterials =
   });
 
 /** Makes `currency` the default, and that of each saved price that one of `materials` has too. */
-export const rememberCurrency =
+export const setProfileCurrency =
   (currency: string, materials: readonly Material[]): ProfileEdit =>
   (profile) => {
     const prices = new Map(materials.map((material) => [getNameKey(material), material.price]));

@@ -10,7 +10,8 @@ import type { SheetDraft } from '@/types/drawing.types';
 export interface FileTarget {
   label: string;
   existingSheetCount: number;
-  openSheets: (drafts: SheetDraft[]) => void;
+  /** Returns false if it opened none. */
+  openSheets: (drafts: SheetDraft[]) => boolean;
 }
 
 /** Lists where an incoming file can go. A new project is not offered while it would close unsaved work. */
@@ -23,7 +24,10 @@ export function useFileTargets(fileName: string): FileTarget[] {
   const newProject: FileTarget = {
     label: 'Open as a new project',
     existingSheetCount: 0,
-    openSheets: (drafts) => beginProject(getNameFromFile(fileName) || 'Untitled', ...drafts),
+    openSheets(drafts) {
+      beginProject(getNameFromFile(fileName) || 'Untitled', ...drafts);
+      return true;
+    },
   };
   if (!project) return [newProject];
   const openProject: FileTarget = {

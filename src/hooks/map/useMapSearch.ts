@@ -2,7 +2,7 @@ import { useRoute, type RouteProp } from '@react-navigation/native';
 import { useState } from 'react';
 
 import { notify } from '@/controllers/toasts/notify';
-import { cameraOver, createSearchView, groundSeenBy } from '@/core/basemap/searchView';
+import { cameraOver, createSearchView, createMapSource } from '@/core/basemap/searchView';
 import { MAP_LIMITS } from '@/core/stage/camera';
 import { usePictureImport, type PictureImport } from '@/hooks/pictures/usePictureImport';
 import { useBeginOrExtendProject } from '@/hooks/sheets/useAddSheets';
@@ -46,12 +46,13 @@ export function useMapSearch(): MapSearch {
     if (results.length === 1) {
       const [{ lat, lng, formattedAddress }] = results;
       const found = { lat, lng, query, formattedAddress };
-      return beginProject(projectName, groundSeenBy(cameraOver(found), found));
+      beginProject(projectName, createMapSource(cameraOver(found), found));
+      return;
     }
     const { camera } = view.live.get();
     const showsWholeWorld = camera.scale <= MAP_LIMITS.minScale;
     if (showsWholeWorld && query !== '' && outcome.status === 'idle') return search.handleSearch();
-    beginProject(projectName, groundSeenBy(camera, place));
+    beginProject(projectName, createMapSource(camera, place));
   }
 
   return {

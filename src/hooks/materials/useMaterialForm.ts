@@ -11,7 +11,7 @@ import {
   formatMaterialForm,
   parseMaterialForm,
 } from '@/core/materials/materialForm';
-import { rememberMaterial } from '@/core/profile/profileEdits';
+import { upsertSavedMaterial } from '@/core/profile/profileEdits';
 import { useAppStore } from '@/hooks/useAppStore';
 import { useNotation } from '@/hooks/useNotation';
 import { editProject } from '@/store/editor/editProject';
@@ -87,7 +87,7 @@ export function useMaterialForm(
     }
     // Ticking a layer in an old project must not bring its old price back into the saved list.
     if (!isUnchanged) {
-      void dispatch(editProfile(rememberMaterial({ material: parsed.material, currency })));
+      void dispatch(editProfile(upsertSavedMaterial({ material: parsed.material, currency })));
     }
     onDone(material.id);
   }

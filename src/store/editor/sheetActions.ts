@@ -1,3 +1,4 @@
+import { LIMITS } from '@/constants/limits';
 import { carryScaleToPeers } from '@/core/sheets/shareScale';
 import { createSheets, setSheetScales } from '@/core/sheets/sheetEdits';
 import type { AppThunk } from '@/store/createAppStore';
@@ -7,14 +8,19 @@ import type { Scale } from '@/types/scale.types';
 
 import { editProject } from './editProject';
 
-/** Appends a sheet for each of `drafts` as one undo step, and activates the first. */
+/**
+ * Appends a sheet for each of `drafts` as one undo step, and activates the first. Adds none and
+ * returns false if the project would exceed `LIMITS.sheets`.
+ */
 export const addSheets =
-  (drafts: readonly SheetDraft[]): AppThunk =>
+  (drafts: readonly SheetDraft[]): AppThunk<boolean> =>
   (dispatch, getState, { device }) => {
     const existing = getState().editor.project?.sheets ?? [];
+    if (existing.length + drafts.length > LIMITS.sheets) return false;
     const added = createSheets(drafts, existing, device.newId);
     const sheets = [...existing, ...added];
     dispatch(editProject((project) => ({ ...project, sheets }), { activeSheetId: added[0].id }));
+    return true;
   };
 
 /**

@@ -1,5 +1,5 @@
 import { saveMaterial } from '@/core/materials/materialEdits';
-import { getMaterialInCurrency, rememberCurrency } from '@/core/profile/profileEdits';
+import { getMaterialInCurrency, setProfileCurrency } from '@/core/profile/profileEdits';
 import { createQuote, type QuoteEdit } from '@/core/quote/quoteEdits';
 import type { AppThunk, RootState } from '@/store/createAppStore';
 import { editProject } from '@/store/editor/editProject';
@@ -57,5 +57,5 @@ export const changeCurrency =
   (dispatch, getState) => {
     dispatch(editProject((project) => ({ ...project, currency })));
     const materials = getState().editor.project?.materials ?? [];
-    void dispatch(editProfile(rememberCurrency(currency, materials)));
+    void dispatch(editProfile(setProfileCurrency(currency, materials)));
   };

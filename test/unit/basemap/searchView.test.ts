@@ -1,4 +1,4 @@
-import { cameraOver, createSearchView, groundSeenBy } from '@/core/basemap/searchView';
+import { cameraOver, createSearchView, createMapSource } from '@/core/basemap/searchView';
 
 const FOUND = { lat: 51.5, lng: -0.12, query: 'downing', formattedAddress: '10 Downing St' };
 
@@ -15,6 +15,6 @@ test('the place that was found stays in the middle when the keyboard closes', ()
 
 test('a project keeps the address only while the view is near it', () => {
   const addressAt = (lat: number) =>
-    groundSeenBy(cameraOver({ lat, lng: -0.12 }), FOUND).map.formattedAddress;
+    createMapSource(cameraOver({ lat, lng: -0.12 }), FOUND).map.formattedAddress;
   expect([addressAt(51.505), addressAt(51.6)]).toEqual(['10 Downing St', null]);
 });

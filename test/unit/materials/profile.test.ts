@@ -1,6 +1,6 @@
 import { unzipSync } from 'fflate';
 
-import { EMPTY_PROFILE, rememberMaterial } from '@/core/profile/profileEdits';
+import { EMPTY_PROFILE, upsertSavedMaterial } from '@/core/profile/profileEdits';
 import { listOwnerIds } from '@/core/storage/listProjects';
 import { mergeProjects } from '@/store/library/mergeProjects';
 import { deleteProjectsOf } from '@/store/library/projectActions';
@@ -31,7 +31,7 @@ function createSaved(name, price, currency = 'USD') {
 }
 
 const savePrice = (app, name, price) =>
-  app.dispatch(editProfile(rememberMaterial(createSaved(name, price))));
+  app.dispatch(editProfile(upsertSavedMaterial(createSaved(name, price))));
 
 const listPrices = (app) =>
   app.state().profile.savedMaterials.map(({ material }) => [material.name, material.price]);

@@ -1,8 +1,10 @@
+import { LIMITS } from '@/constants/limits';
 import { getProjectResults } from '@/core/results/getProjectResults';
 import { scaleFromLine } from '@/core/scale/scaleFromLine';
 import { mergeProjectContent } from '@/core/sheets/mergeProjects';
 import { carryScaleToPeers, findScalePeers } from '@/core/sheets/shareScale';
 import { checkRecords } from '@/core/storage/checkRecords';
+import { BLANK_GRID } from '@/core/survey/gridEdits';
 import { redo, undo } from '@/store/editor/editProject';
 import { addSheets, deleteSheet } from '@/store/editor/sheetActions';
 
@@ -38,6 +40,13 @@ describe('added sheets', () => {
     expect(editor.state().project.sheets).toHaveLength(1);
     editor.dispatch(redo());
     expect(editor.state().sheet.name).toBe('A');
+  });
+
+  test('stop at the limit of a project', () => {
+    const editor = createEditorWithSheets(...Array(LIMITS.sheets - 2).fill(undefined));
+    expect(editor.dispatch(addSheets([BLANK_GRID]))).toBe(true);
+    expect(editor.dispatch(addSheets([BLANK_GRID]))).toBe(false);
+    expect(editor.state().project.sheets).toHaveLength(LIMITS.sheets);
   });
 });
 

@@ -28,7 +28,7 @@ export interface Tracer {
   /** For a point that a tool derives from the finger. */
   snap: Snap;
   land(finger: Point): SnapResult;
-  /** Whether a landing is on the layer's own first or last vertex. */
+  /** Whether `snapResult` is on the layer's own first or last vertex. */
   isOnEnd(snapResult: SnapResult): boolean;
   drawTo(snapResult: SnapResult): Draft;
 }
@@ -52,7 +52,7 @@ function getClosingRadius(layer: Layer, context: ToolContext): number {
   return Math.max(SAME_POINT, Math.min(maxRadius, width * CLOSING_SHARE));
 }
 
-/** For a workpiece that is ready to draw on. With `through`, the next segment is a curve. */
+/** For an `editState` that is ready to draw on. With `through`, the next segment is a curve. */
 export function createTracer(
   editState: EditState,
   context: ToolContext,

@@ -6,7 +6,7 @@ import type { Layer, Sheet } from '@/types/drawing.types';
 import type { ImportChoices, PreparedImport } from '@/types/import.types';
 import type { Notation } from '@/types/units.types';
 
-import { createImportGround } from '../importedLayers';
+import { createImportMap } from '../importedLayers';
 import { counted, kindOf, printable } from '../wording';
 import { applyChoices, findOuterArea } from './applyChoices';
 
@@ -42,7 +42,7 @@ export interface Preview {
 }
 
 export function createPreviewSheet(layers: Layer[]): Sheet {
-  const source = createImportGround([], { width: 1, height: 1 });
+  const source = createImportMap([], { width: 1, height: 1 });
   return { ...createSheet(source, () => ''), layers };
 }
 
