@@ -10,6 +10,7 @@ import type {
   RoomsQuery,
   SimilarQuery,
 } from './outline.types';
+import type { Signal } from './signal.types';
 
 /** One method of outlining. The outliner asks its providers in order, until one gives a result. */
 export interface OutlineProvider {
@@ -48,6 +49,13 @@ export type ReviewSearch =
   | { kind: 'rooms'; box: Box }
   | { kind: 'similar'; example: SimilarQuery['example']; metersPerPixel: number | null };
 
+export interface ReviewCorrection {
+  sheetId: string;
+  apply: Correction;
+  /** The project's last undo step when the correction was made. */
+  stepId?: string;
+}
+
 /** The result of a "Find all", which is not in the project until the user keeps it. */
 export interface Review {
   search: ReviewSearch;
@@ -56,9 +64,14 @@ export interface Review {
   /** How many times larger or smaller than the example's area a similar object's may be. */
   sizeFactor: number;
   /** By sheet id. */
-  found: Record<string, FoundOutline[]>;
-  /** By sheet id. They are applied again whenever a setting changes `found`. */
-  corrections: Record<string, Correction[]>;
+  found: Record<string, EditableOutline[]>;
+  /** The `localUri` of each picture that was searched, by sheet id. */
+  searchedUris: Record<string, string>;
+  /** They are applied again whenever a setting changes `found`. */
+  corrections: ReviewCorrection[];
+  undoneCorrections: ReviewCorrection[];
+  /** The project's last undo step when the review was opened. */
+  stepId?: string;
 }
 
 export type OutlineMode = 'outline' | 'add' | 'remove' | 'divide' | 'drop';
@@ -67,6 +80,8 @@ export interface OutlineNotice {
   kind:
     | OutlineFailure
     | 'unchanged'
+    | 'notRedrawn'
+    | 'reviewElsewhere'
     | 'unreadable'
     | 'unfinished'
     | 'covered'
@@ -92,4 +107,30 @@ export interface OutlinerState {
   /** An unsure outline that waits for the user's answer. */
   question: EditableOutline | null;
   review: Review | null;
+}
+
+/** The controller of Auto outline. Touches and searches run one after another. */
+export interface Outliner {
+  state: Signal<OutlinerState>;
+  /** Follows the active sheet and the selection until the returned function is called. */
+  activate(): () => void;
+  /** Acts on a finished touch, as the mode says. `path` is in picture pixels. */
+  handleTouch(path: Point[]): void;
+  setAdjusting(isAdjusting: boolean): void;
+  setMode(mode: OutlineMode): void;
+  /** Applies `change` to the open review, or else to the last tap or the selected outline. */
+  changeSettings(change: Partial<OutlineSettings>): void;
+  answerQuestion(isConfirmed: boolean): void;
+  /** Opens a review of the rooms in `visibleBox`, or of the objects like the selected layer. */
+  findAll(visibleBox: Box): void;
+  setSizeFactor(sizeFactor: number): void;
+  setAllSheets(isAllSheets: boolean): void;
+  /** Adds the review's outlines to the project as one undo step. */
+  keepReview(): void;
+  discardReview(): void;
+  /** Undoes the latest of the open question, a step of the review and a step of the project. */
+  undo(): void;
+  redo(): void;
+  /** Stops the running work and drops the waiting touches. */
+  cancel(): void;
 }

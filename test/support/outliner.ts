@@ -1,4 +1,5 @@
 import { createOutliner } from '@/controllers/outline/createOutliner';
+import { sheetActivated } from '@/store/editor/editorSlice';
 import type { Sheet } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
 import type { OutlineResult } from '@/types/outline.types';
@@ -45,6 +46,8 @@ export function createOutlinerFixture(sheet: Sheet = createImageSheet(), ...othe
     findSimilar,
     dispatch,
     getLayers,
+    getActiveSheet: () => state().sheet,
+    showSheet: (index: number) => dispatch(sheetActivated(state().project!.sheets[index])),
     getAreas: () => getLayers().map(({ vertices }) => Math.round(computeArea(vertices as Point[]))),
     getSquareSides: () =>
       getLayers().map(({ vertices }) => (vertices[1] as Point).x - (vertices[0] as Point).x),

@@ -24,7 +24,7 @@ const MIN_STAGE_HEIGHT = 200;
 export const StageControls: React.FC<{ isListExpanded: boolean }> = ({ isListExpanded }) => {
   const { sheet } = useEditState();
   const isMap = sheet.source === 'map';
-  const isOutlining = useAppSelector(selectTool) === 'outline' && !isMap;
+  const isOutlining = useAppSelector(selectTool) === 'outline';
   const isAssigningMaterials = useAppSelector(selectIsAssigningMaterials);
   if (useIsStageShorterThan(MIN_STAGE_HEIGHT) && isListExpanded) return null;
   return (

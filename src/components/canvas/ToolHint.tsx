@@ -16,7 +16,9 @@ export const ToolHint: React.FC = () => {
   const readout = useSignalPart(useCanvas().draft, (draft) => draft?.readout);
   const editState = useEditState();
   const hint = getActiveTool(useAppSelector(selectTool), editState).hint(editState);
-  const outlineHint = useSignalPart(useOutliner().state, getOutlineHint);
+  const outlineHint = useSignalPart(useOutliner().state, (state) =>
+    getOutlineHint(state, editState.sheet.id),
+  );
   // The row of tools takes the hint's place. A readout covers that row until the finger lifts.
   if (useRoomBetweenRails().railLayout === 'rows' && !readout) return null;
   return <StageHint text={readout ?? outlineHint ?? hint} />;

@@ -5,7 +5,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
 import { Touchable } from '@/components/shared/Touchable';
 import { useCanvas } from '@/contexts/CanvasContext';
-import { useOpenProject } from '@/contexts/EditorContext';
+import { useEditState, useOpenProject } from '@/contexts/EditorContext';
 import { listCandidates, SIZE_FACTORS } from '@/core/outline/editing/review';
 import { formatCandidateCount } from '@/core/outline/editing/wording';
 import { formatNumber } from '@/core/units/format';
@@ -41,7 +41,7 @@ export const ReviewCard: React.FC<React.PropsWithChildren<{ review: Review }>> =
   const { decimalMark } = useNotation();
   const sheets = useOpenProject().sheets.filter(({ source }) => source === 'image');
   const candidates = sheets.flatMap((sheet) => listCandidates(review, sheet));
-  const count = formatCandidateCount(review, candidates);
+  const count = formatCandidateCount(review, candidates, useEditState().sheet.id);
   const isSimilar = review.search.kind === 'similar';
   const hasRoom = useSignalPart(
     useCanvas().view.settled,
@@ -110,7 +110,9 @@ const styles = StyleSheet.create({
     minHeight: metrics.target,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: 10,
+    paddingVertical: 4,
+    paddingLeft: 10,
+    paddingRight: 4,
   },
   count: { flex: 1 },
   buttons: { flexDirection: 'row', gap: 4, padding: 4, paddingTop: 0 },

@@ -31,6 +31,7 @@ export function createCanvasController(
 ): CanvasController {
   const { signals, showDraft, clearDraft } = createDraftSignals(view);
   let closingRelease: (TimedTouch & { editStateAfter: EditState | null }) | undefined;
+  let outlineRelease: TimedTouch | undefined;
 
   const getEditState = (): EditState | null => selectEditState(store.getState());
 
@@ -39,15 +40,20 @@ export function createCanvasController(
     closingRelease?.editStateAfter === getEditState() &&
     isDoubleTap(closingRelease, { point, timeMs: now().getTime() });
 
-  function commitDraft({ editState }: Draft, point: Point): void {
+  /** In a review, the second tap of a double tap would revert the first. */
+  const repeatsOutlineTap = (point: Point): boolean =>
+    outlineRelease !== undefined && isDoubleTap(outlineRelease, { point, timeMs: now().getTime() });
+
+  function commitDraft({ editState, outlinePath }: Draft, point: Point): void {
     store.dispatch(editSheet(() => editState));
+    outlineRelease = outlinePath && { point, timeMs: now().getTime() };
     if (selectTool(store.getState()) !== 'select' && focusedLayer(editState).closed) {
       closingRelease = { point, timeMs: now().getTime(), editStateAfter: getEditState() };
     }
   }
 
   function startTouch(start: Point, { onCommit, ...toolInputs }: TouchOptions): StageTouch | null {
-    if (repeatsClosingTap(start)) return null;
+    if (repeatsClosingTap(start) || repeatsOutlineTap(start)) return null;
     const { camera, size } = view.live.get();
     let active: ActiveStroke | undefined;
 

@@ -78,9 +78,9 @@ export async function correctOutlines(
   const candidates = review ? listCandidates(review, sheet) : [];
   const layerOutlines = listOutlines(sheet);
   if (review && correction(candidates) !== candidates) {
-    const sheetCorrections = [...(review.corrections[sheet.id] ?? []), correction];
-    const corrections = { ...review.corrections, [sheet.id]: sheetCorrections };
-    updateState({ review: { ...review, corrections } });
+    const added = { sheetId: sheet.id, apply: correction, stepId: context.getLastStepId() };
+    const corrections = [...review.corrections, added];
+    updateState({ review: { ...review, corrections, undoneCorrections: [] } });
   } else if (correction(layerOutlines) !== layerOutlines) {
     store.dispatch(editSheet(correctLayers(correction, settings.sensitivity)));
   } else {

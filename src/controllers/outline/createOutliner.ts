@@ -1,41 +1,16 @@
 import { focusedLayer } from '@/core/drawing/editState';
-import { keepCandidates } from '@/core/outline/editing/review';
+import { keepCandidates, pruneReview } from '@/core/outline/editing/review';
 import type { AppStore } from '@/store/createAppStore';
 import { editProject } from '@/store/editor/editProject';
 import { selectEditState } from '@/store/editor/editorSelectors';
-import type { Box, Point } from '@/types/geometry.types';
-import type { OutlineSettings } from '@/types/outline.types';
-import type { OutlineMode, OutlineProvider, OutlinerState, Review } from '@/types/outliner.types';
-import type { Signal } from '@/types/signal.types';
+import type { OutlineProvider, Outliner, OutlinerState, Review } from '@/types/outliner.types';
 
 import { correctOutlines } from './correctOutlines';
 import { createTapOutliner } from './createTapOutliner';
 import { createTaskQueue, type Task } from './createTaskQueue';
 import { createOutlinerContext } from './outlinerContext';
+import { redoStep, undoStep } from './reviewHistory';
 import { createReview, searchSheets } from './searchSheets';
-
-/** The controller of Auto outline. Touches and searches run one after another. */
-export interface Outliner {
-  state: Signal<OutlinerState>;
-  /** Follows the active sheet and the selection until the returned function is called. */
-  activate(): () => void;
-  /** Acts on a finished touch, as the mode says. `path` is in picture pixels. */
-  handleTouch(path: Point[]): void;
-  setAdjusting(isAdjusting: boolean): void;
-  setMode(mode: OutlineMode): void;
-  /** Applies `change` to the open review, or else to the last tap or the selected outline. */
-  changeSettings(change: Partial<OutlineSettings>): void;
-  answerQuestion(isConfirmed: boolean): void;
-  /** Opens a review of the rooms in `visibleBox`, or of the objects like the selected layer. */
-  findAll(visibleBox: Box): void;
-  setSizeFactor(sizeFactor: number): void;
-  setAllSheets(isAllSheets: boolean): void;
-  /** Adds the review's outlines to the project as one undo step. */
-  keepReview(): void;
-  discardReview(): void;
-  /** Stops the running work and drops the waiting touches. */
-  cancel(): void;
-}
 
 const NOT_ADJUSTING = { isAdjusting: false, mode: 'outline' } as const;
 
@@ -82,19 +57,28 @@ export function createOutliner(store: AppStore, providers: readonly OutlineProvi
     }
   }
 
+  function showReview(review: Review | null): void {
+    const sheets = store.getState().editor.project?.sheets ?? [];
+    const prunedReview = review && pruneReview(review, sheets);
+    if (prunedReview !== state.get().review) updateState({ review: prunedReview });
+  }
+
   function activate(): () => void {
     let previous = selectEditState(store.getState());
-    updateState({ review: suspendedReview });
+    showReview(suspendedReview);
     void prepareSheet();
     const unsubscribe = store.subscribe(() => {
       const [before, after] = [previous, selectEditState(store.getState())];
       previous = after;
+      showReview(state.get().review);
       if (!before || !after || before === after) return;
       if (before.sheet.source !== 'image' || !context.isActive(before.sheet)) void prepareSheet();
       tapOutliner.reset();
       const { detection } = focusedLayer(after);
       const { settings, review } = state.get();
-      const isSelection = before.sheet === after.sheet;
+      const isOtherSheet = before.sheet.id !== after.sheet.id;
+      if (isOtherSheet) updateState(NOT_ADJUSTING);
+      const isSelection = isOtherSheet || before.sheet === after.sheet;
       if (isSelection && detection?.seed && !review) {
         updateState({ settings: { ...settings, sensitivity: detection.sensitivity } });
       }
@@ -108,6 +92,11 @@ export function createOutliner(store: AppStore, providers: readonly OutlineProvi
     };
   }
 
+  function discardReview(): void {
+    queue.cancel();
+    updateState({ review: null, notice: null, ...NOT_ADJUSTING });
+  }
+
   return {
     state,
     activate,
@@ -119,7 +108,11 @@ export function createOutliner(store: AppStore, providers: readonly OutlineProvi
         const sheet = context.getImageSheet();
         if (!sheet || !context.isActive(touchedSheet)) return;
         tapOutliner.reset();
-        return mode === 'outline' && !state.get().review
+        const { review } = state.get();
+        if (review && !review.found[sheet.id]) {
+          return updateState({ notice: { kind: 'reviewElsewhere' } });
+        }
+        return mode === 'outline' && !review
           ? tapOutliner.outlineAt(sheet, path[path.length - 1], signal)
           : correctOutlines(context, { mode, sheet, path }, signal);
       });
@@ -150,10 +143,9 @@ export function createOutliner(store: AppStore, providers: readonly OutlineProvi
         if (review) store.dispatch(editProject(keepCandidates(review, settings.sensitivity)));
       });
     },
-    discardReview() {
-      queue.cancel();
-      updateState({ review: null, notice: null, ...NOT_ADJUSTING });
-    },
+    discardReview,
+    undo: () => (state.get().question ? tapOutliner.reset() : undoStep(context, discardReview)),
+    redo: () => redoStep(context),
     cancel: queue.cancel,
   };
 }

@@ -52,11 +52,9 @@ async function addAdvice(
 
 /** Outlines single taps. An outline and its redraws are one undo step. */
 export function createTapOutliner(context: OutlinerContext): TapOutliner {
-  const { store, state, updateState } = context;
+  const { store, state, updateState, getLastStepId } = context;
   let unresolvedSeed: Point | null = null;
   let lastPlaced: { layerId: string; stepId?: string } | null = null;
-
-  const getLastStepId = (): string | undefined => store.getState().editor.history.past.at(-1)?.id;
 
   function getFocusedLayer(): Layer | null {
     const editState = selectEditState(store.getState());
@@ -128,6 +126,8 @@ export function createTapOutliner(context: OutlinerContext): TapOutliner {
       // A layer that was moved off its seed no longer outlines what lies there.
       if (seed && findOutlineAt([getLayerOutline(layer)], seed)) {
         await outlineSeed(sheet, seed, signal, layer);
+      } else if (layer.closed) {
+        updateState({ notice: { kind: 'notRedrawn' } });
       }
     },
     answerQuestion(isConfirmed) {

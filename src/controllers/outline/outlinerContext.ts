@@ -1,3 +1,4 @@
+import { isFoundHole } from '@/core/outline/editing/layerOutlines';
 import { DEFAULT_OUTLINE_SETTINGS } from '@/core/outline/sensitivity';
 import { createSignal } from '@/core/signal';
 import type { AppStore } from '@/store/createAppStore';
@@ -15,6 +16,8 @@ export interface OutlinerContext {
   updateState(change: Partial<OutlinerState>): void;
   /** The active sheet. Null for a map, whose imagery is never analysed. */
   getImageSheet(): ImageSheet | null;
+  /** The id of the project's last undo step. */
+  getLastStepId(): string | undefined;
   /** False once the user has left `sheet` or replaced its picture. */
   isActive(sheet: ImageSheet): boolean;
   /** The result of the first provider that has one. */
@@ -25,8 +28,11 @@ export function createOutlinerContext(
   store: AppStore,
   providers: readonly OutlineProvider[],
 ): OutlinerContext {
+  // Otherwise the next leaf of a reopened project would read as undamaged.
+  const sheets = store.getState().editor.project?.sheets ?? [];
+  const findsHoles = sheets.some(({ layers }) => layers.some(isFoundHole));
   const state = createSignal<OutlinerState>({
-    settings: DEFAULT_OUTLINE_SETTINGS,
+    settings: { ...DEFAULT_OUTLINE_SETTINGS, findsHoles },
     mode: 'outline',
     isAdjusting: false,
     searchKind: null,
@@ -47,6 +53,7 @@ export function createOutlinerContext(
     state,
     updateState: (change) => state.set({ ...state.get(), ...change }),
     getImageSheet,
+    getLastStepId: () => store.getState().editor.history.past.at(-1)?.id,
     isActive({ id, image }) {
       const active = getImageSheet();
       return active?.id === id && active.image.localUri === image.localUri;

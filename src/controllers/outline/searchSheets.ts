@@ -1,10 +1,10 @@
 import { focusedLayer } from '@/core/drawing/editState';
 import { getLayerOutline } from '@/core/outline/editing/layerOutlines';
 import { toPolygon } from '@/core/outline/editing/outlinePolygons';
-import { DEFAULT_SIZE_FACTOR } from '@/core/outline/editing/review';
+import { addSeed, DEFAULT_SIZE_FACTOR, pruneReview } from '@/core/outline/editing/review';
 import { selectEditState } from '@/store/editor/editorSelectors';
 import type { CallOptions } from '@/types/bridge.types';
-import type { ImageSheet } from '@/types/drawing.types';
+import type { ImageSheet, Sheet } from '@/types/drawing.types';
 import type { Box } from '@/types/geometry.types';
 import type { FoundOutline } from '@/types/outline.types';
 import type { Review, ReviewSearch } from '@/types/outliner.types';
@@ -32,7 +32,10 @@ export function createReview(context: OutlinerContext, visibleBox: Box): Review 
     isAllSheets: false,
     sizeFactor: DEFAULT_SIZE_FACTOR,
     found: {},
-    corrections: {},
+    searchedUris: {},
+    corrections: [],
+    undoneCorrections: [],
+    stepId: context.getLastStepId(),
   };
 }
 
@@ -58,17 +61,22 @@ export async function searchSheets(context: OutlinerContext, signal: AbortSignal
   const { store, state, updateState } = context;
   const { review } = state.get();
   if (!review) return;
-  const sheets = (store.getState().editor.project?.sheets ?? [])
+  const getSheets = (): Sheet[] => store.getState().editor.project?.sheets ?? [];
+  const sheets = getSheets()
     .filter((sheet) => sheet.source === 'image')
     .filter(({ id }) => review.isAllSheets || id === review.sheetId);
 
   const found: Review['found'] = {};
+  const searchedUris = { ...review.searchedUris };
   for (const [index, sheet] of sheets.entries()) {
     const onProgress = (fraction: number): void =>
       updateState({ progress: (index + fraction) / sheets.length });
     onProgress(0);
-    found[sheet.id] = await searchSheet(context, sheet, review.search, { signal, onProgress });
+    const outlines = await searchSheet(context, sheet, review.search, { signal, onProgress });
+    found[sheet.id] = outlines.map(addSeed);
+    searchedUris[sheet.id] = sheet.image.localUri;
   }
   const current = state.get().review;
-  if (current?.search === review.search) updateState({ review: { ...current, found } });
+  if (current?.search !== review.search) return;
+  updateState({ review: pruneReview({ ...current, found, searchedUris }, getSheets()) });
 }

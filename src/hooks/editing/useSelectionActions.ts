@@ -4,8 +4,9 @@ import { focusedLayer } from '@/core/drawing/editState';
 import { actionsFor, deleteSelected, letGo, type OfferedAction } from '@/core/editing/actions';
 import { closeLayer } from '@/core/editing/edits';
 import { applySplit } from '@/core/reshaping/splitLayer';
+import { useOutliner } from '@/hooks/outline/useOutliner';
 import { useAppStore } from '@/hooks/useAppStore';
-import { editSheet, redo, undo } from '@/store/editor/editProject';
+import { editSheet } from '@/store/editor/editProject';
 
 import { useShortcuts } from './useShortcuts';
 
@@ -19,6 +20,7 @@ export function useSelectionActions(): SelectionActionControls {
   const store = useAppStore();
   const { dispatch } = store;
   const editState = useEditState();
+  const { undo, redo } = useOutliner();
 
   function handleDeleteKey(): void {
     dispatch(editSheet(deleteSelected));
@@ -27,8 +29,8 @@ export function useSelectionActions(): SelectionActionControls {
   }
 
   useShortcuts({
-    undo: () => dispatch(undo()),
-    redo: () => dispatch(redo()),
+    undo,
+    redo,
     confirm: () => dispatch(editSheet(editState.focus.split ? applySplit : closeLayer)),
     delete: handleDeleteKey,
     cancel: () => dispatch(editSheet(letGo)),

@@ -2,13 +2,15 @@ import { usePreventRemove, type NavigationAction } from '@react-navigation/nativ
 import { useEffect, useState } from 'react';
 
 import { useOpenProject } from '@/contexts/EditorContext';
+import { useOutliner } from '@/hooks/outline/useOutliner';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppSelector, useAppStore } from '@/hooks/useAppStore';
+import { useSignalPart } from '@/hooks/useSignal';
 import type { RootState } from '@/store/createAppStore';
 import { selectOpenProject } from '@/store/editor/editorSelectors';
 import { selectSaveStatus } from '@/store/persistence/savingSelectors';
 
-type LeaveWarning = 'trial' | 'failed' | null;
+type LeaveWarning = 'trial' | 'failed' | 'review' | null;
 
 interface BlockedNavigation {
   action: NavigationAction;
@@ -36,11 +38,12 @@ export function useLeaveGuard(): LeaveGuardState {
   const store = useAppStore();
   const navigation = useAppNavigation();
   const { id } = useOpenProject();
-  const warning = useAppSelector(selectLeaveWarning);
+  const hasReview = useSignalPart(useOutliner().state, ({ review }) => review !== null);
+  const warning = useAppSelector(selectLeaveWarning) ?? (hasReview ? 'review' : null);
   const [blocked, setBlocked] = useState<BlockedNavigation | null>(null);
 
   usePreventRemove(warning !== null, ({ data: { action } }) => {
-    // "Next page" shows its own warning, and has already replaced the project.
+    // An incoming file has already replaced the project.
     if (selectOpenProject(store.getState())?.id !== id) navigation.dispatch(action);
     else setBlocked({ action, warning });
   });

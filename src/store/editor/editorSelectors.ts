@@ -13,7 +13,11 @@ export const selectActiveSheet = ({ editor }: RootState): Sheet | null =>
 
 const selectFocus = (state: RootState): Focus => state.editor.focus;
 
-export const selectTool = (state: RootState): ToolId => state.editor.tool;
+/** Line stands in for Auto outline on a sheet that has no picture. */
+export function selectTool(state: RootState): ToolId {
+  const { tool } = state.editor;
+  return tool === 'outline' && selectActiveSheet(state)?.source !== 'image' ? 'line' : tool;
+}
 
 export const selectIsAssigningMaterials = ({ editor }: RootState): boolean =>
   editor.tool === 'material' || editor.tool === 'omitSides';

@@ -8,6 +8,7 @@ import { EditorProvider } from '@/app/EditorProvider';
 import { CanvasContext } from '@/contexts/CanvasContext';
 import { ServicesContext } from '@/contexts/ServicesContext';
 import { createCanvasController } from '@/controllers/canvas/createCanvasController';
+import { createOutliner } from '@/controllers/outline/createOutliner';
 import { createSheetView } from '@/core/stage/sheetView';
 import { createPhoneBasemapServices } from '@/services/basemap/phoneBasemapServices';
 import { createAppStore } from '@/store/createAppStore';
@@ -24,7 +25,10 @@ export async function renderOnMapCanvas(sheet, partsFor, replace = (_base) => ({
   const services = { ...base, ...createPhoneBasemapServices(base), ...replace(base) };
   const store = createAppStore(services);
   store.dispatch(projectOpened({ project: createTestProject(sheet) }));
-  const canvas = createCanvasController(store, createSheetView(sheet), services.device);
+  const canvas = {
+    ...createCanvasController(store, createSheetView(sheet), services.device),
+    outliner: createOutliner(store, []),
+  };
   canvas.view.resize({ width: 390, height: 600 });
 
   render(

@@ -2,7 +2,7 @@ import { formatNotice } from '@/core/outline/editing/wording';
 import { undo } from '@/store/editor/editProject';
 
 import { createOutlinerFixture, flushPromises } from '../../support/outliner';
-import { createMapSheet, rectangle } from '../../support/projects';
+import { createImageSheet, createMapSheet, rectangle } from '../../support/projects';
 
 const LEAK = { ok: false, failure: 'leak' } as const;
 const TAP = { x: 10, y: 10 };
@@ -118,6 +118,16 @@ test('an unsure outline makes no layer until it is confirmed', async () => {
   expect(getAreas()).toEqual([900]);
 });
 
+test('undo dismisses an unsure outline and keeps the layer before it', async () => {
+  const { tapPicture, touch, outliner, findOutline, getAreas } = createOutlinerFixture();
+  await touch([201, 1]);
+  findOutline.mockResolvedValueOnce({ ok: true, outline: { ...SQUARE, isUnsure: true } });
+  await tapPicture();
+  outliner.undo();
+  expect(outliner.state.get().question).toBeNull();
+  expect(getAreas()).toEqual([2500]);
+});
+
 test('a layer takes the name and the printed area of its room', async () => {
   const { tapPicture, findOutline, getLayers } = createOutlinerFixture();
   const outline = { ...SQUARE, name: 'Pantry', printedArea: 0.4 };
@@ -146,6 +156,19 @@ describe('an outline with a hole', () => {
     expect(getLayers()).toHaveLength(1);
   });
 
+  test('turns Holes on when its project is opened again', async () => {
+    const { outliner } = createOutlinerFixture((await createHoledFixture()).getActiveSheet());
+    expect(outliner.state.get().settings.findsHoles).toBe(true);
+  });
+
+  test('keeps a cut-out that the user outlined when it is redrawn', async () => {
+    const [leaf, hole] = (await createHoledFixture()).getLayers();
+    const lesion = { ...hole, detection: { ...hole.detection, seed: { x: 24, y: 15 } } };
+    const { moveSlider, getAreas } = createOutlinerFixture(createImageSheet([lesion, leaf]));
+    await moveSlider(60);
+    expect(getAreas()).toEqual([40, 3600]);
+  });
+
   test('is dropped with its cut-out', async () => {
     const { outliner, touch, getLayers } = await createHoledFixture();
     outliner.setMode('drop');
@@ -162,13 +185,14 @@ describe('an outline with a hole', () => {
   });
 });
 
-test('the slider leaves a corrected outline alone', async () => {
+test('the slider leaves a corrected outline alone, and says so', async () => {
   const { tapPicture, touch, moveSlider, outliner, getAreas } = createOutlinerFixture();
   await tapPicture();
   outliner.setMode('add');
   await touch([52, 1]);
   await moveSlider(20);
   expect(getAreas()).toEqual([5050]);
+  expect(outliner.state.get().notice?.kind).toBe('notRedrawn');
 });
 
 test('advice names a sensitivity that was tried and works', async () => {

@@ -30,8 +30,7 @@ const createRing = (vertexCount, traits = {}) =>
     traits,
   );
 
-function openSheet(sheet, tool) {
-  const services = baseServices();
+function openSheet(sheet, tool, services = baseServices()) {
   const store = createAppStore(services);
   store.dispatch(projectOpened({ project: createTestProject(sheet) }));
   store.dispatch(toolChosen(tool));
@@ -195,4 +194,25 @@ test("saveMapView stores the camera in a map's sheet", () => {
   canvas.view.jumpTo({ center: { lat: 45, lng: -93 }, scale: 2 ** 12 });
   canvas.saveMapView();
   expect(getEditState().sheet).toMatchObject({ map: { zoom: 12 } });
+});
+
+test('Auto outline takes a double tap as one tap', () => {
+  const services = baseServices();
+  services.device.now = () => new Date(0);
+  const { canvas } = openSheet(createImageSheet(), 'outline', services);
+  const onCommit = jest.fn();
+  for (const point of [
+    { x: 200, y: 300 },
+    { x: 204, y: 297 },
+  ]) {
+    canvas.startTouch(point, { ...TOUCH_OPTIONS, onCommit })?.release(point);
+  }
+  expect(onCommit).toHaveBeenCalledTimes(1);
+});
+
+test('a tap on a map adds a vertex although Auto outline was chosen on another sheet', () => {
+  const { canvas, getEditState } = openSheet(createMapSheet(), 'outline');
+  const point = { x: 200, y: 300 };
+  canvas.startTouch(point, TOUCH_OPTIONS).release(point);
+  expect(getEditState().sheet.layers[0].vertices).toHaveLength(1);
 });

@@ -3,10 +3,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/shared/IconButton';
 import { useCanvas } from '@/contexts/CanvasContext';
+import { useHistoryControls } from '@/hooks/editing/useHistoryControls';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useAppDispatch, useAppSelector } from '@/hooks/useAppStore';
-import { redo, undo } from '@/store/editor/editProject';
-import { selectCanRedo, selectCanUndo } from '@/store/editor/editorSelectors';
 import { preferencesChanged, selectPreferences } from '@/store/preferences/preferencesSlice';
 import { palette } from '@/theme';
 
@@ -16,8 +15,7 @@ export const ActionBar = React.memo(function ActionBar() {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const { fitToScreen } = useCanvas();
-  const canUndo = useAppSelector(selectCanUndo);
-  const canRedo = useAppSelector(selectCanRedo);
+  const { canUndo, canRedo, handleUndo, handleRedo } = useHistoryControls();
   const { magnifier } = useAppSelector(selectPreferences);
   const color = palette.navy;
 
@@ -36,7 +34,7 @@ export const ActionBar = React.memo(function ActionBar() {
         icon="undo"
         color={color}
         disabled={!canUndo}
-        onPress={() => dispatch(undo())}
+        onPress={handleUndo}
       />
       <IconButton
         label="Redo"
@@ -44,7 +42,7 @@ export const ActionBar = React.memo(function ActionBar() {
         icon="redo"
         color={color}
         disabled={!canRedo}
-        onPress={() => dispatch(redo())}
+        onPress={handleRedo}
       />
       <IconButton
         label="Magnifier"

@@ -42,6 +42,10 @@ export const findLayerOutlineAt = (sheet: Sheet, point: Point): EditableOutline 
 export const isHoleOf = (layer: Layer, layerId: string | undefined): boolean =>
   layer.role === 'cutout' && layer.cutFromId === layerId && layer.detection !== undefined;
 
+/** True for a hole that came with an outline. A cut-out that the user outlined has a seed. */
+export const isFoundHole = ({ role, detection }: Layer): boolean =>
+  role === 'cutout' && detection?.seed === null;
+
 const toShape = ({ corners, controls }: OutlineRing, newId: () => string): Shape =>
   shapeThrough(
     corners,
@@ -104,7 +108,9 @@ export const placeOutline =
   (outline: EditableOutline, sensitivity: number): Edit =>
   (editState, { newId }) => {
     const { sheet } = editState;
-    const kept = sheet.layers.filter((layer) => !isHoleOf(layer, outline.layerId));
+    const kept = sheet.layers.filter(
+      (layer) => !isFoundHole(layer) || layer.cutFromId !== outline.layerId,
+    );
     const { layers, layerIds } = writeOutlines(kept, [outline], sensitivity, newId);
     return { ...editState, sheet: { ...sheet, layers }, focus: focusOn(layerIds[0]) };
   };

@@ -1,4 +1,7 @@
-import { getSignedArea } from '@/core/geometry/polygons';
+import { polygonCentroid } from 'd3-polygon';
+import polylabel from 'polylabel';
+
+import { getSignedArea, isInPolygon } from '@/core/geometry/polygons';
 import { getOrCompute } from '@/core/measure/getOrCompute';
 import type { Sheet } from '@/types/drawing.types';
 import type { ProjectEdit } from '@/types/editing.types';
@@ -7,7 +10,7 @@ import type { EditableOutline, Review } from '@/types/outliner.types';
 
 import { stopAtOutlines } from './corrections';
 import { listOutlines, writeOutlines } from './layerOutlines';
-import { getOutlineArea } from './outlinePolygons';
+import { getOutlineArea, toPolygon } from './outlinePolygons';
 
 /** The stops of the size slider. */
 export const SIZE_FACTORS = [1.25, 1.5, 2, 3, 4, 6, 8, 12, 20, 50, 100];
@@ -16,6 +19,42 @@ export const DEFAULT_SIZE_FACTOR = 20;
 const MIN_NEW_SHARE = 0.5;
 
 const candidateCache = new WeakMap<Review, WeakMap<Sheet, EditableOutline[]>>();
+
+/** Gives `outline` the point from which a later change of the settings redraws it. */
+export function addSeed(outline: FoundOutline): EditableOutline {
+  const polygon = toPolygon(outline);
+  const rings = polygon.map((ring) => ring.map(({ x, y }): [number, number] => [x, y]));
+  const centroid = polygonCentroid(rings[0]);
+  const isInside = isInPolygon(polygon, { x: centroid[0], y: centroid[1] });
+  const [x, y] = isInside ? centroid : polylabel(rings);
+  return { ...outline, seed: { x, y } };
+}
+
+/**
+ * Removes the sheets that were deleted, or whose picture was replaced, since `review` searched them.
+ * Returns null if the review began on one of them.
+ */
+export function pruneReview(review: Review, sheets: readonly Sheet[]): Review | null {
+  const uris = new Map(
+    sheets.filter((sheet) => sheet.source === 'image').map(({ id, image }) => [id, image.localUri]),
+  );
+  const staleIds = Object.keys(review.searchedUris).filter(
+    (id) => review.searchedUris[id] !== uris.get(id),
+  );
+  if (staleIds.length === 0) return review;
+  if (staleIds.includes(review.sheetId)) return null;
+
+  const isCurrent = (sheetId: string): boolean => !staleIds.includes(sheetId);
+  const omitStale = <Value>(bySheetId: Record<string, Value>): Record<string, Value> =>
+    Object.fromEntries(Object.entries(bySheetId).filter(([sheetId]) => isCurrent(sheetId)));
+  return {
+    ...review,
+    found: omitStale(review.found),
+    searchedUris: omitStale(review.searchedUris),
+    corrections: review.corrections.filter(({ sheetId }) => isCurrent(sheetId)),
+    undoneCorrections: [],
+  };
+}
 
 function filterBySize(found: FoundOutline[], review: Review, sheet: Sheet): FoundOutline[] {
   const { search, sizeFactor } = review;
@@ -39,10 +78,9 @@ function computeCandidates(review: Review, sheet: Sheet): EditableOutline[] {
     const part = stopAtOutlines(outline, existing);
     return part && getOutlineArea(part) >= MIN_NEW_SHARE * getOutlineArea(outline) ? part : [];
   });
-  return (review.corrections[sheet.id] ?? []).reduce(
-    (corrected, correction) => correction(corrected),
-    outlines,
-  );
+  return review.corrections
+    .filter(({ sheetId }) => sheetId === sheet.id)
+    .reduce((corrected, { apply }) => apply(corrected), outlines);
 }
 
 /** What `review` offers on `sheet`: new outlines of the chosen size, with the user's corrections. */

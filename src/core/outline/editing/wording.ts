@@ -23,6 +23,11 @@ const NOTICES: Record<OutlineNotice['kind'], { problem: string; advice?: string 
   border: { problem: "The region leaks over the picture's border." },
   outside: { problem: 'Tap inside the picture.' },
   unchanged: { problem: 'The region leaks or vanishes that way, so the outline stays as it was.' },
+  notRedrawn: {
+    problem: 'This outline stays as it is.',
+    advice: 'The setting is for your next tap.',
+  },
+  reviewElsewhere: { problem: 'Keep or discard the outlines of the other sheet first.' },
   unreadable: { problem: "Couldn't read the picture.", advice: 'Tap to try again.' },
   unfinished: { problem: `${CLOSE_SHAPE_FIRST}.` },
   covered: { problem: 'That is already outlined.' },
@@ -49,20 +54,28 @@ export function formatNotice(notice: OutlineNotice, sensitivity: number): string
 }
 
 /** Null where the tool's own hint applies. */
-export function getOutlineHint({ mode, review }: OutlinerState): string | null {
+export function getOutlineHint({ mode, review }: OutlinerState, sheetId: string): string | null {
   if (mode !== 'outline') return MODE_HINTS[mode];
-  return review && 'Tap one to drop it, or a missed one to add it';
+  if (!review) return null;
+  return review.isAllSheets || review.sheetId === sheetId
+    ? 'Tap one to drop it, or a missed one to add it'
+    : 'Another sheet has outlines to keep';
 }
 
 /** Such as "38 found · 3 cut by the border". */
-export function formatCandidateCount(review: Review, candidates: EditableOutline[]): string {
+export function formatCandidateCount(
+  review: Review,
+  candidates: EditableOutline[],
+  activeSheetId: string,
+): string {
   const sheetCount = Object.keys(review.found).length;
+  const sheets = sheetCount > 1 ? `${sheetCount} sheets` : 'another sheet';
   const sure = candidates.filter(({ isUnsure }) => !isUnsure);
   const unsureCount = candidates.length - sure.length;
   const borderCount = sure.filter(({ isCutByBorder }) => isCutByBorder).length;
   const found = `${sure.length} ${review.search.kind === 'similar' ? 'more found' : 'found'}`;
   return [
-    sheetCount > 1 ? `${found} on ${sheetCount} sheets` : found,
+    sheetCount === 1 && review.sheetId === activeSheetId ? found : `${found} on ${sheets}`,
     borderCount > 0 && `${borderCount} cut by the border`,
     unsureCount > 0 && `${unsureCount} unsure, tap to include`,
   ]
