@@ -32,11 +32,11 @@ export const StageControls: React.FC<{ isListExpanded: boolean }> = ({ isListExp
       <ToolHint />
       {isOutlining && <OutlinePanel />}
       <Rail side="right">
-        {sheet.source === 'image' && <ContrastControl image={sheet.image} />}
         {isMap && <PositionCapture />}
         {isOutlining && <OutlineActions />}
         {isAssigningMaterials ? <MaterialActions /> : <SelectionActions />}
         {!isOutlining && !isAssigningMaterials && <ShapeMenu />}
+        {sheet.source === 'image' && <ContrastControl image={sheet.image} />}
       </Rail>
       <ToolRail />
       <SelectionEditor />

@@ -67,9 +67,10 @@ export const ContrastControl: React.FC<{ image: ImageSource }> = ({ image }) => 
 };
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: 6 },
+  // At the top of its rail, the slider is clear of Auto outline's cards.
+  row: { flexDirection: 'row', gap: 6, marginBottom: 'auto' },
   panel: {
-    width: 170,
+    width: 150,
     paddingHorizontal: metrics.gap,
     borderRadius: metrics.radius,
     borderWidth: 1,

@@ -36,6 +36,8 @@ export const LayerRow = React.memo<{ sheet: Sheet; result: LayerResult }>(functi
     getLayerSubtitle(result, sheet.layers),
     result.surface > result.net &&
       `Surface area ${formatArea(result.surface, notation.leadingUnit, notation.decimalMark)}`,
+    layer.detection?.printedArea &&
+      `Printed ${formatArea(layer.detection.printedArea, notation.leadingUnit, notation.decimalMark)}`,
     layer.detection?.isCutByBorder && CUT_BY_BORDER,
     formatHoleShare(sheet, layer, notation.decimalMark),
     formatLayerScale(sheet, layer, notation.decimalMark),

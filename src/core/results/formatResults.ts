@@ -1,6 +1,7 @@
 import { hasArea, isPath } from '@/core/drawing/layerKinds';
 import { counted } from '@/core/exchange/wording';
 import { isSignificantOverlap } from '@/core/measure/findOverlaps';
+import { findSteadyAreaRatio } from '@/core/outline/editing/printedAreas';
 import { formatSheetDate } from '@/core/sheets/sheetDate';
 import { formatNumber } from '@/core/units/format';
 import type { Layer, Sheet } from '@/types/drawing.types';
@@ -84,10 +85,10 @@ export function formatSheetSummary({ sheet, hasScale, statistics }: SheetResults
 
 const MAX_NAMED_SHEETS = 5;
 
-function formatUnscaledWarning(sheets: readonly Sheet[]): string {
+function formatSheetNames(sheets: readonly Sheet[]): string {
   const names = sheets.slice(0, MAX_NAMED_SHEETS).map(({ name }) => name);
   const others = sheets.length > names.length ? ` and ${sheets.length - names.length} more` : '';
-  return `No scale, so not in the total: ${names.join(', ')}${others}`;
+  return `${names.join(', ')}${others}`;
 }
 
 /** Returns each reason why the project's total may be wrong or incomplete. */
@@ -99,8 +100,13 @@ export function getTotalWarnings({ sheets, unscaledSheets, totals }: ProjectResu
   if (isSignificantOverlap(totals.overlap, totals.net)) {
     warnings.push(OVERLAP_WARNING);
   }
+  const misscaledSheets = sheets.flatMap(({ sheet }) => (findSteadyAreaRatio(sheet) ? sheet : []));
+  if (misscaledSheets.length > 0) {
+    const names = sheets.length > 1 ? ` of ${formatSheetNames(misscaledSheets)}` : '';
+    warnings.unshift(`Rooms differ from their printed areas; check the scale${names}`);
+  }
   return unscaledSheets.length > 0
-    ? [formatUnscaledWarning(unscaledSheets), ...warnings]
+    ? [`No scale, so not in the total: ${formatSheetNames(unscaledSheets)}`, ...warnings]
     : warnings;
 }
 

@@ -1,4 +1,5 @@
 import { getLayerMaterials } from '@/core/materials/materialBasis';
+import { isSignificantOverlap } from '@/core/measure/findOverlaps';
 import { isCounted, measureSheetInSteps } from '@/core/measure/measureSheet';
 import { getSurface } from '@/core/surfaces/getSurface';
 import { getLayerScale } from '@/core/surfaces/layerScale';
@@ -35,7 +36,7 @@ function* computeSheetResults(sheet: Sheet, materials: readonly Material[]): Ste
       gross: sumOf(countedRows, ({ gross }) => gross),
       surface: sumOf(countedRows, ({ surface }) => surface),
       perimeter: sumOf(countedRows, ({ edgeLength }) => edgeLength),
-      covers,
+      covers: isSignificantOverlap(Math.abs(total - (covers ?? total)), total) ? covers : null,
       overlap,
     },
     statistics: getStatistics(countedRows),

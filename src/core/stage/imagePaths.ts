@@ -12,6 +12,8 @@ const ROUNDING_STEPS_PER_PIXEL = 10_000;
 
 /** In screen points. */
 const MAX_SMALL_OUTLINE_SIZE = 72;
+/** In screen points. An outline with many vertices is small up to this size for each of them. */
+const MAX_SIZE_PER_VERTEX = 4;
 
 const IMAGE_SURFACE = getImageSurface(null);
 const pathCache = new WeakMap<Layer, string>();
@@ -35,7 +37,8 @@ export const isLayerInViewport = (layer: Layer, viewport: Viewport): boolean =>
 export function isSmallOutline(layer: Layer, { camera, surface }: Viewport): boolean {
   if (!layer.detection || !layer.closed || surface.kind !== 'image') return false;
   const { minX, minY, maxX, maxY } = getBounds(layer);
-  return Math.max(maxX - minX, maxY - minY) * camera.scale <= MAX_SMALL_OUTLINE_SIZE;
+  const maxSize = Math.max(MAX_SMALL_OUTLINE_SIZE, MAX_SIZE_PER_VERTEX * layer.vertices.length);
+  return Math.max(maxX - minX, maxY - minY) * camera.scale <= maxSize;
 }
 
 export const extendsBeyondViewport = (layer: Layer, viewport: Viewport): boolean =>

@@ -1,8 +1,10 @@
 import { formatScaleWarning } from '@/core/outline/editing/wording';
+import { getTotalWarnings } from '@/core/results/formatResults';
+import { getProjectResults } from '@/core/results/getProjectResults';
 import { getSheetResults } from '@/core/results/getSheetResults';
 import { countInBins } from '@/core/results/histogram';
 
-import { createImageSheet, layerOf, rectangle } from '../../support/projects';
+import { createImageSheet, createTestProject, layerOf, rectangle } from '../../support/projects';
 
 const DETECTION = { seed: null, sensitivity: 50, printedArea: null, isCutByBorder: false };
 
@@ -24,6 +26,11 @@ test('an object that the border cuts is in the total but not in the statistics',
   expect(statistics).toMatchObject({ sample: [2, 4], mean: 3 });
 });
 
+test('a hairline overlap between two outlines gives no "Covers"', () => {
+  const layers = [rectangle(0, 0, 100.001, 100), rectangle(100, 0, 200, 100)].map((ring) => layerOf(ring));
+  expect(getSheetResults(createImageSheet(layers)).totals.covers).toBeNull();
+});
+
 test('the median of an even count lies between the middle two', () => {
   expect(getSheetResults(createSheet([9], [1], [2], [4])).statistics.median).toBe(3);
 });
@@ -43,6 +50,14 @@ describe('printed areas', () => {
     expect(getWarning(2, 2, 1.98)).toBe(
       'Rooms measure 4 times their printed areas. Check the scale.',
     );
+  });
+
+  test('warn beside the total too, and name their sheet', () => {
+    const attic = { ...createSheet([8, { printedArea: 2 }], [4, { printedArea: 1 }]), name: 'Attic' };
+    const project = createTestProject(attic, { sheets: [attic, createSheet([3])] });
+    expect(getTotalWarnings(getProjectResults(project))).toEqual([
+      'Rooms differ from their printed areas; check the scale of Attic',
+    ]);
   });
 
   test('do not warn of one room that disagrees', () => {

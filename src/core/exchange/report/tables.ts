@@ -6,6 +6,7 @@ import {
 } from '@/core/materials/describeMaterial';
 import { getTotalCost, isUsed } from '@/core/materials/getQuantities';
 import { formatMoney } from '@/core/materials/money';
+import { formatHoleShare } from '@/core/outline/editing/wording';
 import { compareSheets, formatChange, isTimeSeries } from '@/core/results/compareSheets';
 import { formatSheetSummary, getLayerWarnings } from '@/core/results/formatResults';
 import { getWgs84AreaInSteps, getWgs84TotalInSteps } from '@/core/results/shapeFigures';
@@ -62,6 +63,8 @@ export function* addLayerTable(flow: PageFlow, results: SheetResults, notation: 
       hasArea(layer) &&
         layer.slope !== undefined &&
         formatNote(`Surface area (${formatSlope(layer.slope, notation.decimalMark)})`, row.surface),
+      layer.detection?.isCutByBorder && 'Cut by the border',
+      formatHoleShare(sheet, layer, notation.decimalMark),
       ...materials.map(({ name }) => name),
       formatLayerScale(sheet, layer, notation.decimalMark),
       ...getLayerWarnings(row),
