@@ -94,6 +94,8 @@ export interface MaterialQuantity {
   layers: Layer[];
   /** Their names, each with its sheet's if the project has several. */
   layerNames: string[];
+  /** A short list of the layers that names each sheet once. */
+  layerSummary: string;
   /** The ground or the wall that it covers, in square metres. */
   area: number;
   /** Metres. Both are 0 unless the material is measured along a length. */

@@ -29,7 +29,7 @@ async function drawRectangle() {
 
 describe('on a photo with 100 px = 1 m and a rectangle of 2 m²', () => {
   beforeEach(async () => {
-    launchApp();
+    launchApp(() => ({ prepareOutlines: async () => {} }));
     mockPickedPhoto();
     await startTrialWithScale();
     await drawRectangle();
@@ -55,6 +55,16 @@ describe('on a photo with 100 px = 1 m and a rectangle of 2 m²', () => {
     for (const name of ['More', 'Add sheet', 'Camera', 'Keep scale']) await pressButton(name);
     await pressButton('Edit sheet Sheet 2');
     expect(screen.getByLabelText('Date')).toHaveDisplayValue(toLocalDate(new Date()));
+  });
+
+  test('Holes stays on for the next sheet', async () => {
+    for (const name of ['Auto outline', 'Adjust outlines', 'Holes']) await pressButton(name);
+    mockPickedPhoto();
+    for (const name of ['More', 'Next image', 'Image', 'Keep scale']) await pressButton(name);
+    await findButton('Edit sheet lawn (2)');
+    await layOutStage();
+    await pressButton('Adjust outlines');
+    expect(await findButton('Holes')).toBeSelected();
   });
 
   test('a scale region with 100 px = 2 m makes it 8 m²', async () => {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
-import { RAIL } from '@/components/stage/Rail';
+import { RAIL, RIGHT_RAIL_WIDTH } from '@/components/stage/Rail';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useIsStageShorterThan } from '@/hooks/canvas/useIsStageShorterThan';
 import { useAppStore } from '@/hooks/useAppStore';
@@ -52,7 +52,12 @@ export const PanHint: React.FC = () => {
 };
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', right: RAIL.gap, alignItems: 'center', pointerEvents: 'none' },
+  container: {
+    position: 'absolute',
+    right: RIGHT_RAIL_WIDTH,
+    alignItems: 'center',
+    pointerEvents: 'none',
+  },
   hint: {
     maxWidth: '100%',
     flexDirection: 'row',

@@ -8,11 +8,7 @@ import { Card } from '@/components/shared/Card';
 import { IconButton } from '@/components/shared/IconButton';
 import { Tile } from '@/components/shared/Tile';
 import { ValueChip } from '@/components/shared/ValueChip';
-import {
-  describeMaterial,
-  formatLayerNames,
-  formatQuantityFigures,
-} from '@/core/materials/describeMaterial';
+import { describeMaterial, formatQuantityFigures } from '@/core/materials/describeMaterial';
 import { useNotation } from '@/hooks/useNotation';
 import { palette } from '@/theme';
 import type { MaterialQuantity } from '@/types/figures.types';
@@ -33,7 +29,7 @@ export const MaterialCard: React.FC<MaterialCardProps> = ({
   onTapShapes,
 }) => {
   const notation = useNotation();
-  const { material, layerNames } = quantity;
+  const { material, layerNames, layerSummary } = quantity;
   const { name } = material;
   const figures = formatQuantityFigures(quantity, notation, currency);
   return (
@@ -75,7 +71,7 @@ export const MaterialCard: React.FC<MaterialCardProps> = ({
               numberOfLines={3}
               style={styles.names}
             >
-              {formatLayerNames(layerNames)}
+              {layerSummary}
             </AppText>
             <IconButton
               label={`Choose layers for ${name}`}

@@ -4,7 +4,7 @@ import { AppText } from '@/components/shared/AppText';
 import { Dialog } from '@/components/shared/Dialog';
 import { MenuRow } from '@/components/shared/MenuRow';
 import { useOpenProject } from '@/contexts/EditorContext';
-import { formatLayerNames } from '@/core/materials/describeMaterial';
+import { formatLayerNames } from '@/core/materials/formatLayerNames';
 import { getFormBasis } from '@/core/materials/formChoices';
 import { useMaterialForm } from '@/hooks/materials/useMaterialForm';
 

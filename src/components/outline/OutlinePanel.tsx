@@ -1,6 +1,7 @@
 import React from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { RIGHT_RAIL_WIDTH } from '@/components/stage/Rail';
 import { formatNotice } from '@/core/outline/editing/wording';
 import { SENSITIVITY } from '@/core/outline/sensitivity';
 import { useOutlineControls } from '@/hooks/outline/useOutlineControls';
@@ -69,7 +70,7 @@ const styles = StyleSheet.create({
   betweenRails: {
     position: 'absolute',
     left: 56,
-    right: 64,
+    right: RIGHT_RAIL_WIDTH,
     bottom: 6,
     alignItems: 'flex-end',
     pointerEvents: 'box-none',

@@ -115,6 +115,6 @@ const styles = StyleSheet.create({
     paddingRight: 4,
   },
   count: { flex: 1 },
-  buttons: { flexDirection: 'row', gap: 4, padding: 4, paddingTop: 0 },
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 4, padding: 4, paddingTop: 0 },
   button: { flexGrow: 1 },
 });

@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 /** The top clears the hint, and the bottom clears a map's credits. */
 export const RAIL = { top: 40, bottom: 36, gap: 6 } as const;
+/** The widest button of the right rail, with a gap on each side. */
+export const RIGHT_RAIL_WIDTH = 64;
 /** Six tools in a column fit the 320 pt stage of the smallest phone in landscape. */
 export const TOOL_GAP = 2;
 /** Five buttons in a row fit the 248 pt stage of the smallest phone in landscape. */

@@ -1,4 +1,5 @@
 import { focusedLayer } from '@/core/drawing/editState';
+import { isFoundHole } from '@/core/outline/editing/layerOutlines';
 import { keepCandidates, pruneReview } from '@/core/outline/editing/review';
 import type { AppStore } from '@/store/createAppStore';
 import { editProject } from '@/store/editor/editProject';
@@ -14,12 +15,26 @@ import { createReview, searchSheets } from './searchSheets';
 
 const NOT_ADJUSTING = { isAdjusting: false, mode: 'outline' } as const;
 
+/** A sheet's layers are parsed at first use, so only this many earlier sheets are read. */
+const RECENT_SHEET_COUNT = 5;
+
+/** True if Holes made a cut-out on the active sheet, or on one shortly before it. */
+function hasRecentHoles(store: AppStore): boolean {
+  const { project, activeSheetId } = store.getState().editor;
+  const sheets = project?.sheets ?? [];
+  const index = sheets.findIndex(({ id }) => id === activeSheetId);
+  return sheets
+    .slice(Math.max(0, index - RECENT_SHEET_COUNT), index + 1)
+    .some(({ layers }) => layers.some(isFoundHole));
+}
+
 export function createOutliner(store: AppStore, providers: readonly OutlineProvider[]): Outliner {
   const context = createOutlinerContext(store, providers);
   const { state, updateState } = context;
   const tapOutliner = createTapOutliner(context);
   /** A review is hidden while another tool is in use. */
   let suspendedReview: Review | null = null;
+  let isFirstActivation = true;
   const queue = createTaskQueue(
     (isBusy) => updateState(isBusy ? { isBusy } : getIdleState()),
     () => updateState({ notice: { kind: 'unreadable' } }),
@@ -65,6 +80,11 @@ export function createOutliner(store: AppStore, providers: readonly OutlineProvi
 
   function activate(): () => void {
     let previous = selectEditState(store.getState());
+    // Otherwise the next leaf of a reopened project would read as undamaged.
+    if (isFirstActivation && hasRecentHoles(store)) {
+      updateState({ settings: { ...state.get().settings, findsHoles: true } });
+    }
+    isFirstActivation = false;
     showReview(suspendedReview);
     void prepareSheet();
     const unsubscribe = store.subscribe(() => {

@@ -1,4 +1,3 @@
-import { isFoundHole } from '@/core/outline/editing/layerOutlines';
 import { DEFAULT_OUTLINE_SETTINGS } from '@/core/outline/sensitivity';
 import { createSignal } from '@/core/signal';
 import type { AppStore } from '@/store/createAppStore';
@@ -28,11 +27,8 @@ export function createOutlinerContext(
   store: AppStore,
   providers: readonly OutlineProvider[],
 ): OutlinerContext {
-  // Otherwise the next leaf of a reopened project would read as undamaged.
-  const sheets = store.getState().editor.project?.sheets ?? [];
-  const findsHoles = sheets.some(({ layers }) => layers.some(isFoundHole));
   const state = createSignal<OutlinerState>({
-    settings: { ...DEFAULT_OUTLINE_SETTINGS, findsHoles },
+    settings: DEFAULT_OUTLINE_SETTINGS,
     mode: 'outline',
     isAdjusting: false,
     searchKind: null,

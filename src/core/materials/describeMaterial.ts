@@ -62,14 +62,6 @@ export function describeMaterial(material: MaterialValues, format: MoneyFormat):
   );
 }
 
-const MAX_NAMED_LAYERS = 12;
-
-export function formatLayerNames(layerNames: readonly string[]): string {
-  const names = layerNames.slice(0, MAX_NAMED_LAYERS);
-  const otherCount = layerNames.length - names.length;
-  return names.join(', ') + (otherCount > 0 ? ` and ${otherCount} more` : '');
-}
-
 /** Returns the project's unit in the system that `material` is sold by. */
 function getDisplayUnit({ unit }: Material, notation: Notation): DisplayUnit {
   const { isImperial } = QUANTITY_UNITS[unit];

@@ -3,6 +3,7 @@ import type { Project, Sheet } from '@/types/drawing.types';
 import type { LayerResult, MaterialQuantity, SheetResults } from '@/types/figures.types';
 import type { Material } from '@/types/materials.types';
 
+import { formatLayerNames, formatLayersBySheet } from './formatLayerNames';
 import { getBasis, getWallHeight } from './materialBasis';
 import { getGrossLength, measureLength } from './measureLength';
 import { roundMoney } from './money';
@@ -66,6 +67,10 @@ function getQuantity(
     layerNames: parts.map(({ sheet, layer }) =>
       project.sheets.length > 1 ? `${layer.name} (${sheet.name})` : layer.name,
     ),
+    layerSummary:
+      project.sheets.length > 1
+        ? formatLayersBySheet(parts)
+        : formatLayerNames(parts.map(({ layer }) => layer.name)),
     area: sumOf(parts, ({ area }) => area),
     length: sumOf(parts, ({ length }) => length),
     omittedLength: sumOf(parts, ({ omittedLength }) => omittedLength),

@@ -1,7 +1,6 @@
 import {
   describeMeasure,
   describePacks,
-  formatLayerNames,
   formatPacks,
   joinDetails,
 } from '@/core/materials/describeMaterial';
@@ -44,7 +43,7 @@ function roundPricedQuantity(quantity: MaterialQuantity, currency: string | unde
 }
 
 function formatMaterialLine(quantity: MaterialQuantity, format: MoneyFormat): QuoteLine {
-  const { material, layerNames, netAmount, packs, cost } = quantity;
+  const { material, layerSummary, netAmount, packs, cost } = quantity;
   const { name, unit, wastePercent, price } = material;
   const { decimalMark, currency } = format;
   const measured = formatQuantity(netAmount, unit, decimalMark);
@@ -63,7 +62,7 @@ function formatMaterialLine(quantity: MaterialQuantity, format: MoneyFormat): Qu
   );
   return {
     name,
-    details: [formatLayerNames(layerNames), method].filter(Boolean),
+    details: [layerSummary, method].filter(Boolean),
     quantity: packs === null ? looseQuantity : formatPacks(packs, decimalMark),
     price: price === null ? '' : formatPrice(price, format),
     cost: cost === null ? 'Not priced' : formatMoney(cost, format),

@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
 
 import { useSignalPart } from '@/hooks/useSignal';
-import type { Outliner } from '@/controllers/outline/createOutliner';
-import type { OutlinerState } from '@/types/outliner.types';
+import type { Outliner, OutlinerState } from '@/types/outliner.types';
 
 import { useOutliner } from './useOutliner';
 

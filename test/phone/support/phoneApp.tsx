@@ -64,6 +64,7 @@ export function launchApp(createOverrides = () => ({})) {
 
 export function writeCachedJpeg(directoryName) {
   const file = new File(Paths.cache, directoryName, 'lawn.jpg');
+  file.create({ intermediates: true, overwrite: true });
   file.write(JPEG_HEADER);
   return file.uri;
 }

@@ -205,3 +205,36 @@ describe('a comparison', () => {
     expect(formatChange(fraction, '.')).toBe(expected);
   });
 });
+
+test("a material's list of rooms names each floor once", () => {
+  const createRooms = (name: string, roomNames: string) => ({
+    ...createImageSheet(
+      [...roomNames].map((roomName, index) =>
+        layerOf(rectangle(20 * index, 0, 20 * index + 10, 10), {
+          name: roomName,
+          materialIds: ['oak'],
+        }),
+      ),
+    ),
+    name,
+  });
+  const project = createProjectWith([
+    createRooms('Ground', 'ABCDEFGHIJKL'),
+    createRooms('Attic', 'MN'),
+  ]);
+  expect(getProjectResults(project).materials[0].layerSummary).toBe(
+    'A, B, C, D, E, F and 6 more (Ground); M, N (Attic)',
+  );
+});
+
+test("the report gives the share of a leaf's holes", () => {
+  const detection = { seed: null, sensitivity: 50, printedArea: null, isCutByBorder: false };
+  const leaf = layerOf(rectangle(0, 0, 100, 100), { detection });
+  const hole = layerOf(rectangle(10, 10, 30, 30), {
+    detection,
+    role: 'cutout',
+    cutFromId: leaf.id,
+  });
+  const pages = readReportPages(createProjectWith([createImageSheet([leaf, hole])]));
+  expect(pages.join()).toContain('1 hole, 4% of the area');
+});

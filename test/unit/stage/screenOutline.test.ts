@@ -45,3 +45,9 @@ test('moving a vertex rebuilds only the runs that contain it', () => {
   expect(after.map((run, index) => run === before[index])).toEqual([false, true, true, false]);
   expect(after).toEqual(getOutlineRuns(moved, { ...viewport }));
 });
+
+test('a traced leaf with a long stalk has no large handles', () => {
+  const detection = { seed: null, sensitivity: 50, printedArea: null, isCutByBorder: false };
+  const leaf = layerOf([...createCircle(60, 50).vertices, { x: 290, y: 298 }], { detection });
+  expect(getScreenOutline(leaf, viewport).largeMarkers).toBe('');
+});

@@ -1,9 +1,5 @@
 import { hasArea, isPath } from '@/core/drawing/layerKinds';
-import {
-  describeMaterial,
-  formatLayerNames,
-  formatOrderFigures,
-} from '@/core/materials/describeMaterial';
+import { describeMaterial, formatOrderFigures } from '@/core/materials/describeMaterial';
 import { getTotalCost, isUsed } from '@/core/materials/getQuantities';
 import { formatMoney } from '@/core/materials/money';
 import { formatHoleShare } from '@/core/outline/editing/wording';
@@ -146,10 +142,7 @@ export function* addMaterialTable(
   const format = { currency, decimalMark };
   const rows = materials.filter(isUsed).map((quantity): TableRow => ({
     name: quantity.material.name,
-    note: listed(
-      formatLayerNames(quantity.layerNames),
-      describeMaterial(quantity.material, format),
-    ),
+    note: listed(quantity.layerSummary, describeMaterial(quantity.material, format)),
     figures: formatOrderFigures(quantity, format),
   }));
   const totalCost = getTotalCost(materials, currency);

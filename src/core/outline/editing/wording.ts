@@ -38,8 +38,8 @@ const NOTICES: Record<OutlineNotice['kind'], { problem: string; advice?: string 
 };
 
 const MODE_HINTS: Record<Exclude<OutlineMode, 'outline'>, string> = {
-  add: 'Tap a piece to join it to the outline beside it',
-  remove: 'Tap a piece of an outline to remove it',
+  add: 'Tap a piece beside an outline',
+  remove: 'Tap the piece to remove',
   divide: 'Draw a line across an outline',
   drop: 'Tap an outline to drop it',
 };
@@ -58,7 +58,7 @@ export function getOutlineHint({ mode, review }: OutlinerState, sheetId: string)
   if (mode !== 'outline') return MODE_HINTS[mode];
   if (!review) return null;
   return review.isAllSheets || review.sheetId === sheetId
-    ? 'Tap one to drop it, or a missed one to add it'
+    ? 'Tap to drop one or add a missed one'
     : 'Another sheet has outlines to keep';
 }
 
