@@ -176,6 +176,7 @@ const DIALOGS: Record<string, Step[]> = {
   'Merge projects': [openProjectMenu, 'Duplicate', openFirstProjectMenu, 'Merge'],
   'Delete project': [openProjectMenu, 'Delete'],
   'Not saved': [signInOnce, startTrialWithScale, failToSave, 'Back'],
+  'Leave review': [signInOnce, drawRoom, 'Auto outline', 'Find all like this', 'Back'],
   'Unreadable settings': [corruptSettings],
   'Skipped files': ['Start trial', pickDamagedFile],
   'TIFF page': ['Start trial', pickTwoPageTiff],

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/shared/AppText';
 import { Icon } from '@/components/shared/Icon';
-import { RAIL, RIGHT_RAIL_WIDTH } from '@/components/stage/Rail';
+import { RIGHT_RAIL_WIDTH } from '@/components/stage/Rail';
 import { useCanvas } from '@/contexts/CanvasContext';
 import { useIsStageShorterThan } from '@/hooks/canvas/useIsStageShorterThan';
 import { useAppStore } from '@/hooks/useAppStore';

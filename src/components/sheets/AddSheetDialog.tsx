@@ -42,7 +42,8 @@ export const AddSheetDialog: React.FC<AddSheetDialogProps> = ({ startsWithNextPa
       label: 'Next page',
       icon: 'picture-as-pdf',
       detail: 'Other pages of this PDF',
-      isAvailable: sheet.source === 'image' && sheet.image.mime === 'pdf',
+      isAvailable:
+        sheet.source === 'image' && sheet.image.mime === 'pdf' && flow.fault?.kind !== 'onePage',
       onPress: flow.handleNextPage,
     },
     {

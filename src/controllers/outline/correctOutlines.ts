@@ -1,3 +1,4 @@
+import { deleteLayer } from '@/core/drawing/layerEdits';
 import {
   addPiece,
   divideOutline,
@@ -5,6 +6,7 @@ import {
   includeOutline,
   removePiece,
   stopAtOutlines,
+  updateBorderFlags,
 } from '@/core/outline/editing/corrections';
 import { correctLayers, listOutlines } from '@/core/outline/editing/layerOutlines';
 import { findOutlineAt } from '@/core/outline/editing/outlinePolygons';
@@ -62,6 +64,21 @@ async function createCorrection(
   return mode === 'add' ? addPiece(seed, outline, selectedLayerId) : includeOutline(seed, outline);
 }
 
+/** The id of the cut-out that `touch` fills or drops. */
+function findTappedCutoutId(
+  { mode, sheet, path }: CorrectingTouch,
+  review: Review | null,
+): string | undefined {
+  if (mode !== 'add' && mode !== 'drop') return undefined;
+  const cutouts = listOutlines(sheet, 'cutout');
+  const candidates = review ? listCandidates(review, sheet) : [];
+  const tapped = findOutlineAt(
+    [...cutouts, ...listOutlines(sheet), ...candidates],
+    path[path.length - 1],
+  );
+  return tapped && cutouts.includes(tapped) ? tapped.layerId : undefined;
+}
+
 /** Applies `touch` to the candidates of a review or, where it affects none, to the sheet's layers. */
 export async function correctOutlines(
   context: OutlinerContext,
@@ -69,11 +86,15 @@ export async function correctOutlines(
   signal: AbortSignal,
 ): Promise<void> {
   const { store, state, updateState } = context;
-  const correction = await createCorrection(context, touch, signal);
+  const cutoutId = findTappedCutoutId(touch, state.get().review);
+  if (cutoutId) return store.dispatch(editSheet(deleteLayer(cutoutId)));
+
+  const result = await createCorrection(context, touch, signal);
   const sheet = context.getImageSheet();
   if (!sheet || !context.isActive(touch.sheet)) return;
-  if (typeof correction !== 'function') return updateState({ notice: correction });
+  if (typeof result !== 'function') return updateState({ notice: result });
 
+  const correction = updateBorderFlags(result, sheet.image);
   const { review, settings } = state.get();
   const candidates = review ? listCandidates(review, sheet) : [];
   const layerOutlines = listOutlines(sheet);

@@ -6,7 +6,7 @@ import {
   listOutlines,
   placeOutline,
 } from '@/core/outline/editing/layerOutlines';
-import { findOutlineAt } from '@/core/outline/editing/outlinePolygons';
+import { findOutlineAt, getOutlineArea } from '@/core/outline/editing/outlinePolygons';
 import { editSheet } from '@/store/editor/editProject';
 import { selectEditState } from '@/store/editor/editorSelectors';
 import { focusMoved } from '@/store/editor/editorSlice';
@@ -30,8 +30,10 @@ export interface TapOutliner {
 const ADVISED_SENSITIVITIES = [50, 70, 30, 90];
 /** A finger that is still moving the slider replaces the notice sooner than this. */
 const ADVICE_DELAY_MS = 250;
+/** A region that the border closes is the background if it covers more of the picture. */
+const MAX_BORDERED_SHARE = 0.6;
 
-/** Tries a failed `query` at other sensitivities, and adds the first that works to its notice. */
+/** Tries a failed `query` with other settings, and adds the first that works to its notice. */
 async function addAdvice(
   { state, updateState, findOutline }: OutlinerContext,
   sheet: ImageSheet,
@@ -47,6 +49,12 @@ async function addAdvice(
     if (result.ok && !result.outline.isUnsure) {
       return updateState({ notice: { ...notice, workingSensitivity: sensitivity } });
     }
+  }
+  if (query.isBorderEdge) return;
+  const result = await findOutline(sheet, { ...query, isBorderEdge: true }, signal);
+  const maxArea = MAX_BORDERED_SHARE * sheet.image.widthPx * sheet.image.heightPx;
+  if (state.get().notice === notice && result.ok && getOutlineArea(result.outline) <= maxArea) {
+    updateState({ notice: { kind: 'border' } });
   }
 }
 

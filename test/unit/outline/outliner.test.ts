@@ -169,6 +169,13 @@ describe('an outline with a hole', () => {
     expect(getAreas()).toEqual([40, 3600]);
   });
 
+  test.each(['drop', 'add'] as const)('loses only the hole that "%s" taps', async (mode) => {
+    const { outliner, touch, getAreas } = await createHoledFixture();
+    outliner.setMode(mode);
+    await touch([24, 15]);
+    expect(getAreas()).toEqual([900]);
+  });
+
   test('is dropped with its cut-out', async () => {
     const { outliner, touch, getLayers } = await createHoledFixture();
     outliner.setMode('drop');
@@ -207,4 +214,29 @@ test('advice names a sensitivity that was tried and works', async () => {
   expect(formatNotice(outliner.state.get().notice!, 50)).toBe(
     'The region leaks. Lower the sensitivity to 30.',
   );
+});
+
+test.each([
+  ['a scratch', 'border', rectangle(0, 0, 30, 30)],
+  ['the whole background', 'leak', rectangle(0, 0, 5000, 5000)],
+])('if Border would outline %s, the notice is "%s"', async (_, expectedKind, corners) => {
+  jest.useFakeTimers({ doNotFake: ['setImmediate'] });
+  const { tapPicture, outliner, findOutline } = createOutlinerFixture();
+  findOutline.mockImplementation(async (_, { isBorderEdge }) =>
+    isBorderEdge ? { ok: true, outline: { corners } } : LEAK,
+  );
+  await tapPicture();
+  await jest.runAllTimersAsync();
+  jest.useRealTimers();
+  expect(outliner.state.get().notice?.kind).toBe(expectedKind);
+});
+
+test('a cell that is divided from one at the border counts in the statistics', async () => {
+  const { tapPicture, touch, outliner, findOutline, getLayers } = createOutlinerFixture();
+  const outline = { corners: rectangle(0, 10, 60, 40), isCutByBorder: true };
+  findOutline.mockResolvedValueOnce({ ok: true, outline });
+  await tapPicture();
+  outliner.setMode('divide');
+  await touch([20, 5], [20, 45]);
+  expect(getLayers().map(({ detection }) => detection.isCutByBorder)).toEqual([false, true]);
 });

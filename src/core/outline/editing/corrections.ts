@@ -1,9 +1,11 @@
 import { boxesMeet, expandBox } from '@/core/geometry/boxes';
 import { getPolygonArea, isInPolygon } from '@/core/geometry/polygons';
 import { splitPolygon } from '@/core/geometry/splitPolygon';
+import { touchesBorder } from '@/core/straighten/originalBorder';
 import type { Point } from '@/types/geometry.types';
 import type { FoundOutline } from '@/types/outline.types';
 import type { Correction, EditableOutline } from '@/types/outliner.types';
+import type { ImageSource } from '@/types/pictures.types';
 
 import { joinPolygons, measureGap, subtractPolygons } from './combinePolygons';
 import { fitDividingLine, measureLengthInside } from './dividingLine';
@@ -118,4 +120,17 @@ export const divideOutline =
     const polygon = toPolygon(target);
     const parts = splitPolygon(polygon, fitDividingLine(stroke, polygon[0]));
     return parts.length > 1 ? replaceOutline(outlines, target, parts.map(toOutline)) : outlines;
+  };
+
+/** Applies `correction`, and clears `isCutByBorder` on the parts that it leaves clear of the border. */
+export const updateBorderFlags =
+  (correction: Correction, image: ImageSource): Correction =>
+  (outlines) => {
+    const corrected = correction(outlines);
+    if (corrected === outlines) return outlines;
+    return corrected.map((outline) =>
+      outline.isCutByBorder && !outlines.includes(outline)
+        ? { ...outline, isCutByBorder: touchesBorder(image, outline.corners) }
+        : outline,
+    );
   };
