@@ -1,7 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { launchCameraAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import Toast from 'react-native-toast-message';
 
+import { LIMITS } from '@/constants/limits';
 import { readPhotoDate, toLocalDate } from '@/core/pictures/readPhotoDate';
 
 import {
@@ -55,6 +57,14 @@ describe('on a photo with 100 px = 1 m and a rectangle of 2 m²', () => {
     for (const name of ['More', 'Add sheet', 'Camera', 'Keep scale']) await pressButton(name);
     await pressButton('Edit sheet Sheet 2');
     expect(screen.getByLabelText('Date')).toHaveDisplayValue(toLocalDate(new Date()));
+  });
+
+  test('a map is refused once the project is full', async () => {
+    const showToast = jest.spyOn(Toast, 'show').mockImplementation();
+    const limit = jest.replaceProperty(LIMITS, 'sheets', 1 as never);
+    for (const name of ['More', 'Add sheet', 'Map', 'Use this view']) await pressButton(name);
+    limit.restore();
+    expect(showToast.mock.lastCall[0].text1).toMatch(/^A project holds up to 1 /);
   });
 
   test('Holes stays on for the next sheet', async () => {

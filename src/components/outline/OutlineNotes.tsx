@@ -21,9 +21,15 @@ export const OutlineNotes = React.memo(function OutlineNotes() {
   const warning = formatScaleWarning(editState.sheet, notation.decimalMark);
   return (
     <>
-      {warning !== null && (<NoticeCard message={warning}>
-<OutlineButton icon="straighten" label="Change the scale" onPress={() => navigation.navigate('SetScale')} />
-</NoticeCard>)}
+      {warning !== null && (
+        <NoticeCard message={warning}>
+          <OutlineButton
+            icon="straighten"
+            label="Change the scale"
+            onPress={() => navigation.navigate('SetScale')}
+          />
+        </NoticeCard>
+      )}
       {notes.length > 0 && (
         <OutlineCard style={styles.card}>
           <AppText variant="caption" color={palette.white} style={styles.notes}>

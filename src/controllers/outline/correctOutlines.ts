@@ -14,7 +14,7 @@ import { listCandidates } from '@/core/outline/editing/review';
 import { editSheet } from '@/store/editor/editProject';
 import type { ImageSheet } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
-import type { Correction, OutlineMode, OutlineNotice } from '@/types/outliner.types';
+import type { Correction, OutlineMode, OutlineNotice, Review } from '@/types/outliner.types';
 
 import type { OutlinerContext } from './outlinerContext';
 

@@ -137,4 +137,11 @@ describe.each(GROUNDS)('on %s', (_, ground) => {
       });
     },
   );
+
+  test('a tool does not ask to close a single point', () => {
+    const desk = new Desk(ground).tap('line', [100, 100]);
+    expect(desk.drag('rectangle', [20, 200], [90, 300]).draft.refusal).toBe(
+      'Finish or delete this shape first',
+    );
+  });
 });

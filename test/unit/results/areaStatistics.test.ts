@@ -27,7 +27,9 @@ test('an object that the border cuts is in the total but not in the statistics',
 });
 
 test('a hairline overlap between two outlines gives no "Covers"', () => {
-  const layers = [rectangle(0, 0, 100.001, 100), rectangle(100, 0, 200, 100)].map((ring) => layerOf(ring));
+  const layers = [rectangle(0, 0, 100.001, 100), rectangle(100, 0, 200, 100)].map((ring) =>
+    layerOf(ring),
+  );
   expect(getSheetResults(createImageSheet(layers)).totals.covers).toBeNull();
 });
 
@@ -53,7 +55,10 @@ describe('printed areas', () => {
   });
 
   test('warn beside the total too, and name their sheet', () => {
-    const attic = { ...createSheet([8, { printedArea: 2 }], [4, { printedArea: 1 }]), name: 'Attic' };
+    const attic = {
+      ...createSheet([8, { printedArea: 2 }], [4, { printedArea: 1 }]),
+      name: 'Attic',
+    };
     const project = createTestProject(attic, { sheets: [attic, createSheet([3])] });
     expect(getTotalWarnings(getProjectResults(project))).toEqual([
       'Rooms differ from their printed areas; check the scale of Attic',
