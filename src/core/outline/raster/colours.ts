@@ -35,9 +35,19 @@ export function getContrast(a: number, b: number): number {
   return getMaxNorm(getRed(a) - getRed(b), getGreen(a) - getGreen(b), getBlue(a) - getBlue(b));
 }
 
+const channelCounts = new Int32Array(256);
+
+/** The median of each channel, from a histogram. */
 export function getMedianColour(colours: readonly number[]): number {
-  const [r, g, b] = [getRed, getGreen, getBlue].map(
-    (getChannel) => new Uint8Array(colours.map(getChannel)).sort()[colours.length >> 1],
-  );
-  return r | (g << 8) | (b << 16);
+  let median = 0;
+  for (let shift = 0; shift <= 16; shift += 8) {
+    channelCounts.fill(0);
+    for (let index = 0; index < colours.length; index++)
+      channelCounts[(colours[index] >> shift) & 255]++;
+    let value = 0;
+    for (let count = channelCounts[0]; count <= colours.length >> 1 && value < 255;)
+      count += channelCounts[++value];
+    median |= value << shift;
+  }
+  return median;
 }

@@ -45,3 +45,19 @@ export function computeDistanceTransform({ cells: mask, width, height }: Grid): 
   runChamferPass(distances, -1);
   return distances;
 }
+
+/** Counting sort of the foreground cells' indices, by descending distance. */
+export function sortByDistance({ cells, width, height }: DistanceMap): Int32Array {
+  const offsets = new Int32Array(CHAMFER_UNIT * (width + height) + 1);
+  for (let index = 0; index < cells.length; index++) offsets[cells[index]]++;
+  let total = 0;
+  for (let distance = offsets.length - 1; distance > 0; distance--) {
+    total += offsets[distance];
+    offsets[distance] = total - offsets[distance];
+  }
+  const sorted = new Int32Array(total);
+  for (let index = 0; index < cells.length; index++) {
+    if (cells[index] > 0) sorted[offsets[cells[index]]++] = index;
+  }
+  return sorted;
+}

@@ -3,12 +3,12 @@ import type { Box, Point } from '@/types/geometry.types';
 
 import { removeNotches, removeProtrusions } from '../contour/pruneLoops';
 import { traceContour } from '../contour/traceContour';
-import { computeDistanceTransform } from '../raster/distanceTransform';
 import { containsBoxStrictly } from '../raster/grid';
 import type { Level } from '../raster/level';
 import { createMask, type Component } from '../raster/mask';
 import { classifyBoundary, type Boundary } from './boundary';
-import { closeGaps, type Enclosure } from './closeGaps';
+import type { Enclosure } from './closeGaps';
+import { createEncloser } from './createEncloser';
 import { getMaxLabelHeight, removeLabels } from './labels';
 import type { Patch } from './patch';
 import { hasWideOpening } from './wideOpening';
@@ -60,15 +60,16 @@ export function segmentRegion(
   const { seedIndex, origin, level } = patch;
   const mask = createMask(patch, threshold);
   const drawings = removeLabels(mask, seedIndex, maxLabelHeight);
-  const distances = computeDistanceTransform(mask);
-  const encloseSeed = (minWidening: number): Enclosure | null =>
-    closeGaps(mask, distances, seedIndex, { maxGapRatio, minWidening });
+  const encloseSeed = createEncloser(mask, seedIndex);
 
-  const initial = encloseSeed(MIN_WIDENING.stroked);
+  const initial = encloseSeed({ maxGapRatio, minWidening: MIN_WIDENING.stroked });
   if (!initial) return null;
   const boundary = classifyBoundary(patch, traceContour(initial), threshold, initial.radius);
   const { isStroked } = boundary;
-  const enclosure = isStroked || !initial.hasGaps ? initial : encloseSeed(MIN_WIDENING.solid);
+  const enclosure =
+    isStroked || !initial.hasGaps
+      ? initial
+      : encloseSeed({ maxGapRatio, minWidening: MIN_WIDENING.solid });
   if (!enclosure || (isStroked && fillsPageFrame(enclosure.component, drawings, level)))
     return null;
 
