@@ -49,3 +49,29 @@ test('two large discs that touch are separate objects', async () => {
     getRelativeError(await measureTap(discs.join(''), 280, 300), Math.PI * 120 ** 2),
   ).toBeLessThan(0.01);
 });
+
+test('a tap on a patch of light outlines the leaf around it', async () => {
+  const svg = `<ellipse cx="400" cy="300" rx="300" ry="160" fill="#407020"/>
+    <circle cx="260" cy="300" r="30" fill="#70a030"/>`;
+  expect(getRelativeError(await measureTap(svg, 260, 300), Math.PI * 300 * 160)).toBeLessThan(0.01);
+});
+
+test('a tap on a brown lesion outlines the lesion', async () => {
+  const svg = `<ellipse cx="400" cy="300" rx="300" ry="160" fill="#407020"/>
+    <circle cx="260" cy="300" r="30" fill="#904818"/>`;
+  expect(getRelativeError(await measureTap(svg, 260, 300), Math.PI * 30 ** 2)).toBeLessThan(0.01);
+});
+
+test('a faint wound is outlined, not the foot that stands out more', async () => {
+  const svg = `<rect width="800" height="600" fill="#102050"/>
+    <g fill="#e0a890"><ellipse cx="400" cy="280" rx="200" ry="270"/><rect x="320" y="400" width="160" height="200"/></g>
+    <circle cx="400" cy="300" r="50" fill="#d89884"/>`;
+  expect(getRelativeError(await measureTap(svg, 400, 300), Math.PI * 50 ** 2)).toBeLessThan(0.02);
+});
+
+test('a wound is outlined without the reddened skin around it', async () => {
+  const svg = `<rect width="800" height="600" fill="#e8c0a8"/>
+    <radialGradient id="flush"><stop offset="0.6" stop-color="#c06860"/><stop offset="1" stop-color="#e8c0a8"/></radialGradient>
+    <circle cx="400" cy="300" r="130" fill="url(#flush)"/><circle cx="400" cy="300" r="60" fill="#901818"/>`;
+  expect(getRelativeError(await measureTap(svg, 400, 300), Math.PI * 60 ** 2)).toBeLessThan(0.02);
+});

@@ -36,6 +36,12 @@ export function getNormal(ring: readonly Point[], index: number, span: number): 
   return { x: (to.y - from.y) / length, y: (from.x - to.x) / length };
 }
 
+/** `count` points at `offset` outside a clockwise ring. */
+export function offsetRing(ring: readonly Point[], count: number, offset: number): Point[] {
+  const points = resampleRing(ring, count);
+  return points.map((point, index) => add(point, multiply(getNormal(points, index, 1), offset)));
+}
+
 /** The vector to a point from the midpoint of the chord between `index ± span`. */
 export const getSagitta = (ring: readonly Point[], index: number, span: number): Point =>
   subtract(ring[index], midpoint(getCyclic(ring, index - span), getCyclic(ring, index + span)));

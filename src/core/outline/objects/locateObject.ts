@@ -1,6 +1,7 @@
 // Finds the rough extent of the object under a tap, whose size, colour and contrast are unknown.
 import type { Point } from '@/types/geometry.types';
 
+import { findMaxIndex } from '../contour/rings';
 import { traceContour } from '../contour/traceContour';
 import { getMedian } from '../quantile';
 import { getContrast, getMedianColour } from '../raster/colours';
@@ -19,6 +20,7 @@ import {
 } from './field';
 import { fitEllipse, getSquaredRadii } from './moments';
 import type { ObjectOptions } from './options';
+import { chooseSurroundingsScorer } from './scoreSurroundings';
 
 /** In cells of each level. */
 const WINDOW_RADIUS = 36;
@@ -104,6 +106,7 @@ function scoreComponent(
   );
 }
 
+/** The best component along each direction. */
 function listCandidates(crop: Crop, seed: Point, options: ObjectOptions): Candidate[] {
   const isFinest = crop.level.scale === 1;
   const minArea = isFinest ? MIN_AREA.finest : MIN_AREA.coarser;
@@ -112,14 +115,24 @@ function listCandidates(crop: Crop, seed: Point, options: ObjectOptions): Candid
     const field = isFinest ? blurField(projected, FINEST_LEVEL_BLUR) : projected;
     const { components, order } = floodFromSeed(crop, field, seed);
     const seedCell = toPoint(field, order[0]);
-    return components
-      .filter(({ moments, edgeCount }) => moments.area >= minArea && edgeCount > 0)
-      .map((component) => ({
-        score: scoreComponent(component, seedCell, crop.level, options) + (isHue ? WEIGHTS.hue : 0),
-        crop,
-        cells: order.subarray(0, component.moments.area),
-      }));
+    const enclosed = components.filter(
+      ({ moments, edgeCount }) => moments.area >= minArea && edgeCount > 0,
+    );
+    if (enclosed.length === 0) return [];
+    const scores = enclosed.map((component) =>
+      scoreComponent(component, seedCell, crop.level, options),
+    );
+    const score = Math.max(...scores);
+    const cells = order.subarray(0, enclosed[scores.indexOf(score)].moments.area);
+    return { score: score + (isHue ? WEIGHTS.hue : 0), crop, cells };
   });
+}
+
+function traceCandidate({ crop, cells: indices }: Candidate): Point[] {
+  const [width, height] = [crop.width + 2, crop.height + 2];
+  const cells = new Uint8Array(width * height);
+  for (let rank = 0; rank < indices.length; rank++) cells[indices[rank]] = FILLED;
+  return traceContour({ cells, width, height }).map((point) => toPicturePoint(crop, point));
 }
 
 /** The rough contour, in picture pixels, of the likeliest region around `seed` on any level. */
@@ -134,9 +147,13 @@ export function locateObject(
   });
   if (candidates.length === 0) return null;
 
-  const best = candidates.reduce((a, b) => (b.score > a.score ? b : a));
-  const [width, height] = [best.crop.width + 2, best.crop.height + 2];
-  const cells = new Uint8Array(width * height);
-  for (const index of best.cells) cells[index] = FILLED;
-  return traceContour({ cells, width, height }).map((point) => toPicturePoint(best.crop, point));
+  const scoreSurroundings = options.keepsLobes
+    ? chooseSurroundingsScorer(levels[levels.length - 1], seed)
+    : null;
+  const bestIndex = findMaxIndex(
+    candidates,
+    (candidate) =>
+      candidate.score + (scoreSurroundings?.(traceCandidate(candidate), candidate.crop.level) ?? 0),
+  );
+  return traceCandidate(candidates[bestIndex]);
 }

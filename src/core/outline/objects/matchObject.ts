@@ -7,6 +7,7 @@ import type { Level } from '../raster/level';
 import { toFieldIndex } from './field';
 import { cropWithin, learnObjectModel, type ObjectModel } from './objectModel';
 import type { ObjectOptions } from './options';
+import { isOnLimb } from './scoreSurroundings';
 import { segmentObjects, type Blob, type Segmentation } from './segmentObjects';
 import { segmentSilhouette } from './segmentSilhouette';
 import { hasNeck, hasThinParts } from './silhouetteShape';
@@ -122,6 +123,8 @@ export function matchObject(
   if (isLarge && !hasNeck(contour, radius)) return whole;
   const isSharp =
     segmentation.edgeWidth * segmentation.crop.level.scale <= MAX_LOBED_EDGE_WIDTH * radius;
+  // The patches of a wound have necks and valleys between them, as cells do.
+  if (!isSharp && isOnLimb(levels[levels.length - 1], seed)) return whole;
   if ((isLarge || isSharp) && hasThinParts(segmentation, blob, contour))
     return { ...whole, isLobed: true };
 

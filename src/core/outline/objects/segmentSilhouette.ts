@@ -1,3 +1,4 @@
+import { offsetRing } from '../contour/rings';
 import { getMedian } from '../quantile';
 import type { Grid } from '../raster/grid';
 import { fillComponent, FILLED, FOREGROUND } from '../raster/mask';
@@ -22,6 +23,11 @@ const CERTAIN = { height: 0.75, likeness: 0.85 };
  * are fractions of the object's height. The rise also exceeds `deviations` of the background.
  */
 const STALK = { halfWidth: 3, minHeight: 0.2, minRise: 0.15, deviations: 2 };
+/**
+ * The rim lies `distance` radii outside the example. Between these fractions of the object's height
+ * it is a ground of its own, such as the reddened skin around a wound.
+ */
+const RIM = { sampleCount: 64, distance: 0.25, minHeight: 0.15, maxHeight: 0.5 };
 const MAX_LABEL = 255;
 
 interface Thresholds {
@@ -68,6 +74,22 @@ function classifyCells(
   return { cells, width, height };
 }
 
+/** The height that the object rises from. */
+function measureGround(
+  crop: Crop,
+  heights: Field,
+  model: ObjectModel,
+  objectHeight: number,
+): number {
+  const rim = offsetRing(
+    model.example,
+    RIM.sampleCount,
+    RIM.distance * model.radius + crop.level.scale,
+  );
+  const height = getMedian(rim.map((point) => heights.cells[toFieldIndex(crop, point)]));
+  return height > RIM.minHeight * objectHeight ? Math.min(height, RIM.maxHeight * objectHeight) : 0;
+}
+
 /**
  * Labels all that connects to the example of `model`, with its stalks and without its shadow. It
  * separates nothing, and so takes a fraction of the time of `segmentObjects`.
@@ -83,12 +105,14 @@ export function segmentSilhouette(
   const likeness = measureLikeness(crop, model, smoothing / scale);
   const interior = model.interior.map((point) => toFieldIndex(crop, point));
   const objectHeight = getMedian(interior.map((index) => heights.cells[index]));
-  const getThreshold = (): number => edgeFraction * objectHeight;
+  const ground = measureGround(crop, heights, model, objectHeight);
+  const getHeightAt = (fraction: number): number => ground + fraction * (objectHeight - ground);
+  const getThreshold = (): number => getHeightAt(edgeFraction);
 
   const mask = classifyCells(heights, likeness, {
     edge: getThreshold(),
-    certain: CERTAIN.height * objectHeight,
-    stalk: STALK.minHeight * objectHeight,
+    certain: getHeightAt(CERTAIN.height),
+    stalk: getHeightAt(STALK.minHeight),
     stalkRise: Math.max(STALK.minRise * objectHeight, STALK.deviations * deviation),
   });
   removeShadows(mask, (index) =>

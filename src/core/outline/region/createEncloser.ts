@@ -14,6 +14,8 @@ import { closeGaps, type Enclosure } from './closeGaps';
 const MIN_HALVED_RADIUS = 24;
 /** In the same cells. A seed that is nearer to a line is probably in a narrow region. */
 const MIN_SEED_CLEARANCE = 10;
+/** A leak on the halved mask is certain if it persists with a rule that is this much laxer. */
+const RULE_MARGIN = 1.12;
 
 /** Foreground where all four cells are, so that no line is lost. */
 function halveMask(mask: Grid): Grid {
@@ -64,9 +66,13 @@ export function createEncloser(mask: Grid, seedIndex: number): (rule: GapRule) =
   return (rule) => {
     if (clearance >= MIN_SEED_CLEARANCE) {
       const enclosure = closeGaps(halved, halvedDistances, halvedSeed, rule);
-      if ((enclosure?.radius ?? clearance) >= MIN_HALVED_RADIUS) {
-        return enclosure && doubleEnclosure(enclosure, halved, mask);
-      }
+      if (enclosure && enclosure.radius >= MIN_HALVED_RADIUS)
+        return doubleEnclosure(enclosure, halved, mask);
+      const lenientRule = {
+        maxGapRatio: rule.maxGapRatio * RULE_MARGIN,
+        minWidening: rule.minWidening / RULE_MARGIN,
+      };
+      if (!enclosure && !closeGaps(halved, halvedDistances, halvedSeed, lenientRule)) return null;
     }
     distances ??= computeDistanceTransform(mask);
     return closeGaps(mask, distances, seedIndex, rule);
