@@ -25,7 +25,7 @@ const SENSITIVITY_SCALE: SliderScale = {
   buttonStep: 10,
 };
 
-export const OutlinePanel: React.FC = () => {
+export const OutlinePanel = React.memo(function OutlinePanel() {
   const { outliner, settings, notice, question, review, isAdjusting } = useOutlineControls();
   const { sensitivity } = settings;
   const slider = (
@@ -64,7 +64,7 @@ export const OutlinePanel: React.FC = () => {
       </View>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   betweenRails: {
