@@ -59,13 +59,13 @@ export async function offerScale(
   if (from.source !== 'image' || !from.scale || drafts.length === 0) return drafts;
   const { services, signal } = session;
   const origin = await addPrintedScales(from.image, services, signal);
-  const scaledDrafts = await Promise.all(
-    drafts.map(async (draft) => {
-      if (draft.source !== 'image') return draft;
-      const target = await addPrintedScales(draft.image, services, signal);
-      return { ...draft, scale: carryScale(from.scale, origin, target) };
-    }),
-  );
+  const scaledDrafts = [...drafts];
+  // One at a time, because each PDF that is being read is in memory.
+  for (const [index, draft] of drafts.entries()) {
+    if (draft.source !== 'image' || signal.aborted) continue;
+    const target = await addPrintedScales(draft.image, services, signal);
+    scaledDrafts[index] = { ...draft, scale: carryScale(from.scale, origin, target) };
+  }
   if (!scaledDrafts.some((draft) => draft.source === 'image' && draft.scale)) return drafts;
   const isPdf = from.image.mime === 'pdf';
   const keepsScale = await ask<boolean>(session, (onAnswer) => ({

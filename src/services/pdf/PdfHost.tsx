@@ -7,7 +7,7 @@ import 'pdfjs-dist/legacy/build/pdf.worker.mjs';
 import { useJobHost, type WebViewHostProps } from '@/services/bridge/useJobHost';
 import { decodeJobs } from '@/services/pictures/decodeJobs';
 
-import { openDocument } from './openDocument';
+import { openDocument, retainDocument } from './openDocument';
 import { pdfJobs } from './pdfJobs';
 import { createPlanJobs } from './planJobs';
 import { createStructureJobs } from './structure/structureJobs';
@@ -18,10 +18,12 @@ const jobs = {
   // TIFFs are decoded here too, because each further web view costs memory.
   ...decodeJobs,
   // pdf.js already holds the file, so the app does not send it twice.
-  ...createStructureJobs(async (access, job) => {
-    const { document } = await openDocument(access, job);
-    return (await document).getData();
-  }),
+  ...createStructureJobs(
+    retainDocument(async (access, job) => {
+      const { document } = await openDocument(access, job);
+      return (await document).getData();
+    }),
+  ),
 };
 
 // pdf.js draws a slice per frame, and a web view that is out of sight may be given no frames.

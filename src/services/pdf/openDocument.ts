@@ -105,6 +105,31 @@ export function closeDocument(opened: OpenDocument): void {
   if (documents.delete(opened)) opened.destroy();
 }
 
+/** The file of each job that is running. */
+const runningJobs = new Set<{ uri: string }>();
+
+/** pdf.js never answers the calls to a destroyed document, so one that a job uses stays open. */
+function closeSurplusDocuments(): void {
+  const busyUris = new Set([...runningJobs].map(({ uri }) => uri));
+  const surplus = [...documents].slice(0, -MAX_OPEN_DOCUMENTS);
+  surplus.filter(({ uri }) => !busyUris.has(uri)).forEach(closeDocument);
+}
+
+/** Keeps the document of `runJob` open until that job settles or is cancelled. */
+export const retainDocument =
+  <Access extends PdfAccess, Output>(runJob: (access: Access, job: PdfJob) => Promise<Output>) =>
+  async (access: Access, job: PdfJob): Promise<Output> => {
+    const entry = { uri: access.uri };
+    function releaseDocument(): void {
+      job.signal.removeEventListener('abort', releaseDocument);
+      runningJobs.delete(entry);
+      closeSurplusDocuments();
+    }
+    runningJobs.add(entry);
+    job.signal.addEventListener('abort', releaseDocument);
+    return runJob(access, job).finally(releaseDocument);
+  };
+
 const findDocument = (access: PdfAccess): OpenDocument | undefined =>
   [...documents].find(({ uri, password }) => uri === access.uri && password === access.password);
 
@@ -119,7 +144,8 @@ export async function openDocument(access: PdfAccess, job: PdfJob): Promise<Open
 
 function markUsed(opened: OpenDocument): OpenDocument {
   documents.delete(opened);
-  [...documents.add(opened)].slice(0, -MAX_OPEN_DOCUMENTS).forEach(closeDocument);
+  documents.add(opened);
+  closeSurplusDocuments();
 
   clearTimeout(opened.idleTimer);
   opened.idleTimer = setTimeout(() => opened.lastPage?.cleanup(), IDLE_MS);

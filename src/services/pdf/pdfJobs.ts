@@ -12,6 +12,7 @@ import {
   getRasterViewport,
   openDocument,
   openPage,
+  retainDocument,
   type PageAccess,
   type PdfAccess,
   type PdfJob,
@@ -123,11 +124,11 @@ const preloadReader = async (): Promise<null> => null;
 /** All that needs pdf.js. It runs in the browser's page, or in a phone's hidden web view. */
 export const pdfJobs = {
   preloadReader,
-  countPages,
-  drawPage,
-  readOperators,
-  readTextLines,
-  readScales,
+  countPages: retainDocument(countPages),
+  drawPage: retainDocument(drawPage),
+  readOperators: retainDocument(readOperators),
+  readTextLines: retainDocument(readTextLines),
+  readScales: retainDocument(readScales),
 };
 
 export type PdfJobs = typeof pdfJobs;
