@@ -9,7 +9,7 @@ import { MaterialPanel } from '@/components/materials/Assign/MaterialPanel';
 import { MeasurementPanel } from '@/components/measurements/MeasurementPanel';
 import { OverlapNotice } from '@/components/reshaping/OverlapNotice';
 import { LeaveGuard } from '@/components/saving/LeaveGuard';
-import { OtherScaleNotice } from '@/components/scaleRegions/OtherScaleNotice';
+import { ScaleNotice } from '@/components/scaleRegions/ScaleNotice';
 import { Filmstrip } from '@/components/sheets/Filmstrip/Filmstrip';
 import { StageLayout } from '@/components/stage/StageLayout';
 import { CanvasContext } from '@/contexts/CanvasContext';
@@ -57,7 +57,7 @@ export const CanvasScreen: React.FC = () => {
         }
         below={
           <>
-            <OtherScaleNotice />
+            <ScaleNotice />
             <OverlapNotice />
             {isAssigningMaterials ? (
               <MaterialPanel />

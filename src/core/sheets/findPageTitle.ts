@@ -10,7 +10,7 @@ const GENERIC_TEXT =
   /key ?plan|plan north|legend|notes?\b|not for|not to|\bsee\b|\brefer\b|scale\b|:$|@|www\./i;
 /** Stamps that give the status of a whole set. */
 const STATUS_STAMP = /^(for (use|construction|review)|preliminary|draft|vorabzug|voorlopig)\b/i;
-const SCALE_SUFFIX = /[\s,(-]+scale\b.*$/i;
+const SCALE_SUFFIX = /[\s,(-]+(scale\b|[\d/]+" ?= ?\d).*$/i;
 /** Such as A-101, A2.01 or E1. */
 const SHEET_NUMBER = /^[A-Z]{1,3}[-. ]?\d{1,4}([.-]\d{1,3})?[A-Za-z]?$/;
 const MAX_TITLE_LENGTH = 60;

@@ -49,9 +49,7 @@ describe('printed areas', () => {
     );
 
   test('warn of a wrong scale if their ratio to the measured ones is steady', () => {
-    expect(getWarning(2, 2, 1.98)).toBe(
-      'Rooms measure 4 times their printed areas. Check the scale.',
-    );
+    expect(getWarning(2, 2, 1.98)).toBe('Rooms measure 4 times their printed areas');
   });
 
   test('warn beside the total too, and name their sheet', () => {

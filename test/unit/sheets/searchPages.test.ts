@@ -32,6 +32,10 @@ describe('the title of a page', () => {
     );
   });
 
+  test('omits an imperial scale that has no caption', () => {
+    expect(findPageTitle([createLine(`Roof plan 1/4" = 1'-0"`, 0, 0, 12)])).toBe('Roof plan');
+  });
+
   test('is null for a scan', () => {
     expect(findPageTitle([])).toBeNull();
   });

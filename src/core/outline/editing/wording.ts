@@ -116,5 +116,5 @@ export function formatOutlineNotes(editState: EditState, notation: Notation): st
 export function formatScaleWarning(sheet: Sheet, mark: DecimalMark): string | null {
   const ratio = findSteadyAreaRatio(sheet);
   if (ratio === null) return null;
-  return `Rooms measure ${formatNumber(ratio, mark, 3)} times their printed areas. Check the scale.`;
+  return `Rooms measure ${formatNumber(ratio, mark, 3)} times their printed areas`;
 }
