@@ -6,6 +6,7 @@ import {
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { boxAround } from '@/core/geometry/boxes';
+import { getOrCompute } from '@/core/measure/getOrCompute';
 import { groupTextLines } from '@/core/pictures/textLines';
 import type { Box } from '@/types/geometry.types';
 import type { TextLine } from '@/types/pictures.types';
@@ -80,10 +81,7 @@ async function removeHiddenItems<Item extends { str: string; dir: string }>(
   });
 }
 
-/** The visible text of a page and of its annotations. */
-export async function readTextLines(access: PageAccess, job: PdfJob): Promise<TextLine[]> {
-  const document = await (await openDocument(access, job)).document;
-  const page = await openPage(access, job);
+async function parseTextLines(document: PDFDocumentProxy, page: PDFPageProxy): Promise<TextLine[]> {
   const [{ items }, annotations, layers] = await Promise.all([
     page.getTextContent(),
     page.getAnnotations(),
@@ -103,4 +101,16 @@ export async function readTextLines(access: PageAccess, job: PdfJob): Promise<Te
     return texts.map((text) => ({ text, box: getRasterBox(page, rect) }));
   });
   return [...groupTextLines(runs), ...annotationLines];
+}
+
+/** Scales, titles and room names each need the text, and pdf.js would parse the whole page for each. */
+const linesByPage = new WeakMap<PDFPageProxy, Promise<TextLine[]>>();
+
+/** The visible text of a page and of its annotations. */
+export async function readTextLines(access: PageAccess, job: PdfJob): Promise<TextLine[]> {
+  const document = await (await openDocument(access, job)).document;
+  const page = await openPage(access, job);
+  const lines = getOrCompute(linesByPage, page, () => parseTextLines(document, page));
+  lines.catch(() => linesByPage.delete(page));
+  return lines;
 }
