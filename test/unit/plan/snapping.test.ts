@@ -112,6 +112,12 @@ test('two lines that cross give a corner', () => {
   expectAt(snapNear([2.2, 1.2], [4, -4]).position, [2.2, 1.2]);
 });
 
+test('before the walls are known, a corner along the line from the previous point ranks first', () => {
+  const lines = indexLines(createGeometry(drawHouse('double line')));
+  const snap = createPointSnap([createPlanSource(lines, null)], viewport);
+  expectAt(snap(getFinger([5, 0], [5, 3]), [toPlanPixels([5, 1])]).position, [5, 0]);
+});
+
 test('the end of a line attracts', () => {
   expectAt(snapNear([9.6, 1.2], [4, 4]).position, [9.6, 1.2]);
 });

@@ -13,6 +13,11 @@ export interface Corner<Arm extends Edge = Edge> {
 export const JOIN_TOLERANCE = 0.15;
 /** The chords of a curve meet at smaller angles than 20°. */
 const MIN_CORNER_SINE = 0.34;
+const RIGHT_ANGLE_SINE = 0.98;
+/** In screen points. Hatching and trim are shorter. */
+const MIN_RIGHT_ANGLE_ARM = 12;
+const JOINED_FACTOR = 0.25;
+const COLLINEAR_FACTOR = 0.5;
 
 export const getLength = ({ from, to }: Edge): number => distanceBetween(from, to);
 
@@ -39,6 +44,13 @@ export function findCrossings(edges: Edge[], minSine?: number): Corner[] {
   return corners;
 }
 
+/** The right angles between long `lines`, as the corners of walls and fittings have. */
+export const findRightAngles = (lines: Edge[], pixelsPerPoint: number): Corner[] =>
+  findCrossings(
+    lines.filter((line) => getLength(line) >= MIN_RIGHT_ANGLE_ARM * pixelsPerPoint),
+    RIGHT_ANGLE_SINE,
+  );
+
 /** Where one of `faces` follows another. Faces over `maxChordLength` are no curve, so any angle counts. */
 export const findRoomCorners = <Face extends Edge>(
   faces: Face[],
@@ -51,3 +63,12 @@ export const findRoomCorners = <Face extends Edge>(
       (Math.max(getLength(face), getLength(next)) > maxChordLength || formsCorner(face, next));
     return isCorner ? { position: face.to, arms: [face, next] } : [];
   });
+
+/** Lowers the cost of a corner if one of `neighbours` is on an arm of it, or in line with one. */
+export function getNeighbourFactor({ arms }: Corner, neighbours: Point[]): number {
+  if (neighbours.some((point) => arms.some((arm) => isOnEdge(arm, point)))) return JOINED_FACTOR;
+  const isCollinear = neighbours.some((point) =>
+    arms.some((arm) => Math.abs(getOffset(arm, point)) <= JOIN_TOLERANCE),
+  );
+  return isCollinear ? COLLINEAR_FACTOR : 1;
+}

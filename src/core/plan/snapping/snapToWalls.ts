@@ -3,13 +3,12 @@ import type { Point } from '@/types/geometry.types';
 
 import { findMaxBy } from '../collections';
 import {
-  findCrossings,
+  findRightAngles,
   findRoomCorners,
-  getLength,
+  getNeighbourFactor,
   getOffset,
   isOnEdge,
   JOIN_TOLERANCE,
-  type Corner,
 } from './findCorners';
 import { toCornerTarget, toEdgeTarget, type PlanQuery, type PlanTarget } from './planQuery';
 import type { NearbySegment } from './segmentIndex';
@@ -18,10 +17,8 @@ import type { NearbySegment } from './segmentIndex';
 const CORNER_RADIUS = 10;
 const FACE_RADIUS = 6;
 const MAX_CHORD_LENGTH = 40;
-const MIN_DRAWN_ARM = 12;
 
 const MAX_FACE_COUNT = 16;
-const RIGHT_ANGLE_SINE = 0.98;
 
 /** The lowest cost wins. It is a target's distance in screen points plus its kind's penalty… */
 const PENALTIES = { roomCorner: 1, drawnCorner: 12, face: 16 };
@@ -31,8 +28,6 @@ const FACTORS = {
   touchedRoom: 0.5,
   /** It is on no room's face, so it may be on a wall that was not recognised. */
   unknownRoom: 0.7,
-  collinearWithNeighbour: 0.5,
-  joinedToNeighbour: 0.25,
 };
 
 /** Undefined inside a wall. At a corner two faces are equally near, and `point` must be clear of both. */
@@ -41,15 +36,6 @@ function findTouchedRoom(faces: NearbySegment[], point: Point): number | undefin
     .filter(({ distance }) => distance <= faces[0].distance + Number.EPSILON)
     .every((face) => getOffset(face, point) >= 0);
   return isOnFloor ? faces[0].groupId : undefined;
-}
-
-function getNeighbourFactor({ arms }: Corner, neighbours: Point[]): number {
-  if (neighbours.some((point) => arms.some((arm) => isOnEdge(arm, point))))
-    return FACTORS.joinedToNeighbour;
-  const isCollinear = neighbours.some((point) =>
-    arms.some((arm) => Math.abs(getOffset(arm, point)) <= JOIN_TOLERANCE),
-  );
-  return isCollinear ? FACTORS.collinearWithNeighbour : 1;
 }
 
 /** Ranks the rooms' corners, the right angles that are drawn beside their walls, and the wall faces. */
@@ -70,10 +56,7 @@ export function snapToWalls(query: PlanQuery): PlanTarget | null {
     penalty: PENALTIES.roomCorner,
     factor: getRoomFactor(corner.arms[0]) * getNeighbourFactor(corner, neighbours),
   }));
-  const arms = query
-    .findLines(radius)
-    .filter((line) => getLength(line) >= MIN_DRAWN_ARM * pixelsPerPoint);
-  const drawnCorners = findCrossings(arms, RIGHT_ANGLE_SINE).map((corner) => {
+  const drawnCorners = findRightAngles(query.findLines(radius), pixelsPerPoint).map((corner) => {
     const face = faces.find((candidate) => isOnEdge(candidate, corner.position));
     const roomFactor = face ? getRoomFactor(face) : FACTORS.unknownRoom;
     return {
