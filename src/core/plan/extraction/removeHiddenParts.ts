@@ -18,6 +18,10 @@ const MIN_SPLIT_LENGTH = 2;
 /** The background of a tag or of a dimension's text is narrower than this. */
 const MIN_WIPEOUT_SIZE = 100;
 
+/** A map of overlapping fills would take minutes. Past this count, the other segments stay whole. */
+const MAX_VERTEX_TESTS = 200_000_000;
+const BOX_VERTEX_COUNT = 4;
+
 const getSegment = ({ coordinates }: PlanSegments, index: number): Edge => ({
   from: { x: coordinates[4 * index], y: coordinates[4 * index + 1] },
   to: { x: coordinates[4 * index + 2], y: coordinates[4 * index + 3] },
@@ -25,6 +29,15 @@ const getSegment = ({ coordinates }: PlanSegments, index: number): Edge => ({
 
 const isWipeout = ({ box }: ClipRegion): boolean =>
   Math.min(box.maxX - box.minX, box.maxY - box.minY) >= MIN_WIPEOUT_SIZE;
+
+/** An upper estimate: each region cuts a segment, and each part is tested against every region. */
+function countVertexTests(regions: ClipRegion[]): number {
+  let vertexCount = BOX_VERTEX_COUNT * regions.length;
+  for (const { polygons } of regions) {
+    for (const rings of polygons) for (const ring of rings) vertexCount += ring.length;
+  }
+  return regions.length * vertexCount;
+}
 
 /** A part is hidden if `regions` cover both of its sides, so a line along a mask's edge is visible. */
 function findVisibleIntervals(regions: ClipRegion[], { from, to }: Edge, pen: Pen): Interval[] {
@@ -86,8 +99,9 @@ export function removeHiddenParts(
   const isInvisible = pens.map(isWhite);
   const visibleIntervals = new Map<number, Interval[]>();
   const keptIntervals = new Map<number, Interval[]>();
+  let vertexTestCount = 0;
   segments.penIndices.forEach((penIndex, index) => {
-    if (isInvisible[penIndex]) return;
+    if (isInvisible[penIndex] || vertexTestCount > MAX_VERTEX_TESTS) return;
     const segment = getSegment(segments, index);
     const { from, to } = segment;
     const box = {
@@ -98,6 +112,7 @@ export function removeHiddenParts(
     };
     const regions = searchMasks(box, index);
     if (regions.length === 0) return;
+    vertexTestCount += countVertexTests(regions);
     const intervals = findVisibleIntervals(regions, segment, pens[penIndex]);
     if (intervals[0]?.[0] === 0 && intervals[0][1] === 1) return;
 
