@@ -7,9 +7,10 @@ import {
   type XY,
 } from '../support/floorPlans';
 import { drawPlanPaths, drawPlanTag } from '../support/planPdf';
-import { expect, test } from './support/fixtures';
+import { expect, test } from './support/backend';
 import type { Person } from './support/Person';
 import { pdfUpload } from './support/pictures';
+import { projectCards } from './support/saved';
 import { openPicture } from './support/trial';
 
 const createPlanPdf = () =>
@@ -74,6 +75,22 @@ test('a tap outlines a room under its printed name', async ({ person, page }) =>
   await person.press('More tools', 'Auto outline');
   await person.tapScreen(await locate(person, ROOMS.LIVING.tap));
   await expect(page.getByTestId('total-area')).toContainText('20 m²');
+  await expect(page.getByText('LIVING', { exact: true }).first()).toBeVisible();
+});
+
+test('a room is found after a restart, when nothing has drawn the page', async ({
+  person,
+  page,
+  backend,
+}) => {
+  await backend.signIn(person);
+  await openPlan(person);
+  await person.press('Back');
+  await person.button('New project').waitFor();
+  await page.reload();
+  await projectCards(person).tap();
+  await person.press('More tools', 'Auto outline');
+  await person.tapScreen(await locate(person, ROOMS.LIVING.tap));
   await expect(page.getByText('LIVING', { exact: true }).first()).toBeVisible();
 });
 
