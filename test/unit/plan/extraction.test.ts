@@ -126,6 +126,8 @@ describe('paint order', () => {
   const WHOLE_LINE = [0, 10, 100, 10];
   const INTERRUPTED_LINE = [0, 10, 40, 10, 60, 10, 100, 10];
   const white: Operator = ['setFillRGBColor', '#ffffff'];
+  const lowerLines: Operator[] = Array(9).fill(createPath('stroke', 0, 50, 100, 50));
+  const wipeout = createPath('fill', 40, 9, 400, 9, 400, 300, 40, 300);
   const tag = createPath('fill', 40, 0, 60, 0, 60, 20, 40, 20);
 
   function getVisibleStrokes(...operators: Operator[]) {
@@ -148,8 +150,16 @@ describe('paint order', () => {
   });
 
   test('a wipeout cuts a line for finding walls too', () => {
-    const wipeout = createPath('fill', 40, 0, 400, 0, 400, 300, 40, 300);
-    expect(getCoordinates(line, white, wipeout).slice(0, 4)).toEqual([0, 10, 40, 10]);
+    expect(getCoordinates(...lowerLines, white, wipeout).slice(0, 4)).toEqual([0, 50, 40, 50]);
+  });
+
+  test('a line that a wipeout just overlaps is kept for finding walls', () => {
+    expect(getCoordinates(line, ...lowerLines, white, wipeout).slice(0, 4)).toEqual(WHOLE_LINE);
+  });
+
+  test('a line under a floor that the drawing is painted on is kept for finding walls', () => {
+    const coordinates = getCoordinates(lowerLines[0], white, wipeout, ...lowerLines);
+    expect(coordinates.slice(0, 4)).toEqual([0, 50, 100, 50]);
   });
 
   test('a triangle hides only what is within it', () => {

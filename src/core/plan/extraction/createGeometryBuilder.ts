@@ -64,10 +64,10 @@ export function createGeometryBuilder(size: Size): GeometryBuilder {
     return pens.push(pen) - 1;
   }
 
-  function addMask(region: ClipRegion): void {
+  function addMask({ box, polygons, isApproximate }: ClipRegion): void {
     const segmentCount = segments.getCount();
-    if (segmentCount > 0 && !region.isApproximate && getBoxExtent(region.box) >= MIN_MASK_EXTENT)
-      masks.push({ region, segmentCount });
+    if (segmentCount > 0 && !isApproximate && getBoxExtent(box) >= MIN_MASK_EXTENT)
+      masks.push({ box, polygons, segmentCount });
   }
 
   function addStroke(polylines: Point[][], pen: Pen, clip: ClipRegion): void {

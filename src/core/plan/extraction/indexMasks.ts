@@ -4,13 +4,12 @@ import type { Box, Size } from '@/types/geometry.types';
 import type { ClipRegion } from './clipRegion';
 
 /** An opaque fill. It can hide the first `segmentCount` segments, which were painted before it. */
-export interface Mask {
-  region: ClipRegion;
+export interface Mask extends ClipRegion {
   segmentCount: number;
 }
 
-/** The regions of the masks that meet `box` and were painted after segment `index`. */
-export type MaskSearch = (box: Box, index: number) => ClipRegion[];
+/** The masks that meet `box` and were painted after segment `index`. */
+export type MaskSearch = (box: Box, index: number) => Mask[];
 
 /** In picture pixels. */
 const CELL_SIZE = 24;
@@ -33,14 +32,14 @@ export function indexMasks(masks: Mask[], size: Size): MaskSearch {
   }
 
   for (const mask of [...masks].reverse()) {
-    visitCells(mask.region.box, (cell) => cell.length < MAX_MASKS_PER_CELL && cell.push(mask));
+    visitCells(mask.box, (cell) => cell.length < MAX_MASKS_PER_CELL && cell.push(mask));
   }
   return (box, index) => {
-    const found: ClipRegion[] = [];
+    const found: Mask[] = [];
     visitCells(box, (cell) => {
-      for (const { region, segmentCount } of cell) {
-        if (segmentCount <= index || found.length === MAX_MASKS_PER_SEGMENT) break;
-        if (boxesMeet(region.box, box) && !found.includes(region)) found.push(region);
+      for (const mask of cell) {
+        if (mask.segmentCount <= index || found.length === MAX_MASKS_PER_SEGMENT) break;
+        if (boxesMeet(mask.box, box) && !found.includes(mask)) found.push(mask);
       }
     });
     return found;

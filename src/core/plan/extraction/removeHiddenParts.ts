@@ -3,9 +3,9 @@ import { add, distanceBetween, subtract } from '@/core/geometry/vectors';
 import type { Pen, PlanGeometry, PlanSegments } from '@/types/plan.types';
 
 import type { Edge } from '../planeMath';
-import { findRegionCrossings, isInRegion, type ClipRegion } from './clipRegion';
+import { findRegionCrossings, isInRegion } from './clipRegion';
 import { createSegmentList } from './createSegmentList';
-import type { MaskSearch } from './indexMasks';
+import type { Mask, MaskSearch } from './indexMasks';
 import { isWhite } from './pens';
 
 /** A part of a segment, as parameters in `[0, 1]`. */
@@ -17,6 +17,8 @@ const EDGE_TOLERANCE = 0.15;
 const MIN_SPLIT_LENGTH = 2;
 /** The background of a tag or of a dimension's text is narrower than this. */
 const MIN_WIPEOUT_SIZE = 100;
+/** A floor's fill often overlaps its walls, and a long wall's fill has a wipeout's bounding box. */
+const MIN_WIPEOUT_DEPTH = 12;
 
 /** A map of overlapping fills would take minutes. Past this count, the other segments stay whole. */
 const MAX_VERTEX_TESTS = 200_000_000;
@@ -27,26 +29,28 @@ const getSegment = ({ coordinates }: PlanSegments, index: number): Edge => ({
   to: { x: coordinates[4 * index + 2], y: coordinates[4 * index + 3] },
 });
 
-const isWipeout = ({ box }: ClipRegion): boolean =>
+/** A large fill that precedes most of the page's `totalCount` segments is a floor instead. */
+const isWipeout = ({ box, segmentCount }: Mask, totalCount: number): boolean =>
+  segmentCount >= totalCount / 2 &&
   Math.min(box.maxX - box.minX, box.maxY - box.minY) >= MIN_WIPEOUT_SIZE;
 
-/** An upper estimate: each region cuts a segment, and each part is tested against every region. */
-function countVertexTests(regions: ClipRegion[]): number {
-  let vertexCount = BOX_VERTEX_COUNT * regions.length;
-  for (const { polygons } of regions) {
+/** An upper estimate: each mask cuts a segment, and each part is tested against every mask. */
+function countVertexTests(masks: Mask[]): number {
+  let vertexCount = BOX_VERTEX_COUNT * masks.length;
+  for (const { polygons } of masks) {
     for (const rings of polygons) for (const ring of rings) vertexCount += ring.length;
   }
-  return regions.length * vertexCount;
+  return masks.length * vertexCount;
 }
 
-/** A part is hidden if `regions` cover both of its sides, so a line along a mask's edge is visible. */
-function findVisibleIntervals(regions: ClipRegion[], { from, to }: Edge, pen: Pen): Interval[] {
+/** A part is hidden if `masks` cover it to `depth` on both sides, so a line along their edge is not. */
+function findVisibleIntervals(masks: Mask[], { from, to }: Edge, depth: number): Interval[] {
   const length = distanceBetween(from, to);
-  const factor = (pen.width / 2 + EDGE_TOLERANCE) / length;
+  const factor = depth / length;
   const normal = { x: (from.y - to.y) * factor, y: (to.x - from.x) * factor };
   const cuts = [1];
   if (length >= MIN_SPLIT_LENGTH) {
-    for (const region of regions) cuts.push(...findRegionCrossings(region, from, to));
+    for (const mask of masks) cuts.push(...findRegionCrossings(mask, from, to));
     cuts.sort((a, b) => a - b);
   }
 
@@ -55,8 +59,8 @@ function findVisibleIntervals(regions: ClipRegion[], { from, to }: Edge, pen: Pe
   for (const end of cuts) {
     if (end === start) continue;
     const middle = interpolatePoint(from, to, (start + end) / 2);
-    const sides = [add(middle, normal), subtract(middle, normal)];
-    if (!sides.every((side) => regions.some((region) => isInRegion(region, side)))) {
+    const samples = [middle, add(middle, normal), subtract(middle, normal)];
+    if (!samples.every((sample) => masks.some((mask) => isInRegion(mask, sample)))) {
       const last = visible.at(-1);
       if (last?.[1] === start) last[1] = end;
       else visible.push([start, end]);
@@ -88,8 +92,8 @@ function cutSegments(
 }
 
 /**
- * `visible` loses every hidden part. The result's own segments lose only what a wipeout hides, and
- * long lines of which nothing shows, because a wall continues under a tag.
+ * `visible` loses every hidden part. The result's own segments lose only what lies deep under a
+ * wipeout, because a wall continues under a tag.
  */
 export function removeHiddenParts(
   segments: PlanSegments,
@@ -110,18 +114,20 @@ export function removeHiddenParts(
       maxX: Math.max(from.x, to.x),
       maxY: Math.max(from.y, to.y),
     };
-    const regions = searchMasks(box, index);
-    if (regions.length === 0) return;
-    vertexTestCount += countVertexTests(regions);
-    const intervals = findVisibleIntervals(regions, segment, pens[penIndex]);
+    const masks = searchMasks(box, index);
+    if (masks.length === 0) return;
+    vertexTestCount += countVertexTests(masks);
+    const intervals = findVisibleIntervals(
+      masks,
+      segment,
+      pens[penIndex].width / 2 + EDGE_TOLERANCE,
+    );
     if (intervals[0]?.[0] === 0 && intervals[0][1] === 1) return;
 
     visibleIntervals.set(index, intervals);
-    const wipeouts = regions.filter(isWipeout);
-    if (intervals.length === 0 && distanceBetween(from, to) >= MIN_WIPEOUT_SIZE) {
-      keptIntervals.set(index, []);
-    } else if (wipeouts.length > 0) {
-      keptIntervals.set(index, findVisibleIntervals(wipeouts, segment, pens[penIndex]));
+    const wipeouts = masks.filter((mask) => isWipeout(mask, segments.penIndices.length));
+    if (wipeouts.length > 0) {
+      keptIntervals.set(index, findVisibleIntervals(wipeouts, segment, MIN_WIPEOUT_DEPTH));
     }
   });
   return {
