@@ -36,6 +36,19 @@ describe('the title of a page', () => {
     expect(findPageTitle([createLine(`Roof plan 1/4" = 1'-0"`, 0, 0, 12)])).toBe('Roof plan');
   });
 
+  test.each(['RZUT PARTERU', '１階 平面詳細図', '6th floor'])(
+    'is "%s" rather than a larger project name',
+    (title) => {
+      const lines = [createLine('Riverside Clinic', 0, 0, 18), createLine(title, 0, 500, 12)];
+      expect(findPageTitle(lines)).toBe(title);
+    },
+  );
+
+  test('is null if the page has only the names of rooms', () => {
+    const names = ['Garage', 'Kitchen', 'Bedroom', 'Balcony'];
+    expect(findPageTitle(names.map((name, row) => createLine(name, 0, 100 * row, 12)))).toBeNull();
+  });
+
   test('is null for a scan', () => {
     expect(findPageTitle([])).toBeNull();
   });
