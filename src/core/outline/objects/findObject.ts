@@ -4,7 +4,7 @@ import type { OutlineResult } from '@/types/outline.types';
 import type { Level } from '../raster/level';
 import { projectColour } from './field';
 import { findRoundObject } from './findRoundObject';
-import { matchObject } from './matchObject';
+import { matchObject, type Match } from './matchObject';
 import { learnObjectModel, type ObjectModel } from './objectModel';
 import type { ObjectOptions } from './options';
 import { getBorderShare, outlineBlob } from './traceObject';
@@ -30,6 +30,27 @@ export function getSalience(levels: readonly Level[], model: ObjectModel): numbe
   );
 }
 
+function isSalient(levels: readonly Level[], ring: Point[], minSalience: number): boolean {
+  const model = learnObjectModel(levels, ring);
+  return model !== null && getSalience(levels, model) >= minSalience;
+}
+
+function outlineMatch(
+  levels: readonly Level[],
+  match: Match,
+  sureSalience: number,
+  options: ObjectOptions,
+): OutlineResult {
+  const borderShare = getBorderShare(match.segmentation.crop.level, match.contour);
+  if (borderShare > MAX_BORDER_SHARE[options.isBorderEdge ? 'asEdge' : 'grazing']) {
+    return { ok: false, failure: borderShare > MAX_BORDER_SHARE.asEdge ? 'leak' : 'border' };
+  }
+  const outline = outlineBlob(match.segmentation, match.blob, options);
+  if (!outline) return { ok: false, failure: 'tiny' };
+  const isUnsure = getSalience(levels, match.model) < sureSalience;
+  return { ok: true, outline: { ...outline, isUnsure } };
+}
+
 /** Outlines the object at `seed`, starting from the `model` of its rough extent. */
 export function findObject(
   levels: readonly Level[],
@@ -38,23 +59,17 @@ export function findObject(
   options: ObjectOptions,
 ): OutlineResult {
   const minSalience = options.contrastFactor ** 0.3;
+  const sureSalience = SURE_SALIENCE * minSalience;
   const match =
-    getSalience(levels, model) >= minSalience && matchObject(levels, seed, model, options);
-  const corners =
-    !(match && match.isLobed) && findRoundObject(levels, seed, model, match ? match.contour : null);
-  const roundModel = corners && learnObjectModel(levels, corners);
-  const minRoundSalience = (match ? 1 : SURE_SALIENCE) * minSalience;
-  if (roundModel && getSalience(levels, roundModel) >= minRoundSalience) {
-    return { ok: true, outline: { corners } };
-  }
+    getSalience(levels, model) >= minSalience ? matchObject(levels, seed, model, options) : null;
+  const thresholded: OutlineResult = match
+    ? outlineMatch(levels, match, sureSalience, options)
+    : { ok: false, failure: 'leak' };
+  if (match?.isLobed) return thresholded;
 
-  if (!match) return { ok: false, failure: 'leak' };
-  const borderShare = getBorderShare(match.segmentation.crop.level, match.contour);
-  if (borderShare > MAX_BORDER_SHARE[options.isBorderEdge ? 'asEdge' : 'grazing']) {
-    return { ok: false, failure: borderShare > MAX_BORDER_SHARE.asEdge ? 'leak' : 'border' };
-  }
-  const outline = outlineBlob(match.segmentation, match.blob, options);
-  if (!outline) return { ok: false, failure: 'tiny' };
-  const isUnsure = getSalience(levels, match.model) < SURE_SALIENCE * minSalience;
-  return { ok: true, outline: { ...outline, isUnsure } };
+  const region = match && thresholded.ok ? match.contour : null;
+  const round = findRoundObject(levels, seed, model, region, options);
+  return round && (region || isSalient(levels, round.corners, sureSalience))
+    ? { ok: true, outline: { ...round, isUnsure: false } }
+    : thresholded;
 }

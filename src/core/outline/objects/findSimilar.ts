@@ -1,17 +1,25 @@
+import { indexBoxes } from '@/core/geometry/boxIndex';
+import { getSignedArea, offsetPolygons } from '@/core/geometry/polygons';
 import type { FoundOutline, OutlineSettings } from '@/types/outline.types';
 
-import { getCircularity } from '../contour/rings';
 import { stopAtOutlines } from '../editing/corrections';
-import { getOutlineBox } from '../editing/outlinePolygons';
+import { getOutlineBox, toOutline, toPolygon } from '../editing/outlinePolygons';
+import { getMedian } from '../quantile';
 import { getMedianColour } from '../raster/colours';
-import { forEachCell } from '../raster/grid';
+import { toPoint } from '../raster/grid';
 import { getColourAt, type Level } from '../raster/level';
-import { toPicturePoint, toRgb } from './field';
+import { findBlobSeeds } from './blobSeeds';
+import { createCandidates, outlineEdgeContour, type Candidate } from './candidates';
+import { getRingEllipticity } from './ellipses';
+import { toPicturePoint, toRgb, type Field } from './field';
+import type { Ellipse } from './moments';
 import { cropWithin, type ObjectModel } from './objectModel';
-import { getObjectOptions } from './options';
-import { collectBlobs, segmentObjects, type Blob, type Segmentation } from './segmentObjects';
-import { splitClumps } from './splitClumps';
-import { outlineBlob } from './traceObject';
+import { getObjectOptions, type ObjectOptions } from './options';
+import { sampleRuns } from './runs';
+import { toFieldPoint } from './sampleField';
+import { segmentObjects, type Segmentation } from './segmentObjects';
+import { selectObjects } from './selectObjects';
+import { outlineBlob, traceEdge } from './traceObject';
 
 const WHOLE_PICTURE = { minX: 0, minY: 0, maxX: Infinity, maxY: Infinity };
 /** Small objects justify a finer level, which takes longer and about 30 bytes a cell. */
@@ -19,24 +27,29 @@ const MAX_CELLS = { largeObjects: 1_500_000, smallObjects: 4_500_000 };
 const MAX_SMALL_RADIUS_PX = 16;
 const MIN_AREA_CELLS = 14;
 /** Only a round example shows that a lobed region is a clump, and not a leaf. */
-const MIN_ROUND_CIRCULARITY = 0.6;
+const MIN_ROUND_ELLIPTICITY = 0.85;
+/** In radii of the example. */
+const SEED_RADII = { min: 0.45, max: 5 };
+/** A seed's least prominence, in multiples of the example's contrast and of the noise. */
+const MIN_PROMINENCE = { contrast: 0.035, noise: 1.5 };
+const NOISE_SAMPLE_COUNT = 997;
+/** An edge contour's least height, as a share of the example's. */
+const MIN_HEIGHT_SHARE = 0.17;
+/** Clipping straightens a shared edge by less than this, which would leave an overlap. */
+const CLEARANCE_PX = 0.1;
 const COLOUR_SAMPLE_COUNT = 50;
 /** About 30° between two directions in colour space. */
 const MIN_HUE_COSINE = 0.87;
 
-/** True if `blob` differs from the background in about the same hue as the example does. */
+/** True if the candidate differs from the background in about the same hue as the example does. */
 function hasSimilarHue(
-  { crop, heights, labels }: Segmentation,
-  blob: Blob,
+  { crop, heights }: Segmentation,
+  { runs }: Candidate,
   model: ObjectModel,
 ): boolean {
-  const colours: number[] = [];
-  const sampleStep = Math.ceil(blob.area / COLOUR_SAMPLE_COUNT);
-  let cellCount = 0;
-  forEachCell(heights, blob, (index, x, y) => {
-    if (labels[index] !== blob.label || cellCount++ % sampleStep !== 0) return;
-    colours.push(getColourAt(crop.level, toPicturePoint(crop, { x, y })));
-  });
+  const colours = sampleRuns(runs, COLOUR_SAMPLE_COUNT).map((index) =>
+    getColourAt(crop.level, toPicturePoint(crop, toPoint(heights, index))),
+  );
   const background = toRgb(model.backgroundColour);
   const [own, expected] = [getMedianColour(colours), model.colour].map((colour) =>
     toRgb(colour).map((value, channel) => value - background[channel]),
@@ -46,15 +59,46 @@ function hasSimilarHue(
   return Math.abs(product) >= MIN_HUE_COSINE * Math.hypot(...own) * Math.hypot(...expected);
 }
 
-/** Touching objects are simplified separately, so they overlap slightly. `outlines` run downwards. */
+const addClearance = (outline: FoundOutline): FoundOutline[] =>
+  offsetPolygons([toPolygon(outline)], CLEARANCE_PX).map(toOutline);
+
+/** Clips each of `outlines` to those before it. */
 function removeOverlaps(outlines: FoundOutline[]): FoundOutline[] {
-  let above: FoundOutline[] = [];
-  return outlines.flatMap((outline) => {
-    above = above.filter((other) => getOutlineBox(other).maxY >= getOutlineBox(outline).minY);
-    const clipped = stopAtOutlines(outline, above);
-    if (clipped) above.push(clipped);
-    return clipped ?? [];
+  const searchBoxes = indexBoxes(outlines.map(getOutlineBox));
+  const clipped: (FoundOutline | null)[] = [];
+  for (const outline of outlines) {
+    const neighbours = searchBoxes(getOutlineBox(outline)).flatMap((index) => clipped[index] ?? []);
+    clipped.push(stopAtOutlines(outline, neighbours.flatMap(addClearance)));
+  }
+  return clipped.filter((outline) => outline !== null);
+}
+
+/** The median slope of `field`, which the flat parts between edges decide. */
+function measureNoise({ cells }: Field): number {
+  const slopes = Array.from({ length: NOISE_SAMPLE_COUNT }, (_, sample) => {
+    const index = Math.floor((sample * (cells.length - 2)) / NOISE_SAMPLE_COUNT);
+    return Math.abs(cells[index + 2] - cells[index]) / 2;
   });
+  return getMedian(slopes);
+}
+
+function listSeeds(
+  { crop, heights }: Segmentation,
+  model: ObjectModel,
+  options: ObjectOptions,
+): Ellipse[] {
+  const radius = model.radius / crop.level.scale;
+  return findBlobSeeds(
+    heights,
+    {
+      min: SEED_RADII.min * radius,
+      max: SEED_RADII.max * radius,
+    },
+    Math.max(
+      MIN_PROMINENCE.contrast * options.contrastFactor * model.contrast,
+      MIN_PROMINENCE.noise * measureNoise(heights),
+    ),
+  );
 }
 
 /** Outlines every object of the picture that stands out as `model` does, from top to bottom. */
@@ -66,13 +110,32 @@ export function findSimilar(
   const options = getObjectOptions(settings);
   const maxCells = MAX_CELLS[model.radius > MAX_SMALL_RADIUS_PX ? 'largeObjects' : 'smallObjects'];
   const segmentation = segmentObjects(cropWithin(levels, WHOLE_PICTURE, maxCells), model, options);
-  const { crop, heights, labels, blobs } = segmentation;
-  if (getCircularity(model.example) >= MIN_ROUND_CIRCULARITY) {
-    splitClumps(heights, labels, [...blobs.values()], model.radius / crop.level.scale);
-  }
-  const outlines = [...collectBlobs(labels, heights).values()]
-    .filter(({ area }) => area >= MIN_AREA_CELLS)
-    .filter((blob) => hasSimilarHue(segmentation, blob, model))
-    .flatMap((blob) => outlineBlob(segmentation, blob, options) ?? []);
-  return removeOverlaps(outlines);
+  const { crop, heights } = segmentation;
+  const blobs = [...segmentation.blobs.values()].filter(({ area }) => area >= MIN_AREA_CELLS);
+  const regions = blobs.map(({ firstIndex }) =>
+    traceEdge(segmentation, firstIndex).map((point) => toFieldPoint(crop, point)),
+  );
+
+  const isRound = getRingEllipticity(model.example) >= MIN_ROUND_ELLIPTICITY;
+  const minHeight = MIN_HEIGHT_SHARE * options.contrastFactor * model.contrast;
+  const candidates = createCandidates(
+    heights,
+    regions,
+    isRound ? listSeeds(segmentation, model, options) : [],
+  ).filter(
+    ({ regionIndex, area, height }) =>
+      regionIndex !== null || (area >= MIN_AREA_CELLS && height >= minHeight),
+  );
+  const example = {
+    area: Math.abs(getSignedArea(model.example)) / crop.level.scale ** 2,
+    level: model.contrast,
+  };
+  const outlines = (isRound ? selectObjects(heights, candidates, example, options) : candidates)
+    .filter((object) => hasSimilarHue(segmentation, object, model))
+    .flatMap((object) =>
+      object.regionIndex === null
+        ? outlineEdgeContour(crop, object, options)
+        : (outlineBlob(segmentation, blobs[object.regionIndex], options) ?? []),
+    );
+  return removeOverlaps(outlines).sort((a, b) => getOutlineBox(a).minY - getOutlineBox(b).minY);
 }

@@ -13,6 +13,8 @@ export interface ObjectOptions extends OutlineSettings {
   minSeparation: number;
   /** How strongly a tap prefers a detail to the larger object around it. */
   detailWeight: number;
+  /** Added to the score of an edge contour, which competes with a thresholded region. */
+  edgeContourBias: number;
   keepsLobes: boolean;
 }
 
@@ -28,6 +30,7 @@ export function getObjectOptions(
     contrastFactor: 3 ** -offset,
     minSeparation: DEFAULTS.minSeparation - (detail > 0 ? 0.2 : 0.8) * detail,
     detailWeight: DEFAULTS.detailWeight + 0.7 * detail,
+    edgeContourBias: (detail > 0 ? 6 : 40) * detail,
     keepsLobes: extent === 'whole',
   };
 }

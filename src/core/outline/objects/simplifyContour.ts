@@ -21,6 +21,8 @@ const FITTED_POINT_COUNT = 300;
 /** Each attempt halves the tolerance. */
 const ATTEMPT_COUNT = 5;
 
+type EdgeScale = Pick<Segmentation, 'crop' | 'edgeWidth'>;
+
 const simplifyRing = (ring: Point[], tolerance: number): Point[] =>
   simplify([...ring, ring[0]], tolerance, true).slice(1);
 
@@ -51,7 +53,7 @@ function measureBulge(corners: Point[], points: Point[]): number {
 function fitStraightSides(
   contour: Point[],
   width: number,
-  segmentation: Segmentation,
+  segmentation: EdgeScale,
 ): Point[] | null {
   const { scale } = segmentation.crop.level;
   const maxTolerance = TOLERANCE.maxShare * width;
@@ -81,7 +83,7 @@ function fitStraightSides(
 }
 
 /** Reduces a clockwise `contour` to a simple polygon with few vertices and the same area. */
-export function simplifyContour(contour: Point[], segmentation: Segmentation): Point[] {
+export function simplifyContour(contour: Point[], segmentation: EdgeScale): Point[] {
   const { level } = segmentation.crop;
   const area = getSignedArea(contour);
   const width = (4 * area) / getPerimeter(contour);
