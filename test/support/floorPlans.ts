@@ -4,7 +4,7 @@ import { differenceD, FillRule } from 'clipper2-ts';
 import type { Point } from '@/types/geometry.types';
 
 export type XY = [x: number, y: number];
-type Rectangle = [minX: number, minY: number, maxX: number, maxY: number];
+export type Rectangle = [minX: number, minY: number, maxX: number, maxY: number];
 
 export interface PlanPath {
   rings: XY[][];
@@ -21,6 +21,7 @@ export type WallStyle = (typeof WALL_STYLES)[number];
 
 export const THIN = 0.007;
 export const HEAVY = 0.025;
+export const WALL_COLOR = '#555555';
 
 export const ROOMS = {
   LIVING: { box: [0, 0, 5, 4], area: 20, tap: [3, 2.4] },
@@ -89,7 +90,7 @@ function drawWalls(style: WallStyle, hasBay: boolean): PlanPath[] {
       ...(hasBay ? [[...drawArc([0, 2], 1.6, 90, 270, 32), [1, 2] as XY]] : []),
     ],
   );
-  if (style === 'filled') return [{ rings, color: '#555555' }];
+  if (style === 'filled') return [{ rings, color: WALL_COLOR }];
   if (style === 'double line') return [{ rings, width: HEAVY }];
   if (style === 'hairline') return [{ rings, width: THIN }];
   if (style === 'hatched') {

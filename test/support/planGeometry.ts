@@ -74,6 +74,13 @@ export function outlineAt(model: WallModel, tap: XY, options?: TapOptions) {
   return result.outline;
 }
 
+/** In m². Throws if the outline at `tap` is unsure. */
+export function getSureArea(model: WallModel, tap: XY) {
+  const outline = outlineAt(model, tap);
+  if (outline.isUnsure) throw new Error(`The outline at ${tap} is unsure`);
+  return getOutlineArea(outline);
+}
+
 /** The lines of a tag, 20 px high, centred under `position`. */
 export function createTag(position: XY, ...texts: string[]): TextLine[] {
   const { x, y } = toPlanPixels(position);

@@ -8,11 +8,10 @@ import {
   SHEET,
   THIN,
   toPlanPixels,
+  WALL_COLOR,
   type XY,
 } from '../../support/floorPlans';
 import { createModel, createTag, outlineAt } from '../../support/planGeometry';
-
-const WALL_COLOR = '#555555';
 
 const toModel = (point: XY) => multiply(toPlanPixels(point), 1000 * SHEET.metresPerPixel);
 

@@ -2,7 +2,7 @@ import { createPointSnap } from '@/core/editing/touch/snap';
 import { getSignedArea } from '@/core/geometry/polygons';
 import { add, distanceBetween } from '@/core/geometry/vectors';
 import { getRingEdges } from '@/core/plan/rooms/regions';
-import { alignFaces } from '@/core/plan/snapping/alignFaces';
+import { alignFaces } from '@/core/plan/rooms/alignFaces';
 import { createPlanSource } from '@/core/plan/snapping/createPlanSource';
 import { indexLines, indexWallFaces } from '@/core/plan/snapping/indexPlan';
 import { createEdgeBand, indexBands } from '@/core/plan/walls/axes';

@@ -1,5 +1,5 @@
 // Checks an outline against other readings of the plan, with more walls and with fewer.
-import { boxAround, getBoxCenter } from '@/core/geometry/boxes';
+import { boxAround } from '@/core/geometry/boxes';
 import { isInPolygon } from '@/core/geometry/polygons';
 import { sumOf } from '@/core/results/statisticsOf';
 
@@ -8,6 +8,7 @@ import {
   createEdgeBand,
   expandBand,
   fromAxisFrame,
+  getBandCenter,
   getBandCorners,
   getBandLength,
   getBandThickness,
@@ -17,12 +18,13 @@ import {
 import type { WallModel } from '../walls/buildWallModel';
 import { isBoxingShaped } from '../walls/completeWalls';
 import { MIN_WALL_THICKNESS } from '../walls/findStrips';
+import { MAX_FURNITURE_LENGTH } from '../walls/keepWallContours';
 import { isSlender, MAX_PARTITION_THICKNESS } from '../walls/stripNetworks';
 import { findFaces, MAX_SLOT_WIDTH, MIN_CLEAR_WIDTH } from './findSpaces';
 import { getRegionArea, getRingEdges, intersectRings, splitAtNecks, type Region } from './regions';
 
 /** Shorter ones are stub walls and cubicles, or the backs of sofas where they touch no wall. */
-const MIN_INNER_LENGTH = { wall: 1500, detachedPartition: 1900 };
+const MIN_INNER_LENGTH = { wall: 1500, detachedPartition: MAX_FURNITURE_LENGTH };
 /** How far from each face of an inner wall the room's floor is looked for. */
 const FLOOR_PROBE_DISTANCES = [150, 500];
 const MAX_CUT_OUT_FRACTION = 0.1;
@@ -50,14 +52,14 @@ export function hasInnerWall(region: Region, model: WallModel): boolean {
 /** True if `region` is much smaller without a strip that may be boxing. */
 export function hasBoxing(region: Region, model: WallModel): boolean {
   const minArea = MAX_BOXING_FRACTION * getRegionArea(region);
-  return model.searchPartitions(createBoxBand(boxAround(region[0]))).some((band) => {
-    const { x, y } = getBoxCenter(band);
-    return (
-      getBandLength(band) * getBandThickness(band) > minArea &&
-      isInPolygon(region, fromAxisFrame(band.axis, x, y)) &&
-      isBoxingShaped(band, model.searchWalls)
+  return model
+    .searchPartitions(createBoxBand(boxAround(region[0])))
+    .some(
+      (band) =>
+        getBandLength(band) * getBandThickness(band) > minArea &&
+        isInPolygon(region, getBandCenter(band)) &&
+        isBoxingShaped(band, model.searchWalls),
     );
-  });
 }
 
 /** Neither a single line nor a block, either of which may be a fitting. */

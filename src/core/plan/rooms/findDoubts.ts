@@ -3,9 +3,13 @@ import { isInPolygon } from '@/core/geometry/polygons';
 import { midpoint } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 
+import { findMaxBy } from '../collections';
 import {
   createBoxBand,
+  createPointBand,
+  getBandCenter,
   getBandLength,
+  getBandThickness,
   getCoveredLength,
   projectBand,
   type Band,
@@ -18,6 +22,7 @@ import {
   fillSlots,
   getBoundaryDistance,
   getRegionArea,
+  getRegionDistance,
   splitAtNecks,
   SQUARE_METRE,
   type Region,
@@ -32,6 +37,7 @@ import {
  * - `cutOut`: it runs around something that may be a fitting.
  * - `boxing`: it includes something that may be a wall.
  * - `neck`: it is two room-sized parts with a narrow link.
+ * - `annex`: the tap is in a narrow part of it, which may be a room whose door was missed.
  * - `ragged`: it has slots, as where it runs around furniture.
  * - `island`: it surrounds something large.
  */
@@ -43,6 +49,7 @@ export type Doubt =
   | 'cutOut'
   | 'boxing'
   | 'neck'
+  | 'annex'
   | 'ragged'
   | 'island';
 
@@ -51,6 +58,7 @@ const ENTRANCE = { distance: 220, smallDistance: 70, smallArea: 2.5 * SQUARE_MET
 /** Narrower doors belong to cubicles and cupboards, as do the doors within a smaller room. */
 const INNER_DOOR = { minWidth: 700, minClearance: 250, minRoomArea: 12 * SQUARE_METRE };
 const NECK = { maxWidth: 1400, minPartArea: 3.5 * SQUARE_METRE, minPartFraction: 0.08 };
+const ANNEX = { maxWidth: 950, minDepth: 300, minMainArea: 6 * SQUARE_METRE };
 const SLOTS = { maxWidth: 700, maxAreaFraction: 0.06 };
 const MIN_BARE_PASSAGE_WIDTH = 550;
 
@@ -74,20 +82,49 @@ const isInnerDoor = (door: Door, region: Region): boolean =>
         isInPolygon(region, point) && getBoundaryDistance(region, point) > INNER_DOOR.minClearance,
     );
 
+const isInDoorway = ({ hinge, tips }: Door, model: WallModel): boolean =>
+  tips.some((tip) =>
+    model
+      .searchOpenings(createPointBand(midpoint(hinge, tip), ENTRANCE.smallDistance))
+      .some(({ kind }) => kind === 'door'),
+  );
+
+function isInAnnex(region: Region, seed: Point): boolean {
+  const main = findMaxBy(splitAtNecks(region, ANNEX.maxWidth), getRegionArea);
+  return (
+    main !== undefined &&
+    getRegionArea(main) >= ANNEX.minMainArea &&
+    getRegionDistance(main, seed) > ANNEX.minDepth
+  );
+}
+
 /** `dividers` are the partitions and uncertain openings on the boundary of `region`. */
-export function findDoubts(region: Region, dividers: Band[], model: WallModel): Doubt[] {
+export function findDoubts(
+  region: Region,
+  dividers: Band[],
+  model: WallModel,
+  seed?: Point,
+): Doubt[] {
   const area = getRegionArea(region);
   const minPartArea = Math.max(NECK.minPartArea, NECK.minPartFraction * area);
   const entranceDistance = area < ENTRANCE.smallArea ? ENTRANCE.smallDistance : ENTRANCE.distance;
   const innerDoors =
-    area > INNER_DOOR.minRoomArea ? model.doors.filter((door) => isInnerDoor(door, region)) : [];
+    area > INNER_DOOR.minRoomArea
+      ? model.doors.filter((door) => isInnerDoor(door, region) && !isInDoorway(door, model))
+      : [];
   const cubicleDoors = model
     .searchOpenings(createBoxBand(boxAround(region[0])))
     .filter(({ kind }) => kind === 'swing');
   const isAtBoundary = (point: Point): boolean =>
     getBoundaryDistance(region, point) < 2 * entranceDistance;
   const checks: Record<Doubt, boolean> = {
-    passage: dividers.some((band) => isBarePassage(band, model)),
+    annex: seed !== undefined && isInAnnex(region, seed),
+    passage: dividers.some(
+      (band) =>
+        isBarePassage(band, model) &&
+        getRegionDistance(region, getBandCenter(band)) <
+          getBandThickness(band) + ENTRANCE.smallDistance,
+    ),
     noEntrance:
       findAlongBoundary(region, model.searchOpenings, entranceDistance).length === 0 &&
       !model.doors.some(({ hinge, tips }) => isAtBoundary(hinge) && tips.some(isAtBoundary)),

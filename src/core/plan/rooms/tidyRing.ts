@@ -33,7 +33,7 @@ function countContinuing(edge: Edge, following: Point[]): number {
 }
 
 /** Where the two sides meet, or the step between them if they are nearly parallel. */
-function joinSides(before: Edge, after: Edge, corner: Point): Point[] {
+export function joinSides(before: Edge, after: Edge, corner: Point): Point[] {
   const intersection = intersectLines(before, after);
   if (distanceBetween(intersection, corner) <= MAX_CORNER_SHIFT) return [intersection];
   return [before, after].map((side) => {

@@ -1,4 +1,11 @@
-import { boxAround, boxHolds, expandBox, getBoxArea, getBoxCenter } from '@/core/geometry/boxes';
+import {
+  boxAround,
+  boxesMeet,
+  boxHolds,
+  expandBox,
+  getBoxArea,
+  getBoxCenter,
+} from '@/core/geometry/boxes';
 import { boxInBoth } from '@/core/geometry/boxIndex';
 import { isInPolygon } from '@/core/geometry/polygons';
 import type { Box, Point } from '@/types/geometry.types';
@@ -9,11 +16,14 @@ import {
   createBoxBand,
   expandBand,
   getBandCorners,
+  getBandFaces,
   getBandThickness,
+  projectBand,
   type Band,
 } from '../walls/axes';
 import type { WallModel } from '../walls/buildWallModel';
 import { isCertainOpening } from '../walls/openings';
+import { alignFaces } from './alignFaces';
 import { divideSpace, isRoomLike, type RoomCore } from './divideSpace';
 import { findDoubts, type Doubt } from './findDoubts';
 import {
@@ -85,15 +95,31 @@ const isAroundPlan = (region: Region, model: WallModel): boolean =>
   region.length > 1 &&
   getBoxArea(boxAround(region[0])) > MIN_SHEET_FRAME_AREA * getBoxArea(model.bounds);
 
+/** The face of an opening, or of a wall that is one thick stroke, counts as a line. */
+function fitToLines(space: Region, model: WallModel): Region {
+  const searchBarriers = combineSearches(model.searchWalls, model.searchOpenings);
+  const searchFaces = combineSearches(model.searchLines, (band) =>
+    searchBarriers(band)
+      .flatMap(getBandFaces)
+      .filter((face) => boxesMeet(band, projectBand(band.axis, face))),
+  );
+  return fitToFaces(space).map((ring) => alignFaces(ring, searchFaces));
+}
+
 /** Returns null if the room is not enclosed within `window`. */
-function finishRoom(model: WallModel, core: RoomCore, window: Box): TracedRoom | null {
+function finishRoom(
+  model: WallModel,
+  core: RoomCore,
+  window: Box,
+  seed?: Point,
+): TracedRoom | null {
   if (touchesBorder(core.cell, window) || isAroundPlan(core.cell, model)) return null;
   const expanded = core.expand();
   if (touchesBorder(expanded.region, window)) return null;
-  const region = fitToFaces(expanded.region);
+  const region = fitToLines(expanded.region, model);
   return {
     region,
-    doubts: findDoubts(region, expanded.dividers, model),
+    doubts: findDoubts(region, expanded.dividers, model, seed),
     isWalled: expanded.dividers.length === 0,
   };
 }
@@ -110,7 +136,7 @@ export function traceRoom(
       findCores(model, space, window, rule),
       ({ cell }) => -getRegionDistance(cell, seed),
     );
-    const room = core && finishRoom(model, core, window);
+    const room = core && finishRoom(model, core, window, seed);
     if (room) return getRegionDistance(room.region, seed) > MAX_SEED_DISTANCE ? 'leak' : room;
   }
   return 'leak';
@@ -141,5 +167,5 @@ export function traceAllRooms(model: WallModel, view: Box, rule: DividerRule): T
 /** Every room of the page and the space around the building, whose boundaries are the wall faces. */
 export const traceWallFaces = (model: WallModel): Region[] =>
   findAllCores(model, model.bounds, 'betweenRooms').map((core) =>
-    fitToFaces(touchesBorder(core.cell, model.bounds) ? core.cell : core.expand().region),
+    fitToLines(touchesBorder(core.cell, model.bounds) ? core.cell : core.expand().region, model),
   );

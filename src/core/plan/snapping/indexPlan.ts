@@ -4,7 +4,6 @@ import { isWhite } from '../extraction/pens';
 import { getRingEdges } from '../rooms/regions';
 import { traceWallFaces } from '../rooms/traceRoom';
 import type { WallModel } from '../walls/buildWallModel';
-import { alignFaces } from './alignFaces';
 import { packSegments, SEGMENT_STRIDE } from './segmentIndex';
 
 /** In picture pixels. Shorter segments are lettering and stipple. */
@@ -44,7 +43,7 @@ export function indexWallFaces(model: WallModel): PackedSegments | null {
   if (!model.hasWalls) return null;
   const values = traceWallFaces(model).flatMap((region, roomIndex) =>
     region
-      .flatMap((ring) => getRingEdges(alignFaces(ring, model.searchLines)))
+      .flatMap(getRingEdges)
       .flatMap(({ from, to }) => [
         ...[from.x, from.y, to.x, to.y].map((value) => value / model.scale),
         roomIndex,

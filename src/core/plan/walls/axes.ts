@@ -32,6 +32,16 @@ export const getBandCorners = ({ axis, minX, minY, maxX, maxY }: Band): Point[] 
   fromAxisFrame(axis, minX, maxY),
 ];
 
+export const getBandCenter = ({ axis, minX, minY, maxX, maxY }: Band): Point =>
+  fromAxisFrame(axis, (minX + maxX) / 2, (minY + maxY) / 2);
+
+/** The middle of each end. */
+export const getBandEnds = ({ axis, minX, minY, maxX, maxY }: Band): Point[] =>
+  [minX, maxX].map((x) => fromAxisFrame(axis, x, (minY + maxY) / 2));
+
+export const getBandFaces = ({ axis, minX, minY, maxX, maxY }: Band): Band[] =>
+  [minY, maxY].map((y) => ({ axis, minX, minY: y, maxX, maxY: y }));
+
 export const getBandBounds = (band: Band): Box => projectBand(X_AXIS, band);
 export const getBandLength = (band: Box): number => band.maxX - band.minX;
 export const getBandThickness = (band: Box): number => band.maxY - band.minY;

@@ -4,25 +4,27 @@ import type { PlanGeometry, PlanScale } from '@/types/plan.types';
 
 import { mergeCutPens } from '../extraction/pens';
 import { scaleBox } from '../planeMath';
-import { createBoxBand, getBandLength, indexBands, type Band, type BandSearch } from './axes';
 import {
-  findBoxings,
-  findFinishes,
-  findGlazingFrames,
-  findMixedPairs,
-  findSpans,
-  findUnpairedFaces,
-} from './completeWalls';
+  combineSearches,
+  createBoxBand,
+  getBandLength,
+  indexBands,
+  type Band,
+  type BandSearch,
+} from './axes';
+import { findBoxings, findFinishes, findGlazingFrames, findUnpairedFaces } from './completeWalls';
 import { estimateScale } from './estimateScale';
 import { findArcs, type Arc } from './findArcs';
 import { findDoors, removeLeaves, type Door } from './findDoors';
 import { findOpenings } from './findOpenings';
 import { findPatterns } from './findPatterns';
+import { findMixedPairs, findSpans, findThresholds } from './findSpans';
 import { isTooDense } from './isTooDense';
 import { mergeLines, type Line } from './mergeLines';
-import type { Opening } from './openings';
+import { mergeLayerPens } from './mergeLayerPens';
+import { isCertainOpening, type Opening } from './openings';
 import { selectWalls } from './selectWalls';
-import { crossesWall, isInWalls } from './stripNetworks';
+import { crossesWall, isInWalls, isTick } from './stripNetworks';
 
 /** What a page's paths mean, in millimetres of the building. */
 export interface WallModel {
@@ -85,9 +87,12 @@ function buildAtScale(
   const cores = [...selection.strips, ...selection.strokes];
   const searchCores = indexBands(cores);
   const plainLines = lines.filter((line) => !hatching.has(line));
-  const faces = findUnpairedFaces(selection, plainLines, arcs, searchCores);
+  const { faces, uncertainFaces } = findUnpairedFaces(selection, plainLines, arcs, searchCores);
   const partitions = selection.partitions.filter(
-    (strip) => !isInWalls(strip, searchCores) && !crossesWall(strip, searchCores),
+    (strip) =>
+      !isInWalls(strip, searchCores) &&
+      !crossesWall(strip, searchCores) &&
+      !isTick(strip, searchCores),
   );
   const searchWalls = indexBands([
     ...cores,
@@ -99,13 +104,21 @@ function buildAtScale(
   const spans = findSpans(plainLines, searchCores);
   const searchPartitions = indexBands([
     ...partitions,
+    ...uncertainFaces,
     ...findMixedPairs(spans, selection.purePens),
   ]);
   const openings = findOpenings(cores, partitions, doors, {
     searchWalls,
     searchPartitions,
     searchLines,
+    searchDashes: indexBands([...dashes]),
   });
+
+  const thresholds = findThresholds(
+    plainLines,
+    searchWalls,
+    indexBands(openings.filter(isCertainOpening)),
+  );
 
   const doorCount = openings.filter(({ kind }) => kind === 'door' || kind === 'doorway').length;
   const imageBoxes = geometry.imageBoxes.map((box) => scaleBox(box, scale));
@@ -125,7 +138,7 @@ function buildAtScale(
     arcs,
     searchLines,
     searchWalls,
-    searchPartitions,
+    searchPartitions: combineSearches(searchPartitions, indexBands(thresholds)),
     searchSpans: indexBands(spans),
     searchOpenings: indexBands(openings),
   };
@@ -133,7 +146,7 @@ function buildAtScale(
 
 /** Uses the scale that the page's doors imply instead of `scale`, if more doors then fit its walls. */
 export function buildWallModel(page: PlanGeometry, scale: PlanScale): WallModel {
-  const geometry = { ...page, pens: mergeCutPens(page.pens) };
+  const geometry = { ...page, pens: mergeCutPens(mergeLayerPens(page.pens)) };
   const arcs = findArcs(geometry);
   const model = buildAtScale(geometry, arcs, scale);
   const millimetresPerPixel = estimateScale(geometry, arcs, scale.millimetresPerPixel);

@@ -8,11 +8,12 @@ import {
   expandBand,
   getBandLength,
   getBandThickness,
+  isInBand,
 } from './axes';
-import { findSwings, type GapContext } from './classifyGap';
 import { isRoomDoor, type Door } from './findDoors';
 import type { Gap } from './findGaps';
 import { MIN_STUD_THICKNESS } from './findStrips';
+import { findSwings, type GapContext } from './gapSymbols';
 import { toOpening, type Opening, type OpeningContext } from './openings';
 import { MAX_PARTITION_THICKNESS } from './stripNetworks';
 
@@ -22,12 +23,21 @@ const JAMB_DISTANCE = 150;
 const FRAME_DISTANCE = 100;
 const LEAF_THICKNESS = 60;
 
+const closesAlong = ({ bareTips, hinge, width }: Door, { axis }: Gap): boolean =>
+  bareTips.some((tip) => Math.abs(dot(axis, subtract(tip, hinge))) > 0.9 * width);
+
+/** The open leaf of `door` stands across the mouth of an alcove. */
+const opensAcross = (door: Door, gap: Gap): boolean =>
+  door.bareTips.length === 1 &&
+  !closesAlong(door, gap) &&
+  (gap.returnCounts[0] > 0 ||
+    (gap.returnCounts[1] > 0 &&
+      !isInBand(expandBand(gap, JAMB_DISTANCE, LEAF_THICKNESS), door.hinge)));
+
 /** Higher for a gap between two wall ends, from a long wall, and away from the drawn leaf. */
 function scoreDoorGap(gap: Gap, door: Door): number {
-  const isAlongGap = (tip: Point): boolean =>
-    Math.abs(dot(gap.axis, subtract(tip, door.hinge))) > 0.9 * door.width;
   return (
-    (door.bareTips.some(isAlongGap) ? 1.5 : 0) -
+    (closesAlong(door, gap) ? 1.5 : 0) -
     gap.returnCounts[0] * 1.5 -
     gap.returnCounts[1] * 0.5 +
     Math.min(1, getBandLength(gap.source) / getBandThickness(gap.source) / 4)
@@ -37,11 +47,13 @@ function scoreDoorGap(gap: Gap, door: Door): number {
 /** Each door's gap. A wall of several layers has one gap for each layer. */
 function matchDoorsToGaps(gaps: Gap[], context: GapContext): Map<Door, Gap[]> {
   const matches = gaps
+    .filter((gap) => !gap.isRecess)
     .filter(
       ({ source, returnCounts }) =>
         getBandThickness(source) <= MAX_PARTITION_THICKNESS || returnCounts[0] === 0,
     )
-    .flatMap((gap) => findSwings(gap, context).map((door) => ({ door, gap })));
+    .flatMap((gap) => findSwings(gap, context).map((door) => ({ door, gap })))
+    .filter(({ door, gap }) => !opensAcross(door, gap));
   const gapsByDoor = new Map<Door, Gap[]>();
   for (const [door, ofDoor] of groupBy(matches, (match) => match.door)) {
     const candidates = ofDoor.map(({ gap }) => gap);
@@ -74,21 +86,22 @@ function closeSwing(
     const zone = createPointBand(point, point === door.hinge ? MAX_NIB_LENGTH : JAMB_DISTANCE);
     // The two leaves of a double door close against each other.
     return (
-      searchWalls(zone).length + searchPartitions(zone).length > 0 ||
+      searchWalls(zone).length > 0 ||
+      searchPartitions(zone).some((band) => getBandThickness(band) > 0) ||
       searchTips(zone).some((tip) => tip !== point)
     );
   };
   if (!isRoomDoor(door) || !isJamb(door.hinge)) return null;
+  const isAlongWall = (tip: Point): boolean =>
+    searchWalls(createPointBand(midpoint(door.hinge, tip), FRAME_DISTANCE)).length > 0;
   const [tip] =
-    [door.bareTips, door.tips]
+    [door.bareTips, door.tips, door.tips.filter((other) => !isAlongWall(other))]
       .map((tips) => tips.filter(isJamb))
       .find((tips) => tips.length === 1) ?? [];
   if (!tip) return null;
 
-  const middle = midpoint(door.hinge, tip);
   // Its threshold is drawn as a wall, so the opening only marks the entrance.
-  if (searchWalls(createPointBand(middle, FRAME_DISTANCE)).length > 0)
-    return toOpening(createPointBand(middle, 0), 'door');
+  if (isAlongWall(tip)) return toOpening(createPointBand(midpoint(door.hinge, tip), 0), 'door');
   const leaf = createEdgeBand({ from: door.hinge, to: tip }, LEAF_THICKNESS);
   return toOpening(
     expandBand(leaf, FRAME_DISTANCE, 0),

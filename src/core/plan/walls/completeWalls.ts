@@ -1,13 +1,13 @@
 import type { Point } from '@/types/geometry.types';
 import type { Pen } from '@/types/plan.types';
 
-import { indexItems } from '../collections';
+import { groupBy, indexItems } from '../collections';
 import { isDark } from '../extraction/pens';
 import {
   createPointBand,
   createPolylineBands,
   expandBand,
-  fromAxisFrame,
+  getBandEnds,
   getBandLength,
   getBandThickness,
   getParallelCoverage,
@@ -16,7 +16,7 @@ import {
 } from './axes';
 import type { Arc } from './findArcs';
 import { isDoorSwing } from './findDoors';
-import { findStrips, MIN_WALL_THICKNESS, type Strip } from './findStrips';
+import type { Strip } from './findStrips';
 import type { Line } from './mergeLines';
 import type { WallSelection } from './selectWalls';
 import {
@@ -30,9 +30,6 @@ import {
 /** The end of a wall or the side of a column. */
 const MAX_RETURN_LENGTH = 550;
 const MIN_FINISH_LENGTH = 200;
-const MIN_SPAN_LENGTH = 1200;
-const MIN_CUT_WALL_COUNT = 3;
-const MAX_SPAN_GAP = 340;
 const MIN_FACE_FRACTION = 0.6;
 const BOXING = {
   minThickness: 90,
@@ -43,20 +40,27 @@ const BOXING = {
 };
 
 /** The lines that follow a wall closely: the plaster or board on its core. */
-export const findFinishes = (
+export function findFinishes(
   lines: Line[],
-  searchWalls: BandSearch<Band>,
+  searchWalls: BandSearch<Band & { pen?: Pen }>,
   { isHeavy }: WallSelection,
-): Band[] =>
-  lines.filter(
+): Band[] {
+  const isCutLine = (line: Line): boolean =>
+    line.pen.isFill ||
+    (isHeavy(line.pen) &&
+      searchWalls(expandBand(line, 0, MAX_FINISH_THICKNESS)).every(
+        ({ pen }) => line.pen.width >= (pen?.width ?? 0) / 2,
+      ));
+  return lines.filter(
     (line) =>
       getBandLength(line) >= MIN_FINISH_LENGTH &&
       isInWalls(line, searchWalls) &&
       getParallelCoverage(expandBand(line, 0, 2), searchWalls) < 0.5 &&
-      // A light line farther out is tiling, a skirting board or the back of a cupboard.
-      (isHeavy(line.pen) ||
+      // A lighter line farther out is tiling, a skirting board or the back of a cupboard.
+      (isCutLine(line) ||
         getParallelCoverage(expandBand(line, 0, TOUCH_DISTANCE), searchWalls) > 0.5),
   );
+}
 
 /** True if `band` follows a wall from corner to corner, as the boxing of a cistern or of pipes does. */
 export const isBoxingShaped = (band: Band, searchWalls: BandSearch<Band>): boolean =>
@@ -65,9 +69,7 @@ export const isBoxingShaped = (band: Band, searchWalls: BandSearch<Band>): boole
   getBandLength(band) <= BOXING.maxLength &&
   getParallelCoverage(expandBand(band, 0, TOUCH_DISTANCE), searchWalls) > BOXING.minBacking &&
   getParallelCoverage(expandBand(band, 0, -TOUCH_DISTANCE), searchWalls) < BOXING.maxOverlap &&
-  [band.minX, band.maxX]
-    .map((x) => fromAxisFrame(band.axis, x, (band.minY + band.maxY) / 2))
-    .every((end) => searchWalls(createPointBand(end, TOUCH_DISTANCE)).length > 0);
+  getBandEnds(band).every((end) => searchWalls(createPointBand(end, TOUCH_DISTANCE)).length > 0);
 
 export function findBoxings(
   partitions: Strip[],
@@ -93,44 +95,16 @@ export const findGlazingFrames = (
       getParallelCoverage(expandBand(partition, 0, MAX_FINISH_THICKNESS), searchWalls) < 0.3,
   );
 
-/** The lines that run from wall to wall: railings, shopfronts, match lines, and counters too. */
-export function findSpans(lines: Line[], searchWalls: BandSearch<Band>): Line[] {
-  const isAtWall = (end: Point): boolean =>
-    searchWalls(createPointBand(end, MAX_SPAN_GAP)).length > 0;
-  const cutsWallsOff = (line: Line): boolean =>
-    searchWalls(expandBand(line, 0, TOUCH_DISTANCE)).filter(({ axis }) => axis !== line.axis)
-      .length >= MIN_CUT_WALL_COUNT;
-  return lines.filter(
-    (line) =>
-      !line.pen.isFill &&
-      getBandLength(line) >= MIN_SPAN_LENGTH &&
-      ((isAtWall(line.from) && isAtWall(line.to)) || cutsWallsOff(line)) &&
-      !isInWalls(line, searchWalls) &&
-      !crossesWall(line, searchWalls),
-  );
-}
-
-/** The walls among `spans` that have only one of their faces in a wall's pen. */
-export function findMixedPairs(spans: Line[], wallPens: Set<Pen>): Band[] {
-  const originalPens = new Map(spans.map((span) => [{ ...span, pen: spans[0].pen }, span.pen]));
-  return findStrips([...originalPens.keys()], false).filter(
-    (strip) =>
-      getBandThickness(strip) >= MIN_WALL_THICKNESS &&
-      strip.faces.every((face) => getBandLength(strip) >= 0.85 * getBandLength(face)) &&
-      strip.faces.filter((face) => wallPens.has(originalPens.get(face) ?? face.pen)).length === 1,
-  );
-}
-
 /**
  * Follows the walls' faces from end point to end point, to the lines that have no parallel partner:
  * wall ends, columns, chamfers, curved walls and very thick walls.
  */
 export function findUnpairedFaces(
-  { strips: walls, purePens, isHeavy }: WallSelection,
+  { strips: walls, purePens, isHeavy, isGeneralPen }: WallSelection,
   lines: Line[],
   arcs: Arc[],
   searchWalls: BandSearch<Band>,
-): Band[] {
+): { faces: Band[]; uncertainFaces: Band[] } {
   const getPairedFraction = measurePairing(walls);
   const faces = new Set(
     walls
@@ -181,8 +155,12 @@ export function findUnpairedFaces(
       }
     }
   }
-  return [
-    ...faces,
-    ...reached.slice(faces.size).flatMap(({ points }) => createPolylineBands(points)),
-  ];
+  // In a pen that draws everything, the contour also leads into fittings and door symbols.
+  const paths = groupBy(
+    reached.slice(faces.size),
+    ({ pen, points }) => !isGeneralPen(pen) || points.length > 2,
+  );
+  const getBands = (isCertain: boolean): Band[] =>
+    (paths.get(isCertain) ?? []).flatMap(({ points }) => createPolylineBands(points));
+  return { faces: [...faces, ...getBands(true)], uncertainFaces: getBands(false) };
 }

@@ -74,9 +74,13 @@ function fitArc(geometry: PlanGeometry, first: number, end: number, length: numb
   return { pen, center, radius, sweep: length / radius, points, firstSegment: first };
 }
 
+/** A printer driver rounds the width of each chord by its slope, so one arc may have several widths. */
+const isSameStyle = (a: Pen, b: Pen): boolean =>
+  a === b || (a.color === b.color && a.isFill === b.isFill && a.layerId === b.layerId);
+
 /** Fits an arc to each run of segments that satisfies `limits`. */
 function findArcRuns(geometry: PlanGeometry, limits: RunLimits): Arc[] {
-  const { coordinates, penIndices } = geometry;
+  const { coordinates, penIndices, pens } = geometry;
   const arcs: Arc[] = [];
   let [first, runLength, gapCount] = [0, 0, 0];
   let [previousDx, previousDy, previousLength] = [0, 0, 0];
@@ -90,8 +94,8 @@ function findArcRuns(geometry: PlanGeometry, limits: RunLimits): Arc[] {
     const gapY = coordinates[offset + 1] - coordinates[offset - 1];
     const gap = Math.sqrt(gapX * gapX + gapY * gapY);
     const continuesRun =
-      penIndices[index] === penIndices[first] &&
       gap <= limits.maxGap &&
+      isSameStyle(pens[penIndices[index]], pens[penIndices[first]]) &&
       (gap <= JOIN_TOLERANCE || gapX * dx + gapY * dy > limits.minTurnCosine * gap * length) &&
       dx * previousDx + dy * previousDy > limits.minTurnCosine * length * previousLength &&
       Math.max(length, previousLength) <= limits.maxChordLength &&

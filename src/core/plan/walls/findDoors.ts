@@ -2,7 +2,14 @@ import { distanceBetween } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 import type { Pen } from '@/types/plan.types';
 
-import { createPointBand, getBandLength, toAxisFrame, type BandSearch } from './axes';
+import {
+  createEdgeBand,
+  createPointBand,
+  fromAxisFrame,
+  getBandLength,
+  toAxisFrame,
+  type BandSearch,
+} from './axes';
 import type { Arc } from './findArcs';
 import { MAX_WALL_THICKNESS, MIN_WALL_THICKNESS } from './findStrips';
 import { createLine, type Line } from './mergeLines';
@@ -24,6 +31,7 @@ const MAX_SWING_RADIUS = 1500;
 const MIN_ROOM_DOOR_WIDTH = 550;
 const MIN_SWEEP = (20 * Math.PI) / 180;
 const MAX_SWEEP = (190 * Math.PI) / 180;
+const MAX_SWEEP_ERROR = (40 * Math.PI) / 180;
 /** As a fraction of the door's width. */
 const LEAF_TOLERANCE = 0.13;
 
@@ -37,21 +45,42 @@ export const isDoorSwing = ({ radius, sweep }: Arc): boolean =>
 export const isRoomDoor = (door: Door): boolean =>
   door.width >= MIN_ROOM_DOOR_WIDTH && door.leafLines.length > 0;
 
+function createDoor(
+  { pen, points }: Arc,
+  hinge: Point,
+  width: number,
+  searchLines: BandSearch<Line>,
+): Door {
+  const tips = [points[0], points[points.length - 1]];
+  const tolerance = LEAF_TOLERANCE * width;
+  const endsAt = ({ from, to }: Line, point: Point): boolean =>
+    Math.min(distanceBetween(from, point), distanceBetween(to, point)) < tolerance;
+  // In one pen, the leaf merges with the end of the wall that it is in line with.
+  const startsAtHinge = (line: Line): boolean =>
+    endsAt(line, hinge) || (line.pen === pen && getBandLength(line) < width + MAX_WALL_THICKNESS);
+  const leafLines = searchLines(createPointBand(hinge, tolerance)).filter(
+    (line) => tips.some((tip) => endsAt(line, tip)) && startsAtHinge(line),
+  );
+  const bareTips = tips.filter((tip) => !leafLines.some((line) => endsAt(line, tip)));
+  return { pen, hinge, width, tips, bareTips, leafLines };
+}
+
+/** A swing that is drawn by eye is not centred on its hinge, but its tips still make a right angle there. */
+function createRightAngledDoor(arc: Arc, searchLines: BandSearch<Line>): Door {
+  const chord = createEdgeBand({ from: arc.points[0], to: arc.points[arc.points.length - 1] });
+  const halfLength = getBandLength(chord) / 2;
+  const side = Math.sign(toAxisFrame(chord.axis, arc.center).y - chord.minY);
+  const hinge = fromAxisFrame(chord.axis, chord.minX + halfLength, chord.minY + side * halfLength);
+  return createDoor(arc, hinge, Math.SQRT2 * halfLength, searchLines);
+}
+
 export const findDoors = (arcs: Arc[], searchLines: BandSearch<Line>): Door[] =>
-  arcs.filter(isDoorSwing).map(({ pen, center, radius, points }) => {
-    const tips = [points[0], points[points.length - 1]];
-    const tolerance = LEAF_TOLERANCE * radius;
-    const endsAt = ({ from, to }: Line, point: Point): boolean =>
-      Math.min(distanceBetween(from, point), distanceBetween(to, point)) < tolerance;
-    // In one pen, the leaf merges with the end of the wall that it is in line with.
-    const startsAtHinge = (line: Line): boolean =>
-      endsAt(line, center) ||
-      (line.pen === pen && getBandLength(line) < radius + MAX_WALL_THICKNESS);
-    const leafLines = searchLines(createPointBand(center, tolerance)).filter(
-      (line) => tips.some((tip) => endsAt(line, tip)) && startsAtHinge(line),
-    );
-    const bareTips = tips.filter((tip) => !leafLines.some((line) => endsAt(line, tip)));
-    return { pen, hinge: center, width: radius, tips, bareTips, leafLines };
+  arcs.filter(isDoorSwing).map((arc) => {
+    const door = createDoor(arc, arc.center, arc.radius, searchLines);
+    if (door.leafLines.length > 0 || Math.abs(arc.sweep - Math.PI / 2) > MAX_SWEEP_ERROR)
+      return door;
+    const rightAngled = createRightAngledDoor(arc, searchLines);
+    return rightAngled.leafLines.length > 0 ? rightAngled : door;
   });
 
 /** False for the face of a wall that the open door lies against. */

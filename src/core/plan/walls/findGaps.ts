@@ -7,6 +7,7 @@ import {
   getBandCorners,
   getBandLength,
   getBandThickness,
+  getParallelCoverage,
   projectBand,
   toAxisFrame,
   type Band,
@@ -19,6 +20,8 @@ export interface Gap extends Band {
   source: Band;
   /** The far wall runs the same way as `source`, and shares a face with it. */
   isAligned: boolean;
+  /** A wall runs along it, so it leads nowhere. */
+  isRecess: boolean;
   /**
    * At the source's end and at the far end, on how many sides a wall continues at an angle:
    * 0 at a free end, 1 at a corner, and 2 at the side of another wall.
@@ -33,14 +36,17 @@ const MAX_JUNCTION_DEPTH = 700;
 /** Most rays end within the first of these. The last is the widest opening. */
 const RAY_LENGTHS = [3000, 10_000];
 const JAMB_DEPTH = 120;
+/** A wall that passes a corner by this length has a free end. */
+const MIN_NIB_LENGTH = 50;
 /** Farther from a wall's face than a door frame reaches. */
 const RETURN_PROBE_DISTANCE = 180;
 const MAX_CAVITY_WIDTH = 60;
+const MIN_RECESS_BACKING = 0.8;
 const MAX_LAYER_STAGGER = 100;
 const ALIGNMENT = { depth: 300, tolerance: 40 };
 
 /** The range along `ray` in which `obstacle` is within its thickness. */
-function clipToRay(ray: Band, obstacle: Band): { minX: number; maxX: number } {
+export function clipToRay(ray: Band, obstacle: Band): { minX: number; maxX: number } {
   const isSquare = obstacle.axis === ray.axis || Math.abs(dot(ray.axis, obstacle.axis)) < 0.001;
   if (isSquare) return projectBand(ray.axis, obstacle);
   const corners = getBandCorners(obstacle).map((corner) => toAxisFrame(ray.axis, corner));
@@ -109,7 +115,7 @@ export function castWall(
   }
   if (start > MAX_JUNCTION_DEPTH) return null;
   const nearJamb = createBand(start - JAMB_DEPTH, start + 1);
-  const nearReturns = countReturns(nearJamb, searchWalls);
+  const nearReturns = countReturns(createBand(start - MIN_NIB_LENGTH, start + 1), searchWalls);
   if (nearReturns === 2) return null;
 
   const end = (
@@ -132,12 +138,18 @@ export function castWall(
       Math.min(Math.abs(wall.minY - source.minY), Math.abs(wall.maxY - source.maxY)) <
         ALIGNMENT.tolerance,
   );
+  const band = { ...createBand(start, end), minY, maxY };
+  const searchCores: BandSearch<Band> = (zone) =>
+    searchWalls(zone).filter((wall) => getBandThickness(wall) > 0);
   return {
-    ...createBand(start, end),
-    minY,
-    maxY,
+    ...band,
+    isRecess:
+      getParallelCoverage(expandBand(band, 0, MAX_CAVITY_WIDTH), searchCores) >= MIN_RECESS_BACKING,
     source,
     isAligned,
-    returnCounts: [nearReturns, countReturns(farJamb, searchWalls)],
+    returnCounts: [
+      nearReturns,
+      countReturns(createBand(end - 1, end + MIN_NIB_LENGTH), searchWalls),
+    ],
   };
 }

@@ -10,11 +10,11 @@ import {
   type Band,
   type BandSearch,
 } from './axes';
-import { classifyGap, findSwings, MAX_DOORWAY_WIDTH, type GapContext } from './classifyGap';
+import { classifyGap } from './classifyGap';
 import { closeDoors } from './closeDoors';
 import type { Door } from './findDoors';
 import { castWall, type Gap } from './findGaps';
-import { findSills } from './findSills';
+import { findSwings, MAX_DOORWAY_WIDTH, type GapContext } from './gapSymbols';
 import { MAX_FURNITURE_LENGTH } from './keepWallContours';
 import { toOpening, type Opening, type OpeningContext } from './openings';
 
@@ -49,7 +49,7 @@ export function findOpenings(
   doors: Door[],
   searches: OpeningContext,
 ): Opening[] {
-  const { searchWalls, searchPartitions, searchLines } = searches;
+  const { searchWalls, searchPartitions } = searches;
   const context = {
     ...searches,
     searchDoors: indexItems(doors, (door) => createPointBand(door.hinge, 0)),
@@ -74,7 +74,6 @@ export function findOpenings(
   );
 
   const searchBarriers = combineSearches(searchWalls, searchPartitions);
-  const sills = walls.flatMap((wall) => findSills(wall, searchLines, searchWalls, searchBarriers));
   return [
     ...[...doorGaps].map((gap) => toOpening(gap, 'door')),
     ...swings,
@@ -82,7 +81,6 @@ export function findOpenings(
       const kind = classifyGap(gap, context);
       return kind ? toOpening(gap, kind) : [];
     }),
-    ...sills.map((sill) => toOpening(sill, 'window')),
     ...findScreenGaps(partitions, searchBarriers, context).map((gap) => toOpening(gap, 'passage')),
   ];
 }

@@ -7,6 +7,7 @@ const MAX_DASH_GAP = 260;
 const MIN_DASH_COUNT = 4;
 /** A wall face is also broken at regular intervals, by the walls that join it, but less often. */
 const MAX_DASH_LENGTH = 700;
+const MAX_END_DASH_RATIO = 2;
 const MIN_HATCH_LENGTH = 60;
 const MAX_HATCH_SPACING = 650;
 const MIN_HATCH_COUNT = 5;
@@ -21,16 +22,21 @@ const getOverlap = (a: Line, b: Line): number =>
 
 /** Most CAD programs write each dash as a path of its own. */
 function findDashes(collinear: Line[], tolerance: number): Line[] {
-  const dashes: Line[] = [];
+  const dashes = new Set<Line>();
   for (let start = 0; start + MIN_DASH_COUNT <= collinear.length; start++) {
     if (collinear[start + 1].minX - collinear[start].maxX > MAX_DASH_GAP) continue;
     const run = collinear.slice(start, start + MIN_DASH_COUNT);
     const gaps = run.slice(1).map((line, index) => line.minX - run[index].maxX);
     const isRegular = Math.max(...gaps) - Math.min(...gaps) <= 2 * tolerance;
     const hasShortDash = run.slice(1, -1).some((line) => getBandLength(line) <= MAX_DASH_LENGTH);
-    if (isRegular && hasShortDash) dashes.push(...run);
+    if (isRegular && hasShortDash) for (const line of run) dashes.add(line);
   }
-  return dashes;
+  // A solid line that continues as a dashed one is longer than any dash that repeats.
+  const lengths = [...dashes].map(getBandLength).sort((a, b) => b - a);
+  const repeated =
+    lengths.find((length, index) => length - lengths[index + 1] <= 2 * tolerance) ??
+    MAX_DASH_LENGTH;
+  return [...dashes].filter((line) => getBandLength(line) <= MAX_END_DASH_RATIO * repeated);
 }
 
 /** Hatching, tiles, stair treads and table rows: parallel lines that repeat at one spacing. */
@@ -38,6 +44,8 @@ function findHatching(parallel: Line[], tolerance: number, isMainAxis: boolean):
   const hatching = new Set<Line>();
   if (parallel.length < MIN_HATCH_COUNT) return hatching;
   const search = indexItems(parallel, (line) => line);
+  // Diagonal hatching shortens towards the corners of a room.
+  const selectLength = isMainAxis ? Math.max : Math.min;
   const findBeside = (line: Line, minDistance: number, maxDistance: number): Line[] =>
     search({
       minX: line.minX,
@@ -46,7 +54,7 @@ function findHatching(parallel: Line[], tolerance: number, isMainAxis: boolean):
       maxY: line.offset + maxDistance,
     }).filter(
       (other) =>
-        getOverlap(line, other) > 0.5 * Math.max(getBandLength(line), getBandLength(other)),
+        getOverlap(line, other) > 0.5 * selectLength(getBandLength(line), getBandLength(other)),
     );
 
   for (const first of parallel) {

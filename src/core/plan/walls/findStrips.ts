@@ -1,7 +1,7 @@
 import type { Pen } from '@/types/plan.types';
 
 import { indexItems } from '../collections';
-import { getBandLength, getCoveredLength, type Band } from './axes';
+import { getBandLength, getBandThickness, getCoveredLength, type Band } from './axes';
 import { groupByPenAndAxis, type Line } from './mergeLines';
 
 /** The space between two parallel lines of one pen, which may be a wall. */
@@ -20,6 +20,16 @@ const MAX_MASONRY_THICKNESS = 850;
 const MIN_STRIP_LENGTH = 30;
 /** Shorter lines of a light pen are lettering, symbols and the hatching within walls. */
 const MIN_LIGHT_LINE_LENGTH = 90;
+
+function getUncoveredParts(strip: Strip, occluders: Strip[]): Strip[] {
+  const parts: Strip[] = [];
+  let { minX } = strip;
+  for (const occluder of [...occluders].sort((a, b) => a.minX - b.minX)) {
+    parts.push({ ...strip, minX, maxX: Math.min(occluder.minX, strip.maxX) });
+    minX = Math.max(minX, occluder.maxX);
+  }
+  return [...parts, { ...strip, minX }].filter((part) => getBandLength(part) >= MIN_STRIP_LENGTH);
+}
 
 function pairLines(parallel: Line[], isHeavy: boolean): Strip[] {
   if (parallel.length < 2) return [];
@@ -48,7 +58,10 @@ function pairLines(parallel: Line[], isHeavy: boolean): Strip[] {
         faces: [lower, upper],
       };
       if (getBandLength(strip) - getCoveredLength(occluders, strip) < MIN_STRIP_LENGTH) continue;
-      if (upper.filledSide <= 0) strips.push(strip);
+      // A post that is drawn within a wall does not break it. A fill or a deeper pair may span a closet.
+      const isUnbroken = !pen.isFill && getBandThickness(strip) <= MAX_WALL_THICKNESS;
+      const parts = isUnbroken ? [strip] : getUncoveredParts(strip, occluders);
+      if (upper.filledSide <= 0) strips.push(...parts);
       // A plaster line does not hide the wall's other face.
       if (pen.isFill || strip.maxY - strip.minY >= MIN_WALL_THICKNESS) occluders.push(strip);
     }

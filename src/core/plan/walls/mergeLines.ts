@@ -130,7 +130,8 @@ function cancelSharedEdges(pieces: Piece[]): Piece[] {
   const outline: Piece[] = [];
   let [positiveCount, negativeCount, minX] = [0, 0, 0];
   for (const { position, change, piece } of events) {
-    const filledSide = Math.sign(positiveCount) - Math.sign(negativeCount);
+    // A sliver along the outline adds an edge to each side.
+    const filledSide = Math.sign(positiveCount - negativeCount);
     if (filledSide !== 0 && position - minX > 1) {
       const { pen, axis, offset } = piece;
       outline.push({ pen, axis, offset, minX, maxX: position, filledSide });

@@ -10,6 +10,7 @@ export interface OpeningContext {
   searchWalls: BandSearch<Band>;
   searchPartitions: BandSearch<Band>;
   searchLines: BandSearch<Line>;
+  searchDashes: BandSearch<Line>;
 }
 
 /** The other kinds bound a room only where another room is behind them. */

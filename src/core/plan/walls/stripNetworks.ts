@@ -138,3 +138,10 @@ export function crossesWall(band: Band, searchWalls: BandSearch<Band>): boolean 
     );
   });
 }
+
+/** A dimension's tick or a tag's leader: a short band whose middle is in a wall that runs another way. */
+export const isTick = (band: Band, searchWalls: BandSearch<Band>): boolean =>
+  getBandLength(band) < MIN_LONG_STRIP &&
+  searchWalls(expandBand(band, -0.4 * getBandLength(band), -getBandThickness(band) / 2)).some(
+    (wall) => wall.axis !== band.axis && isSlender(wall),
+  );

@@ -6,6 +6,7 @@ import { groupBy } from '../collections';
 import { isTint } from '../extraction/pens';
 import {
   createPointBand,
+  expandBand,
   getBandLength,
   getBandThickness,
   indexBands,
@@ -13,21 +14,24 @@ import {
   type Band,
   type BandSearch,
 } from './axes';
+import { isClosedRectangle, isFitting, removeNiches } from './deepStrips';
 import type { Door } from './findDoors';
 import { findStrips, MAX_WALL_THICKNESS, MIN_WALL_THICKNESS, type Strip } from './findStrips';
 import { keepWallContours } from './keepWallContours';
 import type { Line } from './mergeLines';
 import { indexJoins, isHatched, removeSectionLines, removeVoids } from './removeVoids';
 import {
+  areAligned,
   findNetworks,
   findPiers,
   isInWalls,
   isLargeNetwork,
   isSlender,
   MAX_PARTITION_THICKNESS,
+  MAX_WINDOW_WIDTH,
   measurePairing,
-  TOUCH_DISTANCE,
 } from './stripNetworks';
+import { MIN_SAMPLE_LENGTH, type SurveyContext } from './surveyContext';
 
 /** The evidence that a pen draws walls. */
 export interface PenSurvey {
@@ -36,6 +40,8 @@ export interface PenSurvey {
   networked: Strip[];
   /** The other wall-thick strips. */
   isolated: Strip[];
+  /** The wall-thick strips that are filled, hatched or have a face that turns a corner. */
+  outlined: Strip[];
   /** Every wall-thick strip that is longer than it is thick. */
   candidates: Strip[];
   /** Double lines that may be glazing or a light partition, or may be furniture. */
@@ -50,26 +56,12 @@ export interface PenSurvey {
   doors: Door[];
 }
 
-export interface SurveyContext {
-  hatching: Set<Line>;
-  doors: Door[];
-  searchLines: BandSearch<Line>;
-  /** The short strokes of every pen, hatching included. */
-  searchStrokes: BandSearch<Line>;
-  /** The walls of the heavier pens. */
-  searchWalls: BandSearch<Band>;
-  isInBuilding(line: Line): boolean;
-  isHeavy(pen: Pen): boolean;
-  /** Neither a line weight nor a CAD layer sets the pen apart from the rest of the drawing. */
-  isGeneralPen(pen: Pen): boolean;
-}
-
-export const MIN_SAMPLE_LENGTH = 500;
 /** Keeps the sheet's border from outweighing the walls that share its pen. */
 const MAX_SAMPLE_WEIGHT = 5000;
 const MIN_PARTITION_LENGTH = 250;
 const MIN_DOOR_PARTITION_LENGTH = 900;
 const MIN_PAIRED_FRACTION = 0.7;
+const MIN_OUTLINED_FRACTION = 0.25;
 const JAMB_DISTANCE = 160;
 const TAG = { minHeight: 170, minAspect: 1.6, maxWidth: 2000 };
 
@@ -97,7 +89,7 @@ const isTagShaped = (strip: Strip): boolean =>
   getBandThickness(strip) > TAG.minHeight &&
   getBandLength(strip) > TAG.minAspect * getBandThickness(strip) &&
   getBandLength(strip) < TAG.maxWidth &&
-  strip.faces.every((face) => getBandLength(face) < getBandLength(strip) + TOUCH_DISTANCE);
+  isClosedRectangle(strip);
 
 const isPartitionShaped = (strip: Strip): boolean =>
   isSlender(strip) &&
@@ -124,7 +116,10 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
     strips.filter((strip) => !pen.isFill && isHatched(strip, context.searchStrokes)),
   );
   const searchJoins = indexJoins(strips.length > 0 && !pen.isFill ? plainLines : []);
-  const solid = removeSectionLines(removeVoids(strips, hatched, searchJoins));
+  const solid = removeNiches(
+    removeSectionLines(removeVoids(strips, hatched, searchJoins)),
+    searchLines,
+  ).filter((strip) => hatched.has(strip) || !isFitting(strip, context));
   const thick = context.isGeneralPen(pen) ? keepWallContours(solid, hatched, searchJoins) : solid;
   const searchThick = indexBands(thick);
   const searchLong = indexBands(
@@ -144,14 +139,27 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
   const isTag = (strip: Strip): boolean =>
     isTagShaped(strip) &&
     !allJambs.has(strip) &&
+    !searchThick(expandBand(strip, MAX_WINDOW_WIDTH, 0)).some(
+      (other) => areAligned(strip, other) && !isTagShaped(other),
+    ) &&
     findPiers(strip, searchThick, searchLines).length === 0;
+  // Dimension and grid lines pair up too, but they cross or abut where the faces of walls turn a corner.
+  const hasCorners = (strip: Strip): boolean =>
+    pen.isFill ||
+    hatched.has(strip) ||
+    strip.faces.some((face) => searchJoins(face).flat().length > 0);
+  const isOutlined = (network: Strip[]): boolean =>
+    sumOf(network.filter(hasCorners), getBandLength) >=
+    MIN_OUTLINED_FRACTION * sumOf(network, getBandLength);
   const networks = groupBy(
     findNetworks(
       thick.filter((strip) => !isTag(strip)),
       searchThick,
       searchLines,
     ),
-    (network) => isLargeNetwork(network) || network.some((strip) => allJambs.has(strip)),
+    (network) =>
+      (isLargeNetwork(network) && isOutlined(network)) ||
+      network.some((strip) => allJambs.has(strip)),
   );
   const networked = networks.get(true)?.flat() ?? [];
 
@@ -176,6 +184,7 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
       (strip) =>
         getBandLength(strip) >= 2 * getBandThickness(strip) && isPair(strip) && !isTagShaped(strip),
     ),
+    outlined: solid.filter(hasCorners),
     isolated: networks.get(false)?.flat() ?? [],
     partitions: strips.filter(isPartition),
     evidentWalls: findNetworks(

@@ -1,7 +1,6 @@
 import type { Point } from '@/types/geometry.types';
 
-import { intersectLines, type Edge } from '../planeMath';
-import { getRingEdges } from '../rooms/regions';
+import type { Edge } from '../planeMath';
 import {
   createEdgeBand,
   expandBand,
@@ -13,7 +12,8 @@ import {
   type Band,
   type BandSearch,
 } from '../walls/axes';
-import { formsCorner } from './findCorners';
+import { getRingEdges } from './regions';
+import { joinSides } from './tidyRing';
 
 /** All in millimetres of the building. */
 const MIN_FACE_LENGTH = 500;
@@ -55,7 +55,6 @@ export function alignFaces(ring: Point[], searchLines: BandSearch<Band>): Point[
   const faces = getRingEdges(ring).map((face) => alignFace(face, searchLines));
   return faces.flatMap((face, index) => {
     const next = faces[(index + 1) % faces.length];
-    if (face.to === next.from) return face.to;
-    return formsCorner(face, next) ? intersectLines(face, next) : [face.to, next.from];
+    return face.to === next.from ? face.to : joinSides(face, next, face.to);
   });
 }

@@ -1,0 +1,59 @@
+// Two lines that are farther apart than a partition's faces are often not a wall.
+import { boxAround } from '@/core/geometry/boxes';
+
+import {
+  expandBand,
+  getBandLength,
+  getBandThickness,
+  getParallelCoverage,
+  indexBands,
+  type Band,
+  type BandSearch,
+} from './axes';
+import { MAX_WALL_THICKNESS, type Strip } from './findStrips';
+import type { Line } from './mergeLines';
+import { isSlender, MAX_PARTITION_THICKNESS, TOUCH_DISTANCE } from './stripNetworks';
+import type { SurveyContext } from './surveyContext';
+
+export const MAX_COLUMN_SIDE = 900;
+const MAX_FITTING_GAP = 100;
+
+/** Neither face continues past the strip. */
+export const isClosedRectangle = (strip: Strip): boolean =>
+  strip.faces.every((face) => getBandLength(face) < getBandLength(strip) + TOUCH_DISTANCE);
+
+const isDeep = (strip: Strip): boolean =>
+  !strip.pen.isFill && getBandThickness(strip) > MAX_PARTITION_THICKNESS;
+
+/** A counter or a wardrobe, against the wall of a heavier pen. */
+export const isFitting = (strip: Strip, context: SurveyContext): boolean =>
+  isDeep(strip) &&
+  (context.isGeneralPen(strip.pen) ||
+    (getBandThickness(strip) > MAX_WALL_THICKNESS && getBandLength(strip) > MAX_COLUMN_SIDE) ||
+    (!context.isHeavy(strip.pen) && isClosedRectangle(strip))) &&
+  getParallelCoverage(expandBand(strip, 0, MAX_FITTING_GAP), context.searchWalls) > 0.5;
+
+/** Removes the deep strips that are open to the floor at one end. A wall is capped or joins another. */
+export function removeNiches(strips: Strip[], searchLines: BandSearch<Line>): Strip[] {
+  const searchStrips = indexBands(strips);
+  function isOpenAt(strip: Strip, x: number, direction: number): boolean {
+    const y = (strip.minY + strip.maxY) / 2;
+    const createProbe = (near: number, far: number): Band => ({
+      axis: strip.axis,
+      ...boxAround([near, far].map((distance) => ({ x: x + direction * distance, y }))),
+    });
+    const ahead = createProbe(TOUCH_DISTANCE, MAX_WALL_THICKNESS);
+    return (
+      searchLines(createProbe(-TOUCH_DISTANCE, TOUCH_DISTANCE)).every(
+        ({ axis }) => axis === strip.axis,
+      ) &&
+      searchLines(ahead).every(({ pen }) => pen !== strip.pen) &&
+      searchStrips(ahead).length === 0
+    );
+  }
+  const isNiche = (strip: Strip): boolean =>
+    isDeep(strip) &&
+    !isSlender(strip) &&
+    (isOpenAt(strip, strip.minX, -1) || isOpenAt(strip, strip.maxX, 1));
+  return strips.filter((strip) => !isNiche(strip));
+}

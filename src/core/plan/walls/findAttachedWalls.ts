@@ -1,0 +1,143 @@
+import type { Pen } from '@/types/plan.types';
+
+import {
+  combineSearches,
+  createPointBand,
+  expandBand,
+  getBandEnds,
+  getBandLength,
+  getBandThickness,
+  getParallelCoverage,
+  indexBands,
+  isInBand,
+  type Band,
+  type BandSearch,
+} from './axes';
+import { isClosedRectangle, MAX_COLUMN_SIDE } from './deepStrips';
+import type { Door } from './findDoors';
+import { MIN_STUD_THICKNESS, type Strip } from './findStrips';
+import {
+  areAligned,
+  crossesWall,
+  isInWalls,
+  MAX_PARTITION_THICKNESS,
+  MAX_WINDOW_WIDTH,
+  TOUCH_DISTANCE,
+} from './stripNetworks';
+import type { PenSurvey } from './surveyPen';
+
+interface WallEvidence {
+  walls: Strip[];
+  partitions: Strip[];
+  doors: Door[];
+  surveys: PenSurvey[];
+  /** The surveys of the pens that draw walls. */
+  accepted: PenSurvey[];
+  purePens: Set<Pen>;
+}
+
+const MIN_COLUMN_SIDE = 150;
+const MIN_WINDOW_LENGTH = 500;
+const MAX_JAMB_LENGTH = 900;
+const FRAME_WIDTH = 100;
+/** Longer than the kerb of a shower. */
+const MIN_SPANNING_LENGTH = 1500;
+
+const isStudWallThick = (strip: Strip): boolean =>
+  getBandThickness(strip) >= MIN_STUD_THICKNESS &&
+  getBandThickness(strip) <= MAX_PARTITION_THICKNESS;
+
+const isAlongWall = (strip: Strip, searchWalls: BandSearch<Band>): boolean =>
+  getParallelCoverage(expandBand(strip, 0, MAX_PARTITION_THICKNESS), searchWalls) >= 0.5;
+
+/** The items of `search` that have exactly one of their ends at `block`. */
+function findEndingAt(block: Band, search: BandSearch<Band>): Band[] {
+  const zone = expandBand(block, TOUCH_DISTANCE);
+  return search(zone).filter(
+    (band) => getBandEnds(band).filter((end) => isInBand(zone, end)).length === 1,
+  );
+}
+
+/** A block of any pen that a wall ends at. Furniture stands against the side of a wall. */
+const isColumn = (strip: Strip, searchWalls: BandSearch<Band>): boolean =>
+  Math.min(getBandLength(strip), getBandThickness(strip)) >= MIN_COLUMN_SIDE &&
+  getBandLength(strip) <= MAX_COLUMN_SIDE &&
+  isClosedRectangle(strip) &&
+  !isInWalls(strip, searchWalls) &&
+  findEndingAt(strip, searchWalls).some((wall) => getBandLength(wall) > getBandThickness(wall));
+
+const isWindowPier = (strip: Strip, searchPartitions: BandSearch<Band>): boolean =>
+  getBandThickness(strip) >= MIN_COLUMN_SIDE &&
+  findEndingAt(strip, searchPartitions).some((band) => getBandLength(band) >= MIN_WINDOW_LENGTH);
+
+const isDoorJamb = (
+  strip: Strip,
+  searchWalls: BandSearch<Band>,
+  searchFrames: BandSearch<Band>,
+): boolean =>
+  isStudWallThick(strip) &&
+  getBandLength(strip) >= getBandThickness(strip) &&
+  getBandLength(strip) <= MAX_JAMB_LENGTH &&
+  searchFrames(strip).length > 0 &&
+  !isAlongWall(strip, searchWalls);
+
+/** Has a wall or a door at each end. */
+const isSpanningWall = (
+  strip: Strip,
+  searchWalls: BandSearch<Band>,
+  searchFrames: BandSearch<Band>,
+): boolean =>
+  isStudWallThick(strip) &&
+  getBandLength(strip) >= MIN_SPANNING_LENGTH &&
+  !isAlongWall(strip, searchWalls) &&
+  !crossesWall(strip, searchWalls) &&
+  getBandEnds(strip)
+    .map((end) => createPointBand(end, TOUCH_DISTANCE))
+    .every((zone) => searchWalls(zone).length + searchFrames(zone).length > 0);
+
+/** A pier between two openings, or a short wall against a wall of another pen. */
+function continuesWall(strip: Strip, searchWalls: BandSearch<Band>): boolean {
+  if (searchWalls(expandBand(strip, MAX_WINDOW_WIDTH, 0)).some((wall) => areAligned(wall, strip)))
+    return true;
+  const isWallLike = strip.pen.isFill || getBandThickness(strip) <= MAX_PARTITION_THICKNESS;
+  return isWallLike && searchWalls(expandBand(strip, TOUCH_DISTANCE)).length > 0;
+}
+
+/** The strips that no network shows to be walls, but that the known walls and openings lead to. */
+export function findAttachedWalls({
+  walls,
+  partitions,
+  doors,
+  surveys,
+  accepted,
+  purePens,
+}: WallEvidence): Strip[] {
+  const known = new Set(walls);
+  const wallPens = new Set(accepted.map(({ pen }) => pen));
+  const searchKnown = indexBands(walls);
+  const searchPartitions = indexBands(partitions);
+  const searchFrames = indexBands(
+    doors
+      .flatMap(({ hinge, bareTips }) => [hinge, ...bareTips])
+      .map((point) => createPointBand(point, FRAME_WIDTH)),
+  );
+  const blocks = surveys
+    .flatMap(({ outlined }) => outlined)
+    .filter((strip) => !known.has(strip))
+    .filter(
+      (strip) =>
+        isColumn(strip, searchKnown) ||
+        (purePens.has(strip.pen) && isWindowPier(strip, searchPartitions)) ||
+        (wallPens.has(strip.pen) && isDoorJamb(strip, searchKnown, searchFrames)),
+    );
+  const searchWalls = combineSearches(searchKnown, indexBands(blocks));
+  return [
+    ...blocks,
+    ...partitions.filter(
+      (strip) => wallPens.has(strip.pen) && isSpanningWall(strip, searchWalls, searchFrames),
+    ),
+    ...accepted
+      .flatMap(({ isolated }) => isolated)
+      .filter((strip) => continuesWall(strip, searchWalls)),
+  ];
+}

@@ -1,0 +1,100 @@
+import { sumOf } from '@/core/results/statisticsOf';
+import type { Pen } from '@/types/plan.types';
+
+import { findMaxBy, groupBy } from '../collections';
+import { isDark, isTint } from '../extraction/pens';
+import { getBandLength, getBandThickness, indexBands } from './axes';
+import type { Line } from './mergeLines';
+import { MAX_PARTITION_THICKNESS } from './stripNetworks';
+import { MIN_DOOR_COUNT, type SurveyContext } from './surveyContext';
+import { surveyPen, type PenSurvey } from './surveyPen';
+
+export const MIN_WALL_PURITY = 0.55;
+export const MIN_PURE_PEN_PURITY = 0.62;
+const MIN_FILL_PURITY = 0.3;
+const MIN_DOOR_PEN_PURITY = 0.4;
+const MIN_FURNITURE_FRACTION = 0.8;
+export const MIN_PLAN_WALL_LENGTH = 6000;
+
+/** Drafting convention gives what the plan cuts through a fill or the heaviest line. */
+const getPenRank = (pen: Pen): number => (pen.isFill ? Number.MAX_VALUE : pen.width);
+
+/** A pale fill whose strips are as deep as counters and wardrobes, and which fills wider shapes too. */
+function isFurnitureFill({ pen, purity, networked }: PenSurvey): boolean {
+  const deep = networked.filter((strip) => getBandThickness(strip) > MAX_PARTITION_THICKNESS);
+  return (
+    pen.isFill &&
+    !isDark(pen) &&
+    purity < MIN_WALL_PURITY &&
+    sumOf(deep, getBandLength) > MIN_FURNITURE_FRACTION * sumOf(networked, getBandLength)
+  );
+}
+
+function isWallPen(candidate: PenSurvey, heavier: PenSurvey[]): boolean {
+  if (isFurnitureFill(candidate)) return false;
+  const { pen, purity, length, doors } = candidate;
+  // A floor's fill is narrow only here and there, between pieces of furniture.
+  if (pen.isFill && pen.opacity === 1)
+    return length > 0 && (purity >= MIN_FILL_PURITY || doors.length > 0 || !isTint(pen));
+  const knownDoorCount = sumOf(heavier, (survey) => survey.doors.length);
+  const main = findMaxBy(
+    heavier.filter((survey) => !survey.pen.isFill),
+    (survey) => survey.length,
+  );
+  const isLighter =
+    main &&
+    pen.width < main.pen.width &&
+    (length < 2 * main.length || main.doors.length >= MIN_DOOR_COUNT);
+  const hasDoors = doors.length >= MIN_DOOR_COUNT;
+  if (doors.length > MIN_DOOR_COUNT && purity >= MIN_DOOR_PEN_PURITY) return true;
+  if (!isLighter)
+    return purity >= MIN_WALL_PURITY || (hasDoors && doors.length >= knownDoorCount / 2);
+  // A lighter pen may draw the partitions or the existing walls, but more often draws furniture.
+  return purity >= MIN_PURE_PEN_PURITY
+    ? hasDoors || length >= main.length / 3
+    : hasDoors && doors.length > 2 * knownDoorCount;
+}
+
+/** Surveys each pen of `lines`, from the heaviest down, and accepts those that draw walls. */
+export function selectPens(
+  lines: Line[],
+  context: SurveyContext,
+): { surveys: PenSurvey[]; accepted: PenSurvey[] } {
+  const surveys: PenSurvey[] = [];
+  let accepted: PenSurvey[] = [];
+  function acceptPen(survey: PenSurvey): void {
+    accepted.push(survey);
+    context.searchWalls = indexBands(accepted.flatMap(({ networked }) => networked));
+  }
+
+  const linesByPen = [...groupBy(lines, (line) => line.pen)];
+  for (const [pen, penLines] of linesByPen.sort(([a], [b]) => getPenRank(b) - getPenRank(a))) {
+    let survey = surveyPen(penLines, context);
+    if (isWallPen(survey, accepted)) {
+      if (!pen.isFill && survey.purity < MIN_WALL_PURITY && !context.isGeneralPen(pen)) {
+        context.mixedPens.add(pen);
+        survey = surveyPen(penLines, context);
+      }
+      acceptPen(survey);
+    }
+    surveys.push(survey);
+  }
+
+  // A pen that draws one counter is as pure as a pen that draws one wall.
+  const minLength = Math.min(MIN_PLAN_WALL_LENGTH, sumOf(accepted, ({ length }) => length) / 10);
+  accepted = accepted.filter(
+    ({ pen, length, doors: ownDoors, networked }) =>
+      pen.isFill ||
+      length >= minLength ||
+      ownDoors.length > 0 ||
+      networked.every((strip) => getBandThickness(strip) <= MAX_PARTITION_THICKNESS),
+  );
+
+  // Without line weights or door swings, the walls are in the pen that has the most double lines.
+  const best = findMaxBy(surveys, ({ length, purity }) => length * purity);
+  const hasDoors = sumOf(accepted, (survey) => survey.doors.length) >= MIN_DOOR_COUNT;
+  if (best && !hasDoors && !accepted.includes(best) && best.length >= MIN_PLAN_WALL_LENGTH)
+    acceptPen(best);
+
+  return { surveys, accepted };
+}
