@@ -28,7 +28,7 @@ const MAX_PASS_COUNT = 8;
 /** In pixels: the least radius at which stalks show, and at which the shape alone reveals a clump. */
 const MIN_RADIUS = { lobed: 8, large: 30 };
 /** In radii. On a small object, only a sharper edge shows a tip or a stalk for what it is. */
-const MAX_LOBED_EDGE_WIDTH = 0.33;
+const MAX_LOBED_EDGE_WIDTH = 0.38;
 /** A silhouette with more of its contour on the picture's border has leaked. */
 const MAX_SILHOUETTE_BORDER_SHARE = 0.15;
 /** A separated part with this share of the silhouette's area is the same object. */

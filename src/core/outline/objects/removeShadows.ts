@@ -5,8 +5,8 @@ import { BACKGROUND, FILLED, FOREGROUND } from '../raster/mask';
 import { blurField, fillFrame, toRgb, type Crop, type Field } from './field';
 import type { ObjectModel } from './objectModel';
 
-/** The mask value of a cell that may be the object or its shadow. */
-export const UNDECIDED = 3;
+/** Mask values for cells that may be on either side. The lowest bit is the likelier side. */
+export const UNDECIDED = { dark: 3, pale: 4 };
 
 /** The offset limits the noise of dark pixels. */
 const LOGARITHMS = Float32Array.from({ length: 256 }, (_, value) => Math.log(value + 16));
@@ -14,8 +14,8 @@ const LOGARITHMS = Float32Array.from({ length: 256 }, (_, value) => Math.log(val
 const SHADING_DISCOUNT = 0.8;
 const MIN_LIKENESS_BLUR = 0.5;
 const BUCKET_COUNT = 255;
-/** The cost of a slope of 1, by the side that crosses it. */
-const COST_PER_SLOPE = { background: 500, foreground: 200 };
+/** The cost of a slope of 1 for a cell's likelier side, and for the other. */
+const COST_PER_SLOPE = { likely: 200, unlikely: 500 };
 
 /**
  * A field that is 0 for the background's colour and 1 for the object's. It is logarithmic, so shade
@@ -65,7 +65,7 @@ export function removeShadows(mask: Grid, getSlope: (index: number) => number): 
   const offsets = [-1, 1, -width, width];
 
   function claimCell(from: number, to: number, minCost: number): void {
-    const rate = cells[from] === BACKGROUND ? COST_PER_SLOPE.background : COST_PER_SLOPE.foreground;
+    const rate = COST_PER_SLOPE[cells[from] === (cells[to] & FOREGROUND) ? 'likely' : 'unlikely'];
     const cost = Math.max(minCost, Math.min(BUCKET_COUNT - 1, (rate * getSlope(from)) | 0));
     if (cost >= costs[to]) return;
     costs[to] = cost;
@@ -77,7 +77,7 @@ export function removeShadows(mask: Grid, getSlope: (index: number) => number): 
   const frame = listBorderIndices(mask);
   for (const index of frame) cells[index] = FILLED;
   for (let index = 0; index < cells.length; index++) {
-    if (cells[index] !== UNDECIDED) continue;
+    if (cells[index] <= FILLED) continue;
     for (let side = 0; side < 4; side++) {
       if (cells[index + offsets[side]] <= FOREGROUND) claimCell(index + offsets[side], index, 0);
     }
@@ -85,11 +85,10 @@ export function removeShadows(mask: Grid, getSlope: (index: number) => number): 
   buckets.forEach((bucket, cost) => {
     for (let rank = 0; rank < bucket.length; rank++) {
       const index = bucket[rank];
-      if (cells[index] !== UNDECIDED) continue;
+      if (cells[index] <= FILLED) continue;
       cells[index] = claims[index];
       for (let side = 0; side < 4; side++) {
-        if (cells[index + offsets[side]] === UNDECIDED)
-          claimCell(index, index + offsets[side], cost);
+        if (cells[index + offsets[side]] > FILLED) claimCell(index, index + offsets[side], cost);
       }
     }
   });

@@ -18,11 +18,13 @@ import {
 const MAX_SMOOTHING = 1.5;
 /** No shadow reaches both of these fractions of the object's own values. */
 const CERTAIN = { height: 0.75, likeness: 0.85 };
+/** As a fraction of the object's height. Neither a stalk nor a pale part is lower. */
+const MIN_HEIGHT = 0.2;
 /**
- * A stalk is a ridge of up to `halfWidth` cells. Its height, and its rise above both of its sides,
- * are fractions of the object's height. The rise also exceeds `deviations` of the background.
+ * A stalk is a ridge of up to `halfWidth` cells. It rises above both of its sides by `minRise` of
+ * the object's height, and by `deviations` of the background.
  */
-const STALK = { halfWidth: 3, minHeight: 0.2, minRise: 0.15, deviations: 2 };
+const STALK = { halfWidth: 3, minRise: 0.15, deviations: 2 };
 /**
  * The rim lies `distance` radii outside the example. Between these fractions of the object's height
  * it is a ground of its own, such as the reddened skin around a wound.
@@ -33,7 +35,7 @@ const MAX_LABEL = 255;
 interface Thresholds {
   edge: number;
   certain: number;
-  stalk: number;
+  floor: number;
   stalkRise: number;
 }
 
@@ -53,7 +55,7 @@ function classifyCells(
   likeness: Field,
   thresholds: Thresholds,
 ): Grid {
-  const { edge, certain, stalk, stalkRise } = thresholds;
+  const { edge, certain, floor, stalkRise } = thresholds;
   function isRidge(index: number, offset: number): boolean {
     const maxHeight = Math.min(edge, heights[index] - stalkRise);
     return (
@@ -65,10 +67,10 @@ function classifyCells(
   const cells = new Uint8Array(heights.length);
   for (let y = 1; y < height - 1; y++) {
     for (let index = y * width + 1, end = index + width - 2; index < end; index++) {
-      if (heights[index] < stalk) continue;
+      if (heights[index] < floor) continue;
       const isCertain = heights[index] > certain && likeness.cells[index] > CERTAIN.likeness;
       if (isCertain || isRidge(index, 1) || isRidge(index, width)) cells[index] = FOREGROUND;
-      else if (heights[index] > edge) cells[index] = UNDECIDED;
+      else cells[index] = heights[index] > edge ? UNDECIDED.dark : UNDECIDED.pale;
     }
   }
   return { cells, width, height };
@@ -112,7 +114,7 @@ export function segmentSilhouette(
   const mask = classifyCells(heights, likeness, {
     edge: getThreshold(),
     certain: getHeightAt(CERTAIN.height),
-    stalk: getHeightAt(STALK.minHeight),
+    floor: getHeightAt(MIN_HEIGHT),
     stalkRise: Math.max(STALK.minRise * objectHeight, STALK.deviations * deviation),
   });
   removeShadows(mask, (index) =>
