@@ -9,7 +9,7 @@ import { extractPatch, type Seed } from './patch';
 import { createSearchContext, type SearchContext } from './searchContext';
 import { segmentRegion, type Region } from './segmentRegion';
 import { findStableThreshold, THRESHOLD_RANGE } from './threshold';
-import { exceedsPatch } from './wideOpening';
+import { exceedsPatch, hasClearPath } from './wideOpening';
 
 /** The largest colour step that is still noise, with and without the median filter. */
 const MAX_NOISE_STEP = { filtered: 12, unfiltered: 24 };
@@ -45,9 +45,10 @@ function* segmentLevels(
 /** An isolated thin loop around the seed is the outline itself, though the median removed it. */
 function findThinLoop(outer: Region, unfiltered: SearchContext): Region | null {
   const level = unfiltered.levels.find(({ scale }) => scale === outer.patch.level.scale);
-  if (!level) return null;
+  const minThreshold = THRESHOLD_RANGE.min * unfiltered.edgeContrast;
+  if (!level || hasClearPath(outer, level, unfiltered.seed, minThreshold / 2)) return null;
   const patch = extractPatch(level, unfiltered.seed);
-  const threshold = Math.max(2 * patch.noiseFloor, THRESHOLD_RANGE.min * unfiltered.edgeContrast);
+  const threshold = Math.max(2 * patch.noiseFloor, minThreshold);
   const mask = createMask(patch, threshold);
   const interior = findEnclosedComponent(mask, patch.seedIndex, getMaxLabelHeight(level));
   if (!interior || !containsBoxStrictly(outer.component, interior)) return null;

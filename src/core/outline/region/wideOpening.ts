@@ -7,6 +7,7 @@ import { getContrast } from '../raster/colours';
 import { sampleRay, toPoint } from '../raster/grid';
 import { toCell, type Level } from '../raster/level';
 import { getPatchCrop, type Patch } from './patch';
+import type { Region } from './segmentRegion';
 
 const DIRECTIONS = Array.from({ length: 24 }, (_, index) => ({
   x: Math.cos((index * Math.PI) / 12),
@@ -16,6 +17,8 @@ const DIRECTIONS = Array.from({ length: 24 }, (_, index) => ({
 const QUADRANT_OFFSETS = [0, 1, 2, 3, 4, 5, 6];
 /** Colours are compared over this many cells, so that uneven light does not count as an edge. */
 const GRADIENT_SPAN = 8;
+/** The cells of a region that its wall darkens. */
+const WALL_BLUR_CELLS = 1;
 
 /** True if the region leaves its patch through more than a gap. */
 export function hasWideOpening(patch: Patch, threshold: number): boolean {
@@ -50,4 +53,28 @@ export function exceedsPatch(level: Level, seed: Point, maxStep: number): boolea
     }
   }
   return DIRECTIONS.filter(reachesBorder).length >= QUADRANT_OFFSETS.length;
+}
+
+/** True if `level` has no step over `maxStep` on one straight path from `seed` to the region's box. */
+export function hasClearPath(
+  { component, patch }: Region,
+  level: Level,
+  seed: Point,
+  maxStep: number,
+): boolean {
+  const { x, y } = toCell(level, seed);
+  const [column, row] = [x - patch.origin.x, y - patch.origin.y];
+  const start = y * level.width + x;
+  return [
+    [-1, column - component.minX],
+    [1, component.maxX - column],
+    [-level.width, row - component.minY],
+    [level.width, component.maxY - row],
+  ].some(([stride, length]) => {
+    for (let distance = 1; distance < length - WALL_BLUR_CELLS; distance++) {
+      const earlier = level.colours[start + stride * Math.max(0, distance - GRADIENT_SPAN)];
+      if (getContrast(level.colours[start + stride * distance], earlier) > maxStep) return false;
+    }
+    return true;
+  });
 }
