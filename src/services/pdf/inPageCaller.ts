@@ -6,14 +6,11 @@ import type { PdfWorkers } from './openDocument';
 import { withPdfData } from './pdfData';
 import { pdfJobs, type PdfJobs } from './pdfJobs';
 
-export const createFileReader = (files: FileStore): FileStore['read'] =>
-  withPdfData(files.read, fetchBytes);
-
 export function createInPageCaller(
   files: FileStore,
   startWorkers: () => Promise<PdfWorkers>,
 ): Caller<PdfJobs> {
-  const readFile = createFileReader(files);
+  const readFile = withPdfData(files.read, fetchBytes);
   return (name, input, { signal = new AbortController().signal } = {}) =>
     pdfJobs[name](input as never, { signal, readFile, startWorkers }) as never;
 }
