@@ -5,7 +5,7 @@ import { indexLines, indexWallFaces } from '@/core/plan/snapping/indexPlan';
 import { buildWallModel, type WallModel } from '@/core/plan/walls/buildWallModel';
 import type { FoundOutline, OutlineQuery, OutlineResult, RoomsQuery } from '@/types/outline.types';
 import type { TextLine } from '@/types/pictures.types';
-import type { PlanGeometry, PlanIndex, PlanScale } from '@/types/plan.types';
+import type { PackedSegments, PlanGeometry, PlanIndex, PlanScale } from '@/types/plan.types';
 
 import type { PageAccess, PdfJob } from './openDocument';
 
@@ -33,6 +33,7 @@ interface CachedPage {
   key: string;
   /** Null for a page that has too many segments. */
   geometry: Promise<PlanGeometry | null>;
+  lines: Promise<PackedSegments | null>;
   textLines?: TextLine[];
   /** By scale, because a sheet's details may have scales of their own. */
   models: Map<string, WallModel>;
@@ -52,8 +53,9 @@ export function createPlanJobs(reader: PageReader): PlanJobs {
     const geometry = reader
       .readOperators(access, { ...job, signal: new AbortController().signal })
       .then(extractGeometry);
-    geometry.catch(() => (cache = undefined));
-    return (cache = { key, geometry, models: new Map() });
+    const lines = geometry.then((segments) => segments && indexLines(segments));
+    lines.catch(() => (cache = undefined));
+    return (cache = { key, geometry, lines, models: new Map() });
   }
 
   async function loadModel(access: PlanAccess, job: PdfJob): Promise<WallModel | null> {
@@ -73,12 +75,16 @@ export function createPlanJobs(reader: PageReader): PlanJobs {
 
   return {
     async indexPlanLines(access, job) {
-      const geometry = await loadPage(access, job).geometry;
-      return { segments: geometry && indexLines(geometry), isOverLimit: geometry === null };
+      const page = loadPage(access, job);
+      return { segments: await page.lines, isOverLimit: (await page.geometry) === null };
     },
     async indexPlanWalls(access, job) {
+      const lines = await loadPage(access, job).lines;
       const model = await loadModel(access, job);
-      return { segments: model && indexWallFaces(model), isOverLimit: model?.isOverLimit ?? true };
+      return {
+        segments: model && indexWallFaces(model, lines),
+        isOverLimit: model?.isOverLimit ?? true,
+      };
     },
     async preparePlanRooms(access, job) {
       const hasWalls = (await loadModel(access, job))?.hasWalls ?? false;

@@ -13,14 +13,23 @@ import { createFrameChannel } from '@/services/bridge/frameChannel';
 import type { Point, Position } from '@/types/geometry.types';
 import type { PackedSegments } from '@/types/plan.types';
 
-import { drawHouse, drawRectangle, THIN, toPlanPixels, type XY } from '../../support/floorPlans';
+import {
+  drawHouse,
+  drawRectangle,
+  THIN,
+  toPlanPixels,
+  type PlanPath,
+  type XY,
+} from '../../support/floorPlans';
 import { createGeometry, createModel } from '../../support/planGeometry';
 
+function createSource(plan: PlanPath[]) {
+  const lines = indexLines(createGeometry(plan));
+  return createPlanSource(lines, indexWallFaces(createModel(plan), lines));
+}
+
 const paths = drawHouse('hatched');
-const source = createPlanSource(
-  indexLines(createGeometry(paths)),
-  indexWallFaces(createModel(paths)),
-);
+const source = createSource(paths);
 // About 68 pt to the metre, so a partition is 6.8 pt thick.
 const viewport = createViewport(
   getImageSurface(null),
@@ -51,9 +60,9 @@ test.each<XY>([
 
 test('of two corners that are equally near, the one along the wall from the previous point wins', () => {
   const stub = { rings: [drawRectangle([4, 0, 4.1, 1.2])], color: '#555555' };
-  const wallFaces = indexWallFaces(createModel([...drawHouse('filled'), stub]));
+  const stubSource = createSource([...drawHouse('filled'), stub]);
   const snapFrom = (previous: XY) =>
-    createPointSnap([createPlanSource(null, wallFaces)], viewport)(getFinger([4.05, 1.2], [0, 4]), [
+    createPointSnap([stubSource], viewport)(getFinger([4.05, 1.2], [0, 4]), [
       toPlanPixels(previous),
     ]).position;
   expectAt(snapFrom([4, 0]), [4, 1.2]);
@@ -77,10 +86,7 @@ test("the corner where a counter meets a wall outranks the wall's face", () => {
     ...drawHouse('filled'),
     { rings: [drawRectangle([4.4, 2.2, 5, 3])], width: THIN },
   ];
-  const kitchenSource = createPlanSource(
-    indexLines(createGeometry(kitchen)),
-    indexWallFaces(createModel(kitchen)),
-  );
+  const kitchenSource = createSource(kitchen);
   expectAt(createPointSnap([kitchenSource], viewport)(getFinger([5, 3], [-4, 4])).position, [5, 3]);
 });
 

@@ -1,10 +1,21 @@
+import { boxesMeet } from '@/core/geometry/boxes';
+import { multiply } from '@/core/geometry/vectors';
 import type { PackedSegments, PlanGeometry } from '@/types/plan.types';
 
 import { isWhite } from '../extraction/pens';
+import { scaleBox } from '../planeMath';
+import { alignFaces } from '../rooms/alignFaces';
 import { getRingEdges } from '../rooms/regions';
 import { traceWallFaces } from '../rooms/traceRoom';
+import {
+  createEdgeBand,
+  getBandBounds,
+  projectBand,
+  type Band,
+  type BandSearch,
+} from '../walls/axes';
 import type { WallModel } from '../walls/buildWallModel';
-import { packSegments, SEGMENT_STRIDE } from './segmentIndex';
+import { createBoxSearch, packSegments, SEGMENT_STRIDE } from './segmentIndex';
 
 /** In picture pixels. Shorter segments are lettering and stipple. */
 const MIN_SEGMENT_LENGTH = 0.5;
@@ -38,12 +49,28 @@ export function indexLines({ visible, pens }: PlanGeometry): PackedSegments | nu
   return packSegments(values.subarray(0, length));
 }
 
+/** Searches `lines` in millimetres of the building, of which a picture pixel has `scale`. */
+function createLineSearch(lines: PackedSegments, scale: number): BandSearch<Band> {
+  const searchBox = createBoxSearch(lines);
+  return (zone) =>
+    searchBox(scaleBox(getBandBounds(zone), 1 / scale))
+      .map(({ from, to }) =>
+        createEdgeBand({ from: multiply(from, scale), to: multiply(to, scale) }),
+      )
+      .filter((line) => boxesMeet(zone, projectBand(zone.axis, line)));
+}
+
 /** The wall faces, each with open floor on its positive side. A segment's group is its room. */
-export function indexWallFaces(model: WallModel): PackedSegments | null {
-  if (!model.hasWalls) return null;
+export function indexWallFaces(
+  model: WallModel,
+  lines: PackedSegments | null,
+): PackedSegments | null {
+  if (!model.hasWalls || !lines) return null;
+  // The model's lines include hidden ones, so its faces are aligned again with the visible lines.
+  const searchLines = createLineSearch(lines, model.scale);
   const values = traceWallFaces(model).flatMap((region, roomIndex) =>
     region
-      .flatMap(getRingEdges)
+      .flatMap((ring) => getRingEdges(alignFaces(ring, searchLines)))
       .flatMap(({ from, to }) => [
         ...[from.x, from.y, to.x, to.y].map((value) => value / model.scale),
         roomIndex,

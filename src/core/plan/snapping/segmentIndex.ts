@@ -1,10 +1,10 @@
 import Flatbush from 'flatbush';
 
 import { distanceBetween } from '@/core/geometry/vectors';
-import type { Point } from '@/types/geometry.types';
+import type { Box, Point } from '@/types/geometry.types';
 import type { PackedSegments } from '@/types/plan.types';
 
-import { findNearestOnSegment } from '../planeMath';
+import { findNearestOnSegment, type Edge } from '../planeMath';
 
 export interface NearbySegment {
   index: number;
@@ -39,6 +39,22 @@ export function packSegments(values: Float32Array): PackedSegments | null {
   return { values: new Uint8Array(values.slice().buffer), tree: new Uint8Array(tree.data) };
 }
 
+function readSegment(values: Float32Array, index: number): Edge {
+  const offset = index * SEGMENT_STRIDE;
+  return {
+    from: { x: values[offset], y: values[offset + 1] },
+    to: { x: values[offset + 2], y: values[offset + 3] },
+  };
+}
+
+/** Returns a search for the segments whose bounds meet `box`. */
+export function createBoxSearch(packed: PackedSegments): (box: Box) => Edge[] {
+  const values = new Float32Array(packed.values.buffer);
+  const tree = Flatbush.from(packed.tree.buffer);
+  return ({ minX, minY, maxX, maxY }) =>
+    tree.search(minX, minY, maxX, maxY).map((index) => readSegment(values, index));
+}
+
 export function createSegmentSearch(packed: PackedSegments | null): SegmentSearch {
   if (!packed) return () => [];
   const values = new Float32Array(packed.values.buffer);
@@ -52,13 +68,11 @@ export function createSegmentSearch(packed: PackedSegments | null): SegmentSearc
     );
     return candidates
       .map((index) => {
-        const offset = index * SEGMENT_STRIDE;
-        const from = { x: values[offset], y: values[offset + 1] };
-        const to = { x: values[offset + 2], y: values[offset + 3] };
+        const { from, to } = readSegment(values, index);
         const nearest = findNearestOnSegment(from, to, point);
         return {
           index,
-          groupId: values[offset + 4],
+          groupId: values[index * SEGMENT_STRIDE + 4],
           from,
           to,
           nearest,
