@@ -81,3 +81,24 @@ test('a sunlit end is part of the leaf, though it is nearly as bright as the pap
     <ellipse cx="400" cy="300" rx="240" ry="110" fill="url(#lit)"/>`;
   expect(getRelativeError(await measureTap(svg, 360, 300), Math.PI * 240 * 110)).toBeLessThan(0.01);
 });
+
+test('the lines of squared paper are not taken for stalks', async () => {
+  const lines = Array.from(
+    { length: 11 },
+    (_, line) => `M${200 + 40 * line} 100v400M200 ${100 + 40 * line}h400`,
+  );
+  const svg = `<path d="${lines.join('')}" stroke="#777" stroke-width="2"/><circle cx="400" cy="300" r="70" fill="${GREEN}"/>`;
+  expect(getRelativeError(await measureTap(svg, 410, 310), Math.PI * 70 ** 2)).toBeLessThan(0.02);
+});
+
+test('a faint joint separates two tiles', async () => {
+  const svg =
+    '<rect x="200" y="200" width="300" height="200" fill="#444"/><path d="M350 200v200" stroke="#808080" stroke-width="4"/>';
+  expect(getRelativeError(await measureTap(svg, 280, 300), 150 * 200)).toBeLessThan(0.02);
+});
+
+test('a small disc that touches a large one is left out', async () => {
+  const svg =
+    '<g fill="#444"><circle cx="300" cy="300" r="100"/><circle cx="426" cy="300" r="28"/></g>';
+  expect(getRelativeError(await measureTap(svg, 300, 300), Math.PI * 100 ** 2)).toBeLessThan(0.01);
+});

@@ -65,7 +65,7 @@ export function findObject(
   const thresholded: OutlineResult = match
     ? outlineMatch(levels, match, sureSalience, options)
     : { ok: false, failure: 'leak' };
-  if (match?.isLobed) return thresholded;
+  if (match?.isFinal) return thresholded;
 
   const region = match && thresholded.ok ? match.contour : null;
   const round = findRoundObject(levels, seed, model, region, options);

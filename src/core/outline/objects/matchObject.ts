@@ -27,12 +27,14 @@ const MAX_CELLS_FOR_HOLES = 1_000_000;
 const MAX_PASS_COUNT = 8;
 /** In pixels: the least radius at which stalks show, and at which the shape alone reveals a clump. */
 const MIN_RADIUS = { lobed: 8, large: 30 };
-/** In radii. On a small object, only a sharper edge shows a tip or a stalk for what it is. */
-const MAX_LOBED_EDGE_WIDTH = 0.38;
-/** A silhouette with more of its contour on the picture's border has leaked. */
-const MAX_SILHOUETTE_BORDER_SHARE = 0.15;
+/** In radii: the edge that shows a tip or a stalk for what it is, and one that no clump hides in. */
+const MAX_EDGE_WIDTH = { sharp: 0.38, crisp: 0.15 };
+/** Area ÷ radius², which is 19 for an ellipse six times as long as it is wide. */
+const MIN_BLADE_ELONGATION = 19;
+/** A silhouette's share of contour on the picture's border, and of enclosed area in holes. */
+const MAX_SILHOUETTE_SHARE = { border: 0.15, holes: 0.25 };
 /** A separated part with this share of the silhouette's area is the same object. */
-const MIN_WHOLE_SHARE = 0.85;
+const MIN_WHOLE_SHARE = 0.96;
 /** A blob below this share of the expected area is a speck beside the object. */
 const MIN_AREA_SHARE = 0.05;
 /** The model is learnt again from a blob whose area differs from the expected by this factor. */
@@ -43,8 +45,8 @@ export interface Match {
   segmentation: Segmentation;
   blob: Blob;
   contour: Point[];
-  /** True if it has tips or stalks, and so is neither a round object nor a clump of them. */
-  isLobed?: boolean;
+  /** True if its shape rules out a clump of round objects, so that none is sought in it. */
+  isFinal?: boolean;
 }
 
 /** The blob at `seed`, or the nearest one if the tap fell in a hole. */
@@ -99,6 +101,16 @@ function matchBlob(
   return match;
 }
 
+/** A silhouette that has run along the lines of squared paper encloses the squares as holes. */
+function hasLeaked({ segmentation, blob, contour }: Match): boolean {
+  const { level } = segmentation.crop;
+  const holeShare = 1 - (blob.area * level.scale ** 2) / getSignedArea(contour);
+  return (
+    holeShare > MAX_SILHOUETTE_SHARE.holes ||
+    getBorderShare(level, contour) > MAX_SILHOUETTE_SHARE.border
+  );
+}
+
 /** The silhouette at `seed` if that is one object, or else the part of it that was tapped. */
 export function matchObject(
   levels: readonly Level[],
@@ -110,25 +122,31 @@ export function matchObject(
     options.keepsLobes &&
     model.radius >= MIN_RADIUS.lobed &&
     matchBlob(SILHOUETTE, levels, seed, model, options);
-  if (
-    !whole ||
-    getBorderShare(whole.segmentation.crop.level, whole.contour) > MAX_SILHOUETTE_BORDER_SHARE
-  ) {
-    return matchBlob(SEPARATING, levels, seed, model, options);
-  }
+  if (!whole || hasLeaked(whole)) return matchBlob(SEPARATING, levels, seed, model, options);
 
   const { segmentation, blob, contour } = whole;
   const { radius } = whole.model;
   const isLarge = radius >= MIN_RADIUS.large;
-  if (isLarge && !hasNeck(contour, radius)) return whole;
-  const isSharp =
-    segmentation.edgeWidth * segmentation.crop.level.scale <= MAX_LOBED_EDGE_WIDTH * radius;
+  const area = getSignedArea(contour);
+  const isConvex = !hasNeck(contour, radius);
+  const edgeWidth = (segmentation.edgeWidth * segmentation.crop.level.scale) / radius;
+  const isSharp = edgeWidth <= MAX_EDGE_WIDTH.sharp;
+  const isBlade = isSharp && area >= MIN_BLADE_ELONGATION * radius ** 2;
+  const single = { ...whole, isFinal: isConvex && (isBlade || edgeWidth <= MAX_EDGE_WIDTH.crisp) };
+  // A much smaller example may end at a line across the silhouette, such as a joint between tiles.
+  const fitsExample = area < MAX_AREA_RATIO * getSignedArea(model.example);
+  if (isConvex && (isBlade || (isLarge && fitsExample))) return single;
+  if (isSharp && hasThinParts(segmentation, blob, contour)) return { ...whole, isFinal: true };
   // The patches of a wound have necks and valleys between them, as cells do.
   if (!isSharp && isOnLimb(levels[levels.length - 1], seed)) return whole;
-  if ((isLarge || isSharp) && hasThinParts(segmentation, blob, contour))
-    return { ...whole, isLobed: true };
 
-  const part = matchBlob(SEPARATING, levels, seed, isLarge ? whole.model : model, options);
-  const isWhole = !part || getSignedArea(part.contour) > MIN_WHOLE_SHARE * getSignedArea(contour);
-  return isLarge && isWhole ? whole : part;
+  const part = matchBlob(
+    SEPARATING,
+    levels,
+    seed,
+    isLarge && !isConvex ? whole.model : model,
+    options,
+  );
+  const isWhole = !part || getSignedArea(part.contour) > MIN_WHOLE_SHARE * area;
+  return isLarge && isWhole ? single : part;
 }

@@ -4,10 +4,11 @@ import { getSignedArea } from '@/core/geometry/polygons';
 import type { Point } from '@/types/geometry.types';
 
 import { getPerimeter, offsetRing } from '../contour/rings';
-import { getBlue, getGreen, getRed } from '../raster/colours';
+import { getGreen } from '../raster/colours';
 import { findNearestCell, listBorderIndices } from '../raster/grid';
 import { getColourAt, toCell, type Level } from '../raster/level';
 import { BACKGROUND, fillComponent, FILLED, FOREGROUND } from '../raster/mask';
+import { toRgb } from './field';
 
 const SAMPLE_COUNT = 32;
 /** How far from a contour its surroundings are sampled, in cells. */
@@ -27,12 +28,15 @@ export type SurroundingsScorer = (contour: Point[], level: Level) => number;
 
 /** Reddish, and not as purple as stained tissue. */
 function isSkin(colour: number): boolean {
-  const [red, green, blue] = [getRed(colour), getGreen(colour), getBlue(colour)];
+  const [red, green, blue] = toRgb(colour);
   return red > Math.max(green, blue) + MIN_EXCESS.skin && 2 * (blue - green) < red - blue;
 }
 
-const isFoliage = (colour: number): boolean =>
-  getGreen(colour) >= Math.max(getRed(colour), getBlue(colour) + MIN_EXCESS.foliage);
+/** Green, and not as pure a green as a fluorescent stain. */
+function isFoliage(colour: number): boolean {
+  const [red, green, blue] = toRgb(colour);
+  return green >= Math.max(red, blue + MIN_EXCESS.foliage) && green < 3 * red + MIN_EXCESS.foliage;
+}
 
 /** True if `seed` is in or beside skin that runs out of the picture. */
 export function isOnLimb(overview: Level, seed: Point): boolean {

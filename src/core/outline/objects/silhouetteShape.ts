@@ -8,7 +8,7 @@ import { toFieldIndex } from './field';
 import type { Blob, Segmentation } from './segmentObjects';
 
 /** In radii. A part is thin if a disc of this size does not fit in it. */
-const THIN_RADIUS = 0.3;
+const THIN_RADIUS = 0.24;
 /** How far from such a disc's centre the contour is thin: in its radii, plus cells. */
 const THIN_DISTANCE = { radii: 1.3, cells: 2 };
 const MIN_THIN_SHARE = 0.1;
