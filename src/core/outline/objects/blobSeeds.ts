@@ -1,6 +1,6 @@
 // Finds where, and at what size, round objects may lie: the peaks of the Laplacian in scale space.
 import { createEllipse } from './ellipses';
-import { blurField, type Field } from './field';
+import { blurField, getSlope, type Field } from './field';
 import type { Ellipse } from './moments';
 
 /** In cells of each octave. */
@@ -8,6 +8,8 @@ const BLUR = 1.2;
 const SPAN = 2;
 const CIRCLE_RADIUS = 3;
 const OVAL = { radius: 4.2, aspectRatio: 2.2 };
+/** In prominences per cell. A peak on a steeper slope is the shoulder of a larger object's edge. */
+const MAX_SLOPE = 1;
 
 function halveField({ cells, width, height }: Field): Field {
   const halved = { width: width >> 1, height: height >> 1 };
@@ -54,7 +56,8 @@ function findPeaks(field: Field, minProminence: number): number[] {
     let side = 0;
     while (side < offsets.length && prominences[index] >= prominences[index + offsets[side]])
       side++;
-    if (side === offsets.length) peaks.push(index);
+    if (side < offsets.length) continue;
+    if (getSlope(field, index) <= MAX_SLOPE * prominences[index]) peaks.push(index);
   }
   return peaks;
 }

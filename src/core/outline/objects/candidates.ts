@@ -30,6 +30,7 @@ const WEIGHTS = {
 const MIN_EDGE_EVENNESS = 0.4;
 /** An edge contour that agrees this well with a region stands for it, as the region is more exact. */
 const MIN_MATCHING_AGREEMENT = 0.88;
+const SETTLED = { maxIrregularity: 0.07, minObjectness: 45 };
 const NO_REGION = -1;
 /** In cells. Blur moves the steepest point of a small, curved edge inwards by about this. */
 const CURVATURE_SHIFT = 0.4;
@@ -63,6 +64,12 @@ function createCandidate(
   return { ...measured, regionIndex, runs, objectness };
 }
 
+/** True for a clean ellipse, within which no edge contour is worth tracing. */
+const isSettled = (region: Candidate | null | undefined): boolean =>
+  !!region &&
+  region.traits.irregularity <= SETTLED.maxIrregularity &&
+  region.objectness >= SETTLED.minObjectness;
+
 /**
  * Scores the contours of thresholded `regions`, and the edge contours near `seeds`, in `field`.
  * A region can have several candidates: its own first, then the edge contours that match it.
@@ -80,7 +87,8 @@ export function createCandidates(field: Field, regions: Point[][], seeds: Ellips
   const areInOneRegion = (a: Point, b: Point): boolean =>
     getRegionIndex(a) !== NO_REGION && getRegionIndex(a) === getRegionIndex(b);
 
-  const edgeCandidates = traceEdgeContours(field, seeds).map((contour) => {
+  const openSeeds = seeds.filter((seed) => !isSettled(regionCandidates[getRegionIndex(seed)]));
+  const edgeCandidates = traceEdgeContours(field, openSeeds).map((contour) => {
     const measured = measureContour(field, contour, areInOneRegion);
     if (!measured || measured.traits.edgeEvenness < MIN_EDGE_EVENNESS) return null;
     const runs = scanRing(field, contour);

@@ -13,9 +13,9 @@ import { fillRuns, measureShare } from './runs';
 const WEIGHTS = {
   doming: 14,
   belowFullArea: -5,
-  belowExampleArea: -4,
-  belowTypicalEdge: -9,
-  belowTypicalLevel: -6,
+  belowExampleArea: -3,
+  belowTypicalEdge: -8,
+  belowTypicalLevel: -5.5,
   /** Multiplied by the irregularity, since a large ellipse is no clump. */
   aboveTypicalArea: -120,
 };
