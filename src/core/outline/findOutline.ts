@@ -2,6 +2,7 @@ import { boxHolds } from '@/core/geometry/boxes';
 import type { OutlineQuery, OutlineResult } from '@/types/outline.types';
 
 import { findObject, getSalience } from './objects/findObject';
+import { findRoundObject, GREY_MODEL } from './objects/findRoundObject';
 import { locateObject } from './objects/locateObject';
 import { learnObjectModel, REGULARISATION } from './objects/objectModel';
 import { getObjectOptions } from './objects/options';
@@ -30,7 +31,8 @@ function outlineObject(pyramid: Pyramid, query: OutlineQuery): OutlineResult {
       return model ? { levels, model, salience: getSalience(levels, model) } : [];
     })
     .sort((a, b) => b.salience - a.salience);
-  if (!best) return LEAK;
+  if (!best)
+    return findRoundObject(pyramid.extended, query.seed, GREY_MODEL, null, options) ?? LEAK;
   const { levels, model } = best;
   const result = findObject(levels, query.seed, model, options);
   if (result.ok || getBorderShare(levels[0], model.example) > 0) return result;

@@ -5,7 +5,7 @@ import type { Level } from '../raster/level';
 import { projectColour } from './field';
 import { findRoundObject } from './findRoundObject';
 import { matchObject, type Match } from './matchObject';
-import { learnObjectModel, type ObjectModel } from './objectModel';
+import type { ObjectModel } from './objectModel';
 import type { ObjectOptions } from './options';
 import { getBorderShare, outlineBlob } from './traceObject';
 
@@ -28,11 +28,6 @@ export function getSalience(levels: readonly Level[], model: ObjectModel): numbe
   return (
     model.contrast / (NOISE.levels + NOISE.clutter * model.clutter + NOISE.range * (max - min))
   );
-}
-
-function isSalient(levels: readonly Level[], ring: Point[], minSalience: number): boolean {
-  const model = learnObjectModel(levels, ring);
-  return model !== null && getSalience(levels, model) >= minSalience;
 }
 
 function outlineMatch(
@@ -68,8 +63,5 @@ export function findObject(
   if (match?.isFinal) return thresholded;
 
   const region = match && thresholded.ok ? match.contour : null;
-  const round = findRoundObject(levels, seed, model, region, options);
-  return round && (region || isSalient(levels, round.corners, sureSalience))
-    ? { ok: true, outline: { ...round, isUnsure: false } }
-    : thresholded;
+  return findRoundObject(levels, seed, model, region, options) ?? thresholded;
 }

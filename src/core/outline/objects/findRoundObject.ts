@@ -1,16 +1,16 @@
 import type { Point } from '@/types/geometry.types';
-import type { FoundOutline } from '@/types/outline.types';
+import type { OutlineResult } from '@/types/outline.types';
 
 import { findMaxIndex } from '../contour/rings';
 import { getWindow } from '../raster/grid';
 import { getLongEdge, type Level } from '../raster/level';
 import { createCandidates, outlineEdgeContour, type Candidate } from './candidates';
 import { createEllipse } from './ellipses';
-import { blurField, cropLevel, projectCrop } from './field';
+import { blurField, cropLevel, normaliseAxis, projectCrop } from './field';
 import { getSquaredRadii, type Ellipse } from './moments';
 import type { ObjectModel } from './objectModel';
 import type { ObjectOptions } from './options';
-import { toFieldPoint } from './sampleField';
+import { measureNoise, toFieldPoint } from './sampleField';
 
 /** An object that fits only on a coarser level is large enough for thresholding alone. */
 const MIN_LEVEL_EDGE = 700;
@@ -26,6 +26,11 @@ const MAX_OFF_CENTRE = 0.9;
 const MIN_OBJECTNESS = 10;
 /** Relative to the region. A contour that is smaller or fainter is a part of its texture. */
 const DETAIL = { maxArea: 0.04, maxEdgeStrength: 0.4 };
+/** Where thresholding found nothing, a contour needs more evidence. */
+const WITHOUT_REGION = { minObjectness: 15, minHeightToNoise: 9, minHeightLevels: 2.5 };
+
+/** Stands in where no model could be learnt, as for a dim object among bright ones. */
+export const GREY_MODEL = { axis: normaliseAxis([1, 1, 1]), radius: 0, smoothing: 1 };
 
 /** Added to a candidate's objectness, and fitted with it. */
 const WEIGHTS = { offCentre: -36, logEdgeStrength: 5, regionSharpness: 11 };
@@ -47,6 +52,11 @@ const isDetailOf = (contour: Candidate, region: Candidate): boolean =>
   contour.area < DETAIL.maxArea * region.area ||
   contour.edgeStrength < DETAIL.maxEdgeStrength * region.edgeStrength;
 
+const standsOut = (contour: Candidate, noise: number, options: ObjectOptions): boolean =>
+  contour.objectness >= WITHOUT_REGION.minObjectness &&
+  contour.height >= WITHOUT_REGION.minHeightToNoise * noise &&
+  contour.height >= WITHOUT_REGION.minHeightLevels * options.contrastFactor;
+
 const listOvals = (centre: Point): Ellipse[] =>
   SEED_RADII.flatMap((radius) =>
     SEED_ANGLES.map((angle) => createEllipse(centre, radius, SEED_ASPECT_RATIO, angle)),
@@ -59,10 +69,10 @@ const listOvals = (centre: Point): Ellipse[] =>
 export function findRoundObject(
   levels: readonly Level[],
   seed: Point,
-  model: ObjectModel,
+  model: Pick<ObjectModel, 'axis' | 'radius' | 'smoothing'>,
   region: Point[] | null,
   options: ObjectOptions,
-): FoundOutline | null {
+): OutlineResult | null {
   const level = levels
     .filter((each, index) => index === 0 || getLongEdge(each) >= MIN_LEVEL_EDGE)
     .find(({ scale }) => model.radius <= MAX_OBJECT_RADIUS * scale);
@@ -84,14 +94,16 @@ export function findRoundObject(
   const enclosing = createCandidates(inverse, [], circles).filter(
     ({ area }) => area > (thresholded?.area ?? 0),
   );
+  const noise = measureNoise(field);
   const isPlausible = (contour: Candidate): boolean =>
     !contour.touchesBorder &&
     contour.objectness >= MIN_OBJECTNESS &&
     getOffCentre(contour, tap) <= MAX_OFF_CENTRE &&
-    !(thresholded && isDetailOf(contour, thresholded));
+    (thresholded ? !isDetailOf(contour, thresholded) : standsOut(contour, noise, options));
   const rivals = [...candidates, ...enclosing].filter(
     (candidate) => candidate.regionIndex !== null || isPlausible(candidate),
   );
   const best = rivals.at(findMaxIndex(rivals, (rival) => scoreForTap(rival, tap, options)));
-  return best?.regionIndex === null ? outlineEdgeContour(crop, best, options) : null;
+  if (best?.regionIndex !== null) return null;
+  return { ok: true, outline: { ...outlineEdgeContour(crop, best, options), isUnsure: false } };
 }

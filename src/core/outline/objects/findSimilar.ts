@@ -4,19 +4,18 @@ import type { FoundOutline, OutlineSettings } from '@/types/outline.types';
 
 import { stopAtOutlines } from '../editing/corrections';
 import { getOutlineBox, toOutline, toPolygon } from '../editing/outlinePolygons';
-import { getMedian } from '../quantile';
 import { getMedianColour } from '../raster/colours';
 import { toPoint } from '../raster/grid';
 import { getColourAt, type Level } from '../raster/level';
 import { findBlobSeeds } from './blobSeeds';
 import { createCandidates, outlineEdgeContour, type Candidate } from './candidates';
 import { getRingEllipticity } from './ellipses';
-import { toPicturePoint, toRgb, type Field } from './field';
+import { toPicturePoint, toRgb } from './field';
 import type { Ellipse } from './moments';
 import { cropWithin, type ObjectModel } from './objectModel';
 import { getObjectOptions, type ObjectOptions } from './options';
 import { sampleRuns } from './runs';
-import { toFieldPoint } from './sampleField';
+import { measureNoise, toFieldPoint } from './sampleField';
 import { segmentObjects, type Segmentation } from './segmentObjects';
 import { selectObjects } from './selectObjects';
 import { outlineBlob, traceEdge } from './traceObject';
@@ -32,7 +31,6 @@ const MIN_ROUND_ELLIPTICITY = 0.85;
 const SEED_RADII = { min: 0.45, max: 5 };
 /** A seed's least prominence, in multiples of the example's contrast and of the noise. */
 const MIN_PROMINENCE = { contrast: 0.035, noise: 1.5 };
-const NOISE_SAMPLE_COUNT = 997;
 /** An edge contour's least height, as a share of the example's. */
 const MIN_HEIGHT_SHARE = 0.17;
 /** Clipping straightens a shared edge by less than this, which would leave an overlap. */
@@ -71,15 +69,6 @@ function removeOverlaps(outlines: FoundOutline[]): FoundOutline[] {
     clipped.push(stopAtOutlines(outline, neighbours.flatMap(addClearance)));
   }
   return clipped.filter((outline) => outline !== null);
-}
-
-/** The median slope of `field`, which the flat parts between edges decide. */
-function measureNoise({ cells }: Field): number {
-  const slopes = Array.from({ length: NOISE_SAMPLE_COUNT }, (_, sample) => {
-    const index = Math.floor((sample * (cells.length - 2)) / NOISE_SAMPLE_COUNT);
-    return Math.abs(cells[index + 2] - cells[index]) / 2;
-  });
-  return getMedian(slopes);
 }
 
 function listSeeds(

@@ -1,6 +1,9 @@
 import type { Point, Size } from '@/types/geometry.types';
 
+import { getMedian } from '../quantile';
 import type { Crop, Field } from './field';
+
+const NOISE_SAMPLE_COUNT = 997;
 
 /** Bilinear interpolation, clamped to the field. The first cell's centre is (0.5, 0.5). */
 export function sampleField({ cells, width, height }: Field, x: number, y: number): number {
@@ -23,3 +26,12 @@ export const toFieldPoint = (crop: Crop, { x, y }: Point): Point => ({
   x: x / crop.level.scale - crop.x + 1,
   y: y / crop.level.scale - crop.y + 1,
 });
+
+/** The median slope of `field`, which the flat parts between edges decide. */
+export function measureNoise({ cells }: Field): number {
+  const slopes = Array.from({ length: NOISE_SAMPLE_COUNT }, (_, sample) => {
+    const index = Math.floor((sample * (cells.length - 2)) / NOISE_SAMPLE_COUNT);
+    return Math.abs(cells[index + 2] - cells[index]) / 2;
+  });
+  return getMedian(slopes);
+}
