@@ -106,3 +106,12 @@ test.each([130, 160, 185])('a tap at x = %i on a leaf of 90 px keeps its tips', 
   );
   expect(Math.max(...xs) - Math.min(...xs)).toBeGreaterThan(87);
 });
+
+test('a speck on a shape that the border cuts is not outlined in its place', async () => {
+  const raster = await renderScene(
+    '#eee',
+    drawEllipse(260, 120, 140, 90, 'fill="#555"'),
+    drawEllipse(240, 120, 5, 5, 'fill="#444"'),
+  );
+  expect(createTapper(raster)({ x: 240, y: 120 }).failure).toBe('border');
+});

@@ -15,6 +15,8 @@ const MAX_BORDER_SHARE = { grazing: 0.15, asEdge: 0.7 };
 /** The contrast of noise: grey levels, plus shares of the clutter and of the picture's range. */
 const NOISE = { levels: 0.8, clutter: 0.6, range: 0.02 };
 const SURE_SALIENCE = 1.3;
+/** More than any difference between two candidates' scores. */
+const OVERRIDING_BIAS = 1000;
 
 /** The object's contrast in multiples of the least that is not noise, on this picture. */
 export function getSalience(levels: readonly Level[], model: ObjectModel): number {
@@ -62,6 +64,7 @@ export function findObject(
     : { ok: false, failure: 'leak' };
   if (match?.isFinal) return thresholded;
 
-  const region = match && thresholded.ok ? match.contour : null;
-  return findRoundObject(levels, seed, model, region, options) ?? thresholded;
+  // A refused region still rules out the contours that are only its texture.
+  const roundOptions = thresholded.ok ? options : { ...options, edgeContourBias: OVERRIDING_BIAS };
+  return findRoundObject(levels, seed, model, match?.contour ?? null, roundOptions) ?? thresholded;
 }

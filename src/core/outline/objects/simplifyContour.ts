@@ -49,13 +49,17 @@ function measureBulge(corners: Point[], points: Point[]): number {
   return getMedian(offsets);
 }
 
+const getBorderDistance = ({ width, height, scale }: Level, { x, y }: Point): number =>
+  Math.min(x, y, width * scale - x, height * scale - y);
+
 /** The corners of a shape with a few straight sides, which blur has rounded. Null for any other. */
 function fitStraightSides(
   contour: Point[],
   width: number,
   segmentation: EdgeScale,
 ): Point[] | null {
-  const { scale } = segmentation.crop.level;
+  const { level } = segmentation.crop;
+  const { scale } = level;
   const maxTolerance = TOLERANCE.maxShare * width;
   if (getSignedArea(contour) < POLYGONAL.minArea * scale ** 2) return null;
   if (simplifyRing(contour, maxTolerance).length > 2 * POLYGONAL.maxCornerCount) return null;
@@ -74,11 +78,13 @@ function fitStraightSides(
     maxDefectArea: cornerLength ** 2,
   });
   if (corners.length > POLYGONAL.maxCornerCount) return null;
+  // The picture's border is straight whatever the shape that it cuts.
+  const edgePoints = points.filter((point) => getBorderDistance(level, point) > scale);
   // A curve strays from its chords by more than its own noise, and a straight side does not.
-  const residual = getMedian(points.map((point) => getDistanceToRing(corners, point)));
+  const residual = getMedian(edgePoints.map((point) => getDistanceToRing(corners, point)));
   const isStraight =
     residual <= MAX_RESIDUAL.jitterShare * jitter + MAX_RESIDUAL.cells * scale &&
-    measureBulge(corners, points) <= MAX_RESIDUAL.bulgeCells * scale;
+    measureBulge(corners, edgePoints) <= MAX_RESIDUAL.bulgeCells * scale;
   return isStraight ? corners : null;
 }
 
