@@ -9,7 +9,7 @@ const SPAN = 2;
 const CIRCLE_RADIUS = 3;
 const OVAL = { radius: 4.2, aspectRatio: 2.2 };
 /** In prominences per cell. A peak on a steeper slope is the shoulder of a larger object's edge. */
-const MAX_SLOPE = 1;
+const MAX_SLOPE = 1.5;
 
 function halveField({ cells, width, height }: Field): Field {
   const halved = { width: width >> 1, height: height >> 1 };

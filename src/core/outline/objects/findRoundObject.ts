@@ -1,3 +1,4 @@
+import { isInRing } from '@/core/geometry/polygons';
 import type { Point } from '@/types/geometry.types';
 import type { OutlineResult } from '@/types/outline.types';
 
@@ -99,7 +100,9 @@ export function findRoundObject(
     !contour.touchesBorder &&
     contour.objectness >= MIN_OBJECTNESS &&
     getOffCentre(contour, tap) <= MAX_OFF_CENTRE &&
-    (thresholded ? !isDetailOf(contour, thresholded) : standsOut(contour, noise, options));
+    (thresholded && isInRing(thresholded.contour, contour.ellipse)
+      ? !isDetailOf(contour, thresholded)
+      : standsOut(contour, noise, options));
   const rivals = [...candidates, ...enclosing].filter(
     (candidate) => candidate.regionIndex !== null || isPlausible(candidate),
   );
