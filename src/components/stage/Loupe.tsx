@@ -75,6 +75,34 @@ interface LoupeProps {
   preview: React.ReactNode;
 }
 
+type CursorProps = React.PropsWithChildren<Pick<LoupeProps, 'cursor'>>;
+
+const WhileShown: React.FC<CursorProps> = ({ cursor, children }) =>
+  useSignalPart(cursor, Boolean) && children;
+
+/** Only this and `WhileShown` render when a touch ends. */
+const LoupeFrame: React.FC<CursorProps & Pick<LoupeProps, 'view' | 'pointer'>> = ({
+  view,
+  pointer,
+  cursor,
+  children,
+}) => {
+  const isShown = useSignalPart(cursor, Boolean);
+  const stageSize = useSignalPart(view.settled, ({ size }) => size);
+  const position = useAnimatedStyle(() =>
+    placedAt({ ...getLoupePosition(pointer.get(), stageSize), scale: 1 }),
+  );
+  return (
+    <Animated.View
+      aria-hidden
+      testID={isShown ? 'loupe' : undefined}
+      style={[placedStyles.placed, styles.loupe, !isShown && styles.hidden, position]}
+    >
+      {children}
+    </Animated.View>
+  );
+};
+
 /** `Backdrop` stays mounted between touches because it loads slowly. The drawings do not. */
 export const Loupe: React.FC<LoupeProps> = ({
   view,
@@ -85,16 +113,11 @@ export const Loupe: React.FC<LoupeProps> = ({
   drawing,
   preview,
 }) => {
-  const isShown = useSignalPart(cursor, Boolean);
-  const stageSize = useSignalPart(view.settled, ({ size }) => size);
   const [lens] = useState(() => {
     const stage = view.live.get();
     return createSignal(createLoupeViewport(stage, stage.toScreen(stage.camera.center)));
   });
   const lensPose = useSharedSignal(lens, getPose);
-  const position = useAnimatedStyle(() =>
-    placedAt({ ...getLoupePosition(pointer.get(), stageSize), scale: 1 }),
-  );
 
   useEffect(
     () =>
@@ -106,29 +129,25 @@ export const Loupe: React.FC<LoupeProps> = ({
   );
 
   return (
-    <Animated.View
-      aria-hidden
-      testID={isShown ? 'loupe' : undefined}
-      style={[placedStyles.placed, styles.loupe, !isShown && styles.hidden, position]}
-    >
+    <LoupeFrame view={view} pointer={pointer} cursor={cursor}>
       <PoseContext value={lensPose}>
         <View style={styles.glass}>
           <Backdrop live={lens} settled={view.settled} inLoupe />
           <MagnifiedOverlays source={view.settled} target={lens} Underlay={Underlay}>
-            {isShown && drawing}
+            <WhileShown cursor={cursor}>{drawing}</WhileShown>
           </MagnifiedOverlays>
           <Svg {...LOUPE_SIZE} style={styles.preview}>
-            {isShown && (
+            <WhileShown cursor={cursor}>
               <Magnified source={view.settled} target={lens}>
                 {preview}
               </Magnified>
-            )}
+            </WhileShown>
             {crosshair}
           </Svg>
         </View>
       </PoseContext>
       <View style={styles.rim} />
-    </Animated.View>
+    </LoupeFrame>
   );
 };
 
