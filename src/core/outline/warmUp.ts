@@ -5,7 +5,7 @@ import { createPyramid } from './pyramid';
 import { DEFAULT_OUTLINE_SETTINGS } from './sensitivity';
 
 const [WIDTH, HEIGHT] = [660, 240];
-const ROUND_COUNT = 6;
+const ROUND_COUNT = 4;
 const NOISE_LEVELS = 11;
 const COLOURS = { paper: 0xe0e0e0, wall: 0x202020, object: 0x307038 };
 const ROOM = { x: 120, y: 120, inner: 90, outer: 96, doorHalfWidth: 15 };
