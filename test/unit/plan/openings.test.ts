@@ -37,6 +37,11 @@ describe('a WC of 2.16 m², whose wall stops 0.8 m short of the outer wall', () 
     expect(getSureArea(model, tap)).toBeCloseTo(2.16, 1);
   });
 
+  test('is closed by a window', () => {
+    const rings = [1.2, 1.25, 1.3].map((x) => drawLine(x, 0, x, 0.8));
+    expect(getSureArea(addToHouse(walls, { rings, width: THIN }), tap)).toBeCloseTo(2.16, 1);
+  });
+
   test('is closed by a nib of 8 cm across the gap', () => {
     expect(getSureArea(addToHouse([...walls, [1.2, 0, 1.3, 0.08]]), tap)).toBeCloseTo(2.16, 1);
   });

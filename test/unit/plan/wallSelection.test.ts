@@ -78,6 +78,18 @@ test('cupboards along the walls are floor, even if their pen draws nothing else'
   expect(getSureArea(model, ROOMS.BEDROOM.tap)).toBeCloseTo(14, 1);
 });
 
+test('a bed whose pen draws mostly double lines is floor', () => {
+  const parts: Rectangle[] = [
+    [3, 1.4, 5, 3],
+    [3.08, 1.48, 4.5, 2.92],
+    [4.58, 1.48, 4.92, 2.92],
+    [4.6, 0.9, 5, 1.4],
+    [4.6, 3, 5, 3.5],
+  ];
+  const bed = { rings: parts.map(drawRectangle), width: HEAVY, color: '#0000ff' };
+  expect(getSureArea(createModel([...drawHouse('filled'), bed]), [1.5, 2.6])).toBeCloseTo(20, 1);
+});
+
 test('tiling 3 cm from the walls is not their face', () => {
   const tiling = { rings: [drawRectangle([6.13, 4.13, 8.57, 6.07])], width: 2 * THIN };
   const house = drawHouse('double line').map((path) =>

@@ -55,15 +55,16 @@ function classifyByLines(gap: Gap, context: GapContext): OpeningKind | null {
   const lineCount = countSpanningLines(expandBand(gap, 0, FACE_TOLERANCE), context);
   if (near + far === 0) {
     if (lineCount >= 1) return 'window';
-    return getBandLength(gap) > MAX_DOORWAY_WIDTH && isBesideWindow(gap, context)
-      ? 'glazing'
-      : null;
+    if (getBandLength(gap) <= MAX_DOORWAY_WIDTH || !isBesideWindow(gap, context)) return null;
+    return gap.isAligned && !isFromPier(gap) ? 'window' : 'glazing';
   }
   if (lineCount < (gap.isAligned && far < 2 ? 1 : 2)) return null;
   const fillsWall =
     (gap.isAligned && lineCount >= 2 && getBandThickness(gap) > MAX_PARTITION_THICKNESS) ||
     countLinedFaces(gap, context) === 2;
-  return (far < 2 || gap.isAligned) && fillsWall ? 'window' : 'glazing';
+  return (far < 2 || gap.isAligned || lineCount >= MIN_WINDOW_LINE_COUNT) && fillsWall
+    ? 'window'
+    : 'glazing';
 }
 
 function classifyByShape(gap: Gap): OpeningKind | null {
@@ -82,6 +83,13 @@ function classifyByShape(gap: Gap): OpeningKind | null {
 /** Classifies a gap that has no door swing. */
 export function classifyGap(gap: Gap, context: GapContext): OpeningKind | null {
   if (isFromPier(gap) && Math.max(...gap.returnCounts) > 0) return null;
+  // The floor runs between two columns, up to the wall or the glazing behind them.
+  if (
+    isFromPier(gap) &&
+    getBandLength(gap) > MAX_PASSAGE_WIDTH &&
+    countLinedFaces(gap, context) < 2
+  )
+    return null;
   // The wall below a window is drawn as a sill line. A window that reaches the floor has none.
   if (gap.isRecess) {
     const hasSill = !isFromPier(gap) && countLinedFaces(gap, context) > 0;

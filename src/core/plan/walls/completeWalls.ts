@@ -1,3 +1,4 @@
+import { distanceBetween } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 import type { Pen } from '@/types/plan.types';
 
@@ -29,6 +30,7 @@ import {
 
 /** The end of a wall or the side of a column. */
 const MAX_RETURN_LENGTH = 550;
+const MIN_CURVED_WALL_CHORD = 800;
 const MIN_FINISH_LENGTH = 200;
 const MIN_FACE_FRACTION = 0.6;
 const BOXING = {
@@ -158,7 +160,10 @@ export function findUnpairedFaces(
   // In a pen that draws everything, the contour also leads into fittings and door symbols.
   const paths = groupBy(
     reached.slice(faces.size),
-    ({ pen, points }) => !isGeneralPen(pen) || points.length > 2,
+    ({ pen, points }) =>
+      !isGeneralPen(pen) ||
+      (points.length > 2 &&
+        distanceBetween(points[0], points[points.length - 1]) >= MIN_CURVED_WALL_CHORD),
   );
   const getBands = (isCertain: boolean): Band[] =>
     (paths.get(isCertain) ?? []).flatMap(({ points }) => createPolylineBands(points));

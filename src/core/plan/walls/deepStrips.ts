@@ -16,6 +16,8 @@ import { isSlender, MAX_PARTITION_THICKNESS, TOUCH_DISTANCE } from './stripNetwo
 import type { SurveyContext } from './surveyContext';
 
 export const MAX_COLUMN_SIDE = 900;
+const MIN_COUNTER_DEPTH = 440;
+const LINING = { maxThickness: 160, minLength: 1500 };
 const MAX_FITTING_GAP = 100;
 
 /** Neither face continues past the strip. */
@@ -25,13 +27,27 @@ export const isClosedRectangle = (strip: Strip): boolean =>
 const isDeep = (strip: Strip): boolean =>
   !strip.pen.isFill && getBandThickness(strip) > MAX_PARTITION_THICKNESS;
 
-/** A counter or a wardrobe, against the wall of a heavier pen. */
-export const isFitting = (strip: Strip, context: SurveyContext): boolean =>
-  isDeep(strip) &&
-  (context.isGeneralPen(strip.pen) ||
-    (getBandThickness(strip) > MAX_WALL_THICKNESS && getBandLength(strip) > MAX_COLUMN_SIDE) ||
-    (!context.isHeavy(strip.pen) && isClosedRectangle(strip))) &&
-  getParallelCoverage(expandBand(strip, 0, MAX_FITTING_GAP), context.searchWalls) > 0.5;
+const isLining = (strip: Strip): boolean =>
+  getBandThickness(strip) <= LINING.maxThickness && getBandLength(strip) >= LINING.minLength;
+
+function isFittingShaped(strip: Strip, isHatched: boolean, context: SurveyContext): boolean {
+  if (strip.pen.isFill) return false;
+  if (context.isGeneralPen(strip.pen))
+    return isHatched
+      ? getBandThickness(strip) >= MIN_COUNTER_DEPTH && !isSlender(strip)
+      : !isLining(strip);
+  const isDeeperThanWall =
+    getBandThickness(strip) > MAX_WALL_THICKNESS && getBandLength(strip) > MAX_COLUMN_SIDE;
+  const isLightBox = isDeep(strip) && !context.isHeavy(strip.pen) && isClosedRectangle(strip);
+  return !isHatched && (isDeeperThanWall || isLightBox);
+}
+
+/** A counter, a wardrobe or a cistern, against the wall of a heavier pen. */
+export const isFitting = (strip: Strip, isHatched: boolean, context: SurveyContext): boolean =>
+  isFittingShaped(strip, isHatched, context) &&
+  getParallelCoverage(expandBand(strip, 0, MAX_FITTING_GAP), context.searchWalls) > 0.5 &&
+  getParallelCoverage(expandBand(strip, 0, -getBandThickness(strip) / 2), context.searchWalls) <
+    0.5;
 
 /** Removes the deep strips that are open to the floor at one end. A wall is capped or joins another. */
 export function removeNiches(strips: Strip[], searchLines: BandSearch<Line>): Strip[] {

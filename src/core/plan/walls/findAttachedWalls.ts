@@ -58,13 +58,19 @@ function findEndingAt(block: Band, search: BandSearch<Band>): Band[] {
   );
 }
 
-/** A block of any pen that a wall ends at. Furniture stands against the side of a wall. */
-const isColumn = (strip: Strip, searchWalls: BandSearch<Band>): boolean =>
+/** A block of any pen that a wall or a window ends at. Furniture stands against the side of a wall. */
+const isColumn = (
+  strip: Strip,
+  searchWalls: BandSearch<Band>,
+  searchWindows: BandSearch<Band>,
+): boolean =>
   Math.min(getBandLength(strip), getBandThickness(strip)) >= MIN_COLUMN_SIDE &&
   getBandLength(strip) <= MAX_COLUMN_SIDE &&
   isClosedRectangle(strip) &&
   !isInWalls(strip, searchWalls) &&
-  findEndingAt(strip, searchWalls).some((wall) => getBandLength(wall) > getBandThickness(wall));
+  findEndingAt(strip, combineSearches(searchWalls, searchWindows)).some(
+    (wall) => getBandLength(wall) > getBandThickness(wall),
+  );
 
 const isWindowPier = (strip: Strip, searchPartitions: BandSearch<Band>): boolean =>
   getBandThickness(strip) >= MIN_COLUMN_SIDE &&
@@ -116,6 +122,12 @@ export function findAttachedWalls({
   const wallPens = new Set(accepted.map(({ pen }) => pen));
   const searchKnown = indexBands(walls);
   const searchPartitions = indexBands(partitions);
+  const searchWindows: BandSearch<Band> = (zone) =>
+    searchPartitions(zone).filter((band) =>
+      searchKnown(expandBand(band, FRAME_WIDTH, -TOUCH_DISTANCE)).some(
+        (wall) => wall.axis === band.axis,
+      ),
+    );
   const searchFrames = indexBands(
     doors
       .flatMap(({ hinge, bareTips }) => [hinge, ...bareTips])
@@ -126,7 +138,7 @@ export function findAttachedWalls({
     .filter((strip) => !known.has(strip))
     .filter(
       (strip) =>
-        isColumn(strip, searchKnown) ||
+        isColumn(strip, searchKnown, searchWindows) ||
         (purePens.has(strip.pen) && isWindowPier(strip, searchPartitions)) ||
         (wallPens.has(strip.pen) && isDoorJamb(strip, searchKnown, searchFrames)),
     );

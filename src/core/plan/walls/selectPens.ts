@@ -4,6 +4,7 @@ import type { Pen } from '@/types/plan.types';
 import { findMaxBy, groupBy } from '../collections';
 import { isDark, isTint } from '../extraction/pens';
 import { getBandLength, getBandThickness, indexBands } from './axes';
+import { MAX_FURNITURE_LENGTH } from './keepWallContours';
 import type { Line } from './mergeLines';
 import { MAX_PARTITION_THICKNESS } from './stripNetworks';
 import { MIN_DOOR_COUNT, type SurveyContext } from './surveyContext';
@@ -11,6 +12,8 @@ import { surveyPen, type PenSurvey } from './surveyPen';
 
 export const MIN_WALL_PURITY = 0.55;
 export const MIN_PURE_PEN_PURITY = 0.62;
+const MIN_SECONDARY_PURITY = 0.85;
+const MIN_WEIGHT_RATIO = 1.9;
 const MIN_FILL_PURITY = 0.3;
 const MIN_DOOR_PEN_PURITY = 0.4;
 const MIN_FURNITURE_FRACTION = 0.8;
@@ -18,6 +21,8 @@ export const MIN_PLAN_WALL_LENGTH = 6000;
 
 /** Drafting convention gives what the plan cuts through a fill or the heaviest line. */
 const getPenRank = (pen: Pen): number => (pen.isFill ? Number.MAX_VALUE : pen.width);
+
+const countDoors = (surveys: PenSurvey[]): number => sumOf(surveys, ({ doors }) => doors.length);
 
 /** A pale fill whose strips are as deep as counters and wardrobes, and which fills wider shapes too. */
 function isFurnitureFill({ pen, purity, networked }: PenSurvey): boolean {
@@ -36,7 +41,11 @@ function isWallPen(candidate: PenSurvey, heavier: PenSurvey[]): boolean {
   // A floor's fill is narrow only here and there, between pieces of furniture.
   if (pen.isFill && pen.opacity === 1)
     return length > 0 && (purity >= MIN_FILL_PURITY || doors.length > 0 || !isTint(pen));
-  const knownDoorCount = sumOf(heavier, (survey) => survey.doors.length);
+  const knownDoorCount = countDoors(heavier);
+  const isFurnitureSized = candidate.networked.every(
+    (strip) => getBandLength(strip) <= MAX_FURNITURE_LENGTH,
+  );
+  if (isFurnitureSized && doors.length === 0 && knownDoorCount >= MIN_DOOR_COUNT) return false;
   const main = findMaxBy(
     heavier.filter((survey) => !survey.pen.isFill),
     (survey) => survey.length,
@@ -47,12 +56,26 @@ function isWallPen(candidate: PenSurvey, heavier: PenSurvey[]): boolean {
     (length < 2 * main.length || main.doors.length >= MIN_DOOR_COUNT);
   const hasDoors = doors.length >= MIN_DOOR_COUNT;
   if (doors.length > MIN_DOOR_COUNT && purity >= MIN_DOOR_PEN_PURITY) return true;
+  if (hasDoors && purity >= MIN_WALL_PURITY) return true;
   if (!isLighter)
     return purity >= MIN_WALL_PURITY || (hasDoors && doors.length >= knownDoorCount / 2);
   // A lighter pen may draw the partitions or the existing walls, but more often draws furniture.
   return purity >= MIN_PURE_PEN_PURITY
-    ? hasDoors || length >= main.length / 3
+    ? length >= main.length / 3
     : hasDoors && doors.length > 2 * knownDoorCount;
+}
+
+/** Once heavier pens hold the doors, a doorless or much lighter pen must be nearly pure to draw only walls. */
+function isMixedPen({ pen, purity, doors }: PenSurvey, heavier: PenSurvey[]): boolean {
+  const rivals =
+    doors.length === 0
+      ? heavier
+      : heavier.filter(
+          (other) =>
+            other.pen.layerId === pen.layerId && other.pen.width >= MIN_WEIGHT_RATIO * pen.width,
+        );
+  const isSecondary = countDoors(rivals) >= MIN_DOOR_COUNT;
+  return !pen.isFill && purity < (isSecondary ? MIN_SECONDARY_PURITY : MIN_WALL_PURITY);
 }
 
 /** Surveys each pen of `lines`, from the heaviest down, and accepts those that draw walls. */
@@ -71,7 +94,7 @@ export function selectPens(
   for (const [pen, penLines] of linesByPen.sort(([a], [b]) => getPenRank(b) - getPenRank(a))) {
     let survey = surveyPen(penLines, context);
     if (isWallPen(survey, accepted)) {
-      if (!pen.isFill && survey.purity < MIN_WALL_PURITY && !context.isGeneralPen(pen)) {
+      if (isMixedPen(survey, accepted) && !context.isGeneralPen(pen)) {
         context.mixedPens.add(pen);
         survey = surveyPen(penLines, context);
       }
@@ -92,7 +115,7 @@ export function selectPens(
 
   // Without line weights or door swings, the walls are in the pen that has the most double lines.
   const best = findMaxBy(surveys, ({ length, purity }) => length * purity);
-  const hasDoors = sumOf(accepted, (survey) => survey.doors.length) >= MIN_DOOR_COUNT;
+  const hasDoors = countDoors(accepted) >= MIN_DOOR_COUNT;
   if (best && !hasDoors && !accepted.includes(best) && best.length >= MIN_PLAN_WALL_LENGTH)
     acceptPen(best);
 

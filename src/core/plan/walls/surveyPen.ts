@@ -119,7 +119,7 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
   const solid = removeNiches(
     removeSectionLines(removeVoids(strips, hatched, searchJoins)),
     searchLines,
-  ).filter((strip) => hatched.has(strip) || !isFitting(strip, context));
+  ).filter((strip) => !isFitting(strip, hatched.has(strip), context));
   const thick = context.isGeneralPen(pen) ? keepWallContours(solid, hatched, searchJoins) : solid;
   const searchThick = indexBands(thick);
   const searchLong = indexBands(
