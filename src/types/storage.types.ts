@@ -58,6 +58,7 @@ export interface SheetSummary {
   /** Square metres, or null without a scale. */
   area: number | null;
   hasCountedLayers: boolean;
+  hiddenLayerCount: number;
   warnings: ProjectWarning[];
 }
 

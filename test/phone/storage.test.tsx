@@ -1,3 +1,5 @@
+import './support/gestureSources';
+
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { Directory, Paths } from 'expo-file-system';
@@ -15,14 +17,6 @@ import {
   renderAppWithProject,
   waitForText,
 } from './support/storageApp';
-
-// Metro resolves these to their sources. Jest would take builds whose callbacks are not worklets.
-jest.mock('react-native-gesture-handler', () =>
-  jest.requireActual('react-native-gesture-handler/src'),
-);
-jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
-  jest.requireActual('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
-);
 
 afterEach(clearDeviceStorage);
 

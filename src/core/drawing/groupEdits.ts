@@ -1,7 +1,7 @@
 import type { LayerGroup, Project } from '@/types/drawing.types';
 import type { ProjectEdit } from '@/types/editing.types';
 
-import { mapProjectLayers } from './sheets';
+import { getSheet, mapProjectLayers, replaceSheet } from './sheets';
 
 const assignGroup = (project: Project, groupId: string, layerIds: ReadonlySet<string>): Project =>
   mapProjectLayers(project, (layer) => {
@@ -19,6 +19,17 @@ export const saveGroup =
       ? project.groups.map((existing) => (existing.id === group.id ? group : existing))
       : [...project.groups, group],
   });
+
+/** Adds `group`, whose members `layerIds` are all on the sheet `sheetId`. It reads no other sheet. */
+export const createGroup =
+  (group: LayerGroup, sheetId: string, layerIds: ReadonlySet<string>): ProjectEdit =>
+  (project) => {
+    const sheet = getSheet(project, sheetId);
+    const layers = sheet.layers.map((layer) =>
+      layerIds.has(layer.id) ? { ...layer, groupId: group.id } : layer,
+    );
+    return { ...replaceSheet(project, { ...sheet, layers }), groups: [...project.groups, group] };
+  };
 
 /** Keeps the group's layers. */
 export const deleteGroup =

@@ -1,10 +1,8 @@
 import { sumOf } from '@/core/results/statisticsOf';
+import { countHiddenLayers } from '@/core/storage/summariseSheets';
 import type { Project, Sheet } from '@/types/drawing.types';
 
 import { counted } from './wording';
-
-const countHiddenLayers = ({ layers }: Sheet): number =>
-  layers.filter(({ visible, vertices }) => !visible && vertices.length > 0).length;
 
 /** Returns sentences on the sheets and layers that some formats include and others leave out. */
 export function describeExportScope({ sheets }: Project, sheet: Sheet): string[] {

@@ -1,5 +1,7 @@
 import { getOrCompute } from '@/core/measure/getOrCompute';
+import type { Sheet } from '@/types/drawing.types';
 import type { Chunk } from '@/types/storage.types';
+import type { Steps } from '@/types/tasks.types';
 
 // A deferred list is a field whose stored text is in memory, and is parsed by the first read of the
 // field. Only code that runs over every sheet on each open, edit or save has to know about it.
@@ -27,6 +29,14 @@ export const getDeferredList = (parent: object, key: string): DeferredList | und
 export const isDeferrableList = (parent: object, key: string): boolean =>
   isDeferrableKey(key) &&
   (getDeferredList(parent, key) !== undefined || Array.isArray(Reflect.get(parent, key)));
+
+/** Run it before an edit that copies many sheets, since each copy reads `layers`. */
+export function* parseLayersInSteps(sheets: readonly Sheet[]): Steps {
+  for (const sheet of sheets) {
+    Reflect.get(sheet, 'layers');
+    yield;
+  }
+}
 
 /** Makes `parent[key]` a getter that parses `list`, and then replaces itself with the items. */
 export function deferList(parent: object, key: string, list: DeferredList): void {

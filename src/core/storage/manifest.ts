@@ -47,6 +47,7 @@ const areValidWarnings = (warnings: ProjectWarning[] | undefined): boolean =>
 
 const isValidSheetSummary = (sheet: SheetSummary | null): boolean =>
   typeof sheet?.hasCountedLayers === 'boolean' &&
+  Number.isInteger(sheet.hiddenLayerCount) &&
   (sheet.area === null || Number.isFinite(sheet.area)) &&
   areValidWarnings(sheet.warnings);
 

@@ -17,20 +17,31 @@ export function setStoredSummaries(sheets: Sheet[], summaries: SheetSummary[]): 
   sheets.forEach((sheet, index) => storedSummaries.set(sheet, summaries[index]));
 }
 
+const getStoredSummary = (sheet: Sheet): SheetSummary | undefined =>
+  getDeferredList(sheet, 'layers') && storedSummaries.get(sheet);
+
+/** Empty layers are not counted. It parses no sheet that has a stored summary. */
+export const countHiddenLayers = (sheet: Sheet): number =>
+  getStoredSummary(sheet)?.hiddenLayerCount ??
+  sheet.layers.filter(({ visible, vertices }) => !visible && vertices.length > 0).length;
+
 function* summariseSheet(sheet: Sheet): Steps<SheetSummary> {
-  const storedSummary = getDeferredList(sheet, 'layers') && storedSummaries.get(sheet);
+  const storedSummary = getStoredSummary(sheet);
   if (storedSummary) return storedSummary;
 
-  const hasCountedLayers = sheet.layers.some(isCounted);
+  const layerFacts = {
+    hasCountedLayers: sheet.layers.some(isCounted),
+    hiddenLayerCount: countHiddenLayers(sheet),
+  };
   const warnings: ProjectWarning[] = [];
-  if (!getSurface(sheet).hasScale) return { area: null, hasCountedLayers, warnings };
+  if (!getSurface(sheet).hasScale) return { area: null, ...layerFacts, warnings };
 
   if (sheet.layers.length <= MAX_LAYERS_TO_INTERSECT) yield* measureSheetInSteps(sheet);
   const { total, measurements, figures } = yield* measureLayersInSteps(sheet);
   if (measurements.some((each) => each.layer.visible && each.figures.crossesItself))
     warnings.push('crossing');
   if (figures && figures.overlap > 0) warnings.push('overlap');
-  return { area: total, hasCountedLayers, warnings };
+  return { area: total, ...layerFacts, warnings };
 }
 
 /** Returns an empty list if a sheet cannot be measured, because the project must still be saved. */

@@ -83,7 +83,10 @@ export async function writeProject(
   for (const name of addedNames) await keepIfThere(services.files, name);
 
   const task = createStorageTask(storage);
-  const root = await writeChunks(services, snapshot, storedRoot, task);
+  // Releases that wrote no `sheetSummaries` stored layers inline, where they cannot be deferred.
+  const needsRepacking =
+    !isFromThisLaunch && previous?.summary.sheetCounts !== undefined && !previous.sheetSummaries;
+  const root = await writeChunks(services, snapshot, needsRepacking ? null : storedRoot, task);
   const { sheets } = snapshot.project;
   const sheetSummaries = await runStepsInTask(summariseSheetsInSteps(sheets), task);
   const manifest: Manifest = {

@@ -1,6 +1,9 @@
 import { LIMITS } from '@/constants/limits';
 import { carryScaleToPeers } from '@/core/sheets/shareScale';
 import { createSheets, setSheetScales } from '@/core/sheets/sheetEdits';
+import { createStorageTask } from '@/core/storage/createStorageTask';
+import { parseLayersInSteps } from '@/core/storage/deferredLists';
+import { runStepsInTask } from '@/core/tasks';
 import type { AppThunk } from '@/store/createAppStore';
 import type { ImageSheet, SheetDraft } from '@/types/drawing.types';
 import type { ImageSource } from '@/types/pictures.types';
@@ -32,6 +35,7 @@ export const shareScale =
   async (dispatch, getState, services) => {
     const before = getState().editor;
     const scales = await carryScaleToPeers(scale, from, peers, services);
+    await runStepsInTask(parseLayersInSteps(peers), createStorageTask(services.storage));
     const { project, history } = getState().editor;
     if (!project || project.id !== before.project?.id) return 0;
 

@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 
+import { describeExportScope } from '@/core/exchange/describeExportScope';
 import { getDeferredList } from '@/core/storage/deferredLists';
+import { chunksOf, manifestKey } from '@/core/storage/keys';
 import { readProject } from '@/core/storage/readProject';
 import { editProject, redo, undo } from '@/store/editor/editProject';
 import { projectOpened, sheetActivated } from '@/store/editor/editorSlice';
-import { deleteSheet } from '@/store/editor/sheetActions';
+import { deleteSheet, shareScale } from '@/store/editor/sheetActions';
 
 import { createDisk, leftBehindOn } from '../../support/disk';
 import { launch, PICTURE } from '../../support/launch';
@@ -90,6 +92,49 @@ test('an edit and its save do not parse the layers of an earlier undo step', asy
   await app.save();
   const lastChange = app.snapshot().history.past[0].changes.at(-1);
   expect(getDeferredList(lastChange, 'removed')).toBeDefined();
+});
+
+test('the hidden layers that Export counts include those of sheets that stay unparsed', async () => {
+  const first = await openOnDisk();
+  const hideFirstLayer = ({ layers }) => layers.with(0, { ...layers[0], visible: false });
+  first.app.dispatch(replaceAllLayers(sheets.map(hideFirstLayer)));
+  await first.app.close();
+  const { app } = await openOnDisk(first.disk);
+  const reopened = app.snapshot().project;
+  expect(describeExportScope(reopened, reopened.sheets[0]).at(-1)).toMatch(/^4 hidden layers/);
+  expect(getParsedIndices(app)).toEqual([0]);
+});
+
+test('sharing a scale yields after each sheet that it parses', async () => {
+  const { app, disk } = await openOnDisk();
+  const parsedCounts: number[] = [];
+  let timeMs = 0;
+  disk.storage.scheduler = {
+    now: () => (timeMs += 1000),
+    yieldToEventLoop: async () => void parsedCounts.push(getParsedIndices(app).length),
+  };
+  const [{ image }, ...peers] = app.snapshot().project.sheets;
+  const services = { storage: disk.storage, readPageScales: async () => ({ scales: [] }) };
+  await shareScale(createImageSheet([], 0.02).scale, image, peers)(
+    app.dispatch,
+    app.state,
+    services,
+  );
+  expect(parsedCounts).toEqual([2, 3, 4]);
+});
+
+test('a project that was stored with inline layers defers them after its first edit', async () => {
+  const disk = leftBehindOn(savedDisk);
+  const { sheetSummaries, ...manifest } = JSON.parse(disk.values.get(manifestKey(project)));
+  const history = { past: [], future: [] };
+  const root = [{ project: { ...project, sheets: { $chunks: ['sheets'] } }, history }];
+  disk.values.set(manifestKey(project), JSON.stringify(manifest));
+  disk.values.set(chunksOf(project) + manifest.rootChunkId, JSON.stringify(root));
+  disk.values.set(`${chunksOf(project)}sheets`, JSON.stringify(sheets));
+  const first = await openOnDisk(disk);
+  first.app.dispatch(editProject((current) => ({ ...current, name: 'Tower' })));
+  await first.app.close();
+  expect(getParsedIndices((await openOnDisk(disk)).app)).toEqual([0]);
 });
 
 test('a second tab saves a whole copy after the first has deleted the chunks', async () => {

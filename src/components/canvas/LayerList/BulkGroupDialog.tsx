@@ -3,9 +3,9 @@ import React, { useState } from 'react';
 import { RenameDialog } from '@/components/modals/RenameDialog';
 import { Dialog } from '@/components/shared/Dialog';
 import { MenuRow } from '@/components/shared/MenuRow';
-import { useOpenProject } from '@/contexts/EditorContext';
+import { useEditState, useOpenProject } from '@/contexts/EditorContext';
 import { useServices } from '@/contexts/ServicesContext';
-import { saveGroup } from '@/core/drawing/groupEdits';
+import { createGroup } from '@/core/drawing/groupEdits';
 import { updateLayers } from '@/core/drawing/layerEdits';
 import { useAppDispatch } from '@/hooks/useAppStore';
 import { editProject, editSheet } from '@/store/editor/editProject';
@@ -20,6 +20,7 @@ export const BulkGroupDialog: React.FC<BulkGroupDialogProps> = ({ title, layerId
   const dispatch = useAppDispatch();
   const { newId } = useServices().device;
   const { groups } = useOpenProject();
+  const { sheet } = useEditState();
   const [isCreating, setCreating] = useState(groups.length === 0);
 
   function handleMove(groupId: string | null): void {
@@ -27,12 +28,16 @@ export const BulkGroupDialog: React.FC<BulkGroupDialogProps> = ({ title, layerId
     onClose();
   }
 
+  function handleCreate(name: string): void {
+    dispatch(editProject(createGroup({ id: newId(), name }, sheet.id, layerIds)));
+  }
+
   return isCreating ? (
     <RenameDialog
       title="New group"
       name={`Group ${groups.length + 1}`}
       hasOtherFields
-      onRename={(name) => dispatch(editProject(saveGroup({ id: newId(), name }, layerIds)))}
+      onRename={handleCreate}
       onClose={onClose}
     />
   ) : (
