@@ -2,6 +2,10 @@ import { ClipType } from 'clipper2-ts';
 
 import { clipPolygons, getPolygonArea } from '@/core/geometry/polygons';
 import { toPolygon } from '@/core/outline/editing/outlinePolygons';
+import { findRoundObject, GREY_MODEL } from '@/core/outline/objects/findRoundObject';
+import { getObjectOptions } from '@/core/outline/objects/options';
+import { createPyramid } from '@/core/outline/pyramid';
+import { DEFAULT_OUTLINE_SETTINGS } from '@/core/outline/sensitivity';
 
 import { createTapper, findAllLike, getRelativeError } from '../../support/outlines';
 import { renderRaster } from '../../support/rasters';
@@ -114,4 +118,25 @@ test('a speck on a shape that the border cuts is not outlined in its place', asy
     drawEllipse(240, 120, 5, 5, 'fill="#444"'),
   );
   expect(createTapper(raster)({ x: 240, y: 120 }).failure).toBe('border');
+});
+
+test('edges alone outline a dim cell beside bright ones', async () => {
+  const neighbours = [0, 1, 2].map((angle) =>
+    drawEllipse(160 + 30 * Math.cos(angle), 120 + 30 * Math.sin(angle), 14, 14, 'fill="#ddd"'),
+  );
+  const raster = await renderScene(
+    '#111',
+    drawEllipse(160, 120, 10, 10, 'fill="#282828"'),
+    ...neighbours,
+  );
+  const options = getObjectOptions(DEFAULT_OUTLINE_SETTINGS);
+  const result = findRoundObject(
+    createPyramid(raster).extended,
+    { x: 160, y: 120 },
+    GREY_MODEL,
+    null,
+    options,
+  );
+  const area = result?.ok ? computeArea(result.outline.corners) : 0;
+  expect(getRelativeError(area, Math.PI * 10 ** 2)).toBeLessThan(0.1);
 });

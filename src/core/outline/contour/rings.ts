@@ -1,4 +1,3 @@
-import { getSignedArea } from '@/core/geometry/polygons';
 import { add, distanceBetween, midpoint, multiply, subtract } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 
@@ -7,10 +6,6 @@ export const getCyclic = <Item>(ring: readonly Item[], index: number): Item =>
 
 export const getPerimeter = (ring: readonly Point[]): number =>
   ring.reduce((sum, point, index) => sum + distanceBetween(point, getCyclic(ring, index + 1)), 0);
-
-/** 1 for a circle, and less for any other shape. */
-export const getCircularity = (ring: readonly Point[]): number =>
-  (4 * Math.PI * Math.abs(getSignedArea(ring))) / getPerimeter(ring) ** 2;
 
 /** `count` points at equal arc-length intervals. */
 export function resampleRing(ring: readonly Point[], count: number): Point[] {

@@ -30,7 +30,7 @@ const WEIGHTS = {
 const MIN_EDGE_EVENNESS = 0.4;
 /** An edge contour that agrees this well with a region stands for it, as the region is more exact. */
 const MIN_MATCHING_AGREEMENT = 0.88;
-const SETTLED = { maxIrregularity: 0.07, minObjectness: 45 };
+const SETTLED = { maxIrregularity: 0.08, minObjectness: 38 };
 const NO_REGION = -1;
 /** In cells. Blur moves the steepest point of a small, curved edge inwards by about this. */
 const CURVATURE_SHIFT = 0.4;

@@ -17,6 +17,7 @@ import {
   type ColourAxis,
   type Crop,
 } from './field';
+import { fillRuns, scanRing } from './runs';
 
 /** Less regularisation trusts a smaller difference in hue, which ignores shadows but is noisier. */
 export const REGULARISATION = { default: 0.12, shadowed: 0.02 };
@@ -59,20 +60,10 @@ export function cropWithin(levels: readonly Level[], box: Box, maxCells: number)
 function rasteriseRing({ level, x, y, width, height }: Crop, ring: readonly Point[]): Grid {
   const cells = new Uint8Array(width * height);
   const points = ring.map((point) => ({
-    x: point.x / level.scale - x - 0.5,
-    y: point.y / level.scale - y - 0.5,
+    x: point.x / level.scale - x,
+    y: point.y / level.scale - y,
   }));
-  points.forEach((from, index) => {
-    const to = points[(index + 1) % points.length];
-    const endRow = Math.min(height, Math.max(from.y, to.y));
-    for (let row = Math.max(0, Math.ceil(Math.min(from.y, to.y))); row < endRow; row++) {
-      const column = Math.ceil(from.x + ((to.x - from.x) * (row - from.y)) / (to.y - from.y));
-      if (column < width) cells[row * width + Math.max(0, column)] ^= FOREGROUND;
-    }
-  });
-  for (let index = 0; index < cells.length; index++) {
-    if (index % width > 0) cells[index] ^= cells[index - 1];
-  }
+  fillRuns(cells, scanRing({ width, height }, points), FOREGROUND);
   return { cells, width, height };
 }
 

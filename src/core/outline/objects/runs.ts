@@ -3,15 +3,18 @@ import type { Point, Size } from '@/types/geometry.types';
 /** A set of cells, as the first index and the end index of each of its horizontal runs in turn. */
 export type Runs = Int32Array;
 
+/** The first cell whose centre is at or after `coordinate`. */
+const toNextCell = (coordinate: number): number => Math.ceil(coordinate - 0.5);
+
 /** The cells of a grid whose centres are inside `ring`. */
 export function scanRing({ width, height }: Size, ring: readonly Point[]): Runs {
   const crossings: number[] = [];
   for (let index = 0, from = ring[ring.length - 1]; index < ring.length; from = ring[index++]) {
     const to = ring[index];
-    const endRow = Math.min(height, Math.round(Math.max(from.y, to.y)));
-    for (let row = Math.max(0, Math.round(Math.min(from.y, to.y))); row < endRow; row++) {
+    const endRow = Math.min(height, toNextCell(Math.max(from.y, to.y)));
+    for (let row = Math.max(0, toNextCell(Math.min(from.y, to.y))); row < endRow; row++) {
       const x = from.x + ((to.x - from.x) * (row + 0.5 - from.y)) / (to.y - from.y);
-      crossings.push(row * width + Math.max(0, Math.min(width, Math.round(x))));
+      crossings.push(row * width + Math.max(0, Math.min(width, toNextCell(x))));
     }
   }
   return new Int32Array(crossings).sort();
