@@ -95,6 +95,8 @@ export interface TextLine {
   text: string;
   /** In the raster's pixels. */
   box: Box;
+  /** Present where a wide gap or a change of size may separate labels that share a baseline. */
+  parts?: TextLine[];
 }
 
 /** A `uri` is a name in the file store. Every call rejects while the PDF lacks its password. */

@@ -16,7 +16,9 @@ export interface TextRun {
 /** In heights of the text. */
 const SAME_BASELINE = 0.4;
 const WORD_GAP = 0.15;
+const LABEL_GAP = 0.9;
 const COLUMN_GAP = 2.5;
+const MIN_LABEL_HEIGHT_RATIO = 0.85;
 
 interface PlacedRun extends TextRun {
   degrees: number;
@@ -83,6 +85,20 @@ function getRunCorners({ x, y, angle, width, height }: TextRun): Point[] {
   );
 }
 
+const startsLabel: Pairing<boolean> = (before, run) =>
+  gapBetween(before, run) > LABEL_GAP ||
+  Math.min(before.height / run.height, run.height / before.height) < MIN_LABEL_HEIGHT_RATIO;
+
+const createLine = (runs: PlacedRun[]): TextLine => ({
+  text: joinRuns(runs),
+  box: boxAround(runs.flatMap(getRunCorners)),
+});
+
+function createLineWithParts(runs: PlacedRun[]): TextLine {
+  const parts = splitWhere(runs, startsLabel).map(createLine);
+  return parts.length === 1 ? parts[0] : { ...createLine(runs), parts };
+}
+
 /** Joins runs by where they stand, since drawing programs write them in any order. */
 export const groupTextLines = (runs: readonly TextRun[]): TextLine[] =>
   byBaseline(runs.filter(({ text }) => text.trim() !== '').map(placed))
@@ -91,4 +107,4 @@ export const groupTextLines = (runs: readonly TextRun[]): TextLine[] =>
     .flatMap(byBaseline)
     .flatMap(byColumn)
     .sort(([a], [b]) => Math.round(a.y) - Math.round(b.y) || a.x - b.x)
-    .map((line) => ({ text: joinRuns(line), box: boxAround(line.flatMap(getRunCorners)) }));
+    .map(createLineWithParts);

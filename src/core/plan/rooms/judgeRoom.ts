@@ -3,7 +3,8 @@ import { multiply } from '@/core/geometry/vectors';
 import type { TextLine } from '@/types/pictures.types';
 
 import type { WallModel } from '../walls/buildWallModel';
-import { parsePrintedArea, readRoomLabel, type RoomLabel } from './readRoomLabel';
+import { parsePrintedArea } from './parseTagText';
+import { readRoomLabel, type RoomLabel } from './readRoomLabel';
 import { getRegionArea, getRegionDistance, SQUARE_METRE } from './regions';
 import { traceRoom, type TracedRoom } from './traceRoom';
 

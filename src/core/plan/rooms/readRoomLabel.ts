@@ -1,12 +1,11 @@
-import { boxAround, boxHolds, getBoxCenter } from '@/core/geometry/boxes';
+import { boxAround, boxesMeet, getBoxCenter } from '@/core/geometry/boxes';
 import { isInPolygon } from '@/core/geometry/polygons';
-import { readNumeral } from '@/core/parsing/numeral';
 import { fitName } from '@/core/parsing/parseName';
-import { squareMetresPer } from '@/core/units/convert';
-import type { Box } from '@/types/geometry.types';
 import type { TextLine } from '@/types/pictures.types';
 
 import { findMaxBy } from '../collections';
+import { getTextSize, groupTagLines } from './groupTagLines';
+import { isName, isRoomNumber, isSentence, parsePrintedArea, removeArea } from './parseTagText';
 import { getBoundaryDistance, type Region } from './regions';
 
 export interface RoomLabel {
@@ -19,75 +18,6 @@ export interface RoomLabel {
   hasOtherNumber: boolean;
 }
 
-const NUMBER = String.raw`(\d{1,3}(?:[.,]\d{3})+(?:[.,]\d+)?|\d+(?:[.,]\d+)?)`;
-const METRIC_UNIT = String.raw`[mм] ?[²2]|㎡|qm|sq\.? ?m`;
-const IMPERIAL_UNIT = String.raw`[ng]?s\.?f|sq\.? ?f(?:ee)?t|ft ?[²2]`;
-const AREA = new RegExp(
-  String.raw`${NUMBER} ?(?:(${METRIC_UNIT})|${IMPERIAL_UNIT})\.?(?![a-z\d])`,
-  'i',
-);
-/** "A =", "F:", "Area:" and the like. */
-const AREA_CAPTION = /\S{0,7} ?[:=] ?$|[\s(,–-]+$/;
-const ROOM_NUMBER = /^(?:[a-z]{1,2}\d?[-. ]?)?(?:\d{2,4}|\d{1,3}(?:[-.]\d{1,2}){1,2})[a-z]?$/i;
-const WORD = /\p{L}{2}/u;
-/** A dimension, a level, a reference to another drawing or a sentence. */
-const NOTE = /\d ?['"′″°%]|[=:@±+]|\d ?[x×] ?\d|\d ?[mc]m\b|(?:\S+ +){4}/i;
-/** Fittings and stair directions, which are lettered like room names. */
-const FITTING = /^(?:up|dn|down|dw|wm|wd|w\/d|wh|ref|fd|fec?|typ|eq|clr|sim)\.?$/i;
-/** In text heights. */
-const MAX_LINE_GAP = 1.1;
-const MAX_TAG_LINES = 6;
-
-const getHeight = ({ minY, maxY }: Box): number => maxY - minY;
-const getTextSize = ({ box }: TextLine): number => Math.min(getHeight(box), box.maxX - box.minX);
-
-/** In m². */
-export function parsePrintedArea(text: string): number | undefined {
-  const match = AREA.exec(text);
-  if (!match) return undefined;
-  const [, digits, metricUnit] = match;
-  // Three digits after one mark are decimals in m², and thousands in ft².
-  const plain = metricUnit ? digits : digits.replace(/,(?=\d{3})/g, '');
-  const numeral = readNumeral(plain, plain.includes(',') ? ',' : '.', String);
-  if (!numeral.ok || numeral.value.value === 0) return undefined;
-  return numeral.value.value * squareMetresPer(metricUnit ? 'm' : 'ft');
-}
-
-const removeArea = (text: string): string =>
-  AREA.test(text) ? text.slice(0, text.search(AREA)).replace(AREA_CAPTION, '').trim() : text.trim();
-
-const isName = (text: string): boolean =>
-  WORD.test(text) && !NOTE.test(text) && !FITTING.test(text) && !ROOM_NUMBER.test(text);
-
-function isStackedUnder(upper: TextLine, lower: TextLine): boolean {
-  const size = Math.max(getTextSize(upper), getTextSize(lower));
-  const shift = Math.min(
-    Math.abs(getBoxCenter(upper.box).x - getBoxCenter(lower.box).x),
-    Math.abs(upper.box.minX - lower.box.minX),
-  );
-  return lower.box.minY - upper.box.maxY < MAX_LINE_GAP * size && shift < 1.2 * size;
-}
-
-const transposeLine = ({ text, box }: TextLine): TextLine => ({
-  text,
-  box: { minX: box.minY, minY: box.minX, maxX: box.maxY, maxY: box.maxX },
-});
-
-const isSideways = ({ text, box }: TextLine): boolean =>
-  text.length > 2 && getHeight(box) > box.maxX - box.minX;
-
-function groupIntoTags(lines: TextLine[]): TextLine[][] {
-  const tags: TextLine[][] = [];
-  for (const line of [...lines].sort((a, b) => a.box.minY - b.box.minY)) {
-    const tag = tags.find(
-      (stack) => stack.length < MAX_TAG_LINES && isStackedUnder(stack[stack.length - 1], line),
-    );
-    if (tag) tag.push(line);
-    else tags.push([line]);
-  }
-  return tags;
-}
-
 interface Tag extends Pick<RoomLabel, 'name' | 'printedArea'> {
   number?: string;
   size: number;
@@ -95,54 +25,107 @@ interface Tag extends Pick<RoomLabel, 'name' | 'printedArea'> {
   hasOwnAreaLine: boolean;
 }
 
-function readTag(lines: TextLine[], region: Region): Tag {
+const MAX_SIZE_DIFFERENCE = 0.12;
+/** The text size of a room's number over that of its name. */
+const NUMBER_SIZE_RATIO = { min: 0.6, max: 1.5 };
+/** A room's number is repeated on its doors and in a schedule. A size is repeated more often. */
+const MAX_NUMBER_OCCURRENCES = 4;
+const MAX_NAME = { lineCount: 3, wordCount: 5 };
+
+const hasSameSize = (a: TextLine, b: TextLine): boolean =>
+  Math.abs(getTextSize(a) / getTextSize(b) - 1) <= MAX_SIZE_DIFFERENCE;
+
+const isUpperCase = ({ text }: TextLine): boolean => text === text.toUpperCase();
+
+/** The largest words of `heading`. Finishes and notes are smaller, or follow capitals in lower case. */
+function selectNameLines(heading: TextLine[]): TextLine[] {
+  const candidates = heading.filter(({ text }) => isName(text));
+  const largest = findMaxBy(candidates, getTextSize);
+  if (!largest) return [];
+  const nameLines = candidates
+    .filter((line) => hasSameSize(line, largest))
+    .filter((line, _, [first]) => isUpperCase(line) || !isUpperCase(first));
+  const isNote =
+    nameLines.length > MAX_NAME.lineCount ||
+    nameLines.flatMap(({ text }) => text.split(' ')).length > MAX_NAME.wordCount ||
+    heading
+      .slice(0, heading.indexOf(nameLines[0]))
+      .some((line) => isSentence(line.text) && hasSameSize(line, largest));
+  return isNote ? [] : nameLines;
+}
+
+function selectNumberLine(
+  heading: TextLine[],
+  nameLines: TextLine[],
+  pageLines: readonly TextLine[],
+): TextLine | undefined {
+  const fitsName = (line: TextLine): boolean =>
+    nameLines
+      .map((nameLine) => getTextSize(line) / getTextSize(nameLine))
+      .every((ratio) => ratio >= NUMBER_SIZE_RATIO.min && ratio <= NUMBER_SIZE_RATIO.max);
+  const isSize = ({ text }: TextLine): boolean =>
+    /^[\d.]+$/.test(text) &&
+    pageLines.flatMap((line) => line.parts ?? line).filter((line) => line.text.trim() === text)
+      .length > MAX_NUMBER_OCCURRENCES;
+  return findMaxBy(
+    heading.filter((line) => isRoomNumber(line.text) && fitsName(line) && !isSize(line)),
+    ({ text }) => text.replace(/\D/g, '').length,
+  );
+}
+
+function readTag(lines: TextLine[], region: Region, pageLines: readonly TextLine[]): Tag | null {
   const areaIndex = lines.findIndex(({ text }) => parsePrintedArea(text) !== undefined);
-  const texts = lines.map(({ text }) => removeArea(text));
+  const captions = lines.map((line) => ({ ...line, text: removeArea(line.text) }));
   // What follows the area is the floor finish or the ceiling height, unless nothing precedes it.
-  const heading = texts.slice(0, areaIndex + 1).some(isName)
-    ? texts.slice(0, areaIndex + 1)
-    : texts;
-  const [hasName, number] = [
-    heading.some(isName),
-    findMaxBy(
-      heading.filter((text) => ROOM_NUMBER.test(text)),
-      (text) => text.replace(/\D/g, '').length,
-    ),
-  ];
-  const hasOwnAreaLine = texts[areaIndex] === '';
-  const clues = [hasName, number !== undefined, areaIndex >= 0, hasOwnAreaLine].filter(
-    Boolean,
-  ).length;
-  const size = Math.max(...lines.map(getTextSize));
+  const aboveArea = captions.slice(0, areaIndex + 1);
+  const heading = aboveArea.some(({ text }) => isName(text)) ? aboveArea : captions;
+  const nameLines = selectNameLines(heading);
+  const [hasName, hasArea] = [nameLines.length > 0, areaIndex >= 0];
+  if (!hasName && !hasArea) return null;
+
+  const numberLine = selectNumberLine(heading, nameLines, pageLines);
+  const hasOwnAreaLine = hasArea && captions[areaIndex].text === '';
+  const clueCount = [hasName, numberLine, hasArea, hasOwnAreaLine].filter(Boolean).length;
+  const size = Math.max(...(hasName ? nameLines : lines).map(getTextSize));
   const clearance = getBoundaryDistance(region, getBoxCenter(lines[0].box));
   const name = fitName(
-    [...new Set(heading.filter((text) => isName(text) || text === number))].join(' '),
+    [
+      ...new Set(
+        heading
+          .filter((line) => nameLines.includes(line) || line === numberLine)
+          .map(({ text }) => text),
+      ),
+    ].join(' '),
   );
   return {
-    name: name !== '' && (hasName || areaIndex >= 0) ? name : undefined,
-    printedArea: areaIndex >= 0 ? parsePrintedArea(lines[areaIndex].text) : undefined,
+    name: name === '' ? undefined : name,
+    printedArea: hasArea ? parsePrintedArea(lines[areaIndex].text) : undefined,
     // The most complete tag wins, then the largest, then the most central.
-    score: 2 ** clues * size * (1 + (0.1 * clearance) / (clearance + size)),
+    score: 2 ** clueCount * size * (1 + (0.1 * clearance) / (clearance + size)),
     hasOwnAreaLine,
-    number,
+    number: numberLine?.text,
     size,
   };
 }
 
+/** A line is split into its parts where they differ in size, or where a wall separates them. */
+function selectLinesWithin(region: Region, lines: readonly TextLine[]): TextLine[] {
+  const bounds = boxAround(region[0]);
+  const isWithin = ({ box }: TextLine): boolean => isInPolygon(region, getBoxCenter(box));
+  return lines
+    .filter(({ box }) => boxesMeet(bounds, box))
+    .flatMap((line) => {
+      const { parts = [] } = line;
+      return parts.every((part) => isWithin(part) && hasSameSize(part, parts[0])) ? [line] : parts;
+    })
+    .filter(isWithin);
+}
+
 /** Reads the room tag within `region`, which is in the units of the lines' boxes. */
 export function readRoomLabel(region: Region, lines: readonly TextLine[]): RoomLabel {
-  const bounds = boxAround(region[0]);
-  const inside = lines.filter(({ box }) => {
-    const center = getBoxCenter(box);
-    return boxHolds(bounds, center) && isInPolygon(region, center);
-  });
-  const sideways = groupIntoTags(inside.filter(isSideways).map(transposeLine));
-  const tags = [
-    ...groupIntoTags(inside.filter((line) => !isSideways(line))),
-    ...sideways.map((tag) => tag.map(transposeLine)),
-  ]
-    .map((tag) => readTag(tag, region))
-    .filter(({ name, printedArea }) => name !== undefined || printedArea !== undefined);
+  const tags = groupTagLines(selectLinesWithin(region, lines)).flatMap(
+    (tag) => readTag(tag, region, lines) ?? [],
+  );
   const best = findMaxBy(tags, (tag) => tag.score);
   return {
     name: best?.name,
