@@ -9,6 +9,7 @@ import {
   THIN,
   toPlanPixels,
   WALL_COLOR,
+  type Rectangle,
   type XY,
 } from '../../support/floorPlans';
 import { createModel, createTag, outlineAt } from '../../support/planGeometry';
@@ -61,4 +62,35 @@ test('a doubtful room that measures its printed area is sure', () => {
   const model = createModel([...drawHouse('filled'), partition]);
   const lines = createTag([2, 2.5], 'LIVING', '20.0 m²');
   expect(outlineAt(model, ROOMS.LIVING.tap, { lines }).isUnsure).toBe(false);
+});
+
+test.each([
+  { pierCount: 2, isUnsure: false },
+  { pierCount: 3, isUnsure: true },
+])('$pierCount piers in a 5 m² room give isUnsure $isUnsure', ({ pierCount, isUnsure }) => {
+  const boxes: Rectangle[] = [
+    [6.8, 4.1, 7.1, 4.25],
+    [8.45, 4.9, 8.6, 5.2],
+    [7.3, 5.95, 7.6, 6.1],
+  ];
+  const piers = { rings: boxes.slice(0, pierCount).map(drawRectangle), color: WALL_COLOR };
+  const outline = outlineAt(createModel([...drawHouse('filled'), piers]), ROOMS.BATH.tap);
+  expect(outline.corners).toHaveLength(4 + 4 * pierCount);
+  expect(outline.isUnsure).toBe(isUnsure);
+});
+
+test('a room with a wide gap and a door is sure', () => {
+  const stub = { rings: [drawRectangle([7.5, 4.1, 7.6, 4.9])], color: WALL_COLOR };
+  expect(outlineAt(createModel([...drawHouse('filled'), stub]), [6.8, 4.6]).isUnsure).toBe(false);
+});
+
+test('a room with a wide gap and no door is unsure', () => {
+  const annex: Rectangle[] = [
+    [8.9, 3.9, 11.6, 4.1],
+    [11.4, 4.1, 11.6, 6.1],
+    [8.9, 6.1, 11.6, 6.3],
+  ];
+  const stub: Rectangle = [10.3, 4.1, 10.4, 4.9];
+  const walls = { rings: [...annex, stub].map(drawRectangle), color: WALL_COLOR };
+  expect(outlineAt(createModel([...drawHouse('filled'), walls]), [9.6, 4.6]).isUnsure).toBe(true);
 });

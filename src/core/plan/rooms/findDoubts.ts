@@ -16,6 +16,7 @@ import {
 } from '../walls/axes';
 import type { WallModel } from '../walls/buildWallModel';
 import { isRoomDoor, type Door } from '../walls/findDoors';
+import type { Opening } from '../walls/openings';
 import { hasBoxing, hasCutOut, hasInnerWall } from './checkWalls';
 import { findAlongBoundary } from './findSpaces';
 import {
@@ -27,11 +28,13 @@ import {
   SQUARE_METRE,
   type Region,
 } from './regions';
+import { fitCurves } from './ringArcs';
 
 /**
  * Why an outline may not be the room.
  * - `passage`: it is closed across a gap that has no door.
  * - `noEntrance`: no door or window is on its boundary.
+ * - `doorless`: it has a wide gap and no door, so it may stop short of the part that has one.
  * - `innerDoor`: a door stands within it, so a wall was missed.
  * - `innerWall`: a wall runs through it, so a door was missed.
  * - `cutOut`: it runs around something that may be a fitting.
@@ -39,11 +42,13 @@ import {
  * - `neck`: it is two room-sized parts with a narrow link.
  * - `annex`: the tap is in a narrow part of it, which may be a room whose door was missed.
  * - `ragged`: it has slots, as where it runs around furniture.
+ * - `manyCorners`: it has more corners than a room of its size, as where it follows fittings.
  * - `island`: it surrounds something large.
  */
 export type Doubt =
   | 'passage'
   | 'noEntrance'
+  | 'doorless'
   | 'innerDoor'
   | 'innerWall'
   | 'cutOut'
@@ -51,6 +56,7 @@ export type Doubt =
   | 'neck'
   | 'annex'
   | 'ragged'
+  | 'manyCorners'
   | 'island';
 
 /** A duct is often one wall away from a door, so a small space needs its entrance closer. */
@@ -61,6 +67,9 @@ const NECK = { maxWidth: 1400, minPartArea: 3.5 * SQUARE_METRE, minPartFraction:
 const ANNEX = { maxWidth: 950, minDepth: 300, minMainArea: 6 * SQUARE_METRE };
 const SLOTS = { maxWidth: 700, maxAreaFraction: 0.06 };
 const MIN_BARE_PASSAGE_WIDTH = 550;
+const MIN_WIDE_PASSAGE_WIDTH = 1000;
+/** `perMetre` is of the side of a square with the room's area. */
+const MAX_CORNERS = { atAnySize: 12, perMetre: 5 };
 
 /** False where a door or a glazed screen fills the gap. */
 function isBarePassage(band: Band, model: WallModel): boolean {
@@ -98,6 +107,21 @@ function isInAnnex(region: Region, seed: Point): boolean {
   );
 }
 
+const isDoorless = (openings: Opening[]): boolean =>
+  !openings.some(({ kind }) => kind === 'door' || kind === 'doorway' || kind === 'archway') &&
+  openings.some(
+    (opening) => opening.kind === 'passage' && getBandLength(opening) > MIN_WIDE_PASSAGE_WIDTH,
+  );
+
+function hasManyCorners(region: Region): boolean {
+  const side = Math.sqrt(getRegionArea(region) / SQUARE_METRE);
+  const maxCount = Math.max(MAX_CORNERS.atAnySize, MAX_CORNERS.perMetre * side);
+  return (
+    region[0].length > maxCount &&
+    fitCurves(region[0]).controls.filter((control) => control === null).length > maxCount
+  );
+}
+
 /** `dividers` are the partitions and uncertain openings on the boundary of `region`. */
 export function findDoubts(
   region: Region,
@@ -108,6 +132,7 @@ export function findDoubts(
   const area = getRegionArea(region);
   const minPartArea = Math.max(NECK.minPartArea, NECK.minPartFraction * area);
   const entranceDistance = area < ENTRANCE.smallArea ? ENTRANCE.smallDistance : ENTRANCE.distance;
+  const entrances = findAlongBoundary(region, model.searchOpenings, entranceDistance);
   const innerDoors =
     area > INNER_DOOR.minRoomArea
       ? model.doors.filter((door) => isInnerDoor(door, region) && !isInDoorway(door, model))
@@ -126,8 +151,9 @@ export function findDoubts(
           getBandThickness(band) + ENTRANCE.smallDistance,
     ),
     noEntrance:
-      findAlongBoundary(region, model.searchOpenings, entranceDistance).length === 0 &&
+      entrances.length === 0 &&
       !model.doors.some(({ hinge, tips }) => isAtBoundary(hinge) && tips.some(isAtBoundary)),
+    doorless: model.doorCount > 0 && isDoorless(entrances),
     innerDoor: innerDoors.length > (cubicleDoors.length > 1 ? cubicleDoors.length : 0),
     innerWall: hasInnerWall(region, model),
     cutOut: hasCutOut(region, dividers, model),
@@ -136,6 +162,7 @@ export function findDoubts(
       splitAtNecks(region, NECK.maxWidth).filter((part) => getRegionArea(part) >= minPartArea)
         .length > 1,
     ragged: getRegionArea(fillSlots(region, SLOTS.maxWidth)) > (1 + SLOTS.maxAreaFraction) * area,
+    manyCorners: hasManyCorners(region),
     island: region.length > 1,
   };
   return (Object.keys(checks) as Doubt[]).filter((doubt) => checks[doubt]);
