@@ -6,8 +6,8 @@ import { getCyclic } from '../contour/rings';
 import { getContrast } from '../raster/colours';
 import { sampleRay, toPoint } from '../raster/grid';
 import { toCell, type Level } from '../raster/level';
+import type { Component } from '../raster/mask';
 import { getPatchCrop, type Patch } from './patch';
-import type { Region } from './segmentRegion';
 
 const DIRECTIONS = Array.from({ length: 24 }, (_, index) => ({
   x: Math.cos((index * Math.PI) / 12),
@@ -57,7 +57,7 @@ export function exceedsPatch(level: Level, seed: Point, maxStep: number): boolea
 
 /** True if `level` has no step over `maxStep` on one straight path from `seed` to the region's box. */
 export function hasClearPath(
-  { component, patch }: Region,
+  { component, patch }: { component: Component; patch: Patch },
   level: Level,
   seed: Point,
   maxStep: number,
