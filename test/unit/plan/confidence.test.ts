@@ -94,3 +94,10 @@ test('a room with a wide gap and no door is unsure', () => {
   const walls = { rings: [...annex, stub].map(drawRectangle), color: WALL_COLOR };
   expect(outlineAt(createModel([...drawHouse('filled'), walls]), [9.6, 4.6]).isUnsure).toBe(true);
 });
+
+test('a name does not confirm a leaking outline that surrounds other rooms', () => {
+  const slabEdge = { rings: [drawRectangle([-3, -3, 12, 9])], width: THIN };
+  const model = createModel([...drawHouse('filled'), slabEdge]);
+  const tap: XY = [10.5, 3];
+  expect(outlineAt(model, tap, { lines: createTag(tap, 'MEETING') }).isUnsure).toBe(true);
+});

@@ -12,6 +12,7 @@ import type { TextLine } from '@/types/pictures.types';
 
 import { scaleBox } from '../planeMath';
 import type { WallModel } from '../walls/buildWallModel';
+import { findDoubts, type Doubt } from './findDoubts';
 import {
   hasMatchingNeighbour,
   isPlainRoom,
@@ -92,7 +93,9 @@ export function outlineRoom(
     if (openRoom) return createSuccess(openRoom);
     const region = tracePiece(model, seed);
     if (!region) return { ok: false, failure: room === 'leak' ? 'leak' : 'tiny' };
-    return createSuccess({ region, doubts: isPieceQuery ? [] : ['noEntrance'], isWalled: false });
+    // Where the walls leak, the piece can be a whole floor, so a name alone must not confirm it.
+    const doubts: Doubt[] = isPieceQuery ? [] : ['noEntrance', ...findDoubts(region, [], model)];
+    return createSuccess({ region, doubts, isWalled: false });
   }
   if (!room.doubts.includes('noEntrance')) return createSuccess(room);
 
