@@ -1,5 +1,5 @@
 import { drawObject, PDFDocument, PDFName } from '@cantoo/pdf-lib';
-import { deflateSync } from 'node:zlib';
+import { constants, deflateSync } from 'node:zlib';
 
 import { isPageIntact } from '@/services/pdf/structure/isPageIntact';
 
@@ -13,9 +13,13 @@ const createStream = ({ context }: PDFDocument, bytes: Uint8Array, entries = {})
 
 const createDamagedData = () => deflateSync(DRAWING).fill(0, 1000, 1512);
 
+const FLUSHED_DATA = deflateSync(DRAWING, { finishFlush: constants.Z_SYNC_FLUSH });
+const EMPTY_FINAL_BLOCK = Buffer.from([3, 0]);
+
 test.each([
   ['intact', deflateSync(DRAWING), true],
   ['followed by a line ending', Buffer.concat([deflateSync(DRAWING), Buffer.from('\r\n')]), true],
+  ['complete but has no checksum', Buffer.concat([FLUSHED_DATA, EMPTY_FINAL_BLOCK]), true],
   ['partly zeroed', createDamagedData(), false],
   ['truncated', deflateSync(DRAWING).subarray(0, 2000), false],
 ])('a page whose content is %s', async (_, bytes, expected) => {

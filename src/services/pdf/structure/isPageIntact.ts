@@ -16,6 +16,9 @@ const FONT_PARTS = ['DescendantFonts', 'FontDescriptor', 'FontFile', 'FontFile2'
 /** Some programs count a line ending or padding in a stream's length. */
 const PADDING_BYTES = [0, 10, 13, 32];
 const MAX_PADDING_COUNT = 3;
+/** A flush and an empty final block. Illustrator can end a complete stream so, with no checksum. */
+const BARE_ENDING = [0, 0, 0xff, 0xff, 3, 0];
+const ZLIB_HEADER_BYTES = 2;
 /** A lost disk or download block reads as zeros. */
 const ZERO_BLOCK_LENGTH = 512;
 /** Image codes that have no checksum, and never produce a block of zeros. JPEG can. */
@@ -42,8 +45,12 @@ async function inflateStream(
   bytes: Uint8Array,
   onChunk?: (chunk: Uint8Array) => void,
 ): Promise<void> {
-  const input = new Blob([bytes as BlobPart]).stream();
-  const reader = input.pipeThrough(new DecompressionStream('deflate')).getReader();
+  const hasChecksum = bytes.subarray(-BARE_ENDING.length).join() !== BARE_ENDING.join();
+  const input = new Blob([
+    bytes.subarray(hasChecksum ? 0 : ZLIB_HEADER_BYTES) as BlobPart,
+  ]).stream();
+  const inflater = new DecompressionStream(hasChecksum ? 'deflate' : 'deflate-raw');
+  const reader = input.pipeThrough(inflater).getReader();
   for (let read = await reader.read(); !read.done; read = await reader.read())
     onChunk?.(read.value);
 }
