@@ -25,6 +25,9 @@ const deferredLists = new WeakMap<object, Map<string, DeferredList>>();
 export const getDeferredList = (parent: object, key: string): DeferredList | undefined =>
   deferredLists.get(parent)?.get(key);
 
+/** It stays true after they are parsed. */
+export const hasDeferredLists = (parent: object): boolean => deferredLists.has(parent);
+
 /** It parses nothing. */
 export const isDeferrableList = (parent: object, key: string): boolean =>
   isDeferrableKey(key) &&

@@ -2,7 +2,7 @@ import type { Chunk } from '@/types/storage.types';
 import type { Steps } from '@/types/tasks.types';
 
 import { allChunks, CHUNK_LIST, CHUNK_SIZE } from './chunks';
-import { getDeferredList, isDeferrableList } from './deferredLists';
+import { getDeferredList, hasDeferredLists, isDeferrableList } from './deferredLists';
 
 const NUMBER_SIZE = 20;
 const PUNCTUATION_SIZE = 3;
@@ -37,10 +37,9 @@ function getKeySize(key: string): number {
 function getListFreeSize(value: unknown): number | null {
   if (typeof value === 'string') return value.length + PUNCTUATION_SIZE;
   if (typeof value !== 'object' || value === null) return NUMBER_SIZE;
-  if (Array.isArray(value)) return null;
+  if (Array.isArray(value) || hasDeferredLists(value)) return null;
   let size = 0;
   for (const key in value) {
-    if (isDeferrableList(value, key)) return null;
     const fieldSize = getListFreeSize((value as Fields)[key]);
     if (fieldSize === null) return null;
     size += getKeySize(key) + fieldSize;
