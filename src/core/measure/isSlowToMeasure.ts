@@ -5,7 +5,7 @@ import type { Sheet } from '@/types/drawing.types';
 const LAYER_COST = 25;
 /** In vertices. About 50 ms without a JIT. */
 const MAX_BLOCKING_COST = 8000;
-/** This much stored text of small layers costs as much to parse and measure as one vertex. */
+/** An estimate of the stored characters per unit of cost, for small layers, which cost the most. */
 const CHARACTERS_PER_VERTEX_COST = 50;
 
 function estimateCost(sheet: Sheet): number {

@@ -7,7 +7,7 @@ import { deferList, isDeferrableKey } from './deferredLists';
 import { linkChunks } from './linkChunks';
 import { decoded, expectIntact } from './UnreadableError';
 
-/** In characters. A deferred list is parsed without yielding, in about 70 ms at this size. */
+/** In characters. A deferred list is parsed without yielding, so a larger one is parsed at once. */
 const MAX_DEFERRED_SIZE = 2_000_000;
 
 type Fields = Record<string, unknown>;
