@@ -1,5 +1,5 @@
 // Lengths in walls/ and rooms/ are millimetres of the building.
-import { boxesMeet, boxHolds } from '@/core/geometry/boxes';
+import { boxHolds } from '@/core/geometry/boxes';
 import type { Box, Point } from '@/types/geometry.types';
 
 import { indexItems } from '../collections';
@@ -14,6 +14,8 @@ export interface Band extends Box {
 }
 
 const X_AXIS = { x: 1, y: 0 };
+/** Bands that share an edge must meet, whatever their floating-point error. */
+const ROUNDING_ERROR = 1e-6;
 
 export const toAxisFrame = (axis: Axis, { x, y }: Point): Point => ({
   x: x * axis.x + y * axis.y,
@@ -42,7 +44,7 @@ export const getBandEnds = ({ axis, minX, minY, maxX, maxY }: Band): Point[] =>
 export const getBandFaces = ({ axis, minX, minY, maxX, maxY }: Band): Band[] =>
   [minY, maxY].map((y) => ({ axis, minX, minY: y, maxX, maxY: y }));
 
-export const getBandBounds = (band: Band): Box => projectBand(X_AXIS, band);
+export const getBandBounds = (band: Band): Box => getOrientedBounds(toOrientedBox(band));
 export const getBandLength = (band: Box): number => band.maxX - band.minX;
 export const getBandThickness = (band: Box): number => band.maxY - band.minY;
 
@@ -121,13 +123,50 @@ export const combineSearches =
   (band) =>
     searches.flatMap((search) => search(band));
 
+/** A band by its centre and half sizes, in which form a search compares it without allocating. */
+interface OrientedBox extends Point {
+  cosine: number;
+  sine: number;
+  halfLength: number;
+  halfThickness: number;
+}
+
+const toOrientedBox = ({ axis, minX, minY, maxX, maxY }: Band): OrientedBox => ({
+  x: ((minX + maxX) * axis.x - (minY + maxY) * axis.y) / 2,
+  y: ((minX + maxX) * axis.y + (minY + maxY) * axis.x) / 2,
+  cosine: axis.x,
+  sine: axis.y,
+  halfLength: (maxX - minX) / 2 + ROUNDING_ERROR,
+  halfThickness: (maxY - minY) / 2 + ROUNDING_ERROR,
+});
+
+function getOrientedBounds({ x, y, cosine, sine, halfLength, halfThickness }: OrientedBox): Box {
+  const halfWidth = halfLength * Math.abs(cosine) + halfThickness * Math.abs(sine);
+  const halfHeight = halfLength * Math.abs(sine) + halfThickness * Math.abs(cosine);
+  return { minX: x - halfWidth, minY: y - halfHeight, maxX: x + halfWidth, maxY: y + halfHeight };
+}
+
+/** Half of the separating axis test: neither axis of `a` separates it from `b`. */
+function overlapsOnAxes(a: OrientedBox, b: OrientedBox): boolean {
+  const cosine = Math.abs(a.cosine * b.cosine + a.sine * b.sine);
+  const sine = Math.abs(a.sine * b.cosine - a.cosine * b.sine);
+  return (
+    Math.abs((b.x - a.x) * a.cosine + (b.y - a.y) * a.sine) <=
+      a.halfLength + b.halfLength * cosine + b.halfThickness * sine &&
+    Math.abs((b.y - a.y) * a.cosine - (b.x - a.x) * a.sine) <=
+      a.halfThickness + b.halfLength * sine + b.halfThickness * cosine
+  );
+}
+
 export function indexBands<Item extends Band>(items: readonly Item[]): BandSearch<Item> {
-  const search = indexItems(items, getBandBounds);
-  // The separating axis test.
-  return (band) =>
-    search(getBandBounds(band)).filter(
-      (item) =>
-        boxesMeet(band, projectBand(band.axis, item)) &&
-        boxesMeet(item, projectBand(item.axis, band)),
-    );
+  const entries = items.map((item) => ({ item, box: toOrientedBox(item) }));
+  const search = indexItems(entries, ({ box }) => getOrientedBounds(box));
+  return (band) => {
+    const zone = toOrientedBox(band);
+    const found: Item[] = [];
+    for (const { item, box } of search(getOrientedBounds(zone))) {
+      if (overlapsOnAxes(zone, box) && overlapsOnAxes(box, zone)) found.push(item);
+    }
+    return found;
+  };
 }
