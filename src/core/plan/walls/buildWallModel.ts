@@ -14,8 +14,9 @@ import {
 } from './axes';
 import { findBoxings, findFinishes, findGlazingFrames, findUnpairedFaces } from './completeWalls';
 import { estimateScale } from './estimateScale';
-import { findArcs, type Arc } from './findArcs';
+import { findArcs, getSegmentRange, type Arc } from './findArcs';
 import { findDoors, removeLeaves, type Door } from './findDoors';
+import { findLettering } from './findLettering';
 import { findOpenings } from './findOpenings';
 import { findPatterns } from './findPatterns';
 import { findMixedPairs, findSpans, findThresholds } from './findSpans';
@@ -70,7 +71,12 @@ function buildAtScale(
   const tolerance = Math.max(MIN_TOLERANCE, COORDINATE_ERROR * scale);
   const arcs = pixelArcs.map((arc) => scaleArc(arc, scale));
 
-  const mergedLines = mergeLines(geometry, arcs, scale, tolerance);
+  const mergedLines = mergeLines(
+    geometry,
+    [...arcs.map(getSegmentRange), ...findLettering(geometry, scale)],
+    scale,
+    tolerance,
+  );
   const isOverLimit = isTooDense(mergedLines);
   const allLines = isOverLimit ? [] : mergedLines;
   const { dashes, hatching } = findPatterns(allLines, tolerance);

@@ -49,7 +49,9 @@ const MIN_DASHED_SWEEP = (60 * Math.PI) / 180;
 /** As a fraction of the radius or the arc length, whichever is smaller. */
 const MAX_RADIAL_ERROR = 0.03;
 
-const getSegmentRange = ({ firstSegment, points }: Arc): [start: number, end: number] => [
+export type SegmentRange = [start: number, end: number];
+
+export const getSegmentRange = ({ firstSegment, points }: Arc): SegmentRange => [
   firstSegment,
   firstSegment + points.length - 1,
 ];
