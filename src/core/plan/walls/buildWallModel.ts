@@ -12,20 +12,23 @@ import {
   type Band,
   type BandSearch,
 } from './axes';
-import { findBoxings, findFinishes, findGlazingFrames, findUnpairedFaces } from './completeWalls';
+import { findBoxings, findFinishes, findGlazingFrames } from './completeWalls';
 import { estimateScale } from './estimateScale';
 import { findArcs, getSegmentRange, type Arc } from './findArcs';
 import { findDoors, removeLeaves, type Door } from './findDoors';
+import { findJunctions } from './findJunctions';
 import { findLettering } from './findLettering';
 import { findOpenings } from './findOpenings';
 import { findPatterns } from './findPatterns';
 import { findMixedPairs, findSpans, findThresholds } from './findSpans';
+import { findUnpairedFaces } from './findUnpairedFaces';
 import { isTooDense } from './isTooDense';
 import { mergeLines, type Line } from './mergeLines';
 import { mergeLayerPens } from './mergeLayerPens';
 import { isCertainOpening, type Opening } from './openings';
 import { selectWalls } from './selectWalls';
 import { crossesWall, isInWalls, isTick } from './stripNetworks';
+import { findSlits } from './wallBreaks';
 
 /** What a page's paths mean, in millimetres of the building. */
 export interface WallModel {
@@ -71,12 +74,8 @@ function buildAtScale(
   const tolerance = Math.max(MIN_TOLERANCE, COORDINATE_ERROR * scale);
   const arcs = pixelArcs.map((arc) => scaleArc(arc, scale));
 
-  const mergedLines = mergeLines(
-    geometry,
-    [...arcs.map(getSegmentRange), ...findLettering(geometry, scale)],
-    scale,
-    tolerance,
-  );
+  const skipped = [...arcs.map(getSegmentRange), ...findLettering(geometry, scale)];
+  const mergedLines = mergeLines(geometry, skipped, scale, tolerance);
   const isOverLimit = isTooDense(mergedLines);
   const allLines = isOverLimit ? [] : mergedLines;
   const { dashes, hatching } = findPatterns(allLines, tolerance);
@@ -103,6 +102,8 @@ function buildAtScale(
   const searchWalls = indexBands([
     ...cores,
     ...faces,
+    ...findSlits(cores, searchCores),
+    ...findJunctions(cores, searchCores),
     ...findFinishes(lines, searchCores, selection),
     ...findBoxings(partitions, searchCores, selection),
     ...findGlazingFrames(partitions, indexBands(faces), searchCores),

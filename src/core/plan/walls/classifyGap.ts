@@ -8,10 +8,11 @@ import {
   MAX_DOORWAY_WIDTH,
   type GapContext,
 } from './gapSymbols';
-import { MAX_PARTITION_THICKNESS } from './stripNetworks';
+import { hasBypassPanels, hasFoldingPanels } from './panelDoors';
+import { MAX_PARTITION_THICKNESS, MAX_WINDOW_WIDTH } from './stripNetworks';
 
 /**
- * - `door`: a gap in a wall, with a swing or a leaf.
+ * - `door`: a gap in a wall, with a swing, a leaf, or folding or bypass panels.
  * - `window`: a gap in a wall, or its reveal, with lines along it.
  * - `doorway`: a bare gap between two wall ends, or one under a dashed lintel.
  * - `glazing`: lines along a gap that ends at a corner. They may be the front of a bath.
@@ -36,6 +37,11 @@ const countLinedFaces = (gap: Gap, context: GapContext): number =>
 
 const isBesideWindow = (gap: Gap, context: GapContext): boolean =>
   countSpanningLines(expandBand(gap, 0, MAX_REVEAL_DEPTH), context) >= MIN_WINDOW_LINE_COUNT;
+
+const isPanelDoor = (gap: Gap, { searchLines }: GapContext): boolean =>
+  !gap.isRecess &&
+  getBandLength(gap) <= MAX_WINDOW_WIDTH &&
+  (hasFoldingPanels(gap, searchLines) || hasBypassPanels(gap, searchLines));
 
 function classifyByDoor(gap: Gap, context: GapContext): OpeningKind | null {
   const [near, far] = gap.returnCounts;
@@ -82,6 +88,7 @@ function classifyByShape(gap: Gap): OpeningKind | null {
 
 /** Classifies a gap that has no door swing. */
 export function classifyGap(gap: Gap, context: GapContext): OpeningKind | null {
+  if (isPanelDoor(gap, context)) return 'door';
   if (isFromPier(gap) && Math.max(...gap.returnCounts) > 0) return null;
   // The floor runs between two columns, up to the wall or the glazing behind them.
   if (

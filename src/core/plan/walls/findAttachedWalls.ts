@@ -14,6 +14,7 @@ import {
   type BandSearch,
 } from './axes';
 import { isClosedRectangle, MAX_COLUMN_SIDE } from './deepStrips';
+import { findAnchoredPartitions, MIN_SPANNING_LENGTH } from './findAnchoredPartitions';
 import type { Door } from './findDoors';
 import { MIN_STUD_THICKNESS, type Strip } from './findStrips';
 import {
@@ -40,8 +41,6 @@ const MIN_COLUMN_SIDE = 150;
 const MIN_WINDOW_LENGTH = 500;
 const MAX_JAMB_LENGTH = 900;
 const FRAME_WIDTH = 100;
-/** Longer than the kerb of a shower. */
-const MIN_SPANNING_LENGTH = 1500;
 
 const isStudWallThick = (strip: Strip): boolean =>
   getBandThickness(strip) >= MIN_STUD_THICKNESS &&
@@ -143,8 +142,13 @@ export function findAttachedWalls({
         (wallPens.has(strip.pen) && isDoorJamb(strip, searchKnown, searchFrames)),
     );
   const searchWalls = combineSearches(searchKnown, indexBands(blocks));
+  const partitionSet = new Set(partitions);
+  const candidates = surveys
+    .flatMap((survey) => survey.candidates)
+    .filter((strip) => partitionSet.has(strip) && !known.has(strip));
   return [
     ...blocks,
+    ...findAnchoredPartitions(candidates, searchWalls, searchFrames),
     ...partitions.filter(
       (strip) => wallPens.has(strip.pen) && isSpanningWall(strip, searchWalls, searchFrames),
     ),

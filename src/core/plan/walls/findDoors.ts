@@ -2,14 +2,8 @@ import { distanceBetween } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 import type { Pen } from '@/types/plan.types';
 
-import {
-  createEdgeBand,
-  createPointBand,
-  fromAxisFrame,
-  getBandLength,
-  toAxisFrame,
-  type BandSearch,
-} from './axes';
+import { findMaxBy } from '../collections';
+import { createPointBand, getBandLength, isInBand, toAxisFrame, type BandSearch } from './axes';
 import type { Arc } from './findArcs';
 import { MAX_WALL_THICKNESS, MIN_WALL_THICKNESS } from './findStrips';
 import { createLine, type Line } from './mergeLines';
@@ -31,7 +25,10 @@ const MAX_SWING_RADIUS = 1500;
 const MIN_ROOM_DOOR_WIDTH = 550;
 const MIN_SWEEP = (20 * Math.PI) / 180;
 const MAX_SWEEP = (190 * Math.PI) / 180;
-const MAX_SWEEP_ERROR = (40 * Math.PI) / 180;
+/** As a fraction of the swing's radius. */
+const MAX_CENTER_ERROR = 0.5;
+const MAX_ELLIPTICITY = 0.25;
+const MAX_LEAF_THICKNESS = 60;
 /** As a fraction of the door's width. */
 const LEAF_TOLERANCE = 0.13;
 
@@ -65,22 +62,36 @@ function createDoor(
   return { pen, hinge, width, tips, bareTips, leafLines };
 }
 
-/** A swing that is drawn by eye is not centred on its hinge, but its tips still make a right angle there. */
-function createRightAngledDoor(arc: Arc, searchLines: BandSearch<Line>): Door {
-  const chord = createEdgeBand({ from: arc.points[0], to: arc.points[arc.points.length - 1] });
-  const halfLength = getBandLength(chord) / 2;
-  const side = Math.sign(toAxisFrame(chord.axis, arc.center).y - chord.minY);
-  const hinge = fromAxisFrame(chord.axis, chord.minX + halfLength, chord.minY + side * halfLength);
-  return createDoor(arc, hinge, Math.SQRT2 * halfLength, searchLines);
+/**
+ * The centre of a short, elliptical or freehand swing is not its hinge. The leaf shows the hinge:
+ * it leaves one tip squarely, and ends about as far from the other.
+ */
+function findHinge(
+  { center, radius, points }: Arc,
+  searchLines: BandSearch<Line>,
+): Point | undefined {
+  const tips = [points[0], points[points.length - 1]];
+  const hinges = tips.flatMap((tip, index) => {
+    const zone = createPointBand(tip, MAX_LEAF_THICKNESS);
+    return searchLines(zone)
+      .flatMap(({ from, to }) => (isInBand(zone, from) ? to : isInBand(zone, to) ? from : []))
+      .filter(
+        (hinge) =>
+          distanceBetween(hinge, center) <= MAX_CENTER_ERROR * radius &&
+          Math.abs(distanceBetween(hinge, tips[1 - index]) / distanceBetween(hinge, tip) - 1) <=
+            MAX_ELLIPTICITY,
+      );
+  });
+  return findMaxBy(hinges, (hinge) => -distanceBetween(hinge, center));
 }
 
 export const findDoors = (arcs: Arc[], searchLines: BandSearch<Line>): Door[] =>
   arcs.filter(isDoorSwing).map((arc) => {
     const door = createDoor(arc, arc.center, arc.radius, searchLines);
-    if (door.leafLines.length > 0 || Math.abs(arc.sweep - Math.PI / 2) > MAX_SWEEP_ERROR)
-      return door;
-    const rightAngled = createRightAngledDoor(arc, searchLines);
-    return rightAngled.leafLines.length > 0 ? rightAngled : door;
+    const hinge = door.leafLines.length === 0 && findHinge(arc, searchLines);
+    return hinge
+      ? createDoor(arc, hinge, distanceBetween(hinge, arc.points[0]), searchLines)
+      : door;
   });
 
 /** False for the face of a wall that the open door lies against. */

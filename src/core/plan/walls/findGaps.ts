@@ -30,7 +30,7 @@ export interface Gap extends Band {
 }
 
 /** A shorter gap is the inside of a junction, or too narrow to walk through. */
-const MIN_OPENING_WIDTH = 380;
+export const MIN_OPENING_WIDTH = 380;
 /** Past this distance, the wall continues as another strip, which has gaps of its own. */
 const MAX_JUNCTION_DEPTH = 700;
 /** Most rays end within the first of these. The last is the widest opening. */

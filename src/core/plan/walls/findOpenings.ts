@@ -12,11 +12,13 @@ import {
 } from './axes';
 import { classifyGap } from './classifyGap';
 import { closeDoors } from './closeDoors';
+import { findCornerWindows } from './findCornerWindows';
 import type { Door } from './findDoors';
 import { castWall, type Gap } from './findGaps';
 import { findSwings, MAX_DOORWAY_WIDTH, type GapContext } from './gapSymbols';
 import { MAX_FURNITURE_LENGTH } from './keepWallContours';
 import { toOpening, type Opening, type OpeningContext } from './openings';
+import { findReveals } from './wallBreaks';
 
 const MAX_PIER_THICKNESS = 620;
 const MIN_WALL_LENGTH = 700;
@@ -73,10 +75,15 @@ export function findOpenings(
     combineSearches(searchWalls, indexBands([...doorGaps])),
   );
 
+  const windows = [
+    ...findReveals(sources, searchWalls, context.searchLines),
+    ...findCornerWindows(sources, context),
+  ];
   const searchBarriers = combineSearches(searchWalls, searchPartitions);
   return [
     ...[...doorGaps].map((gap) => toOpening(gap, 'door')),
     ...swings,
+    ...windows.map((band) => toOpening(band, 'window')),
     ...otherGaps.flatMap((gap) => {
       const kind = classifyGap(gap, context);
       return kind ? toOpening(gap, kind) : [];

@@ -1,5 +1,6 @@
 import { groupBy, indexItems } from '../collections';
 import { expandBand, getBandLength, getParallelCoverage, indexBands } from './axes';
+import { findDimensionLines } from './findDimensionLines';
 import { groupByPenAndAxis, groupCollinear, type Line } from './mergeLines';
 import { indexJoins } from './removeVoids';
 
@@ -97,7 +98,7 @@ function findDemolishedFills(lines: Line[], dashes: Set<Line>, tolerance: number
   });
 }
 
-/** The lines that are part of a dashed line or of hatching, and so are not the face of a wall. */
+/** The lines that are not the face of a wall. `hatching` includes the dimension lines. */
 export function findPatterns(
   lines: Line[],
   tolerance: number,
@@ -124,6 +125,8 @@ export function findPatterns(
     );
     for (const line of findHatching(solid, tolerance, isMainAxis)) hatching.add(line);
   }
+  const plainStrokes = strokes.filter((line) => !hatching.has(line));
+  for (const line of findDimensionLines(plainStrokes, tolerance)) hatching.add(line);
   for (const edge of findDemolishedFills(lines, dashes, tolerance)) dashes.add(edge);
   return { dashes, hatching };
 }

@@ -28,7 +28,7 @@ export interface GapContext {
   searchWalls: BandSearch<Band>;
 }
 
-const FRAME_WIDTH = 140;
+export const FRAME_WIDTH = 140;
 export const MAX_DOORWAY_WIDTH = 1300;
 /** A line that passes an opening's end by more than this is a grid or dimension line. */
 const MAX_SILL_OVERHANG = 300;
@@ -118,13 +118,18 @@ export function countSpanningLines(zone: Band, { searchLines, searchWalls }: Gap
       !isInWalls(line, searchWalls) &&
       (line.minX >= zone.minX - MAX_SILL_OVERHANG || line.maxX <= zone.maxX + MAX_SILL_OVERHANG),
   );
-  const width = getBandLength(zone);
-  if (getCoveredLength(lines, zone) < 0.8 * width) return 0;
+  return getCoveredLength(lines, zone) < 0.8 * getBandLength(zone)
+    ? 0
+    : countLinesAlong(zone, lines);
+}
+
+/** How many times `lines` cover the length of `zone`. Coincident lines count once. */
+export function countLinesAlong(zone: Band, lines: Line[]): number {
   let total = 0;
   for (const collinear of groupBy(lines, (line) => Math.round(line.offset / 5)).values()) {
     total += getCoveredLength(collinear, zone);
   }
-  return Math.round(total / width);
+  return Math.round(total / getBandLength(zone));
 }
 
 /** A panel as wide as `gap` that is drawn beside it, or partly slid out of it. */

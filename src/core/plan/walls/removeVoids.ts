@@ -53,11 +53,16 @@ export function isHatched(strip: Strip, searchLines: BandSearch<Line>): boolean 
   const { axis, minY, maxY } = strip;
   const reach = Math.min(HATCH.sampleLength, getBandLength(strip)) / 2;
   const y = (minY + maxY) / 2;
+  // An axis or a layer's line may divide a hatched wall into several strips.
+  const maxDepth = Math.max(MAX_WALL_THICKNESS, getBandThickness(strip) + TOUCH_DISTANCE);
   const spansFaces = (line: Line): boolean => {
     const sine = Math.abs(cross(line.axis, axis));
     if (sine < HATCH.minSine || sine > HATCH.maxSine) return false;
     const extent = projectBand(axis, line);
-    return Math.abs(extent.minY - minY) + Math.abs(extent.maxY - maxY) < TOUCH_DISTANCE;
+    return (
+      Math.max(extent.minY - minY, maxY - extent.maxY) <= TOUCH_DISTANCE / 2 &&
+      getBandThickness(extent) <= maxDepth
+    );
   };
   // The strip may include a door's threshold or a window.
   const positions = new Set(

@@ -16,6 +16,7 @@ const MIN_SECONDARY_PURITY = 0.85;
 const MIN_WEIGHT_RATIO = 1.9;
 const MIN_FILL_PURITY = 0.3;
 const MIN_DOOR_PEN_PURITY = 0.4;
+const MIN_OUTLINE_OVERLAP = 0.4;
 const MIN_FURNITURE_FRACTION = 0.8;
 export const MIN_PLAN_WALL_LENGTH = 6000;
 
@@ -65,6 +66,10 @@ function isWallPen(candidate: PenSurvey, heavier: PenSurvey[]): boolean {
     : hasDoors && doors.length > 2 * knownDoorCount;
 }
 
+/** A heavy pen that mostly outlines filled walls also draws the walls that have no fill. */
+const isOutlinePen = ({ pen, overlap, length }: PenSurvey, { isHeavy }: SurveyContext): boolean =>
+  !pen.isFill && isHeavy(pen) && length > 0 && overlap >= MIN_OUTLINE_OVERLAP;
+
 /** Once heavier pens hold the doors, a doorless or much lighter pen must be nearly pure to draw only walls. */
 function isMixedPen({ pen, purity, doors }: PenSurvey, heavier: PenSurvey[]): boolean {
   const rivals =
@@ -76,6 +81,14 @@ function isMixedPen({ pen, purity, doors }: PenSurvey, heavier: PenSurvey[]): bo
         );
   const isSecondary = countDoors(rivals) >= MIN_DOOR_COUNT;
   return !pen.isFill && purity < (isSecondary ? MIN_SECONDARY_PURITY : MIN_WALL_PURITY);
+}
+
+/** True if an accepted pen draws nothing of a wall's size but walls. Irregular masonry has few pairs of faces. */
+export function isExclusivePen({ pen, purity, doors }: PenSurvey): boolean {
+  const hasDoors = doors.length >= MIN_DOOR_COUNT;
+  return pen.isFill
+    ? purity >= (hasDoors ? MIN_FILL_PURITY : MIN_PURE_PEN_PURITY)
+    : hasDoors && purity >= MIN_SECONDARY_PURITY;
 }
 
 /** Surveys each pen of `lines`, from the heaviest down, and accepts those that draw walls. */
@@ -93,7 +106,7 @@ export function selectPens(
   const linesByPen = [...groupBy(lines, (line) => line.pen)];
   for (const [pen, penLines] of linesByPen.sort(([a], [b]) => getPenRank(b) - getPenRank(a))) {
     let survey = surveyPen(penLines, context);
-    if (isWallPen(survey, accepted)) {
+    if (isWallPen(survey, accepted) || isOutlinePen(survey, context)) {
       if (isMixedPen(survey, accepted) && !context.isGeneralPen(pen)) {
         context.mixedPens.add(pen);
         survey = surveyPen(penLines, context);

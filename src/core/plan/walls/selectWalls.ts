@@ -6,8 +6,10 @@ import { expandBand, getBandLength, type Band, type BandSearch } from './axes';
 import { findAttachedWalls } from './findAttachedWalls';
 import type { Door } from './findDoors';
 import { MIN_STUD_THICKNESS, type Strip } from './findStrips';
+import { findWindowPiers } from './findWindowPiers';
 import type { Line } from './mergeLines';
 import {
+  isExclusivePen,
   MIN_PLAN_WALL_LENGTH,
   MIN_PURE_PEN_PURITY,
   MIN_WALL_PURITY,
@@ -23,10 +25,13 @@ export interface WallSelection {
   partitions: Strip[];
   /** The pens that draw little else than walls. */
   purePens: Set<Pen>;
+  /** The pens whose long lines are the faces of walls even without a parallel partner. */
+  exclusivePens: Set<Pen>;
   isHeavy(pen: Pen): boolean;
   isGeneralPen(pen: Pen): boolean;
 }
 
+const MIN_ISOLATED_WALL_LENGTH = 600;
 const MIN_STROKE_WALL_WIDTH = 40;
 const MIN_LETTERING_FRACTION = 0.75;
 
@@ -65,15 +70,26 @@ export function selectWalls(
 ): WallSelection {
   const context = createSurveyContext(lines, hatching, doors, searchLines);
   const { surveys, accepted } = selectPens(lines, context);
-  const walls = [
-    ...accepted.flatMap(({ networked }) => networked),
-    ...surveys.flatMap(({ evidentWalls }) => evidentWalls),
-  ];
   const partitions = surveys.flatMap((survey) =>
     survey.purity >= MIN_WALL_PURITY || accepted.includes(survey)
       ? [...new Set([...survey.partitions, ...survey.candidates])]
       : survey.partitions,
   );
+  const exclusive = accepted.filter(isExclusivePen);
+  const strokePens = new Set(accepted.map(({ pen }) => pen).filter(({ isFill }) => !isFill));
+  const plainLines = lines.filter((line) => !hatching.has(line));
+  const walls = [
+    ...accepted.flatMap(({ networked }) => networked),
+    ...exclusive
+      .flatMap(({ isolated }) => isolated)
+      .filter((strip) => strip.pen.isFill && getBandLength(strip) >= MIN_ISOLATED_WALL_LENGTH),
+    ...surveys.flatMap(({ evidentWalls }) => evidentWalls),
+    ...findWindowPiers(
+      plainLines.filter(({ pen }) => strokePens.has(pen)),
+      partitions,
+      context.searchWalls,
+    ),
+  ];
   const purePens = new Set(
     accepted.filter(({ purity }) => purity >= MIN_PURE_PEN_PURITY).map(({ pen }) => pen),
   );
@@ -87,13 +103,10 @@ export function selectWalls(
   });
   return {
     strips: [...new Set([...walls, ...attached])],
-    strokes: findStrokeWalls(
-      lines.filter((line) => !hatching.has(line)),
-      accepted,
-      scale,
-    ),
+    strokes: findStrokeWalls(plainLines, accepted, scale),
     partitions,
     purePens,
+    exclusivePens: new Set(exclusive.map(({ pen }) => pen)),
     isHeavy: context.isHeavy,
     isGeneralPen: context.isGeneralPen,
   };

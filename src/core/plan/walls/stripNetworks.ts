@@ -1,4 +1,5 @@
 import { boxAround, getBoxExtent } from '@/core/geometry/boxes';
+import { dot } from '@/core/geometry/vectors';
 
 import { findMaxBy, groupBy } from '../collections';
 import {
@@ -22,6 +23,7 @@ const MAX_SILL_OVERHANG = 150;
 const MIN_PIER = { length: 150, thickness: 90 };
 /** Two layers of plasterboard. */
 export const MAX_FINISH_THICKNESS = 34;
+const MAX_PERPENDICULAR_COSINE = 0.05;
 const MIN_LONG_STRIP = 900;
 export const MAX_PARTITION_THICKNESS = 260;
 
@@ -30,6 +32,13 @@ export const isSlender = (strip: Band): boolean =>
 
 export const areAligned = (a: Band, b: Band): boolean =>
   a.axis === b.axis && Math.abs(a.minY - b.minY) + Math.abs(a.maxY - b.maxY) < 2 * TOUCH_DISTANCE;
+
+export const shareFace = (a: Band, b: Band): boolean =>
+  a.axis === b.axis &&
+  Math.min(Math.abs(a.minY - b.minY), Math.abs(a.maxY - b.maxY)) <= TOUCH_DISTANCE;
+
+export const arePerpendicular = (a: Band, b: Band): boolean =>
+  Math.abs(dot(a.axis, b.axis)) < MAX_PERPENDICULAR_COSINE;
 
 /** The nearest aligned strip on each side of `pier`, if a window's lines run between the two. */
 export function findPiers(

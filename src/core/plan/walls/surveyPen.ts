@@ -52,6 +52,8 @@ export interface PenSurvey {
   length: number;
   /** The fraction of the pen's line length that is a face of `networked`. */
   purity: number;
+  /** The fraction of the pen's line length that is on the walls of heavier pens. */
+  overlap: number;
   /** The doors that are in this pen's strips and in no known wall. */
   doors: Door[];
 }
@@ -163,7 +165,10 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
   );
   const networked = networks.get(true)?.flat() ?? [];
 
-  const samples = lines.filter((line) => isNew(line) && context.isInBuilding(line));
+  const longLines = lines.filter(
+    (line) => getBandLength(line) >= MIN_SAMPLE_LENGTH && context.isInBuilding(line),
+  );
+  const samples = longLines.filter(isNew);
   const getMean = (getValue: (line: Line) => number): number =>
     sumOf(samples, (line) => getSampleWeight(line) * getValue(line)) /
       sumOf(samples, getSampleWeight) || 0;
@@ -199,6 +204,7 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
       getSampleWeight,
     ),
     purity: getMean(measurePairing(networked)),
+    overlap: 1 - sumOf(samples, getSampleWeight) / sumOf(longLines, getSampleWeight) || 0,
     doors: ownDoorways.map(({ door }) => door),
   };
 }
