@@ -31,6 +31,16 @@ describe('a WC of 2.16 m², whose wall stops 0.8 m short of the outer wall', () 
     expect(getSureArea(addToHouse(walls, leaf), tap)).toBeCloseTo(2.16, 1);
   });
 
+  test('is closed by a bifold door', () => {
+    const rings = [drawLine(1.3, 0.8, 1.58, 0.52), drawLine(1.58, 0.52, 1.3, 0.24)];
+    expect(getSureArea(addToHouse(walls, { rings, width: THIN }), tap)).toBeCloseTo(2.16, 1);
+  });
+
+  test('is closed by a bypass door', () => {
+    const rings = [drawLine(1.23, 0, 1.23, 0.42), drawLine(1.27, 0.38, 1.27, 0.8)];
+    expect(getSureArea(addToHouse(walls, { rings, width: THIN }), tap)).toBeCloseTo(2.16, 1);
+  });
+
   test('is closed by a dashed lintel', () => {
     const rings = [1.2, 1.3].map((x) => drawLine(x, 0, x, 0.8));
     const model = addToHouse(walls, { rings, width: THIN, isDashed: true });
@@ -82,4 +92,10 @@ test('a swing whose chords differ in width is one door', () => {
     width: THIN * (1 + (index % 2)),
   }));
   expect(createModel(chords).doors).toHaveLength(1);
+});
+
+test('a swing of 30° whose centre is 20 cm from its hinge has its leaf', () => {
+  const swing = drawArc([-0.2, -0.05], 1, 3, 27);
+  const rings = [swing, [[0, 0] as XY, swing[swing.length - 1]]];
+  expect(createModel([{ rings, width: THIN }]).doors[0].leafLines).toHaveLength(1);
 });

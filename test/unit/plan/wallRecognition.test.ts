@@ -1,0 +1,136 @@
+import { multiply } from '@/core/geometry/vectors';
+import { createPointBand } from '@/core/plan/walls/axes';
+import type { WallModel } from '@/core/plan/walls/buildWallModel';
+
+import {
+  drawArc,
+  drawHouse,
+  drawLine,
+  drawRectangle,
+  HEAVY,
+  THIN,
+  toPlanPixels,
+  WALL_COLOR,
+  type Rectangle,
+  type XY,
+} from '../../support/floorPlans';
+import { createModel } from '../../support/planGeometry';
+
+const createProbe = (model: WallModel, point: XY) =>
+  createPointBand(multiply(toPlanPixels(point), model.scale), 10);
+const hasWallAt = (model: WallModel, point: XY) =>
+  model.searchWalls(createProbe(model, point)).length > 0;
+const hasLineAt = (model: WallModel, point: XY) =>
+  model.searchLines(createProbe(model, point)).length > 0;
+const getOpeningKinds = (model: WallModel, point: XY) =>
+  model.searchOpenings(createProbe(model, point)).map(({ kind }) => kind);
+
+describe('annotations', () => {
+  const drawLetterD = (x: number): XY[] => [...drawArc([x, 0], 0.1, -90, 90), [x, -0.1]];
+
+  test('a word that is written as paths has no lines', () => {
+    const model = createModel([0, 0.15, 0.3].map((x) => ({ rings: [drawLetterD(x)] })));
+    expect(hasLineAt(model, [0.15, 0])).toBe(false);
+  });
+
+  test('a row of posts is not a word', () => {
+    const model = createModel(
+      [0, 0.3, 0.6].map((x) => ({ rings: [drawRectangle([x, 0, x + 0.2, 0.2])] })),
+    );
+    expect(hasLineAt(model, [0.3, 0.1])).toBe(true);
+  });
+
+  test('a dimension line with a tick at each end is not among the lines', () => {
+    const ticks = [0, 5].map((x) => drawLine(x - 0.05, 2.75, x + 0.05, 2.65));
+    const model = createModel([
+      ...drawHouse('hairline'),
+      { rings: [drawLine(0, 2.7, 5, 2.7), ...ticks], width: THIN },
+    ]);
+    expect(hasLineAt(model, [1, 2.7])).toBe(false);
+  });
+});
+
+describe('walls', () => {
+  test('the block where two walls meet is a wall', () => {
+    expect(hasWallAt(createModel(drawHouse('double line')), [-0.15, -0.15])).toBe(true);
+  });
+
+  test('a filled wall without parallel faces is a wall', () => {
+    const wedge: XY[] = [
+      [10, 0],
+      [11, 0],
+      [12, 4],
+      [10, 3],
+    ];
+    const model = createModel([...drawHouse('filled'), { rings: [wedge], color: WALL_COLOR }]);
+    expect(hasWallAt(model, [11.5, 2])).toBe(true);
+  });
+
+  test('a break of 20 cm in a wall is closed', () => {
+    const rings = [drawRectangle([8.9, 2, 11, 2.1]), drawRectangle([11.2, 2, 14, 2.1])];
+    const model = createModel([...drawHouse('filled'), { rings, color: WALL_COLOR }]);
+    expect(hasWallAt(model, [11.1, 2.05])).toBe(true);
+  });
+
+  describe('two blocks that are 70 cm deep, on a plan of one pen,', () => {
+    const blocks = [drawRectangle([8.9, 2, 10.4, 2.7]), drawRectangle([11.9, 2, 13.4, 2.7])];
+
+    test('are walls if a window is between them', () => {
+      const window = [2.2, 2.25, 2.3].map((y) => drawLine(10.4, y, 11.9, y));
+      const model = createModel([
+        ...drawHouse('hairline'),
+        { rings: [...blocks, ...window], width: THIN },
+      ]);
+      expect(hasWallAt(model, [12.6, 2.6])).toBe(true);
+    });
+
+    test('are furniture without a window', () => {
+      const model = createModel([...drawHouse('hairline'), { rings: blocks, width: THIN }]);
+      expect(hasWallAt(model, [12.6, 2.6])).toBe(false);
+    });
+  });
+
+  describe("a double line in the furniture's pen", () => {
+    const addDoubleLines = (...boxes: Rectangle[]) =>
+      createModel([...drawHouse('filled'), { rings: boxes.map(drawRectangle), width: THIN }]);
+
+    test('is a wall if it leads from wall to wall through a doorway', () => {
+      expect(hasWallAt(addDoubleLines([0, 2.6, 2, 2.7], [2.9, 2.6, 5, 2.7]), [1, 2.65])).toBe(true);
+    });
+
+    test('is not a wall if it has a free end', () => {
+      expect(hasWallAt(addDoubleLines([0, 2.6, 2, 2.7]), [1, 2.65])).toBe(false);
+    });
+
+    test('is not a wall at the depth of a counter from a wall', () => {
+      expect(hasWallAt(addDoubleLines([4.3, 0, 4.4, 4]), [4.35, 1])).toBe(false);
+    });
+  });
+});
+
+describe('windows', () => {
+  test('two windows that meet at a corner close it', () => {
+    const walls = [drawRectangle([8.9, 0, 11.5, 0.3]), drawRectangle([12.7, 1.5, 13, 5])];
+    const panes = [0.1, 0.15].map((offset): XY[] => [
+      [11.5, offset],
+      [13 - offset, offset],
+      [13 - offset, 1.5],
+    ]);
+    const model = createModel([
+      ...drawHouse('filled'),
+      { rings: walls, color: WALL_COLOR },
+      { rings: panes, width: THIN },
+    ]);
+    expect(getOpeningKinds(model, [12.85, 0.15])).toContain('window');
+  });
+
+  test("the reveal of a window that has the walls' pen is not floor", () => {
+    const piers = [drawRectangle([8.9, 2, 11, 2.4]), drawRectangle([12.5, 2, 14.5, 2.4])];
+    const frame = [2.1, 2.14, 2.18].map((y) => drawLine(11, y, 12.5, y));
+    const model = createModel([
+      ...drawHouse('double line'),
+      { rings: [...piers, ...frame], width: HEAVY },
+    ]);
+    expect(getOpeningKinds(model, [11.7, 2.35])).toContain('window');
+  });
+});
