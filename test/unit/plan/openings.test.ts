@@ -99,3 +99,28 @@ test('a swing of 30° whose centre is 20 cm from its hinge has its leaf', () => 
   const rings = [swing, [[0, 0] as XY, swing[swing.length - 1]]];
   expect(createModel([{ rings, width: THIN }]).doors[0].leafLines).toHaveLength(1);
 });
+
+test('a swing whose chords are written out of order is one door', () => {
+  const chords = [3, 0, 5, 2, 4, 1].map((index) =>
+    drawArc([0, 0], 0.8, 15 * index, 15 * (index + 1), 1),
+  );
+  const { doors } = createModel([{ rings: [...chords, drawLine(0, 0, 0.8, 0)], width: THIN }]);
+  expect(doors.map(({ width }) => Math.round(width))).toEqual([800]);
+});
+
+test('a line in a stippled area is not a door', () => {
+  const dots = Array.from({ length: 1600 }, (_, index) => {
+    const [x, y] = [0.047 * ((17 * index) % 40) - 0.5, 0.047 * Math.floor(index / 40) - 0.9];
+    return drawLine(x, y, x + 0.01, y + 0.01);
+  });
+  expect(createModel([{ rings: [...dots, drawLine(0, 0, 0.8, 0)], width: THIN }]).doors).toEqual(
+    [],
+  );
+});
+
+test('a sliding screen that is drawn partly open divides a room', () => {
+  const rings = [0, 1, 2, 3].map((index) =>
+    drawRectangle([0.8 * index, 2.6 + 0.04 * index, 0.8 * index + 1.3, 2.63 + 0.04 * index]),
+  );
+  expect(getSureArea(addToHouse([], { rings, width: THIN }), [3, 0.6])).toBeCloseTo(13, 1);
+});

@@ -134,3 +134,40 @@ describe('windows', () => {
     expect(getOpeningKinds(model, [11.7, 2.35])).toContain('window');
   });
 });
+
+describe('an archway is', () => {
+  test('a single dashed line between two corners', () => {
+    const walls: Rectangle[] = [
+      [8.9, 2, 11, 2.1],
+      [10.9, 2.1, 11, 5],
+      [12, 2, 15, 2.1],
+      [12, 2.1, 12.1, 5],
+    ];
+    const arch = { rings: [drawLine(11, 2.05, 12, 2.05)], width: THIN, isDashed: true };
+    const model = createModel([
+      ...drawHouse('filled'),
+      { rings: walls.map(drawRectangle), color: WALL_COLOR },
+      arch,
+    ]);
+    expect(getOpeningKinds(model, [11.5, 2.05])).toContain('archway');
+  });
+
+  test('the dashed head over a gap in a glazed partition', () => {
+    const screens = [drawRectangle([1, 2.6, 2, 2.68]), drawRectangle([3, 2.6, 4, 2.68])];
+    const head = [2.6, 2.68].map((y) => drawLine(2, y, 3, y));
+    const model = createModel([
+      ...drawHouse('filled'),
+      { rings: screens, width: THIN },
+      { rings: head, width: THIN, isDashed: true },
+    ]);
+    expect(getOpeningKinds(model, [2.5, 2.64])).toContain('archway');
+  });
+});
+
+test('staggered floorboards are not partitions', () => {
+  const rings = [0, 1, 2, 3].map((index) =>
+    drawLine(0.1 * (index % 2), 2.3 + 0.2 * index, 4.9, 2.3 + 0.2 * index),
+  );
+  const model = createModel([...drawHouse('filled'), { rings, width: THIN }]);
+  expect(model.searchPartitions(createProbe(model, [3, 2.6]))).toEqual([]);
+});

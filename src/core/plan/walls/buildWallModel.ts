@@ -20,6 +20,7 @@ import { findJunctions } from './findJunctions';
 import { findLettering } from './findLettering';
 import { findOpenings } from './findOpenings';
 import { findPatterns } from './findPatterns';
+import { findScatteredSwings } from './findScatteredSwings';
 import { findMixedPairs, findSpans, findThresholds } from './findSpans';
 import { findUnpairedFaces } from './findUnpairedFaces';
 import { isTooDense } from './isTooDense';
@@ -74,8 +75,10 @@ function buildAtScale(
   const tolerance = Math.max(MIN_TOLERANCE, COORDINATE_ERROR * scale);
   const arcs = pixelArcs.map((arc) => scaleArc(arc, scale));
 
-  const skipped = [...arcs.map(getSegmentRange), ...findLettering(geometry, scale)];
-  const mergedLines = mergeLines(geometry, skipped, scale, tolerance);
+  const isSkipped = new Uint8Array(geometry.penIndices.length);
+  for (const range of [...arcs.map(getSegmentRange), ...findLettering(geometry, scale)])
+    isSkipped.fill(1, ...range);
+  const mergedLines = mergeLines(geometry, isSkipped, scale, tolerance);
   const isOverLimit = isTooDense(mergedLines);
   const allLines = isOverLimit ? [] : mergedLines;
   const { dashes, hatching } = findPatterns(allLines, tolerance);
@@ -85,7 +88,18 @@ function buildAtScale(
       (line) => getBandLength(line) >= MIN_SYMBOL_LINE_LENGTH && !hatching.has(line),
     ),
   );
-  const doors = findDoors(arcs, searchLines);
+  const doors = findDoors(
+    [
+      ...arcs,
+      ...findScatteredSwings(
+        geometry,
+        isSkipped,
+        solidLines.filter((line) => !hatching.has(line)),
+        scale,
+      ),
+    ],
+    searchLines,
+  );
   const lines = removeLeaves(solidLines, doors);
 
   const selection = selectWalls(lines, hatching, doors, searchLines, scale);

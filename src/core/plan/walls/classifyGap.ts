@@ -2,6 +2,7 @@ import { expandBand, getBandFaces, getBandLength, getBandThickness } from './axe
 import type { Gap } from './findGaps';
 import {
   countSpanningLines,
+  hasDashedSpan,
   hasHingedLeaf,
   hasLintel,
   hasSlidingLeaf,
@@ -17,13 +18,13 @@ import { MAX_PARTITION_THICKNESS, MAX_WINDOW_WIDTH } from './stripNetworks';
  * - `doorway`: a bare gap between two wall ends, or one under a dashed lintel.
  * - `glazing`: lines along a gap that ends at a corner. They may be the front of a bath.
  * - `swing`: a door that is not between two walls. It may be a cubicle's.
- * - `archway`: a bare gap from a wall's end to a corner that is in line with it.
+ * - `archway`: a bare gap from a wall's end to a corner that is in line with it, or one dashed line.
  * - `passage`: a bare gap from a wall's end to the side of another wall.
  */
 export type OpeningKind =
   'door' | 'window' | 'doorway' | 'glazing' | 'swing' | 'archway' | 'passage';
 
-const MAX_PASSAGE_WIDTH = 2600;
+export const MAX_PASSAGE_WIDTH = 2600;
 const MAX_REVEAL_DEPTH = 300;
 const FACE_TOLERANCE = 15;
 const MIN_WINDOW_LINE_COUNT = 3;
@@ -42,6 +43,9 @@ const isPanelDoor = (gap: Gap, { searchLines }: GapContext): boolean =>
   !gap.isRecess &&
   getBandLength(gap) <= MAX_WINDOW_WIDTH &&
   (hasFoldingPanels(gap, searchLines) || hasBypassPanels(gap, searchLines));
+
+const isArch = (gap: Gap, context: GapContext): boolean =>
+  getBandLength(gap) <= MAX_DOORWAY_WIDTH && hasDashedSpan(gap, context);
 
 function classifyByDoor(gap: Gap, context: GapContext): OpeningKind | null {
   const [near, far] = gap.returnCounts;
@@ -102,5 +106,10 @@ export function classifyGap(gap: Gap, context: GapContext): OpeningKind | null {
     const hasSill = !isFromPier(gap) && countLinedFaces(gap, context) > 0;
     return hasSill && getBandThickness(gap) <= MAX_REVEAL_DEPTH ? 'window' : null;
   }
-  return classifyByDoor(gap, context) ?? classifyByLines(gap, context) ?? classifyByShape(gap);
+  return (
+    classifyByDoor(gap, context) ??
+    classifyByLines(gap, context) ??
+    classifyByShape(gap) ??
+    (isArch(gap, context) ? 'archway' : null)
+  );
 }

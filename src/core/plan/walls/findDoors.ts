@@ -8,6 +8,8 @@ import type { Arc } from './findArcs';
 import { MAX_WALL_THICKNESS, MIN_WALL_THICKNESS } from './findStrips';
 import { createLine, type Line } from './mergeLines';
 
+export type Swing = Omit<Arc, 'firstSegment'>;
+
 export interface Door {
   pen: Pen;
   hinge: Point;
@@ -32,7 +34,7 @@ const MAX_LEAF_THICKNESS = 60;
 /** As a fraction of the door's width. */
 const LEAF_TOLERANCE = 0.13;
 
-export const isDoorSwing = ({ radius, sweep }: Arc): boolean =>
+export const isDoorSwing = ({ radius, sweep }: Swing): boolean =>
   radius >= MIN_SWING_RADIUS &&
   radius <= MAX_SWING_RADIUS &&
   sweep >= MIN_SWEEP &&
@@ -43,7 +45,7 @@ export const isRoomDoor = (door: Door): boolean =>
   door.width >= MIN_ROOM_DOOR_WIDTH && door.leafLines.length > 0;
 
 function createDoor(
-  { pen, points }: Arc,
+  { pen, points }: Swing,
   hinge: Point,
   width: number,
   searchLines: BandSearch<Line>,
@@ -67,7 +69,7 @@ function createDoor(
  * it leaves one tip squarely, and ends about as far from the other.
  */
 function findHinge(
-  { center, radius, points }: Arc,
+  { center, radius, points }: Swing,
   searchLines: BandSearch<Line>,
 ): Point | undefined {
   const tips = [points[0], points[points.length - 1]];
@@ -85,7 +87,7 @@ function findHinge(
   return findMaxBy(hinges, (hinge) => -distanceBetween(hinge, center));
 }
 
-export const findDoors = (arcs: Arc[], searchLines: BandSearch<Line>): Door[] =>
+export const findDoors = (arcs: Swing[], searchLines: BandSearch<Line>): Door[] =>
   arcs.filter(isDoorSwing).map((arc) => {
     const door = createDoor(arc, arc.center, arc.radius, searchLines);
     const hinge = door.leafLines.length === 0 && findHinge(arc, searchLines);

@@ -10,14 +10,17 @@ import {
   type Band,
   type BandSearch,
 } from './axes';
-import { classifyGap } from './classifyGap';
+import { classifyGap, MAX_PASSAGE_WIDTH } from './classifyGap';
 import { closeDoors } from './closeDoors';
 import { findCornerWindows } from './findCornerWindows';
 import type { Door } from './findDoors';
-import { castWall, type Gap } from './findGaps';
-import { findSwings, MAX_DOORWAY_WIDTH, type GapContext } from './gapSymbols';
+import { castWall, MIN_OPENING_WIDTH, type Gap } from './findGaps';
+import { findSlidingScreens } from './findSlidingScreens';
+import { MIN_STUD_THICKNESS } from './findStrips';
+import { findSwings, hasLintel, MAX_DOORWAY_WIDTH, type GapContext } from './gapSymbols';
 import { MAX_FURNITURE_LENGTH } from './keepWallContours';
 import { toOpening, type Opening, type OpeningContext } from './openings';
+import { TOUCH_DISTANCE } from './stripNetworks';
 import { findReveals } from './wallBreaks';
 
 const MAX_PIER_THICKNESS = 620;
@@ -42,6 +45,22 @@ function findScreenGaps(
       getBandLength(gap) <= MAX_DOORWAY_WIDTH &&
       findSwings(gap, context).length === 0 &&
       getParallelCoverage(expandBand(gap, 0, MAX_PANE_OFFSET), context.searchLines) < 0.5,
+  );
+}
+
+/** The gaps in a glazed partition over which its head continues, dashed. */
+function findScreenDoorways(
+  partitions: Band[],
+  searchBarriers: BandSearch<Band>,
+  context: GapContext,
+): Gap[] {
+  const screens = partitions.filter(
+    (band) =>
+      getBandThickness(band) >= MIN_STUD_THICKNESS &&
+      context.searchDashes(expandBand(band, MIN_OPENING_WIDTH, TOUCH_DISTANCE)).length > 0,
+  );
+  return castBothWays(screens, searchBarriers).filter(
+    (gap) => gap.isAligned && getBandLength(gap) <= MAX_PASSAGE_WIDTH && hasLintel(gap, context),
   );
 }
 
@@ -83,11 +102,15 @@ export function findOpenings(
   return [
     ...[...doorGaps].map((gap) => toOpening(gap, 'door')),
     ...swings,
+    ...findSlidingScreens(partitions, searchWalls).map((band) => toOpening(band, 'swing')),
     ...windows.map((band) => toOpening(band, 'window')),
     ...otherGaps.flatMap((gap) => {
       const kind = classifyGap(gap, context);
       return kind ? toOpening(gap, kind) : [];
     }),
+    ...findScreenDoorways(partitions, searchBarriers, context).map((gap) =>
+      toOpening(gap, 'archway'),
+    ),
     ...findScreenGaps(partitions, searchBarriers, context).map((gap) => toOpening(gap, 'passage')),
   ];
 }

@@ -11,6 +11,7 @@ import {
   getBandFaces,
   getBandLength,
   getCoveredLength,
+  getParallelCoverage,
   isInBand,
   toAxisFrame,
   type Band,
@@ -19,7 +20,7 @@ import {
 import type { Door } from './findDoors';
 import type { Gap } from './findGaps';
 import type { Line } from './mergeLines';
-import { isInWalls, TOUCH_DISTANCE } from './stripNetworks';
+import { isInWalls, MAX_FINISH_THICKNESS, TOUCH_DISTANCE } from './stripNetworks';
 
 export interface GapContext {
   searchLines: BandSearch<Line>;
@@ -43,7 +44,7 @@ const SLIDING_LEAF = {
   minThickness: 15,
   maxThickness: 65,
 };
-const MIN_DASH_COVERAGE = 0.4;
+const MIN_DASH_COVERAGE = 0.3;
 const MIN_LEAF_SINE = Math.sin((12 * Math.PI) / 180);
 
 /** The doors whose closed leaves fill most of `gap`. */
@@ -161,10 +162,17 @@ export function hasSlidingLeaf(gap: Gap, { searchLines, searchDoors }: GapContex
   );
 }
 
+/** An arch or a beam is often a single dashed line from jamb to jamb. */
+export function hasDashedSpan(gap: Gap, { searchDashes }: GapContext): boolean {
+  const getCoverage = (zone: Band): number =>
+    getParallelCoverage(expandBand(zone, -TOUCH_DISTANCE, TOUCH_DISTANCE), searchDashes);
+  return getCoverage(gap) >= MIN_DASH_COVERAGE && getCoverage(gap.source) < MIN_DASH_COVERAGE;
+}
+
 /** A lintel or a high window is above the plan's cut, so both of the wall's faces continue dashed. */
 export function hasLintel(gap: Gap, { searchLines, searchDashes }: GapContext): boolean {
   return getBandFaces(gap).every((side) => {
-    const face = expandBand(side, -TOUCH_DISTANCE, TOUCH_DISTANCE);
+    const face = expandBand(side, -TOUCH_DISTANCE, MAX_FINISH_THICKNESS);
     const dashes = [...searchDashes(face), ...searchLines(face)].filter(
       (line) =>
         line.axis === gap.axis &&

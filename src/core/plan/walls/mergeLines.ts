@@ -4,7 +4,6 @@ import { groupBy } from '../collections';
 import { isWhite } from '../extraction/pens';
 import type { Edge } from '../planeMath';
 import { fromAxisFrame, type Axis, type Band } from './axes';
-import type { SegmentRange } from './findArcs';
 
 interface Piece {
   pen: Pen;
@@ -148,15 +147,13 @@ export const groupByPenAndAxis = <Item extends Piece>(items: Item[]): Item[][] =
     ...groupBy(ofPen, (item) => item.axis).values(),
   ]);
 
-/** `scale` is millimetres per picture pixel. The segments in `skipped` are left out. */
+/** `scale` is millimetres per picture pixel. `isSkipped` has a flag for each segment. */
 export function mergeLines(
   geometry: PlanGeometry,
-  skipped: SegmentRange[],
+  isSkipped: Uint8Array,
   scale: number,
   tolerance: number,
 ): Line[] {
-  const isSkipped = new Uint8Array(geometry.penIndices.length);
-  for (const range of skipped) isSkipped.fill(1, ...range);
   const lines: Line[] = [];
   for (const parallel of groupByPenAndAxis(alignSegments(geometry, isSkipped, scale, tolerance))) {
     for (const collinear of groupCollinear(parallel, tolerance)) {

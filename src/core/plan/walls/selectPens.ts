@@ -17,6 +17,7 @@ const MIN_WEIGHT_RATIO = 1.9;
 const MIN_FILL_PURITY = 0.3;
 const MIN_DOOR_PEN_PURITY = 0.4;
 const MIN_OUTLINE_OVERLAP = 0.4;
+const MIN_PARTITION_PEN_LENGTH = 30_000;
 const MIN_FURNITURE_FRACTION = 0.8;
 export const MIN_PLAN_WALL_LENGTH = 6000;
 
@@ -58,6 +59,12 @@ function isWallPen(candidate: PenSurvey, heavier: PenSurvey[]): boolean {
   const hasDoors = doors.length >= MIN_DOOR_COUNT;
   if (doors.length > MIN_DOOR_COUNT && purity >= MIN_DOOR_PEN_PURITY) return true;
   if (hasDoors && purity >= MIN_WALL_PURITY) return true;
+  if (
+    doors.length > 0 &&
+    length >= MIN_PARTITION_PEN_LENGTH &&
+    candidate.getPartitionPurity() >= MIN_PURE_PEN_PURITY
+  )
+    return true;
   if (!isLighter)
     return purity >= MIN_WALL_PURITY || (hasDoors && doors.length >= knownDoorCount / 2);
   // A lighter pen may draw the partitions or the existing walls, but more often draws furniture.

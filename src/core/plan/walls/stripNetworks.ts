@@ -78,29 +78,38 @@ export function findPiers(
   });
 }
 
+/** The connected components of a graph. A neighbour that is not among `items` is ignored. */
+export function findComponents<Item>(
+  items: Item[],
+  findNeighbours: (item: Item) => Item[],
+): Item[][] {
+  const unvisited = new Set(items);
+  const components: Item[][] = [];
+  for (const first of unvisited) {
+    unvisited.delete(first);
+    const component = [first];
+    for (const item of component) {
+      for (const neighbour of findNeighbours(item)) {
+        if (unvisited.delete(neighbour)) component.push(neighbour);
+      }
+    }
+    components.push(component);
+  }
+  return components;
+}
+
 /** The connected components of `strips`. A window connects the piers on either side of it. */
 export function findNetworks(
   strips: Strip[],
   search: BandSearch<Strip>,
   searchLines: BandSearch<Line>,
 ): Strip[][] {
-  const unvisited = new Set(strips);
-  const networks: Strip[][] = [];
-  for (const first of unvisited) {
-    unvisited.delete(first);
-    const network = [first];
-    for (const strip of network) {
-      const piers =
-        getBandLength(strip) > MIN_PIER.length && getBandThickness(strip) > MIN_PIER.thickness
-          ? findPiers(strip, search, searchLines)
-          : [];
-      for (const neighbour of [...search(expandBand(strip, TOUCH_DISTANCE)), ...piers]) {
-        if (unvisited.delete(neighbour)) network.push(neighbour);
-      }
-    }
-    networks.push(network);
-  }
-  return networks;
+  return findComponents(strips, (strip) => [
+    ...search(expandBand(strip, TOUCH_DISTANCE)),
+    ...(getBandLength(strip) > MIN_PIER.length && getBandThickness(strip) > MIN_PIER.thickness
+      ? findPiers(strip, search, searchLines)
+      : []),
+  ]);
 }
 
 /** Larger than a tag, a fitting or a piece of furniture. */

@@ -15,6 +15,7 @@ import {
   type BandSearch,
 } from './axes';
 import { isClosedRectangle, isFitting, removeNiches } from './deepStrips';
+import { findBoards } from './findBoards';
 import type { Door } from './findDoors';
 import { findStrips, MAX_WALL_THICKNESS, MIN_WALL_THICKNESS, type Strip } from './findStrips';
 import { keepWallContours } from './keepWallContours';
@@ -54,6 +55,8 @@ export interface PenSurvey {
   purity: number;
   /** The fraction of the pen's line length that is on the walls of heavier pens. */
   overlap: number;
+  /** `purity`, with the boards and studs of the partitions counted as faces. */
+  getPartitionPurity(): number;
   /** The doors that are in this pen's strips and in no known wall. */
   doors: Door[];
 }
@@ -172,12 +175,14 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
   const getMean = (getValue: (line: Line) => number): number =>
     sumOf(samples, (line) => getSampleWeight(line) * getValue(line)) /
       sumOf(samples, getSampleWeight) || 0;
+  const getWallFraction = measurePairing(networked);
   const getPairedFraction = measurePairing(strips);
   const isPair = (strip: Strip): boolean =>
     strip.faces.every((face) => getPairedFraction(face) >= MIN_PAIRED_FRACTION);
   const isHatchPen = getMean((line) => Number(hatching.has(line))) > 0.5;
+  const boards = findBoards(strips);
   const isPartition = (strip: Strip): boolean =>
-    !isHatchPen && isPartitionShaped(strip) && isPair(strip);
+    !isHatchPen && !boards.has(strip) && isPartitionShaped(strip) && isPair(strip);
   const isEvidentWall = (strip: Strip): boolean =>
     (ownJambs.has(strip) || hatched.has(strip)) &&
     getBandLength(strip) >= MIN_DOOR_PARTITION_LENGTH;
@@ -203,8 +208,12 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
       networked.filter((strip) => isSlender(strip) && isPair(strip) && isNew(strip)),
       getSampleWeight,
     ),
-    purity: getMean(measurePairing(networked)),
+    purity: getMean(getWallFraction),
     overlap: 1 - sumOf(samples, getSampleWeight) / sumOf(longLines, getSampleWeight) || 0,
+    getPartitionPurity() {
+      const searchPartitions = indexBands(networked.filter(isPartition));
+      return getMean((line) => (isInWalls(line, searchPartitions) ? 1 : getWallFraction(line)));
+    },
     doors: ownDoorways.map(({ door }) => door),
   };
 }
