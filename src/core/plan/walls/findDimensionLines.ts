@@ -1,6 +1,6 @@
 import { cross } from '@/core/geometry/vectors';
 
-import { createPointBand, expandBand, getBandCenter, getBandLength, indexBands } from './axes';
+import { expandBand, getBandLength, indexBands } from './axes';
 import type { Line } from './mergeLines';
 
 const TICK = { minLength: 50, maxLength: 450, minSine: 0.6, maxSine: 0.88 };
@@ -11,17 +11,17 @@ const MAX_TICK_COUNT = 2;
 
 /** Finds the lines that have an oblique tick centred on each end. Hatching ends at a face instead. */
 export function findDimensionLines(lines: Line[], tolerance: number): Line[] {
-  const searchTicks = indexBands(
+  const searchTickCenters = indexBands(
     lines
       .filter(
         (line) => getBandLength(line) >= TICK.minLength && getBandLength(line) <= TICK.maxLength,
       )
-      .map((tick) => ({ ...createPointBand(getBandCenter(tick), 0), tick })),
+      .map((tick) => expandBand(tick, -getBandLength(tick) / 2, 0)),
   );
-  function hasTick(line: Line, minX: number): boolean {
-    const zone = expandBand({ ...line, minX, maxX: minX + MAX_OVERSHOOT }, tolerance);
-    const ticks = searchTicks(zone).filter(({ tick }) => {
-      const sine = Math.abs(cross(tick.axis, line.axis));
+  function hasTick({ axis, minY, maxY }: Line, minX: number): boolean {
+    const zone = expandBand({ axis, minX, minY, maxX: minX + MAX_OVERSHOOT, maxY }, tolerance);
+    const ticks = searchTickCenters(zone).filter((tick) => {
+      const sine = Math.abs(cross(tick.axis, axis));
       return sine >= TICK.minSine && sine <= TICK.maxSine;
     });
     return ticks.length > 0 && ticks.length <= MAX_TICK_COUNT;

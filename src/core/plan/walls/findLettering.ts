@@ -25,7 +25,8 @@ function findPolylines({ coordinates, penIndices }: PlanSegments): Shape[] {
   let polyline: Shape | undefined;
   penIndices.forEach((penIndex, index) => {
     const offset = 4 * index;
-    const [x, y] = [coordinates[offset], coordinates[offset + 1]];
+    const x = coordinates[offset];
+    const y = coordinates[offset + 1];
     const isJoined = x === coordinates[offset - 2] && y === coordinates[offset - 1];
     if (!isJoined || polyline?.penIndex !== penIndex) {
       const box = { minX: x, minY: y, maxX: x, maxY: y };
