@@ -12,14 +12,19 @@ import {
   type Rectangle,
   type XY,
 } from '../../support/floorPlans';
-import { createModel, createTag, outlineAt } from '../../support/planGeometry';
+import { createModel, createTag, getSureArea, outlineAt } from '../../support/planGeometry';
 
 const toModel = (point: XY) => multiply(toPlanPixels(point), 1000 * SHEET.metresPerPixel);
 
-test('a double line that runs from a wall far into a room makes it unsure', () => {
+test('a light double line that stops far from the opposite wall leaves a room whole and sure', () => {
   const partition = { rings: [drawRectangle([3.6, 0, 3.7, 2.2])], width: THIN };
   const model = createModel([...drawHouse('filled'), partition]);
-  expect(outlineAt(model, ROOMS.LIVING.tap).isUnsure).toBe(true);
+  expect(getSureArea(model, ROOMS.LIVING.tap)).toBeCloseTo(20, 1);
+});
+
+test('a wall that nearly divides a room makes it unsure', () => {
+  const wall = { rings: [drawRectangle([0, 2.4, 4.1, 2.5])], color: WALL_COLOR };
+  expect(outlineAt(createModel([...drawHouse('filled'), wall]), [3, 1]).isUnsure).toBe(true);
 });
 
 test('a stub wall leaves a room sure', () => {
@@ -58,10 +63,10 @@ test('a room that conflicts with its tag is unsure once another room confirms th
 });
 
 test('a doubtful room that measures its printed area is sure', () => {
-  const partition = { rings: [drawRectangle([3.6, 0, 3.7, 2.2])], width: THIN };
-  const model = createModel([...drawHouse('filled'), partition]);
-  const lines = createTag([2, 2.5], 'LIVING', '20.0 m²');
-  expect(outlineAt(model, ROOMS.LIVING.tap, { lines }).isUnsure).toBe(false);
+  const wall = { rings: [drawRectangle([0, 2.4, 4.1, 2.5])], color: WALL_COLOR };
+  const model = createModel([...drawHouse('filled'), wall]);
+  const lines = createTag([2, 1], 'LIVING', '12.0 m²');
+  expect(outlineAt(model, [3, 1], { lines }).isUnsure).toBe(false);
 });
 
 test.each([

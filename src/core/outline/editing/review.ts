@@ -1,7 +1,5 @@
-import { polygonCentroid } from 'd3-polygon';
-import polylabel from 'polylabel';
-
-import { getSignedArea, isInPolygon } from '@/core/geometry/polygons';
+import { findInteriorPoint } from '@/core/geometry/findInteriorPoint';
+import { getSignedArea } from '@/core/geometry/polygons';
 import { getOrCompute } from '@/core/measure/getOrCompute';
 import type { Sheet } from '@/types/drawing.types';
 import type { ProjectEdit } from '@/types/editing.types';
@@ -21,14 +19,10 @@ const MIN_NEW_SHARE = 0.5;
 const candidateCache = new WeakMap<Review, WeakMap<Sheet, EditableOutline[]>>();
 
 /** Gives `outline` the point from which a later change of the settings redraws it. */
-export function addSeed(outline: FoundOutline): EditableOutline {
-  const polygon = toPolygon(outline);
-  const rings = polygon.map((ring) => ring.map(({ x, y }): [number, number] => [x, y]));
-  const centroid = polygonCentroid(rings[0]);
-  const isInside = isInPolygon(polygon, { x: centroid[0], y: centroid[1] });
-  const [x, y] = isInside ? centroid : polylabel(rings);
-  return { ...outline, seed: { x, y } };
-}
+export const addSeed = (outline: FoundOutline): EditableOutline => ({
+  ...outline,
+  seed: findInteriorPoint(toPolygon(outline)),
+});
 
 /**
  * Removes the sheets that were deleted, or whose picture was replaced, since `review` searched them.

@@ -44,6 +44,7 @@ import { fitCurves } from './ringArcs';
  * - `ragged`: it has slots, as where it runs around furniture.
  * - `manyCorners`: it has more corners than a room of its size, as where it follows fittings.
  * - `island`: it surrounds something large.
+ * - `unlikely`: the boundary model rates its sides low, or sides within it high.
  */
 export type Doubt =
   | 'passage'
@@ -57,7 +58,8 @@ export type Doubt =
   | 'annex'
   | 'ragged'
   | 'manyCorners'
-  | 'island';
+  | 'island'
+  | 'unlikely';
 
 /** A duct is often one wall away from a door, so a small space needs its entrance closer. */
 const ENTRANCE = { distance: 220, smallDistance: 70, smallArea: 2.5 * SQUARE_METRE };
@@ -142,7 +144,7 @@ export function findDoubts(
     .filter(({ kind }) => kind === 'swing');
   const isAtBoundary = (point: Point): boolean =>
     getBoundaryDistance(region, point) < 2 * entranceDistance;
-  const checks: Record<Doubt, boolean> = {
+  const checks: Partial<Record<Doubt, boolean>> = {
     annex: seed !== undefined && isInAnnex(region, seed),
     passage: dividers.some(
       (band) =>

@@ -1,6 +1,6 @@
-import { boxAround, boxHolds } from '@/core/geometry/boxes';
+import { boxAround, boxHolds, getBoxCenter } from '@/core/geometry/boxes';
 import { multiply } from '@/core/geometry/vectors';
-import type { Point } from '@/types/geometry.types';
+import type { Box, Point } from '@/types/geometry.types';
 import type {
   FoundOutline,
   OutlineQuery,
@@ -21,6 +21,8 @@ import {
   matchesPrintedArea,
   type LabelledRoom,
 } from './judgeRoom';
+import { refineAllRooms } from './refineAllRooms';
+import { refineRoom } from './refineRoom';
 import { getRegionArea, SQUARE_METRE } from './regions';
 import { fitCurves } from './ringArcs';
 import { tracePiece } from './tracePiece';
@@ -67,6 +69,20 @@ function toOutline(
   return { ...outer, holes, name, printedArea, isUnsure };
 }
 
+/** The outer sensitivities ask for one rule, so the boundary model refines only the default. */
+function findRoom(model: WallModel, seed: Point, rule: DividerRule): ReturnType<typeof traceRoom> {
+  const traced = traceRoom(model, seed, rule);
+  if (rule !== 'betweenRooms') return traced;
+  return refineRoom(model, seed, typeof traced === 'string' ? null : traced) ?? traced;
+}
+
+function findAllRooms(model: WallModel, view: Box, rule: DividerRule): TracedRoom[] {
+  const traced = traceAllRooms(model, view, rule);
+  return (rule === 'betweenRooms' ? refineAllRooms(model, view, traced) : traced).filter(
+    ({ region }) => boxHolds(view, getBoxCenter(boxAround(region[0]))),
+  );
+}
+
 /** Returns null where the page's paths do not hold the walls, as on a scan. */
 export function outlineRoom(
   model: WallModel,
@@ -76,7 +92,7 @@ export function outlineRoom(
   if (!model.hasWalls) return null;
   const seed = multiply(query.seed, model.scale);
   if (!boxHolds(model.bounds, seed)) return { ok: false, failure: 'outside' };
-  const room = traceRoom(model, seed, getDividerRule(query.sensitivity));
+  const room = findRoom(model, seed, getDividerRule(query.sensitivity));
   const isSure = typeof room !== 'string' && room.doubts.length === 0;
   if (!isSure && model.imageBoxes.some((box) => boxHolds(box, seed))) return null;
   const createSuccess = (traced: TracedRoom): OutlineResult => ({
@@ -115,7 +131,7 @@ export function outlineAllRooms(
   query: RoomsQuery,
 ): FoundOutline[] {
   const view = scaleBox(query.box, model.scale);
-  const rooms = traceAllRooms(model, view, getDividerRule(query.sensitivity))
+  const rooms = findAllRooms(model, view, getDividerRule(query.sensitivity))
     .map((room) => labelRoom(room, model, lines))
     .filter(
       (room) => !room.doubts.includes('noEntrance') || room.name !== undefined || isRoomSized(room),

@@ -18,6 +18,7 @@ import type { Edge } from '../planeMath';
 export type Region = Point[][];
 
 export const SQUARE_METRE = 1e6;
+export const MIN_ROOM_AREA = 0.3 * SQUARE_METRE;
 
 /** Corners sharper than about 29° are cut off instead of mitred. */
 const MIN_MITRE_COSINE = -0.875;

@@ -1,11 +1,4 @@
-import {
-  boxAround,
-  boxesMeet,
-  boxHolds,
-  expandBox,
-  getBoxArea,
-  getBoxCenter,
-} from '@/core/geometry/boxes';
+import { boxAround, boxesMeet, expandBox, getBoxArea } from '@/core/geometry/boxes';
 import { boxInBoth } from '@/core/geometry/boxIndex';
 import { isInPolygon } from '@/core/geometry/polygons';
 import type { Box, Point } from '@/types/geometry.types';
@@ -35,7 +28,7 @@ import {
   splitFace,
   touchesBorder,
 } from './findSpaces';
-import { getRegionArea, getRegionDistance, SQUARE_METRE, type Region } from './regions';
+import { getRegionArea, getRegionDistance, MIN_ROOM_AREA, type Region } from './regions';
 import { fitToFaces } from './tidyRing';
 
 export interface TracedRoom {
@@ -48,7 +41,6 @@ export interface TracedRoom {
 /** Where a partition or an uncertain opening bounds a room. */
 export type DividerRule = 'outside' | 'betweenRooms' | 'always';
 
-const MIN_ROOM_AREA = 0.3 * SQUARE_METRE;
 const MAX_OPEN_ROOM_RADIUS = 11_000;
 const VIEW_MARGIN = 15_000;
 /** As a fraction of the page. */
@@ -96,7 +88,7 @@ const isAroundPlan = (region: Region, model: WallModel): boolean =>
   getBoxArea(boxAround(region[0])) > MIN_SHEET_FRAME_AREA * getBoxArea(model.bounds);
 
 /** The face of an opening, or of a wall that is one thick stroke, counts as a line. */
-function fitToLines(space: Region, model: WallModel): Region {
+export function fitToLines(space: Region, model: WallModel): Region {
   const searchBarriers = combineSearches(model.searchWalls, model.searchOpenings);
   const searchFaces = combineSearches(model.searchLines, (band) =>
     searchBarriers(band)
@@ -157,10 +149,11 @@ const findAllCores = (model: WallModel, window: Box, rule: DividerRule): RoomCor
     .filter((space) => getRegionArea(space) >= MIN_ROOM_AREA)
     .flatMap((space) => findCores(model, space, window, rule));
 
+/** The rooms that reach into `view`. */
 export function traceAllRooms(model: WallModel, view: Box, rule: DividerRule): TracedRoom[] {
   const window = boxInBoth(expandBox(view, VIEW_MARGIN), model.bounds);
   return findAllCores(model, window, rule)
-    .filter(({ cell }) => boxHolds(view, getBoxCenter(boxAround(cell[0]))))
+    .filter(({ cell }) => boxesMeet(view, boxAround(cell[0])))
     .flatMap((core) => finishRoom(model, core, window) ?? []);
 }
 

@@ -47,6 +47,8 @@ export interface WallModel {
   arcs: Arc[];
   /** The solid lines, without hatching. */
   searchLines: BandSearch<Line>;
+  /** The dashes and the hatching. */
+  searchPatterns: BandSearch<Line>;
   searchWalls: BandSearch<Band>;
   searchPartitions: BandSearch<Band>;
   /** Single lines from wall to wall. */
@@ -158,6 +160,7 @@ function buildAtScale(
     doors,
     arcs,
     searchLines,
+    searchPatterns: indexBands([...dashes, ...hatching]),
     searchWalls,
     searchPartitions: combineSearches(searchPartitions, indexBands(thresholds)),
     searchSpans: indexBands(spans),

@@ -1,0 +1,65 @@
+import { sumOf } from '@/core/results/statisticsOf';
+
+import { MIN_ROOM_AREA } from '../rooms/regions';
+import { applyEdit, findBestEdit } from './findBestEdit';
+import { FLAG } from './flags';
+import { getCell, getMaskArea, getNextSide, type CellMask, type Grid } from './grid';
+import { selectPart } from './improveMask';
+import { getSideMetres, getSoftplus, type Objective } from './objective';
+import { createScoreTable } from './scoreTable';
+import { findBoundarySides } from './traceMask';
+
+export interface Rating {
+  /** The negative log-likelihood of the sides on the outline and within it, per metre of the outline. */
+  cost: number;
+  /** The length of the outline that has no line and no barrier, in metres. */
+  openMetres: number;
+  /** The fraction of the area that would go if the sides within it were somewhat likelier boundaries. */
+  doubtfulFraction: number;
+}
+
+const PERTURBATION = { logit: 2.5, interiorFactor: 3 };
+
+function findInteriorSides(grid: Grid, mask: CellMask): number[] {
+  const sides: number[] = [];
+  for (let side = 0; side < 4 * grid.cellCount; side++) {
+    if (mask[getCell(side)] && mask[getCell(getNextSide(grid, side))]) sides.push(side);
+  }
+  return sides;
+}
+
+function getDoubtfulFraction(
+  { raster: { grid }, logits, terms, seedCell }: Objective,
+  mask: CellMask,
+  interiorSides: number[],
+): number {
+  const boundary = terms.boundary.slice();
+  const interior = terms.interior.slice();
+  for (const side of interiorSides) {
+    boundary[side] = -getSoftplus(-logits[side] - PERTURBATION.logit) * getSideMetres(grid, side);
+    interior[side] *= PERTURBATION.interiorFactor;
+  }
+  const table = createScoreTable(grid, { ...terms, boundary, interior });
+  const reduced = applyEdit(grid, mask, findBestEdit(grid, table, mask, 0));
+  const area = getMaskArea(grid, selectPart(grid, reduced, seedCell));
+  return area < MIN_ROOM_AREA ? 0 : 1 - area / getMaskArea(grid, mask);
+}
+
+export function rateMask(objective: Objective, mask: CellMask): Rating {
+  const { terms } = objective;
+  const { grid, flags, lines } = objective.raster;
+  const getMetres = (side: number): number => getSideMetres(grid, side);
+  const sides = findBoundarySides(grid, mask);
+  const interiorSides = findInteriorSides(grid, mask);
+  const score =
+    sumOf(sides, (side) => terms.boundary[side]) +
+    sumOf(interiorSides, (side) => terms.interior[side]);
+  const openSides = sides.filter(
+    (side) => !lines[side] && flags[getNextSide(grid, side)] & FLAG.floor,
+  );
+  return {
+    cost: -score / sumOf(sides, getMetres),
+    openMetres: sumOf(openSides, getMetres),
+    doubtfulFraction: getDoubtfulFraction(objective, mask, interiorSides),
+  };
+}
