@@ -11,6 +11,7 @@ import {
 import { correctLayers, listOutlines } from '@/core/outline/editing/layerOutlines';
 import { findOutlineAt } from '@/core/outline/editing/outlinePolygons';
 import { listCandidates } from '@/core/outline/editing/review';
+import { findSharedWalls } from '@/core/outline/editing/sharedWalls';
 import { editSheet } from '@/store/editor/editProject';
 import type { ImageSheet } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
@@ -58,7 +59,12 @@ async function createCorrection(
   const extent = mode === 'outline' ? 'whole' : 'piece';
   const result = await context.findOutline(sheet, { ...settings, seed, extent }, signal);
   if (!result.ok) return { kind: mode === 'remove' ? 'noPiece' : result.failure };
-  if (mode === 'remove') return removePiece(seed, result.outline);
+  if (mode === 'remove' && tapped) {
+    const sharedWalls = await findSharedWalls(tapped, result.outline, (point) =>
+      context.findOutline(sheet, { ...settings, seed: point, extent: 'whole' }, signal),
+    );
+    return removePiece(seed, result.outline, sharedWalls);
+  }
   const outline = stopAtOutlines({ ...result.outline, seed }, layerOutlines);
   if (!outline) return { kind: 'covered' };
   return mode === 'add' ? addPiece(seed, outline, selectedLayerId) : includeOutline(seed, outline);

@@ -13,7 +13,7 @@ import type { Point } from '@/types/geometry.types';
 import { isCurveSample } from './outlinePolygons';
 
 /** In pixels. A strip of up to twice this width lies between two traces of one edge. */
-const SLIVER_RADIUS = 0.75;
+export const SLIVER_RADIUS = 0.75;
 /** In pixels. It exceeds the rounding of an offset. */
 const OVERLAP = 0.02;
 
@@ -56,15 +56,21 @@ export function measureGap(a: Polygon, b: Polygon): number {
   return Math.min(measureOneWay(a, b), measureOneWay(b, a));
 }
 
+/** `polygons` with the strips of width `gap` between them. */
+export const fillGaps = (polygons: Polygon[], gap: number): Polygon[] =>
+  offsetPolygons(offsetPolygons(polygons, gap + SLIVER_RADIUS), -gap - SLIVER_RADIUS - OVERLAP);
+
+/** The strip of width `gap` between `a` and `b`. It overlaps both. */
+export const findBridge = (a: Polygon[], b: Polygon[], gap: number): Polygon[] =>
+  [a, b].reduce(
+    (strip, side) =>
+      clipPolygons(ClipType.Intersection, strip, offsetPolygons(side, 2 * (gap + SLIVER_RADIUS))),
+    fillGaps([...a, ...b], gap),
+  );
+
 /** The union of `a`, `b` and the strip of width `gap` between them. Null if they do not join. */
 export function joinPolygons(a: Polygon, b: Polygon, gap: number): Polygon | null {
-  const radius = gap + SLIVER_RADIUS;
-  const closed = offsetPolygons(offsetPolygons([a, b], radius), -radius - OVERLAP);
-  const bridge = [a, b].reduce(
-    (strip, side) => clipPolygons(ClipType.Intersection, strip, offsetPolygons([side], 2 * radius)),
-    closed,
-  );
-  const union = clipPolygons(ClipType.Union, [a, b], bridge);
+  const union = clipPolygons(ClipType.Union, [a, b], findBridge([a], [b], gap));
   const parts = removeCollinearPoints(union);
   return parts.length === 1 ? parts[0] : null;
 }

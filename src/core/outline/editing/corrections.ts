@@ -1,5 +1,5 @@
 import { boxesMeet, expandBox } from '@/core/geometry/boxes';
-import { getPolygonArea, isInPolygon } from '@/core/geometry/polygons';
+import { getPolygonArea, isInPolygon, type Polygon } from '@/core/geometry/polygons';
 import { splitPolygon } from '@/core/geometry/splitPolygon';
 import { touchesBorder } from '@/core/straighten/originalBorder';
 import type { Point } from '@/types/geometry.types';
@@ -16,9 +16,8 @@ import {
   toOutline,
   toPolygon,
 } from './outlinePolygons';
+import { getMaxGap } from './sharedWalls';
 
-/** The widest line or wall that a piece is joined across: pixels, plus a share of its size. */
-const MAX_GAP = { pixels: 4, share: 0.25 };
 /** An overlap below this share of an outline's area is rounding. */
 const MIN_OVERLAP_SHARE = 1e-4;
 /** A piece that leaves less than this share of an outline is that outline, traced again. */
@@ -80,7 +79,7 @@ export const addPiece =
   (outlines) => {
     const piece = findOutlineAt(outlines, point) ?? stopAtOutlines(foundPiece, outlines);
     if (!piece || piece.layerId === selectedLayerId) return outlines;
-    const maxGap = MAX_GAP.pixels + MAX_GAP.share * Math.sqrt(getOutlineArea(piece));
+    const maxGap = getMaxGap(piece);
     const box = expandBox(getOutlineBox(piece), maxGap);
     const others = outlines.filter((outline) => outline !== piece);
     const adjacent = others
@@ -97,13 +96,14 @@ export const addPiece =
     return replaceOutline(others, target.outline, [union]);
   };
 
+/** Takes `piece` and its `sharedWalls` out of the outline at `point`. */
 export const removePiece =
-  (point: Point, piece: FoundOutline): Correction =>
+  (point: Point, piece: FoundOutline, sharedWalls: readonly Polygon[] = []): Correction =>
   (outlines) => {
     const target = findOutlineAt(outlines, point);
     if (!target) return outlines;
     const minArea = MIN_REMAINING_SHARE * getOutlineArea(target);
-    const parts = subtractPolygons(toPolygon(target), [toPolygon(piece)]).filter(
+    const parts = subtractPolygons(toPolygon(target), [toPolygon(piece), ...sharedWalls]).filter(
       (part) => getPolygonArea(part) >= minArea,
     );
     return parts.length > 0 ? replaceOutline(outlines, target, parts.map(toOutline)) : outlines;
