@@ -77,6 +77,29 @@ test("an exact touch reaches the next room's corner", () => {
   expectAt(snapNear([5.1, 0], [0.5, 0.5]).position, [5.1, 0]);
 });
 
+test.each<[string, XY, XY]>([
+  ['the room that the view frames', [2.5, 2], [5, 0]],
+  ['the nearer room if the view frames neither', [4.9, 2], [5.1, 0]],
+])('a first touch inside a partition snaps to %s', (_, center, expected) => {
+  const view = createViewport(
+    viewport.surface,
+    { ...viewport.camera, center: toPlanPixels(center) },
+    viewport.size,
+  );
+  const finger = view.toScreen(toPlanPixels([5.065, 0.04]));
+  expectAt(createPointSnap([source], view)(finger).position, expected);
+});
+
+test('a side across open floor meets the wall at a right angle', () => {
+  expectAt(snapNear([5, 2.8], [-4, 4], [[0, 2.8]]).position, [5, 2.8]);
+});
+
+test("a room's corner outranks a slightly nearer corner of trim", () => {
+  const trim = { rings: [drawRectangle([4.9, 0, 5, 0.1])], color: '#555555' };
+  const snap = createPointSnap([createSource([...drawHouse('filled'), trim])], viewport);
+  expectAt(snap(getFinger([4.9, 0.06], [-3, 0])).position, [4.9, 0]);
+});
+
 test('a wall face attracts after a short step too', () => {
   expectAt(snapNear([5, 3.1], [-4, 0], [[5, 3]]).position, [5, 3.1]);
 });

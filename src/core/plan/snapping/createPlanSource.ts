@@ -19,7 +19,7 @@ export function createPlanSource(
     const center = viewport.toWorld({ x: size.width / 2, y: size.height / 2 });
     const query: PlanQuery = {
       point: surface.toPlane(viewport.toWorld(point)),
-      reference: surface.toPlane(neighbours[0] ?? center),
+      viewCenter: surface.toPlane(center),
       neighbours: neighbours.map(surface.toPlane),
       pixelsPerPoint: 1 / camera.scale,
       vertexRadius: vertexRadius / camera.scale,

@@ -2,7 +2,7 @@ import { getDistanceToSegment } from '@/core/geometry/polygons';
 import { cross, distanceBetween, subtract } from '@/core/geometry/vectors';
 import type { Point } from '@/types/geometry.types';
 
-import { intersectLines, type Edge } from '../planeMath';
+import { findNearestOnSegment, intersectLines, type Edge } from '../planeMath';
 
 export interface Corner<Arm extends Edge = Edge> {
   position: Point;
@@ -16,8 +16,8 @@ const MIN_CORNER_SINE = 0.34;
 const RIGHT_ANGLE_SINE = 0.98;
 /** In screen points. Hatching and trim are shorter. */
 const MIN_RIGHT_ANGLE_ARM = 12;
-const JOINED_FACTOR = 0.25;
-const COLLINEAR_FACTOR = 0.5;
+const JOINED_FACTOR = 0.12;
+const COLLINEAR_FACTOR = 0.35;
 
 export const getLength = ({ from, to }: Edge): number => distanceBetween(from, to);
 
@@ -63,6 +63,13 @@ export const findRoomCorners = <Face extends Edge>(
       (Math.max(getLength(face), getLength(next)) > maxChordLength || formsCorner(face, next));
     return isCorner ? { position: face.to, arms: [face, next] } : [];
   });
+
+/** Where a side from `neighbour` across the floor meets `face` at a right angle, if it does. */
+export function findPerpendicularFoot(face: Edge, neighbour: Point): Point | null {
+  const foot = findNearestOnSegment(face.from, face.to, neighbour);
+  const isAtEnd = [face.from, face.to].some((end) => distanceBetween(end, foot) <= JOIN_TOLERANCE);
+  return getOffset(face, neighbour) > 0 && !isAtEnd ? foot : null;
+}
 
 /** Lowers the cost of a corner if one of `neighbours` is on an arm of it, or in line with one. */
 export function getNeighbourFactor({ arms }: Corner, neighbours: Point[]): number {

@@ -6,8 +6,7 @@ import type { NearbySegment, SegmentSearch } from './segmentIndex';
 /** A snap query in picture pixels. */
 export interface PlanQuery {
   point: Point;
-  /** A point in or on the room that is being traced. */
-  reference: Point;
+  viewCenter: Point;
   neighbours: Point[];
   pixelsPerPoint: number;
   vertexRadius: number;

@@ -3,8 +3,10 @@ import type { Point } from '@/types/geometry.types';
 
 import { findMaxBy } from '../collections';
 import {
+  findPerpendicularFoot,
   findRightAngles,
   findRoomCorners,
+  getLength,
   getNeighbourFactor,
   getOffset,
   isOnEdge,
@@ -17,17 +19,23 @@ import type { NearbySegment } from './segmentIndex';
 const CORNER_RADIUS = 10;
 const FACE_RADIUS = 6;
 const MAX_CHORD_LENGTH = 40;
+/** A corner between two shorter faces belongs to a door frame or to trim. */
+const MAX_TRIM_LENGTH = 8;
+/** The view frames a room only if its centre is this far from every wall. */
+const MIN_FRAMED_CLEARANCE = 25;
 
 const MAX_FACE_COUNT = 16;
 
 /** The lowest cost wins. It is a target's distance in screen points plus its kind's penalty… */
-const PENALTIES = { roomCorner: 1, drawnCorner: 12, face: 16 };
+const PENALTIES = { roomCorner: 1, perpendicularFoot: 4, drawnCorner: 9, face: 16 };
 /** …times the factor of each sign that the user means it. */
 const FACTORS = {
   tracedRoom: 0.4,
-  touchedRoom: 0.5,
+  framedRoom: 0.4,
+  touchedRoom: 0.7,
   /** It is on no room's face, so it may be on a wall that was not recognised. */
-  unknownRoom: 0.7,
+  unknownRoom: 0.5,
+  trim: 2,
 };
 
 /** Undefined inside a wall. At a corner two faces are equally near, and `point` must be clear of both. */
@@ -38,7 +46,17 @@ function findTouchedRoom(faces: NearbySegment[], point: Point): number | undefin
   return isOnFloor ? faces[0].groupId : undefined;
 }
 
-/** Ranks the rooms' corners, the right angles that are drawn beside their walls, and the wall faces. */
+/** Undefined in a view of many rooms, where the one at its centre is no likelier than the others. */
+function findFramedRoom({
+  searchWalls,
+  viewCenter,
+  pixelsPerPoint,
+}: PlanQuery): number | undefined {
+  const [{ distance, groupId }] = searchWalls(viewCenter, Infinity, 1);
+  return distance >= MIN_FRAMED_CLEARANCE * pixelsPerPoint ? groupId : undefined;
+}
+
+/** Ranks the rooms' corners, the right angles on or beside their walls, and the wall faces. */
 export function snapToWalls(query: PlanQuery): PlanTarget | null {
   const { point, pixelsPerPoint, neighbours, searchWalls } = query;
   const radius = CORNER_RADIUS * pixelsPerPoint;
@@ -46,16 +64,32 @@ export function snapToWalls(query: PlanQuery): PlanTarget | null {
   if (faces.length === 0) return null;
 
   const touchedRoom = findTouchedRoom(faces, point);
-  const tracedRoom = searchWalls(query.reference, Infinity, 1)[0].groupId;
+  const framedRoom = findFramedRoom(query);
+  const previous = neighbours.at(0);
+  const tracedRoom = previous && searchWalls(previous, Infinity, 1)[0].groupId;
   const getRoomFactor = ({ groupId }: NearbySegment): number =>
     (groupId === tracedRoom ? FACTORS.tracedRoom : 1) *
+    (groupId === framedRoom ? FACTORS.framedRoom : 1) *
     (groupId === touchedRoom ? FACTORS.touchedRoom : 1);
 
-  const roomCorners = findRoomCorners(faces, MAX_CHORD_LENGTH * pixelsPerPoint).map((corner) => ({
-    target: toCornerTarget(corner.position),
-    penalty: PENALTIES.roomCorner,
-    factor: getRoomFactor(corner.arms[0]) * getNeighbourFactor(corner, neighbours),
-  }));
+  const roomCorners = findRoomCorners(faces, MAX_CHORD_LENGTH * pixelsPerPoint).map((corner) => {
+    const isTrim = corner.arms.every((arm) => getLength(arm) < MAX_TRIM_LENGTH * pixelsPerPoint);
+    const roomFactor = getRoomFactor(corner.arms[0]);
+    return {
+      target: toCornerTarget(corner.position),
+      penalty: PENALTIES.roomCorner,
+      factor: roomFactor * getNeighbourFactor(corner, neighbours) * (isTrim ? FACTORS.trim : 1),
+    };
+  });
+  const perpendicularFeet = faces.flatMap((face) =>
+    neighbours
+      .flatMap((neighbour) => findPerpendicularFoot(face, neighbour) ?? [])
+      .map((foot) => ({
+        target: toCornerTarget(foot),
+        penalty: PENALTIES.perpendicularFoot,
+        factor: getRoomFactor(face),
+      })),
+  );
   const drawnCorners = findRightAngles(query.findLines(radius), pixelsPerPoint).map((corner) => {
     const face = faces.find((candidate) => isOnEdge(candidate, corner.position));
     const roomFactor = face ? getRoomFactor(face) : FACTORS.unknownRoom;
@@ -79,7 +113,7 @@ export function snapToWalls(query: PlanQuery): PlanTarget | null {
   const isNeighbour = ({ position }: PlanTarget): boolean =>
     neighbours.some((neighbour) => distanceBetween(neighbour, position) <= JOIN_TOLERANCE);
   const best = findMaxBy(
-    [...roomCorners, ...drawnCorners, ...facePoints].filter(
+    [...roomCorners, ...perpendicularFeet, ...drawnCorners, ...facePoints].filter(
       ({ target }) => getDistance(target) <= CORNER_RADIUS && !isNeighbour(target),
     ),
     ({ target, penalty, factor }) => -(getDistance(target) + penalty) * factor,
