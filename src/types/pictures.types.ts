@@ -99,10 +99,18 @@ export interface TextLine {
   parts?: TextLine[];
 }
 
+export interface PageScalesOptions extends CallOptions {
+  /** Waits for a running `indexPlanLines`, which needs the same parser thread. */
+  isLowPriority?: boolean;
+}
+
 /** A `uri` is a name in the file store. Every call rejects while the PDF lacks its password. */
 export interface PdfServices extends PlanServices {
-  /** Starts loading pdf.js. If that fails, the next call retries and reports the error. */
-  preloadPdfReader(): void;
+  /**
+   * Starts loading pdf.js and, for an import, the damage check. If that fails, the next call
+   * retries and reports the error.
+   */
+  preloadPdfReader(purpose: 'import' | 'reopen'): void;
   /** Resolves to the number of pages. The right password holds until the app closes. */
   openPdf(uri: string, options?: CallOptions & { password?: string }): Promise<number>;
   /** Stores the page as a picture, 2048 px on its long edge unless it is cropped. */
@@ -114,7 +122,7 @@ export interface PdfServices extends PlanServices {
   /** The page's lines of text, in reading order. */
   readPageLines(uri: string, page: number, options?: CallOptions): Promise<TextLine[]>;
   /** The scales that the page states. A picture that is no PDF page states none. */
-  readPageScales(image: ImageSource, options?: CallOptions): Promise<PageScales>;
+  readPageScales(image: ImageSource, options?: PageScalesOptions): Promise<PageScales>;
 }
 
 export interface PageQuestion {

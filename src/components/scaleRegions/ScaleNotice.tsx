@@ -60,7 +60,8 @@ const Banner: React.FC<BannerProps> = ({
 const PageScaleNotice: React.FC<{ sheet: ImageSheet }> = ({ sheet }) => {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
-  const unusedScales = findUnusedScales(sheet, usePrintedScales(sheet.image).scales);
+  const { scales } = usePrintedScales(sheet.image, { isLowPriority: true });
+  const unusedScales = findUnusedScales(sheet, scales);
   if (unusedScales.length === 0) return null;
   return (
     <Banner

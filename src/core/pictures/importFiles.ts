@@ -18,7 +18,7 @@ async function pickFiles(
   if (origin === 'photos' || origin === 'camera') return services.pickPhotos(origin);
   const pendingFiles = services.pickDocuments(MIME_TYPES[origin]);
   // pdf.js loads while the user browses for the file.
-  services.preloadPdfReader();
+  services.preloadPdfReader('import');
   // A document picker returns its files in no defined order.
   return (await pendingFiles).sort((a, b) => a.name.localeCompare(b.name, 'en', { numeric: true }));
 }

@@ -24,11 +24,13 @@ export function createPdfServices(
     ...page,
     ...accessTo(page.uri),
   });
+  let indexing: Promise<unknown> = Promise.resolve();
 
   return {
-    preloadPdfReader() {
+    preloadPdfReader(purpose) {
       call('preloadReader', undefined).catch(() => null);
-      callStructure('preloadStructureReader', undefined).catch(() => null);
+      if (purpose === 'import')
+        callStructure('preloadStructureReader', undefined).catch(() => null);
     },
     async openPdf(uri, { password = passwords.get(uri), ...options } = {}) {
       const pageCount = await call('countPages', { uri, password }, options);
@@ -47,13 +49,18 @@ export function createPdfServices(
         isIncomplete: drawn.isImageMissing || !isIntact,
       };
     },
-    async readPageScales({ pdfUri, pdfPage }, options) {
+    async readPageScales({ pdfUri, pdfPage }, { isLowPriority, ...options } = {}) {
       if (pdfUri === null || pdfPage === null) return NO_SCALES;
+      if (isLowPriority) await indexing;
       const access = { ...accessTo(pdfUri), page: pdfPage };
       const measures = await callStructure('readMeasures', access, options).catch(() => []);
       return call('readScales', { ...access, measures }, options);
     },
-    indexPlanLines: (page, options) => callPlan('indexPlanLines', addPassword(page), options),
+    indexPlanLines(page, options) {
+      const index = callPlan('indexPlanLines', addPassword(page), options);
+      indexing = Promise.allSettled([index]).then(() => null);
+      return index;
+    },
     indexPlanWalls: (page, options) => callPlan('indexPlanWalls', addPassword(page), options),
     preparePlanRooms: (page) => callPlan('preparePlanRooms', addPassword(page)),
     outlinePlanRoom: (page, query, options) =>

@@ -1,9 +1,11 @@
 import { fitName } from '@/core/parsing/parseName';
+import { getPlanPage } from '@/core/plan/getPlanPage';
 import { removeProfile } from '@/core/profile/profileStorage';
 import { listProjects, projectIdsOf } from '@/core/storage/listProjects';
 import { withoutHistory } from '@/core/storage/records';
 import { summariseProject } from '@/core/storage/summariseProject';
 import type { AppThunk, RootState } from '@/store/createAppStore';
+import { selectActiveSheet } from '@/store/editor/editorSelectors';
 import { projectOpened } from '@/store/editor/editorSlice';
 import { measureActiveSheet, measureLargeSheets } from '@/store/editor/measureInBackground';
 import { eraseProjects } from '@/store/persistence/eraseProjects';
@@ -41,13 +43,16 @@ export const readLibrary =
 /** Resolves to false, having opened nothing, if the user moved on during a slow read. */
 export const openProject =
   (projectRef: ProjectRef, isStillRequested: () => boolean): AppThunk<Promise<boolean>> =>
-  async (dispatch, getState) => {
+  async (dispatch, getState, { preloadPdfReader }) => {
     const { snapshot, revision } = await dispatch(loadSnapshot(projectRef, { defersLists: true }));
     await dispatch(measureActiveSheet(snapshot));
     if (selectLibrary(getState()).ownerId !== projectRef.ownerId || !isStillRequested())
       return false;
     if (revision) dispatch(showStored(revision));
     else dispatch(projectOpened(snapshot));
+    // pdf.js then loads while the Canvas renders.
+    const sheet = selectActiveSheet(getState());
+    if (sheet && getPlanPage(sheet)) preloadPdfReader('reopen');
     void dispatch(measureLargeSheets(snapshot.project));
     return true;
   };
