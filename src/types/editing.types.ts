@@ -106,6 +106,8 @@ export interface Stroke {
   pans?: boolean;
   /** For a stroke in which a tap and a short drag differ. See `StageTouch`. */
   ignoresTapJitter?: boolean;
+  /** For a stroke whose tap needs no precise aim. See `StageTouch`. */
+  skipsTapPreview?: boolean;
   /** Called once a frame. `skippedPoints` are the positions between the last call and `point`. */
   move(point: Point, skippedPoints?: readonly Point[]): Draft;
   release(point: Point, skippedPoints?: readonly Point[]): Draft;

@@ -1,3 +1,5 @@
+import type { FC, ReactNode } from 'react';
+
 import type { Box, Camera, Point, Size, Viewport } from './geometry.types';
 import type { Signal, WritableSignal } from './signal.types';
 
@@ -63,6 +65,8 @@ export interface StageTouch {
   pans?: boolean;
   /** Reports the pointer at its start for as long as the touch can still be a tap. */
   ignoresTapJitter?: boolean;
+  /** Omits `move`, and so the loupe, for as long as the touch can still be a tap. */
+  skipsTapPreview?: boolean;
   /**
    * Called at most once a frame. `skippedPoints` are the positions between the last call and
    * `point`. Returns the point for the loupe to show, if any.
@@ -82,3 +86,12 @@ export type StageEvent =
   | { type: 'move' | 'release'; point: Point }
   | { type: 'camera'; pose: Pose }
   | { type: 'cancel' | 'settle' };
+
+/** What changes on every frame of a touch. The loupe shows it too. */
+export interface StagePreview {
+  /** SVG in the screen points of the settled view. It is mounted only while it has `bounds`. */
+  drawing: ReactNode;
+  bounds: Signal<Box | null>;
+  /** Views over `drawing`. */
+  Sprites?: FC<{ inLoupe: boolean }>;
+}

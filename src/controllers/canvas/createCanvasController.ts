@@ -89,6 +89,7 @@ export function createCanvasController(
     return {
       pans: initialStroke?.pans,
       ignoresTapJitter: initialStroke?.ignoresTapJitter,
+      skipsTapPreview: initialStroke?.skipsTapPreview,
       move(point, skippedPoints) {
         const current = getActiveStroke();
         if (!current) return void clearDraft();

@@ -54,6 +54,7 @@ export function createStageController(
 
   function flushMoves(): void {
     if (!touch || touch.handler.pans || touch.pendingPoints.length === 0) return;
+    if (touch.isTap && touch.handler.skipsTapPreview) return;
     const skippedPoints = touch.pendingPoints.slice(0, -1);
     touch.pendingPoints = [];
     if (isOnStage(touch.latestPoint)) {
@@ -94,7 +95,9 @@ export function createStageController(
     if (!handler) return;
     touch = { handler, start, latestPoint: start, pendingPoints: [start], isTap: true };
     flushMoves();
-    if (handler.ignoresTapJitter) touch.tapTimer = setTimeout(handleTapTimeout, TAP_TIMEOUT_MS);
+    if (handler.ignoresTapJitter || handler.skipsTapPreview) {
+      touch.tapTimer = setTimeout(handleTapTimeout, TAP_TIMEOUT_MS);
+    }
   }
 
   function endTouch(): ActiveTouch | null {

@@ -1,3 +1,4 @@
+import { TAP_TIMEOUT_MS } from '@/controllers/stage/createStageController';
 import { createMapView, createPictureView } from '@/core/stage/createStageView';
 
 import { advanceFrame, createTestStage } from './createTestStage';
@@ -7,10 +8,11 @@ const closeToPoint = (x, y) => ({ x: expect.closeTo(x, 6), y: expect.closeTo(y, 
 
 function createStage({
   pans = false,
+  skipsTapPreview = false,
   view = createPictureView({ width: 1000, height: 1000 }),
 } = {}) {
   view.resize(STAGE);
-  const touch = { pans, move: jest.fn(), release: jest.fn(), cancel: jest.fn() };
+  const touch = { pans, skipsTapPreview, move: jest.fn(), release: jest.fn(), cancel: jest.fn() };
   const toWorld = (x, y) => view.live.get().toWorld({ x, y });
   return { ...createTestStage(view, () => touch), view, touch, toWorld };
 }
@@ -22,6 +24,23 @@ test('one pointer releases where it lifts', () => {
   advanceFrame();
   up(140, 120);
   expect(touch.release.mock.calls).toEqual([[{ x: 140, y: 120 }, []]]);
+});
+
+test('a tap that skips its preview is released without a move', () => {
+  const { down, up, touch } = createStage({ skipsTapPreview: true });
+  down(100, 100);
+  advanceFrame();
+  up(100, 100);
+  expect(touch.move).not.toHaveBeenCalled();
+  expect(touch.release).toHaveBeenCalledTimes(1);
+});
+
+test('a touch that skips its tap preview is previewed once it is held', () => {
+  const { down, touch } = createStage({ skipsTapPreview: true });
+  down(100, 100);
+  jest.advanceTimersByTime(TAP_TIMEOUT_MS);
+  advanceFrame();
+  expect(touch.move).toHaveBeenCalledTimes(1);
 });
 
 test('a burst of moves makes one tool call, with the latest position', () => {

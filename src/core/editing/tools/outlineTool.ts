@@ -26,6 +26,7 @@ export const outlineTool: Tool = betweenShapes({
     }
 
     return {
+      skipsTapPreview: true,
       move: (cursor, skipped) => ({ editState, cursor, outlinePath: extendPath(cursor, skipped) }),
       release: (finger, skipped) => ({ editState, outlinePath: extendPath(finger, skipped) }),
     };
