@@ -1,7 +1,8 @@
 import type { Layer } from './drawing.types';
 import type { Draft, LayerPatch, SegmentRange, Selection, ToolContext } from './editing.types';
-import type { Box, Point, Position } from './geometry.types';
+import type { Box, Point, Position, Surface } from './geometry.types';
 import type { Signal } from './signal.types';
+import type { SpriteScene } from './sprites.types';
 import type { StageTouch, StageView } from './stage.types';
 
 /** The part of the drawing that stays the same from frame to frame of a touch. */
@@ -17,9 +18,17 @@ export interface StaticScene {
   anchors: Position[];
 }
 
+export interface PreviewPatch extends LayerPatch {
+  /** Measures the lengths of `excerpt`. */
+  surface: Surface;
+  /** Whether the first and last vertices of `excerpt` are the ends of an open layer. */
+  marksStart: boolean;
+  marksEnd: boolean;
+}
+
 /** The part of the drawing that changes on every frame of a touch. */
 export interface Preview {
-  patch: LayerPatch | null;
+  patch: PreviewPatch | null;
   /** Segments of `patch.excerpt` to draw dashed. */
   dashedSegments: number[];
   /** The unfocused layers that the draft changes or adds. */
@@ -28,6 +37,8 @@ export interface Preview {
   /** The focused layer's colour. */
   color: string;
   cursor: Point | undefined;
+  /** The position of the snap mark. */
+  snapPoint: Point | undefined;
   outlinePath: Point[] | undefined;
 }
 
@@ -46,7 +57,11 @@ export interface CanvasController {
   /** `draft` in two parts, which are null between touches. */
   staticScene: Signal<StaticScene | null>;
   preview: Signal<Preview | null>;
-  /** The area of the stage that `preview` covers, in screen points. */
+  /** The `preview` whose lengths the sprites show. It skips frames. */
+  labelledPreview: Signal<Preview | null>;
+  /** `preview` as sprites, or null if it has to be drawn as paths. */
+  spriteScene: Signal<SpriteScene | null>;
+  /** The area of the stage that the paths of `preview` cover, in screen points. */
   previewBounds: Signal<Box | null>;
   /** Passes a touch to the current tool, and commits its release as one edit. */
   startTouch(start: Point, options: TouchOptions): StageTouch | null;

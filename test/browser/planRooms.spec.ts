@@ -32,13 +32,18 @@ async function locate(person: Person, position: XY, [dx, dy]: XY = [0, 0]): Prom
   return [pageX + dx, pageY + dy];
 }
 
+const isSnapMarkShown = ({ page }: Person) =>
+  page
+    .getByTestId('snap-mark')
+    .evaluateAll((marks) => marks.some((mark) => mark.checkVisibility({ opacityProperty: true })));
+
 /** Touches a doorway's side, where no line is drawn, until the walls have been read. */
 async function waitForWalls(person: Person) {
   const point = await locate(person, [1.5, 6.4], [0, 2]);
   await expect(async () => {
     await person.slide([point], [[point[0] + 1, point[1]]], { lift: false });
     try {
-      await expect(person.page.getByTestId('snap-mark').first()).toBeAttached({ timeout: 500 });
+      await expect.poll(() => isSnapMarkShown(person), { timeout: 500 }).toBe(true);
     } finally {
       // A second finger ends the touch without a point.
       await person.touch('touchStart', point, [point[0], point[1] - 60]);

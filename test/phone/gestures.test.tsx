@@ -3,6 +3,7 @@ import { DeviceEventEmitter } from 'react-native';
 import type { PanGesture } from 'react-native-gesture-handler';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { Text as SvgText } from 'react-native-svg';
 import { Provider } from 'react-redux';
 
 import { TAP_TIMEOUT_MS } from '@/controllers/stage/createStageController';
@@ -36,11 +37,14 @@ const { down, move, up } = TOUCH_EVENT_TYPE;
 const FRAME_MS = 17;
 
 const advanceTime = (ms) => act(async () => void jest.advanceTimersByTime(ms));
+/** Of the first view with `testID`. The stage's views precede the loupe's. */
 const getTransform = (testID) =>
   Object.assign(
     {},
     ...(
-      getAnimatedStyle(screen.getByTestId(testID, { includeHiddenElements: true })) as { transform }
+      getAnimatedStyle(screen.getAllByTestId(testID, { includeHiddenElements: true })[0]) as {
+        transform;
+      }
     ).transform,
   );
 
@@ -125,6 +129,32 @@ test('the loupe follows the pointer before the tool has run', async () => {
     translateX: before.translateX - 30,
     translateY: before.translateY + 20,
   });
+});
+
+test('a frame of a corner drag moves its side without a React commit', async () => {
+  await pressButton('Select/Move');
+  await emitTouchEvent(down, [150, 250]);
+  await emitTouchEvent(move, [170, 250]);
+  await advanceTime(1000);
+  recordCommit.mockClear();
+  await emitTouchEvent(move, [180, 240]);
+  await advanceTime(3 * FRAME_MS);
+
+  expect(getTransform('solid-line-sprite')).toMatchObject({
+    translateX: expect.closeTo(IMAGE_ORIGIN.x + 180, 6),
+    translateY: expect.closeTo(IMAGE_ORIGIN.y + 240, 6),
+  });
+  expect(recordCommit).not.toHaveBeenCalled();
+});
+
+test('the side that is being drawn shows its length once the pointer rests', async () => {
+  await tapOnImage([200, 50]);
+  await emitTouchEvent(down, [200, 150]);
+  await emitTouchEvent(move, [200, 175]);
+  await advanceTime(100);
+
+  const [text] = screen.getByTestId('length-sprite').findAllByType(SvgText);
+  expect(text.props.children).toMatch(/^1\.25\sm$/);
 });
 
 test('the area follows a 4 pt drag of a corner under the loupe', async () => {

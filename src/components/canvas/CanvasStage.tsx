@@ -18,6 +18,7 @@ import { useStableCallback } from '@/hooks/useStableCallback';
 import { selectPreferences } from '@/store/preferences/preferencesSlice';
 
 import { PreviewDrawing } from './Drawing/PreviewDrawing';
+import { PreviewSprites } from './Drawing/PreviewSprites';
 import { ShapeLabels } from './Drawing/ShapeLabels';
 import { StaticDrawing } from './Drawing/StaticDrawing';
 import { PanHint } from './PanHint';
@@ -51,7 +52,7 @@ export const CanvasStage: React.FC<{ isListExpanded: boolean }> = ({ isListExpan
   const { magnifier } = useAppSelector(selectPreferences);
   const handlePress = useStableCallback(useCanvasPress());
   const preview = useMemo(
-    () => ({ drawing: previewDrawing, bounds: previewBounds }),
+    () => ({ drawing: previewDrawing, bounds: previewBounds, Sprites: PreviewSprites }),
     [previewBounds],
   );
   return (

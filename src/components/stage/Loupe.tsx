@@ -14,7 +14,7 @@ import { useSignal, useSignalPart } from '@/hooks/useSignal';
 import { effects, palette } from '@/theme';
 import type { Point, Viewport } from '@/types/geometry.types';
 import type { Signal } from '@/types/signal.types';
-import type { BackdropProps, StageView, UnderlayProps } from '@/types/stage.types';
+import type { BackdropProps, StagePreview, StageView, UnderlayProps } from '@/types/stage.types';
 
 import { Overlay, OverlayGroup } from './Overlay';
 import { placedAt, placedStyles } from './PlacedView';
@@ -72,21 +72,18 @@ interface LoupeProps {
   Backdrop: React.FC<BackdropProps>;
   Underlay?: React.FC<UnderlayProps>;
   drawing: React.ReactNode;
-  preview: React.ReactNode;
+  preview?: StagePreview;
 }
 
-type CursorProps = React.PropsWithChildren<Pick<LoupeProps, 'cursor'>>;
-
-const WhileShown: React.FC<CursorProps> = ({ cursor, children }) =>
-  useSignalPart(cursor, Boolean) && children;
-
-/** Only this and `WhileShown` render when a touch ends. */
-const LoupeFrame: React.FC<CursorProps & Pick<LoupeProps, 'view' | 'pointer'>> = ({
-  view,
-  pointer,
-  cursor,
+const WhileSet: React.FC<React.PropsWithChildren<{ signal: Signal<unknown> }>> = ({
+  signal,
   children,
-}) => {
+}) => useSignalPart(signal, Boolean) && children;
+
+type LoupeFrameProps = React.PropsWithChildren<Pick<LoupeProps, 'view' | 'pointer' | 'cursor'>>;
+
+/** Only this and `WhileSet` render when a touch ends. */
+const LoupeFrame: React.FC<LoupeFrameProps> = ({ view, pointer, cursor, children }) => {
   const isShown = useSignalPart(cursor, Boolean);
   const stageSize = useSignalPart(view.settled, ({ size }) => size);
   const position = useAnimatedStyle(() =>
@@ -134,14 +131,19 @@ export const Loupe: React.FC<LoupeProps> = ({
         <View style={styles.glass}>
           <Backdrop live={lens} settled={view.settled} inLoupe />
           <MagnifiedOverlays source={view.settled} target={lens} Underlay={Underlay}>
-            <WhileShown cursor={cursor}>{drawing}</WhileShown>
+            <WhileSet signal={cursor}>{drawing}</WhileSet>
           </MagnifiedOverlays>
+          {preview?.Sprites && <preview.Sprites inLoupe />}
           <Svg {...LOUPE_SIZE} style={styles.preview}>
-            <WhileShown cursor={cursor}>
-              <Magnified source={view.settled} target={lens}>
-                {preview}
-              </Magnified>
-            </WhileShown>
+            {preview && (
+              <WhileSet signal={cursor}>
+                <WhileSet signal={preview.bounds}>
+                  <Magnified source={view.settled} target={lens}>
+                    {preview.drawing}
+                  </Magnified>
+                </WhileSet>
+              </WhileSet>
+            )}
             {crosshair}
           </Svg>
         </View>

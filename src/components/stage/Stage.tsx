@@ -8,9 +8,14 @@ import { useStageGesture } from '@/hooks/stage/useStageGesture';
 import { useWheelZoom } from '@/hooks/stage/useWheelZoom';
 import { useSignal, useSignalPart } from '@/hooks/useSignal';
 import { palette } from '@/theme';
-import type { Box, Size } from '@/types/geometry.types';
-import type { Signal } from '@/types/signal.types';
-import type { BackdropProps, PressHandler, StageView, UnderlayProps } from '@/types/stage.types';
+import type { Size } from '@/types/geometry.types';
+import type {
+  BackdropProps,
+  PressHandler,
+  StagePreview,
+  StageView,
+  UnderlayProps,
+} from '@/types/stage.types';
 
 import { BoundedSvg } from './BoundedSvg';
 import { Loupe } from './Loupe';
@@ -23,8 +28,7 @@ interface StageProps {
   Underlay?: React.FC<UnderlayProps>;
   /** SVG in the screen points of `view.settled`. The loupe shows it too. */
   drawing?: React.ReactNode;
-  /** As `drawing`, for what changes on every frame of a touch. It is clipped to `bounds`. */
-  preview?: { drawing: React.ReactNode; bounds: Signal<Box | null> };
+  preview?: StagePreview;
   magnifier?: boolean;
   /** Without it, one pointer pans. */
   onPress?: PressHandler;
@@ -65,6 +69,7 @@ const Scene = React.memo<Omit<StageProps, 'children'> & { testID?: string }>(fun
         <Backdrop live={view.live} settled={view.settled} inLoupe={false} />
         <Overlays view={view} Underlay={Underlay} drawing={drawing} />
         {preview && <BoundedSvg bounds={preview.bounds}>{preview.drawing}</BoundedSvg>}
+        {preview?.Sprites && <preview.Sprites inLoupe={false} />}
       </View>
       <View ref={wheelRef} testID={testID} style={StyleSheet.absoluteFill}>
         <GestureDetector gesture={gesture}>
@@ -79,7 +84,7 @@ const Scene = React.memo<Omit<StageProps, 'children'> & { testID?: string }>(fun
           Backdrop={Backdrop}
           Underlay={Underlay}
           drawing={drawing}
-          preview={preview?.drawing}
+          preview={preview}
         />
       )}
     </PoseContext>

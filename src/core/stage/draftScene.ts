@@ -3,9 +3,10 @@ import { sliceLayer } from '@/core/drawing/excerpts';
 import { boxAround, mergeBoxes } from '@/core/geometry/boxes';
 import { getLayerBounds } from '@/core/geometry/layerBounds';
 import { getOrCompute } from '@/core/measure/getOrCompute';
+import { getLayerSurface } from '@/core/surfaces/layerScale';
 import { toScreenBox } from '@/core/surfaces/viewport';
-import type { Preview, StaticScene } from '@/types/canvas.types';
-import type { Layer } from '@/types/drawing.types';
+import type { Preview, PreviewPatch, StaticScene } from '@/types/canvas.types';
+import type { Layer, Sheet } from '@/types/drawing.types';
 import type { Draft, EditState, LayerPatch, SegmentRange, Selection } from '@/types/editing.types';
 import type { Box, Position, Viewport } from '@/types/geometry.types';
 
@@ -60,6 +61,22 @@ function findPatch(
   };
 }
 
+/** What drawing `patch` needs to know of the whole layer, of which it may be a part. */
+function describeWholeLayer(
+  sheet: Sheet,
+  committedLayer: Layer | undefined,
+  { excerpt, replaced }: LayerPatch,
+): Pick<PreviewPatch, 'surface' | 'marksStart' | 'marksEnd'> {
+  const replacedEnds = getReplacedEnds(committedLayer, replaced);
+  const isPartial = committedLayer && replaced.count < committedLayer.segments.length;
+  const wholeLayer = isPartial ? committedLayer : excerpt;
+  return {
+    surface: getLayerSurface(sheet, wholeLayer),
+    marksStart: !wholeLayer.closed && replacedEnds.start,
+    marksEnd: !wholeLayer.closed && replacedEnds.end,
+  };
+}
+
 interface DraftScene {
   staticScene: StaticScene;
   preview: Preview;
@@ -91,7 +108,7 @@ export function splitDraft(draft: Draft, committed: EditState): DraftScene {
       anchors: NO_ANCHORS,
     },
     preview: {
-      patch,
+      patch: patch && { ...patch, ...describeWholeLayer(committed.sheet, committedLayer, patch) },
       dashedSegments: (draft.previewSegments ?? [])
         .map((index) => index - firstIndex)
         .filter((index) => patch?.excerpt.segments[index] !== undefined),
@@ -101,6 +118,7 @@ export function splitDraft(draft: Draft, committed: EditState): DraftScene {
       anchors,
       color: layer.color,
       cursor: draft.cursor,
+      snapPoint: draft.snappedTo ? (draft.snapPoint ?? draft.cursor) : undefined,
       outlinePath: draft.outlinePath,
     },
   };

@@ -14,7 +14,7 @@ import { positionLabel, type LabelSpot } from './segmentLabel';
 
 /** The screen length that one of a vertex's two segments needs for each size of marker. */
 export const MIN_MARKER_SPACING = { large: 24, small: 6 } as const;
-const MIN_LABELLED_LENGTH = 44;
+export const MIN_LABELLED_LENGTH = 44;
 /** Covers what the loupe shows beyond the stage's edge. */
 const CULLING_MARGIN = 24;
 /** Detail below this many screen points is omitted. It is under one point in the loupe. */

@@ -94,10 +94,21 @@ describe('a vertex drag', () => {
     expect(excerpt.vertices).toHaveLength(3);
   });
 
-  test('is bounded to the changing edges', () => {
-    const { down, dragTo, canvas } = openLayer(createRing(1000));
+  test('draws no paths if its edges are straight', () => {
+    const { down, dragTo, canvas } = openLayer(createRing(6));
     down(300, 300);
     dragTo(320, 300);
+    expect(canvas.spriteScene.get()).not.toBeNull();
+    expect(canvas.previewBounds.get()).toBeNull();
+  });
+
+  test('draws a curved edge as a path, within the bounds of the changing edges', () => {
+    const ring = createRing(1000);
+    ring.segments[0] = { ...ring.segments[0], kind: 'curve', control: { x: 305, y: 300 } };
+    const { down, dragTo, canvas } = openLayer(ring);
+    down(300, 300);
+    dragTo(320, 300);
+    expect(canvas.spriteScene.get()).toBeNull();
     expect(canvas.previewBounds.get()).toEqual({ minX: 256, minY: 256, maxX: 352, maxY: 352 });
   });
 

@@ -9,10 +9,10 @@ function createThrottledSignal(costMs) {
   const emitted = [];
   throttled.subscribe(() => emitted.push(throttled.get()));
 
-  function runFrames(frameCount) {
+  function runFrames(frameCount, frameMs = 20) {
     for (let frame = 1; frame <= frameCount; frame++) {
       source.set(frame);
-      jest.advanceTimersByTime(20);
+      jest.advanceTimersByTime(frameMs);
     }
   }
   return { source, emitted, runFrames };
@@ -30,6 +30,12 @@ test('emits less often when the computation is slow', () => {
   const { emitted, runFrames } = createThrottledSignal(20);
   runFrames(60);
   expect(emitted).toEqual([1, 51]);
+});
+
+test('emits on only every fifth frame when frames are slow', () => {
+  const { emitted, runFrames } = createThrottledSignal(1);
+  runFrames(12, 80);
+  expect(emitted).toEqual([1, 6, 11]);
 });
 
 test('does not emit a value in the frame that computes it', () => {

@@ -15,6 +15,7 @@ import type { Position, Surface, Viewport } from '@/types/geometry.types';
 
 import { FocusedShape } from './FocusedShape';
 import { SegmentLengths } from './SegmentLengths';
+import { VertexDots } from './VertexDots';
 
 interface FocusedLayerProps {
   /** The focused layer, or an excerpt of it. */
@@ -65,11 +66,11 @@ export const FocusedLayer: React.FC<FocusedLayerProps> = ({
         />
       )}
       {dashedPath !== '' && <Line path={dashedPath} color={palette.white} dashed />}
-      {!inLoupe && <SegmentLengths layer={layer} outline={outline} surface={surface} />}
-      {marksEnd && <Dots path={toDots(vertices.slice(-1))} color={color} />}
-      {marksStart && (
-        <Dots path={toDots(vertices.slice(0, 1))} color={palette.white} ring={color} />
+      {!inLoupe && (
+        <SegmentLengths layer={layer} segments={outline.labelledSegments} surface={surface} />
       )}
+      {marksEnd && <VertexDots path={toDots(vertices.slice(-1))} color={color} role="plain" />}
+      {marksStart && <VertexDots path={toDots(vertices.slice(0, 1))} color={color} role="start" />}
       {tool === 'select' && (
         <Dots
           path={toDots(getBendHandles(layer, selection, viewport, outline))}
@@ -78,7 +79,7 @@ export const FocusedLayer: React.FC<FocusedLayerProps> = ({
           radius={5}
         />
       )}
-      <Dots path={selectedDot} color={palette.selection} radius={9} />
+      <VertexDots path={selectedDot} color={color} role="selected" />
     </>
   );
 };

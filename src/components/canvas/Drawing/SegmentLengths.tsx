@@ -2,7 +2,7 @@ import React from 'react';
 
 import { LengthTag } from '@/components/stage/LengthTag';
 import { segmentLength } from '@/core/geometry/sampling';
-import type { ScreenOutline } from '@/core/stage/outlineRuns';
+import type { LabelledSegment } from '@/core/stage/outlineRuns';
 import { spreadOut } from '@/core/stage/segmentLabel';
 import { formatMeasuredLength } from '@/core/units/format';
 import { useAppSelector } from '@/hooks/useAppStore';
@@ -12,18 +12,18 @@ import type { Surface } from '@/types/geometry.types';
 
 interface SegmentLengthsProps {
   layer: Layer;
-  outline: ScreenOutline;
+  segments: LabelledSegment[];
   /** From `getLayerSurface`. */
   surface: Surface;
 }
 
-export const SegmentLengths: React.FC<SegmentLengthsProps> = ({ layer, outline, surface }) => {
+export const SegmentLengths: React.FC<SegmentLengthsProps> = ({ layer, segments, surface }) => {
   const notation = useNotation();
   // The areas of the parts need the room.
   const isSplitting = useAppSelector(({ editor }) => editor.focus.split !== undefined);
   if (!surface.hasScale || isSplitting) return null;
 
-  return spreadOut(outline.labelledSegments).map(({ index, ...spot }) => (
+  return spreadOut(segments).map(({ index, ...spot }) => (
     <LengthTag
       key={index}
       {...spot}
