@@ -65,6 +65,12 @@ describe('removePiece', () => {
     expect(getAreas(room.holes)).toEqual([400]);
   });
 
+  test('keeps a small room behind a wall of a large piece', () => {
+    const wall = [rectangle(5, 0, 10, 100)];
+    const outlines = removePiece({ x: 50, y: 50 }, createBox(10, 0, 100, 100), [wall])([ROOM]);
+    expect(getAreas(outlines)).toEqual([500]);
+  });
+
   test('does not remove the whole outline', () => {
     expect(removePiece({ x: 50, y: 50 }, createBox(1, 1, 100, 100))([ROOM])).toEqual([ROOM]);
   });

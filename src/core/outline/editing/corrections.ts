@@ -7,7 +7,7 @@ import type { FoundOutline } from '@/types/outline.types';
 import type { Correction, EditableOutline } from '@/types/outliner.types';
 import type { ImageSource } from '@/types/pictures.types';
 
-import { joinPolygons, measureGap, subtractPolygons } from './combinePolygons';
+import { joinPolygons, measureGap, SLIVER_RADIUS, subtractPolygons } from './combinePolygons';
 import { fitDividingLine, measureLengthInside } from './dividingLine';
 import {
   findOutlineAt,
@@ -102,10 +102,14 @@ export const removePiece =
   (outlines) => {
     const target = findOutlineAt(outlines, point);
     if (!target) return outlines;
-    const minArea = MIN_REMAINING_SHARE * getOutlineArea(target);
-    const parts = subtractPolygons(toPolygon(target), [toPolygon(piece), ...sharedWalls]).filter(
-      (part) => getPolygonArea(part) >= minArea,
-    );
+    const remainder = subtractPolygons(toPolygon(target), [toPolygon(piece), ...sharedWalls]);
+    const parts = remainder.filter((part) => {
+      // A room behind a wall is no leftover of the piece, however much smaller it is.
+      const isBehindWall = sharedWalls.some((wall) => measureGap(wall, part) <= SLIVER_RADIUS);
+      const isApart = isBehindWall && measureGap(toPolygon(piece), part) > SLIVER_RADIUS;
+      const wholeArea = isApart ? getPolygonArea(remainder[0]) : getOutlineArea(target);
+      return getPolygonArea(part) >= MIN_REMAINING_SHARE * wholeArea;
+    });
     return parts.length > 0 ? replaceOutline(outlines, target, parts.map(toOutline)) : outlines;
   };
 
