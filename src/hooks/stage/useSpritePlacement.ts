@@ -27,7 +27,7 @@ export function useSpritePlacement(
     let lastSent: SpritePlacement | null | undefined;
     function sendPlacement(): void {
       const placement = findPlacement(scene.get(), id, inLoupe);
-      // A removed sprite stays visible until React commits what replaces it.
+      // React hides or unmounts it, in the commit that shows what replaces it.
       if (placement === undefined) return;
       if (lastSent !== undefined && isSamePlacement(lastSent, placement)) return;
       lastSent = placement;

@@ -1,4 +1,5 @@
-import React from 'react';
+import React, { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { SnapMark } from '@/components/stage/SnapMark';
 import { DashedLineSprite, SolidLineSprite, SvgSprite } from '@/components/stage/Sprites';
@@ -31,14 +32,15 @@ const LiveLength: React.FC<{ index: number }> = ({ index }) => {
   return <SegmentLengths layer={patch.excerpt} segments={[segment]} surface={patch.surface} />;
 };
 
-const PreviewSprite: React.FC<{ sprite: Sprite; inLoupe: boolean }> = ({
+const PreviewSprite = React.memo<{ sprite: Sprite; inLoupe: boolean }>(function PreviewSprite({
   sprite: { id, content },
   inLoupe,
-}) => {
+}) {
   const { view, spriteScene } = useCanvas();
   const placement = useSpritePlacement(spriteScene, id, inLoupe);
+  const stageSize = useSignalPart(view.settled, ({ size }) => size);
   if (content.kind === 'segment') {
-    const { width, height } = inLoupe ? LOUPE_SIZE : view.settled.get().size;
+    const { width, height } = inLoupe ? LOUPE_SIZE : stageSize;
     const maxLength = Math.ceil(width + height);
     const LineSprite = content.isDashed ? DashedLineSprite : SolidLineSprite;
     return <LineSprite placement={placement} color={content.color} maxLength={maxLength} />;
@@ -57,14 +59,30 @@ const PreviewSprite: React.FC<{ sprite: Sprite; inLoupe: boolean }> = ({
       {content.kind === 'snap' && <SnapMark point={ORIGIN} />}
     </SvgSprite>
   );
-};
+});
 
-/** Shows a point that is placed or dragged. It renders only when the set of sprites changes. */
+const joinIds = (sprites: Sprite[]): string => sprites.map(({ id }) => id).join();
+
+/**
+ * Shows a point that is placed or dragged, and renders only when the set of sprites changes. They
+ * stay mounted between touches, because the next touch usually needs the same ones.
+ */
 export const PreviewSprites: React.FC<{ inLoupe: boolean }> = ({ inLoupe }) => {
   const { spriteScene } = useCanvas();
-  useSignalPart(spriteScene, (scene) => scene?.sprites.map(({ id }) => id).join());
-  return spriteScene
-    .get()
-    ?.sprites.filter(({ content }) => !inLoupe || content.kind !== 'length')
-    .map((sprite) => <PreviewSprite key={sprite.id} sprite={sprite} inLoupe={inLoupe} />);
+  const [sprites, setSprites] = useState<Sprite[]>([]);
+  const shownIds = useSignalPart(spriteScene, (scene) => scene && joinIds(scene.sprites));
+  if (shownIds && shownIds !== joinIds(sprites)) setSprites(spriteScene.get()?.sprites ?? []);
+  return (
+    <View collapsable={false} style={[StyleSheet.absoluteFill, !shownIds && styles.hidden]}>
+      {sprites
+        .filter(({ content }) => !inLoupe || content.kind !== 'length')
+        .map((sprite) => (
+          <PreviewSprite key={sprite.id} sprite={sprite} inLoupe={inLoupe} />
+        ))}
+    </View>
+  );
 };
+
+const styles = StyleSheet.create({
+  hidden: { opacity: 0 },
+});
