@@ -20,6 +20,7 @@ import { findJunctions } from './findJunctions';
 import { findLettering } from './findLettering';
 import { findOpenings } from './findOpenings';
 import { findPatterns } from './findPatterns';
+import { findPolylines } from './findPolylines';
 import { findScatteredSwings } from './findScatteredSwings';
 import { findMixedPairs, findSpans, findThresholds } from './findSpans';
 import { findUnpairedFaces } from './findUnpairedFaces';
@@ -27,6 +28,7 @@ import { isTooDense } from './isTooDense';
 import { mergeLines, type Line } from './mergeLines';
 import { mergeLayerPens } from './mergeLayerPens';
 import { isCertainOpening, type Opening } from './openings';
+import { restoreStrokes } from './restoreStrokes';
 import { selectWalls } from './selectWalls';
 import { crossesWall, isInWalls, isTick } from './stripNetworks';
 import { findSlits } from './wallBreaks';
@@ -68,15 +70,19 @@ const scaleArc = (arc: Arc, scale: number): Arc => ({
 });
 
 function buildAtScale(
-  geometry: PlanGeometry,
+  page: PlanGeometry,
   pixelArcs: Arc[],
   { millimetresPerPixel: scale, isAssumed }: PlanScale,
 ): WallModel {
   const tolerance = Math.max(MIN_TOLERANCE, COORDINATE_ERROR * scale);
-  const arcs = pixelArcs.map((arc) => scaleArc(arc, scale));
+  const polylines = findPolylines(page);
+  const geometry = restoreStrokes(page, polylines, scale);
+  const arcs = (geometry === page ? pixelArcs : findArcs(geometry)).map((arc) =>
+    scaleArc(arc, scale),
+  );
 
   const isSkipped = new Uint8Array(geometry.penIndices.length);
-  for (const range of [...arcs.map(getSegmentRange), ...findLettering(geometry, scale)])
+  for (const range of [...arcs.map(getSegmentRange), ...findLettering(polylines, scale)])
     isSkipped.fill(1, ...range);
   const mergedLines = mergeLines(geometry, isSkipped, scale, tolerance);
   const isOverLimit = isTooDense(mergedLines);
@@ -128,7 +134,7 @@ function buildAtScale(
     ...uncertainFaces,
     ...findMixedPairs(spans, selection.purePens),
   ]);
-  const openings = findOpenings(cores, partitions, doors, {
+  const openings = findOpenings(cores, faces, partitions, doors, {
     searchWalls,
     searchPartitions,
     searchLines,

@@ -53,8 +53,13 @@ function classifyByDoor(gap: Gap, context: GapContext): OpeningKind | null {
     near === 0 &&
     getBandLength(gap) <= (far === 2 ? MAX_DOORWAY_WIDTH : MAX_PASSAGE_WIDTH) &&
     (far === 0 || getBandThickness(gap) <= MAX_PARTITION_THICKNESS);
+  const isAtCorner =
+    Math.max(near, far) === 1 &&
+    getBandLength(gap) <= MAX_DOORWAY_WIDTH &&
+    getBandThickness(gap) <= MAX_PARTITION_THICKNESS;
+  if ((mayBeDoor || isAtCorner) && hasHingedLeaf(gap, context)) return 'door';
   if (!mayBeDoor) return null;
-  if (hasHingedLeaf(gap, context) || hasSlidingLeaf(gap, context)) return 'door';
+  if (hasSlidingLeaf(gap, context)) return 'door';
   // Between two columns, dashes are a beam.
   const isFromColumn = isFromPier(gap) && getBandThickness(gap) > MAX_PARTITION_THICKNESS;
   return !isFromColumn && hasLintel(gap, context) ? 'doorway' : null;

@@ -42,15 +42,21 @@ function isFittingShaped(strip: Strip, isHatched: boolean, context: SurveyContex
   return !isHatched && (isDeeperThanWall || isLightBox);
 }
 
+/** True if `band` stands beside a parallel wall, and not within one. */
+export const isAgainstWall = (band: Band, searchWalls: BandSearch<Band>): boolean =>
+  getParallelCoverage(expandBand(band, 0, MAX_FITTING_GAP), searchWalls) > 0.5 &&
+  getParallelCoverage(expandBand(band, 0, -getBandThickness(band) / 2), searchWalls) < 0.5;
+
 /** A counter, a wardrobe or a cistern, against the wall of a heavier pen. */
 export const isFitting = (strip: Strip, isHatched: boolean, context: SurveyContext): boolean =>
-  isFittingShaped(strip, isHatched, context) &&
-  getParallelCoverage(expandBand(strip, 0, MAX_FITTING_GAP), context.searchWalls) > 0.5 &&
-  getParallelCoverage(expandBand(strip, 0, -getBandThickness(strip) / 2), context.searchWalls) <
-    0.5;
+  isFittingShaped(strip, isHatched, context) && isAgainstWall(strip, context.searchWalls);
 
 /** Removes the deep strips that are open to the floor at one end. A wall is capped or joins another. */
-export function removeNiches(strips: Strip[], searchLines: BandSearch<Line>): Strip[] {
+export function removeNiches(
+  strips: Strip[],
+  searchLines: BandSearch<Line>,
+  hatched: Set<Strip>,
+): Strip[] {
   const searchStrips = indexBands(strips);
   function isOpenAt(strip: Strip, x: number, direction: number): boolean {
     const y = (strip.minY + strip.maxY) / 2;
@@ -71,5 +77,5 @@ export function removeNiches(strips: Strip[], searchLines: BandSearch<Line>): St
     isDeep(strip) &&
     !isSlender(strip) &&
     (isOpenAt(strip, strip.minX, -1) || isOpenAt(strip, strip.maxX, 1));
-  return strips.filter((strip) => !isNiche(strip));
+  return strips.filter((strip) => hatched.has(strip) || !isNiche(strip));
 }

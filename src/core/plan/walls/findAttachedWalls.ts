@@ -20,6 +20,7 @@ import { MIN_STUD_THICKNESS, type Strip } from './findStrips';
 import {
   areAligned,
   crossesWall,
+  findComponents,
   isInWalls,
   MAX_PARTITION_THICKNESS,
   MAX_WINDOW_WIDTH,
@@ -108,6 +109,22 @@ function continuesWall(strip: Strip, searchWalls: BandSearch<Band>): boolean {
   return isWallLike && searchWalls(expandBand(strip, TOUCH_DISTANCE)).length > 0;
 }
 
+/** The chains of short partitions that lead from a wall, across the junctions between them. */
+function findAdjoiningWalls(strips: Strip[], searchWalls: BandSearch<Band>): Strip[] {
+  const studs = strips.filter(
+    (strip) =>
+      isStudWallThick(strip) &&
+      getBandLength(strip) >= 2 * getBandThickness(strip) &&
+      !isAlongWall(strip, searchWalls),
+  );
+  const searchStuds = indexBands(studs);
+  const getReach = (strip: Strip): Band =>
+    expandBand(strip, MAX_PARTITION_THICKNESS, TOUCH_DISTANCE);
+  return findComponents(studs, (strip) => searchStuds(getReach(strip)))
+    .filter((group) => group.some((strip) => searchWalls(getReach(strip)).length > 0))
+    .flat();
+}
+
 /** The strips that no network shows to be walls, but that the known walls and openings lead to. */
 export function findAttachedWalls({
   walls,
@@ -142,18 +159,21 @@ export function findAttachedWalls({
         (wallPens.has(strip.pen) && isDoorJamb(strip, searchKnown, searchFrames)),
     );
   const searchWalls = combineSearches(searchKnown, indexBands(blocks));
+  const isolated = accepted.flatMap((survey) => survey.isolated);
   const partitionSet = new Set(partitions);
   const candidates = surveys
     .flatMap((survey) => survey.candidates)
     .filter((strip) => partitionSet.has(strip) && !known.has(strip));
   return [
     ...blocks,
+    ...findAdjoiningWalls(
+      isolated.filter(({ pen }) => purePens.has(pen)),
+      searchWalls,
+    ),
     ...findAnchoredPartitions(candidates, searchWalls, searchFrames),
     ...partitions.filter(
       (strip) => wallPens.has(strip.pen) && isSpanningWall(strip, searchWalls, searchFrames),
     ),
-    ...accepted
-      .flatMap(({ isolated }) => isolated)
-      .filter((strip) => continuesWall(strip, searchWalls)),
+    ...isolated.filter((strip) => continuesWall(strip, searchWalls)),
   ];
 }

@@ -1,17 +1,8 @@
 import { boxesMeet, expandBox, getBoxExtent } from '@/core/geometry/boxes';
 import { boxAroundBoth } from '@/core/geometry/boxIndex';
-import type { Box } from '@/types/geometry.types';
-import type { PlanSegments } from '@/types/plan.types';
 
 import type { SegmentRange } from './findArcs';
-
-/** Consecutive segments of one pen whose bounding boxes touch. */
-interface Shape {
-  start: number;
-  end: number;
-  box: Box;
-  penIndex: number;
-}
+import type { Shape } from './findPolylines';
 
 const GLYPH_EXTENT = { min: 40, max: 520 };
 const MAX_EXTENT_RATIO = 1.6;
@@ -19,28 +10,6 @@ const MAX_EXTENT_RATIO = 1.6;
 const MAX_GLYPH_GAP = 0.8;
 /** More than a post, a pier or a frame has, even as two triangles. */
 const MIN_CURVED_GLYPH_SEGMENTS = 9;
-
-function findPolylines({ coordinates, penIndices }: PlanSegments): Shape[] {
-  const polylines: Shape[] = [];
-  let polyline: Shape | undefined;
-  penIndices.forEach((penIndex, index) => {
-    const offset = 4 * index;
-    const x = coordinates[offset];
-    const y = coordinates[offset + 1];
-    const isJoined = x === coordinates[offset - 2] && y === coordinates[offset - 1];
-    if (!isJoined || polyline?.penIndex !== penIndex) {
-      const box = { minX: x, minY: y, maxX: x, maxY: y };
-      polylines.push((polyline = { start: index, end: index, box, penIndex }));
-    }
-    const { box } = polyline;
-    polyline.end++;
-    box.minX = Math.min(box.minX, coordinates[offset + 2]);
-    box.minY = Math.min(box.minY, coordinates[offset + 3]);
-    box.maxX = Math.max(box.maxX, coordinates[offset + 2]);
-    box.maxY = Math.max(box.maxY, coordinates[offset + 3]);
-  });
-  return polylines;
-}
 
 /** A glyph may be several strokes, a contour with holes, or many triangles. */
 function mergeTouching(polylines: Shape[], maxExtent: number): Shape[] {
@@ -75,8 +44,8 @@ function areNeighbours(a: Shape, b: Shape): boolean {
  * Finds text that is written as paths: small shapes of one size that are painted one after another,
  * side by side and without touching. `scale` is millimetres per picture pixel.
  */
-export function findLettering(segments: PlanSegments, scale: number): SegmentRange[] {
-  const glyphs = mergeTouching(findPolylines(segments), GLYPH_EXTENT.max / scale).filter(
+export function findLettering(polylines: Shape[], scale: number): SegmentRange[] {
+  const glyphs = mergeTouching(polylines, GLYPH_EXTENT.max / scale).filter(
     ({ box }) =>
       getBoxExtent(box) * scale >= GLYPH_EXTENT.min &&
       getBoxExtent(box) * scale <= GLYPH_EXTENT.max,

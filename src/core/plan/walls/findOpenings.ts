@@ -66,6 +66,7 @@ function findScreenDoorways(
 
 export function findOpenings(
   walls: Band[],
+  faces: Band[],
   partitions: Band[],
   doors: Door[],
   searches: OpeningContext,
@@ -95,7 +96,7 @@ export function findOpenings(
   );
 
   const windows = [
-    ...findReveals(sources, searchWalls, context.searchLines),
+    ...findReveals([...sources, ...faces], searchWalls, context.searchLines),
     ...findCornerWindows(sources, context),
   ];
   const searchBarriers = combineSearches(searchWalls, searchPartitions);

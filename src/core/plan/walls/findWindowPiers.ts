@@ -54,7 +54,7 @@ function findPierPair(window: Band, searchStrips: BandSearch<Strip>): Strip[] {
   );
 }
 
-const isAgainstWall = (strip: Strip, searchWalls: BandSearch<Band>): boolean =>
+const hasWallBeside = (strip: Strip, searchWalls: BandSearch<Band>): boolean =>
   searchWalls(expandBand(strip, -TOUCH_DISTANCE, MAX_FURNITURE_GAP)).some(
     (wall) =>
       wall.axis === strip.axis &&
@@ -71,7 +71,7 @@ export function findWindowPiers(
   const searchStrips = indexBands(
     findStrips(wallPenLines, true).filter(
       (strip) =>
-        getBandThickness(strip) > MAX_PARTITION_THICKNESS && !isAgainstWall(strip, searchWalls),
+        getBandThickness(strip) > MAX_PARTITION_THICKNESS && !hasWallBeside(strip, searchWalls),
     ),
   );
   return findWindowSymbols(partitions)

@@ -1,5 +1,5 @@
 // Doors of several panels, as on closets and balconies.
-import { boxHolds } from '@/core/geometry/boxes';
+import { boxAround, boxHolds } from '@/core/geometry/boxes';
 import { cross, distanceBetween } from '@/core/geometry/vectors';
 import { sumOf } from '@/core/results/statisticsOf';
 import type { Point } from '@/types/geometry.types';
@@ -7,6 +7,7 @@ import type { Point } from '@/types/geometry.types';
 import {
   expandBand,
   getBandLength,
+  getCoveredLength,
   getParallelCoverage,
   toAxisFrame,
   type Band,
@@ -70,19 +71,16 @@ const areHinged = (a: FoldedPanel, b: FoldedPanel): boolean =>
 export function hasFoldingPanels(gap: Band, searchLines: BandSearch<Line>): boolean {
   const panels = findFoldedPanels(gap, searchLines);
   const hinged = panels.filter((panel) => panels.some((other) => areHinged(panel, other)));
-  // A panel that is drawn with a thickness has two lines.
-  const distinct = hinged.filter(
-    (panel) =>
-      hinged.find(
-        ({ foot, apex }) =>
-          distanceBetween(foot, panel.foot) + distanceBetween(apex, panel.apex) <=
-          2 * FOLDING.hingeDistance,
-      ) === panel,
+  const first = hinged.find(
+    ({ foot }) => Math.min(foot.x - gap.minX, gap.maxX - foot.x) <= FRAME_WIDTH,
   );
-  return (
-    hinged.some(({ foot }) => Math.min(foot.x - gap.minX, gap.maxX - foot.x) <= FRAME_WIDTH) &&
-    sumOf(distinct, ({ length }) => length) >= FOLDING.minCoverage * getBandLength(gap)
+  if (!first) return false;
+  const foldedWidth = getCoveredLength(
+    hinged.map(({ foot, apex }) => boxAround([foot, apex])),
+    gap,
   );
+  const closedWidth = (foldedWidth * first.length) / Math.abs(first.apex.x - first.foot.x);
+  return closedWidth >= FOLDING.minCoverage * getBandLength(gap);
 }
 
 /** A bypass door: a panel from each jamb to about the middle of `gap`, on tracks side by side. */

@@ -6,6 +6,7 @@ import { isDark, isTint } from '../extraction/pens';
 import { getBandLength, getBandThickness, indexBands } from './axes';
 import { MAX_FURNITURE_LENGTH } from './keepWallContours';
 import type { Line } from './mergeLines';
+import { reviewPens } from './reviewPens';
 import { MAX_PARTITION_THICKNESS } from './stripNetworks';
 import { MIN_DOOR_COUNT, type SurveyContext } from './surveyContext';
 import { surveyPen, type PenSurvey } from './surveyPen';
@@ -16,7 +17,7 @@ const MIN_SECONDARY_PURITY = 0.85;
 const MIN_WEIGHT_RATIO = 1.9;
 const MIN_FILL_PURITY = 0.3;
 const MIN_DOOR_PEN_PURITY = 0.4;
-const MIN_OUTLINE_OVERLAP = 0.4;
+const OUTLINE_PEN = { minOverlap: 0.4, minPurity: 0.2 };
 const MIN_PARTITION_PEN_LENGTH = 30_000;
 const MIN_FURNITURE_FRACTION = 0.8;
 export const MIN_PLAN_WALL_LENGTH = 6000;
@@ -65,6 +66,11 @@ function isWallPen(candidate: PenSurvey, heavier: PenSurvey[]): boolean {
     candidate.getPartitionPurity() >= MIN_PURE_PEN_PURITY
   )
     return true;
+  if (
+    purity >= MIN_DOOR_PEN_PURITY &&
+    candidate.hatchedLength >= Math.max(MIN_PLAN_WALL_LENGTH, length / 2)
+  )
+    return true;
   if (!isLighter)
     return purity >= MIN_WALL_PURITY || (hasDoors && doors.length >= knownDoorCount / 2);
   // A lighter pen may draw the partitions or the existing walls, but more often draws furniture.
@@ -74,8 +80,11 @@ function isWallPen(candidate: PenSurvey, heavier: PenSurvey[]): boolean {
 }
 
 /** A heavy pen that mostly outlines filled walls also draws the walls that have no fill. */
-const isOutlinePen = ({ pen, overlap, length }: PenSurvey, { isHeavy }: SurveyContext): boolean =>
-  !pen.isFill && isHeavy(pen) && length > 0 && overlap >= MIN_OUTLINE_OVERLAP;
+const isOutlinePen = ({ pen, overlap, purity }: PenSurvey, { isHeavy }: SurveyContext): boolean =>
+  !pen.isFill &&
+  isHeavy(pen) &&
+  purity >= OUTLINE_PEN.minPurity &&
+  overlap >= OUTLINE_PEN.minOverlap;
 
 /** Once heavier pens hold the doors, a doorless or much lighter pen must be nearly pure to draw only walls. */
 function isMixedPen({ pen, purity, doors }: PenSurvey, heavier: PenSurvey[]): boolean {
@@ -139,5 +148,6 @@ export function selectPens(
   if (best && !hasDoors && !accepted.includes(best) && best.length >= MIN_PLAN_WALL_LENGTH)
     acceptPen(best);
 
+  accepted = reviewPens(surveys, accepted, context);
   return { surveys, accepted };
 }

@@ -55,8 +55,12 @@ export interface PenSurvey {
   purity: number;
   /** The fraction of the pen's line length that is on the walls of heavier pens. */
   overlap: number;
+  /** The part of `length` that is hatched. */
+  hatchedLength: number;
   /** `purity`, with the boards and studs of the partitions counted as faces. */
   getPartitionPurity(): number;
+  /** The fraction of the pen's line length that is a face of a thin strip, networked or not. */
+  getStudPurity(): number;
   /** The doors that are in this pen's strips and in no known wall. */
   doors: Door[];
 }
@@ -124,6 +128,7 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
   const solid = removeNiches(
     removeSectionLines(removeVoids(strips, hatched, searchJoins)),
     searchLines,
+    hatched,
   ).filter((strip) => !isFitting(strip, hatched.has(strip), context));
   const thick = context.isGeneralPen(pen) ? keepWallContours(solid, hatched, searchJoins) : solid;
   const searchThick = indexBands(thick);
@@ -186,6 +191,7 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
   const isEvidentWall = (strip: Strip): boolean =>
     (ownJambs.has(strip) || hatched.has(strip)) &&
     getBandLength(strip) >= MIN_DOOR_PARTITION_LENGTH;
+  const runs = networked.filter((strip) => isSlender(strip) && isPair(strip) && isNew(strip));
 
   return {
     pen,
@@ -204,12 +210,17 @@ export function surveyPen(lines: Line[], context: SurveyContext): PenSurvey {
     )
       .filter((network) => network.some(isEvidentWall))
       .flat(),
-    length: sumOf(
-      networked.filter((strip) => isSlender(strip) && isPair(strip) && isNew(strip)),
+    length: sumOf(runs, getSampleWeight),
+    hatchedLength: sumOf(
+      runs.filter((strip) => hatched.has(strip)),
       getSampleWeight,
     ),
     purity: getMean(getWallFraction),
     overlap: 1 - sumOf(samples, getSampleWeight) / sumOf(longLines, getSampleWeight) || 0,
+    getStudPurity: () =>
+      getMean(
+        measurePairing(solid.filter((strip) => getBandThickness(strip) <= MAX_PARTITION_THICKNESS)),
+      ),
     getPartitionPurity() {
       const searchPartitions = indexBands(networked.filter(isPartition));
       return getMean((line) => (isInWalls(line, searchPartitions) ? 1 : getWallFraction(line)));
