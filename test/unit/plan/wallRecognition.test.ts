@@ -72,6 +72,27 @@ describe('walls', () => {
     expect(hasWallAt(model, [11.1, 2.05])).toBe(true);
   });
 
+  test('a hatched strip whose faces have different pens is a wall', () => {
+    const hatching = Array.from({ length: 12 }, (_, index) =>
+      drawLine(1 + 0.2 * index, 2.6, 1.2 + 0.2 * index, 2.8),
+    );
+    const model = createModel([
+      ...drawHouse('filled'),
+      { rings: [drawLine(1, 2.6, 3.4, 2.6)], width: THIN, color: '#ff0000' },
+      { rings: [drawLine(1, 2.8, 3.4, 2.8), ...hatching], width: THIN, color: '#0000ff' },
+    ]);
+    expect(hasWallAt(model, [2, 2.7])).toBe(true);
+  });
+
+  test('a dark block at the end of a long partition is a column', () => {
+    const model = createModel([
+      ...drawHouse('filled'),
+      { rings: [drawRectangle([0, 2.6, 3, 2.64])], width: THIN },
+      { rings: [drawRectangle([3, 2.4, 4, 2.9])], color: '#111111' },
+    ]);
+    expect(hasWallAt(model, [3.5, 2.7])).toBe(true);
+  });
+
   describe('two blocks that are 70 cm deep, on a plan of one pen,', () => {
     const blocks = [drawRectangle([8.9, 2, 10.4, 2.7]), drawRectangle([11.9, 2, 13.4, 2.7])];
 
@@ -122,6 +143,23 @@ describe('windows', () => {
       { rings: panes, width: THIN },
     ]);
     expect(getOpeningKinds(model, [12.85, 0.15])).toContain('window');
+  });
+
+  test('the reveal of a cavity wall is closed at its inner leaf', () => {
+    const leaves = [2, 2.5].flatMap((y): Rectangle[] => [
+      [8.9, y, 11, y + 0.2],
+      [12.5, y, 14.5, y + 0.2],
+    ]);
+    const closers: Rectangle[] = [
+      [10.9, 2.2, 11, 2.5],
+      [12.5, 2.2, 12.6, 2.5],
+    ];
+    const model = createModel([
+      ...drawHouse('filled'),
+      { rings: [...leaves, ...closers].map(drawRectangle), color: WALL_COLOR },
+      { rings: [2.1, 2.14, 2.18].map((y) => drawLine(11, y, 12.5, y)), width: THIN },
+    ]);
+    expect(getOpeningKinds(model, [11.7, 2.65])).toContain('window');
   });
 
   test("the reveal of a window that has the walls' pen is not floor", () => {

@@ -47,7 +47,7 @@ function scoreDoorGap(gap: Gap, door: Door): number {
 /** Each door's gap. A wall of several layers has one gap for each layer. */
 function matchDoorsToGaps(gaps: Gap[], context: GapContext): Map<Door, Gap[]> {
   const matches = gaps
-    .filter((gap) => !gap.isRecess)
+    .filter((gap) => !gap.isRecess || gap.isAligned)
     .filter(
       ({ source, returnCounts }) =>
         getBandThickness(source) <= MAX_PARTITION_THICKNESS || returnCounts[0] === 0,

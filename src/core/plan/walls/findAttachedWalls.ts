@@ -1,5 +1,6 @@
 import type { Pen } from '@/types/plan.types';
 
+import { isDark } from '../extraction/pens';
 import {
   combineSearches,
   createPointBand,
@@ -17,6 +18,7 @@ import { isClosedRectangle, MAX_COLUMN_SIDE } from './deepStrips';
 import { findAnchoredPartitions, MIN_SPANNING_LENGTH } from './findAnchoredPartitions';
 import type { Door } from './findDoors';
 import { MIN_STUD_THICKNESS, type Strip } from './findStrips';
+import { MAX_FURNITURE_LENGTH } from './keepWallContours';
 import {
   areAligned,
   crossesWall,
@@ -39,6 +41,9 @@ interface WallEvidence {
 }
 
 const MIN_COLUMN_SIDE = 150;
+const MAX_FILLED_COLUMN_SIDE = 1300;
+/** A pen with this much of its length on walls draws their pattern or their outline. */
+const MIN_WALL_OVERLAP = 0.5;
 const MIN_WINDOW_LENGTH = 500;
 const MAX_JAMB_LENGTH = 900;
 const FRAME_WIDTH = 100;
@@ -58,19 +63,29 @@ function findEndingAt(block: Band, search: BandSearch<Band>): Band[] {
   );
 }
 
+const isColumnSized = (strip: Strip, maxSide = MAX_COLUMN_SIDE): boolean =>
+  Math.min(getBandLength(strip), getBandThickness(strip)) >= MIN_COLUMN_SIDE &&
+  getBandLength(strip) <= maxSide;
+
 /** A block of any pen that a wall or a window ends at. Furniture stands against the side of a wall. */
 const isColumn = (
   strip: Strip,
   searchWalls: BandSearch<Band>,
   searchWindows: BandSearch<Band>,
 ): boolean =>
-  Math.min(getBandLength(strip), getBandThickness(strip)) >= MIN_COLUMN_SIDE &&
-  getBandLength(strip) <= MAX_COLUMN_SIDE &&
+  isColumnSized(strip) &&
   isClosedRectangle(strip) &&
   !isInWalls(strip, searchWalls) &&
   findEndingAt(strip, combineSearches(searchWalls, searchWindows)).some(
     (wall) => getBandLength(wall) > getBandThickness(wall),
   );
+
+/** A dark block that a long partition ends at. */
+const isFilledColumn = (strip: Strip, searchPartitions: BandSearch<Band>): boolean =>
+  strip.pen.isFill &&
+  isDark(strip.pen) &&
+  isColumnSized(strip, MAX_FILLED_COLUMN_SIDE) &&
+  findEndingAt(strip, searchPartitions).some((band) => getBandLength(band) > MAX_FURNITURE_LENGTH);
 
 const isWindowPier = (strip: Strip, searchPartitions: BandSearch<Band>): boolean =>
   getBandThickness(strip) >= MIN_COLUMN_SIDE &&
@@ -135,7 +150,11 @@ export function findAttachedWalls({
   purePens,
 }: WallEvidence): Strip[] {
   const known = new Set(walls);
-  const wallPens = new Set(accepted.map(({ pen }) => pen));
+  const wallPens = new Set(
+    [...accepted, ...surveys.filter(({ overlap }) => overlap >= MIN_WALL_OVERLAP)].map(
+      ({ pen }) => pen,
+    ),
+  );
   const searchKnown = indexBands(walls);
   const searchPartitions = indexBands(partitions);
   const searchWindows: BandSearch<Band> = (zone) =>
@@ -155,6 +174,7 @@ export function findAttachedWalls({
     .filter(
       (strip) =>
         isColumn(strip, searchKnown, searchWindows) ||
+        isFilledColumn(strip, searchPartitions) ||
         (purePens.has(strip.pen) && isWindowPier(strip, searchPartitions)) ||
         (wallPens.has(strip.pen) && isDoorJamb(strip, searchKnown, searchFrames)),
     );

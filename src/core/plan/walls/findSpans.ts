@@ -11,7 +11,7 @@ import {
   type Band,
   type BandSearch,
 } from './axes';
-import { findStrips, MIN_WALL_THICKNESS } from './findStrips';
+import { findStripsAcrossPens, MIN_WALL_THICKNESS } from './findStrips';
 import type { Line } from './mergeLines';
 import { crossesWall, isInWalls, TOUCH_DISTANCE } from './stripNetworks';
 
@@ -77,11 +77,10 @@ export function findThresholds(
 
 /** The walls among `spans` that have only one of their faces in a wall's pen. */
 export function findMixedPairs(spans: Line[], wallPens: Set<Pen>): Band[] {
-  const originalPens = new Map(spans.map((span) => [{ ...span, pen: spans[0].pen }, span.pen]));
-  return findStrips([...originalPens.keys()], false).filter(
+  return findStripsAcrossPens(spans).filter(
     (strip) =>
       getBandThickness(strip) >= MIN_WALL_THICKNESS &&
       strip.faces.every((face) => getBandLength(strip) >= 0.85 * getBandLength(face)) &&
-      strip.faces.filter((face) => wallPens.has(originalPens.get(face) ?? face.pen)).length === 1,
+      strip.faces.filter((face) => wallPens.has(face.pen)).length === 1,
   );
 }

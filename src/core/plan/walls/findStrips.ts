@@ -2,7 +2,7 @@ import type { Pen } from '@/types/plan.types';
 
 import { indexItems } from '../collections';
 import { getBandLength, getBandThickness, getCoveredLength, type Band } from './axes';
-import { groupByPenAndAxis, type Line } from './mergeLines';
+import { createLine, groupByPenAndAxis, type Line } from './mergeLines';
 
 /** The space between two parallel lines of one pen, which may be a wall. */
 export interface Strip extends Band {
@@ -76,3 +76,14 @@ export const findStrips = (lines: Line[], isHeavy: boolean): Strip[] =>
       (line) => getBandLength(line) >= (isHeavy ? MIN_STRIP_LENGTH : MIN_LIGHT_LINE_LENGTH),
     ),
   ).flatMap((parallel) => pairLines(parallel, isHeavy));
+
+/** Pairs `strokes` whatever their pens. Each strip has the pen of its first face. */
+export function findStripsAcrossPens(strokes: Line[]): Strip[] {
+  const originals = new Map(
+    strokes.map((line) => [createLine({ ...line, pen: strokes[0].pen }), line]),
+  );
+  return findStrips([...originals.keys()], false).map((strip) => {
+    const [lower, upper] = strip.faces.map((face) => originals.get(face) ?? face);
+    return { ...strip, pen: lower.pen, faces: [lower, upper] };
+  });
+}

@@ -1,8 +1,10 @@
 // A second look at the pens, once the main walls are known.
 import { sumOf } from '@/core/results/statisticsOf';
+import type { Pen } from '@/types/plan.types';
 
 import {
   createPointBand,
+  expandBand,
   getBandEnds,
   getBandLength,
   getBandThickness,
@@ -11,6 +13,7 @@ import {
   type BandSearch,
 } from './axes';
 import { isAgainstWall } from './deepStrips';
+import { MAX_WALL_THICKNESS } from './findStrips';
 import {
   crossesWall,
   isInWalls,
@@ -21,10 +24,19 @@ import {
 import type { SurveyContext } from './surveyContext';
 import type { PenSurvey } from './surveyPen';
 
-const FURNITURE = { minDepth: 300, minFraction: 0.6, maxLengthRatio: 0.3 };
+const FURNITURE = { minDepth: 290, minFraction: 0.6, maxLengthRatio: 0.3 };
 const PARTITIONS = { minLength: 4000, minAbutmentCount: 2, minPurity: 0.6 };
 
-/** A doorless fill whose strips are as deep as wardrobes and counters, and stand along the walls of `others`. */
+/** Masonry can be as deep as a kitchen island, but thinner walls continue it. */
+const isFittingLike = (strip: Band, searchWalls: BandSearch<Band>): boolean =>
+  isAgainstWall(strip, searchWalls)
+    ? getBandThickness(strip) > FURNITURE.minDepth
+    : getBandThickness(strip) > MAX_WALL_THICKNESS &&
+      searchWalls(expandBand(strip, MAX_WALL_THICKNESS, 0)).every(
+        ({ axis }) => axis !== strip.axis,
+      );
+
+/** A doorless fill of minor extent, whose strips are as deep as wardrobes and counters. */
 function fillsFittings({ pen, doors, length, networked }: PenSurvey, others: PenSurvey[]): boolean {
   const main = others.filter((other) => other.length > length);
   if (
@@ -34,9 +46,7 @@ function fillsFittings({ pen, doors, length, networked }: PenSurvey, others: Pen
   )
     return false;
   const searchWalls = indexBands(main.flatMap((other) => other.networked));
-  const fittings = networked.filter(
-    (strip) => getBandThickness(strip) >= FURNITURE.minDepth && isAgainstWall(strip, searchWalls),
-  );
+  const fittings = networked.filter((strip) => isFittingLike(strip, searchWalls));
   return sumOf(fittings, getBandLength) >= FURNITURE.minFraction * sumOf(networked, getBandLength);
 }
 
@@ -72,17 +82,20 @@ const includeIsolated = (survey: PenSurvey): PenSurvey => ({
   purity: survey.getStudPurity(),
 });
 
-/** Removes the furniture's fills from `accepted`, and adds the heavy pens that draw only short partitions. */
-export function reviewPens(
+export const findFittingPens = (accepted: PenSurvey[]): Set<Pen> =>
+  new Set(accepted.filter((survey) => fillsFittings(survey, accepted)).map(({ pen }) => pen));
+
+/** The heavy pens that draw only partitions, which are too short to form large networks. */
+export function findPartitionPens(
   surveys: PenSurvey[],
   accepted: PenSurvey[],
   { isHeavy }: SurveyContext,
 ): PenSurvey[] {
-  const kept = accepted.filter((survey) => !fillsFittings(survey, accepted));
-  const searchWalls = indexBands(kept.flatMap(({ networked }) => networked));
-  const added = surveys.filter(
-    (survey) =>
-      !accepted.includes(survey) && isHeavy(survey.pen) && drawsPartitions(survey, searchWalls),
-  );
-  return [...kept, ...added.map(includeIsolated)];
+  const searchWalls = indexBands(accepted.flatMap(({ networked }) => networked));
+  return surveys
+    .filter(
+      (survey) =>
+        !accepted.includes(survey) && isHeavy(survey.pen) && drawsPartitions(survey, searchWalls),
+    )
+    .map(includeIsolated);
 }

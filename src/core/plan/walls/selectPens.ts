@@ -6,7 +6,7 @@ import { isDark, isTint } from '../extraction/pens';
 import { getBandLength, getBandThickness, indexBands } from './axes';
 import { MAX_FURNITURE_LENGTH } from './keepWallContours';
 import type { Line } from './mergeLines';
-import { reviewPens } from './reviewPens';
+import { findFittingPens, findPartitionPens } from './reviewPens';
 import { MAX_PARTITION_THICKNESS } from './stripNetworks';
 import { MIN_DOOR_COUNT, type SurveyContext } from './surveyContext';
 import { surveyPen, type PenSurvey } from './surveyPen';
@@ -17,7 +17,9 @@ const MIN_SECONDARY_PURITY = 0.85;
 const MIN_WEIGHT_RATIO = 1.9;
 const MIN_FILL_PURITY = 0.3;
 const MIN_DOOR_PEN_PURITY = 0.4;
-const OUTLINE_PEN = { minOverlap: 0.4, minPurity: 0.2 };
+const MIN_OUTLINE_OVERLAP = 0.4;
+/** With the lines on known walls counted as faces. */
+const MIN_OUTLINE_PURITY = 0.7;
 const MIN_PARTITION_PEN_LENGTH = 30_000;
 const MIN_FURNITURE_FRACTION = 0.8;
 export const MIN_PLAN_WALL_LENGTH = 6000;
@@ -80,11 +82,14 @@ function isWallPen(candidate: PenSurvey, heavier: PenSurvey[]): boolean {
 }
 
 /** A heavy pen that mostly outlines filled walls also draws the walls that have no fill. */
-const isOutlinePen = ({ pen, overlap, purity }: PenSurvey, { isHeavy }: SurveyContext): boolean =>
+const isOutlinePen = (
+  { pen, overlap, purity, doors }: PenSurvey,
+  { isHeavy }: SurveyContext,
+): boolean =>
   !pen.isFill &&
   isHeavy(pen) &&
-  purity >= OUTLINE_PEN.minPurity &&
-  overlap >= OUTLINE_PEN.minOverlap;
+  (overlap + (1 - overlap) * purity >= MIN_OUTLINE_PURITY || doors.length >= MIN_DOOR_COUNT) &&
+  overlap >= MIN_OUTLINE_OVERLAP;
 
 /** Once heavier pens hold the doors, a doorless or much lighter pen must be nearly pure to draw only walls. */
 function isMixedPen({ pen, purity, doors }: PenSurvey, heavier: PenSurvey[]): boolean {
@@ -148,6 +153,16 @@ export function selectPens(
   if (best && !hasDoors && !accepted.includes(best) && best.length >= MIN_PLAN_WALL_LENGTH)
     acceptPen(best);
 
-  accepted = reviewPens(surveys, accepted, context);
+  // The lighter pens were surveyed as if the furniture were walls.
+  const fittingPens = findFittingPens(accepted);
+  if (fittingPens.size > 0) {
+    context.searchWalls = () => [];
+    context.mixedPens.clear();
+    return selectPens(
+      lines.filter(({ pen }) => !fittingPens.has(pen)),
+      context,
+    );
+  }
+  accepted.push(...findPartitionPens(surveys, accepted, context));
   return { surveys, accepted };
 }

@@ -5,6 +5,7 @@ import { groupBy } from '../collections';
 import { expandBand, getBandLength, type Band, type BandSearch } from './axes';
 import { findAttachedWalls } from './findAttachedWalls';
 import type { Door } from './findDoors';
+import { findHatchedWalls } from './findHatchedWalls';
 import { MIN_STUD_THICKNESS, type Strip } from './findStrips';
 import { findWindowPiers } from './findWindowPiers';
 import type { Line } from './mergeLines';
@@ -84,6 +85,7 @@ export function selectWalls(
       .flatMap(({ isolated }) => isolated)
       .filter((strip) => strip.pen.isFill && getBandLength(strip) >= MIN_ISOLATED_WALL_LENGTH),
     ...surveys.flatMap(({ evidentWalls }) => evidentWalls),
+    ...findHatchedWalls(plainLines, context),
     ...findWindowPiers(
       plainLines.filter(({ pen }) => strokePens.has(pen)),
       partitions,

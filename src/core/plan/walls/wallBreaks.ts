@@ -70,6 +70,7 @@ function findReveal(
     MAX_WINDOW_WIDTH,
     searchWalls,
     (other) =>
+      other.maxX > wall.maxX + FRAME_WIDTH &&
       shareFace(wall, other) &&
       getBandThickness(other) >= REVEAL.minThicknessRatio * getBandThickness(wall),
   );
