@@ -1,5 +1,6 @@
 import type { Pen } from '@/types/plan.types';
 
+import { isDark } from '../extraction/pens';
 import {
   combineSearches,
   createPointBand,
@@ -17,9 +18,11 @@ import { isClosedRectangle, MAX_COLUMN_SIDE } from './deepStrips';
 import { findAnchoredPartitions, MIN_SPANNING_LENGTH } from './findAnchoredPartitions';
 import type { Door } from './findDoors';
 import { MIN_STUD_THICKNESS, type Strip } from './findStrips';
+import { MAX_FURNITURE_LENGTH } from './keepWallContours';
 import {
   areAligned,
   crossesWall,
+  findComponents,
   isInWalls,
   MAX_PARTITION_THICKNESS,
   MAX_WINDOW_WIDTH,
@@ -38,6 +41,9 @@ interface WallEvidence {
 }
 
 const MIN_COLUMN_SIDE = 150;
+const MAX_FILLED_COLUMN_SIDE = 1300;
+/** A pen with this much of its length on walls draws their pattern or their outline. */
+const MIN_WALL_OVERLAP = 0.5;
 const MIN_WINDOW_LENGTH = 500;
 const MAX_JAMB_LENGTH = 900;
 const FRAME_WIDTH = 100;
@@ -57,19 +63,29 @@ function findEndingAt(block: Band, search: BandSearch<Band>): Band[] {
   );
 }
 
+const isColumnSized = (strip: Strip, maxSide = MAX_COLUMN_SIDE): boolean =>
+  Math.min(getBandLength(strip), getBandThickness(strip)) >= MIN_COLUMN_SIDE &&
+  getBandLength(strip) <= maxSide;
+
 /** A block of any pen that a wall or a window ends at. Furniture stands against the side of a wall. */
 const isColumn = (
   strip: Strip,
   searchWalls: BandSearch<Band>,
   searchWindows: BandSearch<Band>,
 ): boolean =>
-  Math.min(getBandLength(strip), getBandThickness(strip)) >= MIN_COLUMN_SIDE &&
-  getBandLength(strip) <= MAX_COLUMN_SIDE &&
+  isColumnSized(strip) &&
   isClosedRectangle(strip) &&
   !isInWalls(strip, searchWalls) &&
   findEndingAt(strip, combineSearches(searchWalls, searchWindows)).some(
     (wall) => getBandLength(wall) > getBandThickness(wall),
   );
+
+/** A dark block that a long partition ends at. */
+const isFilledColumn = (strip: Strip, searchPartitions: BandSearch<Band>): boolean =>
+  strip.pen.isFill &&
+  isDark(strip.pen) &&
+  isColumnSized(strip, MAX_FILLED_COLUMN_SIDE) &&
+  findEndingAt(strip, searchPartitions).some((band) => getBandLength(band) > MAX_FURNITURE_LENGTH);
 
 const isWindowPier = (strip: Strip, searchPartitions: BandSearch<Band>): boolean =>
   getBandThickness(strip) >= MIN_COLUMN_SIDE &&
@@ -108,6 +124,22 @@ function continuesWall(strip: Strip, searchWalls: BandSearch<Band>): boolean {
   return isWallLike && searchWalls(expandBand(strip, TOUCH_DISTANCE)).length > 0;
 }
 
+/** The chains of short partitions that lead from a wall, across the junctions between them. */
+function findAdjoiningWalls(strips: Strip[], searchWalls: BandSearch<Band>): Strip[] {
+  const studs = strips.filter(
+    (strip) =>
+      isStudWallThick(strip) &&
+      getBandLength(strip) >= 2 * getBandThickness(strip) &&
+      !isAlongWall(strip, searchWalls),
+  );
+  const searchStuds = indexBands(studs);
+  const getReach = (strip: Strip): Band =>
+    expandBand(strip, MAX_PARTITION_THICKNESS, TOUCH_DISTANCE);
+  return findComponents(studs, (strip) => searchStuds(getReach(strip)))
+    .filter((group) => group.some((strip) => searchWalls(getReach(strip)).length > 0))
+    .flat();
+}
+
 /** The strips that no network shows to be walls, but that the known walls and openings lead to. */
 export function findAttachedWalls({
   walls,
@@ -118,7 +150,11 @@ export function findAttachedWalls({
   purePens,
 }: WallEvidence): Strip[] {
   const known = new Set(walls);
-  const wallPens = new Set(accepted.map(({ pen }) => pen));
+  const wallPens = new Set(
+    [...accepted, ...surveys.filter(({ overlap }) => overlap >= MIN_WALL_OVERLAP)].map(
+      ({ pen }) => pen,
+    ),
+  );
   const searchKnown = indexBands(walls);
   const searchPartitions = indexBands(partitions);
   const searchWindows: BandSearch<Band> = (zone) =>
@@ -138,22 +174,26 @@ export function findAttachedWalls({
     .filter(
       (strip) =>
         isColumn(strip, searchKnown, searchWindows) ||
+        isFilledColumn(strip, searchPartitions) ||
         (purePens.has(strip.pen) && isWindowPier(strip, searchPartitions)) ||
         (wallPens.has(strip.pen) && isDoorJamb(strip, searchKnown, searchFrames)),
     );
   const searchWalls = combineSearches(searchKnown, indexBands(blocks));
+  const isolated = accepted.flatMap((survey) => survey.isolated);
   const partitionSet = new Set(partitions);
   const candidates = surveys
     .flatMap((survey) => survey.candidates)
     .filter((strip) => partitionSet.has(strip) && !known.has(strip));
   return [
     ...blocks,
+    ...findAdjoiningWalls(
+      isolated.filter(({ pen }) => purePens.has(pen)),
+      searchWalls,
+    ),
     ...findAnchoredPartitions(candidates, searchWalls, searchFrames),
     ...partitions.filter(
       (strip) => wallPens.has(strip.pen) && isSpanningWall(strip, searchWalls, searchFrames),
     ),
-    ...accepted
-      .flatMap(({ isolated }) => isolated)
-      .filter((strip) => continuesWall(strip, searchWalls)),
+    ...isolated.filter((strip) => continuesWall(strip, searchWalls)),
   ];
 }
