@@ -53,6 +53,7 @@ export async function launch(disk: Disk, userId: string | null = 'ann') {
     },
     storage: disk.storage,
     launchId: randomUUID(),
+    preloadPdfReader() {},
     lifecycle: { onForegroundChange: (listener: () => void) => foregroundListeners.push(listener) },
   } as unknown as Services;
   const store = createAppStore(services);
