@@ -19,14 +19,14 @@ import type { Sample } from './fitTrees';
 import type { Random } from './random';
 
 /** In millimetres of the building. */
-export interface LabelledRoom {
+export interface TrueRoom {
   seed: Point;
   ring: Point[];
 }
 
 export interface Example {
   model: WallModel;
-  room: LabelledRoom;
+  room: TrueRoom;
 }
 
 /** A side this close to the labelled face may be the true one, so it gets no label. */
@@ -35,6 +35,8 @@ const LABEL_TOLERANCE = 30;
 const MAX_NEGATIVE_DEPTH = 600;
 /** One side is sampled in each such length. */
 const SAMPLE_SPACINGS = { positive: 400, negative: 900 };
+/** A room that leaks is searched in a larger window, so a few samples come from one. */
+const EXTRA_MARGIN = { maxFactor: 2, exponent: 3 };
 
 function labelSides(grid: Grid, mask: CellMask): Map<number, boolean> {
   const labels = new Map<number, boolean>();
@@ -62,8 +64,9 @@ function labelSides(grid: Grid, mask: CellMask): Map<number, boolean> {
 export function collectSamples({ model, room }: Example, random: Random): Sample[] {
   const { seed, ring } = room;
   const axis = findMainAxis(model, seed);
-  // A room that leaks is searched in a larger window.
-  const margin = (MAX_GROWTH + CONTEXT_MARGIN) * (1 + 2 * random() ** 3);
+  const margin =
+    (MAX_GROWTH + CONTEXT_MARGIN) *
+    (1 + EXTRA_MARGIN.maxFactor * random() ** EXTRA_MARGIN.exponent);
   const window = { ...expandBox(getFrameBox(axis, ring), margin), axis };
   const grid = createPlanGrid(model, window, seed, []);
   const raster = rasterizePlan(grid, model);

@@ -19,7 +19,7 @@ import { findStrips, MIN_WALL_THICKNESS, type Strip } from '@/core/plan/walls/fi
 import { createLine } from '@/core/plan/walls/mergeLines';
 import type { Pen } from '@/types/plan.types';
 
-import type { Example, LabelledRoom } from './collectSamples';
+import type { Example, TrueRoom } from './collectSamples';
 import { pickGrey, pickItem, pickNumber, pickSubset, type Random } from './random';
 
 export type Corruption = (example: Example, random: Random) => Example;
@@ -71,7 +71,7 @@ const createStructure = (face: Band, random: Random): Band =>
     : createBlock(face, pickNumber(250, 800, random), pickNumber(100, 600, random), random);
 
 /** A duct or a beam across the room. */
-function createDuct({ seed, ring }: LabelledRoom, random: Random): Band {
+function createDuct({ seed, ring }: TrueRoom, random: Random): Band {
   const { axis } = createEdgeBand({ from: ring[0], to: ring[1] });
   const { x, y } = toAxisFrame(axis, seed);
   return {

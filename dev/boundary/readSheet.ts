@@ -6,7 +6,7 @@ import { packOperatorsInSteps } from '@/core/plan/extraction/packOperators';
 import { runSteps } from '@/core/tasks';
 import type { PlanGeometry } from '@/types/plan.types';
 
-export interface Sheet {
+export interface SheetGeometry {
   geometry: PlanGeometry;
   /** Millimetres of paper per picture pixel. */
   paperScale: number;
@@ -15,7 +15,7 @@ export interface Sheet {
 const MILLIMETRES_PER_POINT = 25.4 / 72;
 
 /** Reads the paths of the first page of the PDF at `path`. */
-export async function readSheet(path: string): Promise<Sheet> {
+export async function readSheet(path: string): Promise<SheetGeometry> {
   const { getDocument, OPS } = await import('pdfjs-dist/legacy/build/pdf.mjs');
   const task = getDocument({ data: new Uint8Array(readFileSync(path)), verbosity: 0 });
   const document = await task.promise;

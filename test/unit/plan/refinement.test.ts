@@ -1,15 +1,22 @@
 // Each fault is put into the wall model, so these do not depend on which faults its rules still have.
 import { multiply } from '@/core/geometry/vectors';
 import { outlineAllRooms } from '@/core/plan/rooms/outlineRooms';
+import { refineRoom } from '@/core/plan/rooms/refineRoom';
+import { getRegionArea, SQUARE_METRE } from '@/core/plan/rooms/regions';
+import { traceRoom, type TracedRoom } from '@/core/plan/rooms/traceRoom';
 import { createBoxBand, createPointBand, indexBands } from '@/core/plan/walls/axes';
 import type { WallModel } from '@/core/plan/walls/buildWallModel';
 
 import {
   drawHouse,
+  drawLine,
   drawRectangle,
+  HEAVY,
   ROOMS,
   SHEET,
+  THIN,
   toPlanPixels,
+  WALL_COLOR,
   WALL_STYLES,
   type Rectangle,
   type XY,
@@ -112,6 +119,46 @@ test.each<XY>([
   [-0.6, -0.6],
 ])('a tap just outside the house at %d, %d gives no room', (x, y) => {
   expect(tapPlan(house, [x, y])).toEqual({ ok: false, failure: 'leak' });
+});
+
+describe('a long corridor', () => {
+  const drawWalls = (...boxes: Rectangle[]) => [
+    { rings: boxes.map(drawRectangle), color: WALL_COLOR },
+  ];
+  const sides: Rectangle[] = [
+    [-5, -0.2, 13, 0],
+    [-5, 1.5, 13, 1.7],
+    [13, -0.2, 13.2, 1.7],
+  ];
+  const joints = { rings: [-2, 4].map((x) => drawLine(x, 0, x, 1.5)), width: THIN };
+
+  test.each([-4.5, 4.5, 12.5])('is whole from a tap at x = %d', (x) => {
+    const model = createModel([...drawWalls(...sides, [-5.2, -0.2, -5, 1.7]), joints]);
+    const seed = toModel([x, 0.7]);
+    const traced = traceRoom(model, seed, 'betweenRooms') as TracedRoom;
+    expect(getRegionArea(refineRoom(model, seed, traced).region) / SQUARE_METRE).toBeCloseTo(27, 1);
+  });
+
+  test('that leaks beyond the search is unsure', () => {
+    const model = createModel(drawWalls(...sides), { scaleError: 2 });
+    expect(refineRoom(model, multiply(toModel([12, 0.7]), 2), null)?.doubts).toContain('unlikely');
+  });
+});
+
+test.each<XY>([
+  [-0.02, 3],
+  [2.5, 4.02],
+])('a tap on the edge of a wall at %d, %d adds no wall to the room', (x, y) => {
+  expect(getSureArea(house, [x, y])).toBeCloseTo(20, 2);
+});
+
+test('a tap in the middle of a wall gives no room', () => {
+  expect(tapPlan(house, [-0.15, 3])).toEqual({ ok: false, failure: 'tiny' });
+});
+
+test('a detached box in the pen of the walls is unsure', () => {
+  const box = { rings: [drawRectangle([10.5, 0, 13.5, 5])], width: HEAVY };
+  expect(outlineAt(createModel([...drawHouse('double line'), box]), [12, 2]).isUnsure).toBe(true);
 });
 
 describe('finding all rooms', () => {

@@ -1,4 +1,4 @@
-import { findInteriorPoint } from '@/core/geometry/findInteriorPoint';
+import { findInteriorPoint } from '@/core/geometry/interiorPoints';
 import { getSignedArea } from '@/core/geometry/polygons';
 import { getOrCompute } from '@/core/measure/getOrCompute';
 import type { Sheet } from '@/types/drawing.types';

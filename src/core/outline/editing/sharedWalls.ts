@@ -1,6 +1,5 @@
 import { ClipType } from 'clipper2-ts';
-import polylabel from 'polylabel';
-
+import { findInnermostPoint } from '@/core/geometry/interiorPoints';
 import { clipPolygons, offsetPolygons, type Polygon } from '@/core/geometry/polygons';
 import type { Point } from '@/types/geometry.types';
 import type { FoundOutline, OutlineResult } from '@/types/outline.types';
@@ -20,11 +19,6 @@ const MAX_TRACE_COUNT = 6;
 /** In pixels, the widest line or wall that `piece` is joined across. */
 export const getMaxGap = (piece: FoundOutline): number =>
   MAX_GAP.pixels + MAX_GAP.share * Math.sqrt(getOutlineArea(piece));
-
-function findInnermostPoint(polygon: Polygon): Point {
-  const [x, y] = polylabel(polygon.map((ring) => ring.map((point) => [point.x, point.y])));
-  return { x, y };
-}
 
 /**
  * The walls between `piece` and the other regions that `outline` covers. An outline does not record

@@ -38,6 +38,7 @@ const MAX_VOTING_LENGTH = 4000;
 const HALF_WEIGHT_DISTANCE = 3000;
 const AXIS_SEARCH_RADIUS = 5000;
 const WEIGHTS = { ring: 10, wall: 4, opening: 2, line: 1 };
+const OBLIQUE_WEIGHT_FACTOR = 0.1;
 
 function getProximity(band: Band, seed: Point): number {
   const { x, y } = toAxisFrame(band.axis, seed);
@@ -85,7 +86,7 @@ function getVotes({ band, weight }: WeightedBand, axis: Axis): Vote[] {
     const { minX, maxX } = projectBand(axis, band);
     return [minX, (minX + maxX) / 2, maxX].map((position) => ({
       position,
-      weight: (weight * Math.min(length, MAX_VOTING_LENGTH)) / 10,
+      weight: OBLIQUE_WEIGHT_FACTOR * weight * Math.min(length, MAX_VOTING_LENGTH),
     }));
   }
   const isAlong = Math.abs(dot(axis, band.axis)) > 0.5;

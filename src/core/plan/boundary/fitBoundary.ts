@@ -1,5 +1,4 @@
-import { boxAround, containsBox, expandBox } from '@/core/geometry/boxes';
-import { boxInBoth } from '@/core/geometry/boxIndex';
+import { boxAround, expandBox } from '@/core/geometry/boxes';
 import type { Box, Point } from '@/types/geometry.types';
 
 import { getRingEdges } from '../rooms/regions';
@@ -30,14 +29,14 @@ export interface Boundary extends Rating {
   change: number;
 }
 
-/** How far past the cells that may be the room the features look. */
+/** How far the grid extends past the rated cells, so that their features see what is around them. */
 export const CONTEXT_MARGIN = 1000;
 /** More than the depth of a fitting that was traced as a wall. */
 export const MAX_GROWTH = 1000;
 /** A grid has a fixed number of cuts, so a larger search is coarser and is tried second. */
-const SEARCH_RADII = { near: 7000, nearTraced: 14_000, far: 21_000 };
-/** A higher cost, or an outline this close to the search's edge, may be a room that extends past it. */
-const ENCLOSED = { maxCost: 0.9, minMargin: 300 };
+const SEARCH_RADII = { near: 7000, far: 21_000 };
+/** Above these, the room may extend past the search. */
+const ENCLOSED = { maxCost: 0.9, maxUnsupportedMetres: 0.6 };
 const OBLIQUE_FACE = { minLength: 100, logit: 3 };
 
 export const getFrameBox = (axis: Axis, points: Point[]): Box =>
@@ -57,10 +56,15 @@ function confirmObliqueFaces(raster: PlanRaster, logits: Float32Array, ring: Poi
   }
 }
 
-function fitWithin(model: WallModel, reach: Band, seed: Point, traced: Point[]): Boundary | null {
-  const grid = createPlanGrid(model, expandBand(reach, CONTEXT_MARGIN), seed, traced);
+function fitWithin(
+  model: WallModel,
+  searchArea: Band,
+  seed: Point,
+  traced: Point[],
+): Boundary | null {
+  const grid = createPlanGrid(model, expandBand(searchArea, CONTEXT_MARGIN), seed, traced);
   const raster = rasterizePlan(grid, model);
-  const logits = scoreSides(raster, createRingMask(grid, getBandCorners(reach)));
+  const logits = scoreSides(raster, createRingMask(grid, getBandCorners(searchArea)));
   confirmObliqueFaces(raster, logits, traced);
   const seedCell = findCellAt(grid, seed);
   const objective = createObjective(raster, logits, seedCell);
@@ -70,7 +74,7 @@ function fitWithin(model: WallModel, reach: Band, seed: Point, traced: Point[]):
   if (!mask) return null;
   const changed = mask.map((value, cell) => value ^ tracedMask[cell]);
   return {
-    ...rateMask(objective, mask),
+    ...rateMask(objective, mask, tracedMask),
     ring: traceMask(grid, mask, raster.obliqueLines),
     change: getMaskArea(grid, changed) / getMaskArea(grid, mask),
   };
@@ -79,20 +83,13 @@ function fitWithin(model: WallModel, reach: Band, seed: Point, traced: Point[]):
 /** The likeliest outline of the room at `seed`. `traced` is its outline by the wall model, or empty. */
 export function fitBoundary(model: WallModel, seed: Point, traced: Point[]): Boundary | null {
   const axis = findMainAxis(model, seed);
-  const seedBox = getFrameBox(axis, [seed]);
-  const isTraced = traced.length > 0;
-  const far = isTraced
-    ? expandBox(getFrameBox(axis, traced), MAX_GROWTH)
-    : expandBox(seedBox, SEARCH_RADII.far);
-  const near = boxInBoth(
-    far,
-    expandBox(seedBox, isTraced ? SEARCH_RADII.nearTraced : SEARCH_RADII.near),
-  );
-  const boundary = fitWithin(model, { ...near, axis }, seed, traced);
+  const fitAround = (points: Point[], margin: number): Boundary | null =>
+    fitWithin(model, { ...expandBox(getFrameBox(axis, points), margin), axis }, seed, traced);
+  if (traced.length > 0) return fitAround(traced, MAX_GROWTH);
+  const near = fitAround([seed], SEARCH_RADII.near);
   const isEnclosed =
-    boundary !== null &&
-    boundary.cost <= ENCLOSED.maxCost &&
-    containsBox(near, expandBox(getFrameBox(axis, boundary.ring), ENCLOSED.minMargin));
-  if (isEnclosed || containsBox(near, far)) return boundary;
-  return fitWithin(model, { ...far, axis }, seed, traced) ?? boundary;
+    near &&
+    near.cost <= ENCLOSED.maxCost &&
+    near.unsupportedMetres <= ENCLOSED.maxUnsupportedMetres;
+  return isEnclosed ? near : (fitAround([seed], SEARCH_RADII.far) ?? near);
 }

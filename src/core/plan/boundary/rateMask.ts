@@ -2,7 +2,7 @@ import { sumOf } from '@/core/results/statisticsOf';
 
 import { MIN_ROOM_AREA } from '../rooms/regions';
 import { applyEdit, findBestEdit } from './findBestEdit';
-import { FLAG } from './flags';
+import { BARRIER_FLAGS, FLAG } from './flags';
 import { getCell, getMaskArea, getNextSide, type CellMask, type Grid } from './grid';
 import { selectPart } from './improveMask';
 import { getSideMetres, getSoftplus, type Objective } from './objective';
@@ -14,10 +14,18 @@ export interface Rating {
   cost: number;
   /** The length of the outline that has no line and no barrier, in metres. */
   openMetres: number;
+  /** The longest unbroken part of that length. */
+  gapMetres: number;
+  /** The part of that length that is not like a doorway or a window either. */
+  unsupportedMetres: number;
+  /** The length of the likely boundaries within the outline, such as those of a lift core. */
+  innerMetres: number;
   /** The fraction of the area that would go if the sides within it were somewhat likelier boundaries. */
   doubtfulFraction: number;
 }
 
+/** Cutting a traced room takes more evidence than closing one that leaks. */
+const MIN_SUPPORTED_LOGITS = { cut: -1.5, closure: -3 };
 const PERTURBATION = { logit: 2.5, interiorFactor: 3 };
 
 function findInteriorSides(grid: Grid, mask: CellMask): number[] {
@@ -45,8 +53,8 @@ function getDoubtfulFraction(
   return area < MIN_ROOM_AREA ? 0 : 1 - area / getMaskArea(grid, mask);
 }
 
-export function rateMask(objective: Objective, mask: CellMask): Rating {
-  const { terms } = objective;
+export function rateMask(objective: Objective, mask: CellMask, traced: CellMask): Rating {
+  const { logits, terms } = objective;
   const { grid, flags, lines } = objective.raster;
   const getMetres = (side: number): number => getSideMetres(grid, side);
   const sides = findBoundarySides(grid, mask);
@@ -54,12 +62,26 @@ export function rateMask(objective: Objective, mask: CellMask): Rating {
   const score =
     sumOf(sides, (side) => terms.boundary[side]) +
     sumOf(interiorSides, (side) => terms.interior[side]);
-  const openSides = sides.filter(
-    (side) => !lines[side] && flags[getNextSide(grid, side)] & FLAG.floor,
-  );
+  const isOpen = (side: number): boolean =>
+    !lines[side] && (flags[getNextSide(grid, side)] & BARRIER_FLAGS) === 0;
+  const isUnsupported = (side: number): boolean =>
+    logits[side] <
+    MIN_SUPPORTED_LOGITS[traced[getCell(getNextSide(grid, side))] ? 'cut' : 'closure'];
+  const openSides = sides.filter(isOpen);
+  let [gapMetres, runMetres] = [0, 0];
+  for (const side of sides) {
+    runMetres = isOpen(side) && !(flags[side] & FLAG.wallLine) ? runMetres + getMetres(side) : 0;
+    gapMetres = Math.max(gapMetres, runMetres);
+  }
   return {
     cost: -score / sumOf(sides, getMetres),
     openMetres: sumOf(openSides, getMetres),
+    gapMetres,
+    unsupportedMetres: sumOf(openSides.filter(isUnsupported), getMetres),
+    innerMetres: sumOf(
+      interiorSides.filter((side) => logits[side] > 0),
+      getMetres,
+    ),
     doubtfulFraction: getDoubtfulFraction(objective, mask, interiorSides),
   };
 }

@@ -20,8 +20,10 @@ const predictLogit = createPredictor(boundaryModel.trees);
 /** False for a side in the open floor, where no line or wall suggests a boundary. */
 export function isCandidateSide(raster: PlanRaster, side: number): boolean {
   const { grid, flags } = raster;
+  const nextFlags = flags[getNextSide(grid, side)];
+  if (nextFlags & FLAG.border) return false;
   if (flags[side] & DRAWN_FLAGS) return true;
-  if (flags[side] & FLAG.floor && flags[getNextSide(grid, side)] & BARRIER_FLAGS) return true;
+  if (flags[side] & FLAG.floor && nextFlags & BARRIER_FLAGS) return true;
   return (
     getNearerEnd(measureSpan(raster, side, FLAG.wallFace | FLAG.wallPenLine)) < MAX_FACE_DISTANCE ||
     getSpanWidth(measureSpan(raster, side, FLAG.line)) < MAX_LINE_GAP
@@ -34,14 +36,14 @@ function areAlike({ grid, flags, lines }: PlanRaster, a: number, b: number): boo
   return lines[a] === lines[b] && !(differences & COMPARED_FLAGS);
 }
 
-/** For each side of the cells in `reach`, the log-odds that a room which holds its cell ends there. */
-export function scoreSides(raster: PlanRaster, reach: CellMask): Float32Array {
+/** For each side of the cells in `ratedCells`, the log-odds that a room which holds its cell ends there. */
+export function scoreSides(raster: PlanRaster, ratedCells: CellMask): Float32Array {
   const { grid } = raster;
   const logits = new Float32Array(4 * grid.cellCount).fill(OPEN_FLOOR_LOGIT);
   const sharedLengths = new Float32Array(logits.length).fill(Infinity);
   const values = new Float32Array(FEATURE_NAMES.length);
   for (let side = 0; side < logits.length; side++) {
-    if (!reach[getCell(side)]) continue;
+    if (!ratedCells[getCell(side)]) continue;
     const previous = side - 4 * (getDirection(side) % 2 === 0 ? grid.columnCount : 1);
     const length = getSideLength(grid, side);
     if (sharedLengths[previous] + length <= MAX_SHARED_LENGTH && areAlike(raster, previous, side)) {

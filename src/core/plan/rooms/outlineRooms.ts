@@ -36,6 +36,8 @@ import {
 
 /** From this sensitivity, any solid line bounds the outline. */
 const PIECE_SENSITIVITY = 90;
+/** With the other rules, the user has said what bounds a room. */
+const REFINED_RULE: DividerRule = 'betweenRooms';
 const MIN_UNDIVIDED_FRACTION = 0.97;
 const MIN_UNDIVIDED_AREA = 2 * SQUARE_METRE;
 /** In m². A smaller space with no door and no name is a duct or the inside of a wall. */
@@ -69,16 +71,9 @@ function toOutline(
   return { ...outer, holes, name, printedArea, isUnsure };
 }
 
-/** The outer sensitivities ask for one rule, so the boundary model refines only the default. */
-function findRoom(model: WallModel, seed: Point, rule: DividerRule): ReturnType<typeof traceRoom> {
-  const traced = traceRoom(model, seed, rule);
-  if (rule !== 'betweenRooms') return traced;
-  return refineRoom(model, seed, typeof traced === 'string' ? null : traced) ?? traced;
-}
-
 function findAllRooms(model: WallModel, view: Box, rule: DividerRule): TracedRoom[] {
   const traced = traceAllRooms(model, view, rule);
-  return (rule === 'betweenRooms' ? refineAllRooms(model, view, traced) : traced).filter(
+  return (rule === REFINED_RULE ? refineAllRooms(model, view, traced) : traced).filter(
     ({ region }) => boxHolds(view, getBoxCenter(boxAround(region[0]))),
   );
 }
@@ -92,7 +87,13 @@ export function outlineRoom(
   if (!model.hasWalls) return null;
   const seed = multiply(query.seed, model.scale);
   if (!boxHolds(model.bounds, seed)) return { ok: false, failure: 'outside' };
-  const room = findRoom(model, seed, getDividerRule(query.sensitivity));
+  const isPieceQuery = query.extent === 'piece' || query.sensitivity >= PIECE_SENSITIVITY;
+  const rule = getDividerRule(query.sensitivity);
+  const unrefined = traceRoom(model, seed, rule);
+  const room =
+    rule !== REFINED_RULE || isPieceQuery || unrefined === 'tiny'
+      ? unrefined
+      : (refineRoom(model, seed, unrefined === 'leak' ? null : unrefined) ?? 'leak');
   const isSure = typeof room !== 'string' && room.doubts.length === 0;
   if (!isSure && model.imageBoxes.some((box) => boxHolds(box, seed))) return null;
   const createSuccess = (traced: TracedRoom): OutlineResult => ({
@@ -102,7 +103,6 @@ export function outlineRoom(
     ),
   });
 
-  const isPieceQuery = query.extent === 'piece' || query.sensitivity >= PIECE_SENSITIVITY;
   if (isPieceQuery || typeof room === 'string') {
     if (typeof room === 'string' && model.doorCount === 0) return null;
     const openRoom = room === 'leak' && !isPieceQuery ? traceOpenRoom(model, seed) : null;
@@ -113,7 +113,9 @@ export function outlineRoom(
     const doubts: Doubt[] = isPieceQuery ? [] : ['noEntrance', ...findDoubts(region, [], model)];
     return createSuccess({ region, doubts, isWalled: false });
   }
-  if (!room.doubts.includes('noEntrance')) return createSuccess(room);
+  // A box that has neither walls nor a door, on a plan that draws both, may be a title block.
+  const isBareBox = unrefined === 'leak' && model.doorCount > 0;
+  if (isBareBox || !room.doubts.includes('noEntrance')) return createSuccess(room);
 
   const isUnmarkedRoom = model.doorCount > 0 && isPlainRoom(room) && isRoomSized(room);
   if (isUnmarkedRoom || isUndivided(room, model, seed))

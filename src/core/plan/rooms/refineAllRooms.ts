@@ -1,5 +1,5 @@
 import { boxAround, boxesMeet } from '@/core/geometry/boxes';
-import { findInteriorPoint } from '@/core/geometry/findInteriorPoint';
+import { findInteriorPoint } from '@/core/geometry/interiorPoints';
 import { isInPolygon } from '@/core/geometry/polygons';
 import { distanceBetween } from '@/core/geometry/vectors';
 import type { Box, Point } from '@/types/geometry.types';

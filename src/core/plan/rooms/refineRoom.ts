@@ -1,3 +1,4 @@
+import { isInPolygon } from '@/core/geometry/polygons';
 import type { Point } from '@/types/geometry.types';
 
 import { fitBoundary } from '../boundary/fitBoundary';
@@ -12,12 +13,13 @@ import { fitToLines, type TracedRoom } from './traceRoom';
 /** Within this, the traced outline is kept, because it has the exact arcs and oblique corners. */
 const MAX_MINOR_CHANGE = 0.03;
 /** A rating above one of these is a warning. */
-const WARNING_LEVELS: Rating = { cost: 0.25, openMetres: 0.5, doubtfulFraction: 0.08 };
-const MAX_SURE_COST = 1.3;
-/** A room that grows more has crossed a divider, and not only a fitting. */
-const MAX_SURE_GROWTH = 1.4;
+const WARNING_LEVELS = { cost: 0.25, openMetres: 0.5, doubtfulFraction: 0.08 };
+/** A rating above any one of these is a doubt. */
+const DOUBT_LEVELS = { cost: 1.3, gapMetres: 2.6, unsupportedMetres: 0.6, innerMetres: 8 };
 /** A boundary with a higher cost is mostly open floor. */
 const MAX_COST = 2;
+/** A room that grows more has crossed a divider, and not only a fitting. */
+const MAX_SURE_GROWTH = 1.4;
 /** Right outlines often raise these too, so they count only together with a warning. */
 const WEAK_DOUBTS: Doubt[] = ['innerWall', 'neck'];
 const MAX_HINGE_DISTANCE = 250;
@@ -31,25 +33,29 @@ const isEvidentRoom = ({ region, isWalled, doubts }: TracedRoom, { doors }: Wall
     (door) => isRoomDoor(door) && getRegionDistance(region, door.hinge) < MAX_HINGE_DISTANCE,
   ).length === 1;
 
+const compareRating = (rating: Rating, levels: Partial<Rating>): boolean[] =>
+  Object.entries(levels).map(([key, level]) => rating[key as keyof Rating] > level);
+
 function weighDoubts(doubts: Doubt[], rating: Rating): Doubt[] {
-  const warnings = [
-    rating.cost > WARNING_LEVELS.cost,
-    rating.openMetres > WARNING_LEVELS.openMetres,
-    rating.doubtfulFraction > WARNING_LEVELS.doubtfulFraction,
-  ];
-  if (warnings.every(Boolean) || rating.cost > MAX_SURE_COST) return [...doubts, 'unlikely'];
+  const warnings = compareRating(rating, WARNING_LEVELS);
+  if (warnings.every(Boolean) || compareRating(rating, DOUBT_LEVELS).some(Boolean))
+    return [...doubts, 'unlikely'];
   return warnings.some(Boolean) ? doubts : doubts.filter((doubt) => !WEAK_DOUBTS.includes(doubt));
 }
 
-/** Corrects `traced` by the likeliest boundary at `seed`, which also closes a room that leaks. */
+/** Corrects `traced` by the likeliest boundary at `seed`. `traced` is null for a room that leaks. */
 export function refineRoom<Traced extends TracedRoom | null>(
   model: WallModel,
   seed: Point,
   traced: Traced,
 ): TracedRoom | Traced {
-  if (traced && isEvidentRoom(traced, model)) return traced;
+  // The boundary must hold the seed, so a seed on a wall would add that wall to the room.
+  if (traced && (isEvidentRoom(traced, model) || !isInPolygon(traced.region, seed))) return traced;
   const boundary = fitBoundary(model, seed, traced?.region[0] ?? []);
   if (!boundary) return traced;
+  // Every side has a cost, so in a very long room a cut across the open floor can be the cheapest.
+  if (traced && boundary.unsupportedMetres > DOUBT_LEVELS.unsupportedMetres) return traced;
+
   const isReplaced = boundary.change > MAX_MINOR_CHANGE && boundary.cost <= MAX_COST;
   const space = isReplaced && findSpaceAt(offsetRings([boundary.ring], -BARRIER_MARGIN), seed);
   if (!space) return traced && { ...traced, doubts: weighDoubts(traced.doubts, boundary) };

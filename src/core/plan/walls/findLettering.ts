@@ -2,7 +2,7 @@ import { boxesMeet, expandBox, getBoxExtent } from '@/core/geometry/boxes';
 import { boxAroundBoth } from '@/core/geometry/boxIndex';
 
 import type { SegmentRange } from './findArcs';
-import type { Shape } from './findPolylines';
+import type { SegmentRun } from './findPolylines';
 
 const GLYPH_EXTENT = { min: 40, max: 520 };
 const MAX_EXTENT_RATIO = 1.6;
@@ -12,9 +12,9 @@ const MAX_GLYPH_GAP = 0.8;
 const MIN_CURVED_GLYPH_SEGMENTS = 9;
 
 /** A glyph may be several strokes, a contour with holes, or many triangles. */
-function mergeTouching(polylines: Shape[], maxExtent: number): Shape[] {
-  const shapes: Shape[] = [];
-  const isPartOf = (a: Shape, b: Shape): boolean =>
+function mergeTouching(polylines: SegmentRun[], maxExtent: number): SegmentRun[] {
+  const shapes: SegmentRun[] = [];
+  const isPartOf = (a: SegmentRun, b: SegmentRun): boolean =>
     a.penIndex === b.penIndex &&
     boxesMeet(a.box, b.box) &&
     Math.max(getBoxExtent(a.box), getBoxExtent(b.box)) <= maxExtent;
@@ -29,7 +29,7 @@ function mergeTouching(polylines: Shape[], maxExtent: number): Shape[] {
   return shapes;
 }
 
-function areNeighbours(a: Shape, b: Shape): boolean {
+function areNeighbours(a: SegmentRun, b: SegmentRun): boolean {
   const extents = [getBoxExtent(a.box), getBoxExtent(b.box)];
   const extent = Math.max(...extents);
   return (
@@ -44,13 +44,13 @@ function areNeighbours(a: Shape, b: Shape): boolean {
  * Finds text that is written as paths: small shapes of one size that are painted one after another,
  * side by side and without touching. `scale` is millimetres per picture pixel.
  */
-export function findLettering(polylines: Shape[], scale: number): SegmentRange[] {
+export function findLettering(polylines: SegmentRun[], scale: number): SegmentRange[] {
   const glyphs = mergeTouching(polylines, GLYPH_EXTENT.max / scale).filter(
     ({ box }) =>
       getBoxExtent(box) * scale >= GLYPH_EXTENT.min &&
       getBoxExtent(box) * scale <= GLYPH_EXTENT.max,
   );
-  const words: Shape[][] = [];
+  const words: SegmentRun[][] = [];
   glyphs.forEach((glyph, index) => {
     if (index === 0 || !areNeighbours(glyphs[index - 1], glyph)) words.push([]);
     words[words.length - 1].push(glyph);

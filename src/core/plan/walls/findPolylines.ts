@@ -2,7 +2,7 @@ import type { Box } from '@/types/geometry.types';
 import type { PlanSegments } from '@/types/plan.types';
 
 /** The segments from index `start` up to `end`, which have one pen. */
-export interface Shape {
+export interface SegmentRun {
   start: number;
   end: number;
   box: Box;
@@ -13,7 +13,7 @@ export interface Shape {
 const MAX_CLIPPED_GAP = 0.5;
 
 /** True if the next segment starts where `polyline` ends, or nearly so unless that is closed. */
-function isContinued({ start, end }: Shape, coordinates: Float32Array): boolean {
+function isContinued({ start, end }: SegmentRun, coordinates: Float32Array): boolean {
   const getGap = (index: number): number =>
     Math.max(
       Math.abs(coordinates[4 * index] - coordinates[4 * end - 2]),
@@ -23,9 +23,9 @@ function isContinued({ start, end }: Shape, coordinates: Float32Array): boolean 
 }
 
 /** Groups the consecutive segments that are joined end to start. */
-export function findPolylines({ coordinates, penIndices }: PlanSegments): Shape[] {
-  const polylines: Shape[] = [];
-  let polyline: Shape | undefined;
+export function findPolylines({ coordinates, penIndices }: PlanSegments): SegmentRun[] {
+  const polylines: SegmentRun[] = [];
+  let polyline: SegmentRun | undefined;
   penIndices.forEach((penIndex, index) => {
     const offset = 4 * index;
     const x = coordinates[offset];

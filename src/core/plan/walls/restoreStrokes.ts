@@ -3,11 +3,11 @@ import { sumOf } from '@/core/results/statisticsOf';
 import type { Pen, PlanGeometry } from '@/types/plan.types';
 
 import { groupBy } from '../collections';
-import type { Shape } from './findPolylines';
+import type { SegmentRun } from './findPolylines';
 import { MIN_SAMPLE_LENGTH } from './surveyContext';
 
 /** In picture pixels. The area of a hole is negative. */
-interface MeasuredShape extends Shape {
+interface MeasuredShape extends SegmentRun {
   area: number;
   perimeter: number;
 }
@@ -19,7 +19,7 @@ const MAX_WIDTH_ERROR = 0.2;
 /** A thin triangle is part of a larger fill. */
 const MIN_SEGMENT_COUNT = 4;
 
-function measureShape(shape: Shape, coordinates: Float32Array): MeasuredShape {
+function measureShape(shape: SegmentRun, coordinates: Float32Array): MeasuredShape {
   let [area, perimeter] = [0, 0];
   let previous = 4 * shape.end - 2;
   for (let offset = 4 * shape.start; offset < 4 * shape.end; offset += 2) {
@@ -98,7 +98,7 @@ function getStrokePenIndex(pens: Pen[], fill: Pen, width: number): number {
  */
 export function restoreStrokes(
   geometry: PlanGeometry,
-  polylines: Shape[],
+  polylines: SegmentRun[],
   scale: number,
 ): PlanGeometry {
   const shapes = groupBy(

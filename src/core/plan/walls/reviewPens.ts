@@ -25,7 +25,12 @@ import type { SurveyContext } from './surveyContext';
 import type { PenSurvey } from './surveyPen';
 
 const FURNITURE = { minDepth: 290, minFraction: 0.6, maxLengthRatio: 0.3 };
-const PARTITIONS = { minLength: 4000, minAbutmentCount: 2, minPurity: 0.6 };
+const PARTITIONS = {
+  minLength: 4000,
+  minAbutmentCount: 2,
+  minAbutmentFraction: 0.2,
+  minPurity: 0.6,
+};
 
 /** Masonry can be as deep as a kitchen island, but thinner walls continue it. */
 const isFittingLike = (strip: Band, searchWalls: BandSearch<Band>): boolean =>
@@ -70,7 +75,8 @@ function drawsPartitions(
   );
   return (
     sumOf(studs, getBandLength) >= PARTITIONS.minLength &&
-    abutting.length >= Math.max(PARTITIONS.minAbutmentCount, studs.length / 5) &&
+    abutting.length >=
+      Math.max(PARTITIONS.minAbutmentCount, PARTITIONS.minAbutmentFraction * studs.length) &&
     getStudPurity() >= PARTITIONS.minPurity
   );
 }
