@@ -1,3 +1,5 @@
+import { getBoxCenter } from '@/core/geometry/boxes';
+import { fitBoundary } from '@/core/plan/boundary/fitBoundary';
 import { extractGeometry } from '@/core/plan/extraction/extractGeometry';
 import type { PackedOperators } from '@/core/plan/extraction/packOperators';
 import { outlineAllRooms, outlineRoom } from '@/core/plan/rooms/outlineRooms';
@@ -45,6 +47,7 @@ const MAX_CACHED_MODELS = 3;
 export function createPlanJobs(reader: PageReader): PlanJobs {
   /** Only the page that was read last. */
   let cache: CachedPage | undefined;
+  let isFitCompiled = false;
 
   function loadPage(access: PageAccess, job: PdfJob): CachedPage {
     const key = `${access.page} ${access.uri}`;
@@ -87,9 +90,14 @@ export function createPlanJobs(reader: PageReader): PlanJobs {
       };
     },
     async preparePlanRooms(access, job) {
-      const hasWalls = (await loadModel(access, job))?.hasWalls ?? false;
-      if (hasWalls) await loadTextLines(access, job);
-      return hasWalls;
+      const model = await loadModel(access, job);
+      if (!model?.hasWalls) return false;
+      await loadTextLines(access, job);
+      // The first fit is three times slower until the JIT compiles it, so it runs before the first tap.
+      if (!isFitCompiled)
+        fitBoundary(model, model.doors[0]?.hinge ?? getBoxCenter(model.bounds), []);
+      isFitCompiled = true;
+      return true;
     },
     async outlinePlanRoom({ query, ...access }, job) {
       const model = await loadModel(access, job);
