@@ -5,6 +5,9 @@ import type { PackedOperators } from '@/core/plan/extraction/packOperators';
 import { outlineAllRooms, outlineRoom } from '@/core/plan/rooms/outlineRooms';
 import { indexLines, indexWallFaces } from '@/core/plan/snapping/indexPlan';
 import { buildWallModel, type WallModel } from '@/core/plan/walls/buildWallModel';
+import { createTaskContext, runStepsInTask } from '@/core/tasks';
+import { HOST_SCHEDULER } from '@/services/bridge/nextTask';
+import type { Job } from '@/types/bridge.types';
 import type { FoundOutline, OutlineQuery, OutlineResult, RoomsQuery } from '@/types/outline.types';
 import type { TextLine } from '@/types/pictures.types';
 import type { PackedSegments, PlanGeometry, PlanIndex, PlanScale } from '@/types/plan.types';
@@ -21,7 +24,7 @@ export interface PageReader {
   readTextLines(access: PageAccess, job: PdfJob): Promise<TextLine[]>;
 }
 
-type PlanJob<Output, Input = object> = (input: PlanAccess & Input, job: PdfJob) => Promise<Output>;
+type PlanJob<Output, Input = object> = (input: PlanAccess & Input, job: Job) => Promise<Output>;
 
 export type PlanJobs = {
   indexPlanLines: PlanJob<PlanIndex>;
@@ -105,7 +108,9 @@ export function createPlanJobs(reader: PageReader): PlanJobs {
     },
     async outlinePlanRooms({ query, ...access }, job) {
       const model = await loadModel(access, job);
-      return model ? outlineAllRooms(model, await loadTextLines(access, job), query) : [];
+      if (!model) return [];
+      const steps = outlineAllRooms(model, await loadTextLines(access, job), query);
+      return runStepsInTask(steps, createTaskContext(HOST_SCHEDULER, job.signal, job.report));
     },
   };
 }

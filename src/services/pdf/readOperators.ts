@@ -2,7 +2,7 @@ import { OPS, type PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
 import { packOperatorsInSteps, type PackedOperators } from '@/core/plan/extraction/packOperators';
 import { createTaskContext, runStepsInTask } from '@/core/tasks';
-import { nextTask } from '@/services/bridge/nextTask';
+import { HOST_SCHEDULER } from '@/services/bridge/nextTask';
 
 import {
   getRasterViewport,
@@ -13,8 +13,6 @@ import {
 } from './openDocument';
 
 type OperatorList = Awaited<ReturnType<PDFPageProxy['getOperatorList']>>;
-
-const SCHEDULER = { now: () => performance.now(), yieldToEventLoop: nextTask };
 
 /**
  * Renders `page` with every operation filtered out. pdf.js keeps one operator list for all renders
@@ -49,5 +47,5 @@ export async function readOperators(access: PageAccess, job: PdfJob): Promise<Pa
     size: { width, height },
     isVisible: (content) => layers.isVisible(content),
   });
-  return runStepsInTask(steps, createTaskContext(SCHEDULER, job.signal));
+  return runStepsInTask(steps, createTaskContext(HOST_SCHEDULER, job.signal));
 }

@@ -6,6 +6,7 @@ import { getRegionArea, SQUARE_METRE } from '@/core/plan/rooms/regions';
 import { traceRoom, type TracedRoom } from '@/core/plan/rooms/traceRoom';
 import { createBoxBand, createPointBand, indexBands } from '@/core/plan/walls/axes';
 import type { WallModel } from '@/core/plan/walls/buildWallModel';
+import { runSteps } from '@/core/tasks';
 
 import {
   drawHouse,
@@ -52,7 +53,7 @@ function removeBarriers(model: WallModel, point: XY, degrees = 0): WallModel {
 }
 
 const findAllAreas = (model: WallModel) =>
-  outlineAllRooms(model, [], { ...SETTINGS, box: PAGE_BOX })
+  runSteps(outlineAllRooms(model, [], { ...SETTINGS, box: PAGE_BOX }))
     .map((outline) => Number(getOutlineArea(outline).toFixed(1)))
     .sort((a, b) => b - a);
 
@@ -162,6 +163,11 @@ test('a detached box in the pen of the walls is unsure', () => {
 });
 
 describe('finding all rooms', () => {
+  test('reports its progress before each room', () => {
+    const steps = [...outlineAllRooms(house, [], { ...SETTINGS, box: PAGE_BOX })];
+    expect(steps.filter((fraction) => fraction !== undefined)).toEqual([0, 0.25, 0.5, 0.75]);
+  });
+
   test('gives each of two rooms that a missed door merges', () => {
     expect(findAllAreas(removeBarriers(house, BEDROOM_DOOR))).toEqual([20, 14, 12, 5]);
   });

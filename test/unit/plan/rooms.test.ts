@@ -2,6 +2,7 @@ import fc from 'fast-check';
 
 import { distanceBetween } from '@/core/geometry/vectors';
 import { outlineAllRooms } from '@/core/plan/rooms/outlineRooms';
+import { runSteps } from '@/core/tasks';
 
 import {
   drawArc,
@@ -212,7 +213,7 @@ describe('where there is no room', () => {
 
 describe('finding all rooms', () => {
   const findAreas = (box: typeof PAGE_BOX) =>
-    outlineAllRooms(house, [], { ...SETTINGS, box }).map((outline) =>
+    runSteps(outlineAllRooms(house, [], { ...SETTINGS, box })).map((outline) =>
       Math.round(getOutlineArea(outline)),
     );
 

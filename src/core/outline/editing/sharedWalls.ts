@@ -1,4 +1,5 @@
 import { ClipType } from 'clipper2-ts';
+
 import { findInnermostPoint } from '@/core/geometry/interiorPoints';
 import { clipPolygons, offsetPolygons, type Polygon } from '@/core/geometry/polygons';
 import type { Point } from '@/types/geometry.types';

@@ -9,6 +9,7 @@ import type {
   RoomsQuery,
 } from '@/types/outline.types';
 import type { TextLine } from '@/types/pictures.types';
+import type { Steps } from '@/types/tasks.types';
 
 import { scaleBox } from '../planeMath';
 import type { WallModel } from '../walls/buildWallModel';
@@ -71,13 +72,6 @@ function toOutline(
   return { ...outer, holes, name, printedArea, isUnsure };
 }
 
-function findAllRooms(model: WallModel, view: Box, rule: DividerRule): TracedRoom[] {
-  const traced = traceAllRooms(model, view, rule);
-  return (rule === REFINED_RULE ? refineAllRooms(model, view, traced) : traced).filter(
-    ({ region }) => boxHolds(view, getBoxCenter(boxAround(region[0]))),
-  );
-}
-
 /** Returns null where the page's paths do not hold the walls, as on a scan. */
 export function outlineRoom(
   model: WallModel,
@@ -127,13 +121,17 @@ export function outlineRoom(
 }
 
 /** The rooms whose centre is in `query.box`, from the top of the page down. */
-export function outlineAllRooms(
+export function* outlineAllRooms(
   model: WallModel,
   lines: readonly TextLine[],
   query: RoomsQuery,
-): FoundOutline[] {
+): Steps<FoundOutline[]> {
   const view = scaleBox(query.box, model.scale);
-  const rooms = findAllRooms(model, view, getDividerRule(query.sensitivity))
+  const rule = getDividerRule(query.sensitivity);
+  const traced = traceAllRooms(model, view, rule);
+  const found = rule === REFINED_RULE ? yield* refineAllRooms(model, view, traced) : traced;
+  const rooms = found
+    .filter(({ region }) => boxHolds(view, getBoxCenter(boxAround(region[0]))))
     .map((room) => labelRoom(room, model, lines))
     .filter(
       (room) => !room.doubts.includes('noEntrance') || room.name !== undefined || isRoomSized(room),

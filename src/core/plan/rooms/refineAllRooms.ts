@@ -3,6 +3,7 @@ import { findInteriorPoint } from '@/core/geometry/interiorPoints';
 import { isInPolygon } from '@/core/geometry/polygons';
 import { distanceBetween } from '@/core/geometry/vectors';
 import type { Box, Point } from '@/types/geometry.types';
+import type { Steps } from '@/types/tasks.types';
 
 import { findMaxBy } from '../collections';
 import { createBoxBand, expandBand, getBandCenter, getBandFaces } from '../walls/axes';
@@ -19,7 +20,7 @@ const DOOR_SEED = { distance: 450, minSpacing: 850 };
 const MIN_FREE_FRACTIONS = { kept: 0.5, sure: 0.97, unchanged: 0.999 };
 
 /** The rooms in `traced`, which is several where the wall model missed a door or a partition. */
-function refineSpace(model: WallModel, traced: TracedRoom): TracedRoom[] {
+function* refineSpace(model: WallModel, traced: TracedRoom): Steps<TracedRoom[]> {
   const rooms: TracedRoom[] = [];
   let remainders: Region[] = [traced.region];
   while (remainders.length > 0 && rooms.length < MAX_ROOMS_PER_SPACE) {
@@ -29,12 +30,13 @@ function refineSpace(model: WallModel, traced: TracedRoom): TracedRoom[] {
     remainders = subtractRings(remainders.flat(), room.region)
       .flatMap((part) => splitAtNecks(part, MIN_REMAINDER_WIDTH))
       .filter((part) => !isInPolygon(part, seed));
+    yield;
   }
   return rooms;
 }
 
 /** The rooms behind the doors in `view` that leak, and so are not among `known`. */
-function findLeakingRooms(model: WallModel, view: Box, known: TracedRoom[]): TracedRoom[] {
+function* findLeakingRooms(model: WallModel, view: Box, known: TracedRoom[]): Steps<TracedRoom[]> {
   const isOutside = (rooms: TracedRoom[], seed: Point): boolean =>
     !rooms.some(({ region }) => isInPolygon(region, seed));
   let seeds = model
@@ -51,6 +53,7 @@ function findLeakingRooms(model: WallModel, view: Box, known: TracedRoom[]): Tra
       (other) =>
         distanceBetween(seed, other) > DOOR_SEED.minSpacing && isOutside(rooms.slice(-1), other),
     );
+    yield;
   }
   // An outer door has the garden or the street on one side.
   return rooms.filter(({ doubts }) => doubts.length === 0);
@@ -84,7 +87,16 @@ function removeOverlaps(rooms: TracedRoom[]): TracedRoom[] {
 }
 
 /** Refines the rooms of `traced` that reach into `view`, and adds those that tracing missed. */
-export function refineAllRooms(model: WallModel, view: Box, traced: TracedRoom[]): TracedRoom[] {
-  const refined = traced.flatMap((room) => refineSpace(model, room));
-  return removeOverlaps([...refined, ...findLeakingRooms(model, view, [...traced, ...refined])]);
+export function* refineAllRooms(
+  model: WallModel,
+  view: Box,
+  traced: TracedRoom[],
+): Steps<TracedRoom[]> {
+  const refined: TracedRoom[] = [];
+  for (const [index, room] of traced.entries()) {
+    yield index / traced.length;
+    refined.push(...(yield* refineSpace(model, room)));
+  }
+  const leaking = yield* findLeakingRooms(model, view, [...traced, ...refined]);
+  return removeOverlaps([...refined, ...leaking]);
 }
