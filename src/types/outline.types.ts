@@ -26,6 +26,12 @@ export type OutlineFailure = 'leak' | 'tiny' | 'outside' | 'border';
 export type OutlineResult =
   { ok: true; outline: FoundOutline } | { ok: false; failure: OutlineFailure };
 
+/**
+ * Null leaves the query to the next method. So does `overLimit`, for a page of so many lines that an
+ * outline from its pixels must be confirmed.
+ */
+export type OutlineAttempt = OutlineResult | 'overLimit' | null;
+
 export interface OutlineSettings {
   /** From 0, where only bold edges stop the outline, to 100, where faint ones do. */
   sensitivity: number;

@@ -3,9 +3,9 @@ import type { ImageSheet } from './drawing.types';
 import type { Box, Point } from './geometry.types';
 import type {
   FoundOutline,
+  OutlineAttempt,
   OutlineFailure,
   OutlineQuery,
-  OutlineResult,
   OutlineSettings,
   RoomsQuery,
   SimilarQuery,
@@ -16,12 +16,11 @@ import type { Signal } from './signal.types';
 export interface OutlineProvider {
   /** Loads `sheet` ahead of the first tap. Resolves to false if this provider cannot read it. */
   prepare(sheet: ImageSheet): Promise<boolean>;
-  /** Resolves to null to leave `query` to the next provider. */
   findOutline(
     sheet: ImageSheet,
     query: OutlineQuery,
     options: CallOptions,
-  ): Promise<OutlineResult | null>;
+  ): Promise<OutlineAttempt>;
   /** "Find all rooms". Offered if this is the first provider whose `prepare` resolved to true. */
   findRooms?(sheet: ImageSheet, query: RoomsQuery, options: CallOptions): Promise<FoundOutline[]>;
   /** "Find all like this", at any size. The outliner filters by size. */

@@ -1,6 +1,6 @@
 import type { CallOptions } from './bridge.types';
 import type { Box, Size } from './geometry.types';
-import type { FoundOutline, OutlineQuery, OutlineResult, RoomsQuery } from './outline.types';
+import type { FoundOutline, OutlineAttempt, OutlineQuery, RoomsQuery } from './outline.types';
 
 /** The graphics state that a set of segments shares. */
 export interface Pen {
@@ -65,12 +65,11 @@ export interface PlanServices {
   indexPlanWalls(page: PlanPage, options?: CallOptions): Promise<PlanIndex>;
   /** Resolves to false if the page has no walls among its paths. */
   preparePlanRooms(page: PlanPage): Promise<boolean>;
-  /** Resolves to null where the raster method should be used. */
   outlinePlanRoom(
     page: PlanPage,
     query: OutlineQuery,
     options?: CallOptions,
-  ): Promise<OutlineResult | null>;
+  ): Promise<OutlineAttempt>;
   outlinePlanRooms(
     page: PlanPage,
     query: RoomsQuery,

@@ -2,7 +2,7 @@ import { createOutliner } from '@/controllers/outline/createOutliner';
 import { sheetActivated } from '@/store/editor/editorSlice';
 import type { Sheet } from '@/types/drawing.types';
 import type { Point } from '@/types/geometry.types';
-import type { OutlineResult } from '@/types/outline.types';
+import type { OutlineAttempt, OutlineResult } from '@/types/outline.types';
 
 import { editorWith } from './editor';
 import { createImageSheet, points, rectangle } from './projects';
@@ -34,7 +34,9 @@ export function createOutlinerFixture(sheet: Sheet = createImageSheet(), ...othe
     return [50, 50, 40, 10].map((side, index) => createSquare(100 * index, 0, side));
   });
   const provider = { prepare: async () => true, findOutline, findSimilar };
-  const outliner = createOutliner(store as never, [provider]);
+  const findPlanOutline = jest.fn(async (): Promise<OutlineAttempt> => null);
+  const planProvider = { prepare: async () => false, findOutline: findPlanOutline };
+  const outliner = createOutliner(store as never, [planProvider, provider]);
   outliner.activate();
 
   const getLayers = () =>
@@ -43,6 +45,7 @@ export function createOutlinerFixture(sheet: Sheet = createImageSheet(), ...othe
   return {
     outliner,
     findOutline,
+    findPlanOutline,
     findSimilar,
     dispatch,
     getLayers,

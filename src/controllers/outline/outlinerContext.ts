@@ -55,9 +55,13 @@ export function createOutlinerContext(
       return active?.id === id && active.image.localUri === image.localUri;
     },
     async findOutline(sheet, query, signal) {
+      let isOverLimit = false;
       for (const provider of providers) {
         const result = await provider.findOutline(sheet, query, { signal });
-        if (result) return result;
+        if (result === 'overLimit') isOverLimit = true;
+        else if (result?.ok && isOverLimit)
+          return { ok: true, outline: { ...result.outline, isUnsure: true } };
+        else if (result) return result;
       }
       return { ok: false, failure: 'leak' };
     },

@@ -8,7 +8,7 @@ import { buildWallModel, type WallModel } from '@/core/plan/walls/buildWallModel
 import { createTaskContext, runStepsInTask } from '@/core/tasks';
 import { HOST_SCHEDULER } from '@/services/bridge/nextTask';
 import type { Job } from '@/types/bridge.types';
-import type { FoundOutline, OutlineQuery, OutlineResult, RoomsQuery } from '@/types/outline.types';
+import type { FoundOutline, OutlineAttempt, OutlineQuery, RoomsQuery } from '@/types/outline.types';
 import type { TextLine } from '@/types/pictures.types';
 import type { PackedSegments, PlanGeometry, PlanIndex, PlanScale } from '@/types/plan.types';
 
@@ -30,7 +30,7 @@ export type PlanJobs = {
   indexPlanLines: PlanJob<PlanIndex>;
   indexPlanWalls: PlanJob<PlanIndex>;
   preparePlanRooms: PlanJob<boolean>;
-  outlinePlanRoom: PlanJob<OutlineResult | null, { query: OutlineQuery }>;
+  outlinePlanRoom: PlanJob<OutlineAttempt, { query: OutlineQuery }>;
   outlinePlanRooms: PlanJob<FoundOutline[], { query: RoomsQuery }>;
 };
 
@@ -104,7 +104,8 @@ export function createPlanJobs(reader: PageReader): PlanJobs {
     },
     async outlinePlanRoom({ query, ...access }, job) {
       const model = await loadModel(access, job);
-      return model?.hasWalls ? outlineRoom(model, await loadTextLines(access, job), query) : null;
+      if (!model || model.isOverLimit) return 'overLimit';
+      return model.hasWalls ? outlineRoom(model, await loadTextLines(access, job), query) : null;
     },
     async outlinePlanRooms({ query, ...access }, job) {
       const model = await loadModel(access, job);

@@ -118,6 +118,15 @@ test('an unsure outline makes no layer until it is confirmed', async () => {
   expect(getAreas()).toEqual([900]);
 });
 
+test('an outline from the pixels of a page that is over the limit needs confirming', async () => {
+  const { tapPicture, outliner, findPlanOutline, getAreas } = createOutlinerFixture();
+  findPlanOutline.mockResolvedValueOnce('overLimit');
+  await tapPicture();
+  expect(getAreas()).toEqual([]);
+  outliner.answerQuestion(true);
+  expect(getAreas()).toEqual([2500]);
+});
+
 test('undo dismisses an unsure outline and keeps the layer before it', async () => {
   const { tapPicture, touch, outliner, findOutline, getAreas } = createOutlinerFixture();
   await touch([201, 1]);
