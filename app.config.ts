@@ -103,7 +103,7 @@ const withRoomyStorage: ConfigPlugin = (config) =>
 export default withRoomyStorage({
   name: 'Ambit',
   slug: 'ambit',
-  version: '2.1.0',
+  version: '2.2.0',
   description: 'Measure irregular areas on photos, PDF plans and satellite maps',
   scheme: APP_ID,
   orientation: 'default',
