@@ -1,6 +1,6 @@
 import { boxAround, boxHolds, getBoxCenter } from '@/core/geometry/boxes';
 import { multiply } from '@/core/geometry/vectors';
-import type { Box, Point } from '@/types/geometry.types';
+import type { Point } from '@/types/geometry.types';
 import type {
   FoundOutline,
   OutlineQuery,
