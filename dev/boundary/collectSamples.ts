@@ -1,6 +1,6 @@
 import { expandBox } from '@/core/geometry/boxes';
 import { createPlanGrid, findMainAxis } from '@/core/plan/boundary/createPlanGrid';
-import { CONTEXT_MARGIN, getFrameBox, MAX_GROWTH } from '@/core/plan/boundary/fitBoundary';
+import { CONTEXT_MARGIN, MAX_GROWTH } from '@/core/plan/boundary/fitBoundary';
 import {
   getCell,
   getNextSide,
@@ -12,6 +12,7 @@ import { createRingMask } from '@/core/plan/boundary/rasterize';
 import { rasterizePlan } from '@/core/plan/boundary/rasterizePlan';
 import { isCandidateSide } from '@/core/plan/boundary/scoreSides';
 import { FEATURE_NAMES, readFeatures } from '@/core/plan/boundary/sideFeatures';
+import { getFrameBox } from '@/core/plan/walls/axes';
 import type { WallModel } from '@/core/plan/walls/buildWallModel';
 import type { Point } from '@/types/geometry.types';
 

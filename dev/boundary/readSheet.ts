@@ -6,7 +6,7 @@ import { packOperatorsInSteps } from '@/core/plan/extraction/packOperators';
 import { runSteps } from '@/core/tasks';
 import type { PlanGeometry } from '@/types/plan.types';
 
-export interface SheetGeometry {
+interface SheetGeometry {
   geometry: PlanGeometry;
   /** Millimetres of paper per picture pixel. */
   paperScale: number;

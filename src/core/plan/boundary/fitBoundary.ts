@@ -1,5 +1,5 @@
-import { boxAround, expandBox } from '@/core/geometry/boxes';
-import type { Box, Point } from '@/types/geometry.types';
+import { expandBox } from '@/core/geometry/boxes';
+import type { Point } from '@/types/geometry.types';
 
 import { getRingEdges } from '../rooms/regions';
 import {
@@ -7,8 +7,7 @@ import {
   expandBand,
   getBandCorners,
   getBandLength,
-  toAxisFrame,
-  type Axis,
+  getFrameBox,
   type Band,
 } from '../walls/axes';
 import type { WallModel } from '../walls/buildWallModel';
@@ -19,7 +18,7 @@ import { selectPart } from './improveMask';
 import { createObjective } from './objective';
 import { createRingMask, findCrossedSides } from './rasterize';
 import { rasterizePlan, type PlanRaster } from './rasterizePlan';
-import { rateMask, type Rating } from './rateMask';
+import { MAX_UNSUPPORTED_METRES, rateMask, type Rating } from './rateMask';
 import { scoreSides } from './scoreSides';
 import { traceMask } from './traceMask';
 
@@ -35,12 +34,9 @@ export const CONTEXT_MARGIN = 1000;
 export const MAX_GROWTH = 1000;
 /** A grid has a fixed number of cuts, so a larger search is coarser and is tried second. */
 const SEARCH_RADII = { near: 7000, far: 21_000 };
-/** Above these, the room may extend past the search. */
-const ENCLOSED = { maxCost: 0.9, maxUnsupportedMetres: 0.6 };
+/** Above this, the room may extend past the search. */
+const MAX_ENCLOSED_COST = 0.9;
 const OBLIQUE_FACE = { minLength: 100, logit: 3 };
-
-export const getFrameBox = (axis: Axis, points: Point[]): Box =>
-  boxAround(points.map((point) => toAxisFrame(axis, point)));
 
 /** The features are measured along the grid, so they underrate an oblique or a curved wall. */
 function confirmObliqueFaces(raster: PlanRaster, logits: Float32Array, ring: Point[]): void {
@@ -88,8 +84,6 @@ export function fitBoundary(model: WallModel, seed: Point, traced: Point[]): Bou
   if (traced.length > 0) return fitAround(traced, MAX_GROWTH);
   const near = fitAround([seed], SEARCH_RADII.near);
   const isEnclosed =
-    near &&
-    near.cost <= ENCLOSED.maxCost &&
-    near.unsupportedMetres <= ENCLOSED.maxUnsupportedMetres;
+    near && near.cost <= MAX_ENCLOSED_COST && near.unsupportedMetres <= MAX_UNSUPPORTED_METRES;
   return isEnclosed ? near : (fitAround([seed], SEARCH_RADII.far) ?? near);
 }

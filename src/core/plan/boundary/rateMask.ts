@@ -24,6 +24,8 @@ export interface Rating {
   doubtfulFraction: number;
 }
 
+/** An outline with more runs across the open floor. */
+export const MAX_UNSUPPORTED_METRES = 0.6;
 /** Cutting a traced room takes more evidence than closing one that leaks. */
 const MIN_SUPPORTED_LOGITS = { cut: -1.5, closure: -3 };
 const PERTURBATION = { logit: 2.5, interiorFactor: 3 };

@@ -12,7 +12,7 @@ import {
   getBandCorners,
   getBandLength,
   getBandThickness,
-  toAxisFrame,
+  getFrameBox,
   type Band,
 } from '../walls/axes';
 import type { WallModel } from '../walls/buildWallModel';
@@ -72,7 +72,7 @@ export function hasCutOut(region: Region, dividers: Band[], model: WallModel): b
   const [{ axis }] = getRingEdges(region[0])
     .map((edge) => createEdgeBand(edge))
     .sort((a, b) => getBandLength(b) - getBandLength(a));
-  const bounds = { axis, ...boxAround(region[0].map((point) => toAxisFrame(axis, point))) };
+  const bounds = { axis, ...getFrameBox(axis, region[0]) };
   const area = getRegionArea(region);
   const maxGain = MAX_CUT_OUT_FRACTION * area;
   if (getBandLength(bounds) * getBandThickness(bounds) - area <= maxGain) return false;

@@ -2,7 +2,7 @@ import { isInPolygon } from '@/core/geometry/polygons';
 import type { Point } from '@/types/geometry.types';
 
 import { fitBoundary } from '../boundary/fitBoundary';
-import type { Rating } from '../boundary/rateMask';
+import { MAX_UNSUPPORTED_METRES, type Rating } from '../boundary/rateMask';
 import type { WallModel } from '../walls/buildWallModel';
 import { isRoomDoor } from '../walls/findDoors';
 import { findDoubts, type Doubt } from './findDoubts';
@@ -15,7 +15,12 @@ const MAX_MINOR_CHANGE = 0.03;
 /** A rating above one of these is a warning. */
 const WARNING_LEVELS = { cost: 0.25, openMetres: 0.5, doubtfulFraction: 0.08 };
 /** A rating above any one of these is a doubt. */
-const DOUBT_LEVELS = { cost: 1.3, gapMetres: 2.6, unsupportedMetres: 0.6, innerMetres: 8 };
+const DOUBT_LEVELS = {
+  cost: 1.3,
+  gapMetres: 2.6,
+  unsupportedMetres: MAX_UNSUPPORTED_METRES,
+  innerMetres: 8,
+};
 /** A boundary with a higher cost is mostly open floor. */
 const MAX_COST = 2;
 /** A room that grows more has crossed a divider, and not only a fitting. */
@@ -54,7 +59,7 @@ export function refineRoom<Traced extends TracedRoom | null>(
   const boundary = fitBoundary(model, seed, traced?.region[0] ?? []);
   if (!boundary) return traced;
   // Every side has a cost, so in a very long room a cut across the open floor can be the cheapest.
-  if (traced && boundary.unsupportedMetres > DOUBT_LEVELS.unsupportedMetres) return traced;
+  if (traced && boundary.unsupportedMetres > MAX_UNSUPPORTED_METRES) return traced;
 
   const isReplaced = boundary.change > MAX_MINOR_CHANGE && boundary.cost <= MAX_COST;
   const space = isReplaced && findSpaceAt(offsetRings([boundary.ring], -BARRIER_MARGIN), seed);

@@ -1,5 +1,5 @@
 // Lengths in walls/ and rooms/ are millimetres of the building.
-import { boxHolds } from '@/core/geometry/boxes';
+import { boxAround, boxHolds } from '@/core/geometry/boxes';
 import type { Box, Point } from '@/types/geometry.types';
 
 import { indexItems } from '../collections';
@@ -26,6 +26,9 @@ export const fromAxisFrame = (axis: Axis, along: number, offset: number): Point 
   x: along * axis.x - offset * axis.y,
   y: along * axis.y + offset * axis.x,
 });
+
+export const getFrameBox = (axis: Axis, points: Point[]): Box =>
+  boxAround(points.map((point) => toAxisFrame(axis, point)));
 
 export const getBandCorners = ({ axis, minX, minY, maxX, maxY }: Band): Point[] => [
   fromAxisFrame(axis, minX, minY),

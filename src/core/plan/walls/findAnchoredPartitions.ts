@@ -22,6 +22,9 @@ const MAX_FITTING_DEPTH = 820;
 /** Longer than the kerb of a shower. */
 export const MIN_SPANNING_LENGTH = 1500;
 
+export const isAtWall = (end: Point, searchWalls: BandSearch<Band>): boolean =>
+  searchWalls(createPointBand(end, 2 * TOUCH_DISTANCE)).length > 0;
+
 /** A window's frame continues a thicker wall. */
 const isInReveal = (strip: Strip, searchWalls: BandSearch<Band>): boolean =>
   searchWalls(expandBand(strip, MAX_THICKNESS, -TOUCH_DISTANCE)).some(
@@ -51,8 +54,6 @@ export function findAnchoredPartitions(
 ): Strip[] {
   const candidates = new Set(strips.filter((strip) => isPartitionLike(strip, searchWalls)));
   const searchCandidates = indexBands([...candidates]);
-  const isAtWall = (end: Point): boolean =>
-    searchWalls(createPointBand(end, 2 * TOUCH_DISTANCE)).length > 0;
 
   function findNeighbours(strip: Strip, side: number): Strip[] {
     const x = side === 0 ? strip.minX : strip.maxX;
@@ -70,7 +71,7 @@ export function findAnchoredPartitions(
   const hasFreeEnd = (strip: Strip): boolean =>
     getBandEnds(strip).some(
       (end, side) =>
-        !isAtWall(end) &&
+        !isAtWall(end, searchWalls) &&
         searchFrames(createPointBand(end, TOUCH_DISTANCE)).length === 0 &&
         findNeighbours(strip, side).length === 0,
     );
@@ -83,7 +84,9 @@ export function findAnchoredPartitions(
   }
   const anchored = new Set(
     [...candidates].filter(
-      (strip) => getBandEnds(strip).some(isAtWall) && getBandLength(strip) >= MIN_SPANNING_LENGTH,
+      (strip) =>
+        getBandEnds(strip).some((end) => isAtWall(end, searchWalls)) &&
+        getBandLength(strip) >= MIN_SPANNING_LENGTH,
     ),
   );
   for (const strip of anchored) findAllNeighbours(strip).forEach((other) => anchored.add(other));

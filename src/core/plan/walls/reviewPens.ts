@@ -3,7 +3,6 @@ import { sumOf } from '@/core/results/statisticsOf';
 import type { Pen } from '@/types/plan.types';
 
 import {
-  createPointBand,
   expandBand,
   getBandEnds,
   getBandLength,
@@ -13,14 +12,9 @@ import {
   type BandSearch,
 } from './axes';
 import { isAgainstWall } from './deepStrips';
+import { isAtWall } from './findAnchoredPartitions';
 import { MAX_WALL_THICKNESS } from './findStrips';
-import {
-  crossesWall,
-  isInWalls,
-  isSlender,
-  MAX_PARTITION_THICKNESS,
-  TOUCH_DISTANCE,
-} from './stripNetworks';
+import { crossesWall, isInWalls, isSlender, MAX_PARTITION_THICKNESS } from './stripNetworks';
 import type { SurveyContext } from './surveyContext';
 import type { PenSurvey } from './surveyPen';
 
@@ -69,9 +63,7 @@ function drawsPartitions(
       !crossesWall(strip, searchWalls),
   );
   const abutting = studs.filter((strip) =>
-    getBandEnds(strip).some(
-      (end) => searchWalls(createPointBand(end, 2 * TOUCH_DISTANCE)).length > 0,
-    ),
+    getBandEnds(strip).some((end) => isAtWall(end, searchWalls)),
   );
   return (
     sumOf(studs, getBandLength) >= PARTITIONS.minLength &&
